@@ -1,0 +1,76 @@
+import type { Rank } from '@/catalogue';
+import type { CalendarDate } from '../dates';
+import type { ScoutRecords } from '../records/troop';
+import type { WritePlan } from '../records/types';
+import { createTombstone, excludeDeleted } from '../records/versions';
+import { getBadgeProgress } from './badgeProgress';
+import { createBadgeEarned, createRequirementCompletion } from './itemRecords';
+import { getRankProgress } from './rankProgress';
+
+export interface AdvancementItem {
+  type: 'requirement' | 'badge';
+  id: string;
+}
+
+/** Returns null when `item` is incomplete. A hidden completion counts as complete. */
+export function getCompletionDate(
+  records: ScoutRecords,
+  item: AdvancementItem,
+): CalendarDate | null {
+  const date =
+    item.type === 'badge'
+      ? getBadgeProgress(records).awardByBadgeId.get(item.id)?.earnedOn
+      : getRankProgress(records).completionByRequirementId.get(item.id)?.completedOn;
+  return date ?? null;
+}
+
+/** Completes `item` for one scout, or changes the date of its completion. */
+export function planCompletion(
+  records: ScoutRecords,
+  item: AdvancementItem,
+  date: CalendarDate,
+  now: string,
+): WritePlan {
+  if (getCompletionDate(records, item) === date) return { changes: {} };
+  if (item.type === 'badge') {
+    const badgeEarned = createBadgeEarned(
+      records,
+      { badgeId: item.id, earnedOn: date, source: 'individual' },
+      now,
+    );
+    return { changes: { badgesEarned: [badgeEarned] } };
+  }
+  const completion = createRequirementCompletion(
+    records,
+    { requirementId: item.id, completedOn: date, source: 'individual', isBackfilled: false },
+    now,
+  );
+  return { changes: { requirementCompletions: [completion] } };
+}
+
+export function planReset(records: ScoutRecords, item: AdvancementItem, now: string): WritePlan {
+  if (item.type === 'badge') {
+    const rows = excludeDeleted(records.badgesEarned).filter((row) => row.badgeId === item.id);
+    return { changes: { badgesEarned: rows.map((row) => createTombstone(row, now)) } };
+  }
+  const rows = excludeDeleted(records.requirementCompletions).filter(
+    (row) => row.requirementId === item.id,
+  );
+  return { changes: { requirementCompletions: rows.map((row) => createTombstone(row, now)) } };
+}
+
+export interface RankDrop {
+  previousRank: Rank;
+  resultingRank: Rank | null;
+}
+
+/** Returns the change of current rank that resetting `item` would cause, or null for none. */
+export function findRankDrop(records: ScoutRecords, item: AdvancementItem): RankDrop | null {
+  const previousRank = getRankProgress(records).currentRank;
+  if (item.type === 'badge' || previousRank === null) return null;
+  const requirementCompletions = records.requirementCompletions.filter(
+    (row) => row.requirementId !== item.id,
+  );
+  const resultingRank = getRankProgress({ ...records, requirementCompletions }).currentRank;
+  return resultingRank === previousRank ? null : { previousRank, resultingRank };
+}

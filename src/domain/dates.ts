@@ -1,0 +1,44 @@
+import dayjs from 'dayjs';
+
+/** A local `YYYY-MM-DD` date. It never passes through UTC, and compares as a string. */
+export type CalendarDate = string;
+
+export function toCalendarDate(instant: Date): CalendarDate {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
+
+/** Returns local midnight at the start of `date`. */
+export function toLocalDate(date: CalendarDate): Date {
+  return dayjs(date).toDate();
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(dayjs(date).add(dayCount, 'day').toDate());
+}
+
+/** Adds calendar months. A day that the resulting month lacks becomes its last day. */
+export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return toCalendarDate(dayjs(date).add(monthCount, 'month').toDate());
+}
+
+export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
+  return first > second ? first : second;
+}
+
+/** Returns whole years, or null when `birthDate` is null. */
+export function getAge(birthDate: CalendarDate | null, today: CalendarDate): number | null {
+  return birthDate === null ? null : dayjs(today).diff(birthDate, 'year');
+}
+
+export type EntryDateError = 'futureDate' | 'beforeBirthDate';
+
+/** Validates a date that a user entered. Returns null when `date` is valid. */
+export function validateEntryDate(
+  date: CalendarDate,
+  today: CalendarDate,
+  birthDate: CalendarDate | null,
+): EntryDateError | null {
+  if (date > today) return 'futureDate';
+  if (birthDate !== null && date < birthDate) return 'beforeBirthDate';
+  return null;
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { rankCodeSchema } from '@/catalogue';
+import { validateEntryDate, type CalendarDate } from '../dates';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  type FieldErrorCode,
+} from '../formFields';
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records/schemas';
+import type { Scout } from '../records/types';
+import type { Roster } from './roster';
+
+/** `otherScouts` excludes the scout being edited. Each issue's message is a `FieldErrorCode`. */
+export function createScoutFormSchema(today: CalendarDate, otherScouts: Roster) {
+  return z
+    .object({
+      firstName: createRequiredTextSchema(MAX_NAME_LENGTH),
+      lastName: createOptionalTextSchema(MAX_NAME_LENGTH),
+      birthDate: z.iso.date().nullable(),
+      joinDate: z.iso.date().nullable(),
+      patrol: createOptionalTextSchema(MAX_NAME_LENGTH),
+      memberId: createOptionalTextSchema(MAX_NAME_LENGTH),
+      notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
+      earnedRankCode: rankCodeSchema.nullable(),
+      earnedRankDate: z.iso.date().nullable(),
+    })
+    .superRefine((values, context) => {
+      const reportError = (field: keyof typeof values, code: FieldErrorCode | null) => {
+        if (code) context.addIssue({ code: 'custom', path: [field], message: code });
+      };
+      const { birthDate, joinDate, memberId, earnedRankCode, earnedRankDate } = values;
+      if (birthDate) reportError('birthDate', validateEntryDate(birthDate, today, null));
+      if (joinDate) reportError('joinDate', validateEntryDate(joinDate, today, birthDate));
+      if (earnedRankCode) {
+        reportError(
+          'earnedRankDate',
+          earnedRankDate ? validateEntryDate(earnedRankDate, today, birthDate) : 'required',
+        );
+      }
+      if (memberId && otherScouts.some(({ scout }) => scout.memberId === memberId)) {
+        reportError('memberId', 'duplicateMemberId');
+      }
+    });
+}
+
+type ScoutFormSchema = ReturnType<typeof createScoutFormSchema>;
+export type ScoutFormInput = z.input<ScoutFormSchema>;
+export type ScoutFormValues = z.output<ScoutFormSchema>;
+
+export function getScoutFormDefaults(scout: Scout | undefined): ScoutFormInput {
+  return {
+    firstName: scout?.firstName ?? '',
+    lastName: scout?.lastName ?? '',
+    birthDate: scout?.birthDate ?? null,
+    joinDate: scout?.joinDate ?? null,
+    patrol: scout?.patrol ?? '',
+    memberId: scout?.memberId ?? '',
+    notes: scout?.notes ?? '',
+    earnedRankCode: null,
+    earnedRankDate: null,
+  };
+}
