@@ -1,0 +1,22 @@
+import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { computeKeyedHash } from '../keyedHash.js';
+
+const ALGORITHM = 'aes-256-gcm';
+const IV_BYTES = 12;
+const AUTH_TAG_BYTES = 16;
+
+/** Returns the IV, ciphertext and authentication tag. The key derives from `secret` and `code`. */
+export function encryptSnapshot(plaintext: Buffer, secret: string, code: string): Buffer {
+  const iv = randomBytes(IV_BYTES);
+  const cipher = createCipheriv(ALGORITHM, computeKeyedHash(secret, 'snapshot-key', code), iv);
+  return Buffer.concat([iv, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
+}
+
+/** Throws when `encrypted` was altered, or was encrypted with another secret or code. */
+export function decryptSnapshot(encrypted: Buffer, secret: string, code: string): Buffer {
+  const iv = encrypted.subarray(0, IV_BYTES);
+  const ciphertext = encrypted.subarray(IV_BYTES, -AUTH_TAG_BYTES);
+  const decipher = createDecipheriv(ALGORITHM, computeKeyedHash(secret, 'snapshot-key', code), iv);
+  decipher.setAuthTag(encrypted.subarray(-AUTH_TAG_BYTES));
+  return Buffer.concat([decipher.update(ciphertext), decipher.final()]);
+}
