@@ -6,9 +6,13 @@ import getRawBody from 'raw-body';
 import { ApiError } from '../api/ApiError.js';
 import type { SnapshotUpload } from '../shares/ShareService.js';
 import { validateEnvelope } from '../shares/snapshotEnvelope.js';
+import { estimateJsonValueCount } from './jsonValueCount.js';
 
 /** Bounds memory: a small gzip body can inflate to the full size limit. */
 const MAX_CONCURRENT_INFLATIONS = 2;
+/** Real snapshots have about 30 bytes per JSON value. */
+const MIN_BYTES_PER_JSON_VALUE = 16;
+const INFLATE_CHUNK_BYTES = 256 * 1024;
 
 const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
@@ -37,10 +41,18 @@ async function readBody(request: Request, maxBytes: number): Promise<Buffer> {
 
 async function inflateBody(body: Buffer, maxBytes: number): Promise<Buffer> {
   try {
-    return await gunzip(body, { maxOutputLength: maxBytes });
+    return await gunzip(body, { maxOutputLength: maxBytes, chunkSize: INFLATE_CHUNK_BYTES });
   } catch (error) {
     if (error instanceof RangeError) throw createTooLargeError(maxBytes);
     throw new ApiError('invalid_request', 'The body is not a valid gzip stream.');
+  }
+}
+
+/** Parsing costs memory per value: 32 MB of `[{},{},…]` would take over a gigabyte. */
+function assertValueCountWithinLimit(json: Buffer, maxBytes: number): void {
+  const maxValueCount = Math.floor(maxBytes / MIN_BYTES_PER_JSON_VALUE);
+  if (estimateJsonValueCount(json) > maxValueCount) {
+    throw new ApiError('snapshot_too_large', `The snapshot exceeds ${maxValueCount} JSON values.`);
   }
 }
 
@@ -56,7 +68,9 @@ export function createSnapshotReader(maxBytes: number) {
     const body = await readBody(request, maxBytes);
 
     return limitConcurrency(async () => {
-      const counts = validateEnvelope(isGzipped ? await inflateBody(body, maxBytes) : body);
+      const json = isGzipped ? await inflateBody(body, maxBytes) : body;
+      assertValueCountWithinLimit(json, maxBytes);
+      const counts = validateEnvelope(json);
       return { counts, gzippedJson: isGzipped ? body : await gzip(body) };
     });
   };
