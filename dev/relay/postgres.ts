@@ -4,9 +4,11 @@ import { userInfo } from 'node:os';
 import { URL } from 'node:url';
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 import { describeSetupError } from './describeSetupError';
+import { getEnvironmentVariable } from './settings';
 
 /** Linux packages use the first directory; Homebrew and Postgres.app use the second. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const MAINTENANCE_DATABASE_NAME = 'postgres';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
@@ -25,12 +27,18 @@ export function getLocalDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-/** Returns the URL of a database on the server of `DATABASE_URL`, or else on the local server. */
-function getDatabaseUrl(databaseName: string): string {
-  if (!process.env.DATABASE_URL) return getLocalDatabaseUrl(databaseName);
-  const url = new URL(process.env.DATABASE_URL);
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
+}
+
+/** Returns the URL of a database on the server of `DATABASE_URL`, or else on the local server. */
+function getDatabaseUrl(databaseName: string): string {
+  const configuredUrl = getEnvironmentVariable('DATABASE_URL');
+  return configuredUrl
+    ? replaceDatabaseName(configuredUrl, databaseName)
+    : getLocalDatabaseUrl(databaseName);
 }
 
 async function runStatement(databaseUrl: string, statement: string): Promise<void> {
@@ -48,7 +56,7 @@ async function runStatement(databaseUrl: string, statement: string): Promise<voi
 
 /** Runs `statement` in the maintenance database, from which other databases can be altered. */
 export function runMaintenanceStatement(statement: string): Promise<void> {
-  return runStatement(getDatabaseUrl('postgres'), statement);
+  return runStatement(getDatabaseUrl(MAINTENANCE_DATABASE_NAME), statement);
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
@@ -57,7 +65,8 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     await runStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
     if (!(error instanceof DatabaseError && error.code === UNKNOWN_DATABASE_SQLSTATE)) throw error;
-    await runMaintenanceStatement(`CREATE DATABASE ${escapeIdentifier(databaseName)}`);
+    const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
+    await runStatement(maintenanceUrl, `CREATE DATABASE ${escapeIdentifier(databaseName)}`);
   }
 }
 

@@ -15,3 +15,9 @@ export const LOOPBACK_SETTINGS: RelaySettings = {
   HOST: '127.0.0.1',
   PORT: '0',
 };
+
+/** Returns undefined for an unset or empty variable. */
+export function getEnvironmentVariable(name: 'DATABASE_URL' | 'PORT'): string | undefined {
+  const environment: Record<string, string | undefined> = process.env;
+  return environment[name] === '' ? undefined : environment[name];
+}

@@ -6,11 +6,13 @@ import {
   DEVELOPMENT_DATABASE_NAME,
   DEVELOPMENT_RELAY_PORT,
   DEVELOPMENT_SETTINGS,
+  getEnvironmentVariable,
 } from './settings';
 
 async function startDevelopmentRelay(): Promise<void> {
-  const databaseUrl = process.env.DATABASE_URL || getLocalDatabaseUrl(DEVELOPMENT_DATABASE_NAME);
-  const port = process.env.PORT || String(DEVELOPMENT_RELAY_PORT);
+  const databaseUrl =
+    getEnvironmentVariable('DATABASE_URL') ?? getLocalDatabaseUrl(DEVELOPMENT_DATABASE_NAME);
+  const port = getEnvironmentVariable('PORT') ?? String(DEVELOPMENT_RELAY_PORT);
 
   assertServerPackagesInstalled();
   await createDatabaseIfMissing(databaseUrl).catch((cause: unknown) => {
