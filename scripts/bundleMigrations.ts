@@ -1,6 +1,6 @@
 // Drizzle's migrator reads the file system, so the app bundles the SQL statements as JSON.
-import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { writeFileSync } from 'node:fs';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 
 const MIGRATIONS_DIRECTORY = 'src/database/migrations';
 

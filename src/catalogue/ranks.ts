@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import rankData from './ranks.json';
 import { createLookup } from './createLookup';
+import rankData from './ranks.json';
 
 export const rankCodeSchema = z.enum([
   'scout',
@@ -21,3 +21,7 @@ export type Rank = z.infer<typeof rankSchema>;
 export const RANKS: readonly Rank[] = z.array(rankSchema).parse(rankData);
 
 export const { get: getRank } = createLookup('rank', RANKS, (rank) => rank.code);
+
+export function findPreviousRank(rankCode: RankCode): Rank | undefined {
+  return RANKS.find((rank) => rank.order === getRank(rankCode).order - 1);
+}

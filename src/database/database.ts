@@ -24,6 +24,7 @@ export async function initializeDatabase(connection: SqlConnection): Promise<Dat
       const rows = await connection.execute(statement, parameters);
       return { rows: method === 'get' ? (rows[0] ?? []) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
   await applyMigrations(database);

@@ -59,6 +59,12 @@ export function planReset(records: ScoutRecords, item: AdvancementItem, now: str
   return { changes: { requirementCompletions: rows.map((row) => createTombstone(row, now)) } };
 }
 
+/** Returns the next rank when `item` is its only incomplete requirement, and otherwise null. */
+export function findCompletedRank(records: ScoutRecords, item: AdvancementItem): Rank | null {
+  const { nextRank, openRequirements } = getRankProgress(records);
+  return openRequirements.every(({ id }) => id === item.id) ? nextRank : null;
+}
+
 export interface RankDrop {
   previousRank: Rank;
   resultingRank: Rank | null;

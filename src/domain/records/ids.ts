@@ -1,4 +1,4 @@
-import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
+import { v5 as createUuidV5, parse as parseUuid } from 'uuid';
 
 /** Part of the stored format: with another namespace, phones would derive different ids. */
 const ID_NAMESPACE = parseUuid('3f0c8a52-6d1e-4b7a-9c45-e2b81d7f60a3');

@@ -1,0 +1,57 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { createStyleHook, SIZES, SPACING } from '@/theme';
+import { AppText } from './AppText';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  errorMessage?: string;
+}
+
+/** The label, hint and error around a form control. */
+export function Field({ label, hint, errorMessage, children }: PropsWithChildren<FieldProps>) {
+  const styles = useFieldStyles();
+  return (
+    <View style={styles.field}>
+      <AppText variant="smallLabel">{label}</AppText>
+      {children}
+      {errorMessage ? (
+        <AppText role="alert" aria-live="polite" variant="caption" tone="danger">
+          {errorMessage}
+        </AppText>
+      ) : null}
+      {hint && !errorMessage ? (
+        <AppText variant="caption" tone="secondary">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+export const useFieldStyles = createStyleHook((palette) => ({
+  field: { gap: 6 },
+  control: {
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: SIZES.inputRadius,
+    borderColor: palette.controlBorder,
+    backgroundColor: palette.insetSurface,
+  },
+  focusedControl: { borderColor: palette.accent },
+  invalidControl: { borderColor: palette.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: SPACING.row,
+    fontSize: 16,
+    color: palette.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import { layoutStyles, SIZES, useToneColors, type Tone } from '@/theme';
+
+interface IconButtonProps {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => unknown;
+  tone?: Tone;
+  isTinted?: boolean;
+}
+
+export function IconButton({
+  label,
+  icon: Icon,
+  onPress,
+  tone = 'accent',
+  isTinted = false,
+}: IconButtonProps) {
+  const { foreground, surface } = useToneColors(tone);
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        isTinted && { backgroundColor: surface },
+        pressed && layoutStyles.pressed,
+      ]}
+    >
+      <Icon size={22} color={foreground} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

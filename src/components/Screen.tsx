@@ -1,0 +1,54 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, layoutStyles, SPACING } from '@/theme';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { Stack } from './Stack';
+import { Toast } from './Toast';
+
+interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function Screen({ footer, children, ...headerProps }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(TabBarLayoutContext) !== undefined;
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.screen, safeAreaPadding]}>
+      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+        <ScreenHeader {...headerProps} />
+        <View style={styles.body}>
+          {children}
+          <Toast />
+        </View>
+        {footer ? (
+          <View style={styles.footer}>
+            <Stack gap="small" style={layoutStyles.contentColumn}>
+              {footer}
+            </Stack>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.header },
+  body: {
+    flex: 1,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.background,
+  },
+  footer: { paddingVertical: SPACING.row, borderTopWidth: 1, borderColor: palette.border },
+}));

@@ -1,0 +1,11 @@
+import { View, type ViewProps } from 'react-native';
+import { SPACING } from '@/theme';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  direction?: 'column' | 'row';
+}
+
+export function Stack({ gap = 'row', direction = 'column', style, ...viewProps }: StackProps) {
+  return <View {...viewProps} style={[{ gap: SPACING[gap], flexDirection: direction }, style]} />;
+}

@@ -1,0 +1,39 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { layoutStyles, SIZES, type Tone } from '@/theme';
+import { AppText } from './AppText';
+
+interface TextButtonProps {
+  label: string;
+  accessibilityLabel?: string;
+  onPress: () => unknown;
+  tone?: Tone;
+}
+
+export function TextButton({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  tone = 'accent',
+}: TextButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.button, pressed && layoutStyles.pressed]}
+    >
+      <AppText variant="label" tone={tone}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,62 @@
+import { Pressable, View } from 'react-native';
+import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES } from '@/theme';
+import { AppText } from './AppText';
+
+interface UnderlineTabsProps<Value> {
+  tabs: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function UnderlineTabs<Value extends string>({
+  tabs,
+  value,
+  onChange,
+}: UnderlineTabsProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View role="tablist" style={[layoutStyles.contentColumn, styles.tabList]}>
+        {tabs.map((tab) => {
+          const isSelected = tab.value === value;
+          return (
+            <Pressable
+              key={tab.value}
+              role="tab"
+              aria-label={tab.label}
+              aria-selected={isSelected}
+              onPress={() => onChange(tab.value)}
+              style={({ pressed }) => [
+                styles.tab,
+                isSelected && styles.selectedTab,
+                pressed && layoutStyles.pressed,
+              ]}
+            >
+              <AppText
+                variant="label"
+                tone={isSelected ? 'default' : 'secondary'}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {tab.label}
+              </AppText>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  bar: { borderBottomWidth: 1, borderColor: palette.border, backgroundColor: palette.header },
+  tabList: { flexDirection: 'row' },
+  tab: {
+    flex: 1,
+    minHeight: SIZES.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  selectedTab: { borderColor: palette.accent },
+}));

@@ -1,0 +1,59 @@
+import { unparse } from 'papaparse';
+import { findBadge, findRequirement } from '@/catalogue';
+import type { ScoutRecords, Troop } from '../records/troop';
+import { excludeDeleted } from '../records/versions';
+import { getFullRoster } from '../scouts/roster';
+import { compareStrings } from '../text';
+
+export const COMPLETION_CSV_COLUMNS = [
+  'scout_id',
+  'first_name',
+  'last_name',
+  'item_type',
+  'item_id',
+  'item_name',
+  'date',
+] as const;
+
+/** Without it, Excel does not decode the file as UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** A spreadsheet evaluates a cell that matches this pattern, unless an apostrophe precedes it. */
+export const FORMULA_PREFIX_PATTERN = /^[=+\-@\t\r]/;
+
+function listCsvRows({ scout, requirementCompletions, badgesEarned }: ScoutRecords): string[][] {
+  const requirements = excludeDeleted(requirementCompletions).map(
+    ({ requirementId: id, completedOn: date }) => ({
+      type: 'requirement',
+      id,
+      name: findRequirement(id)?.label,
+      date,
+    }),
+  );
+  const badges = excludeDeleted(badgesEarned).map(({ badgeId: id, earnedOn: date }) => ({
+    type: 'badge',
+    id,
+    name: findBadge(id)?.name,
+    date,
+  }));
+  return [...requirements, ...badges]
+    .sort(
+      (first, second) =>
+        compareStrings(first.date, second.date) || compareStrings(first.id, second.id),
+    )
+    .map(({ type, id, name, date }) => [
+      scout.id,
+      scout.firstName,
+      scout.lastName ?? '',
+      type,
+      id,
+      name ?? id,
+      date,
+    ]);
+}
+
+/** One row per completion, including hidden completions and those of archived scouts. */
+export function createCompletionCsv(troop: Troop): string {
+  const rows = [[...COMPLETION_CSV_COLUMNS], ...getFullRoster(troop).flatMap(listCsvRows)];
+  return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PREFIX_PATTERN });
+}

@@ -1,0 +1,30 @@
+import { useCallback } from 'react';
+import { useServices, useTroopStore } from '@/context/contexts';
+import type { WritePlan } from '@/domain/records/types';
+import type { Planner } from '@/store/troopStore';
+import { useAsyncAction, type AsyncActionOptions } from './useAsyncAction';
+import { useFeedback } from './useFeedback';
+
+/**
+ * Commits a user's write with haptic feedback. With `getToastMessage` it also shows a toast that
+ * offers Undo. `commitPlan` resolves to null when the write failed or was a repeated tap.
+ */
+export function useCommit({ isSingleUse }: Pick<AsyncActionOptions, 'isSingleUse'> = {}) {
+  const troopStore = useTroopStore();
+  const { playConfirmHaptic } = useServices();
+  const { showToast } = useFeedback();
+  const { runAction, isBusy } = useAsyncAction({ isSingleUse, failureKey: 'saveFailure' });
+
+  const commitPlan = useCallback(
+    <Plan extends WritePlan>(createPlan: Planner<Plan>, getToastMessage?: (plan: Plan) => string) =>
+      runAction(async () => {
+        const plan = await troopStore.getState().commitPlan(createPlan);
+        playConfirmHaptic();
+        if (getToastMessage) showToast({ message: getToastMessage(plan), undoablePlan: plan });
+        return plan;
+      }),
+    [playConfirmHaptic, runAction, showToast, troopStore],
+  );
+
+  return { commitPlan, isSaving: isBusy };
+}

@@ -1,0 +1,41 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { t } from '@/i18n';
+import { useFeedback } from './useFeedback';
+
+/**
+ * Asks for confirmation before a screen with `hasUnsavedChanges` is removed. A multi-step flow passes
+ * `goToPreviousStep` after its first step, and the back action then calls it instead.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean, goToPreviousStep?: () => void) {
+  const navigation = useNavigation();
+  const { showDialog } = useFeedback();
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges || goToPreviousStep !== undefined, ({ data }) => {
+    if (isDisabledRef.current) return navigation.dispatch(data.action);
+    if (goToPreviousStep) return goToPreviousStep();
+    void showDialog({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    }).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+
+  /** Call after a save, before navigating away. */
+  function disableGuard() {
+    isDisabledRef.current = true;
+  }
+
+  /** Leaves the screen without confirmation. */
+  function closeScreen() {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  return { disableGuard, closeScreen };
+}

@@ -1,0 +1,6 @@
+import { useFeedbackStore } from '@/context/contexts';
+
+export function useFeedback() {
+  const { showToast, showDialog } = useFeedbackStore().getState();
+  return { showToast, showDialog };
+}

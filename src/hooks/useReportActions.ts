@@ -1,0 +1,53 @@
+import { useServices, useToday, useTroopStore } from '@/context/contexts';
+import { renderReportHtml } from '@/domain/reports/renderReportHtml';
+import { renderReportText } from '@/domain/reports/renderReportText';
+import type { Report, ReportMetadata } from '@/domain/reports/report';
+import { t } from '@/i18n';
+import { formatDate, joinDetails } from '@/i18n/formatters';
+import { useAsyncAction } from './useAsyncAction';
+import { useFeedback } from './useFeedback';
+
+/** Emails or prints the report that `buildReport` returns. It is called only on a tap. */
+export function useReportActions(buildReport: () => Report) {
+  const { mail, printer } = useServices();
+  const troopStore = useTroopStore();
+  const today = useToday();
+  const { showDialog } = useFeedback();
+  const { runAction, isBusy } = useAsyncAction();
+
+  function getMetadata(): ReportMetadata {
+    return {
+      troopName: troopStore.getState().settings.troopName,
+      date: formatDate(today),
+      footer: t('reports.footer'),
+    };
+  }
+
+  async function openComposer() {
+    const report = buildReport();
+    const metadata = getMetadata();
+    const draft = {
+      subject: joinDetails(
+        metadata.troopName,
+        report.subject ?? joinDetails(report.title, metadata.date),
+      ),
+      text: renderReportText(report, metadata),
+      html: renderReportHtml(report, metadata),
+    };
+    if (await mail.hasAccount()) return mail.composeDraft(draft);
+
+    const isShareConfirmed = await showDialog({
+      title: t('reports.noMailAccount.title'),
+      message: t('reports.noMailAccount.message'),
+      confirmLabel: t('reports.noMailAccount.confirm'),
+    });
+    if (isShareConfirmed) await mail.shareDraft(draft);
+  }
+
+  return {
+    isBusy,
+    emailReport: () => runAction(openComposer),
+    printReport: () =>
+      runAction(() => printer.printHtml(renderReportHtml(buildReport(), getMetadata()))),
+  };
+}

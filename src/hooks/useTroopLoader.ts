@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+import { NewerDatabaseError } from '@/database/database';
+import type { Services } from '@/services/services';
+import { loadTroopStore, type TroopStore } from '@/store/troopStore';
+
+type LoadState =
+  | { status: 'loading' }
+  | { status: 'loaded'; troopStore: TroopStore }
+  | { status: 'failed'; reason: 'databaseFailure' | 'newerDatabase' };
+
+async function openTroopStore(services: Services): Promise<TroopStore> {
+  const connection = await services.openDatabase();
+  try {
+    return await loadTroopStore(connection, services);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
+export function useTroopLoader(services: Services) {
+  const [loadState, setLoadState] = useState<LoadState>({ status: 'loading' });
+  const isLoading = loadState.status === 'loading';
+
+  useEffect(() => {
+    if (!isLoading) return;
+    openTroopStore(services).then(
+      (troopStore) => setLoadState({ status: 'loaded', troopStore }),
+      (error: unknown) => {
+        services.logError(error);
+        const reason = error instanceof NewerDatabaseError ? 'newerDatabase' : 'databaseFailure';
+        setLoadState({ status: 'failed', reason });
+      },
+    );
+  }, [isLoading, services]);
+
+  return { loadState, retryLoad: () => setLoadState({ status: 'loading' }) };
+}

@@ -1,0 +1,20 @@
+export const badges = {
+  title: 'Badges',
+  required: 'Required',
+  elective: 'Elective',
+  search: 'Search {{count}} badges',
+  alternatives: 'Or {{names}}',
+  formerName: 'Formerly {{name}}',
+  discontinued: 'Discontinued',
+  noMatchTitle: 'No badges match',
+  noMatchMessage: 'Check the spelling, or try part of the name.',
+  showAll: 'Show all badges',
+  holders: {
+    title: 'Merit badge',
+    eagleRequired: 'Eagle-required',
+    earnedBy: 'Earned by',
+    emptyTitle: 'No one has this badge yet',
+    emptyMessage: 'When scouts finish it together, assign it to all of them at once.',
+    assign: 'Assign to scouts',
+  },
+} as const;

@@ -1,0 +1,61 @@
+export const scoutDetail = {
+  title: 'Scout',
+  patrol: '{{patrol}} patrol',
+  currentRank: 'Current rank',
+  nextRank: 'Next rank',
+  allRanksEarned: 'All earned',
+  addBadge: 'Add badge',
+  report: 'Report',
+  joined: 'Joined {{date}}',
+  memberId: 'Member ID {{memberId}}',
+  handbookNotice: 'Requirements are summarized here. The handbook’s wording governs.',
+  about: 'About',
+  tabs: { ranks: 'Ranks', badges: 'Badges' },
+  ranks: {
+    openCount: '{{count}} left',
+    earnedOn: 'Earned {{date}}',
+    locked: 'After {{rank}}',
+    backfill: 'Rank already earned',
+    changeBackfillDate: 'Change rank date',
+  },
+  badges: {
+    required: 'Eagle-required',
+    electives: 'Electives',
+    earnedCount: '{{count}} earned',
+    earnOne: 'Earn one of these',
+    earnAll: 'Earn all of these',
+    earned: 'Earned',
+    notEarned: 'Not earned yet',
+    status: {
+      earned: '{{date}}',
+      required: 'complete?',
+      satisfied: 'optional now',
+      elective: 'not earned',
+    },
+  },
+  completion: {
+    meritBadge: 'Merit badge',
+    dateLabel: { requirement: 'Completed on', badge: 'Earned on' },
+    reset: 'Reset to incomplete',
+    resetDone: '{{item}} reset',
+    saved: '{{item}} saved',
+    rankEarned: '{{name}} earned {{rank}}',
+    rankDropTitle: '{{name}} will no longer hold {{rank}}',
+    rankDropMessage:
+      'Resetting {{item}} changes the current rank to {{rank}}. Other sign-offs are kept, and show again once this one is complete.',
+    rankDropConfirm: 'Reset',
+  },
+  backfill: {
+    title: '{{rank}} already earned',
+    changeTitle: 'Change the date of {{rank}}',
+    date: 'Date earned',
+    message:
+      'Completes every open requirement through {{rank}} on this date. Sign-offs already here keep their dates.',
+    changeMessage:
+      'Moves the requirements that were filled in with this rank. Sign-offs entered one by one keep their dates.',
+    laterTitle: '{{rank}} will be dated {{date}}',
+    laterMessage:
+      'A rank takes the date of its latest sign-off. Change that sign-off to use an earlier date.',
+    done: '{{rank}} saved',
+  },
+} as const;

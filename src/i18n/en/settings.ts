@@ -1,0 +1,25 @@
+export const settings = {
+  title: 'Settings',
+  troopName: {
+    label: 'Troop name',
+    notSet: 'Not set',
+    placeholder: 'Troop 214',
+    hint: 'Shown on the Troop tab and at the top of reports.',
+  },
+  theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+  dataSection: 'Your records',
+  exportCsv: {
+    title: 'Export CSV',
+    never: 'Every completion, for a spreadsheet',
+    last: 'Last exported {{date}}',
+  },
+  deleteAll: {
+    action: 'Delete all data',
+    description: 'Erases this phone only',
+    title: 'Delete all data?',
+    message:
+      'Every scout, sign-off and setting on this phone will be erased. This can’t be undone. Other phones keep their records.',
+    confirm: 'Delete everything',
+    done: 'All data deleted',
+  },
+} as const;

@@ -1,0 +1,21 @@
+import { printAsync } from 'expo-print';
+
+export interface Printer {
+  /** Opens the system print dialog, which can save a PDF. It also resolves when the user cancels. */
+  printHtml: (html: string) => Promise<void>;
+}
+
+/** iOS rejects with this code when the user closes the dialog without printing. */
+const CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
+
+export const devicePrinter: Printer = {
+  async printHtml(html) {
+    try {
+      await printAsync({ html });
+    } catch (error) {
+      const isCancellation =
+        error instanceof Error && 'code' in error && error.code === CANCELLATION_CODE;
+      if (!isCancellation) throw error;
+    }
+  },
+};

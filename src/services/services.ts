@@ -1,0 +1,22 @@
+import type { ComponentType } from 'react';
+import type { SqlConnection } from '@/database/connection';
+import type { DatePickerProps } from './DeviceDatePicker';
+import type { FileService } from './files';
+import type { MailService } from './mail';
+import type { Printer } from './printer';
+
+/** Everything that the app needs from the device. Each entry point supplies an implementation. */
+export interface Services {
+  openDatabase: () => Promise<SqlConnection>;
+  getNow: () => Date;
+  createId: () => string;
+  /** Records an error that the app handled and reported to the user. */
+  logError: (error: unknown) => void;
+  playConfirmHaptic: () => void;
+  /** Intercepts Android's back button until the returned function is called. */
+  interceptBackButton: (onPress: () => void) => () => void;
+  DatePicker: ComponentType<DatePickerProps>;
+  files: FileService;
+  mail: MailService;
+  printer: Printer;
+}

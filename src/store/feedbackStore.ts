@@ -1,0 +1,54 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { WritePlan } from '@/domain/records/types';
+
+export interface ToastContent {
+  message: string;
+  /** The committed plan that the toast offers to undo. */
+  undoablePlan?: WritePlan;
+}
+
+export interface DialogContent {
+  title: string;
+  message: string;
+  /** Without it, the dialog has only an OK button. */
+  confirmLabel?: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface FeedbackState {
+  toast: ToastContent | null;
+  dialog: (DialogContent & { resolve: (isConfirmed: boolean) => void }) | null;
+  openSheetCount: number;
+  showToast: (toast: ToastContent) => void;
+  hideToast: () => void;
+  /** Resolves to true when the user confirms. */
+  showDialog: (dialog: DialogContent) => Promise<boolean>;
+  closeDialog: (isConfirmed: boolean) => void;
+  /** Counts a sheet as open until the returned function is called. */
+  registerSheet: () => () => void;
+}
+
+export type FeedbackStore = StoreApi<FeedbackState>;
+
+export function createFeedbackStore(): FeedbackStore {
+  return createStore<FeedbackState>((set, get) => ({
+    toast: null,
+    dialog: null,
+    openSheetCount: 0,
+    showToast: (toast) => set({ toast }),
+    hideToast: () => set({ toast: null }),
+    showDialog(dialog) {
+      get().dialog?.resolve(false);
+      return new Promise((resolve) => set({ dialog: { ...dialog, resolve } }));
+    },
+    closeDialog(isConfirmed) {
+      get().dialog?.resolve(isConfirmed);
+      set({ dialog: null });
+    },
+    registerSheet() {
+      set({ openSheetCount: get().openSheetCount + 1 });
+      return () => set({ openSheetCount: get().openSheetCount - 1 });
+    },
+  }));
+}
