@@ -1,0 +1,51 @@
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from '@/components/OverlayHost';
+import { ServicesContext, useServices } from '@/context/contexts';
+import { StoreProviders } from '@/context/StoreProviders';
+import { ThemeProvider } from '@/context/ThemeProvider';
+import { useTroopLoader } from '@/hooks/useTroopLoader';
+import { i18n } from '@/i18n';
+import { AppNavigation } from '@/navigation/AppNavigation';
+import { FailureScreen, LoadingScreen } from '@/screens/startup/StartupScreens';
+import type { Services } from '@/services/services';
+
+export function App({ services }: { services: Services }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <ServicesContext value={services}>
+            {/* The stored theme preference is unknown until the database opens. */}
+            <ThemeProvider preference="system">
+              <AppContent />
+            </ThemeProvider>
+          </ServicesContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function AppContent() {
+  const services = useServices();
+  const { loadState, retryLoad } = useTroopLoader(services);
+  if (loadState.status === 'loading') return <LoadingScreen />;
+  if (loadState.status === 'failed')
+    return <FailureScreen reason={loadState.reason} onRetry={retryLoad} />;
+  return (
+    <StoreProviders troopStore={loadState.troopStore}>
+      <ErrorBoundary FallbackComponent={RenderFailure} onError={services.logError}>
+        <OverlayHost>
+          <AppNavigation />
+        </OverlayHost>
+      </ErrorBoundary>
+    </StoreProviders>
+  );
+}
+
+function RenderFailure({ resetErrorBoundary }: FallbackProps) {
+  return <FailureScreen reason="renderFailure" onRetry={resetErrorBoundary} />;
+}

@@ -1,0 +1,93 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Award from 'lucide-react-native/icons/award';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FileText from 'lucide-react-native/icons/file-text';
+import Settings from 'lucide-react-native/icons/settings';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, usePalette } from '@/theme';
+
+const TABS = [
+  { name: 'TroopTab', Icon: ChartColumn },
+  { name: 'ScoutsTab', Icon: UsersRound },
+  { name: 'BadgesTab', Icon: Award },
+  { name: 'ReportsTab', Icon: FileText },
+  { name: 'SettingsTab', Icon: Settings },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+
+  function selectTab(name: string) {
+    // A focused stack listens for tabPress and pops to its first screen.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" testID="tab-bar" style={styles.tabList}>
+        {TABS.map(({ name, Icon }) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          const label = t(`common.tabs.${name}`);
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => selectTab(name)}
+              style={({ pressed }) => [
+                styles.tab,
+                isSelected && styles.selectedTab,
+                pressed && layoutStyles.pressed,
+              ]}
+            >
+              <Icon
+                size={22}
+                strokeWidth={1.8}
+                color={isSelected ? palette.accent : palette.secondaryText}
+              />
+              <AppText
+                variant="smallLabel"
+                tone={isSelected ? 'accent' : 'secondary'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                style={styles.label}
+              >
+                {label}
+              </AppText>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  bar: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.header },
+  tabList: {
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    marginTop: -1,
+  },
+  tab: {
+    flex: 1,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderTopWidth: 2,
+    borderColor: 'transparent',
+  },
+  selectedTab: { borderColor: palette.accent },
+  label: { fontSize: 12 },
+}));

@@ -1,0 +1,48 @@
+import { BadgeCatalogueScreen } from '@/screens/badges/BadgeCatalogueScreen';
+import { BadgeHoldersScreen } from '@/screens/badges/BadgeHoldersScreen';
+import { BadgePickerScreen } from '@/screens/badges/BadgePickerScreen';
+import { BulkBadgeScreen } from '@/screens/bulk/BulkBadgeScreen';
+import { GroupAdvancementScreen } from '@/screens/bulk/GroupAdvancementScreen';
+import { HiddenCompletionsScreen } from '@/screens/bulk/HiddenCompletionsScreen';
+import { CommitteeReportScreen } from '@/screens/reports/CommitteeReportScreen';
+import { GroupEmailScreen } from '@/screens/reports/GroupEmailScreen';
+import { GroupReportScreen } from '@/screens/reports/GroupReportScreen';
+import { IndividualReportScreen } from '@/screens/reports/IndividualReportScreen';
+import { ReportMenuScreen } from '@/screens/reports/ReportMenuScreen';
+import { ReportScoutListScreen } from '@/screens/reports/ReportScoutListScreen';
+import { ScoutDetailScreen } from '@/screens/scoutDetail/ScoutDetailScreen';
+import { ArchivedScoutsScreen } from '@/screens/scouts/ArchivedScoutsScreen';
+import { ScoutFormScreen } from '@/screens/scouts/ScoutFormScreen';
+import { ScoutListScreen } from '@/screens/scouts/ScoutListScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TroopNameScreen } from '@/screens/settings/TroopNameScreen';
+import { FilteredScoutListScreen } from '@/screens/troop/FilteredScoutListScreen';
+import { TroopOverviewScreen } from '@/screens/troop/TroopOverviewScreen';
+
+/** Screens shown above the tab bar. Route parameters are inferred from each screen's props. */
+export const TAB_SCREENS = {
+  TroopOverview: TroopOverviewScreen,
+  FilteredScoutList: FilteredScoutListScreen,
+  ScoutList: ScoutListScreen,
+  ArchivedScouts: ArchivedScoutsScreen,
+  ScoutDetail: ScoutDetailScreen,
+  BadgeCatalogue: BadgeCatalogueScreen,
+  BadgeHolders: BadgeHoldersScreen,
+  ReportMenu: ReportMenuScreen,
+  ReportScoutList: ReportScoutListScreen,
+  IndividualReport: IndividualReportScreen,
+  GroupReport: GroupReportScreen,
+  CommitteeReport: CommitteeReportScreen,
+  Settings: SettingsScreen,
+};
+
+/** Forms and multi-step flows, which cover the tab bar. */
+export const FLOW_SCREENS = {
+  ScoutForm: ScoutFormScreen,
+  BadgePicker: BadgePickerScreen,
+  BulkBadge: BulkBadgeScreen,
+  GroupAdvancement: GroupAdvancementScreen,
+  HiddenCompletions: HiddenCompletionsScreen,
+  GroupEmail: GroupEmailScreen,
+  TroopName: TroopNameScreen,
+};

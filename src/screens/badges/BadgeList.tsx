@@ -1,0 +1,85 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MeritBadge } from '@/catalogue';
+import { BadgeMedallion } from '@/components/BadgeMedallion';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { PanelList } from '@/components/PanelList';
+import { SearchField } from '@/components/SearchField';
+import { UnderlineTabs } from '@/components/UnderlineTabs';
+import { ACTIVE_BADGES, searchBadges } from '@/domain/advancement/badgeSearch';
+import type { Tone } from '@/theme';
+import { formatBadgeDetail } from './formatBadgeDetail';
+
+const CATEGORIES = ['required', 'elective'] as const;
+type Category = (typeof CATEGORIES)[number];
+
+interface BadgeListProps {
+  getAppearance: (badge: MeritBadge) => { value?: string; tone?: Tone };
+  onSelect: (badge: MeritBadge) => void;
+}
+
+/** The searchable catalogue. A search covers both categories, with the selected one first. */
+export function BadgeList({ getAppearance, onSelect }: BadgeListProps) {
+  const { t } = useTranslation();
+  const [selectedCategory, setSelectedCategory] = useState<Category>('required');
+  const [query, setQuery] = useState('');
+
+  const isSearching = query.trim() !== '';
+  const matchingBadges = searchBadges(query);
+  const categories = isSearching
+    ? [...new Set([selectedCategory, ...CATEGORIES])]
+    : [selectedCategory];
+  const sections = categories.map((category) => ({
+    key: category,
+    title: isSearching ? t(`badges.${category}`) : undefined,
+    data: matchingBadges.filter((badge) => badge.required === (category === 'required')),
+  }));
+
+  function renderBadgeRow(badge: MeritBadge) {
+    const { value, tone } = getAppearance(badge);
+    return (
+      <ListRow
+        title={badge.name}
+        detail={formatBadgeDetail(badge)}
+        value={value}
+        leading={<BadgeMedallion badgeId={badge.id} tone={tone} />}
+        onPress={() => onSelect(badge)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <UnderlineTabs
+        tabs={CATEGORIES.map((value) => ({ value, label: t(`badges.${value}`) }))}
+        value={selectedCategory}
+        onChange={setSelectedCategory}
+      />
+      <PanelList
+        key={selectedCategory}
+        sections={sections}
+        getRowKey={(badge) => badge.id}
+        renderRow={renderBadgeRow}
+        header={
+          <SearchField
+            label={t('badges.search', { count: ACTIVE_BADGES.length })}
+            query={query}
+            onChange={setQuery}
+          />
+        }
+        emptyState={
+          <EmptyState
+            icon={SearchX}
+            title={t('badges.noMatchTitle')}
+            message={t('badges.noMatchMessage')}
+          >
+            <Button label={t('badges.showAll')} onPress={() => setQuery('')} />
+          </EmptyState>
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MeritBadge } from '@/catalogue';
+import { TONE_BY_BADGE_STATUS } from '@/components/BadgeMedallion';
+import { CompletionSheet } from '@/components/CompletionSheet';
+import { MissingScoutScreen } from '@/components/MissingScoutScreen';
+import { Screen } from '@/components/Screen';
+import { getBadgeProgress, getBadgeStatus } from '@/domain/advancement/badgeProgress';
+import { useScoutRecords } from '@/hooks/useTroop';
+import { formatDate } from '@/i18n/formatters';
+import { BadgeList } from './BadgeList';
+
+export function BadgePickerScreen({ route }: StaticScreenProps<{ scoutId: string }>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const records = useScoutRecords(route.params.scoutId);
+  const [selectedBadge, setSelectedBadge] = useState<MeritBadge | null>(null);
+  if (!records) return <MissingScoutScreen title={t('scoutDetail.addBadge')} />;
+  const progress = getBadgeProgress(records);
+
+  function getAppearance(badge: MeritBadge) {
+    const award = progress.awardByBadgeId.get(badge.id);
+    return {
+      tone: TONE_BY_BADGE_STATUS[getBadgeStatus(progress, badge)],
+      value: award && formatDate(award.earnedOn),
+    };
+  }
+
+  return (
+    <Screen title={t('scoutDetail.addBadge')}>
+      <BadgeList getAppearance={getAppearance} onSelect={setSelectedBadge} />
+      {selectedBadge && (
+        <CompletionSheet
+          key={selectedBadge.id}
+          records={records}
+          item={{ type: 'badge', id: selectedBadge.id }}
+          onClose={() => setSelectedBadge(null)}
+          onCommitted={() => navigation.goBack()}
+        />
+      )}
+    </Screen>
+  );
+}

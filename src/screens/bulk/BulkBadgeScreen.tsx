@@ -1,0 +1,17 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { createBadgeTarget } from './bulkTarget';
+import { ConfirmStep } from './ConfirmStep';
+import { ScoutsStep } from './ScoutsStep';
+import { useBulkFlow } from './useBulkFlow';
+
+export function BulkBadgeScreen({ route }: StaticScreenProps<{ badgeId: string }>) {
+  const { t } = useTranslation();
+  const flow = useBulkFlow({
+    title: t('bulk.badgeTitle'),
+    steps: ['scouts', 'confirm'],
+    initialStep: 'scouts',
+  });
+  const Step = flow.step === 'scouts' ? ScoutsStep : ConfirmStep;
+  return <Step flow={flow} target={createBadgeTarget(route.params.badgeId)} />;
+}

@@ -1,0 +1,95 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { DateField } from '@/components/DateField';
+import { ListRow } from '@/components/ListRow';
+import { PanelList } from '@/components/PanelList';
+import { StatGrid } from '@/components/StatGrid';
+import { StepScreen } from '@/components/StepScreen';
+import { useToday } from '@/context/contexts';
+import { countBulkCompletions, planBulkCompletion } from '@/domain/advancement/bulkCompletions';
+import { getScoutRecords } from '@/domain/records/troop';
+import { getFullName } from '@/domain/scouts/names';
+import { useCommit } from '@/hooks/useCommit';
+import { useActiveRoster } from '@/hooks/useTroop';
+import { formatNumber } from '@/i18n/formatters';
+import { formatGroupDateError, formatScoutNames } from '@/i18n/rosterFormatters';
+import { getScoutOption, willAddHiddenCompletion, type BulkTarget } from './bulkTarget';
+import type { BulkFlow } from './useBulkFlow';
+
+export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarget }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const roster = useActiveRoster();
+  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  // The records at opening, so that the summary does not change while the screen closes.
+  const [scouts] = useState(() =>
+    roster.filter(({ scout }) => flow.selection.getState().selectedIds.has(scout.id)),
+  );
+
+  const counts = countBulkCompletions(scouts, target.items);
+  const hiddenScouts = scouts.filter((records) => willAddHiddenCompletion(records, target));
+  const dateErrorMessage = formatGroupDateError(flow.date, today, scouts);
+
+  async function saveCompletions() {
+    if (dateErrorMessage) return;
+    const plan = await commitPlan(
+      (troop, { now }) => {
+        const latestScouts = scouts.map(({ scout }) => getScoutRecords(troop, scout.id));
+        return planBulkCompletion(latestScouts, target.items, flow.date, now);
+      },
+      ({ addedCount, skippedCount }) => t('bulk.result', { addedCount, skippedCount }),
+    );
+    if (plan) flow.closeScreen();
+  }
+
+  return (
+    <StepScreen
+      header={flow.header}
+      footer={
+        <Button
+          variant="primary"
+          icon={Check}
+          label={t('bulk.confirm')}
+          isBusy={isSaving}
+          onPress={saveCompletions}
+        />
+      }
+    >
+      <PanelList
+        header={
+          <>
+            <Callout title={target.title} />
+            <DateField
+              label={t('scoutDetail.completion.dateLabel.requirement')}
+              value={flow.date}
+              onChange={flow.setDate}
+              errorMessage={dateErrorMessage}
+            />
+            <StatGrid
+              stats={[
+                { label: t('bulk.scoutCount'), value: formatNumber(scouts.length) },
+                { label: t('bulk.addedCount'), value: formatNumber(counts.addedCount) },
+                { label: t('bulk.skippedCount'), value: formatNumber(counts.skippedCount) },
+              ]}
+            />
+            {hiddenScouts.length > 0 && (
+              <Callout
+                tone="warning"
+                title={t('bulk.hiddenTitle', { names: formatScoutNames(hiddenScouts) })}
+                message={t('bulk.hiddenMessage', { rank: target.prerequisiteRankTitle })}
+              />
+            )}
+          </>
+        }
+        sections={[{ key: 'scouts', title: t('bulk.selectedScouts'), data: scouts }]}
+        getRowKey={({ scout }) => scout.id}
+        renderRow={(records) => (
+          <ListRow title={getFullName(records.scout)} {...getScoutOption(records, target)} />
+        )}
+      />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { ScoutPicker } from '@/components/ScoutPicker';
+import { StepScreen } from '@/components/StepScreen';
+import { listHiddenCompletions } from '@/domain/advancement/bulkCompletions';
+import { useActiveRoster } from '@/hooks/useTroop';
+import { getScoutOption, type BulkTarget } from './bulkTarget';
+import type { BulkFlow } from './useBulkFlow';
+
+export function ScoutsStep({ flow, target }: { flow: BulkFlow; target: BulkTarget }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const roster = useActiveRoster();
+  const hasSelection = useStore(flow.selection, (state) => state.selectedIds.size > 0);
+  const hiddenCount = listHiddenCompletions(roster, target.items).length;
+  return (
+    <StepScreen
+      header={flow.header}
+      footer={
+        <Button
+          variant="primary"
+          label={t('bulk.nextDate')}
+          isDisabled={!hasSelection}
+          onPress={flow.goToNextStep}
+        />
+      }
+    >
+      <ScoutPicker
+        roster={roster}
+        selection={flow.selection}
+        getOption={(records) => getScoutOption(records, target)}
+        header={
+          <>
+            <Callout title={target.title} message={target.prompt} />
+            {hiddenCount > 0 && (
+              <Button
+                icon={EyeOff}
+                label={t('bulk.hiddenCompletions.action', { count: hiddenCount })}
+                onPress={() => navigation.navigate('HiddenCompletions', { items: target.items })}
+              />
+            )}
+          </>
+        }
+      />
+    </StepScreen>
+  );
+}

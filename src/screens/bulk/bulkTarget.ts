@@ -1,0 +1,78 @@
+import {
+  findPreviousRank,
+  getBadge,
+  getRequirement,
+  type Rank,
+  type Requirement,
+} from '@/catalogue';
+import type { ScoutOption } from '@/components/ScoutPicker';
+import { isItemHidden, listIncompleteItems } from '@/domain/advancement/bulkCompletions';
+import { getCompletionDate, type AdvancementItem } from '@/domain/advancement/completions';
+import { getRankProgress } from '@/domain/advancement/rankProgress';
+import { getLaterDate } from '@/domain/dates';
+import type { ScoutRecords } from '@/domain/records/troop';
+import { t } from '@/i18n';
+import { formatCurrentRank, formatDate, joinDetails } from '@/i18n/formatters';
+
+/** The items that a bulk flow completes, with their display text. */
+export interface BulkTarget {
+  items: readonly AdvancementItem[];
+  title: string;
+  prompt: string;
+  /** The rank that a scout must hold for a completion of `items` to be displayed; empty for none. */
+  prerequisiteRankTitle: string;
+}
+
+export function createBadgeTarget(badgeId: string): BulkTarget {
+  return {
+    items: [{ type: 'badge', id: badgeId }],
+    title: getBadge(badgeId).name,
+    prompt: t('bulk.prompt.badge'),
+    prerequisiteRankTitle: '',
+  };
+}
+
+export function createRequirementTarget(
+  rank: Rank,
+  requirements: readonly Requirement[],
+): BulkTarget {
+  return {
+    items: requirements.map(({ id }) => ({ type: 'requirement', id })),
+    title: `${rank.title} ${requirements.map(({ number }) => number).join(', ')}`,
+    prompt: t('bulk.prompt.requirement', {
+      count: requirements.length,
+      label: requirements[0]?.label ?? '',
+    }),
+    prerequisiteRankTitle: findPreviousRank(rank.code)?.title ?? '',
+  };
+}
+
+/** True when the flow would add a completion that stays hidden for this scout. */
+export function willAddHiddenCompletion(records: ScoutRecords, { items }: BulkTarget): boolean {
+  return listIncompleteItems(records, items).some((item) => isItemHidden(records, item));
+}
+
+export function getScoutOption(records: ScoutRecords, target: BulkTarget): ScoutOption {
+  const { items, prerequisiteRankTitle } = target;
+  const dates = items.flatMap((item) => getCompletionDate(records, item) ?? []);
+  if (dates.length === items.length) {
+    return {
+      isDisabled: true,
+      detail: t('bulk.holdsAll', {
+        count: items.length,
+        date: formatDate(dates.reduce(getLaterDate)),
+      }),
+    };
+  }
+  const completedNumbers = items
+    .filter((item) => getCompletionDate(records, item) !== null)
+    .map(({ id }) => getRequirement(id).number);
+  return {
+    detail: joinDetails(
+      formatCurrentRank(getRankProgress(records).currentRank),
+      completedNumbers.length > 0 && t('bulk.holdsSome', { numbers: completedNumbers.join(', ') }),
+      willAddHiddenCompletion(records, target) &&
+        t('bulk.hiddenUntil', { rank: prerequisiteRankTitle }),
+    ),
+  };
+}

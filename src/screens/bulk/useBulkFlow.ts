@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useToday } from '@/context/contexts';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { createSelectionStore } from '@/store/selectionStore';
+
+interface BulkFlowOptions<Step> {
+  title: string;
+  steps: readonly Step[];
+  initialStep: Step;
+  initialScoutIds?: readonly string[];
+}
+
+/** Holds the state that outlives a step. The back action moves one step back until `initialStep`. */
+export function useBulkFlow<Step extends string>({
+  title,
+  steps,
+  initialStep,
+  initialScoutIds,
+}: BulkFlowOptions<Step>) {
+  const initialStepIndex = steps.indexOf(initialStep);
+  const [stepIndex, setStepIndex] = useState(initialStepIndex);
+  const [date, setDate] = useState(useToday());
+  const [selection] = useState(() => createSelectionStore(initialScoutIds));
+  const hasEditedSelection = useStore(
+    selection,
+    (state) => state !== selection.getInitialState() && state.selectedIds.size > 0,
+  );
+  const { closeScreen } = useDiscardGuard(
+    hasEditedSelection,
+    stepIndex > initialStepIndex ? () => setStepIndex(stepIndex - 1) : undefined,
+  );
+  return {
+    step: steps[stepIndex],
+    header: { title, stepNumber: stepIndex + 1, stepCount: steps.length },
+    goToNextStep: () => setStepIndex(stepIndex + 1),
+    selection,
+    date,
+    setDate,
+    closeScreen,
+  };
+}
+
+export type BulkFlow = ReturnType<typeof useBulkFlow>;

@@ -1,0 +1,53 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { IconButton } from '@/components/IconButton';
+import { ScoutPicker } from '@/components/ScoutPicker';
+import { Screen } from '@/components/Screen';
+import { useReportActions } from '@/hooks/useReportActions';
+import { useRuleContext } from '@/hooks/useRuleContext';
+import { useActiveRoster } from '@/hooks/useTroop';
+import { buildGroupEmailReport } from '@/reports/groupEmailReport';
+import { createSelectionStore } from '@/store/selectionStore';
+
+export function GroupEmailScreen() {
+  const { t } = useTranslation();
+  const roster = useActiveRoster();
+  const ruleContext = useRuleContext();
+  const [selection] = useState(() => createSelectionStore());
+  const { selectedIds } = useStore(selection);
+  const scouts = roster.filter(({ scout }) => selectedIds.has(scout.id));
+  const { emailReport, printReport, isBusy } = useReportActions(() =>
+    buildGroupEmailReport(scouts, ruleContext),
+  );
+  return (
+    <Screen
+      title={t('reports.groupEmail.title')}
+      actions={
+        scouts.length > 0 && (
+          <IconButton label={t('reports.print')} icon={Printer} onPress={printReport} />
+        )
+      }
+      footer={
+        <Button
+          variant="primary"
+          icon={Mail}
+          label={t('reports.groupEmail.action', { count: scouts.length })}
+          isDisabled={scouts.length === 0}
+          isBusy={isBusy}
+          onPress={emailReport}
+        />
+      }
+    >
+      <ScoutPicker
+        roster={roster}
+        selection={selection}
+        header={<Callout message={t('reports.groupEmail.prompt')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BadgeMedallion } from '@/components/BadgeMedallion';
+import { ListRow } from '@/components/ListRow';
+import { NoBadges } from '@/components/NoBadges';
+import { NoScouts } from '@/components/NoScouts';
+import { PanelList } from '@/components/PanelList';
+import { ReportActions } from '@/components/ReportActions';
+import { Screen } from '@/components/Screen';
+import { UnderlineTabs } from '@/components/UnderlineTabs';
+import { useToday } from '@/context/contexts';
+import {
+  getFilterKey,
+  GROUP_DIMENSIONS,
+  listNonEmptyGroups,
+  type GroupDimension,
+  type ScoutGroup,
+} from '@/domain/reports/scoutGroups';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useActiveRoster } from '@/hooks/useTroop';
+import { formatFirstNames } from '@/i18n/rosterFormatters';
+import { buildGroupReport, formatFilter } from '@/reports/groupReport';
+
+export function GroupReportScreen() {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const roster = useActiveRoster();
+  const today = useToday();
+  const [dimension, setDimension] = useState<GroupDimension>('rank');
+
+  function renderGroupRow({ filter, scouts }: ScoutGroup) {
+    return (
+      <ListRow
+        title={formatFilter(filter)}
+        detail={formatFirstNames(scouts)}
+        value={t('common.scoutCount', { count: scouts.length })}
+        leading={filter.dimension === 'badge' && <BadgeMedallion badgeId={filter.value} />}
+        onPress={() => navigation.navigate('FilteredScoutList', { filter })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('reports.group.title')}
+      actions={<ReportActions buildReport={() => buildGroupReport(roster, dimension, today)} />}
+    >
+      <UnderlineTabs
+        tabs={GROUP_DIMENSIONS.map((value) => ({
+          value,
+          label: t(`troop.filters.dimensions.${value}`),
+        }))}
+        value={dimension}
+        onChange={setDimension}
+      />
+      <PanelList
+        key={dimension}
+        sections={[{ key: dimension, data: listNonEmptyGroups(roster, dimension, today) }]}
+        getRowKey={({ filter }) => getFilterKey(filter)}
+        renderRow={renderGroupRow}
+        emptyState={roster.length > 0 ? <NoBadges /> : <NoScouts />}
+      />
+    </Screen>
+  );
+}

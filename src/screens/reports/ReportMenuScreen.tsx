@@ -1,0 +1,57 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Mails from 'lucide-react-native/icons/mails';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '@/components/MenuRow';
+import { NoScouts } from '@/components/NoScouts';
+import { Panel } from '@/components/Panel';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Section } from '@/components/Section';
+import { getFullRoster } from '@/domain/scouts/roster';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useTroop } from '@/hooks/useTroop';
+
+/** Each `textKey` names a string group that has a `title` and a `description`. */
+const MENU_SECTIONS = [
+  {
+    titleKey: 'reports.progressSection',
+    entries: [
+      { routeName: 'ReportScoutList', icon: UserRound, textKey: 'reports.individual' },
+      { routeName: 'GroupReport', icon: UsersRound, textKey: 'reports.group' },
+      { routeName: 'CommitteeReport', icon: CalendarRange, textKey: 'reports.committee' },
+      { routeName: 'GroupEmail', icon: Mails, textKey: 'reports.groupEmail' },
+    ],
+  },
+] as const;
+
+export function ReportMenuScreen() {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const hasScouts = getFullRoster(useTroop()).length > 0;
+  return (
+    <Screen title={t('reports.title')} isTabRoot>
+      <ScrollBody>
+        {!hasScouts && <NoScouts />}
+        {hasScouts &&
+          MENU_SECTIONS.map(({ titleKey, entries }) => (
+            <Section key={titleKey} title={t(titleKey)}>
+              <Panel>
+                {entries.map(({ routeName, icon, textKey }) => (
+                  <MenuRow
+                    key={routeName}
+                    icon={icon}
+                    iconTone="accent"
+                    title={t(`${textKey}.title`)}
+                    detail={t(`${textKey}.description`)}
+                    onPress={() => navigation.navigate(routeName)}
+                  />
+                ))}
+              </Panel>
+            </Section>
+          ))}
+      </ScrollBody>
+    </Screen>
+  );
+}

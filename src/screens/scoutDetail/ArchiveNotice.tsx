@@ -1,0 +1,38 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import type { Scout } from '@/domain/records/types';
+import { getFullName } from '@/domain/scouts/names';
+import { planScoutArchival } from '@/domain/scouts/scoutChanges';
+import { useCommit } from '@/hooks/useCommit';
+import { formatDate } from '@/i18n/formatters';
+
+export function ArchiveNotice({ scout }: { scout: Scout }) {
+  const { t } = useTranslation();
+  const { commitPlan, isSaving } = useCommit();
+  if (scout.archivedOn === null) return null;
+
+  const restoreScout = () =>
+    commitPlan(
+      (troop, { now }) => planScoutArchival(troop, scout.id, null, now),
+      () => t('scouts.archive.restored', { name: getFullName(scout) }),
+    );
+
+  return (
+    <>
+      <Callout
+        tone="warning"
+        title={t('scouts.archive.archivedOn', { date: formatDate(scout.archivedOn) })}
+        message={t('scouts.archive.notice')}
+      />
+      <Button
+        variant="primary"
+        icon={ArchiveRestore}
+        label={t('scouts.archive.restore')}
+        isBusy={isSaving}
+        onPress={restoreScout}
+      />
+    </>
+  );
+}

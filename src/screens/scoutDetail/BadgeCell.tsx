@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { MeritBadge } from '@/catalogue';
+import { AppText } from '@/components/AppText';
+import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/BadgeMedallion';
+import type { BadgeStatus } from '@/domain/advancement/badgeProgress';
+import type { AdvancementItem } from '@/domain/advancement/completions';
+import type { CalendarDate } from '@/domain/dates';
+import { formatDate } from '@/i18n/formatters';
+import { createStyleHook, SPACING } from '@/theme';
+
+interface BadgeCellProps {
+  badge: MeritBadge;
+  status: BadgeStatus;
+  earnedOn: CalendarDate | undefined;
+  onPress: (item: AdvancementItem) => void;
+}
+
+export const BadgeCell = memo(function BadgeCell({
+  badge,
+  status,
+  earnedOn,
+  onPress,
+}: BadgeCellProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const tone = TONE_BY_BADGE_STATUS[status];
+  const statusText = t(`scoutDetail.badges.status.${status}`, {
+    date: earnedOn ? formatDate(earnedOn) : '',
+  });
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${badge.name}, ${statusText}`}
+      onPress={() => onPress({ type: 'badge', id: badge.id })}
+      style={({ pressed }) => [styles.cell, pressed && styles.pressedCell]}
+    >
+      <BadgeMedallion badgeId={badge.id} tone={tone} isLarge />
+      <View style={styles.texts}>
+        <AppText variant="smallLabel" align="center">
+          {badge.name}
+        </AppText>
+        <AppText variant="caption" tone={tone} align="center">
+          {statusText}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = createStyleHook((palette) => ({
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.tiny,
+    paddingVertical: SPACING.row,
+    backgroundColor: palette.surface,
+  },
+  pressedCell: { backgroundColor: palette.accentSurface },
+  texts: { alignSelf: 'stretch' },
+}));

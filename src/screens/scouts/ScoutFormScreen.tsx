@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SaveButton } from '@/components/SaveButton';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { useToday } from '@/context/contexts';
+import { getFullRoster } from '@/domain/scouts/roster';
+import { planScoutCreation, planScoutUpdate } from '@/domain/scouts/scoutChanges';
+import {
+  createScoutFormSchema,
+  getScoutFormDefaults,
+  type ScoutFormValues,
+} from '@/domain/scouts/scoutForm';
+import { useCommit } from '@/hooks/useCommit';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useScoutRecords, useTroop } from '@/hooks/useTroop';
+import { ScoutFormFields } from './ScoutFormFields';
+import { ScoutRemovalActions } from './ScoutRemovalActions';
+
+/** Edits the scout with `scoutId`, or adds a scout when the route has no parameters. */
+export function ScoutFormScreen({ route }: StaticScreenProps<{ scoutId: string } | undefined>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const scoutId = route.params?.scoutId;
+  const scout = useScoutRecords(scoutId)?.scout;
+  const roster = getFullRoster(useTroop());
+  // Captured at opening, so that a saved scout is not reported as its own duplicate.
+  const [otherScouts] = useState(() => roster.filter((records) => records.scout.id !== scoutId));
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: getScoutFormDefaults(scout),
+    resolver: zodResolver(createScoutFormSchema(useToday(), otherScouts)),
+  });
+  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  const { disableGuard, closeScreen } = useDiscardGuard(formState.isDirty);
+
+  async function saveScout(values: ScoutFormValues) {
+    if (scoutId) {
+      if (await commitPlan((troop, { now }) => planScoutUpdate(troop, scoutId, values, now)))
+        closeScreen();
+      return;
+    }
+    const plan = await commitPlan((troop, context) => planScoutCreation(troop, values, context));
+    if (plan) showCreatedScout(plan.scoutId);
+  }
+
+  function showCreatedScout(createdScoutId: string) {
+    disableGuard();
+    navigation.navigate(
+      'Tabs',
+      {
+        screen: 'ScoutsTab',
+        params: { screen: 'ScoutDetail', params: { scoutId: createdScoutId }, initial: false },
+      },
+      { pop: true },
+    );
+  }
+
+  return (
+    <Screen
+      title={scoutId ? t('scouts.form.editTitle') : t('scouts.add')}
+      footer={<SaveButton isBusy={isSaving} onPress={handleSubmit(saveScout)} />}
+    >
+      <ScrollBody>
+        <ScoutFormFields control={control} otherScouts={otherScouts} isNewScout={!scoutId} />
+        {scout && <ScoutRemovalActions scout={scout} onRemoved={disableGuard} />}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '@/components/MenuRow';
+import { Panel } from '@/components/Panel';
+import { useToday } from '@/context/contexts';
+import type { Scout } from '@/domain/records/types';
+import { getFullName } from '@/domain/scouts/names';
+import { planScoutArchival } from '@/domain/scouts/scoutChanges';
+import { useCommit } from '@/hooks/useCommit';
+import { useDeleteScout } from './useDeleteScout';
+
+interface ScoutRemovalActionsProps {
+  scout: Scout;
+  /** Called after the scout is archived or deleted, before navigation to the scout list. */
+  onRemoved: () => void;
+}
+
+export function ScoutRemovalActions({ scout, onRemoved }: ScoutRemovalActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const deleteScout = useDeleteScout();
+  const { commitPlan } = useCommit({ isSingleUse: true });
+
+  function showScoutList() {
+    onRemoved();
+    navigation.navigate(
+      'Tabs',
+      { screen: 'ScoutsTab', params: { screen: 'ScoutList', pop: true } },
+      { pop: true },
+    );
+  }
+
+  async function handleArchive() {
+    const plan = await commitPlan(
+      (troop, { now }) => planScoutArchival(troop, scout.id, today, now),
+      () => t('scouts.archive.done', { name: getFullName(scout) }),
+    );
+    if (plan) showScoutList();
+  }
+
+  async function handleDelete() {
+    if (await deleteScout(scout)) showScoutList();
+  }
+
+  return (
+    <Panel>
+      {scout.archivedOn === null && (
+        <MenuRow
+          icon={Archive}
+          title={t('scouts.archive.action')}
+          detail={t('scouts.archive.hint')}
+          trailing={null}
+          onPress={handleArchive}
+        />
+      )}
+      <MenuRow
+        icon={Trash}
+        iconTone="danger"
+        titleTone="danger"
+        title={t('scouts.deletion.action')}
+        trailing={null}
+        onPress={handleDelete}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,83 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '@/components/AppText';
+import { ScoutRow } from '@/components/ScoutRow';
+import type { ScoutRecords } from '@/domain/records/troop';
+import type { Scout } from '@/domain/records/types';
+import { getFullName } from '@/domain/scouts/names';
+import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, usePalette } from '@/theme';
+
+interface SwipeableScoutRowProps {
+  records: ScoutRecords;
+  onPress: (scoutId: string) => void;
+  onDelete: (scout: Scout) => unknown;
+}
+
+export const SwipeableScoutRow = memo(function SwipeableScoutRow({
+  records,
+  onPress,
+  onDelete,
+}: SwipeableScoutRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const [isSwiped, setIsSwiped] = useState(false);
+  const { scout } = records;
+
+  function renderDeleteButton(swipeable: SwipeableMethods) {
+    return (
+      <Pressable
+        role="button"
+        aria-label={t('scouts.deletion.actionFor', { name: getFullName(scout) })}
+        aria-hidden={!isSwiped}
+        disabled={!isSwiped}
+        onPress={() => {
+          swipeable.close();
+          onDelete(scout);
+        }}
+        style={({ pressed }) => [styles.deleteButton, pressed && layoutStyles.pressed]}
+      >
+        <Trash size={18} color={palette.onDangerFill} />
+        <AppText
+          variant="smallLabel"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.deleteLabel}
+        >
+          {t('common.delete')}
+        </AppText>
+      </Pressable>
+    );
+  }
+
+  return (
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={(_progress, _translation, swipeable) => renderDeleteButton(swipeable)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+    >
+      <ScoutRow
+        records={records}
+        onPress={(scoutId) => {
+          // Releasing a swipe also fires onPress.
+          if (!isSwiped) onPress(scoutId);
+        }}
+        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+        onAccessibilityAction={() => onDelete(scout)}
+      />
+    </Swipeable>
+  );
+});
+
+const useStyles = createStyleHook((palette) => ({
+  deleteButton: {
+    width: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.dangerFill,
+  },
+  deleteLabel: { color: palette.onDangerFill },
+}));

@@ -1,0 +1,31 @@
+import { useCallback } from 'react';
+import type { Scout } from '@/domain/records/types';
+import { getFullName } from '@/domain/scouts/names';
+import { planScoutDeletion } from '@/domain/scouts/scoutChanges';
+import { useCommit } from '@/hooks/useCommit';
+import { useFeedback } from '@/hooks/useFeedback';
+import { t } from '@/i18n';
+
+/** Returns a function that asks for confirmation and resolves to whether the scout was deleted. */
+export function useDeleteScout(): (scout: Scout) => Promise<boolean> {
+  const { showDialog } = useFeedback();
+  const { commitPlan } = useCommit();
+  return useCallback(
+    async (scout) => {
+      const name = getFullName(scout);
+      const isConfirmed = await showDialog({
+        title: t('scouts.deletion.title', { name }),
+        message: t('scouts.deletion.message'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+      const plan = await commitPlan(
+        (troop, { now }) => planScoutDeletion(troop, scout.id, now),
+        () => t('scouts.deletion.done', { name }),
+      );
+      return plan !== null;
+    },
+    [commitPlan, showDialog],
+  );
+}

@@ -1,0 +1,40 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '@/components/MenuRow';
+import { useServices, useTroopStore } from '@/context/contexts';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useFeedback } from '@/hooks/useFeedback';
+
+export function DeleteAllDataRow() {
+  const { t } = useTranslation();
+  const { files, playConfirmHaptic } = useServices();
+  const troopStore = useTroopStore();
+  const { showDialog, showToast } = useFeedback();
+  const { runAction } = useAsyncAction();
+
+  async function deleteAllData() {
+    const isConfirmed = await showDialog({
+      title: t('settings.deleteAll.title'),
+      message: t('settings.deleteAll.message'),
+      confirmLabel: t('settings.deleteAll.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    files.deleteOutgoingFiles();
+    await troopStore.getState().deleteAllData();
+    playConfirmHaptic();
+    showToast({ message: t('settings.deleteAll.done') });
+  }
+
+  return (
+    <MenuRow
+      icon={Trash}
+      iconTone="danger"
+      titleTone="danger"
+      title={t('settings.deleteAll.action')}
+      detail={t('settings.deleteAll.description')}
+      trailing={null}
+      onPress={() => runAction(deleteAllData)}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '@/components/MenuRow';
+import { Panel } from '@/components/Panel';
+import { RadioChips } from '@/components/RadioChips';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Section } from '@/components/Section';
+import { THEME_PREFERENCES } from '@/domain/records/types';
+import { useCommit } from '@/hooks/useCommit';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useSettings } from '@/hooks/useTroop';
+import { DeleteAllDataRow } from './DeleteAllDataRow';
+import { ExportCsvRow } from './ExportCsvRow';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const settings = useSettings();
+  const { commitPlan } = useCommit();
+  return (
+    <Screen title={t('settings.title')} isTabRoot>
+      <ScrollBody>
+        <Panel>
+          <MenuRow
+            icon={Flag}
+            iconTone="accent"
+            title={t('settings.troopName.label')}
+            detail={settings.troopName || t('settings.troopName.notSet')}
+            onPress={() => navigation.navigate('TroopName')}
+          />
+        </Panel>
+        <Section title={t('settings.dataSection')}>
+          <Panel>
+            <ExportCsvRow />
+          </Panel>
+        </Section>
+        <Section title={t('settings.theme.title')}>
+          <RadioChips
+            label={t('settings.theme.title')}
+            options={THEME_PREFERENCES.map((value) => ({
+              value,
+              label: t(`settings.theme.${value}`),
+            }))}
+            value={settings.themePreference}
+            onChange={(themePreference) =>
+              commitPlan(() => ({ changes: {}, settings: { themePreference } }))
+            }
+          />
+        </Section>
+        <Panel>
+          <DeleteAllDataRow />
+        </Panel>
+      </ScrollBody>
+    </Screen>
+  );
+}

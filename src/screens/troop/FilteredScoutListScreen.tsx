@@ -1,0 +1,97 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Chip, ChipGroup } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { PanelList } from '@/components/PanelList';
+import { ReportActions } from '@/components/ReportActions';
+import { ScoutRow } from '@/components/ScoutRow';
+import { Screen } from '@/components/Screen';
+import { useToday } from '@/context/contexts';
+import { getRankProgress } from '@/domain/advancement/rankProgress';
+import type { ScoutRecords } from '@/domain/records/troop';
+import { applyFilters, getFilterKey, type ScoutFilter } from '@/domain/reports/scoutGroups';
+import { useOpenScout } from '@/hooks/useTabNavigation';
+import { useActiveRoster } from '@/hooks/useTroop';
+import { formatAge, formatCurrentRank, joinDetails } from '@/i18n/formatters';
+import { buildFilteredScoutsReport, formatFilter } from '@/reports/groupReport';
+import { createFilterStore } from '@/store/filterStore';
+import { FilterSheet } from './FilterSheet';
+
+export function FilteredScoutListScreen({ route }: StaticScreenProps<{ filter: ScoutFilter }>) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const openScout = useOpenScout();
+  const [filterStore] = useState(() => createFilterStore(route.params.filter));
+  const { filters, addFilter, removeFilter, clearFilters } = useStore(filterStore);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const scouts = applyFilters(useActiveRoster(), filters, today);
+
+  function renderScoutRow(records: ScoutRecords) {
+    const detail = joinDetails(
+      formatCurrentRank(getRankProgress(records).currentRank),
+      formatAge(records.scout.birthDate, today),
+    );
+    return <ScoutRow records={records} detail={detail} onPress={openScout} />;
+  }
+
+  return (
+    <Screen
+      title={t('troop.filters.title')}
+      actions={
+        <ReportActions buildReport={() => buildFilteredScoutsReport(scouts, filters, today)} />
+      }
+    >
+      <PanelList
+        header={
+          <ChipGroup>
+            {filters.map((filter) => (
+              <Chip
+                key={getFilterKey(filter)}
+                label={formatFilter(filter)}
+                aria-label={t('troop.filters.remove', { label: formatFilter(filter) })}
+                trailingIcon={X}
+                isSelected
+                onPress={() => removeFilter(filter)}
+              />
+            ))}
+            {scouts.length > 1 && (
+              <Chip
+                label={t('troop.filters.add')}
+                trailingIcon={Plus}
+                onPress={() => setIsSheetOpen(true)}
+              />
+            )}
+          </ChipGroup>
+        }
+        sections={[
+          {
+            key: 'scouts',
+            title: filters.length > 0 ? t('troop.filters.matches') : t('troop.filters.allScouts'),
+            caption: t('common.scoutCount', { count: scouts.length }),
+            data: scouts,
+          },
+        ]}
+        getRowKey={({ scout }) => scout.id}
+        renderRow={renderScoutRow}
+        emptyState={
+          <EmptyState
+            icon={SearchX}
+            title={t('common.scoutFilter.noMatchTitle')}
+            message={t('troop.filters.noMatchMessage')}
+          >
+            <Button label={t('troop.filters.clear')} onPress={clearFilters} />
+          </EmptyState>
+        }
+      />
+      {isSheetOpen && (
+        <FilterSheet scouts={scouts} onSelect={addFilter} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+}

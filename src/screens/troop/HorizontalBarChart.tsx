@@ -1,0 +1,87 @@
+import { Pressable, View, type ViewStyle } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Panel } from '@/components/Panel';
+import { formatNumber } from '@/i18n/formatters';
+import { createStyleHook, layoutStyles, SIZES, SPACING } from '@/theme';
+import { BarPlot } from './BarPlot';
+import { useChartWidth, type ChartBar } from './chartBars';
+
+const BAND_HEIGHT = SIZES.touchTarget;
+const BAR_THICKNESS = 18;
+const LABEL_WIDTH = 120;
+const VALUE_WIDTH = 48;
+/** The largest text scale at which a two-line label fits `BAND_HEIGHT`. */
+const MAX_FONT_SCALE = 1.2;
+
+export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
+  const styles = useStyles();
+  const plotWidth = useChartWidth() - LABEL_WIDTH - VALUE_WIDTH;
+  // The plot is rotated around its center, which moves its corner by this offset.
+  const rotationOffset = (plotWidth - BAND_HEIGHT * bars.length) / 2;
+  const plotStyle: ViewStyle = {
+    left: LABEL_WIDTH + rotationOffset,
+    top: -rotationOffset,
+    transform: [{ rotate: '90deg' }],
+  };
+  return (
+    <Panel>
+      <View style={styles.chart}>
+        {bars.map(({ key }, index) => (
+          <View key={key} style={[styles.track, { top: index * BAND_HEIGHT }]} />
+        ))}
+        <BarPlot
+          bars={bars}
+          maxLength={plotWidth}
+          bandSize={BAND_HEIGHT}
+          barThickness={BAR_THICKNESS}
+          style={plotStyle}
+        />
+        {bars.map(({ key, label, accessibilityLabel, value, onPress }) => (
+          <Pressable
+            key={key}
+            role="button"
+            aria-label={accessibilityLabel}
+            onPress={onPress}
+            style={({ pressed }) => [
+              styles.band,
+              pressed && [styles.pressedBand, layoutStyles.pressed],
+            ]}
+          >
+            <AppText
+              variant="caption"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+            <AppText variant="smallLabel" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {formatNumber(value)}
+            </AppText>
+          </Pressable>
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  chart: { backgroundColor: palette.surface },
+  track: {
+    position: 'absolute',
+    left: LABEL_WIDTH,
+    right: VALUE_WIDTH,
+    height: BAR_THICKNESS,
+    marginTop: (BAND_HEIGHT - BAR_THICKNESS) / 2,
+    backgroundColor: palette.background,
+  },
+  band: {
+    height: BAND_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.row,
+  },
+  pressedBand: { backgroundColor: palette.accentSurface },
+  label: { width: LABEL_WIDTH - SPACING.screen },
+}));

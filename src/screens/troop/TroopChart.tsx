@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { NoBadges } from '@/components/NoBadges';
+import { Section } from '@/components/Section';
+import { useToday } from '@/context/contexts';
+import {
+  getFilterKey,
+  groupScouts,
+  type GroupDimension,
+  type ScoutFilter,
+} from '@/domain/reports/scoutGroups';
+import type { Roster } from '@/domain/scouts/roster';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { formatFilter } from '@/reports/groupReport';
+import type { ChartBar } from './chartBars';
+import { HorizontalBarChart } from './HorizontalBarChart';
+import { VerticalBarChart } from './VerticalBarChart';
+
+const TOP_BADGE_COUNT = 6;
+
+export function TroopChart({ roster, dimension }: { roster: Roster; dimension: GroupDimension }) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const groups = groupScouts(roster, dimension, useToday());
+
+  function formatAxisLabel(filter: ScoutFilter): string {
+    if (filter.dimension === 'age') return filter.value?.toString() ?? t('troop.charts.unknownAge');
+    return filter.value === null ? t('common.none') : formatFilter(filter);
+  }
+
+  const bars = (dimension === 'badge' ? groups.slice(0, TOP_BADGE_COUNT) : groups).map(
+    ({ filter, scouts }): ChartBar => ({
+      key: getFilterKey(filter),
+      label: formatAxisLabel(filter),
+      accessibilityLabel: `${formatFilter(filter)}, ${t('common.scoutCount', { count: scouts.length })}`,
+      value: scouts.length,
+      isMuted: filter.dimension === 'age' && filter.value === null,
+      onPress: () => navigation.navigate('FilteredScoutList', { filter }),
+    }),
+  );
+  const Chart = dimension === 'age' ? VerticalBarChart : HorizontalBarChart;
+
+  return (
+    <Section
+      title={t(`troop.charts.${dimension}.title`)}
+      caption={t(`troop.charts.${dimension}.caption`)}
+    >
+      {bars.length > 0 ? <Chart bars={bars} /> : <NoBadges />}
+    </Section>
+  );
+}

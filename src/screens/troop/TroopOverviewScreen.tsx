@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { BrandMark } from '@/components/Brand';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { GROUP_DIMENSIONS } from '@/domain/reports/scoutGroups';
+import { useActiveRoster, useSettings } from '@/hooks/useTroop';
+import { TroopChart } from './TroopChart';
+import { TroopEmptyState } from './TroopEmptyState';
+import { TroopSummary } from './TroopSummary';
+
+export function TroopOverviewScreen() {
+  const { t } = useTranslation();
+  const roster = useActiveRoster();
+  const title = useSettings().troopName || t('troop.title');
+  if (roster.length === 0)
+    return (
+      <Screen title={title} isTabRoot>
+        <TroopEmptyState />
+      </Screen>
+    );
+  return (
+    <Screen title={title} isTabRoot titleIcon={<BrandMark size={26} />}>
+      <ScrollBody>
+        <TroopSummary roster={roster} />
+        {GROUP_DIMENSIONS.map((dimension) => (
+          <TroopChart key={dimension} roster={roster} dimension={dimension} />
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { PanelRow } from '@/components/Panel';
+import { StatGrid } from '@/components/StatGrid';
+import { splitIntoChunks } from '@/domain/collections';
+import { countAwards } from '@/domain/reports/scoutGroups';
+import type { Roster } from '@/domain/scouts/roster';
+import { useIsStackedLayout } from '@/hooks/useLayout';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { formatNumber } from '@/i18n/formatters';
+import { createStyleHook, layoutStyles, SIZES, SPACING, usePalette } from '@/theme';
+
+const QUICK_LINKS = [{ routeName: 'GroupAdvancement', labelKey: 'bulk.groupTitle' }] as const;
+
+/** The troop's totals above a grid of quick links. */
+export function TroopSummary({ roster }: { roster: Roster }) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const columnCount = useIsStackedLayout() ? 1 : 2;
+  const { rankCount, badgeCount } = countAwards(roster);
+  return (
+    <View>
+      <StatGrid
+        stats={[
+          { label: t('troop.totals.scouts'), value: formatNumber(roster.length) },
+          { label: t('troop.totals.ranks'), value: formatNumber(rankCount) },
+          { label: t('troop.totals.badges'), value: formatNumber(badgeCount) },
+        ]}
+      />
+      {splitIntoChunks(QUICK_LINKS, columnCount).map((links, rowIndex) => (
+        <PanelRow key={rowIndex} style={styles.linkRow}>
+          {links.map(({ routeName, labelKey }) => (
+            <Pressable
+              key={routeName}
+              role="button"
+              aria-label={t(labelKey)}
+              onPress={() => navigation.navigate(routeName)}
+              style={({ pressed }) => [styles.link, pressed && styles.pressedLink]}
+            >
+              <AppText variant="smallLabel" style={layoutStyles.fill}>
+                {t(labelKey)}
+              </AppText>
+              <ArrowUpRight size={16} color={palette.accent} />
+            </Pressable>
+          ))}
+        </PanelRow>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  linkRow: { flexDirection: 'row' },
+  link: {
+    flex: 1,
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    paddingHorizontal: SPACING.row,
+    paddingVertical: SPACING.tiny,
+    backgroundColor: palette.surface,
+  },
+  pressedLink: { backgroundColor: palette.accentSurface },
+}));

@@ -1,0 +1,73 @@
+import { Pressable, ScrollView, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Panel } from '@/components/Panel';
+import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, SPACING } from '@/theme';
+import { BarPlot } from './BarPlot';
+import { getMaxValue, useChartWidth, type ChartBar } from './chartBars';
+
+const PLOT_HEIGHT = 132;
+/** The space above the tallest bar, for its value. */
+const PLOT_TOP = 38;
+
+/** Scrolls horizontally when the bands would be narrower than a touch target. */
+export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
+  const styles = useStyles();
+  const bandWidth = Math.max(SIZES.touchTarget, useChartWidth() / bars.length);
+  const maxValue = getMaxValue(bars);
+  return (
+    <Panel>
+      <ScrollView horizontal alwaysBounceHorizontal={false} style={styles.chart}>
+        <BarPlot
+          bars={bars}
+          maxLength={PLOT_HEIGHT}
+          bandSize={bandWidth}
+          barThickness={28}
+          style={{ top: PLOT_TOP }}
+        />
+        {bars.map(({ key, label, accessibilityLabel, value, isMuted, onPress }) => (
+          <Pressable
+            key={key}
+            role="button"
+            aria-label={accessibilityLabel}
+            onPress={onPress}
+            style={({ pressed }) => [
+              { width: bandWidth },
+              pressed && [styles.pressedBand, layoutStyles.pressed],
+            ]}
+          >
+            <View
+              style={[styles.valueColumn, { paddingBottom: (value / maxValue) * PLOT_HEIGHT + 2 }]}
+            >
+              <AppText
+                variant="smallLabel"
+                align="center"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {value}
+              </AppText>
+            </View>
+            <AppText
+              variant="caption"
+              tone="secondary"
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={[styles.label, isMuted && styles.wordLabel]}
+            >
+              {label}
+            </AppText>
+          </Pressable>
+        ))}
+      </ScrollView>
+    </Panel>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  chart: { backgroundColor: palette.surface },
+  pressedBand: { backgroundColor: palette.accentSurface },
+  valueColumn: { height: PLOT_TOP + PLOT_HEIGHT, justifyContent: 'flex-end' },
+  label: { paddingTop: SPACING.tiny, paddingBottom: SPACING.row },
+  wordLabel: { fontSize: 10, letterSpacing: -0.3 },
+}));
