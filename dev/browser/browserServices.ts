@@ -1,0 +1,44 @@
+import type { Services } from '@/services/services';
+import { addSampleDatabase } from '../sample/sampleDatabase';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles } from './browserFiles';
+import { injectFault } from './faults';
+import { showDocument } from './showDocument';
+
+/**
+ * Replaces the services that a browser lacks. The query string selects a scenario: `sample=<count>`
+ * opens a sample troop of that size, and `fault=<name>` makes one service fail.
+ */
+export function createBrowserServices(deviceServices: Services): Services {
+  const query = new URLSearchParams(location.search);
+  const services: Services = {
+    ...addSampleDatabase(deviceServices, Number(query.get('sample'))),
+    playConfirmHaptic: () => undefined,
+    interceptBackButton: interceptEscapeKey,
+    DatePicker: BrowserDatePicker,
+    files: browserFiles,
+    mail: {
+      hasAccount: () => Promise.resolve(true),
+      composeDraft: ({ subject, html }) => showDocument('Mail draft', subject, html),
+      shareDraft: ({ subject, text }) =>
+        browserFiles.shareFile({ name: `${subject}.txt`, mimeType: 'text/plain', text }),
+    },
+    printer: { printHtml: (html) => showDocument('Print preview', '', html) },
+  };
+  return injectFault(services, query.get('fault'));
+}
+
+const escapeHandlers = new Set<() => void>();
+
+/** Like Android's back button, Escape calls only the handler that was registered last. */
+function interceptEscapeKey(onPress: () => void): () => void {
+  const handleKey = (event: KeyboardEvent) => {
+    if (event.key === 'Escape' && [...escapeHandlers].at(-1) === onPress) onPress();
+  };
+  escapeHandlers.add(onPress);
+  document.addEventListener('keyup', handleKey);
+  return () => {
+    escapeHandlers.delete(onPress);
+    document.removeEventListener('keyup', handleKey);
+  };
+}

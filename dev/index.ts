@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+import { createDeviceServices } from '@/services/deviceServices';
+import { App } from '../App';
+import { createBrowserServices } from './browser/browserServices';
+import { addSampleDatabase } from './sample/sampleDatabase';
+
+const deviceServices = addSampleDatabase(
+  createDeviceServices(),
+  Number(process.env.EXPO_PUBLIC_SAMPLE_SCOUT_COUNT ?? 0),
+);
+const services = Platform.OS === 'web' ? createBrowserServices(deviceServices) : deviceServices;
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,109 @@
+import {
+  EAGLE_SLOTS,
+  getRankRequirements,
+  RANKS,
+  type RankCode,
+  type Requirement,
+} from '@/catalogue';
+import {
+  createBadgeEarned,
+  createPresentation,
+  createRequirementCompletion,
+} from '@/domain/advancement/itemRecords';
+import { addDays, type CalendarDate } from '@/domain/dates';
+import { createScoutRecords } from '@/domain/records/troop';
+import type {
+  BadgeEarned,
+  Presentation,
+  RequirementCompletion,
+  Scout,
+} from '@/domain/records/types';
+import type { Random } from './random';
+
+const TYPICAL_DAY_COUNT_BY_RANK: Record<RankCode, number> = {
+  scout: 100,
+  tenderfoot: 190,
+  second_class: 260,
+  first_class: 300,
+  star: 330,
+  life: 380,
+  eagle: 420,
+};
+const ELECTIVE_IDS =
+  'leatherwork kayaking archery fingerprinting wood_carving chess canoeing rifle_shooting astronomy basketry climbing geocaching photography robotics weather fishing programming game_design search_and_rescue art'.split(
+    ' ',
+  );
+const DAYS_SINCE_PRESENTATION = 75;
+
+/** Returns the day, counted from the previous rank, on which `requirement` is completed. */
+function getCompletionDay({ kind }: Requirement, rankDayCount: number, random: Random): number {
+  if (kind === 'board_of_review') return rankDayCount;
+  if (kind === 'conference') return rankDayCount - 12;
+  if (kind === 'tenure' || kind === 'position' || kind === 'badges') return rankDayCount - 30;
+  return random.getInteger(1, rankDayCount - 30);
+}
+
+function removeRandomItem(items: string[], random: Random): string[] {
+  // The minimum of two draws favors early items, which makes some badges more common.
+  const index = Math.min(
+    random.getInteger(0, items.length - 1),
+    random.getInteger(0, items.length - 1),
+  );
+  return items.splice(index, 1);
+}
+
+/** Simulates the scout's whole path to Eagle and returns the records dated up to `today`. */
+export function createSampleAdvancement(scout: Scout, today: CalendarDate, random: Random) {
+  const records = createScoutRecords(scout);
+  const now = scout.updatedAt;
+  const presentedOn = addDays(today, -DAYS_SINCE_PRESENTATION);
+  const requiredIds = EAGLE_SLOTS.flatMap(
+    ({ badges }) => badges[random.getInteger(0, badges.length - 1)]?.id ?? [],
+  );
+  const electiveIds = [...ELECTIVE_IDS];
+  const requirementCompletions: RequirementCompletion[] = [];
+  const badgesEarned: BadgeEarned[] = [];
+  const presentations: Presentation[] = [];
+
+  function addPresentation(
+    awardType: Presentation['awardType'],
+    awardId: string,
+    earnedOn: CalendarDate,
+  ) {
+    if (earnedOn <= presentedOn)
+      presentations.push(createPresentation(records, { awardType, awardId, presentedOn }, now));
+  }
+
+  const durationFactor = random.getInteger(70, 145) / 100;
+  let startDate = scout.joinDate ?? today;
+  for (const rank of RANKS) {
+    if (startDate > today) break;
+    const rankDayCount = Math.round(TYPICAL_DAY_COUNT_BY_RANK[rank.code] * durationFactor);
+    for (const requirement of getRankRequirements(rank.code)) {
+      const completedOn = addDays(startDate, getCompletionDay(requirement, rankDayCount, random));
+      if (completedOn > today) continue;
+      requirementCompletions.push(
+        createRequirementCompletion(
+          records,
+          { requirementId: requirement.id, completedOn, source: 'individual', isBackfilled: false },
+          now,
+        ),
+      );
+    }
+
+    const badgePools =
+      rank.code === 'scout' ? [requiredIds] : [requiredIds, requiredIds, electiveIds, electiveIds];
+    for (const badgeId of badgePools.flatMap((pool) => removeRandomItem(pool, random))) {
+      const earnedOn = addDays(startDate, random.getInteger(30, rankDayCount - 30));
+      if (earnedOn > today) continue;
+      badgesEarned.push(
+        createBadgeEarned(records, { badgeId, earnedOn, source: 'individual' }, now),
+      );
+      addPresentation('badge', badgeId, earnedOn);
+    }
+
+    startDate = addDays(startDate, rankDayCount);
+    addPresentation('rank', rank.code, startDate);
+  }
+  return { requirementCompletions, badgesEarned, presentations };
+}

@@ -1,0 +1,28 @@
+import { initializeDatabase } from '@/database/database';
+import { openExpoConnection } from '@/database/expoConnection';
+import { scouts } from '@/database/schema';
+import { writeTransaction } from '@/database/troopRepository';
+import { toCalendarDate } from '@/domain/dates';
+import { DEFAULT_SETTINGS } from '@/domain/records/types';
+import type { Services } from '@/services/services';
+import { createSampleTroop } from './sampleTroop';
+
+/** For a positive `scoutCount`, switches to a separate database and seeds it while it is empty. */
+export function addSampleDatabase(services: Services, scoutCount: number): Services {
+  if (scoutCount === 0) return services;
+  return {
+    ...services,
+    async openDatabase() {
+      const connection = await openExpoConnection(`trailmark-sample-${scoutCount}.db`);
+      const database = await initializeDatabase(connection);
+      const storedScouts = await database.select().from(scouts).limit(1);
+      if (storedScouts.length === 0) {
+        await writeTransaction(database, {
+          changes: createSampleTroop(scoutCount, toCalendarDate(services.getNow())),
+          settings: { ...DEFAULT_SETTINGS, troopName: 'Troop 214' },
+        });
+      }
+      return connection;
+    },
+  };
+}
