@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { RANKS, type RankCode } from '@/catalogue';
+import { planCompletion } from '@/domain/advancement/completions';
+import { planRankBackfill } from '@/domain/advancement/rankBackfill';
+import type { CalendarDate } from '@/domain/dates';
+import {
+  applyChanges,
+  createScoutRecords,
+  EMPTY_TROOP,
+  type ScoutRecords,
+  type Troop,
+} from '@/domain/records/troop';
+import type { Activity, RecordSet, Scout, WritePlan } from '@/domain/records/types';
+import { createScout } from '@/domain/scouts/scoutChanges';
+
+/** 19:30 local time on `TODAY`, when the UTC date is already the next day. */
+export const NOW = '2027-01-10T03:30:00.000Z';
+export const TODAY = '2027-01-09';
+
+export interface ScoutOptions extends Partial<Scout> {
+  /** Completes each rank, and any unlisted rank below it, on the date. No rank is marked presented. */
+  ranks?: Partial<Record<RankCode, CalendarDate>>;
+  requirements?: Record<string, CalendarDate>;
+  badges?: Record<string, CalendarDate>;
+}
+
+export function buildScout({
+  ranks = {},
+  requirements = {},
+  badges = {},
+  ...fields
+}: ScoutOptions = {}): ScoutRecords {
+  let records = createScoutRecords(
+    createScout({ id: randomUUID(), firstName: 'Maya', ...fields }, NOW),
+  );
+  for (const { code } of RANKS) {
+    const date = ranks[code];
+    if (date) records = applyPlan(records, planRankBackfill(records, code, date, NOW));
+  }
+  for (const [id, date] of Object.entries(requirements)) {
+    records = applyPlan(records, planCompletion(records, { type: 'requirement', id }, date, NOW));
+  }
+  for (const [id, date] of Object.entries(badges)) {
+    records = applyPlan(records, planCompletion(records, { type: 'badge', id }, date, NOW));
+  }
+  return { ...records, presentations: [] };
+}
+
+export function applyPlan(records: ScoutRecords, { changes }: WritePlan): ScoutRecords {
+  return (
+    applyChanges(buildTroop([records]), changes).recordsByScoutId.get(records.scout.id) ?? records
+  );
+}
+
+export function buildRecordSet(
+  scouts: readonly ScoutRecords[],
+  activities: readonly Activity[] = [],
+): RecordSet {
+  return {
+    activities,
+    scouts: scouts.map(({ scout }) => scout),
+    requirementCompletions: scouts.flatMap((records) => records.requirementCompletions),
+    badgesEarned: scouts.flatMap((records) => records.badgesEarned),
+    badgeStarts: scouts.flatMap((records) => records.badgeStarts),
+    presentations: scouts.flatMap((records) => records.presentations),
+    attendances: scouts.flatMap((records) => records.attendances),
+    positionTerms: scouts.flatMap((records) => records.positionTerms),
+  };
+}
+
+export function buildTroop(
+  scouts: readonly ScoutRecords[],
+  activities: readonly Activity[] = [],
+): Troop {
+  return applyChanges(EMPTY_TROOP, buildRecordSet(scouts, activities));
+}
+
+/** Maps each of `ids` to `date`, for `ScoutOptions.requirements` and `ScoutOptions.badges`. */
+export function mapIdsToDate(
+  ids: readonly string[],
+  date: CalendarDate,
+): Record<string, CalendarDate> {
+  return Object.fromEntries(ids.map((id) => [id, date]));
+}

@@ -1,0 +1,49 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+type Element = ReturnType<typeof screen.getByRole>;
+
+/** Runs pending promises and timers. The default covers a write, a navigation and two list batches. */
+export async function advanceTimers(durationMs = 120): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressElement(element: Element): Promise<void> {
+  fireEvent.press(element);
+  await advanceTimers();
+}
+
+export const getButton = (name: Name) => screen.getByRole('button', { name });
+export const queryButton = (name: Name) => screen.queryByRole('button', { name });
+export const getCheckbox = (name: Name) => screen.getByRole('checkbox', { name });
+
+export const pressButton = (name: Name) => pressElement(getButton(name));
+export const pressCheckbox = (name: Name) => pressElement(getCheckbox(name));
+export const pressRadio = (name: Name) => pressElement(screen.getByRole('radio', { name }));
+
+export function openTab(name: string): Promise<void> {
+  return pressElement(within(screen.getByTestId('tab-bar')).getByRole('tab', { name }));
+}
+
+/** Selects an underlined tab within the current screen. */
+export async function selectScreenTab(name: string): Promise<void> {
+  const [tab] = screen.getAllByRole('tab', { name });
+  if (tab) await pressElement(tab);
+}
+
+export async function fillField(label: Name, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTimers();
+}
+
+export async function chooseDate(label: string, date: string): Promise<void> {
+  const fieldName = new RegExp(`^${label},`);
+  await pressButton(fieldName);
+  await fillField(label, date);
+  await pressButton(fieldName);
+}
+
+export async function openScout(name: string): Promise<void> {
+  await openTab('Scouts');
+  await pressButton(new RegExp(`^${name},`));
+}

@@ -1,0 +1,43 @@
+import { render, screen } from '@testing-library/react-native';
+import type { ScoutRecords } from '@/domain/records/troop';
+import type { Activity, Settings } from '@/domain/records/types';
+import { App } from '../App';
+import { buildRecordSet } from './builders';
+import { advanceTimers } from './interactions';
+import { openTestConnection } from './testDatabase';
+import { createTestServices, type TestServices } from './testServices';
+import { loadTestStore } from './testStore';
+
+interface AppOptions {
+  scouts?: readonly ScoutRecords[];
+  activities?: readonly Activity[];
+  settings?: Partial<Settings>;
+  configureServices?: (services: TestServices) => void;
+}
+
+/** Renders the whole app on a seeded SQLite database. */
+export async function renderApp({
+  scouts = [],
+  activities,
+  settings,
+  configureServices,
+}: AppOptions = {}) {
+  const connection = await openTestConnection();
+  const store = await loadTestStore(connection);
+  await store
+    .getState()
+    .commitPlan(() => ({ changes: buildRecordSet(scouts, activities), settings }));
+  const services = createTestServices(connection);
+  configureServices?.(services);
+
+  render(<App services={services} />);
+  await advanceTimers();
+
+  async function restartApp() {
+    screen.unmount();
+    render(<App services={services} />);
+    await advanceTimers();
+  }
+
+  return { services, connection, restartApp };
+}

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { TextInput } from 'react-native';
+import type { SqlConnection } from '@/database/connection';
+import type { DatePickerProps } from '@/services/DeviceDatePicker';
+import type { OutgoingFile, PickedFile } from '@/services/files';
+import type { MailDraft } from '@/services/mail';
+import type { Services } from '@/services/services';
+import { NOW } from './builders';
+
+/** Ignores `maximumDate`, so that a test can reach the app's own validation. */
+function TestDatePicker({ label, value, onChange }: DatePickerProps) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+const createAsyncMock = <Argument,>() => jest.fn<Promise<void>, [Argument]>().mockResolvedValue();
+
+export function createTestServices(connection: SqlConnection) {
+  return {
+    openDatabase: jest.fn(() => Promise.resolve(connection)),
+    getNow: jest.fn(() => new Date(NOW)),
+    createId: randomUUID,
+    logError: jest.fn(),
+    playConfirmHaptic: jest.fn(),
+    interceptBackButton: () => () => undefined,
+    DatePicker: jest.fn(TestDatePicker),
+    files: {
+      shareFile: createAsyncMock<OutgoingFile>(),
+      pickFile: jest.fn<Promise<PickedFile | null>, []>().mockResolvedValue(null),
+      deleteOutgoingFiles: jest.fn(),
+    },
+    mail: {
+      hasAccount: jest.fn(() => Promise.resolve(true)),
+      composeDraft: createAsyncMock<MailDraft>(),
+      shareDraft: createAsyncMock<MailDraft>(),
+    },
+    printer: { printHtml: createAsyncMock<string>() },
+  } satisfies Services;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
