@@ -6,6 +6,7 @@ import type { OutgoingFile, PickedFile } from '@/services/files';
 import type { MailDraft } from '@/services/mail';
 import type { Services } from '@/services/services';
 import { NOW } from './builders';
+import { FakeShareClient } from './sharing/FakeShareClient';
 
 /** Ignores `maximumDate`, so that a test can reach the app's own validation. */
 function TestDatePicker({ label, value, onChange }: DatePickerProps) {
@@ -34,6 +35,7 @@ export function createTestServices(connection: SqlConnection) {
       shareDraft: createAsyncMock<MailDraft>(),
     },
     printer: { printHtml: createAsyncMock<string>() },
+    shareClient: new FakeShareClient(),
   } satisfies Services;
 }
 

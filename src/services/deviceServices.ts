@@ -8,6 +8,7 @@ import { deviceFiles } from './files';
 import { deviceMail } from './mail';
 import { devicePrinter } from './printer';
 import type { Services } from './services';
+import { createReleaseShareClient } from './sharing/deviceShareClient';
 
 const DATABASE_NAME = 'trailmark.db';
 
@@ -30,5 +31,6 @@ export function createDeviceServices(): Services {
     files: deviceFiles,
     mail: deviceMail,
     printer: devicePrinter,
+    shareClient: createReleaseShareClient(process.env.EXPO_PUBLIC_API_URL),
   };
 }

@@ -4,6 +4,7 @@ import type { DatePickerProps } from './DeviceDatePicker';
 import type { FileService } from './files';
 import type { MailService } from './mail';
 import type { Printer } from './printer';
+import type { ShareClient } from './sharing/shareClient';
 
 /** Everything that the app needs from the device. Each entry point supplies an implementation. */
 export interface Services {
@@ -19,4 +20,6 @@ export interface Services {
   files: FileService;
   mail: MailService;
   printer: Printer;
+  /** Null when the build has no relay address. Sharing by file still works. */
+  shareClient: ShareClient | null;
 }

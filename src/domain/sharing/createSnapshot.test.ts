@@ -1,0 +1,60 @@
+import { buildRecordSet, buildScout, buildTroop, NOW } from '@test/builders';
+import {
+  buildActivity,
+  buildCompleteScout,
+  buildId,
+  buildSnapshot,
+} from '@test/sharing/recordBuilders';
+import type { ScoutRecords } from '../records/troop';
+import { createTombstone } from '../records/versions';
+import { selectSnapshotRecords } from './createSnapshot';
+
+const [campout, hike] = [buildActivity(), buildActivity({ name: 'Ridge hike' })];
+const maya = buildCompleteScout(campout.id, { id: buildId(1) });
+
+function selectRecordsOfMaya(scouts: ScoutRecords[]) {
+  const scoutIds = new Set([maya.scout.id]);
+  return selectSnapshotRecords(buildTroop(scouts, [campout, hike]), { type: 'scouts', scoutIds });
+}
+
+test('a snapshot of the troop includes archived scouts', () => {
+  const archivedScout = buildCompleteScout(hike.id, { archivedOn: '2026-05-01' });
+
+  expect(buildSnapshot([archivedScout], [hike])).toMatchObject(
+    buildRecordSet([archivedScout], [hike]),
+  );
+});
+
+test('a deleted scout contributes only its tombstone', () => {
+  const scout = createTombstone(maya.scout, NOW);
+
+  expect(buildSnapshot([{ ...maya, scout }])).toMatchObject({
+    ...buildRecordSet([]),
+    scouts: [scout],
+  });
+});
+
+test('a snapshot of one scout has no record, tombstone or activity of another', () => {
+  const otherScouts = [
+    buildCompleteScout(hike.id),
+    buildCompleteScout(campout.id),
+    buildScout({ deleted: true }),
+  ];
+
+  expect(selectRecordsOfMaya([maya, ...otherScouts])).toEqual(buildRecordSet([maya], [campout]));
+});
+
+test('a snapshot of one scout omits an activity whose attendance was deleted', () => {
+  const attendances = maya.attendances.map((row) => createTombstone(row, NOW));
+
+  expect(selectRecordsOfMaya([{ ...maya, attendances }])).toMatchObject({
+    attendances,
+    activities: [],
+  });
+});
+
+test('a snapshot of one scout includes the tombstones of its own duplicates', () => {
+  const duplicate = buildScout({ id: buildId(2), deleted: true, mergedIntoId: maya.scout.id });
+
+  expect(selectRecordsOfMaya([maya, duplicate]).scouts).toEqual([maya.scout, duplicate.scout]);
+});

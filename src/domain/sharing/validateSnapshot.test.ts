@@ -1,0 +1,86 @@
+import {
+  buildActivity,
+  buildCompleteScout,
+  buildId,
+  buildSnapshot,
+} from '@test/sharing/recordBuilders';
+import { COLLECTION_NAMES, SCOUT_COLLECTION_NAMES, type CollectionName } from '../records/types';
+import { SnapshotError, type SnapshotErrorReason } from './snapshot';
+import { parseSnapshot } from './validateSnapshot';
+
+const activity = buildActivity();
+const { scout, ...ownedRecords } = buildCompleteScout(activity.id, { id: buildId(5) });
+const snapshot = buildSnapshot([{ scout, ...ownedRecords }], [activity]);
+
+function findErrorReason(text: string): SnapshotErrorReason | null {
+  try {
+    parseSnapshot(text);
+    return null;
+  } catch (error) {
+    if (error instanceof SnapshotError) return error.reason;
+    throw error;
+  }
+}
+
+const replaceFields = (fields: object) => JSON.stringify({ ...snapshot, ...fields });
+
+const replaceRecordFields = (name: CollectionName, fields: object) =>
+  replaceFields({ [name]: snapshot[name].map((row) => ({ ...row, ...fields })) });
+
+test('a snapshot with a byte order mark parses unchanged', () => {
+  expect(parseSnapshot(`\uFEFF${JSON.stringify(snapshot)}`)).toEqual(snapshot);
+});
+
+test('unknown fields are dropped', () => {
+  expect(parseSnapshot(replaceRecordFields('positionTerms', { badgeId: 'cooking' }))).toEqual(
+    snapshot,
+  );
+});
+
+test.each(['{}', '[]', 'null', '{"formatVersion":2,"scouts":[]}'])('%s is foreign', (text) => {
+  expect(findErrorReason(text)).toBe('foreign');
+});
+
+test('a newer formatVersion is recognized whatever its records look like', () => {
+  expect(findErrorReason(replaceFields({ formatVersion: 2, scouts: {} }))).toBe('newerFormat');
+});
+
+test('truncated JSON is damaged', () => {
+  expect(findErrorReason(JSON.stringify(snapshot).slice(0, -20))).toBe('damaged');
+});
+
+test.each(COLLECTION_NAMES)('a snapshot without %s is damaged', (name) => {
+  expect(findErrorReason(replaceFields({ [name]: undefined }))).toBe('damaged');
+});
+
+test.each(COLLECTION_NAMES)('a repeated id in %s is damaged', (name) => {
+  expect(findErrorReason(replaceFields({ [name]: [...snapshot[name], ...snapshot[name]] }))).toBe(
+    'damaged',
+  );
+});
+
+test.each(SCOUT_COLLECTION_NAMES)('a record of %s for a missing scout is damaged', (name) => {
+  expect(findErrorReason(replaceRecordFields(name, { scoutId: buildId(9) }))).toBe('damaged');
+});
+
+test.each<[CollectionName, object]>([
+  ['scouts', { firstName: '' }],
+  ['scouts', { updatedAt: '2027-01-10T03:30:00Z' }],
+  ['scouts', { updatedAt: '9999-12-31T23:59:59.999Z' }],
+  ['requirementCompletions', { completedOn: '2026-02-30' }],
+  ['activities', { nightCount: -1 }],
+  ['attendances', { activityId: buildId(9) }],
+])('a record of %s with %j is damaged', (name, fields) => {
+  expect(findErrorReason(replaceRecordFields(name, fields))).toBe('damaged');
+});
+
+test.each([
+  ['itself', { id: buildId(6), deleted: true, mergedIntoId: buildId(6) }],
+  ['a higher id', { id: buildId(4), deleted: true, mergedIntoId: scout.id }],
+  ['a missing scout', { id: buildId(6), deleted: true, mergedIntoId: buildId(1) }],
+  ['another scout without being deleted', { id: buildId(6), mergedIntoId: scout.id }],
+])('a scout merged into %s is damaged', (_name, fields) => {
+  expect(findErrorReason(replaceFields({ scouts: [scout, { ...scout, ...fields }] }))).toBe(
+    'damaged',
+  );
+});

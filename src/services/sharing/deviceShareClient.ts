@@ -1,0 +1,21 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createRelayClient } from './relayClient';
+import type { ShareClient } from './shareClient';
+
+export function createDeviceShareClient(baseUrl: string): ShareClient {
+  // By default NetInfo polls a Google address to test reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return createRelayClient({
+    baseUrl,
+    // An unknown state is null, and the request is then attempted.
+    isConnected: async () => (await NetInfo.refresh()).isConnected !== false,
+    // Given `Content-Encoding: gzip`, React Native compresses a string body in native code. Bytes
+    // compressed here would not work: Android removes that header from any other body.
+    encodeUpload: (json) => Promise.resolve(json),
+  });
+}
+
+/** Returns null unless `baseUrl` is HTTPS, so that a release never sends records in cleartext. */
+export function createReleaseShareClient(baseUrl: string | undefined): ShareClient | null {
+  return baseUrl?.startsWith('https://') ? createDeviceShareClient(baseUrl) : null;
+}

@@ -1,0 +1,43 @@
+import type { Snapshot, SnapshotCounts } from '@/domain/sharing/snapshot';
+import type { components } from './relayApi.generated';
+
+export type ClosedShareState = components['schemas']['ClosedShareState'];
+
+/** A failure after which the same request may succeed, or a smaller one for `tooLarge`. */
+export type RequestFailure =
+  'offline' | 'unreachable' | 'timeout' | 'tooLarge' | 'rateLimited' | 'serverError';
+
+/** An unknown code is reported as `expired`: the relay forgets a share an hour after it closes. */
+export type ShareFailure = ClosedShareState | RequestFailure;
+
+export type ShareResult<Value> = { failure: null; value: Value } | { failure: ShareFailure };
+
+export interface CreatedShare {
+  code: string;
+  /** Measured on the relay's clock, so it does not depend on this phone's. */
+  expiresInMs: number;
+}
+
+export interface SharePreview {
+  counts: SnapshotCounts;
+  expiresInMs: number;
+}
+
+/** The relay's four routes. A failed request resolves to its `ShareFailure`. */
+export interface ShareClient {
+  createShare: (snapshot: Snapshot) => Promise<ShareResult<CreatedShare>>;
+  previewShare: (code: string) => Promise<ShareResult<SharePreview>>;
+  /** Succeeds once for each code. The value is not validated. */
+  downloadShare: (code: string) => Promise<ShareResult<unknown>>;
+  cancelShare: (code: string) => Promise<ShareResult<null>>;
+}
+
+export const CLOSED_SHARE_STATES = [
+  'received',
+  'cancelled',
+  'expired',
+] as const satisfies ClosedShareState[];
+
+export function isClosedShareState(failure: ShareFailure): failure is ClosedShareState {
+  return CLOSED_SHARE_STATES.some((state) => state === failure);
+}
