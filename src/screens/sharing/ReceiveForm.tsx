@@ -1,0 +1,95 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '@/components/Button';
+import { MenuRow } from '@/components/MenuRow';
+import { Panel } from '@/components/Panel';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Stack } from '@/components/Stack';
+import { TextField } from '@/components/TextField';
+import { useServices } from '@/context/contexts';
+import { parseShareCode } from '@/domain/sharing/shareCode';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import type { ShareClient, ShareFailure } from '@/services/sharing/shareClient';
+import { RelayUnavailableCallout, ShareFailureCallout } from './ShareCallouts';
+
+export function ReceiveForm({ hasOpenShare }: { hasOpenShare: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const { shareClient } = useServices();
+  return (
+    <ScrollBody>
+      {shareClient ? (
+        <CodeForm shareClient={shareClient} hasOpenShare={hasOpenShare} />
+      ) : (
+        <RelayUnavailableCallout />
+      )}
+      <Panel>
+        <MenuRow
+          icon={FileDown}
+          title={t('sharing.receive.fileTitle')}
+          detail={t('sharing.receive.fileDetail')}
+          onPress={() => navigation.navigate('ImportFile')}
+        />
+      </Panel>
+    </ScrollBody>
+  );
+}
+
+function CodeForm({
+  shareClient,
+  hasOpenShare,
+}: {
+  shareClient: ShareClient;
+  hasOpenShare: boolean;
+}) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const { runAction, isBusy } = useAsyncAction();
+  const [input, setInput] = useState('');
+  const [failure, setFailure] = useState<ShareFailure | 'invalidCode' | null>(null);
+
+  function changeInput(text: string) {
+    setInput(text);
+    setFailure(null);
+  }
+
+  async function previewShare() {
+    const code = parseShareCode(input);
+    if (!code) return setFailure('invalidCode');
+    setFailure(null);
+    const result = await shareClient.previewShare(code);
+    if (result.failure) return setFailure(result.failure);
+    setInput('');
+    Keyboard.dismiss();
+    if (!navigation.isFocused()) return;
+    navigation.navigate('ReceiveShare', { code, counts: result.value.counts, hasOpenShare });
+  }
+
+  return (
+    <Stack>
+      <TextField
+        label={t('sharing.receive.codeLabel')}
+        hint={t('sharing.receive.codeHint')}
+        errorMessage={failure === 'invalidCode' ? t('sharing.receive.invalidCode') : undefined}
+        value={input}
+        onChangeText={changeInput}
+        onSubmitEditing={() => void runAction(previewShare)}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        enterKeyHint="go"
+      />
+      {failure && failure !== 'invalidCode' && <ShareFailureCallout failure={failure} />}
+      <Button
+        variant="primary"
+        label={t('sharing.receive.continue')}
+        isBusy={isBusy}
+        onPress={() => runAction(previewShare)}
+      />
+    </Stack>
+  );
+}

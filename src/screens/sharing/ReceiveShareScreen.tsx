@@ -1,0 +1,69 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { useServices } from '@/context/contexts';
+import type { Snapshot, SnapshotCounts } from '@/domain/sharing/snapshot';
+import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
+import { MergeFailureScreen } from './merge/MergeFailureScreen';
+import { MergeFlow } from './merge/MergeFlow';
+import { ShareFailureCallout } from './ShareCallouts';
+import { SnapshotCountsSection } from './SnapshotCountsSection';
+
+type ReceiveShareScreenProps = StaticScreenProps<{
+  code: string;
+  counts: SnapshotCounts;
+  /** True when the previous screen shows a code of this phone, to which Done must return. */
+  hasOpenShare: boolean;
+}>;
+
+export function ReceiveShareScreen({ route }: ReceiveShareScreenProps) {
+  const { code, counts, hasOpenShare } = route.params;
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const { shareClient } = useServices();
+  const [failure, setFailure] = useState<ShareFailure | null>(null);
+  // The relay serves a snapshot once, so a retry after a failed write uses this copy.
+  const [downloadedSnapshot, setDownloadedSnapshot] = useState<Snapshot | null>(null);
+
+  async function loadSnapshot(): Promise<Snapshot | null> {
+    if (downloadedSnapshot || !shareClient) return downloadedSnapshot;
+    const result = await shareClient.downloadShare(code);
+    setFailure(result.failure);
+    if (result.failure) return null;
+    const snapshot = validateSnapshot(result.value);
+    setDownloadedSnapshot(snapshot);
+    return snapshot;
+  }
+
+  const title = t('sharing.receive.title');
+  const retryButton = (
+    <Button
+      variant="primary"
+      label={t('sharing.receive.anotherCode')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+  if (failure && isClosedShareState(failure)) {
+    return <MergeFailureScreen title={title} reason="closed" retryButton={retryButton} />;
+  }
+  return (
+    <MergeFlow
+      title={title}
+      loadSnapshot={loadSnapshot}
+      isShareConsumed={downloadedSnapshot !== null}
+      retryButton={retryButton}
+      onDone={() => (hasOpenShare ? navigation.goBack() : navigation.popToTop())}
+    >
+      {failure && <ShareFailureCallout failure={failure} />}
+      <Callout
+        title={t('sharing.receive.noticeTitle', { code })}
+        message={t('sharing.merge.explanation')}
+      />
+      <SnapshotCountsSection counts={counts} />
+    </MergeFlow>
+  );
+}

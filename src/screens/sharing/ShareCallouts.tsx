@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Callout } from '@/components/Callout';
+import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
+import { useAnnouncement } from './useAnnouncement';
+
+export function ShareFailureCallout({ failure }: { failure: ShareFailure }) {
+  const { t } = useTranslation();
+  const key = isClosedShareState(failure) ? 'closed' : failure;
+  const title = t(`sharing.failures.${key}.title`);
+  useAnnouncement(title);
+  return <Callout tone="danger" title={title} message={t(`sharing.failures.${key}.message`)} />;
+}
+
+export function RelayUnavailableCallout() {
+  const { t } = useTranslation();
+  return (
+    <Callout
+      tone="warning"
+      title={t('sharing.send.unavailableTitle')}
+      message={t('sharing.send.unavailableMessage')}
+    />
+  );
+}

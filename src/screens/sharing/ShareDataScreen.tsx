@@ -1,0 +1,37 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/Screen';
+import { UnderlineTabs } from '@/components/UnderlineTabs';
+import { ReceiveForm } from './ReceiveForm';
+import { SendActions } from './send/SendActions';
+import { SendBody } from './send/SendBody';
+import { useSendFlow } from './send/useSendFlow';
+
+const TABS = ['send', 'receive'] as const;
+
+export function ShareDataScreen({
+  route,
+}: StaticScreenProps<{ initialTab: (typeof TABS)[number] }>) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState(route.params.initialTab);
+  // Held here so that a code stays open while this phone receives another phone's share.
+  const flow = useSendFlow();
+  return (
+    <Screen
+      title={t('sharing.title')}
+      footer={tab === 'send' && flow.isChoosingScope && <SendActions flow={flow} />}
+    >
+      <UnderlineTabs
+        tabs={TABS.map((value) => ({ value, label: t(`sharing.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'send' ? (
+        <SendBody flow={flow} />
+      ) : (
+        <ReceiveForm hasOpenShare={flow.share?.state === 'open'} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { countSnapshotRecords, SnapshotError, type Snapshot } from '@/domain/sharing/snapshot';
+import { parseSnapshot } from '@/domain/sharing/validateSnapshot';
+import { formatInstantDate, joinDetails } from '@/i18n/formatters';
+import { MergeFailureScreen } from './merge/MergeFailureScreen';
+import { MergeFlow } from './merge/MergeFlow';
+import { SnapshotCountsSection } from './SnapshotCountsSection';
+
+interface SnapshotFileMergeProps {
+  text: string;
+  onChooseAnotherFile: () => void;
+}
+
+function tryParseSnapshot(text: string): Snapshot | SnapshotError {
+  try {
+    return parseSnapshot(text);
+  } catch (error) {
+    if (error instanceof SnapshotError) return error;
+    throw error;
+  }
+}
+
+/** The whole screen for a picked file whose `text` should be a shared snapshot or a backup. */
+export function SnapshotFileMerge({ text, onChooseAnotherFile }: SnapshotFileMergeProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const snapshot = useMemo(() => tryParseSnapshot(text), [text]);
+  const title = t('imports.title');
+  const retryButton = (
+    <Button variant="primary" label={t('sharing.file.anotherFile')} onPress={onChooseAnotherFile} />
+  );
+  if (snapshot instanceof SnapshotError) {
+    return <MergeFailureScreen title={title} reason={snapshot.reason} retryButton={retryButton} />;
+  }
+
+  const origin = t(
+    snapshot.backupSettings ? 'sharing.file.backupTitle' : 'sharing.file.shareTitle',
+    {
+      date: formatInstantDate(snapshot.createdAt),
+    },
+  );
+  return (
+    <MergeFlow
+      key={snapshot.createdAt}
+      title={title}
+      loadSnapshot={() => Promise.resolve(snapshot)}
+      retryButton={retryButton}
+      onDone={() => navigation.goBack()}
+    >
+      <Callout
+        title={joinDetails(snapshot.troopName, origin)}
+        message={t('sharing.merge.explanation')}
+      />
+      <SnapshotCountsSection
+        title={t('sharing.counts.fileTitle')}
+        counts={countSnapshotRecords(snapshot)}
+      />
+    </MergeFlow>
+  );
+}

@@ -1,0 +1,36 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import type { SnapshotErrorReason } from '@/domain/sharing/snapshot';
+import { useAnnouncement } from '../useAnnouncement';
+
+interface MergeFailureScreenProps {
+  title: string;
+  /** `closed` means that the share closed between its preview and its download. */
+  reason: SnapshotErrorReason | 'closed';
+  retryButton: ReactElement;
+}
+
+export function MergeFailureScreen({ title, reason, retryButton }: MergeFailureScreenProps) {
+  const { t } = useTranslation();
+  const key = reason === 'closed' ? 'failures.closed' : (`invalidSnapshot.${reason}` as const);
+  const heading = t(`sharing.${key}.title`);
+  useAnnouncement(heading);
+  return (
+    <Screen title={title}>
+      <ScrollBody>
+        <EmptyState
+          icon={TriangleAlert}
+          tone="danger"
+          title={heading}
+          message={t(`sharing.${key}.message`)}
+        >
+          {retryButton}
+        </EmptyState>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { ListRow } from '@/components/ListRow';
+import { PanelList } from '@/components/PanelList';
+import { useAnnouncement } from '../useAnnouncement';
+import { MergeStepScreen, type ChoiceStepProps } from './MergeStepScreen';
+import { createRemovalSections, describeRecord } from './removalRows';
+
+export function RemovalStep({
+  status,
+  comparison: { removals, troop },
+  onSubmit,
+}: ChoiceStepProps) {
+  const { t } = useTranslation();
+  const sections = useMemo(() => createRemovalSections(removals), [removals]);
+  const question = t('sharing.removals.title', { count: removals.length });
+  useAnnouncement(question);
+  return (
+    <MergeStepScreen
+      status={status}
+      secondaryButton={
+        <Button
+          variant="danger"
+          label={t('sharing.removals.remove')}
+          onPress={() =>
+            onSubmit({ removedIds: new Set(removals.map(({ tombstone }) => tombstone.id)) })
+          }
+        />
+      }
+      primaryButton={
+        <Button
+          variant="primary"
+          label={t('sharing.removals.keep')}
+          onPress={() => onSubmit({ removedIds: new Set() })}
+        />
+      }
+    >
+      <PanelList
+        header={<Callout tone="warning" title={question} message={t('sharing.removals.message')} />}
+        sections={sections}
+        getRowKey={({ tombstone }) => tombstone.id}
+        renderRow={({ record }) => <ListRow {...describeRecord(record, troop)} />}
+      />
+    </MergeStepScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ScrollBody } from '@/components/ScrollBody';
+import type { SnapshotCounts } from '@/domain/sharing/snapshot';
+import type { ClosedShareState } from '@/services/sharing/shareClient';
+import { SnapshotCountsSection } from '../SnapshotCountsSection';
+import { useAnnouncement } from '../useAnnouncement';
+import type { SendFlow } from './useSendFlow';
+
+interface ClosedShareProps {
+  flow: SendFlow;
+  state: ClosedShareState;
+  counts: SnapshotCounts;
+}
+
+export function ClosedShare({ flow, state, counts }: ClosedShareProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isReceived = state === 'received';
+  const title = t(`sharing.closedShare.${state}.title`);
+  useAnnouncement(title);
+  return (
+    <ScrollBody>
+      <EmptyState
+        icon={isReceived ? Check : TimerOff}
+        tone={isReceived ? 'accent' : 'warning'}
+        title={title}
+        message={t(`sharing.closedShare.${state}.message`)}
+      >
+        {!isReceived && (
+          <Button
+            variant="primary"
+            label={t('sharing.closedShare.newCode')}
+            onPress={flow.createShare}
+          />
+        )}
+        <Button
+          variant={isReceived ? 'primary' : 'secondary'}
+          label={t('common.done')}
+          onPress={() => navigation.goBack()}
+        />
+        {isReceived && (
+          <Button label={t('sharing.closedShare.sendAgain')} onPress={flow.clearShare} />
+        )}
+      </EmptyState>
+      {isReceived && <SnapshotCountsSection counts={counts} />}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { ProgressTrack } from '@/components/ProgressBar';
+import { useServices } from '@/context/contexts';
+import type { OutgoingShare } from './useSharePolling';
+
+const TICK_INTERVAL_MS = 250;
+
+function formatDuration(durationMs: number): string {
+  const secondCount = Math.floor(durationMs / 1000);
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+}
+
+export function Countdown({
+  expiresAtMs,
+  lifetimeMs,
+}: Pick<OutgoingShare, 'expiresAtMs' | 'lifetimeMs'>) {
+  const { t } = useTranslation();
+  const { getNow } = useServices();
+  // Timers pause in the background, so each tick reads the clock instead of counting.
+  const [now, setNow] = useState(getNow);
+  useEffect(() => {
+    const interval = setInterval(() => setNow(getNow()), TICK_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [getNow]);
+
+  const remainingMs = Math.min(Math.max(expiresAtMs - now.getTime(), 0), lifetimeMs);
+  return (
+    <>
+      <ProgressTrack fraction={remainingMs / lifetimeMs} />
+      <AppText role="timer" variant="caption" tone="secondary" align="center">
+        {t('sharing.openShare.countdown', { time: formatDuration(remainingMs) })}
+      </AppText>
+    </>
+  );
+}

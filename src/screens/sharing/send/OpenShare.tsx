@@ -1,0 +1,52 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { MenuRow } from '@/components/MenuRow';
+import { Panel, PanelCell } from '@/components/Panel';
+import { ScrollBody } from '@/components/ScrollBody';
+import { SnapshotCountsSection } from '../SnapshotCountsSection';
+import { Countdown } from './Countdown';
+import { ShareCode } from './ShareCode';
+import type { SendFlow } from './useSendFlow';
+import type { OutgoingShare } from './useSharePolling';
+
+export function OpenShare({ flow, share }: { flow: SendFlow; share: OutgoingShare }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody>
+      <Panel>
+        <PanelCell>
+          <AppText variant="caption" tone="secondary" align="center">
+            {t('sharing.openShare.instructions')}
+          </AppText>
+          <ShareCode code={share.code} />
+          <Countdown expiresAtMs={share.expiresAtMs} lifetimeMs={share.lifetimeMs} />
+        </PanelCell>
+      </Panel>
+      {share.hasPollFailed && (
+        <Callout
+          tone="warning"
+          title={t('sharing.openShare.statusUnknownTitle')}
+          message={t('sharing.openShare.statusUnknownMessage')}
+        />
+      )}
+      <SnapshotCountsSection counts={share.counts} />
+      <Button
+        label={t('sharing.openShare.cancel')}
+        isBusy={flow.isRequestPending}
+        onPress={flow.cancelShare}
+      />
+      <Panel>
+        <MenuRow
+          icon={Bluetooth}
+          title={t('sharing.openShare.fileTitle')}
+          detail={t('sharing.openShare.fileDetail')}
+          isBusy={flow.isSendingFile}
+          onPress={flow.sendFile}
+        />
+      </Panel>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '@/components/Callout';
+import { Field } from '@/components/Field';
+import { RadioChips } from '@/components/RadioChips';
+import { ScoutPicker } from '@/components/ScoutPicker';
+import { ScrollBody } from '@/components/ScrollBody';
+import { selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
+import { countSnapshotRecords } from '@/domain/sharing/snapshot';
+import { useTroop } from '@/hooks/useTroop';
+import { formatScoutDetail } from '../formatScoutDetail';
+import { RelayUnavailableCallout } from '../ShareCallouts';
+import { SnapshotCountsSection } from '../SnapshotCountsSection';
+import { SCOPE_TYPES, type SendFlow } from './useSendFlow';
+
+export function ScopeForm({ flow }: { flow: SendFlow }) {
+  const { t } = useTranslation();
+  const header = (
+    <>
+      {!flow.hasRelay && <RelayUnavailableCallout />}
+      <Field
+        label={t('sharing.send.scopeLabel')}
+        hint={t(`sharing.send.scopeHint.${flow.scopeType}`)}
+      >
+        <RadioChips
+          label={t('sharing.send.scopeLabel')}
+          options={SCOPE_TYPES.map((value) => ({ value, label: t(`sharing.send.scope.${value}`) }))}
+          value={flow.scopeType}
+          onChange={flow.setScopeType}
+        />
+      </Field>
+    </>
+  );
+  if (flow.scopeType === 'scouts') {
+    return (
+      <ScoutPicker
+        roster={flow.roster}
+        selection={flow.selection}
+        getOption={(records) => ({ detail: formatScoutDetail(records) })}
+        header={header}
+      />
+    );
+  }
+  return (
+    <ScrollBody>
+      {header}
+      <TroopCounts />
+      {flow.hasRelay && (
+        <Callout title={t('sharing.send.methodTitle')} message={t('sharing.send.methodMessage')} />
+      )}
+    </ScrollBody>
+  );
+}
+
+function TroopCounts() {
+  const troop = useTroop();
+  const counts = useMemo(
+    () => countSnapshotRecords(selectSnapshotRecords(troop, { type: 'troop' })),
+    [troop],
+  );
+  return <SnapshotCountsSection counts={counts} />;
+}

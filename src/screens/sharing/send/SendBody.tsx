@@ -1,0 +1,18 @@
+import { NoScouts } from '@/components/NoScouts';
+import { ScrollBody } from '@/components/ScrollBody';
+import { ClosedShare } from './ClosedShare';
+import { OpenShare } from './OpenShare';
+import { ScopeForm } from './ScopeForm';
+import type { SendFlow } from './useSendFlow';
+
+export function SendBody({ flow }: { flow: SendFlow }) {
+  const { share, isChoosingScope } = flow;
+  if (isChoosingScope) return <ScopeForm flow={flow} />;
+  if (share?.state === 'open') return <OpenShare flow={flow} share={share} />;
+  if (share) return <ClosedShare flow={flow} state={share.state} counts={share.counts} />;
+  return (
+    <ScrollBody>
+      <NoScouts />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { COMPACT_FONT_SCALE, createStyleHook } from '@/theme';
+import { useAnnouncement } from '../useAnnouncement';
+
+export function ShareCode({ code }: { code: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const characters = Array.from(code);
+  // The spaces make a screen reader spell the code.
+  const label = t('sharing.openShare.codeLabel', { characters: characters.join(' ') });
+  useAnnouncement(label);
+  return (
+    <View accessible role="group" aria-label={label} style={styles.code}>
+      {characters.map((character, index) => (
+        <View key={index} style={styles.cell}>
+          <AppText maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.character}>
+            {character}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  code: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
+  cell: {
+    flex: 1,
+    maxWidth: 64,
+    minHeight: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: palette.controlBorder,
+    backgroundColor: palette.insetSurface,
+  },
+  character: { fontSize: 30, lineHeight: 38, fontWeight: '700' },
+}));

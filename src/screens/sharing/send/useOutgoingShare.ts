@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useServices } from '@/context/contexts';
+import { countSnapshotRecords, type Snapshot } from '@/domain/sharing/snapshot';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useFeedback } from '@/hooks/useFeedback';
+import { t } from '@/i18n';
+import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
+import { useExitGuard } from '../useExitGuard';
+import { useSharePolling, type OutgoingShare } from './useSharePolling';
+
+/** Tracks one share from upload until it closes. Closing the screen cancels an open share. */
+export function useOutgoingShare(readSnapshot: () => Promise<Snapshot>) {
+  const { shareClient, getNow, playConfirmHaptic } = useServices();
+  const { showDialog, showToast } = useFeedback();
+  const { runAction, isBusy } = useAsyncAction();
+  const [share, setShare] = useState<OutgoingShare | null>(null);
+  const [uploadFailure, setUploadFailure] = useState<ShareFailure | null>(null);
+  useSharePolling(share, setShare);
+
+  async function createShare() {
+    if (!shareClient) return;
+    setShare(null);
+    setUploadFailure(null);
+    const snapshot = await readSnapshot();
+    const result = await shareClient.createShare(snapshot);
+    if (result.failure) return setUploadFailure(result.failure);
+    const { code, expiresInMs } = result.value;
+    playConfirmHaptic();
+    setShare({
+      code,
+      counts: countSnapshotRecords(snapshot),
+      state: 'open',
+      lifetimeMs: expiresInMs,
+      expiresAtMs: getNow().getTime() + expiresInMs,
+      hasPollFailed: false,
+    });
+  }
+
+  async function cancelShare() {
+    if (!shareClient || !share) return;
+    const { failure } = await shareClient.cancelShare(share.code);
+    if (failure === 'received') {
+      setShare({ ...share, state: 'received' });
+      showToast({ message: t('sharing.openShare.alreadyReceived') });
+    } else if (failure === null || isClosedShareState(failure)) {
+      setShare(null);
+      showToast({ message: t('sharing.openShare.cancelled') });
+    } else {
+      await showDialog({
+        title: t('sharing.openShare.cancelFailure.title'),
+        message: t('sharing.openShare.cancelFailure.message'),
+      });
+    }
+  }
+
+  useExitGuard(share?.state === 'open', async () => {
+    const isConfirmed = await showDialog({
+      title: t('sharing.openShare.leave.title'),
+      message: t('sharing.openShare.leave.message'),
+      confirmLabel: t('sharing.openShare.cancel'),
+      cancelLabel: t('sharing.openShare.leave.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await runAction(cancelShare);
+    return isConfirmed;
+  });
+
+  return {
+    share,
+    uploadFailure,
+    hasRelay: shareClient !== null,
+    isRequestPending: isBusy,
+    createShare: () => runAction(createShare),
+    cancelShare: () => runAction(cancelShare),
+    clearShare: () => setShare(null),
+  };
+}

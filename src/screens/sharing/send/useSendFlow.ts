@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { getFullRoster } from '@/domain/scouts/roster';
+import type { SnapshotScope } from '@/domain/sharing/createSnapshot';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useTroop } from '@/hooks/useTroop';
+import { createSelectionStore } from '@/store/selectionStore';
+import { useSnapshotExport } from '../useSnapshotExport';
+import { useOutgoingShare } from './useOutgoingShare';
+
+export const SCOPE_TYPES = ['troop', 'scouts'] as const;
+
+/** Holds what to send, and sends it by code or file. `initialScoutIds` preselects chosen scouts. */
+export function useSendFlow(initialScoutIds?: readonly string[]) {
+  const roster = getFullRoster(useTroop());
+  const [scopeType, setScopeType] = useState<(typeof SCOPE_TYPES)[number]>(
+    initialScoutIds ? 'scouts' : 'troop',
+  );
+  const [selection] = useState(() => createSelectionStore(initialScoutIds));
+  const { readSnapshot, shareSnapshotFile } = useSnapshotExport();
+  const { runAction, isBusy: isSendingFile } = useAsyncAction();
+
+  const getScope = (): SnapshotScope =>
+    scopeType === 'troop'
+      ? { type: 'troop' }
+      : { type: 'scouts', scoutIds: selection.getState().selectedIds };
+  const outgoingShare = useOutgoingShare(() => readSnapshot(getScope()));
+
+  return {
+    ...outgoingShare,
+    roster,
+    scopeType,
+    setScopeType,
+    selection,
+    isChoosingScope: outgoingShare.share === null && roster.length > 0,
+    sendFile: () => runAction(() => shareSnapshotFile(getScope())),
+    isSendingFile,
+  };
+}
+
+export type SendFlow = ReturnType<typeof useSendFlow>;
