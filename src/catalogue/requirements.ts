@@ -57,3 +57,11 @@ const requirementsByRankCode = new Map(
 export function getRankRequirements(rankCode: RankCode): readonly Requirement[] {
   return requirementsByRankCode.get(rankCode) ?? [];
 }
+
+/** Returns the first requirement of `rankCode` that has `kind`. */
+export function findRankRequirement(
+  rankCode: RankCode,
+  kind: Requirement['kind'],
+): Requirement | undefined {
+  return getRankRequirements(rankCode).find((requirement) => requirement.kind === kind);
+}

@@ -21,6 +21,11 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
   return toCalendarDate(dayjs(date).add(monthCount, 'month').toDate());
 }
 
+/** The result is negative when `end` is before `start`. */
+export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return dayjs(end).diff(start, 'day');
+}
+
 export function getLaterDate(first: CalendarDate, second: CalendarDate): CalendarDate {
   return first > second ? first : second;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { validateEntryDate, type CalendarDate } from './dates';
 
 /** Form schemas report these codes as issue messages; the UI translates them. */
 export const FIELD_ERROR_CODES = [
@@ -7,6 +8,11 @@ export const FIELD_ERROR_CODES = [
   'futureDate',
   'beforeBirthDate',
   'duplicateMemberId',
+  'selectionRequired',
+  'endBeforeStart',
+  'invalidNightCount',
+  'invalidServiceHours',
+  'excessiveServiceHours',
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
@@ -22,4 +28,11 @@ export function createOptionalTextSchema(maxLength: number) {
     .trim()
     .max(maxLength, 'tooLong')
     .transform((text) => text || null);
+}
+
+export function createEntryDateSchema(today: CalendarDate, birthDate: CalendarDate | null) {
+  return z.iso.date().superRefine((date, context) => {
+    const errorCode = validateEntryDate(date, today, birthDate);
+    if (errorCode) context.addIssue({ code: 'custom', message: errorCode });
+  });
 }

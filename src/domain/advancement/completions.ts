@@ -2,7 +2,7 @@ import type { Rank } from '@/catalogue';
 import type { CalendarDate } from '../dates';
 import type { ScoutRecords } from '../records/troop';
 import type { WritePlan } from '../records/types';
-import { createTombstone, excludeDeleted } from '../records/versions';
+import { createTombstones } from '../records/versions';
 import { getBadgeProgress } from './badgeProgress';
 import { createBadgeEarned, createRequirementCompletion } from './itemRecords';
 import { getRankProgress } from './rankProgress';
@@ -50,13 +50,11 @@ export function planCompletion(
 
 export function planReset(records: ScoutRecords, item: AdvancementItem, now: string): WritePlan {
   if (item.type === 'badge') {
-    const rows = excludeDeleted(records.badgesEarned).filter((row) => row.badgeId === item.id);
-    return { changes: { badgesEarned: rows.map((row) => createTombstone(row, now)) } };
+    const rows = records.badgesEarned.filter((row) => row.badgeId === item.id);
+    return { changes: { badgesEarned: createTombstones(rows, now) } };
   }
-  const rows = excludeDeleted(records.requirementCompletions).filter(
-    (row) => row.requirementId === item.id,
-  );
-  return { changes: { requirementCompletions: rows.map((row) => createTombstone(row, now)) } };
+  const rows = records.requirementCompletions.filter((row) => row.requirementId === item.id);
+  return { changes: { requirementCompletions: createTombstones(rows, now) } };
 }
 
 /** Returns the next rank when `item` is its only incomplete requirement, and otherwise null. */

@@ -21,3 +21,26 @@ export function createTombstone<Row extends VersionedRecord>(previous: Row, now:
 export function excludeDeleted<Row extends VersionedRecord>(rows: readonly Row[]): Row[] {
   return rows.filter((row) => !row.deleted);
 }
+
+export function createTombstones<Row extends VersionedRecord>(
+  rows: readonly Row[],
+  now: string,
+): Row[] {
+  return excludeDeleted(rows).map((row) => createTombstone(row, now));
+}
+
+/**
+ * Returns the row that stores a form's `fields`, or no row when `previous` already has them. An
+ * unchanged form must not advance `updatedAt`, or it would override another phone's edit in a merge.
+ */
+export function listRowsToSave<Fields extends object>(
+  id: string,
+  previous: (VersionedRecord & NoInfer<Fields>) | undefined,
+  fields: Fields,
+  now: string,
+): (VersionedRecord & Fields)[] {
+  const fieldNames = Object.keys(fields) as (keyof Fields)[];
+  if (previous?.deleted === false && fieldNames.every((name) => previous[name] === fields[name]))
+    return [];
+  return [{ ...fields, id, updatedAt: getNextUpdatedAt(previous, now), deleted: false }];
+}

@@ -38,6 +38,8 @@ export interface ReportRow {
   badgeId?: string;
   /** On screen, the row shows this rank's icon. */
   rankCode?: RankCode;
+  /** On screen, the color of the medallion or icon. */
+  status?: 'earned' | 'required' | 'next' | 'pending';
 }
 
 export interface ReportMetadata {
@@ -47,11 +49,20 @@ export interface ReportMetadata {
 }
 
 /** Returns the sections to display, with `emptyText` as the only row of an empty section. */
-export function listVisibleSections(report: Report): ReportSection[] {
-  return report.sections.flatMap((section) => {
+export function listVisibleSections({ sections }: Pick<Report, 'sections'>): ReportSection[] {
+  return sections.flatMap((section) => {
     if (section.rows.length > 0) return [section];
     return section.emptyText ? [{ ...section, rows: [{ label: section.emptyText }] }] : [];
   });
+}
+
+/** Returns the visible `sections`, with `groupTitle` on the first. */
+export function addGroupTitle(
+  groupTitle: string,
+  sections: readonly ReportSection[],
+): ReportSection[] {
+  const [first, ...others] = listVisibleSections({ sections });
+  return first ? [{ ...first, groupTitle }, ...others] : [];
 }
 
 export function formatByline({ troopName, date }: ReportMetadata): string {

@@ -3,7 +3,7 @@ import type { CalendarDate } from '../dates';
 import { deriveScoutId } from '../records/ids';
 import { createScoutRecords, getScoutRecords, type Troop } from '../records/troop';
 import type { Scout, WriteContext, WritePlan } from '../records/types';
-import { reviseRecord } from '../records/versions';
+import { listRowsToSave, reviseRecord } from '../records/versions';
 import type { ScoutFormValues } from './scoutForm';
 
 const EMPTY_PERSONAL_FIELDS = {
@@ -65,7 +65,8 @@ export function planScoutUpdate(
   now: string,
 ): WritePlan {
   const { scout } = getScoutRecords(troop, scoutId);
-  return { changes: { scouts: [reviseRecord(scout, getProfileFields(values), now)] } };
+  const fields = { ...scout, ...getProfileFields(values) };
+  return { changes: { scouts: listRowsToSave(scoutId, scout, fields, now) } };
 }
 
 /** A scout's tombstone keeps no personal field except `firstName`. */

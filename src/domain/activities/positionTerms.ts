@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { findPosition, type Position } from '@/catalogue';
+import type { CalendarDate } from '../dates';
+import { createEntryDateSchema } from '../formFields';
+import type { ScoutRecords } from '../records/troop';
+import type { PositionTerm, WriteContext, WritePlan } from '../records/types';
+import { createTombstones, excludeDeleted, listRowsToSave } from '../records/versions';
+import { compareStrings } from '../text';
+
+export interface HeldPosition {
+  term: PositionTerm;
+  position: Position;
+}
+
+/** Returns the terms whose position this catalogue knows, ascending by start date. */
+export function listHeldPositions(records: ScoutRecords): HeldPosition[] {
+  return excludeDeleted(records.positionTerms)
+    .sort((first, second) => compareStrings(first.startedOn, second.startedOn))
+    .flatMap((term) => {
+      const position = findPosition(term.positionId);
+      return position ? [{ term, position }] : [];
+    });
+}
+
+export function createPositionFormSchema(today: CalendarDate, birthDate: CalendarDate | null) {
+  const dateSchema = createEntryDateSchema(today, birthDate);
+  return z
+    .object({
+      positionId: z.string().min(1, 'selectionRequired'),
+      startedOn: dateSchema,
+      endedOn: dateSchema.nullable(),
+    })
+    .refine(({ startedOn, endedOn }) => endedOn === null || endedOn >= startedOn, {
+      path: ['endedOn'],
+      error: 'endBeforeStart',
+    });
+}
+
+export type PositionFormValues = z.output<ReturnType<typeof createPositionFormSchema>>;
+
+/** An undefined `termId` adds a term. */
+export function planPositionSave(
+  records: ScoutRecords,
+  termId: string | undefined,
+  values: PositionFormValues,
+  { now, createId }: WriteContext,
+): WritePlan {
+  const previous = records.positionTerms.find(({ id }) => id === termId);
+  const fields = { ...values, scoutId: records.scout.id };
+  return {
+    changes: { positionTerms: listRowsToSave(termId ?? createId(), previous, fields, now) },
+  };
+}
+
+export function planPositionDeletion(
+  records: ScoutRecords,
+  termId: string,
+  now: string,
+): WritePlan {
+  const terms = records.positionTerms.filter(({ id }) => id === termId);
+  return { changes: { positionTerms: createTombstones(terms, now) } };
+}

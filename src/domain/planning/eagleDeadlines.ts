@@ -1,0 +1,70 @@
+import { getBadge, getRank, RANKS, type MeritBadge, type Rank } from '@/catalogue';
+import { getBadgeProgress } from '../advancement/badgeProgress';
+import { findRankAward, getRankProgress } from '../advancement/rankProgress';
+import { addDays, addMonths, type CalendarDate } from '../dates';
+import { getTenureMonthCount } from '../eligibility/tenure';
+import { memoizeByReference } from '../memoize';
+import type { ScoutRecords } from '../records/troop';
+import { compareStrings } from '../text';
+
+const AGE_LIMIT_MONTH_COUNT = 18 * 12;
+const BOARD_EXTENSION_MONTH_COUNT = 24;
+
+export const CAMPING_NIGHT_COUNT = 20;
+
+export const MILESTONE_RANKS = RANKS.filter(({ order }) => order >= getRank('first_class').order);
+
+/** Required badges that take a fixed minimum time. */
+export const TIMED_BADGES = [
+  { badge: getBadge('personal_management'), dayCount: 13 * 7 },
+  { badge: getBadge('family_life'), dayCount: 90 },
+  { badge: getBadge('personal_fitness'), dayCount: 12 * 7 },
+];
+
+export type Deadline = { date: CalendarDate } & (
+  { type: 'rank'; rank: Rank } | { type: 'badgeStart'; badge: MeritBadge } | { type: 'eagleBoard' }
+);
+
+export function getEighteenthBirthday(birthDate: CalendarDate): CalendarDate {
+  return addMonths(birthDate, AGE_LIMIT_MONTH_COUNT);
+}
+
+export function isAwaitingEagleBoard(records: ScoutRecords): boolean {
+  const { nextRank, openRequirements } = getRankProgress(records);
+  return (
+    nextRank?.code === 'eagle' && openRequirements.every(({ kind }) => kind === 'board_of_review')
+  );
+}
+
+function countMonthsToEagle(rank: Rank): number {
+  return RANKS.slice(rank.order).reduce((count, { code }) => count + getTenureMonthCount(code), 0);
+}
+
+/** Ascending by date. Empty for an Eagle Scout and for a scout without a birth date. */
+export const listDeadlines = memoizeByReference((records: ScoutRecords): readonly Deadline[] => {
+  const progress = getRankProgress(records);
+  if (records.scout.birthDate === null || progress.nextRank === null) return [];
+  const birthday = getEighteenthBirthday(records.scout.birthDate);
+  if (isAwaitingEagleBoard(records))
+    return [{ type: 'eagleBoard', date: addMonths(birthday, BOARD_EXTENSION_MONTH_COUNT) }];
+
+  const lastDay = addDays(birthday, -1);
+  const rankDeadlines = MILESTONE_RANKS.filter(({ code }) => !findRankAward(progress, code)).map(
+    (rank): Deadline => ({
+      type: 'rank',
+      rank,
+      date: addMonths(lastDay, -countMonthsToEagle(rank)),
+    }),
+  );
+  const { awardByBadgeId } = getBadgeProgress(records);
+  const badgeDeadlines = TIMED_BADGES.filter(({ badge }) => !awardByBadgeId.has(badge.id)).map(
+    ({ badge, dayCount }): Deadline => ({
+      type: 'badgeStart',
+      badge,
+      date: addDays(lastDay, -dayCount),
+    }),
+  );
+  return [...rankDeadlines, ...badgeDeadlines].sort((first, second) =>
+    compareStrings(first.date, second.date),
+  );
+});

@@ -1,0 +1,51 @@
+import { getRankRequirements, type Rank, type Requirement } from '@/catalogue';
+import { getRankProgress } from '../advancement/rankProgress';
+import { getLaterDate, type CalendarDate } from '../dates';
+import { findPreviousRankDate, findTenureDate } from '../eligibility/tenure';
+import type { ScoutRecords } from '../records/troop';
+import type { Roster } from '../scouts/roster';
+import { compareStrings } from '../text';
+
+export interface ReviewCandidate {
+  records: ScoutRecords;
+  rank: Rank;
+  openReview: 'conference' | 'board' | 'conferenceAndBoard';
+  /** The date from which everything else is met. It is in the future while time in rank is not. */
+  readyOn: CalendarDate;
+}
+
+const isReview = ({ kind }: Requirement) => kind === 'conference' || kind === 'board_of_review';
+
+function getOpenReview(openRequirements: readonly Requirement[]): ReviewCandidate['openReview'] {
+  if (openRequirements.length > 1) return 'conferenceAndBoard';
+  return openRequirements[0]?.kind === 'conference' ? 'conference' : 'board';
+}
+
+function findReviewCandidate(records: ScoutRecords): ReviewCandidate | null {
+  const { nextRank: rank, openRequirements, completionByRequirementId } = getRankProgress(records);
+  if (!rank || !openRequirements.every(isReview)) return null;
+  const completionDates = getRankRequirements(rank.code)
+    .filter((requirement) => !isReview(requirement))
+    .map(({ id }) => completionByRequirementId.get(id)?.completedOn);
+  const readyOn = [
+    ...completionDates,
+    findPreviousRankDate(records, rank.code),
+    findTenureDate(records, rank.code),
+  ]
+    .filter((date) => typeof date === 'string')
+    .reduce(getLaterDate);
+  return { records, rank, openReview: getOpenReview(openRequirements), readyOn };
+}
+
+/** Returns the scouts who lack only a conference or a board of review, ascending by `readyOn`. */
+export function listReviewCandidates(roster: Roster): ReviewCandidate[] {
+  return roster
+    .flatMap((records) => findReviewCandidate(records) ?? [])
+    .sort((first, second) => compareStrings(first.readyOn, second.readyOn));
+}
+
+export function listScoutsReadyForBoard(roster: Roster, today: CalendarDate): Roster {
+  return listReviewCandidates(roster)
+    .filter(({ openReview, readyOn }) => openReview !== 'conference' && readyOn <= today)
+    .map(({ records }) => records);
+}

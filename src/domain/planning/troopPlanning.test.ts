@@ -1,0 +1,102 @@
+import { getRankRequirements, type RankCode } from '@/catalogue';
+import { addAttendances, buildActivity, buildRuleContext } from '@test/activityBuilders';
+import { buildScout, mapIdsToDate, TODAY } from '@test/builders';
+import { listInactiveScouts } from './inactiveScouts';
+import { listMeetingTopics } from './meetingPlan';
+import { countAwardQuantities, listPendingAwards } from './pendingAwards';
+import { listReviewCandidates, listScoutsReadyForBoard } from './reviewCandidates';
+
+function completeAllButLast(rankCode: RankCode, openCount: number, date: string) {
+  return mapIdsToDate(
+    getRankRequirements(rankCode)
+      .slice(0, -openCount)
+      .map(({ id }) => id),
+    date,
+  );
+}
+
+describe('meeting topics', () => {
+  test('a hidden completion counts as done', () => {
+    const topics = listMeetingTopics([
+      buildScout({ requirements: { 'first_class.3b': '2026-01-01' } }),
+    ]);
+
+    expect(
+      topics.flatMap(({ skills }) => skills.map(({ requirement }) => requirement.id)),
+    ).not.toContain('first_class.3b');
+  });
+
+  test('skills descend by scout count within a topic', () => {
+    const topics = listMeetingTopics([
+      buildScout(),
+      buildScout({ ranks: { second_class: '2026-01-01' } }),
+    ]);
+
+    expect(
+      topics.find(({ topic }) => topic === 'Navigation')?.skills.map(({ scouts }) => scouts.length),
+    ).toEqual([2, 2, 1, 1, 1]);
+  });
+
+  test('a First Class Scout needs no skill', () => {
+    expect(listMeetingTopics([buildScout({ ranks: { first_class: '2026-01-01' } })])).toEqual([]);
+  });
+});
+
+describe('review candidates', () => {
+  test.each([
+    [1, ['board']],
+    [2, ['conferenceAndBoard']],
+    [3, []],
+  ])('with the last %d requirements open, the open review is %j', (openCount, expectedReviews) => {
+    const records = buildScout({
+      ranks: { scout: '2026-01-01' },
+      requirements: completeAllButLast('tenderfoot', openCount, '2026-06-01'),
+    });
+
+    expect(listReviewCandidates([records]).map(({ openReview }) => openReview)).toEqual(
+      expectedReviews,
+    );
+  });
+
+  test('a candidate is not ready before the time in rank is met', () => {
+    const records = buildScout({
+      ranks: { first_class: '2026-10-31' },
+      requirements: completeAllButLast('star', 1, '2026-12-01'),
+    });
+
+    expect(listReviewCandidates([records])).toMatchObject([{ readyOn: '2027-02-28' }]);
+    expect(listScoutsReadyForBoard([records], TODAY)).toEqual([]);
+  });
+});
+
+describe('inactive scouts', () => {
+  test.each([
+    ['a badge six months ago', { badges: { art: '2026-07-09' } }, 1],
+    ['a more recent badge', { badges: { art: '2026-07-10' } }, 0],
+    ['only an old join date', { joinDate: '2025-01-01' }, 1],
+    ['no dates, added today', {}, 0],
+  ])('a scout with %s', (_description, options, expectedCount) => {
+    expect(listInactiveScouts([buildScout(options)], buildRuleContext())).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  test('a recent activity counts as a record', () => {
+    const activities = [buildActivity({ occurredOn: '2026-12-01' })];
+    const records = addAttendances(buildScout({ joinDate: '2025-01-01' }), activities);
+
+    expect(listInactiveScouts([records], buildRuleContext(activities))).toEqual([]);
+  });
+});
+
+test('award quantities sum over scouts', () => {
+  const roster = [
+    buildScout({ ranks: { scout: '2026-01-01' }, badges: { art: '2026-01-01' } }),
+    buildScout({ badges: { art: '2026-02-01' } }),
+  ];
+
+  expect(countAwardQuantities(roster.flatMap(listPendingAwards))).toMatchObject({
+    ranks: [{ rank: { code: 'scout' }, quantity: 1 }],
+    badges: [{ badge: { id: 'art' }, quantity: 2 }],
+  });
+});

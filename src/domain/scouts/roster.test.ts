@@ -1,0 +1,58 @@
+import { buildScout, buildTroop, NOW } from '@test/builders';
+import { getActiveRoster, listPatrols, searchRoster, type Roster } from './roster';
+import { planScoutDeletion } from './scoutChanges';
+
+const listFirstNames = (roster: Roster) => roster.map(({ scout }) => scout.firstName);
+
+test('the roster is ordered by last name, ignoring accents', () => {
+  const troop = buildTroop([
+    buildScout({ firstName: 'Ada', lastName: 'Young' }),
+    buildScout({ firstName: 'Zed', lastName: 'Álvarez' }),
+    buildScout({ firstName: 'Maya' }),
+  ]);
+
+  expect(listFirstNames(getActiveRoster(troop))).toEqual(['Zed', 'Maya', 'Ada']);
+});
+
+test('the active roster omits deleted and archived scouts', () => {
+  const troop = buildTroop([
+    buildScout({ deleted: true }),
+    buildScout({ archivedOn: '2026-01-01' }),
+  ]);
+
+  expect(getActiveRoster(troop)).toEqual([]);
+});
+
+test.each(['soren', "o'rourke", 'ROURKE sør', '  '])(
+  'the query "%s" finds Søren O’Rourke',
+  (query) => {
+    expect(
+      searchRoster([buildScout({ firstName: 'Søren', lastName: 'O’Rourke' })], query),
+    ).toHaveLength(1);
+  },
+);
+
+test('patrol names that differ in case are one patrol', () => {
+  const roster = ['Wolf', 'Otter', 'otter', null].map((patrol) => buildScout({ patrol }));
+
+  expect(listPatrols(roster)).toEqual(['Otter', 'Wolf']);
+});
+
+test('deletion writes one tombstone that keeps no personal field but the first name', () => {
+  const records = buildScout({
+    lastName: 'Okafor',
+    birthDate: '2013-04-09',
+    notes: 'Asthma',
+    memberId: '123',
+    ranks: { scout: '2025-01-01' },
+  });
+  const { scout: expectedScout } = buildScout({
+    id: records.scout.id,
+    deleted: true,
+    updatedAt: '2027-01-10T03:30:00.001Z',
+  });
+
+  expect(planScoutDeletion(buildTroop([records]), records.scout.id, NOW).changes).toEqual({
+    scouts: [expectedScout],
+  });
+});
