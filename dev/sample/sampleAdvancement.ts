@@ -74,7 +74,7 @@ export function createSampleAdvancement(scout: Scout, today: CalendarDate, rando
       presentations.push(createPresentation(records, { awardType, awardId, presentedOn }, now));
   }
 
-  const durationFactor = random.getInteger(70, 145) / 100;
+  const durationFactor = random.getInteger(75, 190) / 100;
   let startDate = scout.joinDate ?? today;
   for (const rank of RANKS) {
     if (startDate > today) break;

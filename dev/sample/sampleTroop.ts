@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/domain/dates';
 import type { Changes } from '@/domain/records/types';
 import { createRandom } from './random';
+import { createSampleActivities } from './sampleActivities';
 import { createSampleAdvancement } from './sampleAdvancement';
 import { createSampleScout } from './sampleScout';
 
@@ -19,6 +20,7 @@ export function createSampleTroop(scoutCount: number, today: CalendarDate, seed 
   const advancements = scouts.map((scout) => createSampleAdvancement(scout, today, random));
   return {
     scouts,
+    ...createSampleActivities(scouts, today, random),
     requirementCompletions: advancements.flatMap((records) => records.requirementCompletions),
     badgesEarned: advancements.flatMap((records) => records.badgesEarned),
     presentations: advancements.flatMap((records) => records.presentations),

@@ -1,23 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRequirement } from '@/catalogue';
 import { useToday } from '@/context/contexts';
-import {
-  findCompletedRank,
-  findRankDrop,
-  getCompletionDate,
-  planCompletion,
-  planReset,
-  type AdvancementItem,
-} from '@/domain/advancement/completions';
+import { getOpenStartByBadgeId } from '@/domain/advancement/badgeStarts';
+import { getCompletionDate, type AdvancementItem } from '@/domain/advancement/completions';
 import { validateEntryDate } from '@/domain/dates';
-import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
+import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
-import { useCommit } from '@/hooks/useCommit';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useCompletionActions } from '@/hooks/useCompletionActions';
+import { formatWarnings } from '@/i18n/eligibilityFormatters';
 import { formatFieldError, formatItemName, joinDetails } from '@/i18n/formatters';
+import { BadgeNotices } from './BadgeNotices';
 import { Button } from './Button';
+import { Callout } from './Callout';
 import { DateField } from './DateField';
 import { SaveButton } from './SaveButton';
 import { Sheet } from './Sheet';
@@ -27,70 +26,38 @@ interface CompletionSheetProps {
   records: ScoutRecords;
   item: AdvancementItem;
   onClose: () => void;
-  /** Called instead of `onClose` after a save or reset. */
+  /** Called after `onClose` when the user saved or reset. */
   onCommitted?: () => void;
 }
 
 export function CompletionSheet({
+  records: latestRecords,
   item,
   onClose,
-  onCommitted = onClose,
-  ...props
+  onCommitted,
 }: CompletionSheetProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
-  const { showDialog } = useFeedback();
-  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   // The records at opening, so that a save does not resize the sheet while it closes.
-  const [records] = useState(props.records);
+  const [records] = useState(latestRecords);
   const savedDate = getCompletionDate(records, item);
   const [date, setDate] = useState(savedDate ?? today);
+  const { saveCompletion, resetCompletion, isSaving } = useCompletionActions(records, item, () => {
+    onClose();
+    onCommitted?.();
+  });
 
   const { scout } = records;
   const itemName = formatItemName(item);
   const isBadge = item.type === 'badge';
+  const isStarted = getOpenStartByBadgeId(records).has(item.id);
   const dateError = validateEntryDate(date, today, scout.birthDate);
+  const warnings = dateError ? [] : listCompletionWarnings(records, [item], date);
 
-  async function saveCompletion() {
-    if (dateError) return;
-    const completedRank = findCompletedRank(records, item);
-    const plan = await commitPlan(
-      (troop, { now }) => planCompletion(getScoutRecords(troop, scout.id), item, date, now),
-      () =>
-        completedRank
-          ? t('scoutDetail.completion.rankEarned', {
-              name: scout.firstName,
-              rank: completedRank.title,
-            })
-          : t('scoutDetail.completion.saved', { item: itemName }),
-    );
-    if (plan) onCommitted();
-  }
-
-  async function confirmRankDrop(): Promise<boolean> {
-    const rankDrop = findRankDrop(records, item);
-    if (!rankDrop) return true;
-    return showDialog({
-      title: t('scoutDetail.completion.rankDropTitle', {
-        name: scout.firstName,
-        rank: rankDrop.previousRank.title,
-      }),
-      message: t('scoutDetail.completion.rankDropMessage', {
-        item: itemName,
-        rank: rankDrop.resultingRank?.title ?? t('common.none'),
-      }),
-      confirmLabel: t('scoutDetail.completion.rankDropConfirm'),
-      isDestructive: true,
-    });
-  }
-
-  async function resetCompletion() {
-    if (!(await confirmRankDrop())) return;
-    const plan = await commitPlan(
-      (troop, { now }) => planReset(getScoutRecords(troop, scout.id), item, now),
-      () => t('scoutDetail.completion.resetDone', { item: itemName }),
-    );
-    if (plan) onCommitted();
+  function openBadgeStartForm() {
+    onClose();
+    navigation.navigate('BadgeStartForm', { scoutId: scout.id, badgeId: item.id });
   }
 
   return (
@@ -102,19 +69,38 @@ export function CompletionSheet({
       title={isBadge ? itemName : getRequirement(item.id).label}
       onClose={onClose}
     >
+      {isBadge && <BadgeNotices records={records} badgeId={item.id} />}
       <DateField
         label={t(`scoutDetail.completion.dateLabel.${item.type}`)}
         value={date}
         onChange={setDate}
         errorMessage={formatFieldError(dateError)}
       />
+      {warnings.length > 0 && (
+        <Callout
+          tone="warning"
+          title={t('eligibility.warnings.title')}
+          message={formatWarnings(warnings)}
+        />
+      )}
       <Stack gap="small">
-        <SaveButton isBusy={isSaving} onPress={saveCompletion} />
+        <SaveButton
+          isBusy={isSaving}
+          isDisabled={dateError !== null}
+          onPress={() => saveCompletion(date)}
+        />
         {savedDate !== null && (
           <Button
             icon={RotateCcw}
             label={t('scoutDetail.completion.reset')}
             onPress={resetCompletion}
+          />
+        )}
+        {savedDate === null && isBadge && (
+          <Button
+            icon={CircleDashed}
+            label={isStarted ? t('activities.badgeStart.edit') : t('activities.badgeStart.start')}
+            onPress={openBadgeStartForm}
           />
         )}
       </Stack>

@@ -6,7 +6,9 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { formatFieldError } from '@/i18n/formatters';
+import { CheckboxRow } from './Checkbox';
 import { DateField, type DateFieldProps } from './DateField';
+import { Panel } from './Panel';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface BindingProps<Input extends FieldValues, Output, Value> {
@@ -57,5 +59,23 @@ export function FormDateField<Input extends FieldValues, Output>({
       onClear={isOptional ? () => onChange(null) : undefined}
       errorMessage={formatFieldError(fieldState.error?.message)}
     />
+  );
+}
+
+export function FormCheckbox<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...rowProps
+}: BindingProps<Input, Output, boolean> & { title: string; detail: string }) {
+  const { value, onChange } = useController({ control, name }).field;
+  return (
+    <Panel>
+      <CheckboxRow
+        {...rowProps}
+        isChecked={value}
+        isHighlighted={false}
+        onPress={() => onChange(!value)}
+      />
+    </Panel>
   );
 }

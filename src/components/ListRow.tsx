@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View, type AccessibilityProps } from 'react-native';
-import { useIsStackedLayout } from '@/hooks/useLayout';
+import { useIsCompactLayout } from '@/hooks/useLayout';
 import { createStyleHook, layoutStyles, SIZES, SPACING, usePalette, type Tone } from '@/theme';
 import { AppText } from './AppText';
 
@@ -37,7 +37,7 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const palette = usePalette();
-  const isStacked = useIsStackedLayout();
+  const isStacked = useIsCompactLayout();
   const valueText = value ? (
     <AppText variant="caption" tone="secondary" style={!isStacked && styles.value}>
       {value}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { listVisibleSections, type Report, type ReportRow } from '@/domain/reports/report';
 import { useOpenScout } from '@/hooks/useTabNavigation';
 import { BadgeMedallion } from './BadgeMedallion';
@@ -12,11 +12,13 @@ interface ReportListProps {
   report: Report;
   header?: ReactNode;
   footer?: ReactNode;
-  emptyState?: ReactElement;
+  /** Defaults to opening Scout Detail. */
+  onSelectScout?: (scoutId: string) => void;
 }
 
 /** Shows the totals and sections of `report` as the body of a screen. */
-export function ReportList({ report, header, ...listProps }: ReportListProps) {
+export function ReportList({ report, header, footer, onSelectScout }: ReportListProps) {
+  const openScout = useOpenScout();
   const sections = useMemo(
     () =>
       listVisibleSections(report).map((section, index) => ({
@@ -28,28 +30,43 @@ export function ReportList({ report, header, ...listProps }: ReportListProps) {
   );
   return (
     <PanelList
-      {...listProps}
+      footer={footer}
       sections={sections}
       getRowKey={(_row, index) => String(index)}
-      renderRow={(row) => <ReportListRow row={row} />}
+      renderRow={(row) => <ReportListRow row={row} onSelectScout={onSelectScout ?? openScout} />}
       header={
-        <>
-          {header}
-          {report.totals && <StatGrid stats={report.totals} />}
-        </>
+        (header ?? report.totals) && (
+          <>
+            {header}
+            {report.totals && <StatGrid stats={report.totals} />}
+          </>
+        )
       }
     />
   );
 }
 
-function renderLeading({ badgeId, rankCode, marker }: ReportRow): ReactNode {
-  if (marker) return <Tile text={marker} tone="accent" />;
-  if (badgeId) return <BadgeMedallion badgeId={badgeId} />;
-  return rankCode && <Tile icon={ICON_BY_RANK_CODE[rankCode]} tone="accent" />;
+const TONE_BY_STATUS = {
+  earned: 'success',
+  required: 'info',
+  next: 'warning',
+  pending: 'secondary',
+} as const;
+
+function renderLeading({ badgeId, rankCode, marker, status }: ReportRow): ReactNode {
+  const tone = status ? TONE_BY_STATUS[status] : 'accent';
+  if (marker) return <Tile text={marker} tone={tone} />;
+  if (badgeId) return <BadgeMedallion badgeId={badgeId} tone={tone} />;
+  return rankCode && <Tile icon={ICON_BY_RANK_CODE[rankCode]} tone={tone} />;
 }
 
-function ReportListRow({ row }: { row: ReportRow }) {
-  const openScout = useOpenScout();
+function ReportListRow({
+  row,
+  onSelectScout,
+}: {
+  row: ReportRow;
+  onSelectScout: (scoutId: string) => void;
+}) {
   const { label, detail, value, scoutId } = row;
   return (
     <ListRow
@@ -58,7 +75,7 @@ function ReportListRow({ row }: { row: ReportRow }) {
       detail={detail}
       value={value}
       leading={renderLeading(row)}
-      onPress={scoutId ? () => openScout(scoutId) : undefined}
+      onPress={scoutId ? () => onSelectScout(scoutId) : undefined}
     />
   );
 }

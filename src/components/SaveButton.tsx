@@ -2,15 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 
-export function SaveButton({ isBusy, onPress }: { isBusy: boolean; onPress: () => unknown }) {
+interface SaveButtonProps {
+  isBusy: boolean;
+  isDisabled?: boolean;
+  onPress: () => unknown;
+}
+
+export function SaveButton(props: SaveButtonProps) {
   const { t } = useTranslation();
-  return (
-    <Button
-      variant="primary"
-      icon={Check}
-      label={t('common.save')}
-      isBusy={isBusy}
-      onPress={onPress}
-    />
-  );
+  return <Button variant="primary" icon={Check} label={t('common.save')} {...props} />;
 }

@@ -1,19 +1,14 @@
-import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { type ReactNode } from 'react';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
 import { formatRankAndPatrol } from '@/i18n/formatters';
 import type { SelectionStore } from '@/store/selectionStore';
-import { CheckboxRow } from './Checkbox';
-import { ListRow } from './ListRow';
 import { NoScouts } from './NoScouts';
-import { Panel } from './Panel';
 import { PanelList } from './PanelList';
 import { NoMatchingScouts, RosterFilterControls } from './RosterFilterControls';
-import { TextButton } from './TextButton';
+import { SelectableRow, SelectionSummary } from './SelectionRows';
 
 export interface ScoutOption {
   detail: string;
@@ -48,7 +43,12 @@ export function ScoutPicker({
       sections={[{ key: 'scouts', data: filter.matchingScouts }]}
       getRowKey={({ scout }) => scout.id}
       renderRow={(records) => (
-        <ScoutOptionRow records={records} selection={selection} {...getOption(records)} />
+        <SelectableRow
+          rowId={records.scout.id}
+          title={getFullName(records.scout)}
+          selection={selection}
+          {...getOption(records)}
+        />
       )}
       isHeaderAttached={hasMatches}
       header={
@@ -56,7 +56,10 @@ export function ScoutPicker({
           {header}
           {roster.length > 0 && <RosterFilterControls filter={filter} />}
           {hasMatches && (
-            <SelectionSummary listedScouts={filter.matchingScouts} selection={selection} />
+            <SelectionSummary
+              listedIds={filter.matchingScouts.map(({ scout }) => scout.id)}
+              selection={selection}
+            />
           )}
         </>
       }
@@ -65,54 +68,3 @@ export function ScoutPicker({
     />
   );
 }
-
-function SelectionSummary({
-  listedScouts,
-  selection,
-}: {
-  listedScouts: Roster;
-  selection: SelectionStore;
-}) {
-  const { t } = useTranslation();
-  const { selectedIds, setSelected } = useStore(selection);
-  const listedIds = listedScouts.map(({ scout }) => scout.id);
-  const areAllSelected = listedIds.every((id) => selectedIds.has(id));
-  return (
-    <Panel>
-      <ListRow
-        title={t('common.scoutPicker.selectedCount', { count: selectedIds.size })}
-        trailing={
-          <TextButton
-            label={
-              areAllSelected
-                ? t('common.scoutPicker.deselectAll')
-                : t('common.scoutPicker.selectAll')
-            }
-            onPress={() => setSelected(listedIds, !areAllSelected)}
-          />
-        }
-      />
-    </Panel>
-  );
-}
-
-interface ScoutOptionRowProps extends ScoutOption {
-  records: ScoutRecords;
-  selection: SelectionStore;
-}
-
-const ScoutOptionRow = memo(function ScoutOptionRow({
-  records: { scout },
-  selection,
-  ...option
-}: ScoutOptionRowProps) {
-  const isSelected = useStore(selection, (state) => state.selectedIds.has(scout.id));
-  return (
-    <CheckboxRow
-      {...option}
-      title={getFullName(scout)}
-      isChecked={isSelected}
-      onPress={() => selection.getState().setSelected([scout.id], !isSelected)}
-    />
-  );
-});

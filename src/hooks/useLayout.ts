@@ -18,3 +18,9 @@ export function useIsCompactLayout(): boolean {
 export function useIsStackedLayout(): boolean {
   return useScaledWidth() < MIN_COLUMNS_WIDTH;
 }
+
+export function useGridColumnCount(): number {
+  const isCompact = useIsCompactLayout();
+  if (useIsStackedLayout()) return 1;
+  return isCompact ? 2 : 3;
+}

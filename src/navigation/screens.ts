@@ -1,9 +1,19 @@
+import { ActivityFormScreen } from '@/screens/activities/ActivityFormScreen';
+import { ActivityLogScreen } from '@/screens/activities/ActivityLogScreen';
+import { BadgeStartFormScreen } from '@/screens/activities/BadgeStartFormScreen';
+import { PositionFormScreen } from '@/screens/activities/PositionFormScreen';
 import { BadgeCatalogueScreen } from '@/screens/badges/BadgeCatalogueScreen';
 import { BadgeHoldersScreen } from '@/screens/badges/BadgeHoldersScreen';
 import { BadgePickerScreen } from '@/screens/badges/BadgePickerScreen';
 import { BulkBadgeScreen } from '@/screens/bulk/BulkBadgeScreen';
 import { GroupAdvancementScreen } from '@/screens/bulk/GroupAdvancementScreen';
 import { HiddenCompletionsScreen } from '@/screens/bulk/HiddenCompletionsScreen';
+import { ImportFileScreen } from '@/screens/imports/ImportFileScreen';
+import { BoardsOfReviewScreen } from '@/screens/planning/BoardsOfReviewScreen';
+import { CourtOfHonorScreen } from '@/screens/planning/CourtOfHonorScreen';
+import { EaglePathScreen } from '@/screens/planning/EaglePathScreen';
+import { MeetingPlanScreen } from '@/screens/planning/MeetingPlanScreen';
+import { TroopEaglePathScreen } from '@/screens/planning/TroopEaglePathScreen';
 import { CommitteeReportScreen } from '@/screens/reports/CommitteeReportScreen';
 import { GroupEmailScreen } from '@/screens/reports/GroupEmailScreen';
 import { GroupReportScreen } from '@/screens/reports/GroupReportScreen';
@@ -14,8 +24,11 @@ import { ScoutDetailScreen } from '@/screens/scoutDetail/ScoutDetailScreen';
 import { ArchivedScoutsScreen } from '@/screens/scouts/ArchivedScoutsScreen';
 import { ScoutFormScreen } from '@/screens/scouts/ScoutFormScreen';
 import { ScoutListScreen } from '@/screens/scouts/ScoutListScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { HelpScreen } from '@/screens/settings/HelpScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TroopNameScreen } from '@/screens/settings/TroopNameScreen';
+import { SHARING_FLOW_SCREENS, SHARING_TAB_SCREENS } from '@/screens/sharing/routes';
 import { FilteredScoutListScreen } from '@/screens/troop/FilteredScoutListScreen';
 import { TroopOverviewScreen } from '@/screens/troop/TroopOverviewScreen';
 
@@ -33,7 +46,16 @@ export const TAB_SCREENS = {
   IndividualReport: IndividualReportScreen,
   GroupReport: GroupReportScreen,
   CommitteeReport: CommitteeReportScreen,
+  EaglePath: EaglePathScreen,
+  TroopEaglePath: TroopEaglePathScreen,
+  BoardsOfReview: BoardsOfReviewScreen,
+  MeetingPlan: MeetingPlanScreen,
+  CourtOfHonor: CourtOfHonorScreen,
+  ActivityLog: ActivityLogScreen,
   Settings: SettingsScreen,
+  Help: HelpScreen,
+  About: AboutScreen,
+  ...SHARING_TAB_SCREENS,
 };
 
 /** Forms and multi-step flows, which cover the tab bar. */
@@ -44,5 +66,10 @@ export const FLOW_SCREENS = {
   GroupAdvancement: GroupAdvancementScreen,
   HiddenCompletions: HiddenCompletionsScreen,
   GroupEmail: GroupEmailScreen,
+  ActivityForm: ActivityFormScreen,
+  PositionForm: PositionFormScreen,
+  BadgeStartForm: BadgeStartFormScreen,
   TroopName: TroopNameScreen,
+  ImportFile: ImportFileScreen,
+  ...SHARING_FLOW_SCREENS,
 };

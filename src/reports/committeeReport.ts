@@ -1,22 +1,21 @@
+import type { CalendarDate } from '@/domain/dates';
 import type { Troop } from '@/domain/records/troop';
 import {
   listAdvancementInRange,
   type DateRange,
   type ScoutAdvancement,
 } from '@/domain/reports/committee';
-import type { Report, ReportSection } from '@/domain/reports/report';
+import { addGroupTitle, type Report, type ReportSection } from '@/domain/reports/report';
 import { getFullName } from '@/domain/scouts/names';
-import { getFullRoster } from '@/domain/scouts/roster';
+import { getActiveRoster, getFullRoster, type Roster } from '@/domain/scouts/roster';
 import { t } from '@/i18n';
 import { formatDate, formatNumber, formatRequirementName } from '@/i18n/formatters';
+import { buildReviewSection } from './boardReport';
+import { buildAtRiskSection } from './troopEagleReport';
 
-function buildScoutSection(
-  { scout, badges, requirements }: ScoutAdvancement,
-  index: number,
-): ReportSection {
+function buildScoutSection({ scout, badges, requirements }: ScoutAdvancement): ReportSection {
   const badgeDetail = t('scoutDetail.completion.meritBadge');
   return {
-    groupTitle: index === 0 ? t('reports.committee.byScout') : undefined,
     title: getFullName(scout),
     caption: t('reports.committee.completionCount', { count: requirements.length + badges.length }),
     rows: [
@@ -36,8 +35,15 @@ function buildScoutSection(
   };
 }
 
+function buildOutlookSections(roster: Roster, today: CalendarDate): ReportSection[] {
+  return addGroupTitle(t('reports.committee.outlook', { date: formatDate(today) }), [
+    buildReviewSection(roster, today),
+    buildAtRiskSection(roster, today),
+  ]);
+}
+
 /** Archived scouts are included, so that the report of a past range does not change. */
-export function buildCommitteeReport(troop: Troop, range: DateRange): Report {
+export function buildCommitteeReport(troop: Troop, range: DateRange, today: CalendarDate): Report {
   const advancements = listAdvancementInRange(getFullRoster(troop), range);
   const rankRows = advancements.flatMap(({ scout, ranks }) =>
     ranks.map(({ rank, awardedOn }) => ({
@@ -61,10 +67,14 @@ export function buildCommitteeReport(troop: Troop, range: DateRange): Report {
     (count, { requirements }) => count + requirements.length,
     0,
   );
-  const rangeText = t('reports.committee.range', {
+  const rangeText = t('common.dateRange', {
     start: formatDate(range.start),
     end: formatDate(range.end),
   });
+  const scoutSections = addGroupTitle(
+    t('reports.committee.byScout'),
+    advancements.map(buildScoutSection),
+  );
   const emptySection = {
     title: t('reports.committee.completions'),
     rows: [],
@@ -83,7 +93,8 @@ export function buildCommitteeReport(troop: Troop, range: DateRange): Report {
     sections: [
       { title: t('reports.committee.ranks'), rows: rankRows },
       { title: t('reports.committee.badges'), rows: badgeRows },
-      ...(advancements.length > 0 ? advancements.map(buildScoutSection) : [emptySection]),
+      ...(scoutSections.length > 0 ? scoutSections : [emptySection]),
+      ...buildOutlookSections(getActiveRoster(troop), today),
     ],
   };
 }

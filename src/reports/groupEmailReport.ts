@@ -1,5 +1,5 @@
 import type { RuleContext } from '@/domain/advancement/ruleContext';
-import { listVisibleSections, type Report } from '@/domain/reports/report';
+import { addGroupTitle, type Report } from '@/domain/reports/report';
 import type { Roster } from '@/domain/scouts/roster';
 import { t } from '@/i18n';
 import { formatDate, joinDetails } from '@/i18n/formatters';
@@ -17,10 +17,7 @@ export function buildGroupEmailReport(scouts: Roster, context: RuleContext): Rep
     }),
     sections: scouts.flatMap((records) => {
       const report = buildIndividualReport(records, context);
-      const groupTitle = joinDetails(report.title, report.subtitle);
-      return listVisibleSections(report).map((section, index) =>
-        index === 0 ? { ...section, groupTitle } : section,
-      );
+      return addGroupTitle(joinDetails(report.title, report.subtitle), report.sections);
     }),
   };
 }

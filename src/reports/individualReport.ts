@@ -1,20 +1,19 @@
-import { getRankRequirements } from '@/catalogue';
+import { findBadge, getRankRequirements } from '@/catalogue';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
+import { getOpenStartByBadgeId } from '@/domain/advancement/badgeStarts';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
+import { findRequirementHint } from '@/domain/eligibility/requirementHints';
 import type { ScoutRecords } from '@/domain/records/troop';
-import type { Report, ReportSection } from '@/domain/reports/report';
+import type { Report, ReportRow, ReportSection } from '@/domain/reports/report';
 import { getFullName } from '@/domain/scouts/names';
 import { t } from '@/i18n';
-import {
-  formatAge,
-  formatAlternatives,
-  formatDate,
-  formatRankAndPatrol,
-  joinDetails,
-} from '@/i18n/formatters';
+import { formatBadgeStartDetail } from '@/i18n/activityFormatters';
+import { formatHint } from '@/i18n/eligibilityFormatters';
+import { formatAge, formatDate, formatRankAndPatrol, joinDetails } from '@/i18n/formatters';
+import { buildEarnedBadgeRow, buildOpenSlotRow } from './badgeRows';
 
-function buildNextRankSections(records: ScoutRecords): ReportSection[] {
+function buildNextRankSections(records: ScoutRecords, context: RuleContext): ReportSection[] {
   const { nextRank, openRequirements, completionByRequirementId } = getRankProgress(records);
   if (!nextRank)
     return [
@@ -28,7 +27,11 @@ function buildNextRankSections(records: ScoutRecords): ReportSection[] {
     {
       title: t('reports.individual.openRequirements', { rank: nextRank.title }),
       caption: t('reports.individual.openCount', { count: openRequirements.length }),
-      rows: openRequirements.map(({ number, label }) => ({ marker: number, label })),
+      rows: openRequirements.map((requirement) => ({
+        marker: requirement.number,
+        label: requirement.label,
+        detail: formatHint(findRequirementHint(records, requirement, context)),
+      })),
     },
     {
       title: t('reports.individual.completedRequirements', { rank: nextRank.title }),
@@ -42,26 +45,39 @@ function buildNextRankSections(records: ScoutRecords): ReportSection[] {
   ];
 }
 
+function buildStartedBadgesSection(records: ScoutRecords): ReportSection {
+  const rows = [...getOpenStartByBadgeId(records).values()].flatMap((start): ReportRow[] => {
+    const badge = findBadge(start.badgeId);
+    if (!badge) return [];
+    const detail = joinDetails(
+      t('activities.badgeStart.started', { date: formatDate(start.startedOn) }),
+      formatBadgeStartDetail(start),
+    );
+    return [
+      {
+        label: badge.name,
+        detail,
+        badgeId: badge.id,
+        status: badge.required ? 'required' : 'pending',
+      },
+    ];
+  });
+  return { title: t('activities.badgeStart.sectionTitle'), rows };
+}
+
 function buildBadgeSections(records: ScoutRecords): ReportSection[] {
   const { openSlots, awards } = getBadgeProgress(records);
   return [
     {
       title: t('reports.individual.openBadges'),
       caption: t('reports.individual.openCount', { count: openSlots.length }),
-      rows: openSlots.map(({ badges }) => ({
-        label: formatAlternatives(badges),
-        badgeId: badges[0]?.id,
-      })),
+      rows: openSlots.map(buildOpenSlotRow),
       emptyText: t('reports.individual.noOpenBadges'),
     },
     {
       title: t('reports.individual.earnedBadges'),
       caption: t('common.badgeCount', { count: awards.length }),
-      rows: awards.map(({ badge, earnedOn }) => ({
-        label: badge.name,
-        value: formatDate(earnedOn),
-        badgeId: badge.id,
-      })),
+      rows: awards.map(buildEarnedBadgeRow),
       emptyText: t('reports.individual.noEarnedBadges'),
     },
   ];
@@ -74,18 +90,21 @@ function buildEarnedRanksSection(records: ScoutRecords): ReportSection {
       label: rank.title,
       value: formatDate(awardedOn),
       rankCode: rank.code,
+      status: 'earned',
     })),
   };
 }
 
-export function buildIndividualReport(records: ScoutRecords, { today }: RuleContext): Report {
+export function buildIndividualReport(records: ScoutRecords, context: RuleContext): Report {
+  const { today } = context;
   const name = getFullName(records.scout);
   return {
     title: name,
     subtitle: joinDetails(formatRankAndPatrol(records), formatAge(records.scout.birthDate, today)),
     subject: t('reports.individual.subject', { name, date: formatDate(today) }),
     sections: [
-      ...buildNextRankSections(records),
+      ...buildNextRankSections(records, context),
+      buildStartedBadgesSection(records),
       ...buildBadgeSections(records),
       buildEarnedRanksSection(records),
     ],

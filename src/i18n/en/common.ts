@@ -22,6 +22,11 @@ export const common = {
   tryAgain: 'Try again',
   loading: 'Loading',
   step: 'Step {{stepNumber}} of {{stepCount}}',
+  saved: '{{name}} saved',
+  deleted: '{{name}} deleted',
+  deleteTitle: 'Delete {{name}}?',
+  dateRange: '{{start}} to {{end}}',
+  since: 'Since {{date}}',
   undo: 'Undo',
   undone: 'Undone',
   undoExpired: 'That can no longer be undone',
@@ -50,6 +55,11 @@ export const common = {
     invalid: 'Check this entry',
     futureDate: 'The date can’t be in the future',
     beforeBirthDate: 'The date can’t be before the scout’s birth date',
+    selectionRequired: 'Choose one to continue',
+    endBeforeStart: 'The end date can’t be before the start date',
+    invalidNightCount: 'Enter a whole number of nights, from 0 to 60',
+    invalidServiceHours: 'Enter 0 or more hours, such as 2 or 2.5',
+    excessiveServiceHours: 'That is more hours than one scout could give at this activity',
     duplicateMemberId: 'Another scout already has this member ID',
   },
   scoutFilter: {
@@ -60,7 +70,7 @@ export const common = {
     noMatchMessage: 'Check the spelling, or look in every patrol.',
     clear: 'Show all scouts',
   },
-  scoutPicker: {
+  selection: {
     selectedCount: '{{count, number}} selected',
     selectAll: 'Select all',
     deselectAll: 'Deselect all',

@@ -10,7 +10,7 @@ export const scoutDetail = {
   memberId: 'Member ID {{memberId}}',
   handbookNotice: 'Requirements are summarized here. The handbook’s wording governs.',
   about: 'About',
-  tabs: { ranks: 'Ranks', badges: 'Badges' },
+  tabs: { ranks: 'Ranks', badges: 'Badges', activity: 'Activity' },
   ranks: {
     openCount: '{{count}} left',
     earnedOn: 'Earned {{date}}',
@@ -38,7 +38,6 @@ export const scoutDetail = {
     dateLabel: { requirement: 'Completed on', badge: 'Earned on' },
     reset: 'Reset to incomplete',
     resetDone: '{{item}} reset',
-    saved: '{{item}} saved',
     rankEarned: '{{name}} earned {{rank}}',
     rankDropTitle: '{{name}} will no longer hold {{rank}}',
     rankDropMessage:

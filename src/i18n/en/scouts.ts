@@ -8,10 +8,8 @@ export const scouts = {
   deletion: {
     action: 'Delete scout',
     actionFor: 'Delete {{name}}',
-    title: 'Delete {{name}}?',
     message:
       'Their sign-offs and badges will leave every list and report. Phones you share the troop with will be asked to remove them too.',
-    done: '{{name}} deleted',
   },
   archive: {
     action: 'Archive scout',

@@ -9,11 +9,17 @@ import { PanelList } from '@/components/PanelList';
 import { StatGrid } from '@/components/StatGrid';
 import { StepScreen } from '@/components/StepScreen';
 import { useToday } from '@/context/contexts';
-import { countBulkCompletions, planBulkCompletion } from '@/domain/advancement/bulkCompletions';
-import { getScoutRecords } from '@/domain/records/troop';
+import {
+  countBulkCompletions,
+  listIncompleteItems,
+  planBulkCompletion,
+} from '@/domain/advancement/bulkCompletions';
+import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
+import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { useCommit } from '@/hooks/useCommit';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { formatWarnings } from '@/i18n/eligibilityFormatters';
 import { formatNumber } from '@/i18n/formatters';
 import { formatGroupDateError, formatScoutNames } from '@/i18n/rosterFormatters';
 import { getScoutOption, willAddHiddenCompletion, type BulkTarget } from './bulkTarget';
@@ -32,6 +38,16 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
   const counts = countBulkCompletions(scouts, target.items);
   const hiddenScouts = scouts.filter((records) => willAddHiddenCompletion(records, target));
   const dateErrorMessage = formatGroupDateError(flow.date, today, scouts);
+  const listWarnings = (records: ScoutRecords) =>
+    listCompletionWarnings(records, listIncompleteItems(records, target.items), flow.date);
+  const warnedScouts = scouts.filter((records) => listWarnings(records).length > 0);
+
+  function renderScoutRow(records: ScoutRecords) {
+    const title = getFullName(records.scout);
+    const warningText = formatWarnings(listWarnings(records));
+    if (warningText) return <ListRow title={title} detail={warningText} detailTone="warning" />;
+    return <ListRow title={title} {...getScoutOption(records, target)} />;
+  }
 
   async function saveCompletions() {
     if (dateErrorMessage) return;
@@ -82,13 +98,20 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
                 message={t('bulk.hiddenMessage', { rank: target.prerequisiteRankTitle })}
               />
             )}
+            {warnedScouts.length > 0 && (
+              <Callout
+                tone="warning"
+                title={t('eligibility.warnings.groupTitle', {
+                  names: formatScoutNames(warnedScouts),
+                })}
+                message={t('eligibility.warnings.groupMessage')}
+              />
+            )}
           </>
         }
         sections={[{ key: 'scouts', title: t('bulk.selectedScouts'), data: scouts }]}
         getRowKey={({ scout }) => scout.id}
-        renderRow={(records) => (
-          <ListRow title={getFullName(records.scout)} {...getScoutOption(records, target)} />
-        )}
+        renderRow={renderScoutRow}
       />
     </StepScreen>
   );

@@ -24,8 +24,8 @@ export function CommitteeReportScreen() {
 
   const title = t('reports.committee.title');
   const report = useMemo(
-    () => (range.start <= range.end ? buildCommitteeReport(troop, range) : null),
-    [troop, range],
+    () => (range.start <= range.end ? buildCommitteeReport(troop, range, today) : null),
+    [troop, range, today],
   );
 
   function selectRange(nextRange: DateRange, nextPreset?: RangePreset) {

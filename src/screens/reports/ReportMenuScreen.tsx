@@ -1,5 +1,9 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mails from 'lucide-react-native/icons/mails';
+import Medal from 'lucide-react-native/icons/medal';
+import Route from 'lucide-react-native/icons/route';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +26,15 @@ const MENU_SECTIONS = [
       { routeName: 'GroupReport', icon: UsersRound, textKey: 'reports.group' },
       { routeName: 'CommitteeReport', icon: CalendarRange, textKey: 'reports.committee' },
       { routeName: 'GroupEmail', icon: Mails, textKey: 'reports.groupEmail' },
+    ],
+  },
+  {
+    titleKey: 'planning.sectionTitle',
+    entries: [
+      { routeName: 'TroopEaglePath', icon: Route, textKey: 'planning.eagle' },
+      { routeName: 'MeetingPlan', icon: ListChecks, textKey: 'planning.meeting' },
+      { routeName: 'BoardsOfReview', icon: ClipboardCheck, textKey: 'planning.boards' },
+      { routeName: 'CourtOfHonor', icon: Medal, textKey: 'planning.court' },
     ],
   },
 ] as const;

@@ -14,6 +14,7 @@ interface BadgeCellProps {
   badge: MeritBadge;
   status: BadgeStatus;
   earnedOn: CalendarDate | undefined;
+  isStarted: boolean;
   onPress: (item: AdvancementItem) => void;
 }
 
@@ -21,6 +22,7 @@ export const BadgeCell = memo(function BadgeCell({
   badge,
   status,
   earnedOn,
+  isStarted,
   onPress,
 }: BadgeCellProps) {
   const { t } = useTranslation();
@@ -29,10 +31,11 @@ export const BadgeCell = memo(function BadgeCell({
   const statusText = t(`scoutDetail.badges.status.${status}`, {
     date: earnedOn ? formatDate(earnedOn) : '',
   });
+  const startedText = isStarted ? t('activities.badgeStart.mark') : null;
   return (
     <Pressable
       role="button"
-      aria-label={`${badge.name}, ${statusText}`}
+      aria-label={[badge.name, statusText, startedText].filter(Boolean).join(', ')}
       onPress={() => onPress({ type: 'badge', id: badge.id })}
       style={({ pressed }) => [styles.cell, pressed && styles.pressedCell]}
     >
@@ -45,6 +48,11 @@ export const BadgeCell = memo(function BadgeCell({
           {statusText}
         </AppText>
       </View>
+      {startedText && (
+        <AppText variant="caption" style={styles.startedMark}>
+          {startedText}
+        </AppText>
+      )}
     </Pressable>
   );
 });
@@ -59,5 +67,6 @@ const useStyles = createStyleHook((palette) => ({
     backgroundColor: palette.surface,
   },
   pressedCell: { backgroundColor: palette.accentSurface },
+  startedMark: { paddingHorizontal: 6, borderWidth: 1, borderColor: palette.controlBorder },
   texts: { alignSelf: 'stretch' },
 }));

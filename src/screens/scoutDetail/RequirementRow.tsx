@@ -9,12 +9,16 @@ import { formatDate } from '@/i18n/formatters';
 interface RequirementRowProps {
   requirement: Requirement;
   completedOn: CalendarDate | undefined;
+  hintText: string | undefined;
+  isHintMet: boolean;
   onPress: (item: AdvancementItem) => void;
 }
 
 export const RequirementRow = memo(function RequirementRow({
   requirement,
   completedOn,
+  hintText,
+  isHintMet,
   onPress,
 }: RequirementRowProps) {
   return (
@@ -22,6 +26,8 @@ export const RequirementRow = memo(function RequirementRow({
       <RequirementCheckboxRow
         requirement={requirement}
         isChecked={completedOn !== undefined}
+        detail={hintText}
+        detailTone={isHintMet ? 'accent' : 'secondary'}
         value={completedOn && formatDate(completedOn)}
         onPress={() => onPress({ type: 'requirement', id: requirement.id })}
       />

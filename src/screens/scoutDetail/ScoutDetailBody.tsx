@@ -7,14 +7,17 @@ import { LIST_PROPS } from '@/components/PanelList';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import type { ScoutRecords } from '@/domain/records/troop';
+import { useGridColumnCount } from '@/hooks/useLayout';
+import { useRuleContext } from '@/hooks/useRuleContext';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { SPACING } from '@/theme';
+import { renderActivityRows } from './activityRows';
+import { renderBadgeRows } from './badgeRows';
 import { RankBackfillSheet } from './RankBackfillSheet';
 import { ScoutHeader } from './ScoutHeader';
-import { useBadgeRows } from './useBadgeRows';
 import { useRankRows } from './useRankRows';
 
-const TAB_NAMES = ['ranks', 'badges'] as const;
+const TAB_NAMES = ['ranks', 'badges', 'activity'] as const;
 
 /** One virtualized list holds the header and the rows of the selected tab, so they scroll together. */
 export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
@@ -23,10 +26,14 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('ranks');
   const [selectedItem, setSelectedItem] = useState<AdvancementItem | null>(null);
   const [backfillRank, setBackfillRank] = useState<Rank | null>(null);
-  const rowsByTabName = {
-    ranks: useRankRows(records, setSelectedItem, setBackfillRank),
-    badges: useBadgeRows(records, setSelectedItem),
-  };
+  const ruleContext = useRuleContext();
+  const columnCount = useGridColumnCount();
+  const rankRows = useRankRows(records, setSelectedItem, setBackfillRank);
+
+  function renderTabRows() {
+    if (tabName === 'badges') return renderBadgeRows(records, columnCount, setSelectedItem);
+    return tabName === 'activity' ? renderActivityRows(records, ruleContext, navigation) : rankRows;
+  }
 
   function openBadgePicker() {
     setTabName('badges');
@@ -38,7 +45,7 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
     <>
       <FlatList
         {...LIST_PROPS}
-        data={rowsByTabName[tabName]}
+        data={renderTabRows()}
         renderItem={({ item }) => item}
         ListHeaderComponent={
           <>

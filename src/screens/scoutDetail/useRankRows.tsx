@@ -1,8 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { getRankRequirements, RANKS, type Rank, type RankCode } from '@/catalogue';
+import {
+  getRankRequirements,
+  RANKS,
+  type Rank,
+  type RankCode,
+  type Requirement,
+} from '@/catalogue';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { getRankProgress, isRankHidden } from '@/domain/advancement/rankProgress';
+import { findRequirementHint } from '@/domain/eligibility/requirementHints';
 import type { ScoutRecords } from '@/domain/records/troop';
+import { useRuleContext } from '@/hooks/useRuleContext';
+import { formatHint } from '@/i18n/eligibilityFormatters';
+import { EaglePathLink } from './EaglePathLink';
 import { BackfillRow, RankHeaderRow } from './RankSectionRows';
 import { RequirementRow } from './RequirementRow';
 import { ScoutProfileSection } from './ScoutProfileSection';
@@ -16,9 +26,25 @@ export function useRankRows(
   const [isExpandedByRankCode, setIsExpandedByRankCode] = useState<
     Partial<Record<RankCode, boolean>>
   >({});
+  const ruleContext = useRuleContext();
   const progress = getRankProgress(records);
   const lockedRanks = RANKS.filter((rank) => isRankHidden(progress, rank.code));
   const unlockedRanks = RANKS.filter((rank) => !lockedRanks.includes(rank)).reverse();
+
+  function renderRequirementRow(requirement: Requirement): ReactElement {
+    const completedOn = progress.completionByRequirementId.get(requirement.id)?.completedOn;
+    const hint = completedOn ? null : findRequirementHint(records, requirement, ruleContext);
+    return (
+      <RequirementRow
+        key={requirement.id}
+        requirement={requirement}
+        completedOn={completedOn}
+        hintText={formatHint(hint)}
+        isHintMet={hint?.isMet ?? false}
+        onPress={onSelectItem}
+      />
+    );
+  }
 
   function renderRankSection(rank: Rank, index: number): ReactElement[] {
     const isExpanded =
@@ -39,14 +65,7 @@ export function useRankRows(
     if (!isExpanded) return [headerRow];
     return [
       headerRow,
-      ...getRankRequirements(rank.code).map((requirement) => (
-        <RequirementRow
-          key={requirement.id}
-          requirement={requirement}
-          completedOn={progress.completionByRequirementId.get(requirement.id)?.completedOn}
-          onPress={onSelectItem}
-        />
-      )),
+      ...getRankRequirements(rank.code).map(renderRequirementRow),
       <BackfillRow
         key={`${rank.code}.backfill`}
         records={records}
@@ -56,8 +75,13 @@ export function useRankRows(
     ];
   }
 
+  const [firstSection = [], ...otherSections] = [...unlockedRanks, ...lockedRanks].map(
+    renderRankSection,
+  );
   return [
-    ...[...unlockedRanks, ...lockedRanks].flatMap(renderRankSection),
+    ...firstSection,
+    <EaglePathLink key="eaglePath" scoutId={records.scout.id} />,
+    ...otherSections.flat(),
     <ScoutProfileSection key="profile" scout={records.scout} />,
   ];
 }

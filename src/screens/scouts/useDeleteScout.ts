@@ -14,7 +14,7 @@ export function useDeleteScout(): (scout: Scout) => Promise<boolean> {
     async (scout) => {
       const name = getFullName(scout);
       const isConfirmed = await showDialog({
-        title: t('scouts.deletion.title', { name }),
+        title: t('common.deleteTitle', { name }),
         message: t('scouts.deletion.message'),
         confirmLabel: t('common.delete'),
         isDestructive: true,
@@ -22,7 +22,7 @@ export function useDeleteScout(): (scout: Scout) => Promise<boolean> {
       if (!isConfirmed) return false;
       const plan = await commitPlan(
         (troop, { now }) => planScoutDeletion(troop, scout.id, now),
-        () => t('scouts.deletion.done', { name }),
+        () => t('common.deleted', { name }),
       );
       return plan !== null;
     },

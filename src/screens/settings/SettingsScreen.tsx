@@ -1,4 +1,7 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Flag from 'lucide-react-native/icons/flag';
+import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/MenuRow';
 import { Panel } from '@/components/Panel';
@@ -10,6 +13,7 @@ import { THEME_PREFERENCES } from '@/domain/records/types';
 import { useCommit } from '@/hooks/useCommit';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useSettings } from '@/hooks/useTroop';
+import { SharingSettingsRows } from '../sharing/SharingSettingsRows';
 import { DeleteAllDataRow } from './DeleteAllDataRow';
 import { ExportCsvRow } from './ExportCsvRow';
 
@@ -32,6 +36,13 @@ export function SettingsScreen() {
         </Panel>
         <Section title={t('settings.dataSection')}>
           <Panel>
+            <SharingSettingsRows />
+            <MenuRow
+              icon={FileDown}
+              title={t('imports.title')}
+              detail={t('imports.description')}
+              onPress={() => navigation.navigate('ImportFile')}
+            />
             <ExportCsvRow />
           </Panel>
         </Section>
@@ -48,6 +59,19 @@ export function SettingsScreen() {
             }
           />
         </Section>
+        <Panel>
+          <MenuRow
+            icon={BookOpen}
+            title={t('help.title')}
+            detail={t('help.description')}
+            onPress={() => navigation.navigate('Help')}
+          />
+          <MenuRow
+            icon={Info}
+            title={t('help.about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Panel>
         <Panel>
           <DeleteAllDataRow />
         </Panel>

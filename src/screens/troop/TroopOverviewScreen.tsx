@@ -6,6 +6,7 @@ import { GROUP_DIMENSIONS } from '@/domain/reports/scoutGroups';
 import { useActiveRoster, useSettings } from '@/hooks/useTroop';
 import { TroopChart } from './TroopChart';
 import { TroopEmptyState } from './TroopEmptyState';
+import { TroopNotices } from './TroopNotices';
 import { TroopSummary } from './TroopSummary';
 
 export function TroopOverviewScreen() {
@@ -22,6 +23,7 @@ export function TroopOverviewScreen() {
     <Screen title={title} isTabRoot titleIcon={<BrandMark size={26} />}>
       <ScrollBody>
         <TroopSummary roster={roster} />
+        <TroopNotices roster={roster} />
         {GROUP_DIMENSIONS.map((dimension) => (
           <TroopChart key={dimension} roster={roster} dimension={dimension} />
         ))}

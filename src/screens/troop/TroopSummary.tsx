@@ -12,7 +12,12 @@ import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { formatNumber } from '@/i18n/formatters';
 import { createStyleHook, layoutStyles, SIZES, SPACING, usePalette } from '@/theme';
 
-const QUICK_LINKS = [{ routeName: 'GroupAdvancement', labelKey: 'bulk.groupTitle' }] as const;
+const QUICK_LINKS = [
+  { routeName: 'GroupAdvancement', labelKey: 'bulk.groupTitle' },
+  { routeName: 'MeetingPlan', labelKey: 'planning.meeting.title' },
+  { routeName: 'ActivityForm', labelKey: 'activities.add' },
+  { routeName: 'ActivityLog', labelKey: 'activities.logTitle' },
+] as const;
 
 /** The troop's totals above a grid of quick links. */
 export function TroopSummary({ roster }: { roster: Roster }) {

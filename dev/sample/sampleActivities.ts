@@ -1,0 +1,68 @@
+import { POSITIONS } from '@/catalogue';
+import { createAttendance } from '@/domain/activities/activityChanges';
+import { planBadgeStart } from '@/domain/advancement/badgeStarts';
+import { addDays, type CalendarDate } from '@/domain/dates';
+import { createScoutRecords } from '@/domain/records/troop';
+import type { Activity, Changes, PositionTerm, Scout } from '@/domain/records/types';
+import type { Random } from './random';
+
+const DAYS_BETWEEN_ACTIVITIES = 35;
+const DAYS_BEFORE_FIRST_POSITION = 700;
+
+const ACTIVITY_TEMPLATES: (Pick<Activity, 'name'> & Partial<Activity>)[] = [
+  { name: 'Pine Ridge campout', nightCount: 2 },
+  { name: 'Food bank shift', isOutdoor: false, serviceHours: 2.5 },
+  { name: 'Bear Creek day hike' },
+  { name: 'Trail repair at Miller Park', serviceHours: 4, isConservation: true },
+  { name: 'District camporee', nightCount: 2 },
+  { name: 'Camp Tamarack', nightCount: 6, serviceHours: 1, isConservation: true },
+  { name: 'Climbing gym night', isOutdoor: false },
+  { name: 'Lake Alder canoe trip', nightCount: 1 },
+];
+
+export function createSampleActivities(
+  scouts: readonly Scout[],
+  today: CalendarDate,
+  random: Random,
+): Changes {
+  const now = `${addDays(today, -1)}T00:00:00.000Z`;
+  const createVersion = () => ({ id: random.createId(), updatedAt: now, deleted: false });
+  const listMembersOn = (date: CalendarDate) =>
+    scouts.filter(({ joinDate }) => joinDate !== null && joinDate <= date);
+
+  const activities = ACTIVITY_TEMPLATES.map((template, index): Activity => ({
+    ...createVersion(),
+    occurredOn: addDays(today, -20 - index * DAYS_BETWEEN_ACTIVITIES),
+    isOutdoor: true,
+    nightCount: 0,
+    serviceHours: 0,
+    isConservation: false,
+    ...template,
+  }));
+  const attendances = activities.flatMap(({ id, occurredOn }) =>
+    listMembersOn(occurredOn)
+      .filter(() => random.getBoolean(70))
+      .map((scout) => createAttendance(createScoutRecords(scout), id, now)),
+  );
+
+  const seniorScouts = listMembersOn(addDays(today, -DAYS_BEFORE_FIRST_POSITION));
+  const positionTerms = seniorScouts.map((scout, index): PositionTerm => ({
+    ...createVersion(),
+    scoutId: scout.id,
+    positionId: POSITIONS[index % POSITIONS.length]?.id ?? '',
+    startedOn: addDays(today, -random.getInteger(40, 200)),
+    endedOn: null,
+  }));
+  const startValues = {
+    startedOn: addDays(today, -30),
+    counselorName: 'Dana Whitfield',
+    notes: 'Finish the 90-day chore log.',
+  };
+  const badgeStarts = seniorScouts.flatMap(
+    (scout) =>
+      planBadgeStart(createScoutRecords(scout), 'family_life', startValues, now).changes
+        .badgeStarts ?? [],
+  );
+
+  return { activities, attendances, positionTerms, badgeStarts };
+}

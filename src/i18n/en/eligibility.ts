@@ -1,0 +1,48 @@
+export const eligibility = {
+  ready: 'ready to sign off',
+  eligibleOn: 'Eligible {{date}}',
+  eligibleSince: 'Eligible since {{date}}',
+  position: {
+    eligibleOn: 'eligible {{date}}',
+    interrupted_one: 'ended with {{count}} day to go',
+    interrupted_other: 'ended with {{count}} days to go',
+    notQualifying: 'doesn’t count for this rank',
+  },
+  progress: {
+    badges: '{{actual}} of {{count}} badges',
+    requiredBadges: '{{actual}} of {{count}} required',
+    serviceHours_one: '{{actual}} of {{count}} hour',
+    serviceHours_other: '{{actual}} of {{count}} hours',
+    conservationHours: '{{actual}} of {{count}} conservation',
+    nights_one: '{{actual}} of {{count}} night',
+    nights_other: '{{actual}} of {{count}} nights',
+    activities: '{{actual}} of {{count}} activities',
+    outdoorActivities: '{{actual}} of {{count}} outdoors',
+    overnightActivities: '{{actual}} of {{count}} overnight',
+  },
+  total: {
+    badges: '{{count}} badges',
+    requiredBadges: '{{count}} required',
+    serviceHours_one: '{{count, number}} hour logged',
+    serviceHours_other: '{{count, number}} hours logged',
+    conservationHours: '{{count, number}} conservation',
+    nights_one: '{{count}} night logged',
+    nights_other: '{{count}} nights logged',
+    activities: '{{count}} activities',
+    outdoorActivities: '{{count}} outdoors',
+    overnightActivities: '{{count}} overnight',
+  },
+  warnings: {
+    title: 'Check this date',
+    groupTitle: 'Check this date for {{names}}',
+    groupMessage: 'The reason is beside each name below. You can still confirm.',
+    tenure: 'The time in rank isn’t met until {{date}}.',
+    badgeCount: 'The badge count isn’t met by this date: {{counters}}.',
+    rankDate: 'This moves the date of {{rank}} from {{previousDate}} to {{resultingDate}}.',
+  },
+  alternativeBadge: {
+    title: 'No longer required',
+    message:
+      'Another badge fills this Eagle slot. This one still counts as required for Star and Life, and as an elective for Eagle.',
+  },
+} as const;

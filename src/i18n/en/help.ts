@@ -1,0 +1,42 @@
+export const help = {
+  title: 'Help',
+  description: 'Badge colors, hidden sign-offs, sharing and backups',
+  badgeColors: {
+    title: 'Badge colors',
+    earned: { title: 'Green', body: 'Earned, with its date.' },
+    required: { title: 'Blue', body: 'Required for Eagle and not earned yet.' },
+    satisfied: {
+      title: 'Yellow',
+      body: 'An alternative is earned, so this one is optional now. It still counts as required for Star and Life, and as an elective for Eagle.',
+    },
+    elective: { title: 'Gray', body: 'An elective that is not earned yet.' },
+  },
+  topics: {
+    hiddenCompletions: {
+      title: 'Hidden sign-offs',
+      body: 'Group advancement can sign off a requirement above a scout’s next rank. It is saved, but stays out of the scout’s page and reports until the rank before it is earned. Exports, backups and shares always include it.\n\nTo correct one, choose that requirement in Group advancement and tap the button above the list of scouts.',
+    },
+    sharing: {
+      title: 'Sharing',
+      body: 'In Settings, tap Share data. The sender picks the whole troop or some scouts and gets a code that works once, for 10 minutes. The other phone enters it and merges. Where both phones changed the same thing, the newer change wins.\n\nWith no signal, send a file by AirDrop, Quick Share or Bluetooth instead.',
+    },
+    backups: {
+      title: 'Backups',
+      body: 'In Settings, tap Back up and keep the file somewhere other than this phone. On a new phone, Import a file restores everything. The CSV export holds only sign-offs and badges.',
+    },
+    privacy: {
+      title: 'What leaves this phone',
+      body: 'Trailmark has no account, ads or analytics. It sends records only when you share, email, print, export or back up. Your phone’s own backup may also include them.\n\nA share code uploads the chosen scouts’ records, with birth dates and notes, to the share server. The server stores them encrypted and deletes them once they are received, canceled or expired. This is not end-to-end encryption. Files that you send or back up are not encrypted.',
+    },
+  },
+  about: {
+    title: 'About',
+    version: 'Version {{version}}',
+    catalogueTitle: 'Requirements as of {{date}}',
+    catalogueBody:
+      'Requirements are short summaries. The wording in the Scouts BSA handbook governs, and a leader decides every sign-off.',
+    independenceTitle: 'An independent app',
+    independenceBody:
+      'Trailmark is independent of Scouting America and does not report to your council. Record advancement in Scoutbook to make it official.',
+  },
+} as const;

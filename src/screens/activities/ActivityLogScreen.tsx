@@ -1,0 +1,55 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Tent from 'lucide-react-native/icons/tent';
+import { useTranslation } from 'react-i18next';
+import { ActivityRow } from '@/components/ActivityRow';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { PanelList } from '@/components/PanelList';
+import { Screen } from '@/components/Screen';
+import { countAttendeesByActivityId, listActivities } from '@/domain/activities/attendance';
+import { groupBy } from '@/domain/collections';
+import { getFullRoster } from '@/domain/scouts/roster';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useTroop } from '@/hooks/useTroop';
+
+export function ActivityLogScreen() {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const troop = useTroop();
+  const attendeeCounts = countAttendeesByActivityId(getFullRoster(troop));
+  const activitiesByYear = groupBy(listActivities(troop.activityById).reverse(), ({ occurredOn }) =>
+    occurredOn.slice(0, 4),
+  );
+  const openActivityForm = () => navigation.navigate('ActivityForm');
+  return (
+    <Screen
+      title={t('activities.logTitle')}
+      actions={
+        <IconButton label={t('activities.add')} icon={Plus} isTinted onPress={openActivityForm} />
+      }
+    >
+      <PanelList
+        sections={[...activitiesByYear].map(([year, data]) => ({ key: year, title: year, data }))}
+        getRowKey={({ id }) => id}
+        renderRow={(activity) => (
+          <ActivityRow activity={activity} attendeeCount={attendeeCounts.get(activity.id) ?? 0} />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Tent}
+            title={t('activities.emptyTitle')}
+            message={t('activities.emptyMessage')}
+          >
+            <Button
+              variant="primary"
+              icon={Plus}
+              label={t('activities.add')}
+              onPress={openActivityForm}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

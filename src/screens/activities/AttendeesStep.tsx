@@ -1,0 +1,88 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Callout } from '@/components/Callout';
+import { SaveButton } from '@/components/SaveButton';
+import { ScoutPicker } from '@/components/ScoutPicker';
+import { StepScreen, type StepHeader } from '@/components/StepScreen';
+import { useToday } from '@/context/contexts';
+import { planActivitySave } from '@/domain/activities/activityChanges';
+import type { ActivityFormValues } from '@/domain/activities/activityForm';
+import { getFullRoster } from '@/domain/scouts/roster';
+import { useCommit } from '@/hooks/useCommit';
+import { useTroop } from '@/hooks/useTroop';
+import { formatDate, joinDetails } from '@/i18n/formatters';
+import { formatGroupDateError } from '@/i18n/rosterFormatters';
+import type { SelectionStore } from '@/store/selectionStore';
+
+interface AttendeesStepProps {
+  header: StepHeader;
+  activityId: string | undefined;
+  values: ActivityFormValues;
+  selection: SelectionStore;
+  onSaved: () => void;
+}
+
+export function AttendeesStep({
+  header,
+  activityId,
+  values,
+  selection,
+  onSaved,
+}: AttendeesStepProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const troop = useTroop();
+  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  const attendeeIds = useStore(selection, (state) => state.selectedIds);
+  // An archived scout is listed only for an activity that the scout attended.
+  const roster = useMemo(
+    () =>
+      getFullRoster(troop).filter(
+        ({ scout }) =>
+          scout.archivedOn === null || selection.getInitialState().selectedIds.has(scout.id),
+      ),
+    [troop, selection],
+  );
+  const dateErrorMessage = formatGroupDateError(
+    values.occurredOn,
+    today,
+    roster.filter(({ scout }) => attendeeIds.has(scout.id)),
+  );
+
+  async function saveActivity() {
+    const plan = await commitPlan(
+      (latestTroop, context) =>
+        planActivitySave(latestTroop, { activityId, values, attendeeIds }, context),
+      () => t('common.saved', { name: values.name }),
+    );
+    if (plan) onSaved();
+  }
+
+  return (
+    <StepScreen
+      header={header}
+      footer={
+        <>
+          {dateErrorMessage ? <Callout tone="danger" title={dateErrorMessage} /> : null}
+          <SaveButton
+            isBusy={isSaving}
+            isDisabled={attendeeIds.size === 0 || dateErrorMessage !== undefined}
+            onPress={saveActivity}
+          />
+        </>
+      }
+    >
+      <ScoutPicker
+        roster={roster}
+        selection={selection}
+        header={
+          <Callout
+            title={values.name}
+            message={joinDetails(formatDate(values.occurredOn), t('activities.form.prompt'))}
+          />
+        }
+      />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { StaticScreenProps } from '@react-navigation/native';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getBadge } from '@/catalogue';
+import { BadgeMedallion } from '@/components/BadgeMedallion';
+import { Button } from '@/components/Button';
+import { FormDateField, FormTextField } from '@/components/FormFields';
+import { SaveButton } from '@/components/SaveButton';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { TitleBanner } from '@/components/TitleBanner';
+import { useToday } from '@/context/contexts';
+import {
+  createBadgeStartFormSchema,
+  getOpenStartByBadgeId,
+  planBadgeStart,
+  planBadgeStartDeletion,
+} from '@/domain/advancement/badgeStarts';
+import { getFullName } from '@/domain/scouts/names';
+import { useScoutRecords } from '@/hooks/useTroop';
+import { useScoutFormCommit } from './useScoutFormCommit';
+
+export function BadgeStartFormScreen({
+  route,
+}: StaticScreenProps<{ scoutId: string; badgeId: string }>) {
+  const { t } = useTranslation('translation', { keyPrefix: 'activities.badgeStart' });
+  const today = useToday();
+  const { scoutId, badgeId } = route.params;
+  const records = useScoutRecords(scoutId);
+  const start = records && getOpenStartByBadgeId(records).get(badgeId);
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: {
+      startedOn: start?.startedOn ?? today,
+      counselorName: start?.counselorName ?? '',
+      notes: start?.notes ?? '',
+    },
+    resolver: zodResolver(createBadgeStartFormSchema(today, records?.scout.birthDate ?? null)),
+  });
+  const { commitAndClose, isSaving } = useScoutFormCommit(scoutId, formState.isDirty);
+
+  const { name } = getBadge(badgeId);
+  const saveStart = handleSubmit((values) =>
+    commitAndClose(
+      (latest, { now }) => planBadgeStart(latest, badgeId, values, now),
+      t('saved', { name }),
+    ),
+  );
+  const deleteStart = () =>
+    commitAndClose(
+      (latest, { now }) => planBadgeStartDeletion(latest, badgeId, now),
+      t('deleted', { name }),
+    );
+
+  return (
+    <Screen title={t('title')} footer={<SaveButton isBusy={isSaving} onPress={saveStart} />}>
+      <ScrollBody>
+        <TitleBanner
+          title={name}
+          subtitle={records && getFullName(records.scout)}
+          leading={<BadgeMedallion badgeId={badgeId} isLarge />}
+        />
+        <FormDateField control={control} name="startedOn" label={t('startedOn')} />
+        <FormTextField
+          control={control}
+          name="counselorName"
+          label={t('counselorName')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <FormTextField control={control} name="notes" label={t('notes')} multiline />
+        {start && <Button icon={RotateCcw} label={t('delete')} onPress={deleteStart} />}
+      </ScrollBody>
+    </Screen>
+  );
+}

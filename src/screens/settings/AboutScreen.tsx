@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { CATALOGUE_DATE } from '@/catalogue';
+import { BrandedBody } from '@/components/BrandedBody';
+import { ListRow } from '@/components/ListRow';
+import { Panel } from '@/components/Panel';
+import { Screen } from '@/components/Screen';
+import { formatDate } from '@/i18n/formatters';
+import appConfig from '../../../app.json';
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('help.about.title')}>
+      <BrandedBody>
+        <Panel>
+          <ListRow title={t('help.about.version', { version: appConfig.expo.version })} />
+          <ListRow
+            title={t('help.about.catalogueTitle', { date: formatDate(CATALOGUE_DATE) })}
+            detail={t('help.about.catalogueBody')}
+          />
+          <ListRow
+            title={t('help.about.independenceTitle')}
+            detail={t('help.about.independenceBody')}
+          />
+        </Panel>
+      </BrandedBody>
+    </Screen>
+  );
+}

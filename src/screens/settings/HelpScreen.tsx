@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/BadgeMedallion';
+import { ListRow } from '@/components/ListRow';
+import { Panel, PanelCell } from '@/components/Panel';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Section } from '@/components/Section';
+
+const BADGE_EXAMPLES = [
+  { status: 'earned', badgeId: 'hiking' },
+  { status: 'required', badgeId: 'camping' },
+  { status: 'satisfied', badgeId: 'swimming' },
+  { status: 'elective', badgeId: 'chess' },
+] as const;
+
+const TOPICS = ['hiddenCompletions', 'sharing', 'backups', 'privacy'] as const;
+
+export function HelpScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('help.title')}>
+      <ScrollBody>
+        <Section title={t('help.badgeColors.title')}>
+          <Panel>
+            {BADGE_EXAMPLES.map(({ status, badgeId }) => (
+              <ListRow
+                key={status}
+                title={t(`help.badgeColors.${status}.title`)}
+                detail={t(`help.badgeColors.${status}.body`)}
+                leading={<BadgeMedallion badgeId={badgeId} tone={TONE_BY_BADGE_STATUS[status]} />}
+              />
+            ))}
+          </Panel>
+        </Section>
+        {TOPICS.map((topic) => (
+          <Section key={topic} title={t(`help.topics.${topic}.title`)}>
+            <Panel>
+              <PanelCell>
+                <AppText>{t(`help.topics.${topic}.body`)}</AppText>
+              </PanelCell>
+            </Panel>
+          </Section>
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+}
