@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import type { MailDraft } from '@/services/mail';
+import type { TestServices } from './testServices';
 
 type Name = string | RegExp;
 type Element = ReturnType<typeof screen.getByRole>;
@@ -46,4 +48,17 @@ export async function chooseDate(label: string, date: string): Promise<void> {
 export async function openScout(name: string): Promise<void> {
   await openTab('Scouts');
   await pressButton(new RegExp(`^${name},`));
+}
+
+export async function openReport(title: string): Promise<void> {
+  await openTab('Reports');
+  await pressButton(new RegExp(`^${title},`));
+}
+
+/** Returns the draft that the mail composer received. */
+export async function pressEmailButton({ mail }: TestServices): Promise<MailDraft> {
+  await pressButton(/^Email/);
+  const [draft] = mail.composeDraft.mock.lastCall ?? [];
+  if (!draft) throw new Error('mail.composeDraft was not called.');
+  return draft;
 }
