@@ -1,0 +1,69 @@
+import { planCompletion, planReset } from '@/domain/advancement/completions';
+import { applyChanges, type ScoutRecords, type Troop } from '@/domain/records/troop';
+import { DEFAULT_SETTINGS, type WritePlan } from '@/domain/records/types';
+import { reviseRecord } from '@/domain/records/versions';
+import { createSnapshot } from '@/domain/sharing/createSnapshot';
+import { compareSnapshot } from '@/domain/sharing/mergeSnapshot';
+import { createScoutbookAdvancementCsv } from '../../dev/sample/scoutbookExport';
+import { NOW, TODAY } from '../builders';
+import { buildAdvancementCsv, readFixture } from './csvText';
+import { getBadgeDates, getOnlyScout, importText } from './importText';
+
+const BADGE_CSV = buildAdvancementCsv('Merit Badge,Art,3/4/2024,1');
+const BADGE = { type: 'badge', id: 'art' } as const;
+
+/** Returns the receiver's troop after it accepts every change of the sender's snapshot. */
+function shareTroop(sender: Troop, receiver: Troop): Troop {
+  const snapshot = createSnapshot(sender, DEFAULT_SETTINGS, { type: 'troop' }, NOW);
+  return applyChanges(receiver, compareSnapshot(receiver, snapshot).changes);
+}
+
+async function importAndEdit(planEdit: (records: ScoutRecords) => WritePlan): Promise<Troop> {
+  const { troop } = await importText(BADGE_CSV);
+  return applyChanges(troop, planEdit(getOnlyScout(troop)).changes);
+}
+
+test.each([
+  ['Scoutbook export', createScoutbookAdvancementCsv(3, TODAY)],
+  ['typed roster', readFixture('manual_roster.csv')],
+])('two phones that import the same %s and share have no duplicates', async (_format, text) => {
+  const sender = await importText(text);
+  const receiver = await importText(text);
+
+  expect(shareTroop(sender.troop, receiver.troop)).toEqual(receiver.troop);
+});
+
+describe.each([
+  [
+    'a corrected date',
+    (records: ScoutRecords) => planCompletion(records, BADGE, '2024-05-06', NOW),
+    { art: '2024-05-06' },
+  ],
+  ['a reset', (records: ScoutRecords) => planReset(records, BADGE, NOW), {}],
+])('%s', (_description, planEdit, expectedDates) => {
+  test('survives a later import on the same phone', async () => {
+    const { troop } = await importText(BADGE_CSV, await importAndEdit(planEdit));
+
+    expect(getBadgeDates(getOnlyScout(troop))).toEqual(expectedDates);
+  });
+
+  test('survives a later import on the other phone, shared in either direction', async () => {
+    const editedTroop = await importAndEdit(planEdit);
+    const { troop } = await importText(BADGE_CSV);
+
+    expect(getBadgeDates(getOnlyScout(shareTroop(troop, editedTroop)))).toEqual(expectedDates);
+    expect(getBadgeDates(getOnlyScout(shareTroop(editedTroop, troop)))).toEqual(expectedDates);
+  });
+});
+
+test('a corrected name survives a roster import on the other phone', async () => {
+  const editedTroop = await importAndEdit(({ scout }) => ({
+    changes: { scouts: [reviseRecord(scout, { firstName: 'Octavian' }, NOW)] },
+  }));
+  const { troop } = await importText(
+    'First Name,Member ID,Patrol\nTavi,900000001,Otter',
+    (await importText(BADGE_CSV)).troop,
+  );
+
+  expect(getOnlyScout(shareTroop(troop, editedTroop)).scout.firstName).toBe('Octavian');
+});

@@ -1,0 +1,106 @@
+import { parseImportFile } from '@/domain/imports/parseImportFile';
+import { RECORD_SCHEMAS } from '@/domain/records/schemas';
+import { applyChanges, countRecords, EMPTY_TROOP } from '@/domain/records/troop';
+import { COLLECTION_NAMES } from '@/domain/records/types';
+import { createCompletionCsv } from '@/domain/reports/completionCsv';
+import { createSampleTroop } from '../../dev/sample/sampleTroop';
+import {
+  createScoutbookAdvancementCsv,
+  createScoutbookRosterCsv,
+} from '../../dev/sample/scoutbookExport';
+import { buildScout, buildTroop, TODAY } from '../builders';
+import { importText, listCompletions, listScouts } from './importText';
+
+const SCOUT_COUNT = 12;
+const sampleTroop = applyChanges(EMPTY_TROOP, createSampleTroop(SCOUT_COUNT, TODAY));
+const advancementCsv = createScoutbookAdvancementCsv(SCOUT_COUNT, TODAY);
+const rosterCsv = createScoutbookRosterCsv(SCOUT_COUNT, TODAY);
+
+describe('a Scoutbook export', () => {
+  test.each([
+    ['after', rosterCsv, advancementCsv],
+    ['before', advancementCsv, rosterCsv],
+  ])(
+    'imported %s the Roster Report gives the exported troop',
+    async (_order, firstText, secondText) => {
+      const { troop } = await importText(secondText, (await importText(firstText)).troop);
+
+      expect(listCompletions(troop)).toEqual(listCompletions(sampleTroop));
+      expect(listScouts(troop)).toMatchObject(
+        listScouts(sampleTroop).map(({ birthDate, joinDate, patrol, memberId }) => ({
+          birthDate,
+          joinDate,
+          patrol,
+          memberId,
+        })),
+      );
+    },
+  );
+
+  test('adds nothing the second time', async () => {
+    const firstImport = await importText(advancementCsv);
+
+    const { changes, totals } = await importText(advancementCsv, firstImport.troop);
+
+    expect(countRecords(changes)).toBe(0);
+    expect(totals.existingRecordCount).toBe(firstImport.totals.addedRecordCount);
+  });
+
+  test('writes the previewed number of valid records, each at the Unix epoch', async () => {
+    const { changes, totals } = await importText(advancementCsv);
+
+    const timestamps = COLLECTION_NAMES.flatMap((name) =>
+      (changes[name] ?? []).map((record) => RECORD_SCHEMAS[name].parse(record).updatedAt),
+    );
+    expect(timestamps).toHaveLength(totals.newScoutCount + totals.addedRecordCount);
+    expect(new Set(timestamps)).toEqual(new Set(['1970-01-01T00:00:00.000Z']));
+  });
+
+  test('stops being parsed when the progress callback rejects', async () => {
+    const onProgress = jest.fn((fraction: number) =>
+      fraction > 0 ? Promise.reject(new Error('Aborted.')) : Promise.resolve(),
+    );
+
+    await expect(parseImportFile(advancementCsv, TODAY, onProgress)).rejects.toThrow('Aborted.');
+    expect(onProgress).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('the CSV export', () => {
+  test.each([
+    ['a whole troop', sampleTroop],
+    [
+      'names that need quoting or a formula guard',
+      buildTroop([
+        buildScout({ firstName: '=Maya, "M"', lastName: "'t Hart", badges: { art: '2024-03-04' } }),
+      ]),
+    ],
+    [
+      'two scouts with one name',
+      buildTroop(['art', 'chess'].map((id) => buildScout({ badges: { [id]: '2024-03-04' } }))),
+    ],
+    [
+      'items of a newer catalogue',
+      buildTroop([
+        buildScout({
+          badges: { new_badge: '2024-03-04' },
+          requirements: { 'scout.99': '2024-03-04' },
+        }),
+      ]),
+    ],
+  ])('restores %s on an empty phone', async (_description, sourceTroop) => {
+    const { troop } = await importText(createCompletionCsv(sourceTroop));
+
+    expect(listCompletions(troop)).toEqual(listCompletions(sourceTroop));
+  });
+
+  test('is matched by scout_id after a rename', async () => {
+    const records = buildScout({ badges: { art: '2024-03-04' } });
+    const csv = createCompletionCsv(buildTroop([records])).replace('Maya', 'May');
+
+    expect((await importText(csv, buildTroop([records]))).totals).toMatchObject({
+      matchedScoutCount: 1,
+      hasChanges: false,
+    });
+  });
+});
