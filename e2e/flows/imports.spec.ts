@@ -1,0 +1,40 @@
+import { toCalendarDate } from '@/domain/dates';
+import { chooseBrowserFile } from '@test/imports/browserFileChooser';
+import { readFixture } from '@test/imports/csvText';
+import {
+  createScoutbookAdvancementCsv,
+  createScoutbookRosterCsv,
+} from '../../dev/sample/scoutbookExport';
+import { expect, test } from '../support/fixtures';
+
+test('a Scoutbook export and Roster Report fill an empty app', async ({ app, page }) => {
+  const today = toCalendarDate(new Date());
+  await app.open();
+  await app.pressButton('Import a file');
+
+  await chooseBrowserFile(app, 'advancement.csv', createScoutbookAdvancementCsv(45, today));
+  await app.pressButton('Import');
+  await expect(app.getHeading('Import complete')).toBeVisible();
+  await chooseBrowserFile(app, 'roster.csv', createScoutbookRosterCsv(45, today));
+  await expect(page.getByLabel('Matched scouts: 45')).toBeVisible();
+  await app.pressButton('Import');
+  await app.pressButton('Done');
+  await page.reload();
+
+  await expect(app.getButton('Age unknown, 1 scout')).toBeVisible();
+  await app.openTab('Scouts');
+  await expect(page.getByPlaceholder('Search 45 scouts')).toBeVisible();
+});
+
+test('Undo after an import leaves the app empty', async ({ app, page }) => {
+  await app.open();
+  await app.pressButton('Import a file');
+  await chooseBrowserFile(app, 'camp.csv', readFixture('summer_camp.csv'));
+  await app.pressButton('Import');
+
+  await app.pressButton('Undo');
+  await expect(app.getText('Undone')).toBeVisible();
+  await page.reload();
+
+  await expect(app.getHeading('No scouts yet')).toBeVisible();
+});

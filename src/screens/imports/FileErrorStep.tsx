@@ -1,0 +1,41 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import type { ImportFileError } from '@/domain/imports/errors';
+import { MAX_FILE_MEGABYTES } from '@/domain/imports/fileChecks';
+import { StatusPanel } from './StatusPanel';
+
+interface FileErrorStepProps {
+  fileName: string;
+  error: ImportFileError;
+  onChooseAnotherFile: () => void;
+}
+
+export function FileErrorStep({ fileName, error, onChooseAnotherFile }: FileErrorStepProps) {
+  const { t } = useTranslation();
+  const { code, value } = error;
+  return (
+    <Screen title={t('imports.title')}>
+      <ScrollBody>
+        <StatusPanel
+          icon={FileX}
+          tone="danger"
+          title={t(`imports.errors.${code}.title`)}
+          message={t(`imports.errors.${code}.message`, { value, maxMegabytes: MAX_FILE_MEGABYTES })}
+        >
+          <Button
+            variant="primary"
+            label={t('imports.chooseAnotherFile')}
+            onPress={onChooseAnotherFile}
+          />
+        </StatusPanel>
+        <AppText variant="caption" tone="secondary" align="center">
+          {t('imports.rejectedFile', { fileName })}
+        </AppText>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { StatusPanel } from './StatusPanel';
+
+interface ProgressStepProps {
+  phase: 'reading' | 'writing';
+  fraction: number;
+  onCancel: () => void;
+}
+
+export function ProgressStep({ phase, fraction, onCancel }: ProgressStepProps) {
+  const { t } = useTranslation();
+  const title = t(`imports.progress.${phase}.title`);
+  return (
+    <Screen title={t('imports.title')}>
+      <ScrollBody>
+        <StatusPanel icon={FileDown} title={title} message={t(`imports.progress.${phase}.message`)}>
+          <ProgressBar label={title} fraction={fraction} />
+          <Button label={t('common.cancel')} onPress={onCancel} />
+        </StatusPanel>
+      </ScrollBody>
+    </Screen>
+  );
+}

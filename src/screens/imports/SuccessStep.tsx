@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
+import { Panel } from '@/components/Panel';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Section } from '@/components/Section';
+import { Stack } from '@/components/Stack';
+import type { ImportTotals } from '@/domain/imports/importTotals';
+import type { ImportFormat } from '@/domain/imports/types';
+import { layoutStyles } from '@/theme';
+import { listAdditionRows } from './formatters';
+import { MissingBirthDatesNotice } from './MissingBirthDatesNotice';
+import { StatusPanel } from './StatusPanel';
+
+interface SuccessStepProps {
+  fileName: string;
+  format: ImportFormat;
+  totals: ImportTotals;
+  isUndoing: boolean;
+  onUndo: () => unknown;
+  onChooseAnotherFile: () => void;
+}
+
+export function SuccessStep({
+  fileName,
+  format,
+  totals,
+  isUndoing,
+  onUndo,
+  onChooseAnotherFile,
+}: SuccessStepProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      title={t('imports.title')}
+      footer={
+        <Stack direction="row" gap="small">
+          <Button
+            icon={Undo2}
+            label={t('common.undo')}
+            isBusy={isUndoing}
+            onPress={onUndo}
+            style={layoutStyles.fill}
+          />
+          <Button
+            variant="primary"
+            label={t('common.done')}
+            onPress={() => navigation.goBack()}
+            style={layoutStyles.fill}
+          />
+        </Stack>
+      }
+    >
+      <ScrollBody>
+        <StatusPanel
+          icon={Check}
+          title={t('imports.success.title')}
+          message={t('imports.success.message', { fileName })}
+        >
+          <Button
+            icon={FolderOpen}
+            label={t('imports.success.importAnotherFile')}
+            onPress={onChooseAnotherFile}
+          />
+        </StatusPanel>
+        <MissingBirthDatesNotice format={format} scoutCount={totals.missingBirthDateCount} />
+        <Section title={t('imports.success.additionsTitle')}>
+          <Panel>
+            {listAdditionRows(totals).map((row) => (
+              <ListRow key={row.title} {...row} />
+            ))}
+          </Panel>
+        </Section>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ProgressCallback } from '@/domain/imports/types';
+
+const MAX_BLOCKING_DURATION_MS = 50;
+
+/** Periodically reports progress and yields to the event loop. Rejects once `signal` is aborted. */
+export function createProgressCallback(
+  signal: AbortSignal,
+  onProgress: (fraction: number) => void,
+): ProgressCallback {
+  let lastYieldTimeMs = -Infinity;
+  return async (fraction) => {
+    if (performance.now() - lastYieldTimeMs >= MAX_BLOCKING_DURATION_MS) {
+      onProgress(fraction);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      lastYieldTimeMs = performance.now();
+    }
+    if (signal.aborted) throw new Error('The import stopped because signal was aborted.');
+  };
+}

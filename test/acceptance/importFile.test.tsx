@@ -1,0 +1,209 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { deriveScoutId } from '@/domain/records/ids';
+import { EMPTY_TROOP, type ScoutRecords } from '@/domain/records/troop';
+import { DEFAULT_SETTINGS } from '@/domain/records/types';
+import { createSnapshot } from '@/domain/sharing/createSnapshot';
+import type { PickedFile } from '@/services/files';
+import { buildScout, buildTroop, NOW } from '../builders';
+import { readFixture } from '../imports/csvText';
+import { getBadgeDates, getOnlyScout } from '../imports/importText';
+import {
+  advanceTimers,
+  getButton,
+  openTab,
+  pressButton,
+  pressCheckbox,
+  queryButton,
+  selectScreenTab,
+} from '../interactions';
+import { renderApp } from '../renderApp';
+import { readStoredTroop } from '../testStore';
+
+function createPickedFile(name: string, text = readFixture(name)): PickedFile {
+  return { name, byteCount: text.length, readText: jest.fn(() => Promise.resolve(text)) };
+}
+
+/** Picks `file` from the empty Troop tab, or from Settings when the app has `scouts`. */
+async function openFile(file: PickedFile | null, scouts?: ScoutRecords[]) {
+  const app = await renderApp({ scouts });
+  app.services.files.pickFile.mockResolvedValue(file);
+  if (scouts) await openTab('Settings');
+  await pressButton(/^Import a file/);
+  await pressButton('Choose a file');
+  return app;
+}
+
+test('the preview shows the counts and writes nothing', async () => {
+  const { connection } = await openFile(createPickedFile('truncated_record.csv'));
+
+  for (const label of [
+    'New scouts: 2',
+    'Requirements: 19',
+    'Merit badges: 2',
+    'Badges in progress: 1',
+    'Ranks and badges marked presented: 2',
+  ]) {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
+});
+
+test('Import saves the file and points to the Roster Report for birth dates', async () => {
+  const { connection } = await openFile(createPickedFile('summer_camp.csv'));
+
+  await pressButton('Import');
+
+  expect(screen.getByText('Import complete')).toBeOnTheScreen();
+  expect(screen.getByText(/Roster Report has birth dates/)).toBeOnTheScreen();
+  expect(getBadgeDates(getOnlyScout(await readStoredTroop(connection)))).toEqual({
+    kayaking: '2026-07-10',
+  });
+});
+
+test('Undo removes every imported record', async () => {
+  const { connection } = await openFile(createPickedFile('truncated_record.csv'));
+  await pressButton('Import');
+
+  await pressButton('Undo');
+
+  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
+  expect(getButton('Import')).toBeOnTheScreen();
+});
+
+test('the same file again has nothing to import', async () => {
+  await openFile(createPickedFile('summer_camp.csv'));
+  await pressButton('Import');
+
+  await pressButton('Import another file');
+
+  expect(screen.getByText('Nothing new to import')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Records already here: 3')).toBeOnTheScreen();
+  expect(queryButton('Import')).toBeNull();
+});
+
+test('a skipped row is listed with its number and reason', async () => {
+  await openFile(createPickedFile('badge_names.csv'));
+
+  await pressButton('Rows skipped: 1');
+
+  for (const text of ['Row 6', 'Unknown merit badge', '“Underwater Origami”']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('a row that awaits approval is imported when it is included', async () => {
+  const { connection } = await openFile(createPickedFile('legacy_export.csv'));
+  await selectScreenTab('Waiting');
+  expect(screen.getByText('Chess')).toBeOnTheScreen();
+
+  await pressCheckbox(/^Include 1 row awaiting approval/);
+  await pressButton('Import');
+
+  expect(getBadgeDates(getOnlyScout(await readStoredTroop(connection))).chess).toBe('2023-08-01');
+});
+
+test('a deleted scout is restored on request', async () => {
+  const deletedScout = buildScout({
+    id: deriveScoutId('900000001'),
+    firstName: 'Tavi',
+    deleted: true,
+  });
+  const { connection } = await openFile(createPickedFile('summer_camp.csv'), [deletedScout]);
+
+  await pressCheckbox(/^Restore Tavi Quillon/);
+  await pressButton('Import');
+
+  expect(getOnlyScout(await readStoredTroop(connection)).scout.id).toBe(deletedScout.scout.id);
+});
+
+test('canceling while the file is read returns to the start', async () => {
+  const readText = () =>
+    new Promise<string>((resolve) => setTimeout(resolve, 1000, readFixture('summer_camp.csv')));
+  await openFile({ name: 'camp.csv', byteCount: 1, readText });
+  expect(screen.getByRole('progressbar', { name: 'Reading the file' })).toBeOnTheScreen();
+
+  await pressButton('Cancel');
+  expect(getButton('Choose a file')).toBeOnTheScreen();
+  await advanceTimers(1000);
+
+  expect(queryButton('Import')).toBeNull();
+});
+
+test('canceling during the transaction writes nothing', async () => {
+  const { connection } = await openFile(createPickedFile('summer_camp.csv'));
+  const { execute } = connection;
+  const executeSpy = jest
+    .spyOn(connection, 'execute')
+    .mockImplementation(async (sql, parameters) => {
+      if (sql.startsWith('insert')) await new Promise((resolve) => setTimeout(resolve, 200));
+      return execute(sql, parameters);
+    });
+  await pressButton('Import');
+  expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeOnTheScreen();
+
+  await pressButton('Cancel');
+  executeSpy.mockRestore();
+
+  expect(screen.getByText('Import canceled. Nothing was changed.')).toBeOnTheScreen();
+  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
+});
+
+test('leaving the screen cancels the import', async () => {
+  const { connection } = await openFile(createPickedFile('summer_camp.csv'));
+
+  fireEvent.press(getButton('Import'));
+  await pressButton('Back');
+
+  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
+});
+
+test('a write that fails partway changes nothing', async () => {
+  const { connection } = await openFile(createPickedFile('summer_camp.csv'));
+  connection.failStatements(/^insert into "badges_earned"/);
+
+  await pressButton('Import');
+
+  expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
+  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
+});
+
+test.each([
+  [{ name: 'Roster.XLSX' }, 'Save this workbook as CSV'],
+  [{ byteCount: 150_000_000 }, 'This file is too large'],
+])('a file with %j is refused before it is read', async (fields, expectedTitle) => {
+  const file = { ...createPickedFile('summer_camp.csv'), ...fields };
+
+  await openFile(file);
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  expect(file.readText).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['has a garbled name', {}],
+  ['cannot be read', { readText: () => Promise.reject(new Error('Invalid encoding.')) }],
+])('a file that %s gets the "CSV UTF-8" message', async (_description, fields) => {
+  await openFile({ ...createPickedFile('not_utf8.csv'), ...fields });
+
+  expect(screen.getByText(/^Names would come out garbled.*“CSV UTF-8”/)).toBeOnTheScreen();
+});
+
+test('a backup opens the merge preview', async () => {
+  const snapshot = createSnapshot(
+    buildTroop([buildScout()]),
+    DEFAULT_SETTINGS,
+    { type: 'backup' },
+    NOW,
+  );
+
+  await openFile(createPickedFile('backup.txt', JSON.stringify(snapshot)));
+  await advanceTimers();
+
+  expect(getButton(/^Merge/)).toBeOnTheScreen();
+});
+
+test('closing the file picker keeps the start screen', async () => {
+  await openFile(null);
+
+  expect(screen.getByText('Where to get each file')).toBeOnTheScreen();
+});

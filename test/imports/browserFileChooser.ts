@@ -1,0 +1,8 @@
+import type { AppPage } from '../../e2e/support/AppPage';
+
+/** Opens the preview's file chooser from the import screen, and picks a file that contains `text`. */
+export async function chooseBrowserFile(app: AppPage, name: string, text: string): Promise<void> {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton(/^(Choose a|Choose another|Import another) file$/);
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
