@@ -38,16 +38,17 @@ function shareUntilStable(phones: Phones, directions = DIRECTIONS, answers: Merg
 
 /** Names each visible record of `troop` by its item and by its scout's id in `mergedTroop`. */
 function listItemNames(troop: Troop, mergedTroop = troop): string[] {
-  return getFullRoster(troop)
-    .flatMap((records) => SCOUT_COLLECTION_NAMES.flatMap<ScoutOwnedRecord>((name) => records[name]))
-    .filter(
-      (row) =>
-        !row.deleted && !('activityId' in row && troop.activityById.get(row.activityId)?.deleted),
-    )
-    .map((row) => {
-      const itemName = 'positionId' in row ? row.positionId : getRecordKey(row);
-      return `${resolveScout(mergedTroop, row.scoutId).scout.id} ${itemName}`;
-    });
+  const isVisible = (row: ScoutOwnedRecord) =>
+    !row.deleted && !('activityId' in row && troop.activityById.get(row.activityId)?.deleted);
+  return SCOUT_COLLECTION_NAMES.flatMap((name) =>
+    getFullRoster(troop)
+      .flatMap<ScoutOwnedRecord>((records) => records[name])
+      .filter(isVisible)
+      .map((row) => {
+        const itemName = 'positionId' in row ? row.positionId : getRecordKey(row);
+        return `${resolveScout(mergedTroop, row.scoutId).scout.id} ${name} ${itemName}`;
+      }),
+  );
 }
 
 /** True when two phones merged one duplicate into different scouts. */

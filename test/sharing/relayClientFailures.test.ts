@@ -1,8 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { RelayClientOptions } from '@/services/sharing/relayClient';
-import { createNodeRelayClient } from './nodeRelayClient';
+import { createRelayClient, type RelayClientOptions } from '@/services/sharing/relayClient';
 import { buildSnapshot } from './recordBuilders';
 
 const CODE = 'K7M2QX';
@@ -18,7 +17,11 @@ afterEach(() => {
 
 function createClient(options?: Partial<RelayClientOptions>) {
   const { port } = server.address() as AddressInfo;
-  return createNodeRelayClient({ baseUrl: `http://127.0.0.1:${port}`, ...options });
+  return createRelayClient({
+    baseUrl: `http://127.0.0.1:${port}`,
+    isConnected: () => Promise.resolve(true),
+    ...options,
+  });
 }
 
 function setResponse(status: number, body: string, headers: Record<string, string> = {}) {

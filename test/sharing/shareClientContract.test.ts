@@ -1,9 +1,10 @@
 import { setTimeout } from 'node:timers/promises';
-import type { ShareClient, ShareResult } from '@/services/sharing/shareClient';
+import { createRelayClient } from '@/services/sharing/relayClient';
+import type { ShareClient } from '@/services/sharing/shareClient';
 import { startTemporaryRelay } from '../../dev/relay/temporaryRelay';
 import { buildScout } from '../builders';
 import { FakeShareClient } from './FakeShareClient';
-import { createNodeRelayClient } from './nodeRelayClient';
+import { getResultValue } from './getResultValue';
 import { buildActivity, buildCompleteScout, buildSnapshot } from './recordBuilders';
 
 interface ContractTarget {
@@ -24,12 +25,8 @@ async function startRelayTarget(lifetimeMs: number): Promise<ContractTarget> {
   const { url, stop } = await startTemporaryRelay({
     settings: { SHARE_TTL_SECONDS: String(lifetimeMs / 1000) },
   });
-  return { client: createNodeRelayClient({ baseUrl: url }), advanceClock: setTimeout, stop };
-}
-
-function getValue<Value>(result: ShareResult<Value>): Value {
-  if (result.failure) throw new Error(`The request failed with "${result.failure}".`);
-  return result.value;
+  const client = createRelayClient({ baseUrl: url, isConnected: () => Promise.resolve(true) });
+  return { client, advanceClock: setTimeout, stop };
 }
 
 const LIFETIME_MS = 600_000;
@@ -56,7 +53,7 @@ describe.each([
   }
 
   beforeEach(async () => {
-    ({ code } = getValue(await target.client.createShare(snapshot)));
+    ({ code } = getResultValue(await target.client.createShare(snapshot)));
   });
 
   describe('before expiry', () => {
@@ -67,13 +64,13 @@ describe.each([
     });
 
     test('a new share reports its lifetime', async () => {
-      const { expiresInMs } = getValue(await target.client.createShare(snapshot));
+      const { expiresInMs } = getResultValue(await target.client.createShare(snapshot));
 
       expect(Math.abs(expiresInMs - LIFETIME_MS)).toBeLessThan(10_000);
     });
 
     test('the preview counts records without tombstones', async () => {
-      const { counts } = getValue(await target.client.previewShare(code));
+      const { counts } = getResultValue(await target.client.previewShare(code));
 
       expect(counts).toEqual({ scoutCount: 1, requirementCount: 1, badgeCount: 1 });
     });
@@ -81,7 +78,7 @@ describe.each([
     test('a download after a preview returns the whole snapshot', async () => {
       await target.client.previewShare(code);
 
-      expect(getValue(await target.client.downloadShare(code))).toEqual(snapshot);
+      expect(getResultValue(await target.client.downloadShare(code))).toEqual(snapshot);
     });
 
     test('a code is accepted in lowercase, with o for 0 and l for 1', async () => {
@@ -105,7 +102,7 @@ describe.each([
     });
 
     test.each(CODE_METHODS)('%s reports a cancelled share', async (method) => {
-      getValue(await target.client.cancelShare(code));
+      getResultValue(await target.client.cancelShare(code));
 
       expect(await target.client[method](code)).toEqual({ failure: 'cancelled' });
     });

@@ -20,8 +20,9 @@ function findItem(record: TroopRecord): { type: ItemType; id: string } | null {
  * derived id, and an incorrect id cannot give a scout two records of one item.
  */
 export function getRecordKey(record: TroopRecord): string {
-  const item = findItem(record);
-  return item ? `${item.type}:${item.id}` : record.id;
+  // Only presentations mix two item types in one collection.
+  if ('awardId' in record) return `${record.awardType}:${record.awardId}`;
+  return findItem(record)?.id ?? record.id;
 }
 
 /** Follows `mergedIntoId` to the scout that was kept. Each step lowers the id, so it terminates. */

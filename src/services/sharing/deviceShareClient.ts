@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import { createRelayClient } from './relayClient';
 import type { ShareClient } from './shareClient';
 
@@ -9,9 +10,8 @@ export function createDeviceShareClient(baseUrl: string): ShareClient {
     baseUrl,
     // An unknown state is null, and the request is then attempted.
     isConnected: async () => (await NetInfo.refresh()).isConnected !== false,
-    // Given `Content-Encoding: gzip`, React Native compresses a string body in native code. Bytes
-    // compressed here would not work: Android removes that header from any other body.
-    encodeUpload: (json) => Promise.resolve(json),
+    // React Native on Android gzips a string body, and removes Content-Encoding from a binary one.
+    hasNativeGzip: Platform.OS === 'android',
   });
 }
 

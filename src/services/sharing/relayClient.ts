@@ -1,4 +1,5 @@
 import axios, { isAxiosError } from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
 import { ZodError } from 'zod';
 import { getShareFailure, readCreatedShare, readSharePreview } from './relayResponses';
 import type { ShareClient, ShareResult } from './shareClient';
@@ -9,20 +10,22 @@ const UPLOAD_HEADERS = { 'Content-Type': 'application/json', 'Content-Encoding':
 export interface RelayClientOptions {
   baseUrl: string;
   isConnected: () => Promise<boolean>;
-  /** Returns the request body that the platform's HTTP stack transmits as gzipped `json`. */
-  encodeUpload: (json: string) => Promise<string | ArrayBuffer>;
+  /** True when the HTTP stack itself gzips a string body that has `Content-Encoding: gzip`. */
+  hasNativeGzip?: boolean;
   timeoutMs?: number;
 }
 
 export function createRelayClient({
   baseUrl,
   isConnected,
-  encodeUpload,
+  hasNativeGzip = false,
   timeoutMs = REQUEST_TIMEOUT_MS,
 }: RelayClientOptions): ShareClient {
   const http = axios.create({
     baseURL: baseUrl,
     timeout: timeoutMs,
+    // The default transform would parse a JSON string again, only to check it.
+    transformRequest: [],
     transitional: { clarifyTimeoutError: true },
   });
   const getSharePath = (code: string) => `/shares/${encodeURIComponent(code)}`;
@@ -41,7 +44,8 @@ export function createRelayClient({
   return {
     createShare: (snapshot) =>
       runRequest(async () => {
-        const body = await encodeUpload(JSON.stringify(snapshot));
+        const json = JSON.stringify(snapshot);
+        const body = hasNativeGzip ? json : gzipText(json);
         return readCreatedShare(await http.post('/shares', body, { headers: UPLOAD_HEADERS }));
       }),
     previewShare: (code) =>
@@ -54,4 +58,10 @@ export function createRelayClient({
         return null;
       }),
   };
+}
+
+/** Uses the fastest level, because compression blocks the JavaScript thread. */
+function gzipText(text: string): ArrayBuffer {
+  // `slice` copies the bytes into a buffer of their exact length.
+  return gzipSync(strToU8(text), { level: 1 }).slice().buffer;
 }
