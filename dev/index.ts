@@ -2,14 +2,19 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 import { createDeviceServices } from '@/services/deviceServices';
+import { createDeviceShareClient } from '@/services/sharing/deviceShareClient';
 import { App } from '../App';
 import { createBrowserServices } from './browser/browserServices';
+import { getDeviceRelayUrl } from './relayAddress';
 import { addSampleDatabase } from './sample/sampleDatabase';
 
 const deviceServices = addSampleDatabase(
   createDeviceServices(),
   Number(process.env.EXPO_PUBLIC_SAMPLE_SCOUT_COUNT ?? 0),
 );
-const services = Platform.OS === 'web' ? createBrowserServices(deviceServices) : deviceServices;
+const services =
+  Platform.OS === 'web'
+    ? createBrowserServices(deviceServices)
+    : { ...deviceServices, shareClient: createDeviceShareClient(getDeviceRelayUrl()) };
 
 registerRootComponent(() => createElement(App, { services }));

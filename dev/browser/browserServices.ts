@@ -1,4 +1,6 @@
 import type { Services } from '@/services/services';
+import { createDeviceShareClient } from '@/services/sharing/deviceShareClient';
+import { getRelayUrl } from '../relayAddress';
 import { addSampleDatabase } from '../sample/sampleDatabase';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
@@ -7,10 +9,12 @@ import { showDocument } from './showDocument';
 
 /**
  * Replaces the services that a browser lacks. The query string selects a scenario: `sample=<count>`
- * opens a sample troop of that size, and `fault=<name>` makes one service fail.
+ * opens a sample troop of that size, `fault=<name>` makes one service fail, and `relay=<url>` selects
+ * another relay, or none when the URL is empty.
  */
 export function createBrowserServices(deviceServices: Services): Services {
   const query = new URLSearchParams(location.search);
+  const relayUrl = query.get('relay') ?? getRelayUrl(location.hostname);
   const services: Services = {
     ...addSampleDatabase(deviceServices, Number(query.get('sample'))),
     playConfirmHaptic: () => undefined,
@@ -24,6 +28,7 @@ export function createBrowserServices(deviceServices: Services): Services {
         browserFiles.shareFile({ name: `${subject}.txt`, mimeType: 'text/plain', text }),
     },
     printer: { printHtml: (html) => showDocument('Print preview', '', html) },
+    shareClient: relayUrl ? createDeviceShareClient(relayUrl) : null,
   };
   return injectFault(services, query.get('fault'));
 }
