@@ -17,6 +17,7 @@ export const sharing = {
     scopeHint: {
       troop: 'For another leader. Sends every scout, archived ones too.',
       scouts: 'For a parent. Sends nothing about any other scout.',
+      received: 'Starts with the scouts you received. Choose Whole troop to send your others too.',
     },
     archived: 'Archived',
     getCode: 'Get a code',
@@ -29,7 +30,8 @@ export const sharing = {
       'This version of Trailmark shares by file: AirDrop, Quick Share or Bluetooth.',
   },
   openShare: {
-    instructions: 'On the other phone, open Settings, then Share data, and enter this code.',
+    instructions:
+      'On the other phone, open Settings, then Share data, then Receive, and enter this code.',
     codeLabel: 'Share code: {{characters}}',
     countdown: 'Works once · expires in {{time}}',
     cancel: 'Cancel share',
@@ -99,7 +101,7 @@ export const sharing = {
     },
     closed: {
       title: 'Code expired, ask the sender for a new one',
-      message: 'A code works once, for 10 minutes.',
+      message: 'A code works once, for 10 minutes. If it’s brand new, check for a typo.',
     },
     tooLarge: {
       title: 'That’s too much for one code',
@@ -131,7 +133,6 @@ export const sharing = {
   file: {
     backupTitle: 'Backup from {{date}}',
     shareTitle: 'Shared on {{date}}',
-    anotherFile: 'Choose another file',
   },
   merge: {
     action: 'Merge',

@@ -56,7 +56,7 @@ function CodeForm({
     setFailure(null);
   }
 
-  async function previewShare() {
+  async function previewShare(): Promise<void> {
     const code = parseShareCode(input);
     if (!code) return setFailure('invalidCode');
     setFailure(null);

@@ -31,7 +31,11 @@ export function SnapshotFileMerge({ text, onChooseAnotherFile }: SnapshotFileMer
   const snapshot = useMemo(() => tryParseSnapshot(text), [text]);
   const title = t('imports.title');
   const retryButton = (
-    <Button variant="primary" label={t('sharing.file.anotherFile')} onPress={onChooseAnotherFile} />
+    <Button
+      variant="primary"
+      label={t('imports.chooseAnotherFile')}
+      onPress={onChooseAnotherFile}
+    />
   );
   if (snapshot instanceof SnapshotError) {
     return <MergeFailureScreen title={title} reason={snapshot.reason} retryButton={retryButton} />;
@@ -45,7 +49,6 @@ export function SnapshotFileMerge({ text, onChooseAnotherFile }: SnapshotFileMer
   );
   return (
     <MergeFlow
-      key={snapshot.createdAt}
       title={title}
       loadSnapshot={() => Promise.resolve(snapshot)}
       retryButton={retryButton}

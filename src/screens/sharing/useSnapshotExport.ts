@@ -3,6 +3,14 @@ import { createSnapshot, type SnapshotScope } from '@/domain/sharing/createSnaps
 import type { Snapshot } from '@/domain/sharing/snapshot';
 import { waitForRender } from './waitForRender';
 
+const BACKUP_FILE_TYPE = {
+  baseName: 'trailmark-backup',
+  extension: 'json',
+  mimeType: 'application/json',
+};
+/** Android's Bluetooth transfer accepts text/plain and refuses application/json. */
+const SHARE_FILE_TYPE = { baseName: 'trailmark-share', extension: 'txt', mimeType: 'text/plain' };
+
 export function useSnapshotExport() {
   const { files, getNow } = useServices();
   const troopStore = useTroopStore();
@@ -15,9 +23,11 @@ export function useSnapshotExport() {
   }
 
   async function shareSnapshotFile(scope: SnapshotScope): Promise<void> {
+    const { baseName, extension, mimeType } =
+      scope.type === 'backup' ? BACKUP_FILE_TYPE : SHARE_FILE_TYPE;
     await files.shareFile({
-      name: `trailmark-${scope.type === 'backup' ? 'backup' : 'share'}-${today}.json`,
-      mimeType: 'application/json',
+      name: `${baseName}-${today}.${extension}`,
+      mimeType,
       text: JSON.stringify(await readSnapshot(scope)),
     });
   }

@@ -15,13 +15,11 @@ import { SCOPE_TYPES, type SendFlow } from './useSendFlow';
 
 export function ScopeForm({ flow }: { flow: SendFlow }) {
   const { t } = useTranslation();
+  const hintKey = flow.isShareBack && flow.scopeType === 'scouts' ? 'received' : flow.scopeType;
   const header = (
     <>
       {!flow.hasRelay && <RelayUnavailableCallout />}
-      <Field
-        label={t('sharing.send.scopeLabel')}
-        hint={t(`sharing.send.scopeHint.${flow.scopeType}`)}
-      >
+      <Field label={t('sharing.send.scopeLabel')} hint={t(`sharing.send.scopeHint.${hintKey}`)}>
         <RadioChips
           label={t('sharing.send.scopeLabel')}
           options={SCOPE_TYPES.map((value) => ({ value, label: t(`sharing.send.scope.${value}`) }))}

@@ -17,7 +17,7 @@ export function useOutgoingShare(readSnapshot: () => Promise<Snapshot>) {
   const [uploadFailure, setUploadFailure] = useState<ShareFailure | null>(null);
   useSharePolling(share, setShare);
 
-  async function createShare() {
+  async function createShare(): Promise<void> {
     if (!shareClient) return;
     setShare(null);
     setUploadFailure(null);

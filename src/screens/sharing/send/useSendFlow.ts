@@ -9,13 +9,13 @@ import { useOutgoingShare } from './useOutgoingShare';
 
 export const SCOPE_TYPES = ['troop', 'scouts'] as const;
 
-/** Holds what to send, and sends it by code or file. `initialScoutIds` preselects chosen scouts. */
-export function useSendFlow(initialScoutIds?: readonly string[]) {
+/** Holds what to send, and sends it by code or file. `receivedScoutIds` are preselected. */
+export function useSendFlow(receivedScoutIds?: readonly string[]) {
   const roster = getFullRoster(useTroop());
   const [scopeType, setScopeType] = useState<(typeof SCOPE_TYPES)[number]>(
-    initialScoutIds ? 'scouts' : 'troop',
+    receivedScoutIds ? 'scouts' : 'troop',
   );
-  const [selection] = useState(() => createSelectionStore(initialScoutIds));
+  const [selection] = useState(() => createSelectionStore(receivedScoutIds));
   const { readSnapshot, shareSnapshotFile } = useSnapshotExport();
   const { runAction, isBusy: isSendingFile } = useAsyncAction();
 
@@ -31,6 +31,7 @@ export function useSendFlow(initialScoutIds?: readonly string[]) {
     scopeType,
     setScopeType,
     selection,
+    isShareBack: receivedScoutIds !== undefined,
     isChoosingScope: outgoingShare.share === null && roster.length > 0,
     sendFile: () => runAction(() => shareSnapshotFile(getScope())),
     isSendingFile,
