@@ -1,0 +1,87 @@
+import { expect } from '../support/fixtures';
+import {
+  createBackup,
+  createShareCode,
+  enterShareCode,
+  importSnapshotFile,
+  openSettingsRow,
+  selectScouts,
+  test,
+} from '../support/relayFixtures';
+
+test('a troop travels to another phone by code, and sharing back changes nothing', async ({
+  app,
+  otherApp,
+  relay,
+}) => {
+  await app.open({ relay, sample: '5' });
+  await otherApp.open({ relay });
+  await openSettingsRow(app, 'Share data');
+  const code = await createShareCode(app);
+
+  await otherApp.pressButton('Enter a share code');
+  await enterShareCode(otherApp, code.toLowerCase());
+  await otherApp.pressButton('Merge');
+
+  await expect(otherApp.getText('5 scouts changed on this phone.')).toBeVisible();
+  await expect(app.getHeading('The other phone received it')).toBeVisible();
+
+  await otherApp.pressButton(/^Share back/);
+  await enterShareCode(app, await createShareCode(otherApp));
+  await app.pressButton('Merge');
+
+  await expect(app.getText('Already up to date')).toBeVisible();
+});
+
+test('a parent receives only the chosen scout', async ({ app, otherApp, relay }) => {
+  await app.open({ relay, sample: '40' });
+  await otherApp.open({ relay });
+  await openSettingsRow(app, 'Share data');
+  await selectScouts(app, ['Zoë Castellan']);
+
+  await otherApp.pressButton('Enter a share code');
+  await enterShareCode(otherApp, await createShareCode(app));
+  await otherApp.pressButton('Merge');
+
+  await expect(otherApp.getText('1 scout changed on this phone.')).toBeVisible();
+  await expect(otherApp.getText('Zoë Castellan')).toBeVisible();
+});
+
+test('leaving the code cancels the share on the relay', async ({ app, relay }) => {
+  await app.open({ relay, sample: '5' });
+  await openSettingsRow(app, 'Share data');
+  const code = await createShareCode(app);
+
+  await app.pressButton('Back');
+  await app.pressButton('Cancel share');
+  await app.pressButton(/^Share data,/);
+  await enterShareCode(app, code);
+
+  await expect(app.getText('Code expired, ask the sender for a new one')).toBeVisible();
+});
+
+test('the countdown is right on a phone whose clock is a day ahead', async ({
+  app,
+  page,
+  relay,
+}) => {
+  await page.clock.setSystemTime(Date.now() + 86_400_000);
+  await app.open({ relay, sample: '5' });
+  await openSettingsRow(app, 'Share data');
+
+  await createShareCode(app);
+
+  await expect(page.getByRole('timer')).toHaveText(/expires in 9:[45]\d$/);
+});
+
+test('a backup file restores the troop on a new phone', async ({ app, otherApp }) => {
+  await app.open({ sample: '40' });
+  await otherApp.open();
+
+  await importSnapshotFile(otherApp, await createBackup(app));
+  await otherApp.pressButton('Merge');
+
+  await expect(otherApp.getText('40 scouts changed on this phone.')).toBeVisible();
+  await otherApp.pressButton('Done');
+  await expect(otherApp.getButton('Troop name, Troop 214')).toBeVisible();
+});

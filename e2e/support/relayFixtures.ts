@@ -1,0 +1,73 @@
+import { readFile } from 'node:fs/promises';
+import type { RelaySettings } from '../../dev/relay/settings';
+import { startTemporaryRelay } from '../../dev/relay/temporaryRelay';
+import { AppPage } from './AppPage';
+import { test as baseTest } from './fixtures';
+
+/** Adds the URL of a real relay for each worker, and a second phone with a browser context of its own. */
+export const test = baseTest.extend<
+  { otherApp: AppPage },
+  { relay: string; relaySettings: RelaySettings }
+>({
+  // All tests of a worker upload from one address.
+  relaySettings: [{ UPLOAD_ADDRESS_LIMIT: '1000' }, { scope: 'worker', option: true }],
+  relay: [
+    async ({ relaySettings }, provideFixture) => {
+      const { url, stop } = await startTemporaryRelay({ settings: relaySettings });
+      await provideFixture(url);
+      await stop();
+    },
+    { scope: 'worker' },
+  ],
+  otherApp: async ({ browser }, provideFixture) => {
+    const context = await browser.newContext();
+    await provideFixture(new AppPage(await context.newPage()));
+    await context.close();
+  },
+});
+
+export async function openSettingsRow(app: AppPage, title: string): Promise<void> {
+  await app.openTab('Settings');
+  await app.pressButton(new RegExp(`^${title},`));
+}
+
+export async function selectScouts(app: AppPage, names: string[]): Promise<void> {
+  await app.page.getByRole('radio', { name: 'Chosen scouts' }).click();
+  for (const name of names) {
+    await app.searchFor(name);
+    await app.getCheckbox(new RegExp(`^${name},`)).click();
+  }
+}
+
+/** Taps "Get a code" and returns the code that appears. */
+export async function createShareCode(app: AppPage): Promise<string> {
+  await app.pressButton('Get a code');
+  return (await app.page.getByRole('group', { name: /^Share code:/ }).textContent()) ?? '';
+}
+
+export async function enterShareCode(app: AppPage, code: string): Promise<void> {
+  await app.selectScreenTab('Receive');
+  await app.fillField('Share code', code);
+  await app.pressButton('Continue');
+}
+
+export async function createBackup(app: AppPage): Promise<Buffer> {
+  const download = app.page.waitForEvent('download');
+  await openSettingsRow(app, 'Back up');
+  return readFile(await (await download).path());
+}
+
+export async function importSnapshotFile(app: AppPage, buffer: Buffer): Promise<void> {
+  await openSettingsRow(app, 'Import a file');
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton('Choose a file');
+  await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+}
+
+export async function deleteScout(app: AppPage, name: string): Promise<void> {
+  await app.openScout(name);
+  await app.pressButton(/^Edit/);
+  await app.pressButton('Delete scout');
+  await app.pressButton('Delete');
+  await app.getText(`${name} deleted`).waitFor();
+}

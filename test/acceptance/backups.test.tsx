@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { EMPTY_TROOP } from '@/domain/records/troop';
+import { createScoutTombstone } from '@/domain/scouts/scoutChanges';
+import { buildScout, buildTroop, NOW } from '../builders';
+import { getButton, openTab, pressButton, pressCheckbox, queryButton } from '../interactions';
+import { renderApp } from '../renderApp';
+import { buildActivity, buildCompleteScout, buildSnapshot } from '../sharing/recordBuilders';
+import { getSharedFileText, importFile, openSettingsRow } from '../sharing/sharingInteractions';
+import { readStoredTroop } from '../testStore';
+
+const activity = buildActivity();
+const activities = [activity];
+const scouts = [
+  buildCompleteScout(activity.id, { lastName: 'Okafor' }),
+  buildScout({ firstName: 'Luis' }),
+  buildScout({ firstName: 'Ben', archivedOn: '2026-05-01' }),
+];
+const snapshot = buildSnapshot(scouts, activities);
+
+test('Back up shares a dated file and records the date', async () => {
+  const { services } = await renderApp({ scouts, activities });
+
+  await openSettingsRow('Back up');
+
+  expect(services.files.shareFile.mock.lastCall?.[0].name).toBe('trailmark-backup-2027-01-09.json');
+  expect(getButton('Back up, Last backup Jan 9, 2027')).toBeOnTheScreen();
+});
+
+test('a backup restores every record and the troop name on a new phone', async () => {
+  const oldPhone = await renderApp({ scouts, activities, settings: { troopName: 'Troop 214' } });
+  await openSettingsRow('Back up');
+  screen.unmount();
+  const { services, connection } = await renderApp();
+
+  await importFile(services, getSharedFileText(oldPhone.services));
+  await pressButton('Merge');
+  await pressButton('Done');
+
+  expect(await readStoredTroop(connection)).toEqual(buildTroop(scouts, activities));
+  expect(getButton('Troop name, Troop 214')).toBeOnTheScreen();
+});
+
+describe('scouts deleted since the file was made', () => {
+  async function openRestoreStep() {
+    const deletedScouts = scouts.map((records) => ({
+      ...records,
+      scout: createScoutTombstone(records.scout, NOW),
+    }));
+    const { services } = await renderApp({ scouts: deletedScouts, activities });
+    await importFile(services, JSON.stringify(snapshot));
+    await pressButton('Merge');
+  }
+
+  test('only the chosen ones are restored, with profile and records', async () => {
+    await openRestoreStep();
+
+    await pressCheckbox(/^Maya Okafor,/);
+    await pressButton('Restore');
+    await pressButton('Done');
+    await openTab('Scouts');
+
+    expect(getButton(/^Maya Okafor,.*1 badge$/)).toBeOnTheScreen();
+    expect(queryButton(/^Luis,/)).toBeNull();
+  });
+
+  test('they can all stay deleted', async () => {
+    await openRestoreStep();
+
+    await pressButton('Leave deleted');
+    await pressButton('Done');
+    await openTab('Scouts');
+
+    expect(screen.getByText('No scouts yet')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['These records are damaged', JSON.stringify(snapshot).slice(0, -100)],
+  ['These aren’t Trailmark records', '{"type":"FeatureCollection"}'],
+  ['Update Trailmark to open these records', JSON.stringify({ ...snapshot, formatVersion: 2 })],
+])('a file that is refused with "%s" changes nothing', async (expectedMessage, text) => {
+  const { services, connection } = await renderApp();
+
+  await importFile(services, text);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
+});
