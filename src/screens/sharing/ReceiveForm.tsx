@@ -56,12 +56,18 @@ function CodeForm({
     setFailure(null);
   }
 
-  async function previewShare(): Promise<void> {
+  async function previewShare() {
     const code = parseShareCode(input);
-    if (!code) return setFailure('invalidCode');
+    if (!code) {
+      setFailure('invalidCode');
+      return;
+    }
     setFailure(null);
     const result = await shareClient.previewShare(code);
-    if (result.failure) return setFailure(result.failure);
+    if (result.failure) {
+      setFailure(result.failure);
+      return;
+    }
     setInput('');
     Keyboard.dismiss();
     if (!navigation.isFocused()) return;

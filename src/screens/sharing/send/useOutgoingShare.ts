@@ -17,13 +17,16 @@ export function useOutgoingShare(readSnapshot: () => Promise<Snapshot>) {
   const [uploadFailure, setUploadFailure] = useState<ShareFailure | null>(null);
   useSharePolling(share, setShare);
 
-  async function createShare(): Promise<void> {
+  async function createShare() {
     if (!shareClient) return;
     setShare(null);
     setUploadFailure(null);
     const snapshot = await readSnapshot();
     const result = await shareClient.createShare(snapshot);
-    if (result.failure) return setUploadFailure(result.failure);
+    if (result.failure) {
+      setUploadFailure(result.failure);
+      return;
+    }
     const { code, expiresInMs } = result.value;
     playConfirmHaptic();
     setShare({
