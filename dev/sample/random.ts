@@ -1,11 +1,11 @@
-import { mersenne, unsafeUniformIntDistribution } from 'pure-rand';
+import { uniformInt } from 'pure-rand/distribution/uniformInt';
+import { mersenne } from 'pure-rand/generator/mersenne';
 import { v4 as createUuidV4 } from 'uuid';
 
 /** A seeded generator: equal seeds give equal sequences. */
 export function createRandom(seed: number) {
   const generator = mersenne(seed);
-  const getInteger = (min: number, max: number) =>
-    unsafeUniformIntDistribution(min, max, generator);
+  const getInteger = (min: number, max: number) => uniformInt(generator, min, max);
   return {
     getInteger,
     createId: () =>
