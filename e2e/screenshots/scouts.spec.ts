@@ -64,7 +64,8 @@ test('scout detail', async ({ app }) => {
   await app.pressButton('Rank already earned');
   await captureScreen(app, 'sheet-rank-backfill');
   await app.pressButton('Close');
-  await app.scrollBy(2000);
+  await app.pressButton(/ left$/);
+  await app.getText('About').scrollIntoViewIfNeeded();
   await captureScreen(app, 'detail-folded-ranks');
   await app.pressButton(/^Scout, Earned/);
   await app.getCheckbox(/^Scout 1a,/).click();

@@ -71,7 +71,7 @@ function ReportListRow({
   return (
     <ListRow
       title={label}
-      titleVariant="body"
+      titleVariant={(scoutId ?? row.badgeId ?? row.rankCode) ? 'label' : 'body'}
       detail={detail}
       value={value}
       leading={renderLeading(row)}

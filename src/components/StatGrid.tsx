@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useIsStackedLayout } from '@/hooks/useLayout';
+import { useIsCompactLayout, useIsStackedLayout } from '@/hooks/useLayout';
 import { layoutStyles, SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { Panel, PanelCell } from './Panel';
@@ -10,6 +10,7 @@ interface StatGridProps {
 
 export function StatGrid({ stats }: StatGridProps) {
   const isStacked = useIsStackedLayout();
+  const isCompact = useIsCompactLayout();
   return (
     <Panel style={!isStacked && styles.row}>
       {stats.map(({ label, value }) => (
@@ -18,7 +19,7 @@ export function StatGrid({ stats }: StatGridProps) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.cell, !isStacked && layoutStyles.fill]}
+          style={[styles.cell, isCompact && styles.compactCell, !isStacked && layoutStyles.fill]}
         >
           <AppText variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit>
             {value}
@@ -35,4 +36,5 @@ export function StatGrid({ stats }: StatGridProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   cell: { gap: 0, padding: SPACING.row, paddingRight: 0 },
+  compactCell: { paddingLeft: 6 },
 });

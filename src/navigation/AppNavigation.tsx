@@ -1,5 +1,10 @@
-import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
-import { useContext, useMemo } from 'react';
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  type NavigationState,
+} from '@react-navigation/native';
+import { useContext, useMemo, useRef } from 'react';
+import { useFeedbackStore } from '@/context/contexts';
 import { ColorSchemeContext, PALETTES } from '@/theme';
 import { RootStack } from './navigators';
 
@@ -15,5 +20,16 @@ export function AppNavigation() {
       colors: { ...DefaultTheme.colors, primary: accent, background, card: header, text, border },
     };
   }, [colorScheme]);
-  return <Navigation theme={theme} />;
+
+  const feedbackStore = useFeedbackStore();
+  const rootIndexRef = useRef(0);
+
+  /** A toast belongs to the previous action, so opening a form or flow hides it. */
+  function handleStateChange(state: NavigationState | undefined) {
+    const rootIndex = state?.index ?? 0;
+    if (rootIndex > rootIndexRef.current) feedbackStore.getState().hideToast();
+    rootIndexRef.current = rootIndex;
+  }
+
+  return <Navigation theme={theme} onStateChange={handleStateChange} />;
 }

@@ -3,6 +3,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/AppText';
 import { SaveButton } from '@/components/SaveButton';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -61,7 +62,16 @@ export function ScoutFormScreen({ route }: StaticScreenProps<{ scoutId: string }
   return (
     <Screen
       title={scoutId ? t('scouts.form.editTitle') : t('scouts.add')}
-      footer={<SaveButton isBusy={isSaving} onPress={handleSubmit(saveScout)} />}
+      footer={
+        <>
+          {Object.keys(formState.errors).length > 0 && (
+            <AppText variant="caption" tone="danger" align="center">
+              {t('scouts.form.hasErrors')}
+            </AppText>
+          )}
+          <SaveButton isBusy={isSaving} onPress={handleSubmit(saveScout)} />
+        </>
+      }
     >
       <ScrollBody>
         <ScoutFormFields control={control} otherScouts={otherScouts} isNewScout={!scoutId} />
