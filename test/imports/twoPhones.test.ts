@@ -67,3 +67,12 @@ test('a corrected name survives a roster import on the other phone', async () =>
 
   expect(getOnlyScout(shareTroop(troop, editedTroop)).scout.firstName).toBe('Octavian');
 });
+
+test('an imported birth date survives a share from a phone that imported none', async () => {
+  const roster = await importText('First Name,Member ID,DOB\nTavi,900000001,2013-04-09');
+  const advancement = await importText(BADGE_CSV);
+
+  expect(getOnlyScout(shareTroop(advancement.troop, roster.troop)).scout.birthDate).toBe(
+    '2013-04-09',
+  );
+});

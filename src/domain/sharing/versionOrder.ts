@@ -28,11 +28,16 @@ export function hasEqualContents(first: TroopRecord, second: TroopRecord): boole
   return first === second || compareContents(first, second) === 0;
 }
 
-/** Compares the JSON text of the alphabetically first field that differs. */
+/** Null sorts first, so that a tie between two imports of a scout keeps the one with a birth date. */
+function getSortKey(value: Fields[string] | undefined): string {
+  return value === null ? '' : JSON.stringify(value);
+}
+
+/** Compares the alphabetically first field that differs. */
 function compareContents(first: Fields, second: Fields): number {
   const [fieldName] = Object.keys(first)
     .filter((name) => first[name] !== second[name] && name !== 'id' && name !== 'updatedAt')
     .sort();
   if (fieldName === undefined) return 0;
-  return compareStrings(JSON.stringify(first[fieldName]), JSON.stringify(second[fieldName]));
+  return compareStrings(getSortKey(first[fieldName]), getSortKey(second[fieldName]));
 }
