@@ -1,0 +1,70 @@
+// Each directory of fixtures/ has a database and a backup of the same records, as written by that
+// release. The files never change: every later version must open them.
+import { readFileSync } from 'node:fs';
+import { getRankProgress } from '@/domain/advancement/rankProgress';
+import { countRecords } from '@/domain/records/troop';
+import { getFullRoster } from '@/domain/scouts/roster';
+import { selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
+import {
+  compareSnapshot,
+  DEFAULT_MERGE_CHOICES,
+  planSnapshotMerge,
+} from '@/domain/sharing/mergeSnapshot';
+import { parseSnapshot } from '@/domain/sharing/validateSnapshot';
+import type { TroopState } from '@/store/troopStore';
+import { openTestConnection } from './testDatabase';
+import { loadTestStore } from './testStore';
+
+async function openDatabaseFixture(version: string): Promise<TroopState> {
+  const connection = await openTestConnection(
+    readFileSync(`test/fixtures/${version}/trailmark.db`),
+  );
+  return (await loadTestStore(connection)).getState();
+}
+
+async function restoreBackupFixture(version: string): Promise<TroopState> {
+  const snapshot = parseSnapshot(readFileSync(`test/fixtures/${version}/backup.json`, 'utf8'));
+  const store = await loadTestStore(await openTestConnection());
+  const { commitPlan, settings } = store.getState();
+  await commitPlan((troop, { now }) =>
+    planSnapshotMerge(compareSnapshot(troop, snapshot), DEFAULT_MERGE_CHOICES, settings, now),
+  );
+  return store.getState();
+}
+
+describe.each([
+  ['database', openDatabaseFixture],
+  ['backup', restoreBackupFixture],
+])('the 1.0.0 %s', (_format, loadFixture) => {
+  test('has every record with every field', async () => {
+    const records = selectSnapshotRecords((await loadFixture('1.0.0')).troop, { type: 'troop' });
+    const expectedRecords = JSON.parse(
+      readFileSync('test/fixtures/1.0.0/backup.json', 'utf8'),
+    ) as object;
+
+    expect(countRecords(records)).toBe(415);
+    expect(indexRecordsById(records)).toMatchObject(indexRecordsById(expectedRecords));
+  });
+
+  test('gives each scout the same rank', async () => {
+    const roster = getFullRoster((await loadFixture('1.0.0')).troop);
+
+    expect(roster.map((records) => getRankProgress(records).currentRank?.code)).toEqual([
+      'life',
+      'second_class',
+      'tenderfoot',
+    ]);
+  });
+
+  test('has the settings', async () => {
+    expect((await loadFixture('1.0.0')).settings).toMatchObject({
+      troopName: 'Troop 214',
+      themePreference: 'dark',
+    });
+  });
+});
+
+function indexRecordsById(collections: object) {
+  const rows = Object.values(collections).filter(Array.isArray).flat() as { id: string }[];
+  return Object.fromEntries(rows.map((row) => [row.id, row]));
+}
