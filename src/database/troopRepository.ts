@@ -103,9 +103,10 @@ async function upsertRows(
   table: SQLiteTable,
   rows: readonly VersionedRecord[],
 ): Promise<void> {
-  const fieldNames = Object.keys(getTableColumns(table));
+  const fieldNames = Object.keys(getTableColumns(table)) as (keyof VersionedRecord)[];
+  const rowsJson = JSON.stringify(rows.map((row) => fieldNames.map((name) => row[name])));
   const fieldValues = sql.join(
-    fieldNames.map((name) => sql`value ->> ${name}`),
+    fieldNames.map((_name, index) => sql.raw(`value ->> ${index}`)),
     sql`, `,
   );
   const excludedValues = Object.fromEntries(
@@ -116,6 +117,6 @@ async function upsertRows(
   await database
     .insert(table)
     // SQLite requires a WHERE clause between SELECT and ON CONFLICT.
-    .select(sql`SELECT ${fieldValues} FROM json_each(${JSON.stringify(rows)}) WHERE true`)
+    .select(sql`SELECT ${fieldValues} FROM json_each(${rowsJson}) WHERE true`)
     .onConflictDoUpdate({ target: sql`id`, set: excludedValues });
 }
