@@ -10,7 +10,7 @@ export async function advanceTimers(durationMs = 120): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressElement(element: Element): Promise<void> {
+async function pressElement(element: Element): Promise<void> {
   fireEvent.press(element);
   await advanceTimers();
 }

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { DialogContent } from '@/store/feedbackStore';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
@@ -22,10 +23,8 @@ export function Dialog({ content, onClose }: DialogProps) {
   const cancelDialog = () => onClose(false);
 
   useBackButton(cancelDialog);
-  useEffect(() => {
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View

@@ -51,7 +51,7 @@ const useStyles = createStyleHook((palette) => ({
   bar: { borderBottomWidth: 1, borderColor: palette.border, backgroundColor: palette.header },
   tabList: { flexDirection: 'row' },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: SIZES.button,
     alignItems: 'center',
     justifyContent: 'center',

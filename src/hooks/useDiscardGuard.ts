@@ -1,6 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { t } from '@/i18n';
+import { useExitGuard } from './useExitGuard';
 import { useFeedback } from './useFeedback';
 
 /**
@@ -12,17 +13,18 @@ export function useDiscardGuard(hasUnsavedChanges: boolean, goToPreviousStep?: (
   const { showDialog } = useFeedback();
   const isDisabledRef = useRef(false);
 
-  usePreventRemove(hasUnsavedChanges || goToPreviousStep !== undefined, ({ data }) => {
-    if (isDisabledRef.current) return navigation.dispatch(data.action);
-    if (goToPreviousStep) return goToPreviousStep();
-    void showDialog({
+  useExitGuard(hasUnsavedChanges || goToPreviousStep !== undefined, async () => {
+    if (isDisabledRef.current) return true;
+    if (goToPreviousStep) {
+      goToPreviousStep();
+      return false;
+    }
+    return showDialog({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
       confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('common.discard.cancel'),
       isDestructive: true,
-    }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
     });
   });
 

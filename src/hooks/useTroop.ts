@@ -10,7 +10,7 @@ import type { TroopState } from '@/store/troopStore';
  * Subscribes to the troop store; `selector` must return a stable reference. A screen without focus
  * ignores writes until it is focused, so a write never recomputes troop-wide views in the background.
  */
-export function useTroopState<Value>(selector: (state: TroopState) => Value): Value {
+function useTroopState<Value>(selector: (state: TroopState) => Value): Value {
   const store = useTroopStore();
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(

@@ -5,7 +5,7 @@ import { excludeDeleted } from '../records/versions';
 import { getFullRoster } from '../scouts/roster';
 import { compareStrings } from '../text';
 
-export const COMPLETION_CSV_COLUMNS = [
+const COMPLETION_CSV_COLUMNS = [
   'scout_id',
   'first_name',
   'last_name',

@@ -28,6 +28,8 @@ const STYLES = {
   caption: `${SECONDARY_STYLE};margin-left:8px`,
   rows: 'width:100%;border-collapse:collapse',
   row: 'break-inside:avoid',
+  label: 'margin-right:6px',
+  detail: `${SECONDARY_STYLE};display:inline-block`,
   marker: `${CELL_STYLE};width:36px;color:#11644C;font-weight:600`,
   value: `${CELL_STYLE};padding-left:12px;text-align:right;white-space:nowrap;color:#475B51`,
   footer: `${SECONDARY_STYLE};margin-top:28px`,
@@ -59,7 +61,11 @@ function renderRow(
 ): string {
   const cells = [
     hasMarkerColumn ? renderText('td', STYLES.marker, marker) : '',
-    renderElement('td', CELL_STYLE, escapeHtml(label) + renderText('div', SECONDARY_STYLE, detail)),
+    renderElement(
+      'td',
+      CELL_STYLE,
+      renderText('span', STYLES.label, label) + ' ' + renderText('span', STYLES.detail, detail),
+    ),
     renderText('td', STYLES.value, value),
   ];
   return renderElement('tr', STYLES.row, cells.join(''));

@@ -44,7 +44,6 @@ export const planning = {
     startBy: 'start by {{date}}',
     weekCount: '{{count}} weeks',
     dayCount: '{{count}} days',
-    notEarned: 'Not earned',
     electivesNeeded_one: '{{count}} more elective needed',
     electivesNeeded_other: '{{count}} more electives needed',
     palmsSection: 'Palms',

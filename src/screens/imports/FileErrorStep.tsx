@@ -4,9 +4,9 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
+import { StatusPanel } from '@/components/StatusPanel';
 import type { ImportFileError } from '@/domain/imports/errors';
 import { MAX_FILE_MEGABYTES } from '@/domain/imports/fileChecks';
-import { StatusPanel } from './StatusPanel';
 
 interface FileErrorStepProps {
   fileName: string;

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { StatusPanel } from './StatusPanel';
+import { StatusPanel } from '@/components/StatusPanel';
 
 interface ProgressStepProps {
   phase: 'reading' | 'writing';

@@ -4,18 +4,17 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Section } from '@/components/Section';
-import { Stack } from '@/components/Stack';
+import { StatusPanel } from '@/components/StatusPanel';
 import type { ImportTotals } from '@/domain/imports/importTotals';
 import type { ImportFormat } from '@/domain/imports/types';
-import { layoutStyles } from '@/theme';
 import { listAdditionRows } from './formatters';
 import { MissingBirthDatesNotice } from './MissingBirthDatesNotice';
-import { StatusPanel } from './StatusPanel';
 
 interface SuccessStepProps {
   fileName: string;
@@ -40,21 +39,10 @@ export function SuccessStep({
     <Screen
       title={t('imports.title')}
       footer={
-        <Stack direction="row" gap="small">
-          <Button
-            icon={Undo2}
-            label={t('common.undo')}
-            isBusy={isUndoing}
-            onPress={onUndo}
-            style={layoutStyles.fill}
-          />
-          <Button
-            variant="primary"
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-            style={layoutStyles.fill}
-          />
-        </Stack>
+        <ButtonRow>
+          <Button icon={Undo2} label={t('common.undo')} isBusy={isUndoing} onPress={onUndo} />
+          <Button variant="primary" label={t('common.done')} onPress={() => navigation.goBack()} />
+        </ButtonRow>
       }
     >
       <ScrollBody>

@@ -1,4 +1,5 @@
 import type { ProgressCallback } from '@/domain/imports/types';
+import { waitForRender } from '@/hooks/waitForRender';
 
 const MAX_BLOCKING_DURATION_MS = 50;
 
@@ -11,7 +12,7 @@ export function createProgressCallback(
   return async (fraction) => {
     if (performance.now() - lastYieldTimeMs >= MAX_BLOCKING_DURATION_MS) {
       onProgress(fraction);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await waitForRender();
       lastYieldTimeMs = performance.now();
     }
     if (signal.aborted) throw new Error('The import stopped because signal was aborted.');

@@ -5,6 +5,7 @@ import { useServices, useToday, useTroopStore } from '@/context/contexts';
 import { createCompletionCsv } from '@/domain/reports/completionCsv';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSettings } from '@/hooks/useTroop';
+import { waitForRender } from '@/hooks/waitForRender';
 import { formatInstantDate } from '@/i18n/formatters';
 
 export function ExportCsvRow() {
@@ -16,6 +17,7 @@ export function ExportCsvRow() {
   const { runAction, isBusy } = useAsyncAction();
 
   async function exportCsv() {
+    await waitForRender();
     const { troop, commitPlan } = troopStore.getState();
     await files.shareFile({
       name: `trailmark-${today}.csv`,

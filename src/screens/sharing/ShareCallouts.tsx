@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/Callout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
-import { useAnnouncement } from './useAnnouncement';
 
 export function ShareFailureCallout({ failure }: { failure: ShareFailure }) {
   const { t } = useTranslation();

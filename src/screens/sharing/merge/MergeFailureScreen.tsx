@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import type { SnapshotErrorReason } from '@/domain/sharing/snapshot';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface MergeFailureScreenProps {
   title: string;

@@ -2,12 +2,12 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import type { MergeChoices, SnapshotComparison } from '@/domain/sharing/mergeSnapshot';
 import { SIZES, usePalette } from '@/theme';
-import { ButtonRow } from '../ButtonRow';
 
 interface MergeStatus {
   title: string;

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ListRow } from '@/components/ListRow';
 import { PanelList } from '@/components/PanelList';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MergeStepScreen, type ChoiceStepProps } from './MergeStepScreen';
 import { createRemovalSections, describeRecord } from './removalRows';
 

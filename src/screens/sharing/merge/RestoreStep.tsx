@@ -5,9 +5,9 @@ import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ScoutPicker } from '@/components/ScoutPicker';
 import { createScoutRecords } from '@/domain/records/troop';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatInstantDate, joinDetails } from '@/i18n/formatters';
 import { createSelectionStore } from '@/store/selectionStore';
-import { useAnnouncement } from '../useAnnouncement';
 import { MergeStepScreen, type ChoiceStepProps } from './MergeStepScreen';
 
 export function RestoreStep({

@@ -10,8 +10,8 @@ import { MenuRow } from '@/components/MenuRow';
 import { Panel } from '@/components/Panel';
 import { PanelList } from '@/components/PanelList';
 import { Screen } from '@/components/Screen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { DuplicateScoutsRow } from '../DuplicateScoutsRow';
-import { useAnnouncement } from '../useAnnouncement';
 import { createResultRows } from './resultRows';
 import type { MergeResult } from './useSnapshotMerge';
 

@@ -10,7 +10,7 @@ import {
 import { summarizeMerge, type MergeSummary } from '@/domain/sharing/mergeSummary';
 import { SnapshotError, type Snapshot, type SnapshotErrorReason } from '@/domain/sharing/snapshot';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { waitForRender } from '../waitForRender';
+import { waitForRender } from '@/hooks/waitForRender';
 
 interface PendingMerge {
   comparison: SnapshotComparison;

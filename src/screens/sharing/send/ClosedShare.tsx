@@ -6,9 +6,9 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollBody } from '@/components/ScrollBody';
 import type { SnapshotCounts } from '@/domain/sharing/snapshot';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ClosedShareState } from '@/services/sharing/shareClient';
 import { SnapshotCountsSection } from '../SnapshotCountsSection';
-import { useAnnouncement } from '../useAnnouncement';
 import type { SendFlow } from './useSendFlow';
 
 interface ClosedShareProps {

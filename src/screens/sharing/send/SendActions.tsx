@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
-import { ButtonRow } from '../ButtonRow';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ShareFailureCallout } from '../ShareCallouts';
 import type { SendFlow } from './useSendFlow';
 

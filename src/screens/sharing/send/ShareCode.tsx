@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COMPACT_FONT_SCALE, createStyleHook } from '@/theme';
-import { useAnnouncement } from '../useAnnouncement';
 
 export function ShareCode({ code }: { code: string }) {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useServices } from '@/context/contexts';
 import { countSnapshotRecords, type Snapshot } from '@/domain/sharing/snapshot';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useExitGuard } from '@/hooks/useExitGuard';
 import { useFeedback } from '@/hooks/useFeedback';
 import { t } from '@/i18n';
 import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
-import { useExitGuard } from '../useExitGuard';
 import { useSharePolling, type OutgoingShare } from './useSharePolling';
 
 /** Tracks one share from upload until it closes. Closing the screen cancels an open share. */
