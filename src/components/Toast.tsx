@@ -3,10 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useFeedbackStore, useTroopStore } from '@/context/contexts';
+import { useFeedbackStore } from '@/context/contexts';
 import type { WritePlan } from '@/domain/records/types';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useUndo } from '@/hooks/useUndo';
 import { createStyleHook, layoutStyles, SPACING, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
@@ -35,17 +34,8 @@ export function Toast() {
 
 function UndoButton({ plan }: { plan: WritePlan }) {
   const { t } = useTranslation();
-  const troopStore = useTroopStore();
-  const { showToast } = useFeedback();
-  const { runAction } = useAsyncAction({ failureKey: 'saveFailure' });
-  const canUndo = useStore(troopStore, (state) => state.undoEntry?.plan === plan);
-
-  async function undoWrite() {
-    const isUndone = await troopStore.getState().undoPlan(plan);
-    showToast({ message: isUndone ? t('common.undone') : t('common.undoExpired') });
-  }
-
-  return canUndo && <TextButton label={t('common.undo')} onPress={() => runAction(undoWrite)} />;
+  const { canUndo, undoPlan } = useUndo(plan);
+  return canUndo && <TextButton label={t('common.undo')} onPress={undoPlan} />;
 }
 
 const useStyles = createStyleHook((palette) => ({

@@ -40,6 +40,39 @@ test('a backup restores every record and the troop name on a new phone', async (
   expect(getButton('Troop name, Troop 214')).toBeOnTheScreen();
 });
 
+test('Undo reverses a merge', async () => {
+  const { services, connection } = await renderApp();
+  await importFile(services, JSON.stringify(snapshot));
+  await pressButton('Merge');
+
+  await pressButton('Undo');
+
+  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
+});
+
+test.each([
+  ['Keep', '2013-04-09'],
+  ['Remove', null],
+])(
+  '%s, for a birth date that a newer profile lacks, stores %s with the newer patrol',
+  async (buttonName, expectedBirthDate) => {
+    const stored = buildScout({ birthDate: '2013-04-09', updatedAt: '2026-01-01T00:00:00.000Z' });
+    const incoming = buildScout({ id: stored.scout.id, patrol: 'Wolf' });
+    const { services, connection } = await renderApp({ scouts: [stored] });
+    await importFile(services, JSON.stringify(buildSnapshot([incoming])));
+    await pressButton('Merge');
+    expect(screen.getByText('Birth date')).toBeOnTheScreen();
+
+    await pressButton(buttonName);
+
+    const { recordsByScoutId } = await readStoredTroop(connection);
+    expect(recordsByScoutId.get(stored.scout.id)?.scout).toMatchObject({
+      birthDate: expectedBirthDate,
+      patrol: 'Wolf',
+    });
+  },
+);
+
 describe('scouts deleted since the file was made', () => {
   async function openRestoreStep() {
     const deletedScouts = scouts.map((records) => ({

@@ -93,11 +93,21 @@ describe('requirements', () => {
   test('the date of a backfilled rank can be changed', async () => {
     await openScoutDetail({ ranks: { eagle: '2026-05-01' } });
     await pressButton(/^Eagle, Earned/);
-    await pressButton('Change rank date');
+    await pressButton('Change or remove rank');
     await chooseDate('Date earned', '2026-04-02');
     await pressButton('Save');
 
     expect(getButton('Eagle, Earned Apr 2, 2026')).toBeOnTheScreen();
+  });
+
+  test('a backfilled rank can be removed with the ranks above it', async () => {
+    await openScoutDetail({ ranks: { eagle: '2026-05-01' } });
+    await pressButton(/^Life, Earned/);
+    await pressButton('Change or remove rank');
+    await pressButton('Life was not earned');
+    await pressButton('Remove');
+
+    expect(screen.getByLabelText('Next rank: Life · 0 of 8')).toBeOnTheScreen();
   });
 });
 

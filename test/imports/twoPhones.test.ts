@@ -1,22 +1,15 @@
 import { planCompletion, planReset } from '@/domain/advancement/completions';
 import { applyChanges, type ScoutRecords, type Troop } from '@/domain/records/troop';
-import { DEFAULT_SETTINGS, type WritePlan } from '@/domain/records/types';
+import { type WritePlan } from '@/domain/records/types';
 import { reviseRecord } from '@/domain/records/versions';
-import { createSnapshot } from '@/domain/sharing/createSnapshot';
-import { compareSnapshot } from '@/domain/sharing/mergeSnapshot';
 import { createScoutbookAdvancementCsv } from '../../dev/sample/scoutbookExport';
 import { NOW, TODAY } from '../builders';
+import { shareTroop } from '../sharing/shareTroop';
 import { buildAdvancementCsv, readFixture } from './csvText';
 import { getBadgeDates, getOnlyScout, importText } from './importText';
 
 const BADGE_CSV = buildAdvancementCsv('Merit Badge,Art,3/4/2024,1');
 const BADGE = { type: 'badge', id: 'art' } as const;
-
-/** Returns the receiver's troop after it accepts every change of the sender's snapshot. */
-function shareTroop(sender: Troop, receiver: Troop): Troop {
-  const snapshot = createSnapshot(sender, DEFAULT_SETTINGS, { type: 'troop' }, NOW);
-  return applyChanges(receiver, compareSnapshot(receiver, snapshot).changes);
-}
 
 async function importAndEdit(planEdit: (records: ScoutRecords) => WritePlan): Promise<Troop> {
   const { troop } = await importText(BADGE_CSV);

@@ -1,9 +1,15 @@
 // A backfill records a rank that was earned elsewhere, where only the date of the rank is known.
+// Its records are provisional, so they never replace exact dates on another phone.
 import { getRank, getRankRequirements, RANKS, type RankCode } from '@/catalogue';
 import { getLaterDate, type CalendarDate } from '../dates';
 import type { ScoutRecords } from '../records/troop';
 import type { RequirementCompletion, WritePlan } from '../records/types';
-import { reviseRecord } from '../records/versions';
+import {
+  createTombstones,
+  isProvisional,
+  reviseRecord,
+  toProvisionalInstant,
+} from '../records/versions';
 import { createPresentation, createRequirementCompletion } from './itemRecords';
 import { findRankAward, getRankProgress } from './rankProgress';
 
@@ -23,6 +29,7 @@ export function planRankBackfill(
   date: CalendarDate,
   now: string,
 ): WritePlan {
+  const provisionalNow = toProvisionalInstant(now);
   const progress = getRankProgress(records);
   const unearnedRankCodes = listRankCodesThrough(rankCode).filter(
     (code) => !findRankAward(progress, code),
@@ -34,11 +41,11 @@ export function planRankBackfill(
       createRequirementCompletion(
         records,
         { requirementId: id, completedOn: date, source: 'individual', isBackfilled: true },
-        now,
+        provisionalNow,
       ),
     );
   const presentations = unearnedRankCodes.map((awardId) =>
-    createPresentation(records, { awardType: 'rank', awardId, presentedOn: date }, now),
+    createPresentation(records, { awardType: 'rank', awardId, presentedOn: date }, provisionalNow),
   );
   return { changes: { requirementCompletions, presentations } };
 }
@@ -61,6 +68,7 @@ export function planBackfillDateChange(
   date: CalendarDate,
   now: string,
 ): WritePlan {
+  const provisionalNow = toProvisionalInstant(now);
   const previousDate = findBackfillDate(records, rankCode);
   const requirementCompletions = listRankCodesThrough(rankCode).flatMap((code) =>
     listRankCompletions(records, code)
@@ -69,9 +77,31 @@ export function planBackfillDateChange(
         ({ completedOn }) =>
           code === rankCode || completedOn === previousDate || completedOn > date,
       )
-      .map((row) => reviseRecord(row, { completedOn: date }, now)),
+      .map((row) => reviseRecord(row, { completedOn: date }, provisionalNow)),
   );
   return { changes: { requirementCompletions } };
+}
+
+/** Deletes the backfilled completions of `rankCode` and every higher rank, with their presentations. */
+export function planBackfillRemoval(
+  records: ScoutRecords,
+  rankCode: RankCode,
+  now: string,
+): WritePlan {
+  const provisionalNow = toProvisionalInstant(now);
+  const ranks = RANKS.slice(getRank(rankCode).order - 1);
+  const completions = ranks
+    .flatMap(({ code }) => listRankCompletions(records, code))
+    .filter((row) => row.isBackfilled);
+  const presentations = records.presentations.filter(
+    (row) => isProvisional(row) && ranks.some(({ code }) => code === row.awardId),
+  );
+  return {
+    changes: {
+      requirementCompletions: createTombstones(completions, provisionalNow),
+      presentations: createTombstones(presentations, provisionalNow),
+    },
+  };
 }
 
 /** Returns the rank date after a backfill on `date`: an individual completion may be later. */

@@ -1,5 +1,6 @@
 import type { ScoutRecords } from '../records/troop';
 import type { VersionedRecord } from '../records/types';
+import { isProvisional } from '../records/versions';
 import type { RecordDrafts } from './resolveRecords';
 
 export interface RecordComparison {
@@ -23,7 +24,9 @@ export function compareRecords(
     storedRows: readonly (NoInfer<Draft> & VersionedRecord)[],
     getItemKey: (draft: Draft) => string,
   ): Draft[] {
-    const storedRowByKey = new Map(storedRows.map((row) => [getItemKey(row), row]));
+    // The tombstone of a removed backfill is not a reset.
+    const blockingRows = storedRows.filter((row) => !(row.deleted && isProvisional(row)));
+    const storedRowByKey = new Map(blockingRows.map((row) => [getItemKey(row), row]));
     return candidates.filter((draft) => {
       const storedRow = storedRowByKey.get(getItemKey(draft));
       if (storedRow) counts[storedRow.deleted ? 'resetCount' : 'existingCount'] += 1;

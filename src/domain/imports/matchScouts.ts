@@ -3,16 +3,11 @@ import { memoizeByReference } from '../memoize';
 import { deriveScoutId } from '../records/ids';
 import type { ScoutRecords, Troop } from '../records/troop';
 import { getNormalizedName } from '../scouts/names';
+import { normalizeMemberId } from '../scouts/profileFields';
 import { getFullRoster } from '../scouts/roster';
 import { resolveScout } from '../sharing/recordIdentity';
 import { normalizeText } from '../text';
-import {
-  getIdentityKey,
-  hasIdentifier,
-  isNameMatch,
-  mergeImportedScouts,
-  normalizeMemberId,
-} from './profiles';
+import { getIdentityKey, hasIdentifier, isNameMatch, mergeImportedScouts } from './profiles';
 import type { ImportedScout } from './types';
 
 export interface ScoutMatch {
@@ -49,7 +44,7 @@ function findIdMatch(troop: Troop, imported: ImportedScout): ScoutRecords | unde
   return isOtherScout ? undefined : records;
 }
 
-/** A deleted scout who was added again by hand is matched by name, unless the file has scout ids. */
+/** A deleted scout who was added again manually is matched by name, unless the file has scout ids. */
 function isFinalMatch({ imported, stored }: ScoutMatch): boolean {
   return stored !== undefined && (!stored.scout.deleted || imported.scoutId !== null);
 }
@@ -59,15 +54,15 @@ export function matchScouts(troop: Troop, scouts: readonly ImportedScout[]) {
   const idMatches = scouts.map((imported) => ({ imported, stored: findIdMatch(troop, imported) }));
   const matches = idMatches.filter(isFinalMatch);
   const matchedRecords = new Set(matches.map(({ stored }) => stored));
-  const openMatches = idMatches.filter((match) => !isFinalMatch(match));
+  const unresolvedMatches = idMatches.filter((match) => !isFinalMatch(match));
   const ambiguousScouts: ImportedScout[] = [];
 
-  for (const [name, group] of groupBy(openMatches, (match) =>
+  for (const [name, group] of groupBy(unresolvedMatches, (match) =>
     getNormalizedName(match.imported.profile),
   )) {
-    const namesakes = indexByName(troop).get(name) ?? [];
+    const nameMatches = indexByName(troop).get(name) ?? [];
     for (const { imported, stored } of group) {
-      const [candidate, otherCandidate] = namesakes.filter(
+      const [candidate, otherCandidate] = nameMatches.filter(
         (records) => !matchedRecords.has(records) && isNameMatch(records.scout, imported.profile),
       );
       const isUnique =
@@ -81,7 +76,7 @@ export function matchScouts(troop: Troop, scouts: readonly ImportedScout[]) {
   return { matches: mergeMatchesByStoredScout(matches), ambiguousScouts };
 }
 
-/** Two scouts of a file match one stored scout when a user has combined them. */
+/** Two scouts of a file match one stored scout when a user has merged them. */
 function mergeMatchesByStoredScout(matches: readonly ScoutMatch[]): ScoutMatch[] {
   return [...groupBy(matches, (match) => match.stored ?? match.imported).values()].map((group) => ({
     imported: group.map((match) => match.imported).reduce(mergeImportedScouts),

@@ -2,26 +2,15 @@ import { createItemVersion } from '../advancement/itemRecords';
 import type { ItemType } from '../records/ids';
 import type { Troop } from '../records/troop';
 import type { Scout, WriteContext, WritePlan } from '../records/types';
-import { reviseRecord } from '../records/versions';
+import { reviseRecord, UNIX_EPOCH } from '../records/versions';
+import { getPatrolKey } from '../scouts/profileFields';
 import { getFullRoster, listPatrols } from '../scouts/roster';
 import { createScout } from '../scouts/scoutChanges';
-import { normalizeText } from '../text';
 import { getImportedScoutId } from './matchScouts';
 import type { ImportPreview, ScoutPreview } from './previewImport';
 import { fillBlankFields } from './profiles';
 import type { RecordDrafts } from './resolveRecords';
 import type { ProgressCallback } from './types';
-
-/**
- * Replaces the clock in an import, so that a person's edit on any phone wins a merge: a new record
- * takes this value, and a revised record advances by 1 ms.
- */
-const UNIX_EPOCH = new Date(0).toISOString();
-
-/** "Otter", "otter." and "Otter Patrol" have one key. */
-function getPatrolKey(patrol: string): string {
-  return normalizeText(patrol.normalize('NFKC')).replace(/( patrol)?\.?$/, '');
-}
 
 /** Returns a function that maps each spelling of a patrol to the stored one, or else the first. */
 function createPatrolResolver(troop: Troop) {

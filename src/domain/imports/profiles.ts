@@ -28,12 +28,6 @@ export function isNameMatch(first: ScoutProfile, second: ScoutProfile): boolean 
   );
 }
 
-/** Removes a typed label, and the grouping, decimals and leading zeros that spreadsheets vary. */
-export function normalizeMemberId(memberId: string): string {
-  const digits = memberId.replace(/^\D*[ #:]|[.,]00?$/g, '').replace(/[ ,.'’]/g, '');
-  return /^\d+$/.test(digits) ? digits.replace(/^0+/, '') : memberId;
-}
-
 export function hasIdentifier({ scoutId, profile }: ImportedScout): boolean {
   return scoutId !== null || profile.memberId !== null;
 }

@@ -16,6 +16,6 @@ export function deriveItemRecordId(scoutId: string, itemType: ItemType, itemId: 
   return createUuidV5(`${scoutId}:${itemType}:${itemId}`, ID_NAMESPACE);
 }
 
-export function deriveScoutId(memberId: string): string {
-  return createUuidV5(`member:${memberId}`, ID_NAMESPACE);
+export function deriveScoutId(identityKey: string): string {
+  return createUuidV5(`member:${identityKey}`, ID_NAMESPACE);
 }

@@ -1,5 +1,25 @@
 import type { VersionedRecord } from './types';
 
+/**
+ * Replaces the clock in an import, so that a person's edit on any phone wins a merge: a new record
+ * takes this value, and a revised record advances by 1 ms.
+ */
+export const UNIX_EPOCH = new Date(0).toISOString();
+
+const PROVISIONAL_OFFSET_MS = 200 * 365 * 24 * 60 * 60 * 1000;
+
+/**
+ * Shifts `now` to before `UNIX_EPOCH`. A provisional record therefore loses a merge to any entered
+ * or imported record, while provisional records keep their order among themselves.
+ */
+export function toProvisionalInstant(now: string): string {
+  return new Date(Date.parse(now) - PROVISIONAL_OFFSET_MS).toISOString();
+}
+
+export function isProvisional({ updatedAt }: VersionedRecord): boolean {
+  return updatedAt < UNIX_EPOCH;
+}
+
 /** Returns the later of `now` and `previous.updatedAt` plus 1 ms, so an edit wins on a slow clock. */
 export function getNextUpdatedAt(previous: VersionedRecord | undefined, now: string): string {
   if (!previous || now > previous.updatedAt) return now;

@@ -9,6 +9,7 @@ import {
 } from '../records/types';
 import { compareScouts } from '../scouts/names';
 import { mergeRecords } from './mergeRecords';
+import { listProfileRemovals } from './profileRemovals';
 import { listRemovals, listScoutRemovals, revertRemovals, type Removal } from './removals';
 import type { Snapshot } from './snapshot';
 import { assertUniqueIds } from './validateSnapshot';
@@ -52,7 +53,7 @@ export function compareSnapshot(troop: Troop, snapshot: Snapshot): SnapshotCompa
     troop,
     snapshot,
     changes,
-    removals: listRemovals(troop, mergedTroop),
+    removals: [...listProfileRemovals(troop, mergedTroop), ...listRemovals(troop, mergedTroop)],
     restorableScouts: listScoutRemovals(snapshot.scouts, mergedTroop).sort((first, second) =>
       compareScouts(first.record, second.record),
     ),

@@ -32,7 +32,7 @@ test('additions, removals and edits are counted for each changed scout', () => {
       isAdded: false,
       addedBadgeCount: 2,
       removedRecordCount: 1,
-      otherChangeCount: 1,
+      changedFields: ['patrol'],
     },
   ]);
 });

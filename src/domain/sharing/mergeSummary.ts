@@ -1,6 +1,7 @@
 import { createScoutRecords, type ScoutRecords, type Troop } from '../records/troop';
 import { SCOUT_COLLECTION_NAMES, type Scout } from '../records/types';
 import { excludeDeleted } from '../records/versions';
+import { listChangedFields, type ProfileFieldName } from '../scouts/profileFields';
 import { getFullRoster } from '../scouts/roster';
 import { resolveScout, type TroopRecord } from './recordIdentity';
 import type { Snapshot } from './snapshot';
@@ -9,10 +10,13 @@ import { hasEqualContents } from './versionOrder';
 export interface ScoutDifference {
   scout: Scout;
   isAdded: boolean;
+  changedFields: ProfileFieldName[];
   addedRequirementCount: number;
   addedBadgeCount: number;
   removedRecordCount: number;
-  /** Edits to the profile and to records, and additions to the other collections. */
+  /** Requirements and badges whose date changed. */
+  changedDateCount: number;
+  /** Additions and edits in the other collections. */
   otherChangeCount: number;
 }
 
@@ -55,22 +59,33 @@ function findScoutDifference(troop: Troop, records: ScoutRecords): ScoutDifferen
     addedRequirementCount: 0,
     addedBadgeCount: 0,
     removedRecordCount: 0,
+    changedDateCount: 0,
     otherChangeCount: 0,
   };
-  if (!hasEqualContents(previousRecords.scout, scout)) counts.otherChangeCount += 1;
   for (const name of SCOUT_COLLECTION_NAMES) {
     const { addedCount, editedCount, removedCount } = countRowChanges(
       previousRecords[name],
       records[name],
     );
     counts.removedRecordCount += removedCount;
-    counts.otherChangeCount += editedCount;
+    const isCompletion = name === 'requirementCompletions' || name === 'badgesEarned';
+    counts[isCompletion ? 'changedDateCount' : 'otherChangeCount'] += editedCount;
     if (name === 'requirementCompletions') counts.addedRequirementCount = addedCount;
     else if (name === 'badgesEarned') counts.addedBadgeCount = addedCount;
     else counts.otherChangeCount += addedCount;
   }
-  const hasChanges = isAdded || Object.values(counts).some((count) => count > 0);
-  return hasChanges ? { scout, isAdded, ...counts } : null;
+  const changedFields = listChangedFields(previousRecords.scout, scout);
+  const hasChanges =
+    isAdded || changedFields.length > 0 || Object.values(counts).some((count) => count > 0);
+  return hasChanges ? { scout, isAdded, changedFields, ...counts } : null;
+}
+
+/** Of a completion's fields, only the date is displayed. */
+function isVisiblyEdited(previousRow: TroopRecord, row: TroopRecord): boolean {
+  if ('completedOn' in previousRow && 'completedOn' in row)
+    return previousRow.completedOn !== row.completedOn;
+  if ('earnedOn' in previousRow && 'earnedOn' in row) return previousRow.earnedOn !== row.earnedOn;
+  return !hasEqualContents(previousRow, row);
 }
 
 function countRowChanges(previousRows: readonly TroopRecord[], rows: readonly TroopRecord[]) {
@@ -82,7 +97,7 @@ function countRowChanges(previousRows: readonly TroopRecord[], rows: readonly Tr
     const previousRow = previousRowById.get(row.id);
     if (!previousRow) addedCount += row.deleted ? 0 : 1;
     else if (row.deleted) removedCount += 1;
-    else if (!hasEqualContents(previousRow, row)) editedCount += 1;
+    else if (isVisiblyEdited(previousRow, row)) editedCount += 1;
   }
   return {
     addedCount,

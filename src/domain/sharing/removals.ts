@@ -8,6 +8,7 @@ import {
   type VersionedRecord,
 } from '../records/types';
 import { excludeDeleted, getNextUpdatedAt } from '../records/versions';
+import type { ProfileFieldName } from '../scouts/profileFields';
 import { getFullRoster } from '../scouts/roster';
 import {
   getRecordKey,
@@ -22,8 +23,10 @@ export interface Removal<Row extends TroopRecord = TroopRecord> {
   collectionName: CollectionName;
   record: Row;
   tombstone: VersionedRecord;
-  /** Null when `record` is a scout or an activity. */
+  /** Null when a whole scout or an activity is removed. */
   owner: Scout | null;
+  /** Set when a scout loses only these fields; `tombstone` is then the version that lacks them. */
+  clearedFields?: ProfileFieldName[];
 }
 
 /** Lists the records that `troop` shows and `mergedTroop` has deleted. */

@@ -16,7 +16,7 @@ export const scoutDetail = {
     earnedOn: 'Earned {{date}}',
     locked: 'After {{rank}}',
     backfill: 'Rank already earned',
-    changeBackfillDate: 'Change rank date',
+    changeBackfillDate: 'Change or remove rank',
   },
   badges: {
     required: 'Eagle-required',
@@ -55,6 +55,12 @@ export const scoutDetail = {
     laterTitle: '{{rank}} will be dated {{date}}',
     laterMessage:
       'A rank takes the date of its latest sign-off. Change that sign-off to use an earlier date.',
-    done: '{{rank}} saved',
+    done: '{{rank}} rank saved',
+    remove: '{{rank}} was not earned',
+    removeTitle: 'Remove the {{rank}} rank?',
+    removeMessage:
+      'The requirements filled in for {{rank}} and any higher rank become incomplete. Sign-offs entered one by one are kept.',
+    removeConfirm: 'Remove',
+    removed: '{{rank}} rank removed',
   },
 } as const;

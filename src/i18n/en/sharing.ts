@@ -143,8 +143,10 @@ export const sharing = {
   removals: {
     title_one: 'Remove this from your phone?',
     title_other: 'Remove these {{count, number}} from your phone?',
-    message: 'The sender deleted or reset what is listed here. Everything else merges either way.',
+    message:
+      'The sender deleted, reset or left blank what is listed here. Everything else merges either way.',
     scouts: 'Scouts',
+    fieldDetail: 'Blank in the sender’s newer copy',
     scoutDetail: 'With all their sign-offs and badges',
     activities: 'Activities',
     remove: 'Remove',
@@ -168,7 +170,8 @@ export const sharing = {
     message_one: '{{count, number}} scout changed on this phone.',
     message_other: '{{count, number}} scouts changed on this phone.',
     unchangedTitle: 'Already up to date',
-    unchangedMessage: 'There was nothing new for this phone.',
+    unchangedMessage:
+      'There was nothing new. Anything you changed or reset more recently stays that way.',
     keptTitle_one: 'You kept {{count, number}} record',
     keptTitle_other: 'You kept {{count, number}} records',
     keptMessage: 'What you kept returns to other phones the next time you share with them.',
@@ -184,6 +187,11 @@ export const sharing = {
     addedBadgeCount_other: '+{{count, number}} badges',
     removedRecordCount_one: '{{count, number}} record removed',
     removedRecordCount_other: '{{count, number}} records removed',
+    changedDateCount_one: '{{count, number}} date changed',
+    changedDateCount_other: '{{count, number}} dates changed',
+    fieldChanged: '{{label}} changed',
+    archived: 'Archived',
+    unarchived: 'Restored from the archive',
     updateCount_one: '{{count, number}} update',
     updateCount_other: '{{count, number}} updates',
   },
@@ -209,7 +217,7 @@ export const sharing = {
   },
   backup: {
     title: 'Back up',
-    never: 'One file that restores everything',
+    never: 'One file that sets up a new phone',
     last: 'Last backup {{date}}',
   },
 } as const;

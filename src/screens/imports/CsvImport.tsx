@@ -24,8 +24,8 @@ export function CsvImport({ fileName, file, onChooseAnotherFile }: CsvImportProp
       <SuccessStep
         {...stepProps}
         totals={getImportTotals(result.preview)}
-        isUndoing={csvImport.isUndoing}
-        onUndo={() => csvImport.undoImport(result.plan)}
+        plan={result.plan}
+        onUndone={csvImport.clearResult}
       />
     );
   }

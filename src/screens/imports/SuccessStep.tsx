@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
 import { ListRow } from '@/components/ListRow';
 import { Panel } from '@/components/Panel';
+import { ResultActions } from '@/components/ResultActions';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { Section } from '@/components/Section';
 import { StatusPanel } from '@/components/StatusPanel';
 import type { ImportTotals } from '@/domain/imports/importTotals';
 import type { ImportFormat } from '@/domain/imports/types';
+import type { WritePlan } from '@/domain/records/types';
 import { listAdditionRows } from './formatters';
 import { MissingBirthDatesNotice } from './MissingBirthDatesNotice';
 
@@ -20,8 +20,8 @@ interface SuccessStepProps {
   fileName: string;
   format: ImportFormat;
   totals: ImportTotals;
-  isUndoing: boolean;
-  onUndo: () => unknown;
+  plan: WritePlan;
+  onUndone: () => void;
   onChooseAnotherFile: () => void;
 }
 
@@ -29,8 +29,8 @@ export function SuccessStep({
   fileName,
   format,
   totals,
-  isUndoing,
-  onUndo,
+  plan,
+  onUndone,
   onChooseAnotherFile,
 }: SuccessStepProps) {
   const { t } = useTranslation();
@@ -38,12 +38,8 @@ export function SuccessStep({
   return (
     <Screen
       title={t('imports.title')}
-      footer={
-        <ButtonRow>
-          <Button icon={Undo2} label={t('common.undo')} isBusy={isUndoing} onPress={onUndo} />
-          <Button variant="primary" label={t('common.done')} onPress={() => navigation.goBack()} />
-        </ButtonRow>
-      }
+      stepKey="success"
+      footer={<ResultActions plan={plan} onUndone={onUndone} onDone={() => navigation.goBack()} />}
     >
       <ScrollBody>
         <StatusPanel

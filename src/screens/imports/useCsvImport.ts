@@ -7,7 +7,6 @@ import {
 } from '@/domain/imports/previewImport';
 import type { ImportFile } from '@/domain/imports/types';
 import type { WritePlan } from '@/domain/records/types';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
@@ -21,7 +20,6 @@ export function useCsvImport(file: ImportFile) {
   const store = useTroopStore();
   const troop = useTroop();
   const { runTask, cancelTask, progressFraction } = useCancelableTask('saveFailure');
-  const { runAction, isBusy: isUndoing } = useAsyncAction({ failureKey: 'saveFailure' });
   const [options, setOptions] = useState(DEFAULT_IMPORT_OPTIONS);
   const [result, setResult] = useState<{ preview: ImportPreview; plan: WritePlan } | null>(null);
   const preview = useMemo(() => previewImport(troop, file, options), [troop, file, options]);
@@ -36,13 +34,6 @@ export function useCsvImport(file: ImportFile) {
       () => showToast({ message: t('imports.canceled') }),
     );
 
-  const undoImport = (plan: WritePlan) =>
-    runAction(async () => {
-      const isUndone = await store.getState().undoPlan(plan);
-      if (isUndone) setResult(null);
-      showToast({ message: t(isUndone ? 'common.undone' : 'common.undoExpired') });
-    });
-
   return {
     preview,
     options,
@@ -51,7 +42,6 @@ export function useCsvImport(file: ImportFile) {
     progressFraction,
     cancelImport: cancelTask,
     result,
-    undoImport,
-    isUndoing,
+    clearResult: () => setResult(null),
   };
 }

@@ -1,16 +1,20 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rank } from '@/catalogue';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { DateField } from '@/components/DateField';
 import { SaveButton } from '@/components/SaveButton';
 import { Sheet } from '@/components/Sheet';
+import { Stack } from '@/components/Stack';
 import { useToday } from '@/context/contexts';
 import {
   findBackfillDate,
   getRankDateAfterBackfill,
   planBackfillDateChange,
+  planBackfillRemoval,
   planRankBackfill,
 } from '@/domain/advancement/rankBackfill';
 import { findRankAward, getRankProgress } from '@/domain/advancement/rankProgress';
@@ -18,6 +22,7 @@ import { validateEntryDate } from '@/domain/dates';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { useCommit } from '@/hooks/useCommit';
+import { useFeedback } from '@/hooks/useFeedback';
 import { formatDate, formatFieldError } from '@/i18n/formatters';
 
 interface RankBackfillSheetProps {
@@ -29,6 +34,7 @@ interface RankBackfillSheetProps {
 /** Backfills an unearned `rank`, or changes the date of an earned rank's backfill. */
 export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'scoutDetail.backfill' });
+  const { showDialog } = useFeedback();
   const today = useToday();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const [savedDate] = useState(() =>
@@ -43,14 +49,24 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
   const rankDate = getRankDateAfterBackfill(records, rank.code, date);
   const textValues = { rank: rank.title, date: formatDate(rankDate) };
 
-  async function saveBackfill() {
-    if (dateError) return;
-    const createPlan = savedDate ? planBackfillDateChange : planRankBackfill;
+  const planSave = savedDate ? planBackfillDateChange : planRankBackfill;
+
+  async function commitAndClose(createPlan: typeof planSave, toastMessage: string) {
     const plan = await commitPlan(
       (troop, { now }) => createPlan(getScoutRecords(troop, scout.id), rank.code, date, now),
-      () => t('done', textValues),
+      () => toastMessage,
     );
     if (plan) onClose();
+  }
+
+  async function removeBackfill() {
+    const isConfirmed = await showDialog({
+      title: t('removeTitle', textValues),
+      message: t('removeMessage', textValues),
+      confirmLabel: t('removeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await commitAndClose(planBackfillRemoval, t('removed', textValues));
   }
 
   return (
@@ -71,7 +87,16 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
       {rankDate !== date && (
         <Callout tone="warning" title={t('laterTitle', textValues)} message={t('laterMessage')} />
       )}
-      <SaveButton isBusy={isSaving} onPress={saveBackfill} />
+      <Stack gap="small">
+        <SaveButton
+          isBusy={isSaving}
+          isDisabled={dateError !== null}
+          onPress={() => commitAndClose(planSave, t('done', textValues))}
+        />
+        {savedDate && (
+          <Button icon={RotateCcw} label={t('remove', textValues)} onPress={removeBackfill} />
+        )}
+      </Stack>
     </Sheet>
   );
 }

@@ -32,10 +32,15 @@ export function createRelayClient({
 
   async function runRequest<Value>(sendRequest: () => Promise<Value>): Promise<ShareResult<Value>> {
     if (!(await isConnected())) return { failure: 'offline' };
+    const startMs = performance.now();
     try {
       return { failure: null, value: await sendRequest() };
     } catch (error) {
-      if (isAxiosError(error)) return { failure: getShareFailure(error) };
+      if (isAxiosError(error)) {
+        // React Native on Android reports an exceeded timeout as a network error.
+        const isTimedOut = !error.response && performance.now() - startMs >= timeoutMs;
+        return { failure: isTimedOut ? 'timeout' : getShareFailure(error) };
+      }
       if (error instanceof ZodError) return { failure: 'serverError' };
       throw error;
     }

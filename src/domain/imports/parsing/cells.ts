@@ -1,9 +1,9 @@
 import { MAX_NAME_LENGTH } from '../../records/schemas';
+import { normalizeMemberId } from '../../scouts/profileFields';
 import { ImportFileError, ImportRowError } from '../errors';
-import { normalizeMemberId } from '../profiles';
 
 /** U+FFFD, or UTF-8 that a spreadsheet opened as Windows-1252, such as "ZoÃ«". */
-const GARBLED_TEXT_PATTERN = /\uFFFD|Ã[\u00A1-\u00BF]|â€/;
+const ENCODING_ERROR_PATTERN = /\uFFFD|Ã[\u00A1-\u00BF]|â€/;
 
 /** What people and spreadsheets write for "no value". Scoutbook writes "/  /" for no date. */
 const PLACEHOLDER_PATTERN = /^([\s/_?–—-]*|#?n\/a|none|null|tbd|unknown|#[a-z/0]+[!?])$/i;
@@ -28,7 +28,7 @@ export function cleanCell(cell: string): string {
 /** Reads text that is stored in a scout record. Returns null for a blank cell. */
 export function readText(cell: string): string | null {
   const text = cleanCell(cell);
-  if (GARBLED_TEXT_PATTERN.test(text)) throw new ImportFileError('notUtf8');
+  if (ENCODING_ERROR_PATTERN.test(text)) throw new ImportFileError('notUtf8');
   if (text.length > MAX_NAME_LENGTH) throw new ImportRowError('tooLong', text);
   return text || null;
 }

@@ -36,7 +36,7 @@ export function MergeFlow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showDialog } = useFeedback();
-  const { state, isBusy, writeProgress, startMerge, submitChoices } =
+  const { state, isBusy, writeProgress, startMerge, submitChoices, showPreview } =
     useSnapshotMerge(loadSnapshot);
   const status = { title, isBusy, writeProgress };
 
@@ -79,7 +79,9 @@ export function MergeFlow({
       );
     }
     case 'result':
-      return <ResultStep title={title} result={state.result} onDone={onDone} />;
+      return (
+        <ResultStep title={title} result={state.result} onUndone={showPreview} onDone={onDone} />
+      );
     case 'failure':
       return <MergeFailureScreen title={title} reason={state.reason} retryButton={retryButton} />;
   }

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { PanelList } from '@/components/PanelList';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MergeStepScreen, type ChoiceStepProps } from './MergeStepScreen';
-import { createRemovalSections, describeRecord } from './removalRows';
+import { createRemovalSections, describeRemoval } from './removalRows';
 
 export function RemovalStep({
   status,
@@ -41,7 +41,7 @@ export function RemovalStep({
         header={<Callout tone="warning" title={question} message={t('sharing.removals.message')} />}
         sections={sections}
         getRowKey={({ tombstone }) => tombstone.id}
-        renderRow={({ record }) => <ListRow {...describeRecord(record, troop)} />}
+        renderRow={(removal) => <ListRow {...describeRemoval(removal, troop)} />}
       />
     </MergeStepScreen>
   );

@@ -3,12 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import Reply from 'lucide-react-native/icons/reply';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ListRow } from '@/components/ListRow';
 import { MenuRow } from '@/components/MenuRow';
 import { Panel } from '@/components/Panel';
 import { PanelList } from '@/components/PanelList';
+import { ResultActions } from '@/components/ResultActions';
 import { Screen } from '@/components/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { DuplicateScoutsRow } from '../DuplicateScoutsRow';
@@ -18,12 +18,14 @@ import type { MergeResult } from './useSnapshotMerge';
 interface ResultStepProps {
   title: string;
   result: MergeResult;
+  onUndone: () => void;
   onDone: () => void;
 }
 
 export function ResultStep({
   title,
-  result: { summary, keptCount, isBackup },
+  result: { plan, summary, keptCount, isBackup },
+  onUndone,
   onDone,
 }: ResultStepProps) {
   const { t } = useTranslation();
@@ -69,7 +71,8 @@ export function ResultStep({
   return (
     <Screen
       title={title}
-      footer={<Button variant="primary" label={t('common.done')} onPress={onDone} />}
+      stepKey="result"
+      footer={<ResultActions plan={plan} onUndone={onUndone} onDone={onDone} />}
     >
       <PanelList
         header={header}

@@ -6,7 +6,6 @@ import type { CalendarDate } from '@/domain/dates';
 import type { Troop } from '@/domain/records/troop';
 import type { Presentation } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
-import type { TroopRecord } from '@/domain/sharing/recordIdentity';
 import type { Removal } from '@/domain/sharing/removals';
 import { t } from '@/i18n';
 import { formatDate, formatRequirementName } from '@/i18n/formatters';
@@ -16,7 +15,7 @@ export function createRemovalSections(removals: readonly Removal[]): PanelSectio
   const troopSections = (['scouts', 'activities'] as const).map((name) => ({
     key: name,
     title: t(`sharing.removals.${name}`),
-    data: removals.filter(({ collectionName }) => collectionName === name),
+    data: removals.filter(({ collectionName, owner }) => collectionName === name && owner === null),
   }));
   const scoutSections = [...groupBy(removals, ({ owner }) => owner)].flatMap(([owner, data]) =>
     owner ? { key: owner.id, title: getFullName(owner), data } : [],
@@ -25,7 +24,11 @@ export function createRemovalSections(removals: readonly Removal[]): PanelSectio
 }
 
 /** An item from a newer catalogue is shown by its id. */
-export function describeRecord(record: TroopRecord, troop: Troop): ListRowProps {
+export function describeRemoval({ record, clearedFields }: Removal, troop: Troop): ListRowProps {
+  if (clearedFields) {
+    const labels = clearedFields.map((name) => t(`scouts.form.${name}`));
+    return { title: labels.join(', '), detail: t('sharing.removals.fieldDetail') };
+  }
   if ('firstName' in record) {
     return { title: getFullName(record), detail: t('sharing.removals.scoutDetail') };
   }

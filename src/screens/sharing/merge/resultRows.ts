@@ -1,4 +1,6 @@
+import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
+import type { ProfileFieldName } from '@/domain/scouts/profileFields';
 import type { MergeSummary, ScoutDifference } from '@/domain/sharing/mergeSummary';
 import { t } from '@/i18n';
 import { joinDetails } from '@/i18n/formatters';
@@ -36,12 +38,30 @@ export function createResultRows({
   ];
 }
 
-function formatDifference({ isAdded, otherChangeCount, ...counts }: ScoutDifference): string {
+function formatFieldChange(scout: Scout, fieldName: ProfileFieldName): string {
+  if (fieldName !== 'archivedOn')
+    return t('sharing.result.fieldChanged', { label: t(`scouts.form.${fieldName}`) });
+  return scout.archivedOn ? t('sharing.result.archived') : t('sharing.result.unarchived');
+}
+
+function formatDifference({
+  scout,
+  changedFields,
+  isAdded,
+  otherChangeCount,
+  ...counts
+}: ScoutDifference): string {
   return joinDetails(
     isAdded && t('sharing.result.added'),
-    ...(['addedRequirementCount', 'addedBadgeCount', 'removedRecordCount'] as const).map(
-      (name) => counts[name] > 0 && t(`sharing.result.${name}`, { count: counts[name] }),
-    ),
+    ...changedFields.map((name) => formatFieldChange(scout, name)),
+    ...(
+      [
+        'addedRequirementCount',
+        'addedBadgeCount',
+        'removedRecordCount',
+        'changedDateCount',
+      ] as const
+    ).map((name) => counts[name] > 0 && t(`sharing.result.${name}`, { count: counts[name] })),
     !isAdded &&
       otherChangeCount > 0 &&
       t('sharing.result.updateCount', { count: otherChangeCount }),

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useServices, useTroopStore } from '@/context/contexts';
+import type { WritePlan } from '@/domain/records/types';
 import {
   compareSnapshot,
   DEFAULT_MERGE_CHOICES,
@@ -19,6 +20,7 @@ interface PendingMerge {
 }
 
 export interface MergeResult {
+  plan: WritePlan;
   summary: MergeSummary;
   keptCount: number;
   isBackup: boolean;
@@ -40,7 +42,7 @@ export function useSnapshotMerge(loadSnapshot: () => Promise<Snapshot | null>) {
 
   async function commitMerge({ comparison, choices }: PendingMerge): Promise<MergeResult> {
     const { snapshot } = comparison;
-    const { previousTroop, keptCount } = await troopStore.getState().commitPlan(
+    const plan = await troopStore.getState().commitPlan(
       (troop, { now }) => ({
         previousTroop: troop,
         ...planSnapshotMerge(
@@ -54,8 +56,8 @@ export function useSnapshotMerge(loadSnapshot: () => Promise<Snapshot | null>) {
       { onProgress: setWriteProgress },
     );
     playConfirmHaptic();
-    const summary = summarizeMerge(previousTroop, troopStore.getState().troop, snapshot);
-    return { summary, keptCount, isBackup: snapshot.backupSettings !== null };
+    const summary = summarizeMerge(plan.previousTroop, troopStore.getState().troop, snapshot);
+    return { plan, summary, keptCount: plan.keptCount, isBackup: snapshot.backupSettings !== null };
   }
 
   async function advanceMerge(pendingMerge: PendingMerge) {
@@ -94,5 +96,7 @@ export function useSnapshotMerge(loadSnapshot: () => Promise<Snapshot | null>) {
     newChoices: Partial<MergeChoices>,
   ) => runStep(() => advanceMerge({ comparison, choices: { ...choices, ...newChoices } }));
 
-  return { state, isBusy, writeProgress, startMerge, submitChoices };
+  const showPreview = () => setState({ step: 'preview' });
+
+  return { showPreview, state, isBusy, writeProgress, startMerge, submitChoices };
 }

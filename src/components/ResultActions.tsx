@@ -1,0 +1,26 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+import type { WritePlan } from '@/domain/records/types';
+import { useUndo } from '@/hooks/useUndo';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+
+interface ResultActionsProps {
+  plan: WritePlan;
+  onUndone: () => void;
+  onDone: () => void;
+}
+
+/** The footer of a screen that reports a committed `plan`. */
+export function ResultActions({ plan, onUndone, onDone }: ResultActionsProps) {
+  const { t } = useTranslation();
+  const { canUndo, isUndoing, undoPlan } = useUndo(plan, onUndone);
+  return (
+    <ButtonRow>
+      {canUndo && (
+        <Button icon={Undo2} label={t('common.undo')} isBusy={isUndoing} onPress={undoPlan} />
+      )}
+      <Button variant="primary" label={t('common.done')} onPress={onDone} />
+    </ButtonRow>
+  );
+}
