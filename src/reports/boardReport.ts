@@ -1,30 +1,46 @@
 import type { RuleContext } from '@/domain/advancement/ruleContext';
 import type { CalendarDate } from '@/domain/dates';
 import { listInactiveScouts } from '@/domain/planning/inactiveScouts';
-import { listReviewCandidates } from '@/domain/planning/reviewCandidates';
-import type { Report, ReportSection } from '@/domain/reports/report';
+import { groupReviewCandidates, type ReviewCandidate } from '@/domain/planning/reviewCandidates';
+import type { Report, ReportRow, ReportSection } from '@/domain/reports/report';
 import { getFullName } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
 import { t } from '@/i18n';
 import { formatDate, formatRankAndPatrol, joinDetails } from '@/i18n/formatters';
 
-export function buildReviewSection(roster: Roster, today: CalendarDate): ReportSection {
+function buildCandidateRow(
+  { records: { scout }, rank, openReview, readyOn }: ReviewCandidate,
+  today: CalendarDate,
+): ReportRow {
   return {
-    title: t('planning.boards.ready'),
-    emptyText: t('planning.boards.noneReady'),
-    rows: listReviewCandidates(roster).map(({ records: { scout }, rank, openReview, readyOn }) => ({
-      label: getFullName(scout),
-      detail: joinDetails(
-        rank.title,
-        t(`planning.boards.openReview.${openReview}`),
-        t(readyOn > today ? 'planning.boards.readyFrom' : 'planning.boards.readySince', {
-          date: formatDate(readyOn),
-        }),
-      ),
-      rankCode: rank.code,
-      scoutId: scout.id,
-    })),
+    label: getFullName(scout),
+    detail: joinDetails(
+      t(`planning.boards.openReview.${openReview}`, { rank: rank.title }),
+      t(readyOn > today ? 'planning.boards.readyFrom' : 'planning.boards.readySince', {
+        date: formatDate(readyOn),
+      }),
+    ),
+    rankCode: rank.code,
+    scoutId: scout.id,
   };
+}
+
+export function buildReviewSections(roster: Roster, today: CalendarDate): ReportSection[] {
+  const { boardCandidates, conferenceCandidates, laterCandidates } = groupReviewCandidates(
+    roster,
+    today,
+  );
+  const buildRows = (candidates: ReviewCandidate[]) =>
+    candidates.map((candidate) => buildCandidateRow(candidate, today));
+  return [
+    {
+      title: t('planning.boards.ready'),
+      rows: buildRows(boardCandidates),
+      emptyText: t('planning.boards.noneReady'),
+    },
+    { title: t('planning.boards.readyForConference'), rows: buildRows(conferenceCandidates) },
+    { title: t('planning.boards.readyLater'), rows: buildRows(laterCandidates) },
+  ];
 }
 
 export function buildBoardReport(roster: Roster, context: RuleContext): Report {
@@ -37,7 +53,7 @@ export function buildBoardReport(roster: Roster, context: RuleContext): Report {
   return {
     title: t('planning.boards.title'),
     sections: [
-      buildReviewSection(roster, context.today),
+      ...buildReviewSections(roster, context.today),
       {
         title: t('planning.boards.inactive'),
         emptyText: t('planning.boards.noneInactive'),

@@ -10,7 +10,7 @@ import { getFullName } from '@/domain/scouts/names';
 import { getActiveRoster, getFullRoster, type Roster } from '@/domain/scouts/roster';
 import { t } from '@/i18n';
 import { formatDate, formatNumber, formatRequirementName } from '@/i18n/formatters';
-import { buildReviewSection } from './boardReport';
+import { buildReviewSections } from './boardReport';
 import { buildAtRiskSection } from './troopEagleReport';
 
 function buildScoutSection({ scout, badges, requirements }: ScoutAdvancement): ReportSection {
@@ -35,9 +35,9 @@ function buildScoutSection({ scout, badges, requirements }: ScoutAdvancement): R
   };
 }
 
-function buildOutlookSections(roster: Roster, today: CalendarDate): ReportSection[] {
-  return addGroupTitle(t('reports.committee.outlook', { date: formatDate(today) }), [
-    buildReviewSection(roster, today),
+function buildCurrentStatusSections(roster: Roster, today: CalendarDate): ReportSection[] {
+  return addGroupTitle(t('reports.committee.currentStatus', { date: formatDate(today) }), [
+    ...buildReviewSections(roster, today),
     buildAtRiskSection(roster, today),
   ]);
 }
@@ -94,7 +94,7 @@ export function buildCommitteeReport(troop: Troop, range: DateRange, today: Cale
       { title: t('reports.committee.ranks'), rows: rankRows },
       { title: t('reports.committee.badges'), rows: badgeRows },
       ...(scoutSections.length > 0 ? scoutSections : [emptySection]),
-      ...buildOutlookSections(getActiveRoster(troop), today),
+      ...buildCurrentStatusSections(getActiveRoster(troop), today),
     ],
   };
 }

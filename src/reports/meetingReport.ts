@@ -2,7 +2,7 @@ import type { MeetingTopic } from '@/domain/planning/meetingPlan';
 import type { Report } from '@/domain/reports/report';
 import { getFullName } from '@/domain/scouts/names';
 import { t } from '@/i18n';
-import { formatList, formatNumber, formatRequirementName } from '@/i18n/formatters';
+import { formatList, formatNumber, formatRequirementName, joinDetails } from '@/i18n/formatters';
 
 /** A null `patrol` means the whole troop. */
 export function buildMeetingReport(topics: readonly MeetingTopic[], patrol: string | null): Report {
@@ -14,9 +14,8 @@ export function buildMeetingReport(topics: readonly MeetingTopic[], patrol: stri
       caption: t('planning.meeting.openCompletionCount', { count: openCompletionCount }),
       rows: skills.map(({ requirement, scouts }) => ({
         marker: formatNumber(scouts.length),
-        label: requirement.label,
+        label: joinDetails(formatRequirementName(requirement), requirement.label),
         detail: formatList(scouts.map(({ scout }) => getFullName(scout))),
-        value: formatRequirementName(requirement),
       })),
     })),
   };

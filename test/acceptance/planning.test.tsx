@@ -43,9 +43,7 @@ describe('troop notices', () => {
     await renderApp({ scouts: [luis, ben] });
     await pressButton('1 ready for a board of review, Ben');
 
-    expect(
-      getButton('Ben, Tenderfoot · Board of review · ready since Dec 1, 2026'),
-    ).toBeOnTheScreen();
+    expect(getButton('Ben, Board for Tenderfoot · ready since Dec 1, 2026')).toBeOnTheScreen();
   });
 
   test('the deadline notice leads to the scout’s path to Eagle', async () => {
@@ -106,7 +104,7 @@ test('the committee email ends with the review candidates and the scouts at risk
   await openReport('Committee report');
 
   expect((await pressEmailButton(services)).text).toMatch(
-    /conference or board\n- Ben .*\n\nShort of time for Eagle.*\n- Luis .*\n\nPrepared/,
+    /a board of review\n- Ben .*\n\nShort of time for Eagle.*\n- Luis .*\n\nPrepared/,
   );
 });
 

@@ -1,6 +1,7 @@
 import { getRankRequirements } from '@/catalogue';
 import { addPositionTerms } from '@test/activityBuilders';
-import { buildScout, mapIdsToDate, TODAY } from '@test/builders';
+import { applyPlan, buildScout, mapIdsToDate, NOW, TODAY } from '@test/builders';
+import { planBadgeStart } from '../advancement/badgeStarts';
 import { listAtRiskDeadlines } from './deadlineRisk';
 import { listDeadlines } from './eagleDeadlines';
 import { isEagleDeadlineMissed, listMilestones } from './eagleMilestones';
@@ -34,6 +35,7 @@ test('the Eagle board alone may follow the 18th birthday by 24 months', () => {
   const records = buildScout({
     birthDate: '2008-12-01',
     ranks: { life: '2025-01-01' },
+    badges: mapIdsToDate(['personal_management', 'family_life', 'personal_fitness'], '2026-01-01'),
     requirements: mapIdsToDate(completedIds, '2026-11-01'),
   });
 
@@ -93,3 +95,23 @@ describe('earliest dates of Life and Eagle for a Star Scout since 2026-08-18', (
     ).toEqual(expectedDates);
   });
 });
+
+test.each([
+  ['2026-12-12', 'family_life'],
+  ['2026-12-13', 'personal_management'],
+])(
+  'with Personal Management due to start on 2026-12-12 and started on %s, %s is due first',
+  (startedOn, expectedBadgeId) => {
+    const records = buildScout({ birthDate: '2009-03-14', ranks: { life: '2026-01-01' } });
+    const plan = planBadgeStart(
+      records,
+      'personal_management',
+      { startedOn, counselorName: null, notes: null },
+      NOW,
+    );
+
+    expect(listDeadlines(applyPlan(records, plan))[0]).toMatchObject({
+      badge: { id: expectedBadgeId },
+    });
+  },
+);

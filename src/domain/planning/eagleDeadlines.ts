@@ -1,5 +1,6 @@
 import { getBadge, getRank, RANKS, type MeritBadge, type Rank } from '@/catalogue';
 import { getBadgeProgress } from '../advancement/badgeProgress';
+import { getOpenStartByBadgeId } from '../advancement/badgeStarts';
 import { findRankAward, getRankProgress } from '../advancement/rankProgress';
 import { addDays, addMonths, type CalendarDate } from '../dates';
 import { getTenureMonthCount } from '../eligibility/tenure';
@@ -40,31 +41,43 @@ function countMonthsToEagle(rank: Rank): number {
   return RANKS.slice(rank.order).reduce((count, { code }) => count + getTenureMonthCount(code), 0);
 }
 
+function listRankDeadlines(
+  records: ScoutRecords,
+  birthday: CalendarDate,
+  lastDay: CalendarDate,
+): Deadline[] {
+  if (isAwaitingEagleBoard(records)) {
+    return [{ type: 'eagleBoard', date: addMonths(birthday, BOARD_EXTENSION_MONTH_COUNT) }];
+  }
+  const unearnedRanks = MILESTONE_RANKS.filter(
+    ({ code }) => !findRankAward(getRankProgress(records), code),
+  );
+  return unearnedRanks.map((rank) => ({
+    type: 'rank',
+    rank,
+    date: addMonths(lastDay, -countMonthsToEagle(rank)),
+  }));
+}
+
+/** A badge that is earned, or was started in time, has no start-by date. */
+function listBadgeDeadlines(records: ScoutRecords, lastDay: CalendarDate): Deadline[] {
+  const { awardByBadgeId } = getBadgeProgress(records);
+  const unearnedBadges = TIMED_BADGES.filter(({ badge }) => !awardByBadgeId.has(badge.id));
+  return unearnedBadges.flatMap<Deadline>(({ badge, dayCount }) => {
+    const date = addDays(lastDay, -dayCount);
+    const start = getOpenStartByBadgeId(records).get(badge.id);
+    return start && start.startedOn <= date ? [] : { type: 'badgeStart', badge, date };
+  });
+}
+
 /** Ascending by date. Empty for an Eagle Scout and for a scout without a birth date. */
 export const listDeadlines = memoizeByReference((records: ScoutRecords): readonly Deadline[] => {
-  const progress = getRankProgress(records);
-  if (records.scout.birthDate === null || progress.nextRank === null) return [];
+  if (records.scout.birthDate === null || getRankProgress(records).nextRank === null) return [];
   const birthday = getEighteenthBirthday(records.scout.birthDate);
-  if (isAwaitingEagleBoard(records))
-    return [{ type: 'eagleBoard', date: addMonths(birthday, BOARD_EXTENSION_MONTH_COUNT) }];
-
   const lastDay = addDays(birthday, -1);
-  const rankDeadlines = MILESTONE_RANKS.filter(({ code }) => !findRankAward(progress, code)).map(
-    (rank): Deadline => ({
-      type: 'rank',
-      rank,
-      date: addMonths(lastDay, -countMonthsToEagle(rank)),
-    }),
-  );
-  const { awardByBadgeId } = getBadgeProgress(records);
-  const badgeDeadlines = TIMED_BADGES.filter(({ badge }) => !awardByBadgeId.has(badge.id)).map(
-    ({ badge, dayCount }): Deadline => ({
-      type: 'badgeStart',
-      badge,
-      date: addDays(lastDay, -dayCount),
-    }),
-  );
-  return [...rankDeadlines, ...badgeDeadlines].sort((first, second) =>
-    compareStrings(first.date, second.date),
-  );
+  const deadlines = [
+    ...listRankDeadlines(records, birthday, lastDay),
+    ...listBadgeDeadlines(records, lastDay),
+  ];
+  return deadlines.sort((first, second) => compareStrings(first.date, second.date));
 });

@@ -44,8 +44,12 @@ export function listReviewCandidates(roster: Roster): ReviewCandidate[] {
     .sort((first, second) => compareStrings(first.readyOn, second.readyOn));
 }
 
-export function listScoutsReadyForBoard(roster: Roster, today: CalendarDate): Roster {
-  return listReviewCandidates(roster)
-    .filter(({ openReview, readyOn }) => openReview !== 'conference' && readyOn <= today)
-    .map(({ records }) => records);
+export function groupReviewCandidates(roster: Roster, today: CalendarDate) {
+  const candidates = listReviewCandidates(roster);
+  const readyCandidates = candidates.filter(({ readyOn }) => readyOn <= today);
+  return {
+    boardCandidates: readyCandidates.filter(({ openReview }) => openReview !== 'conference'),
+    conferenceCandidates: readyCandidates.filter(({ openReview }) => openReview === 'conference'),
+    laterCandidates: candidates.filter(({ readyOn }) => readyOn > today),
+  };
 }

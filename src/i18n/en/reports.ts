@@ -35,7 +35,7 @@ export const reports = {
   committee: {
     title: 'Committee report',
     description: 'Everything earned between two dates',
-    outlook: 'Looking ahead from {{date}}',
+    currentStatus: 'Looking ahead from {{date}}',
     subject: 'Committee report, {{range}}',
     presetsLabel: 'Date range',
     presets: { thisMonth: 'This month', lastMonth: 'Last month', thisYear: 'This year' },

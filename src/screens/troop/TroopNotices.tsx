@@ -5,7 +5,7 @@ import { MenuRow } from '@/components/MenuRow';
 import { Panel } from '@/components/Panel';
 import { useToday } from '@/context/contexts';
 import { listAtRiskDeadlines } from '@/domain/planning/deadlineRisk';
-import { listScoutsReadyForBoard } from '@/domain/planning/reviewCandidates';
+import { groupReviewCandidates } from '@/domain/planning/reviewCandidates';
 import type { Roster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { formatFirstNames } from '@/i18n/rosterFormatters';
@@ -15,15 +15,17 @@ export function TroopNotices({ roster }: { roster: Roster }) {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
   const today = useToday();
-  const readyScouts = listScoutsReadyForBoard(roster, today);
+  const readyScouts = groupReviewCandidates(roster, today).boardCandidates.map(
+    ({ records }) => records,
+  );
   const atRiskDeadlines = listAtRiskDeadlines(roster, today);
   if (readyScouts.length === 0 && atRiskDeadlines.length === 0) return null;
 
-  const upcoming = atRiskDeadlines.find(({ deadline }) => deadline.date >= today);
-  const atRiskDetail = upcoming
+  const nextDeadline = atRiskDeadlines.find(({ deadline }) => deadline.date >= today);
+  const atRiskDetail = nextDeadline
     ? t('planning.notices.atRiskDetail', {
-        name: upcoming.records.scout.firstName,
-        deadline: formatDeadline(upcoming.deadline),
+        name: nextDeadline.records.scout.firstName,
+        deadline: formatDeadline(nextDeadline.deadline),
       })
     : formatFirstNames(atRiskDeadlines.map(({ records }) => records));
 
