@@ -27,7 +27,7 @@ export function createTestServices(connection: SqlConnection) {
     files: {
       shareFile: createAsyncMock<OutgoingFile>(),
       pickFile: jest.fn<Promise<PickedFile | null>, []>().mockResolvedValue(null),
-      deleteOutgoingFiles: jest.fn(),
+      deleteCachedFiles: jest.fn(),
     },
     mail: {
       hasAccount: jest.fn(() => Promise.resolve(true)),

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import type { DatePickerProps } from '@/services/DeviceDatePicker';
+import { useInitialDateSelection, type DatePickerProps } from '@/services/DeviceDatePicker';
 import { ColorSchemeContext, SIZES, SPACING, usePalette } from '@/theme';
 
 /** A date input reports partial years, such as 0020, while the user types. */
@@ -8,6 +8,7 @@ const COMPLETE_DATE_PATTERN = /^[12]\d{3}-/;
 export function BrowserDatePicker({ label, value, maximumDate, onChange }: DatePickerProps) {
   const palette = usePalette();
   const colorScheme = useContext(ColorSchemeContext);
+  useInitialDateSelection({ value, onChange });
   return (
     <input
       type="date"

@@ -25,5 +25,5 @@ export const browserFiles: FileService = {
     }),
 
   // A download leaves no cached copy.
-  deleteOutgoingFiles: () => undefined,
+  deleteCachedFiles: () => undefined,
 };

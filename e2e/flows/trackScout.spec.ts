@@ -59,3 +59,15 @@ test('the back button closes a sheet without leaving the screen', async ({ app, 
   await expect(app.getCheckbox(/^Scout 1a,/)).not.toBeChecked();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('the form scrolls to an error below the viewport', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open();
+  await app.pressButton('Add scout');
+  await page.getByRole('radio', { name: 'Star' }).click();
+  await app.fillField('First name', 'Maya');
+
+  await app.pressButton('Save');
+
+  await expect(page.getByRole('alert')).toBeInViewport();
+});

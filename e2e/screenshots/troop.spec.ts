@@ -32,7 +32,7 @@ test('group advancement', async ({ app }) => {
   await app.pressButton(/^Second Class/);
   await app.getCheckbox(/^Second Class 2f/).click();
   await app.pressButton('Next: choose scouts');
-  await app.pressButton(/^Correct/);
+  await app.pressButton(/^Review/);
   await captureScreen(app, 'group-hidden');
 });
 

@@ -18,9 +18,19 @@ export function AppText({
   return (
     <Text
       {...textProps}
-      style={[styles.text, textStyles[variant], { color: foreground, textAlign: align }, style]}
+      style={[
+        styles.text,
+        textStyles[variant],
+        textProps.maxFontSizeMultiplier !== undefined && styles.cappedText,
+        { color: foreground, textAlign: align },
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1, fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  // On Android, maxFontSizeMultiplier does not cap an explicit line height.
+  cappedText: { lineHeight: undefined },
+});

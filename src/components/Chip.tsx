@@ -33,7 +33,7 @@ export function Chip({
         pressed && layoutStyles.pressed,
       ]}
     >
-      <AppText variant="smallLabel" tone={tone} numberOfLines={1}>
+      <AppText variant="smallLabel" tone={tone}>
         {label}
       </AppText>
       {Icon && <Icon size={15} color={foreground} />}
@@ -74,6 +74,7 @@ const useStyles = createStyleHook((palette) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.tiny,
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.surface,

@@ -43,8 +43,6 @@ export function DateField({
 
   function togglePicker() {
     Keyboard.dismiss();
-    // An inline picker reports no change when the user accepts its initial date.
-    if (isOpen && value === null) onChange(pickerDate);
     setIsOpen(!isOpen);
   }
 

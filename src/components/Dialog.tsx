@@ -29,7 +29,7 @@ export function Dialog({ content, onClose }: DialogProps) {
   return (
     <View
       role="alertdialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={cancelDialog}
       style={[StyleSheet.absoluteFill, styles.scrim]}

@@ -1,7 +1,8 @@
-import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useContext, useEffect, useRef, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { createStyleHook, SIZES, SPACING } from '@/theme';
 import { AppText } from './AppText';
+import { ScrollToViewContext } from './ScrollBody';
 
 export interface FieldProps {
   label: string;
@@ -13,12 +14,21 @@ export interface FieldProps {
 /** The label, hint and error around a form control. */
 export function Field({ label, hint, errorMessage, children }: PropsWithChildren<FieldProps>) {
   const styles = useFieldStyles();
+  const fieldRef = useRef<View>(null);
+  const scrollToView = useContext(ScrollToViewContext);
+
+  useEffect(() => {
+    if (!errorMessage) return;
+    AccessibilityInfo.announceForAccessibility(`${label}: ${errorMessage}`);
+    scrollToView?.(fieldRef.current);
+  }, [errorMessage, label, scrollToView]);
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <AppText variant="smallLabel">{label}</AppText>
       {children}
       {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="caption" tone="danger">
+        <AppText role="alert" variant="caption" tone="danger">
           {errorMessage}
         </AppText>
       ) : null}

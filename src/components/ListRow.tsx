@@ -37,9 +37,9 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const palette = usePalette();
-  const isStacked = useIsCompactLayout();
+  const isCompact = useIsCompactLayout();
   const valueText = value ? (
-    <AppText variant="caption" tone="secondary" style={!isStacked && styles.value}>
+    <AppText variant="caption" tone="secondary" style={!isCompact && styles.value}>
       {value}
     </AppText>
   ) : null;
@@ -57,9 +57,9 @@ export function ListRow({
             {detail}
           </AppText>
         ) : null}
-        {isStacked && valueText}
+        {isCompact && valueText}
       </View>
-      {!isStacked && valueText}
+      {!isCompact && valueText}
       {hasChevron ? <ChevronRight size={16} color={palette.secondaryText} /> : trailing}
     </>
   );

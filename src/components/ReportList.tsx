@@ -70,6 +70,7 @@ function ReportListRow({
   const { label, detail, value, scoutId } = row;
   return (
     <ListRow
+      accessible
       title={label}
       titleVariant={(scoutId ?? row.badgeId ?? row.rankCode) ? 'label' : 'body'}
       detail={detail}

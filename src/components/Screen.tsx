@@ -3,6 +3,7 @@ import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Stack } from './Stack';
 import { Toast } from './Toast';
@@ -10,9 +11,11 @@ import { Toast } from './Toast';
 interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Identifies a step that replaces another without a transition, which needs a double-tap guard. */
+  stepKey?: string | number;
 }
 
-export function Screen({ footer, children, ...headerProps }: ScreenProps) {
+export function Screen({ footer, stepKey, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(TabBarLayoutContext) !== undefined;
@@ -38,6 +41,7 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps) {
           </View>
         ) : null}
       </KeyboardAvoidingView>
+      {stepKey !== undefined && <DoubleTapGuard key={stepKey} />}
     </View>
   );
 }

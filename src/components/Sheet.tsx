@@ -11,9 +11,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedbackStore } from '@/context/contexts';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
 import { AppText } from './AppText';
+import { useIsDoubleTapPossible } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Stack } from './Stack';
 
@@ -39,11 +41,15 @@ export function Sheet({ title, overline, onClose, children }: PropsWithChildren<
   const modalRef = useRef<BottomSheetModal>(null);
 
   useBackButton(onClose);
+  useAnnouncement(title);
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return feedbackStore.getState().registerSheet();
-  }, [feedbackStore]);
+    const modal = modalRef.current;
+    modal?.present();
+    // Without this, a sheet that unmounts before its opening animation stays on screen.
+    return () => modal?.dismiss();
+  }, []);
+  useEffect(() => feedbackStore.getState().registerSheet(), [feedbackStore]);
 
   function handleDismiss() {
     // After an unmount, onDismiss fires when the animation ends; another sheet may be open by then.
@@ -68,6 +74,7 @@ export function Sheet({ title, overline, onClose, children }: PropsWithChildren<
       <BottomSheetScrollView>
         <Stack
           role="dialog"
+          collapsable={false}
           aria-label={title}
           onAccessibilityEscape={onClose}
           gap="screen"
@@ -95,6 +102,7 @@ export function Sheet({ title, overline, onClose, children }: PropsWithChildren<
 
 function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
   const styles = useStyles();
+  const isDoubleTapPossible = useIsDoubleTapPossible();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
@@ -102,6 +110,8 @@ function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
+      // Index 0 is the open position.
+      pressBehavior={isDoubleTapPossible ? 0 : 'close'}
       style={[style, styles.backdrop]}
     />
   );

@@ -20,6 +20,7 @@ export function StepScreen({
     <Screen
       {...screenProps}
       title={title}
+      stepKey={stepNumber}
       actions={
         <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('common.step', { stepNumber, stepCount })}

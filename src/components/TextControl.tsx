@@ -1,7 +1,8 @@
-import { useContext, useState, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { ColorSchemeContext, usePalette } from '@/theme';
 import { useFieldStyles } from './Field';
+import { ScrollToViewContext } from './ScrollBody';
 
 export interface TextControlProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
   label: string;
@@ -24,9 +25,12 @@ export function TextControl({
   const fieldStyles = useFieldStyles();
   const palette = usePalette();
   const colorScheme = useContext(ColorSchemeContext);
+  const scrollToView = useContext(ScrollToViewContext);
+  const controlRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
+      ref={controlRef}
       style={[
         fieldStyles.control,
         isFocused && fieldStyles.focusedControl,
@@ -40,7 +44,10 @@ export function TextControl({
         placeholderTextColor={palette.secondaryText}
         cursorColor={palette.accent}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          scrollToView?.(controlRef.current);
+        }}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();

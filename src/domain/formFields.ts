@@ -7,6 +7,7 @@ export const FIELD_ERROR_CODES = [
   'tooLong',
   'futureDate',
   'beforeBirthDate',
+  'afterCompletionDate',
   'duplicateMemberId',
   'selectionRequired',
   'endBeforeStart',
@@ -22,12 +23,15 @@ export function createRequiredTextSchema(maxLength: number) {
 }
 
 /** Blank text becomes null. */
-export function createOptionalTextSchema(maxLength: number) {
+export function createOptionalTextSchema(
+  maxLength: number,
+  normalizeValue = (text: string) => text,
+) {
   return z
     .string()
     .trim()
     .max(maxLength, 'tooLong')
-    .transform((text) => text || null);
+    .transform((text) => normalizeValue(text) || null);
 }
 
 export function createEntryDateSchema(today: CalendarDate, birthDate: CalendarDate | null) {

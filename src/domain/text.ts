@@ -21,7 +21,7 @@ export function normalizeText(text: string): string {
 
 /** Returns a predicate that accepts normalized text containing every word of `query`. */
 export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
-  const words = normalizeText(query).split(' ');
+  const words = normalizeText(query).split(/[ ,.-]/);
   return (normalizedText) => words.every((word) => normalizedText.includes(word));
 }
 

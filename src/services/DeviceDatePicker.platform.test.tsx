@@ -64,3 +64,9 @@ test('a second render opens no second dialog', () => {
 
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
+
+test('opening selects the date shown on iOS only', () => {
+  render(<DeviceDatePicker {...pickerProps} />);
+
+  expect(pickerProps.onChange.mock.calls).toEqual(Platform.OS === 'ios' ? [['2026-03-01']] : []);
+});

@@ -14,7 +14,19 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
+/** An inline picker emits only changes, so an empty field would otherwise not take the date shown. */
+export function useInitialDateSelection({
+  value,
+  onChange,
+}: Pick<DatePickerProps, 'value' | 'onChange'>): void {
+  const selectInitialDate = useEffectEvent(() => onChange(value));
+  useEffect(() => {
+    selectInitialDate();
+  }, []);
+}
+
 function IosDatePicker({ label, value, maximumDate, onChange }: DatePickerProps) {
+  useInitialDateSelection({ value, onChange });
   return (
     <DateTimePicker
       accessibilityLabel={label}
@@ -40,6 +52,7 @@ function AndroidDatePicker({ value, maximumDate, onChange, onClose }: DatePicker
         onClose();
       },
       onDismiss: onClose,
+      onError: onClose,
     });
   });
   useEffect(() => openDialog(), []);

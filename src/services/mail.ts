@@ -10,6 +10,7 @@ export interface MailDraft {
 }
 
 export interface MailService {
+  /** Android reports only whether a mail app is installed. */
   hasAccount: () => Promise<boolean>;
   composeDraft: (draft: MailDraft) => Promise<void>;
   /** Offers `draft` through the system share sheet, which needs no mail account. */

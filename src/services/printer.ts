@@ -8,10 +8,13 @@ export interface Printer {
 /** iOS rejects with this code when the user closes the dialog without printing. */
 const CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
 
+/** In points. Android takes its margins from the HTML's @page rule. */
+const IOS_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
+
 export const devicePrinter: Printer = {
   async printHtml(html) {
     try {
-      await printAsync({ html });
+      await printAsync({ html, margins: IOS_MARGINS });
     } catch (error) {
       const isCancellation =
         error instanceof Error && 'code' in error && error.code === CANCELLATION_CODE;

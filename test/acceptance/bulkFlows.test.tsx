@@ -116,7 +116,7 @@ describe('group advancement', () => {
   test('a hidden completion can be reset', async () => {
     await renderApp({ scouts: [buildScout({ requirements: { 'star.2': '2026-01-01' } })] });
     await chooseRequirements('Star', '2');
-    await pressButton('Correct 1 hidden sign-off');
+    await pressButton('Review 1 hidden sign-off');
     await pressButton(/^Maya, Star 2/);
     await pressButton('Reset to incomplete');
     await pressButton('Back');

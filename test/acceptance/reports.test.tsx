@@ -46,7 +46,7 @@ describe('charts', () => {
   test('filters combine', async () => {
     await pressButton('Age unknown, 2 scouts');
     await pressButton('Add filter');
-    await pressButton('Star · 1');
+    await pressButton('Star · 1 scout');
 
     expect(getButton(/^Ada,/)).toBeOnTheScreen();
     expect(queryButton(/^(Maya|Luis),/)).toBeNull();

@@ -181,6 +181,15 @@ describe('scout list', () => {
     expect(getButton('Archived scouts, 1 scout')).toBeOnTheScreen();
   });
 
+  test('archiving saves the edits in the form', async () => {
+    await editBen();
+    await fillField('Patrol', 'Alumni');
+    await pressButton(/^Archive scout/);
+    await pressButton(/^Archived scouts/);
+
+    expect(getButton(/^Ben Adler, Rank: none · Alumni/)).toBeOnTheScreen();
+  });
+
   test('a restored scout returns to the list', async () => {
     await editBen();
     await pressButton(/^Archive scout/);

@@ -8,6 +8,8 @@ import type { ScoutRecords } from '../records/troop';
 import type { Roster } from '../scouts/roster';
 import { compareStrings } from '../text';
 
+const PROGRAM_AGES = [11, 12, 13, 14, 15, 16, 17];
+
 export const GROUP_DIMENSIONS = ['rank', 'age', 'badge'] as const;
 export type GroupDimension = (typeof GROUP_DIMENSIONS)[number];
 
@@ -75,11 +77,19 @@ function groupByRank(roster: Roster): ScoutGroup[] {
   }));
 }
 
-/** One group per age that occurs, ascending, with unknown age last. */
+/** Ascending, with unknown age last. A program age between two ages that occur has an empty group. */
 function groupByAge(roster: Roster, today: CalendarDate): ScoutGroup[] {
-  return [...groupBy(roster, ({ scout }) => getAge(scout.birthDate, today))]
-    .sort(([firstAge], [secondAge]) => (firstAge ?? Infinity) - (secondAge ?? Infinity))
-    .map(([value, scouts]) => ({ filter: { dimension: 'age', value }, scouts }));
+  const scoutsByAge = groupBy(roster, ({ scout }) => getAge(scout.birthDate, today));
+  const knownAges = [...scoutsByAge.keys()].filter((age) => age !== null);
+  const intermediateAges = PROGRAM_AGES.filter(
+    (age) => age > Math.min(...knownAges) && age < Math.max(...knownAges),
+  );
+  return [...new Set([...scoutsByAge.keys(), ...intermediateAges])]
+    .sort((firstAge, secondAge) => (firstAge ?? Infinity) - (secondAge ?? Infinity))
+    .map((value) => ({
+      filter: { dimension: 'age', value },
+      scouts: scoutsByAge.get(value) ?? [],
+    }));
 }
 
 /** One group per earned badge, descending by holder count. */

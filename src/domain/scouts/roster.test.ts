@@ -23,7 +23,7 @@ test('the active roster omits deleted and archived scouts', () => {
   expect(getActiveRoster(troop)).toEqual([]);
 });
 
-test.each(['soren', "o'rourke", 'ROURKE sør', '  '])(
+test.each(['soren', "o'rourke", 'ROURKE, sør', '  '])(
   'the query "%s" finds Søren O’Rourke',
   (query) => {
     expect(

@@ -1,8 +1,9 @@
 import { memoizeByReference } from '../memoize';
 import type { ScoutRecords, Troop } from '../records/troop';
 import type { Scout } from '../records/types';
-import { compareStrings, createSearchMatcher, normalizeText } from '../text';
+import { compareStrings, createSearchMatcher } from '../text';
 import { compareScouts, getNormalizedName, type ScoutName } from './names';
+import { getPatrolKey } from './profileFields';
 
 /** Scouts in name order. */
 export type Roster = readonly ScoutRecords[];
@@ -23,13 +24,13 @@ export const getArchivedRoster = memoizeByReference((troop: Troop): Roster =>
   getFullRoster(troop).filter(({ scout }) => scout.archivedOn !== null),
 );
 
-const getPatrolKey = memoizeByReference((scout: Scout) => normalizeText(scout.patrol ?? ''));
+const getScoutPatrolKey = memoizeByReference((scout: Scout) => getPatrolKey(scout.patrol ?? ''));
 
 /** Distinct patrol names, sorted. Spellings that differ only in case or accents are one patrol. */
 export const listPatrols = memoizeByReference((roster: Roster): readonly string[] => {
   const patrolByKey = new Map<string, string>();
   for (const { scout } of roster) {
-    const key = getPatrolKey(scout);
+    const key = getScoutPatrolKey(scout);
     if (scout.patrol && !patrolByKey.has(key)) patrolByKey.set(key, scout.patrol);
   }
   return [...patrolByKey]
@@ -40,8 +41,8 @@ export const listPatrols = memoizeByReference((roster: Roster): readonly string[
 /** A null `patrol` selects every scout. */
 export function filterByPatrol(roster: Roster, patrol: string | null): Roster {
   if (patrol === null) return roster;
-  const patrolKey = normalizeText(patrol);
-  return roster.filter(({ scout }) => getPatrolKey(scout) === patrolKey);
+  const patrolKey = getPatrolKey(patrol);
+  return roster.filter(({ scout }) => getScoutPatrolKey(scout) === patrolKey);
 }
 
 export function searchRoster(roster: Roster, query: string): Roster {

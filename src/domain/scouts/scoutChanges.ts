@@ -1,9 +1,9 @@
 import { planRankBackfill } from '../advancement/rankBackfill';
-import type { CalendarDate } from '../dates';
 import { deriveScoutId } from '../records/ids';
 import { createScoutRecords, getScoutRecords, type Troop } from '../records/troop';
 import type { Scout, WriteContext, WritePlan } from '../records/types';
 import { listRowsToSave, reviseRecord } from '../records/versions';
+import type { ProfileFieldName } from './profileFields';
 import type { ScoutFormValues } from './scoutForm';
 
 const EMPTY_PERSONAL_FIELDS = {
@@ -30,7 +30,7 @@ export function createScout(
   };
 }
 
-function getProfileFields(values: ScoutFormValues) {
+export function getProfileFields(values: ScoutFormValues) {
   const { firstName, lastName, birthDate, joinDate, patrol, memberId, notes } = values;
   return { firstName, lastName, birthDate, joinDate, patrol, memberId, notes };
 }
@@ -61,12 +61,11 @@ export function planScoutCreation(
 export function planScoutUpdate(
   troop: Troop,
   scoutId: string,
-  values: ScoutFormValues,
+  fields: Partial<Pick<Scout, ProfileFieldName>>,
   now: string,
 ): WritePlan {
   const { scout } = getScoutRecords(troop, scoutId);
-  const fields = { ...scout, ...getProfileFields(values) };
-  return { changes: { scouts: listRowsToSave(scoutId, scout, fields, now) } };
+  return { changes: { scouts: listRowsToSave(scoutId, scout, { ...scout, ...fields }, now) } };
 }
 
 /** A scout's tombstone keeps no personal field except `firstName`. */
@@ -78,15 +77,4 @@ export function createScoutTombstone(scout: Scout, now: string): Scout {
 export function planScoutDeletion(troop: Troop, scoutId: string, now: string): WritePlan {
   const { scout } = getScoutRecords(troop, scoutId);
   return { changes: { scouts: [createScoutTombstone(scout, now)] } };
-}
-
-/** A null `archivedOn` restores the scout to the active roster. */
-export function planScoutArchival(
-  troop: Troop,
-  scoutId: string,
-  archivedOn: CalendarDate | null,
-  now: string,
-): WritePlan {
-  const { scout } = getScoutRecords(troop, scoutId);
-  return { changes: { scouts: [reviseRecord(scout, { archivedOn }, now)] } };
 }

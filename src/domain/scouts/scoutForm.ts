@@ -7,19 +7,34 @@ import {
   type FieldErrorCode,
 } from '../formFields';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records/schemas';
+import type { ScoutRecords } from '../records/troop';
 import type { Scout } from '../records/types';
+import { excludeDeleted } from '../records/versions';
+import { normalizeMemberId, removePatrolSuffix } from './profileFields';
 import type { Roster } from './roster';
 
+function isMovedPastCompletion(birthDate: CalendarDate, records: ScoutRecords): boolean {
+  const dates = [
+    ...excludeDeleted(records.requirementCompletions).map((row) => row.completedOn),
+    ...excludeDeleted(records.badgesEarned).map((row) => row.earnedOn),
+  ];
+  return birthDate !== records.scout.birthDate && dates.some((date) => date < birthDate);
+}
+
 /** `otherScouts` excludes the scout being edited. Each issue's message is a `FieldErrorCode`. */
-export function createScoutFormSchema(today: CalendarDate, otherScouts: Roster) {
+export function createScoutFormSchema(
+  today: CalendarDate,
+  otherScouts: Roster,
+  editedRecords?: ScoutRecords,
+) {
   return z
     .object({
       firstName: createRequiredTextSchema(MAX_NAME_LENGTH),
       lastName: createOptionalTextSchema(MAX_NAME_LENGTH),
       birthDate: z.iso.date().nullable(),
       joinDate: z.iso.date().nullable(),
-      patrol: createOptionalTextSchema(MAX_NAME_LENGTH),
-      memberId: createOptionalTextSchema(MAX_NAME_LENGTH),
+      patrol: createOptionalTextSchema(MAX_NAME_LENGTH, removePatrolSuffix),
+      memberId: createOptionalTextSchema(MAX_NAME_LENGTH, normalizeMemberId),
       notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
       earnedRankCode: rankCodeSchema.nullable(),
       earnedRankDate: z.iso.date().nullable(),
@@ -30,6 +45,9 @@ export function createScoutFormSchema(today: CalendarDate, otherScouts: Roster) 
       };
       const { birthDate, joinDate, memberId, earnedRankCode, earnedRankDate } = values;
       if (birthDate) reportError('birthDate', validateEntryDate(birthDate, today, null));
+      if (birthDate && editedRecords && isMovedPastCompletion(birthDate, editedRecords)) {
+        reportError('birthDate', 'afterCompletionDate');
+      }
       if (joinDate) reportError('joinDate', validateEntryDate(joinDate, today, birthDate));
       if (earnedRankCode) {
         reportError(

@@ -60,6 +60,7 @@ export const common = {
     invalidNightCount: 'Enter a whole number of nights, from 0 to 60',
     invalidServiceHours: 'Enter 0 or more hours, such as 2 or 2.5',
     excessiveServiceHours: 'That is more hours than one scout could give at this activity',
+    afterCompletionDate: 'The birth date can’t be after one of this scout’s sign-offs',
     duplicateMemberId: 'Another scout already has this member ID',
   },
   scoutFilter: {

@@ -37,7 +37,6 @@ export const scouts = {
     notes: 'Notes',
     earnedRank: 'Rank already earned',
     earnedRankHint: 'Completes every requirement through that rank.',
-    hasErrors: 'Check the fields marked above',
     duplicateTitle: 'There is already a scout named {{name}}',
     duplicateMessage: 'You can still save if this is someone else.',
   },

@@ -43,13 +43,13 @@ export function BadgeStartFormScreen({
   const { name } = getBadge(badgeId);
   const saveStart = handleSubmit((values) =>
     commitAndClose(
-      (latest, { now }) => planBadgeStart(latest, badgeId, values, now),
+      (latestRecords, { now }) => planBadgeStart(latestRecords, badgeId, values, now),
       t('saved', { name }),
     ),
   );
   const deleteStart = () =>
     commitAndClose(
-      (latest, { now }) => planBadgeStartDeletion(latest, badgeId, now),
+      (latestRecords, { now }) => planBadgeStartDeletion(latestRecords, badgeId, now),
       t('deleted', { name }),
     );
 

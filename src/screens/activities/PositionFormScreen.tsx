@@ -40,13 +40,13 @@ export function PositionFormScreen({
   const name = t('activities.position.label');
   const saveTerm = handleSubmit((values) =>
     commitAndClose(
-      (latest, context) => planPositionSave(latest, termId, values, context),
+      (latestRecords, context) => planPositionSave(latestRecords, termId, values, context),
       t('common.saved', { name }),
     ),
   );
   const deleteTerm = (id: string) =>
     commitAndClose(
-      (latest, { now }) => planPositionDeletion(latest, id, now),
+      (latestRecords, { now }) => planPositionDeletion(latestRecords, id, now),
       t('common.deleted', { name }),
     );
 

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
-import { planScoutArchival } from '@/domain/scouts/scoutChanges';
+import { planScoutUpdate } from '@/domain/scouts/scoutChanges';
 import { useCommit } from '@/hooks/useCommit';
 import { formatDate } from '@/i18n/formatters';
 
@@ -15,7 +15,7 @@ export function ArchiveNotice({ scout }: { scout: Scout }) {
 
   const restoreScout = () =>
     commitPlan(
-      (troop, { now }) => planScoutArchival(troop, scout.id, null, now),
+      (troop, { now }) => planScoutUpdate(troop, scout.id, { archivedOn: null }, now),
       () => t('scouts.archive.restored', { name: getFullName(scout) }),
     );
 

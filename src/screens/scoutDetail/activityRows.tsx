@@ -87,7 +87,7 @@ function renderHistoryRows(records: ScoutRecords, activities: readonly Activity[
     .map(({ row }) => row);
 }
 
-const addPanelRules = (row: ReactElement) => (
+const addPanelBorders = (row: ReactElement) => (
   <PanelRow key={`activity.${row.key ?? ''}`}>{row}</PanelRow>
 );
 
@@ -117,8 +117,8 @@ export function renderActivityRows(
   return [
     <StatGrid key="totals" stats={stats} />,
     <ListSectionHeader key="positions" title={t('activities.position.sectionTitle')} />,
-    ...renderPositionRows(records, navigation).map(addPanelRules),
+    ...renderPositionRows(records, navigation).map(addPanelBorders),
     <ListSectionHeader key="history" title={t('activities.history')} />,
-    ...[addActivityRow, ...renderHistoryRows(records, activities)].map(addPanelRules),
+    ...[addActivityRow, ...renderHistoryRows(records, activities)].map(addPanelBorders),
   ];
 }

@@ -3,13 +3,12 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
 import { SaveButton } from '@/components/SaveButton';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { useToday } from '@/context/contexts';
 import { getFullRoster } from '@/domain/scouts/roster';
-import { planScoutCreation, planScoutUpdate } from '@/domain/scouts/scoutChanges';
+import { getProfileFields, planScoutCreation, planScoutUpdate } from '@/domain/scouts/scoutChanges';
 import {
   createScoutFormSchema,
   getScoutFormDefaults,
@@ -26,20 +25,25 @@ export function ScoutFormScreen({ route }: StaticScreenProps<{ scoutId: string }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scoutId = route.params?.scoutId;
-  const scout = useScoutRecords(scoutId)?.scout;
+  const editedRecords = useScoutRecords(scoutId);
+  const scout = editedRecords?.scout;
   const roster = getFullRoster(useTroop());
   // Captured at opening, so that a saved scout is not reported as its own duplicate.
   const [otherScouts] = useState(() => roster.filter((records) => records.scout.id !== scoutId));
   const { control, handleSubmit, formState } = useForm({
     defaultValues: getScoutFormDefaults(scout),
-    resolver: zodResolver(createScoutFormSchema(useToday(), otherScouts)),
+    resolver: zodResolver(createScoutFormSchema(useToday(), otherScouts, editedRecords)),
   });
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const { disableGuard, closeScreen } = useDiscardGuard(formState.isDirty);
 
   async function saveScout(values: ScoutFormValues) {
     if (scoutId) {
-      if (await commitPlan((troop, { now }) => planScoutUpdate(troop, scoutId, values, now)))
+      if (
+        await commitPlan((troop, { now }) =>
+          planScoutUpdate(troop, scoutId, getProfileFields(values), now),
+        )
+      )
         closeScreen();
       return;
     }
@@ -62,20 +66,13 @@ export function ScoutFormScreen({ route }: StaticScreenProps<{ scoutId: string }
   return (
     <Screen
       title={scoutId ? t('scouts.form.editTitle') : t('scouts.add')}
-      footer={
-        <>
-          {Object.keys(formState.errors).length > 0 && (
-            <AppText variant="caption" tone="danger" align="center">
-              {t('scouts.form.hasErrors')}
-            </AppText>
-          )}
-          <SaveButton isBusy={isSaving} onPress={handleSubmit(saveScout)} />
-        </>
-      }
+      footer={<SaveButton isBusy={isSaving} onPress={handleSubmit(saveScout)} />}
     >
       <ScrollBody>
         <ScoutFormFields control={control} otherScouts={otherScouts} isNewScout={!scoutId} />
-        {scout && <ScoutRemovalActions scout={scout} onRemoved={disableGuard} />}
+        {scout && (
+          <ScoutRemovalActions scout={scout} handleSubmit={handleSubmit} onRemoved={disableGuard} />
+        )}
       </ScrollBody>
     </Screen>
   );

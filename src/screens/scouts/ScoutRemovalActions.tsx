@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
+import type { UseFormHandleSubmit } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/MenuRow';
 import { Panel } from '@/components/Panel';
 import { useToday } from '@/context/contexts';
 import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
-import { planScoutArchival } from '@/domain/scouts/scoutChanges';
+import { getProfileFields, planScoutUpdate } from '@/domain/scouts/scoutChanges';
+import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
 import { useCommit } from '@/hooks/useCommit';
 import { useDeleteScout } from './useDeleteScout';
 
 interface ScoutRemovalActionsProps {
   scout: Scout;
+  /** Archiving also saves the form. */
+  handleSubmit: UseFormHandleSubmit<ScoutFormInput, ScoutFormValues>;
   /** Called after the scout is archived or deleted, before navigation to the scout list. */
   onRemoved: () => void;
 }
 
-export function ScoutRemovalActions({ scout, onRemoved }: ScoutRemovalActionsProps) {
+export function ScoutRemovalActions({ scout, handleSubmit, onRemoved }: ScoutRemovalActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -33,9 +37,10 @@ export function ScoutRemovalActions({ scout, onRemoved }: ScoutRemovalActionsPro
     );
   }
 
-  async function handleArchive() {
+  async function archiveScout(values: ScoutFormValues) {
     const plan = await commitPlan(
-      (troop, { now }) => planScoutArchival(troop, scout.id, today, now),
+      (troop, { now }) =>
+        planScoutUpdate(troop, scout.id, { ...getProfileFields(values), archivedOn: today }, now),
       () => t('scouts.archive.done', { name: getFullName(scout) }),
     );
     if (plan) showScoutList();
@@ -53,7 +58,7 @@ export function ScoutRemovalActions({ scout, onRemoved }: ScoutRemovalActionsPro
           title={t('scouts.archive.action')}
           detail={t('scouts.archive.hint')}
           trailing={null}
-          onPress={handleArchive}
+          onPress={handleSubmit(archiveScout)}
         />
       )}
       <MenuRow

@@ -20,7 +20,7 @@ export function DeleteAllDataRow() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    files.deleteOutgoingFiles();
+    files.deleteCachedFiles();
     await troopStore.getState().deleteAllData();
     playConfirmHaptic();
     showToast({ message: t('settings.deleteAll.done') });

@@ -11,7 +11,7 @@ import {
   type ScoutFilter,
 } from '@/domain/reports/scoutGroups';
 import type { Roster } from '@/domain/scouts/roster';
-import { formatNumber, joinDetails } from '@/i18n/formatters';
+import { joinDetails } from '@/i18n/formatters';
 import { formatFilter } from '@/reports/groupReport';
 
 interface FilterSheetProps {
@@ -42,7 +42,10 @@ export function FilterSheet({ scouts, onSelect, onClose }: FilterSheetProps) {
             {groups.map((group) => (
               <Chip
                 key={getFilterKey(group.filter)}
-                label={joinDetails(formatFilter(group.filter), formatNumber(group.scouts.length))}
+                label={joinDetails(
+                  formatFilter(group.filter),
+                  t('common.scoutCount', { count: group.scouts.length }),
+                )}
                 onPress={() => {
                   onSelect(group.filter);
                   onClose();

@@ -11,7 +11,8 @@ import {
 import type { Roster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { formatFilter } from '@/reports/groupReport';
-import type { ChartBar } from './chartBars';
+import { SIZES } from '@/theme';
+import { useChartWidth, type ChartBar } from './chartBars';
 import { HorizontalBarChart } from './HorizontalBarChart';
 import { VerticalBarChart } from './VerticalBarChart';
 
@@ -37,7 +38,8 @@ export function TroopChart({ roster, dimension }: { roster: Roster; dimension: G
       onPress: () => navigation.navigate('FilteredScoutList', { filter }),
     }),
   );
-  const Chart = dimension === 'age' ? VerticalBarChart : HorizontalBarChart;
+  const fitsVerticalBars = useChartWidth() / bars.length >= SIZES.touchTarget;
+  const Chart = dimension === 'age' && fitsVerticalBars ? VerticalBarChart : HorizontalBarChart;
 
   return (
     <Section

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
@@ -5,11 +6,14 @@ import { BrandedBody } from '@/components/BrandedBody';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { AddScoutButton } from '@/components/NoScouts';
+import { getArchivedRoster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useTroop } from '@/hooks/useTroop';
 
 export function TroopEmptyState() {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
+  const hasArchivedScouts = getArchivedRoster(useTroop()).length > 0;
   return (
     <BrandedBody>
       <EmptyState title={t('scouts.empty.title')} message={t('troop.emptyMessage')}>
@@ -24,6 +28,13 @@ export function TroopEmptyState() {
           label={t('sharing.enterCode')}
           onPress={() => navigation.navigate('ShareData', { initialTab: 'receive' })}
         />
+        {hasArchivedScouts && (
+          <Button
+            icon={Archive}
+            label={t('scouts.archive.title')}
+            onPress={() => navigation.navigate('ArchivedScouts')}
+          />
+        )}
       </EmptyState>
     </BrandedBody>
   );

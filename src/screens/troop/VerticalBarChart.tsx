@@ -1,7 +1,7 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Panel';
-import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, SPACING } from '@/theme';
+import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SPACING } from '@/theme';
 import { BarPlot } from './BarPlot';
 import { getMaxValue, useChartWidth, type ChartBar } from './chartBars';
 
@@ -9,14 +9,13 @@ const PLOT_HEIGHT = 132;
 /** The space above the tallest bar, for its value. */
 const PLOT_TOP = 38;
 
-/** Scrolls horizontally when the bands would be narrower than a touch target. */
 export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
   const styles = useStyles();
-  const bandWidth = Math.max(SIZES.touchTarget, useChartWidth() / bars.length);
+  const bandWidth = useChartWidth() / bars.length;
   const maxValue = getMaxValue(bars);
   return (
     <Panel>
-      <ScrollView horizontal alwaysBounceHorizontal={false} style={styles.chart}>
+      <View style={styles.chart}>
         <BarPlot
           bars={bars}
           maxLength={PLOT_HEIGHT}
@@ -59,13 +58,13 @@ export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
             </AppText>
           </Pressable>
         ))}
-      </ScrollView>
+      </View>
     </Panel>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
-  chart: { backgroundColor: palette.surface },
+  chart: { flexDirection: 'row', backgroundColor: palette.surface },
   pressedBand: { backgroundColor: palette.accentSurface },
   valueColumn: { height: PLOT_TOP + PLOT_HEIGHT, justifyContent: 'flex-end' },
   label: { paddingTop: SPACING.tiny, paddingBottom: SPACING.row },
