@@ -12,9 +12,9 @@ export function listProfileRemovals(troop: Troop, mergedTroop: Troop): Removal<S
   return getFullRoster(troop).flatMap<Removal<Scout>>(({ scout }) => {
     const mergedScout = mergedTroop.recordsByScoutId.get(scout.id)?.scout;
     if (!mergedScout || mergedScout.deleted) return [];
-    const clearedFields = listChangedFields(scout, mergedScout).filter(
-      (name) => name !== 'archivedOn' && mergedScout[name] === null,
-    );
+    const clearedFields = listChangedFields(scout, mergedScout)
+      .filter((name) => name !== 'archivedOn')
+      .filter((name) => mergedScout[name] === null);
     if (clearedFields.length === 0) return [];
 
     const storedValues = Object.fromEntries(clearedFields.map((name) => [name, scout[name]]));

@@ -26,7 +26,7 @@ export interface Removal<Row extends TroopRecord = TroopRecord> {
   /** Null when a whole scout or an activity is removed. */
   owner: Scout | null;
   /** Set when a scout loses only these fields; `tombstone` is then the version that lacks them. */
-  clearedFields?: ProfileFieldName[];
+  clearedFields?: Exclude<ProfileFieldName, 'archivedOn'>[];
 }
 
 /** Lists the records that `troop` shows and `mergedTroop` has deleted. */
