@@ -1,6 +1,4 @@
-import { getTableColumns, inArray, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { inArray, sql } from 'drizzle-orm';
 import { splitIntoChunks } from '@/domain/collections';
 import { countRecords } from '@/domain/records/troop';
 import {
@@ -11,6 +9,7 @@ import {
   type Settings,
   type VersionedRecord,
 } from '@/domain/records/types';
+import { selectAllRows, upsertRows } from './bulkQueries';
 import type { Database } from './database';
 import * as tables from './schema';
 
@@ -18,14 +17,14 @@ const BATCH_ROW_COUNT = 2000;
 
 export async function readRecords(database: Database): Promise<RecordSet> {
   return {
-    scouts: await database.select().from(tables.scouts),
-    activities: await database.select().from(tables.activities),
-    requirementCompletions: await database.select().from(tables.requirementCompletions),
-    badgesEarned: await database.select().from(tables.badgesEarned),
-    badgeStarts: await database.select().from(tables.badgeStarts),
-    presentations: await database.select().from(tables.presentations),
-    attendances: await database.select().from(tables.attendances),
-    positionTerms: await database.select().from(tables.positionTerms),
+    scouts: await selectAllRows(database, tables.scouts),
+    activities: await selectAllRows(database, tables.activities),
+    requirementCompletions: await selectAllRows(database, tables.requirementCompletions),
+    badgesEarned: await selectAllRows(database, tables.badgesEarned),
+    badgeStarts: await selectAllRows(database, tables.badgeStarts),
+    presentations: await selectAllRows(database, tables.presentations),
+    attendances: await selectAllRows(database, tables.attendances),
+    positionTerms: await selectAllRows(database, tables.positionTerms),
   };
 }
 
@@ -95,28 +94,4 @@ function listBatches(changes: Changes) {
       rows,
     })),
   );
-}
-
-/** Binds `rows` as one JSON parameter, so the cost of building the statement is constant. */
-async function upsertRows(
-  database: Database,
-  table: SQLiteTable,
-  rows: readonly VersionedRecord[],
-): Promise<void> {
-  const fieldNames = Object.keys(getTableColumns(table)) as (keyof VersionedRecord)[];
-  const rowsJson = JSON.stringify(rows.map((row) => fieldNames.map((name) => row[name])));
-  const fieldValues = sql.join(
-    fieldNames.map((_name, index) => sql.raw(`value ->> ${index}`)),
-    sql`, `,
-  );
-  const excludedValues = Object.fromEntries(
-    fieldNames
-      .filter((name) => name !== 'id')
-      .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
-  );
-  await database
-    .insert(table)
-    // SQLite requires a WHERE clause between SELECT and ON CONFLICT.
-    .select(sql`SELECT ${fieldValues} FROM json_each(${rowsJson}) WHERE true`)
-    .onConflictDoUpdate({ target: sql`id`, set: excludedValues });
 }
