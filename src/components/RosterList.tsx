@@ -19,7 +19,8 @@ export function RosterList({ roster, ...listProps }: RosterListProps) {
     <PanelList
       {...listProps}
       sections={[{ key: 'scouts', data: filter.matchingScouts }]}
-      getRowKey={({ scout }) => scout.id}
+      // Index keys let a search update the mounted rows, which costs less than mounting new ones.
+      getRowKey={(_records, index) => String(index)}
       header={roster.length > 0 && <RosterFilterControls filter={filter} />}
       emptyState={roster.length > 0 ? <NoMatchingScouts filter={filter} /> : <NoScouts />}
     />

@@ -35,6 +35,6 @@ export function StatGrid({ stats }: StatGridProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  cell: { gap: 0, padding: SPACING.row, paddingRight: 0 },
-  compactCell: { paddingLeft: 6 },
+  cell: { gap: 0, padding: SPACING.row, paddingRight: SPACING.tiny },
+  compactCell: { paddingLeft: SPACING.small },
 });

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/AppText';
 import { ScoutRow } from '@/components/ScoutRow';
@@ -24,18 +24,25 @@ export const SwipeableScoutRow = memo(function SwipeableScoutRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const [isSwiped, setIsSwiped] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [swipedScoutId, setSwipedScoutId] = useState<string | null>(null);
   const { scout } = records;
+  const isSwiped = swipedScoutId === scout.id;
 
-  function renderDeleteButton(swipeable: SwipeableMethods) {
+  // The list reuses a row for another scout when its contents change.
+  useEffect(() => {
+    if (swipedScoutId !== null && !isSwiped) swipeableRef.current?.close();
+  }, [swipedScoutId, isSwiped]);
+
+  function renderDeleteButton() {
+    // Swipeable needs only the width until a swipe starts.
+    if (!isSwiped) return <View style={styles.deleteButton} />;
     return (
       <Pressable
         role="button"
         aria-label={t('scouts.deletion.actionFor', { name: getFullName(scout) })}
-        aria-hidden={!isSwiped}
-        disabled={!isSwiped}
         onPress={() => {
-          swipeable.close();
+          swipeableRef.current?.close();
           onDelete(scout);
         }}
         style={({ pressed }) => [styles.deleteButton, pressed && layoutStyles.pressed]}
@@ -54,10 +61,11 @@ export const SwipeableScoutRow = memo(function SwipeableScoutRow({
 
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={(_progress, _translation, swipeable) => renderDeleteButton(swipeable)}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => setSwipedScoutId(scout.id)}
+      onSwipeableClose={() => setSwipedScoutId(null)}
     >
       <ScoutRow
         records={records}
