@@ -98,3 +98,15 @@ test('help and about', async ({ app }) => {
   await app.pressButton('About');
   await captureScreen(app, 'about');
 });
+
+test('path to Eagle after the deadline', async ({ app }) => {
+  await app.pressButton(/short of time for Eagle/);
+  await app.pressButton(/Time has run out/);
+  await captureScreen(app, 'eagle-deadline-missed');
+});
+
+test('path to Eagle of an Eagle Scout', async ({ app }) => {
+  await app.openScout('Noor Farouk');
+  await app.pressButton(/^Path to Eagle/);
+  await captureScreen(app, 'eagle-palms');
+});

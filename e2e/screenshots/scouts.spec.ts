@@ -90,3 +90,16 @@ test('scout badges', async ({ app }) => {
   await app.searchFor('citizen');
   await captureScreen(app, 'badge-picker');
 });
+
+test('backfilled rank', async ({ app }) => {
+  await app.open({ sample: '40' });
+  await app.openScout('Zoë Castellan');
+  await app.pressButton('Rank already earned');
+  await app.pressButton('Save');
+  await app.pressButton(/^Eagle, \d+ left/);
+  await app.pressButton(/^Life, Earned/);
+  await app.pressButton('Change or remove rank');
+  await captureScreen(app, 'sheet-rank-change');
+  await app.pressButton('Life was not earned');
+  await captureScreen(app, 'sheet-rank-removal-dialog');
+});
