@@ -55,7 +55,7 @@ describe('group advancement', () => {
     expect(getCheckbox(/^First Class 1b,.*Oct 20, 2026$/)).toBeChecked();
   });
 
-  test('three requirements for one patrol take ten taps', async () => {
+  test('several requirements are completed for one patrol in one pass', async () => {
     await renderApp({ scouts: ['Otter', 'Otter', 'Wolf'].map((patrol) => buildScout({ patrol })) });
 
     await chooseRequirements('Scout', '4a', '4b', '5');
