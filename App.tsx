@@ -2,7 +2,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { OverlayHost } from '@/components/OverlayHost';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { ServicesContext, useServices } from '@/context/contexts';
 import { StoreProviders } from '@/context/StoreProviders';
 import { ThemeProvider } from '@/context/ThemeProvider';

@@ -8,12 +8,31 @@ const LAYERS = [
   ['catalogue'],
   ['domain'],
   ['database', 'i18n', 'theme'],
+  ['formatting'],
   ['services', 'reports'],
   ['store'],
   ['context'],
+  ['navigation/routes.ts'],
   ['hooks'],
   ['components'],
   ['screens'],
+];
+
+const GENERIC_COMPONENT_DIRECTORIES = ['ui', 'layout', 'forms', 'overlays'];
+
+/** The other modules of src/ that a generic component may import. */
+const GENERIC_MODULES = [
+  'theme',
+  'i18n',
+  'context',
+  'hooks/ui',
+  'store/feedbackStore.ts',
+  'store/selectionStore.ts',
+  'domain/arrays.ts',
+  'domain/dates.ts',
+  'formatting/dates.ts',
+  'formatting/fieldErrors.ts',
+  'formatting/text.ts',
 ];
 
 const toPaths = (directories) => directories.map((directory) => `./src/${directory}`);
@@ -23,6 +42,16 @@ const importZones = [
     target: toPaths(layer),
     from: toPaths(LAYERS.slice(index + 1).flat()),
   })),
+  { target: toPaths(LAYERS.flat()), from: './src/navigation', except: ['./routes.ts'] },
+  {
+    target: toPaths(GENERIC_COMPONENT_DIRECTORIES.map((name) => `components/${name}`)),
+    from: './src',
+    except: [
+      ...GENERIC_COMPONENT_DIRECTORIES.map((name) => `components/${name}`),
+      ...GENERIC_MODULES,
+    ],
+    message: 'A generic component must not depend on troop records.',
+  },
   {
     target: ['./src', './App.tsx', './index.ts'],
     from: ['./dev', './test', './e2e', './bench', './server'],

@@ -9,7 +9,7 @@ import {
   test,
 } from '../support/relayFixtures';
 
-test('a troop travels to another phone by code, and sharing back changes nothing', async ({
+test('a share code transfers every record to a second phone, and sharing back changes nothing', async ({
   app,
   otherApp,
   relay,

@@ -1,5 +1,5 @@
 import { inArray, sql } from 'drizzle-orm';
-import { splitIntoChunks } from '@/domain/collections';
+import { splitIntoChunks } from '@/domain/arrays';
 import { countRecords } from '@/domain/records/troop';
 import {
   COLLECTION_NAMES,

@@ -1,9 +1,11 @@
 import { useCallback } from 'react';
 import { useServices, useTroopStore } from '@/context/contexts';
 import type { WritePlan } from '@/domain/records/types';
+import { t } from '@/i18n';
 import type { Planner } from '@/store/troopStore';
-import { useAsyncAction, type AsyncActionOptions } from './useAsyncAction';
-import { useFeedback } from './useFeedback';
+import { useAsyncAction, type AsyncActionOptions } from './ui/useAsyncAction';
+import { useFeedback } from './ui/useFeedback';
+import { useUndo } from './useUndo';
 
 /**
  * Commits a user's write with haptic feedback. With `getToastMessage` it also shows a toast that
@@ -13,6 +15,7 @@ export function useCommit({ isSingleUse }: Pick<AsyncActionOptions, 'isSingleUse
   const troopStore = useTroopStore();
   const { playConfirmHaptic } = useServices();
   const { showToast } = useFeedback();
+  const { undoPlan } = useUndo();
   const { runAction, isBusy } = useAsyncAction({ isSingleUse, failureKey: 'saveFailure' });
 
   const commitPlan = useCallback(
@@ -20,10 +23,14 @@ export function useCommit({ isSingleUse }: Pick<AsyncActionOptions, 'isSingleUse
       runAction(async () => {
         const plan = await troopStore.getState().commitPlan(createPlan);
         playConfirmHaptic();
-        if (getToastMessage) showToast({ message: getToastMessage(plan), undoablePlan: plan });
+        if (getToastMessage)
+          showToast({
+            message: getToastMessage(plan),
+            action: { label: t('common.undo'), onPress: () => undoPlan(plan) },
+          });
         return plan;
       }),
-    [playConfirmHaptic, runAction, showToast, troopStore],
+    [playConfirmHaptic, runAction, showToast, troopStore, undoPlan],
   );
 
   return { commitPlan, isSaving: isBusy };

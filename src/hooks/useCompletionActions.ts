@@ -7,10 +7,10 @@ import {
 } from '@/domain/advancement/completions';
 import type { CalendarDate } from '@/domain/dates';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import { formatItemName } from '@/formatting/advancement';
 import { t } from '@/i18n';
-import { formatItemName } from '@/i18n/formatters';
+import { useFeedback } from './ui/useFeedback';
 import { useCommit } from './useCommit';
-import { useFeedback } from './useFeedback';
 
 /** Saves or resets one scout's completion of `item`, then calls `onCommitted`. */
 export function useCompletionActions(

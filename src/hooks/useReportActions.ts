@@ -1,11 +1,12 @@
 import { useServices, useToday, useTroopStore } from '@/context/contexts';
-import { renderReportHtml } from '@/domain/reports/renderReportHtml';
-import { renderReportText } from '@/domain/reports/renderReportText';
-import type { Report, ReportMetadata } from '@/domain/reports/report';
+import { formatDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
-import { formatDate, joinDetails } from '@/i18n/formatters';
-import { useAsyncAction } from './useAsyncAction';
-import { useFeedback } from './useFeedback';
+import { renderReportHtml } from '@/reports/renderers/renderReportHtml';
+import { renderReportText } from '@/reports/renderers/renderReportText';
+import type { Report, ReportMetadata } from '@/reports/report';
+import { useAsyncAction } from './ui/useAsyncAction';
+import { useFeedback } from './ui/useFeedback';
 
 /** Emails or prints the report that `buildReport` returns. It is called only on a tap. */
 export function useReportActions(buildReport: () => Report) {

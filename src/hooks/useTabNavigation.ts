@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { TabNavigation } from '@/navigation/navigators';
+import type { TabNavigation } from '@/navigation/routes';
 
 /** Navigation for a screen inside a tab. A full-screen flow calls `useNavigation` instead. */
 export function useTabNavigation(): TabNavigation {
@@ -8,7 +8,7 @@ export function useTabNavigation(): TabNavigation {
 }
 
 /** Returns a stable function that opens Scout Detail in the current tab. */
-export function useOpenScout(): (scoutId: string) => void {
+export function useNavigateToScout(): (scoutId: string) => void {
   const navigation = useTabNavigation();
   return useCallback((scoutId) => navigation.navigate('ScoutDetail', { scoutId }), [navigation]);
 }

@@ -6,7 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, usePalette } from '@/theme';
 
 const TABS = [

@@ -1,9 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { CompositeNavigationProp, StaticParamList } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationProp,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FLOW_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
@@ -31,17 +27,3 @@ export const RootStack = createNativeStackNavigator({
   screenOptions,
   screens: { Tabs, ...FLOW_SCREENS },
 });
-
-type RootStackParamList = StaticParamList<typeof RootStack>;
-type TabStackParamList = StaticParamList<ReturnType<typeof createTabStack>>;
-
-export type TabNavigation = CompositeNavigationProp<
-  NativeStackNavigationProp<TabStackParamList>,
-  NativeStackNavigationProp<RootStackParamList>
->;
-
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList extends RootStackParamList {}
-  }
-}

@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { ActivityFormScreen } from '@/screens/activities/ActivityFormScreen';
 import { ActivityLogScreen } from '@/screens/activities/ActivityLogScreen';
 import { BadgeStartFormScreen } from '@/screens/activities/BadgeStartFormScreen';
@@ -28,11 +29,18 @@ import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { HelpScreen } from '@/screens/settings/HelpScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TroopNameScreen } from '@/screens/settings/TroopNameScreen';
-import { SHARING_FLOW_SCREENS, SHARING_TAB_SCREENS } from '@/screens/sharing/routes';
+import { DuplicateScoutsScreen } from '@/screens/sharing/DuplicateScoutsScreen';
+import { ReceiveShareScreen } from '@/screens/sharing/ReceiveShareScreen';
+import { ShareBackScreen } from '@/screens/sharing/ShareBackScreen';
+import { ShareDataScreen } from '@/screens/sharing/ShareDataScreen';
 import { FilteredScoutListScreen } from '@/screens/troop/FilteredScoutListScreen';
 import { TroopOverviewScreen } from '@/screens/troop/TroopOverviewScreen';
+import type { FlowParamList, RouteName, RouteProps, TabParamList } from './routes';
 
-/** Screens shown above the tab bar. Route parameters are inferred from each screen's props. */
+type ScreenComponents<Names extends RouteName> = {
+  [Name in Names]: ComponentType<RouteProps<Name>>;
+};
+
 export const TAB_SCREENS = {
   TroopOverview: TroopOverviewScreen,
   FilteredScoutList: FilteredScoutListScreen,
@@ -55,10 +63,10 @@ export const TAB_SCREENS = {
   Settings: SettingsScreen,
   Help: HelpScreen,
   About: AboutScreen,
-  ...SHARING_TAB_SCREENS,
-};
+  ShareData: ShareDataScreen,
+  ReceiveShare: ReceiveShareScreen,
+} satisfies ScreenComponents<keyof TabParamList>;
 
-/** Forms and multi-step flows, which cover the tab bar. */
 export const FLOW_SCREENS = {
   ScoutForm: ScoutFormScreen,
   BadgePicker: BadgePickerScreen,
@@ -71,5 +79,6 @@ export const FLOW_SCREENS = {
   BadgeStartForm: BadgeStartFormScreen,
   TroopName: TroopNameScreen,
   ImportFile: ImportFileScreen,
-  ...SHARING_FLOW_SCREENS,
-};
+  ShareBack: ShareBackScreen,
+  DuplicateScouts: DuplicateScoutsScreen,
+} satisfies ScreenComponents<keyof FlowParamList>;

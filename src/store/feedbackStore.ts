@@ -1,10 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { WritePlan } from '@/domain/records/types';
 
 export interface ToastContent {
   message: string;
-  /** The committed plan that the toast offers to undo. */
-  undoablePlan?: WritePlan;
+  action?: { label: string; onPress: () => unknown };
 }
 
 export interface DialogContent {

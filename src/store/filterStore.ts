@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { ScoutFilter } from '@/domain/reports/scoutGroups';
+import type { ScoutFilter } from '@/domain/scouts/scoutGroups';
 
 interface FilterState {
   filters: readonly ScoutFilter[];

@@ -1,8 +1,8 @@
+import { createCompletionCsv } from '@/domain/advancement/completionCsv';
 import { parseImportFile } from '@/domain/imports/parseImportFile';
 import { RECORD_SCHEMAS } from '@/domain/records/schemas';
 import { applyChanges, countRecords, EMPTY_TROOP } from '@/domain/records/troop';
 import { COLLECTION_NAMES } from '@/domain/records/types';
-import { createCompletionCsv } from '@/domain/reports/completionCsv';
 import { createSampleTroop } from '../../dev/sample/sampleTroop';
 import {
   createScoutbookAdvancementCsv,

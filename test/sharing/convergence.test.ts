@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { groupBy } from '@/domain/collections';
+import { groupBy } from '@/domain/arrays';
 import { countRecords, type Troop } from '@/domain/records/troop';
 import { SCOUT_COLLECTION_NAMES } from '@/domain/records/types';
 import { getFullRoster } from '@/domain/scouts/roster';

@@ -20,7 +20,7 @@ export interface BadgeProgress {
   awards: readonly BadgeAward[];
   awardByBadgeId: ReadonlyMap<string, BadgeAward>;
   /** The Eagle-required slots that no earned badge fills. */
-  openSlots: readonly EagleSlot[];
+  unfilledSlots: readonly EagleSlot[];
   filledSlotCount: number;
 }
 
@@ -35,14 +35,14 @@ export const getBadgeProgress = memoizeByReference((records: ScoutRecords): Badg
       compareStrings(first.earnedOn, second.earnedOn) ||
       compareStrings(first.badge.id, second.badge.id),
   );
-  const openSlots = EAGLE_SLOTS.filter(
+  const unfilledSlots = EAGLE_SLOTS.filter(
     (slot) => !slot.badges.some(({ id }) => awardByBadgeId.has(id)),
   );
   return {
     awards,
     awardByBadgeId,
-    openSlots,
-    filledSlotCount: EAGLE_SLOTS.length - openSlots.length,
+    unfilledSlots,
+    filledSlotCount: EAGLE_SLOTS.length - unfilledSlots.length,
   };
 });
 

@@ -10,13 +10,13 @@ import { getBadgeProgress } from './badgeProgress';
 import { createItemVersion } from './itemRecords';
 
 /** The start records of badges that are not yet earned. */
-export const getOpenStartByBadgeId = memoizeByReference(
+export const getUnearnedStartByBadgeId = memoizeByReference(
   (records: ScoutRecords): ReadonlyMap<string, BadgeStart> => {
     const { awardByBadgeId } = getBadgeProgress(records);
-    const openStarts = excludeDeleted(records.badgeStarts).filter(
+    const unearnedStarts = excludeDeleted(records.badgeStarts).filter(
       ({ badgeId }) => !awardByBadgeId.has(badgeId),
     );
-    return new Map(openStarts.map((start) => [start.badgeId, start]));
+    return new Map(unearnedStarts.map((start) => [start.badgeId, start]));
   },
 );
 

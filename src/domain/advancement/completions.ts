@@ -59,8 +59,8 @@ export function planReset(records: ScoutRecords, item: AdvancementItem, now: str
 
 /** Returns the next rank when `item` is its only incomplete requirement, and otherwise null. */
 export function findCompletedRank(records: ScoutRecords, item: AdvancementItem): Rank | null {
-  const { nextRank, openRequirements } = getRankProgress(records);
-  return openRequirements.every(({ id }) => id === item.id) ? nextRank : null;
+  const { nextRank, incompleteRequirements } = getRankProgress(records);
+  return incompleteRequirements.every(({ id }) => id === item.id) ? nextRank : null;
 }
 
 export interface RankDrop {

@@ -24,7 +24,7 @@ test('an Eagle Scout has no next rank', () => {
   expect(progress).toMatchObject({
     currentRank: { code: 'eagle' },
     nextRank: null,
-    openRequirements: [],
+    incompleteRequirements: [],
   });
 });
 

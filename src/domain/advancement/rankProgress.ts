@@ -26,7 +26,7 @@ export interface RankProgress {
   /** Null for an Eagle Scout. */
   nextRank: Rank | null;
   /** The incomplete requirements of `nextRank`. */
-  openRequirements: readonly Requirement[];
+  incompleteRequirements: readonly Requirement[];
 }
 
 export const getRankProgress = memoizeByReference((records: ScoutRecords): RankProgress => {
@@ -51,7 +51,7 @@ export const getRankProgress = memoizeByReference((records: ScoutRecords): RankP
     awards,
     currentRank: awards.at(-1)?.rank ?? null,
     nextRank,
-    openRequirements: nextRequirements.filter(({ id }) => !completionByRequirementId.has(id)),
+    incompleteRequirements: nextRequirements.filter(({ id }) => !completionByRequirementId.has(id)),
   };
 });
 
@@ -65,7 +65,7 @@ export function isRankHidden(progress: RankProgress, rankCode: RankCode): boolea
 }
 
 /** Both counts are 0 when there is no next rank. */
-export function countNextRankRequirements({ nextRank, openRequirements }: RankProgress) {
+export function countNextRankRequirements({ nextRank, incompleteRequirements }: RankProgress) {
   const totalCount = nextRank ? getRankRequirements(nextRank.code).length : 0;
-  return { completedCount: totalCount - openRequirements.length, totalCount };
+  return { completedCount: totalCount - incompleteRequirements.length, totalCount };
 }

@@ -9,7 +9,7 @@ import {
 import { getBadgeProgress } from '../advancement/badgeProgress';
 import type { AdvancementItem } from '../advancement/completions';
 import { findRankAward, getRankProgress } from '../advancement/rankProgress';
-import { groupBy } from '../collections';
+import { groupBy } from '../arrays';
 import { getLaterDate, type CalendarDate } from '../dates';
 import type { ScoutRecords } from '../records/troop';
 import { getBadgeCounters } from './badgeCounts';

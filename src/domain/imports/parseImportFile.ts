@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates';
 import { MAX_NAME_LENGTH } from '../records/schemas';
 import { ImportFileError, ImportRowError } from './errors';
 import { createAdvancementReader } from './parsing/advancementReader';
-import { cleanCell } from './parsing/cells';
+import { normalizeCell } from './parsing/cells';
 import { createCompletionCsvReader } from './parsing/completionCsvReader';
 import { normalizeLineEndings, parseCsvBatch } from './parsing/csvRows';
 import { createDateReader } from './parsing/dateReader';
@@ -42,7 +42,7 @@ export async function parseImportFile(
         if (rowNumber > headerRowNumber) readRow(row, rowNumber);
       } catch (error) {
         if (!(error instanceof ImportRowError)) throw error;
-        const value = cleanCell(error.value).slice(0, MAX_NAME_LENGTH);
+        const value = normalizeCell(error.value).slice(0, MAX_NAME_LENGTH);
         invalidRows.push({ rowNumber, reason: error.reason, value });
       }
     }

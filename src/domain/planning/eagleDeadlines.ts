@@ -1,6 +1,6 @@
 import { getBadge, getRank, RANKS, type MeritBadge, type Rank } from '@/catalogue';
 import { getBadgeProgress } from '../advancement/badgeProgress';
-import { getOpenStartByBadgeId } from '../advancement/badgeStarts';
+import { getUnearnedStartByBadgeId } from '../advancement/badgeStarts';
 import { findRankAward, getRankProgress } from '../advancement/rankProgress';
 import { addDays, addMonths, type CalendarDate } from '../dates';
 import { getTenureMonthCount } from '../eligibility/tenure';
@@ -31,9 +31,10 @@ export function getEighteenthBirthday(birthDate: CalendarDate): CalendarDate {
 }
 
 export function isAwaitingEagleBoard(records: ScoutRecords): boolean {
-  const { nextRank, openRequirements } = getRankProgress(records);
+  const { nextRank, incompleteRequirements } = getRankProgress(records);
   return (
-    nextRank?.code === 'eagle' && openRequirements.every(({ kind }) => kind === 'board_of_review')
+    nextRank?.code === 'eagle' &&
+    incompleteRequirements.every(({ kind }) => kind === 'board_of_review')
   );
 }
 
@@ -65,7 +66,7 @@ function listBadgeDeadlines(records: ScoutRecords, lastDay: CalendarDate): Deadl
   const unearnedBadges = TIMED_BADGES.filter(({ badge }) => !awardByBadgeId.has(badge.id));
   return unearnedBadges.flatMap<Deadline>(({ badge, dayCount }) => {
     const date = addDays(lastDay, -dayCount);
-    const start = getOpenStartByBadgeId(records).get(badge.id);
+    const start = getUnearnedStartByBadgeId(records).get(badge.id);
     return start && start.startedOn <= date ? [] : { type: 'badgeStart', badge, date };
   });
 }

@@ -20,7 +20,7 @@ function getEarliestPositionDate(
   today: CalendarDate,
 ): CalendarDate {
   const requirement = findRankRequirement(rank.code, 'position');
-  if (!requirement || !getRankProgress(records).openRequirements.includes(requirement))
+  if (!requirement || !getRankProgress(records).incompleteRequirements.includes(requirement))
     return today;
   const positionTime = findPositionTime(records, requirement);
   if (positionTime?.status === 'sufficient') return positionTime.eligibleOn;

@@ -1,6 +1,6 @@
 import { getRank, REQUIREMENTS, type Requirement } from '@/catalogue';
 import { getRankProgress } from '../advancement/rankProgress';
-import { groupBy } from '../collections';
+import { groupBy } from '../arrays';
 import type { Roster } from '../scouts/roster';
 
 const MEETING_REQUIREMENTS = REQUIREMENTS.filter(
@@ -8,7 +8,7 @@ const MEETING_REQUIREMENTS = REQUIREMENTS.filter(
     kind === 'skill' && getRank(rankCode).order <= getRank('first_class').order,
 );
 
-export interface OpenSkill {
+export interface IncompleteSkill {
   requirement: Requirement;
   /** The scouts with no completion of `requirement`, not even a hidden one. */
   scouts: Roster;
@@ -17,13 +17,13 @@ export interface OpenSkill {
 export interface MeetingTopic {
   topic: string;
   /** Descending by scout count. */
-  skills: OpenSkill[];
-  openCompletionCount: number;
+  skills: IncompleteSkill[];
+  missingCompletionCount: number;
 }
 
-/** Returns the incomplete Scout to First Class skills by topic, descending by `openCompletionCount`. */
+/** Returns the incomplete Scout to First Class skills by topic, descending by `missingCompletionCount`. */
 export function listMeetingTopics(roster: Roster): MeetingTopic[] {
-  const openSkills = MEETING_REQUIREMENTS.map((requirement) => ({
+  const incompleteSkills = MEETING_REQUIREMENTS.map((requirement) => ({
     requirement,
     scouts: roster.filter(
       (records) => !getRankProgress(records).completionByRequirementId.has(requirement.id),
@@ -32,11 +32,11 @@ export function listMeetingTopics(roster: Roster): MeetingTopic[] {
     .filter(({ scouts }) => scouts.length > 0)
     .sort((first, second) => second.scouts.length - first.scouts.length);
 
-  return [...groupBy(openSkills, ({ requirement }) => requirement.topic)]
+  return [...groupBy(incompleteSkills, ({ requirement }) => requirement.topic)]
     .map(([topic, skills]) => ({
       topic,
       skills,
-      openCompletionCount: skills.reduce((count, { scouts }) => count + scouts.length, 0),
+      missingCompletionCount: skills.reduce((count, { scouts }) => count + scouts.length, 0),
     }))
-    .sort((first, second) => second.openCompletionCount - first.openCompletionCount);
+    .sort((first, second) => second.missingCompletionCount - first.missingCompletionCount);
 }

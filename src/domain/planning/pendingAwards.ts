@@ -2,7 +2,7 @@ import { MERIT_BADGES, RANKS } from '@/catalogue';
 import { getBadgeProgress } from '../advancement/badgeProgress';
 import { createPresentation } from '../advancement/itemRecords';
 import { getRankProgress } from '../advancement/rankProgress';
-import { groupBy } from '../collections';
+import { groupBy } from '../arrays';
 import type { CalendarDate } from '../dates';
 import { memoizeByReference } from '../memoize';
 import { getScoutRecords, type ScoutRecords, type Troop } from '../records/troop';

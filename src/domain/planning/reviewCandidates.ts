@@ -9,21 +9,27 @@ import { compareStrings } from '../text';
 export interface ReviewCandidate {
   records: ScoutRecords;
   rank: Rank;
-  openReview: 'conference' | 'board' | 'conferenceAndBoard';
+  pendingReview: 'conference' | 'board' | 'conferenceAndBoard';
   /** The date from which everything else is met. It is in the future while time in rank is not. */
   readyOn: CalendarDate;
 }
 
 const isReview = ({ kind }: Requirement) => kind === 'conference' || kind === 'board_of_review';
 
-function getOpenReview(openRequirements: readonly Requirement[]): ReviewCandidate['openReview'] {
-  if (openRequirements.length > 1) return 'conferenceAndBoard';
-  return openRequirements[0]?.kind === 'conference' ? 'conference' : 'board';
+function getPendingReview(
+  incompleteRequirements: readonly Requirement[],
+): ReviewCandidate['pendingReview'] {
+  if (incompleteRequirements.length > 1) return 'conferenceAndBoard';
+  return incompleteRequirements[0]?.kind === 'conference' ? 'conference' : 'board';
 }
 
 function findReviewCandidate(records: ScoutRecords): ReviewCandidate | null {
-  const { nextRank: rank, openRequirements, completionByRequirementId } = getRankProgress(records);
-  if (!rank || !openRequirements.every(isReview)) return null;
+  const {
+    nextRank: rank,
+    incompleteRequirements,
+    completionByRequirementId,
+  } = getRankProgress(records);
+  if (!rank || !incompleteRequirements.every(isReview)) return null;
   const completionDates = getRankRequirements(rank.code)
     .filter((requirement) => !isReview(requirement))
     .map(({ id }) => completionByRequirementId.get(id)?.completedOn);
@@ -34,7 +40,7 @@ function findReviewCandidate(records: ScoutRecords): ReviewCandidate | null {
   ]
     .filter((date) => typeof date === 'string')
     .reduce(getLaterDate);
-  return { records, rank, openReview: getOpenReview(openRequirements), readyOn };
+  return { records, rank, pendingReview: getPendingReview(incompleteRequirements), readyOn };
 }
 
 /** Returns the scouts who lack only a conference or a board of review, ascending by `readyOn`. */
@@ -48,8 +54,10 @@ export function groupReviewCandidates(roster: Roster, today: CalendarDate) {
   const candidates = listReviewCandidates(roster);
   const readyCandidates = candidates.filter(({ readyOn }) => readyOn <= today);
   return {
-    boardCandidates: readyCandidates.filter(({ openReview }) => openReview !== 'conference'),
-    conferenceCandidates: readyCandidates.filter(({ openReview }) => openReview === 'conference'),
+    boardCandidates: readyCandidates.filter(({ pendingReview }) => pendingReview !== 'conference'),
+    conferenceCandidates: readyCandidates.filter(
+      ({ pendingReview }) => pendingReview === 'conference',
+    ),
     laterCandidates: candidates.filter(({ readyOn }) => readyOn > today),
   };
 }

@@ -6,10 +6,10 @@ import { listMeetingTopics } from './meetingPlan';
 import { countAwardQuantities, listPendingAwards } from './pendingAwards';
 import { groupReviewCandidates, listReviewCandidates } from './reviewCandidates';
 
-function completeAllButLast(rankCode: RankCode, openCount: number, date: string) {
+function completeAllButLast(rankCode: RankCode, incompleteCount: number, date: string) {
   return mapIdsToDate(
     getRankRequirements(rankCode)
-      .slice(0, -openCount)
+      .slice(0, -incompleteCount)
       .map(({ id }) => id),
     date,
   );
@@ -47,16 +47,19 @@ describe('review candidates', () => {
     [1, ['board']],
     [2, ['conferenceAndBoard']],
     [3, []],
-  ])('with the last %d requirements open, the open review is %j', (openCount, expectedReviews) => {
-    const records = buildScout({
-      ranks: { scout: '2026-01-01' },
-      requirements: completeAllButLast('tenderfoot', openCount, '2026-06-01'),
-    });
+  ])(
+    'with the last %d requirements open, the open review is %j',
+    (incompleteCount, expectedReviews) => {
+      const records = buildScout({
+        ranks: { scout: '2026-01-01' },
+        requirements: completeAllButLast('tenderfoot', incompleteCount, '2026-06-01'),
+      });
 
-    expect(listReviewCandidates([records]).map(({ openReview }) => openReview)).toEqual(
-      expectedReviews,
-    );
-  });
+      expect(listReviewCandidates([records]).map(({ pendingReview }) => pendingReview)).toEqual(
+        expectedReviews,
+      );
+    },
+  );
 
   test('a candidate is not ready before the time in rank is met', () => {
     const records = buildScout({

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy } from '../arrays';
 import {
   COLLECTION_NAMES,
   SCOUT_COLLECTION_NAMES,

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy } from '../arrays';
 import { memoizeByReference } from '../memoize';
 import type { ScoutRecords, Troop } from '../records/troop';
 import type { Scout } from '../records/types';

@@ -15,16 +15,16 @@ export function planDuplicateScoutMerge(
   firstId: string,
   secondId: string,
   now: string,
-): WritePlan & { keptScout: Scout } {
+): WritePlan & { canonicalScout: Scout } {
   const [lowerId, higherId] = firstId < secondId ? [firstId, secondId] : [secondId, firstId];
   const { scout } = getScoutRecords(troop, lowerId);
   const { scout: duplicate } = getScoutRecords(troop, higherId);
-  const keptScout = reviseRecord(scout, mergeProfiles(scout, duplicate), now);
+  const canonicalScout = reviseRecord(scout, mergeProfiles(scout, duplicate), now);
   const tombstone = { ...createScoutTombstone(duplicate, now), mergedIntoId: lowerId };
 
-  const changes = mergeRecords(troop, { scouts: [keptScout, tombstone] });
+  const changes = mergeRecords(troop, { scouts: [canonicalScout, tombstone] });
   const removals = listRemovals(troop, applyChanges(troop, changes));
-  return { keptScout, changes: revertRemovals(changes, removals, now) };
+  return { canonicalScout, changes: revertRemovals(changes, removals, now) };
 }
 
 /** Takes each field from the profile that was edited last, unless it is blank there. */

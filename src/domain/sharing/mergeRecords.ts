@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy } from '../arrays';
 import { applyChanges, type Troop } from '../records/troop';
 import { SCOUT_COLLECTION_NAMES, type Changes, type ScoutCollectionName } from '../records/types';
 import {

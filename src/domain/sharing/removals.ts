@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy } from '../arrays';
 import type { ScoutRecords, Troop } from '../records/troop';
 import {
   SCOUT_COLLECTION_NAMES,

@@ -34,7 +34,7 @@ export const planning = {
       eagleMessage: 'Every 5 merit badges beyond 21 qualify for a Palm.',
     },
     addBirthDate: 'Add a birth date',
-    openScout: 'Open scout',
+    navigateToScout: 'Open scout',
     missedSummary: 'Time has run out, unless the council grants an extension',
     milestones: 'Milestones',
     eagleRequirements: 'Eagle requirements',
@@ -65,8 +65,8 @@ export const planning = {
     description: 'The skills that the most scouts still need',
     reportTitle: 'Meeting plan',
     wholeTroop: 'Whole troop',
-    openCompletionCount_one: '{{count}} sign-off needed',
-    openCompletionCount_other: '{{count, number}} sign-offs needed',
+    missingCompletionCount_one: '{{count}} sign-off needed',
+    missingCompletionCount_other: '{{count, number}} sign-offs needed',
     scoutCount_one: '{{count}} scout needs it',
     scoutCount_other: '{{count, number}} scouts need it',
     emptyTitle: 'No skills left to teach',
@@ -80,7 +80,7 @@ export const planning = {
     readyForConference: 'Ready for a Scoutmaster conference',
     readyLater: 'Waiting on time in rank',
     noneReady: 'No one is ready for a board yet.',
-    openReview: {
+    pendingReview: {
       conference: 'Conference for {{rank}}',
       board: 'Board for {{rank}}',
       conferenceAndBoard: 'Conference and board for {{rank}}',

@@ -12,7 +12,7 @@ export const scoutDetail = {
   about: 'About',
   tabs: { ranks: 'Ranks', badges: 'Badges', activity: 'Activity' },
   ranks: {
-    openCount: '{{count}} left',
+    incompleteCount: '{{count}} left',
     earnedOn: 'Earned {{date}}',
     locked: 'After {{rank}}',
     backfill: 'Rank already earned',

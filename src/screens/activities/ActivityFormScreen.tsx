@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
-import { FormCheckbox, FormDateField, FormTextField } from '@/components/FormFields';
-import { ScrollBody } from '@/components/ScrollBody';
-import { StepScreen } from '@/components/StepScreen';
+import { FormCheckbox, FormDateField, FormTextField } from '@/components/forms/FormFields';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { StepScreen } from '@/components/layout/StepScreen';
+import { Button } from '@/components/ui/Button';
 import { useToday } from '@/context/contexts';
 import {
   createActivityFormSchema,
@@ -15,16 +14,15 @@ import {
   type ActivityFormValues,
 } from '@/domain/activities/activityForm';
 import { listAttendeeIds } from '@/domain/activities/attendance';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useTroop } from '@/hooks/useTroop';
+import type { RouteProps } from '@/navigation/routes';
 import { createSelectionStore } from '@/store/selectionStore';
 import { AttendeesStep } from './AttendeesStep';
 import { DeleteActivityButton } from './DeleteActivityButton';
 
-type ActivityFormParams = { activityId?: string; attendeeIds?: string[] } | undefined;
-
 /** Edits the activity with `activityId`, or logs a new one with `attendeeIds` preselected. */
-export function ActivityFormScreen({ route }: StaticScreenProps<ActivityFormParams>) {
+export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
   const { t } = useTranslation();
   const today = useToday();
   const troop = useTroop();

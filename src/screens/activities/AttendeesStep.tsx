@@ -1,18 +1,19 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Callout } from '@/components/Callout';
-import { SaveButton } from '@/components/SaveButton';
-import { ScoutPicker } from '@/components/ScoutPicker';
-import { StepScreen, type StepHeader } from '@/components/StepScreen';
+import { SaveButton } from '@/components/forms/SaveButton';
+import { StepScreen, type StepHeader } from '@/components/layout/StepScreen';
+import { ScoutPicker } from '@/components/scouts/ScoutPicker';
+import { Callout } from '@/components/ui/Callout';
 import { useToday } from '@/context/contexts';
 import { planActivitySave } from '@/domain/activities/activityChanges';
 import type { ActivityFormValues } from '@/domain/activities/activityForm';
 import { getFullRoster } from '@/domain/scouts/roster';
+import { formatDate } from '@/formatting/dates';
+import { formatGroupDateError } from '@/formatting/scouts';
+import { joinDetails } from '@/formatting/text';
 import { useCommit } from '@/hooks/useCommit';
 import { useTroop } from '@/hooks/useTroop';
-import { formatDate, joinDetails } from '@/i18n/formatters';
-import { formatGroupDateError } from '@/i18n/rosterFormatters';
 import type { SelectionStore } from '@/store/selectionStore';
 
 interface AttendeesStepProps {

@@ -1,35 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { StaticScreenProps } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getBadge } from '@/catalogue';
-import { BadgeMedallion } from '@/components/BadgeMedallion';
-import { Button } from '@/components/Button';
-import { FormDateField, FormTextField } from '@/components/FormFields';
-import { SaveButton } from '@/components/SaveButton';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { TitleBanner } from '@/components/TitleBanner';
+import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
+import { FormDateField, FormTextField } from '@/components/forms/FormFields';
+import { SaveButton } from '@/components/forms/SaveButton';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { TitleBanner } from '@/components/layout/TitleBanner';
+import { Button } from '@/components/ui/Button';
 import { useToday } from '@/context/contexts';
 import {
   createBadgeStartFormSchema,
-  getOpenStartByBadgeId,
+  getUnearnedStartByBadgeId,
   planBadgeStart,
   planBadgeStartDeletion,
 } from '@/domain/advancement/badgeStarts';
 import { getFullName } from '@/domain/scouts/names';
 import { useScoutRecords } from '@/hooks/useTroop';
+import type { RouteProps } from '@/navigation/routes';
 import { useScoutFormCommit } from './useScoutFormCommit';
 
-export function BadgeStartFormScreen({
-  route,
-}: StaticScreenProps<{ scoutId: string; badgeId: string }>) {
+export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
   const { t } = useTranslation('translation', { keyPrefix: 'activities.badgeStart' });
   const today = useToday();
   const { scoutId, badgeId } = route.params;
   const records = useScoutRecords(scoutId);
-  const start = records && getOpenStartByBadgeId(records).get(badgeId);
+  const start = records && getUnearnedStartByBadgeId(records).get(badgeId);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
       startedOn: start?.startedOn ?? today,

@@ -1,10 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { planActivityDeletion } from '@/domain/activities/activityChanges';
 import type { Activity } from '@/domain/records/types';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useCommit } from '@/hooks/useCommit';
-import { useFeedback } from '@/hooks/useFeedback';
 
 export function DeleteActivityButton({
   activity: { id, name },

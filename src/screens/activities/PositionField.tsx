@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { findPosition, getRank, POSITIONS, type Position } from '@/catalogue';
-import { Field } from '@/components/Field';
-import { ListRow } from '@/components/ListRow';
-import { Panel } from '@/components/Panel';
-import { RadioChips } from '@/components/RadioChips';
-import { Sheet } from '@/components/Sheet';
+import { Field } from '@/components/forms/Field';
+import { RadioChips } from '@/components/forms/RadioChips';
+import { Sheet } from '@/components/overlays/Sheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { Panel } from '@/components/ui/Panel';
 import type { PositionFormValues } from '@/domain/activities/positionTerms';
-import { formatFieldError, formatList } from '@/i18n/formatters';
+import { formatFieldError } from '@/formatting/fieldErrors';
+import { formatList } from '@/formatting/text';
 
 const OPTIONS = POSITIONS.map(({ id, title }) => ({ value: id, label: title }));
 

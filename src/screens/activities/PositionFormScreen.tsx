@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { StaticScreenProps } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { FormDateField } from '@/components/FormFields';
-import { SaveButton } from '@/components/SaveButton';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
+import { FormDateField } from '@/components/forms/FormFields';
+import { SaveButton } from '@/components/forms/SaveButton';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
 import { useToday } from '@/context/contexts';
 import {
   createPositionFormSchema,
@@ -15,13 +14,12 @@ import {
   planPositionSave,
 } from '@/domain/activities/positionTerms';
 import { useScoutRecords } from '@/hooks/useTroop';
+import type { RouteProps } from '@/navigation/routes';
 import { PositionField } from './PositionField';
 import { useScoutFormCommit } from './useScoutFormCommit';
 
 /** Edits the term with `termId`, or adds a term when it is absent. */
-export function PositionFormScreen({
-  route,
-}: StaticScreenProps<{ scoutId: string; termId?: string }>) {
+export function PositionFormScreen({ route }: RouteProps<'PositionForm'>) {
   const { t } = useTranslation();
   const today = useToday();
   const { scoutId, termId } = route.params;

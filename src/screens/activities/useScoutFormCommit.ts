@@ -1,7 +1,7 @@
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import type { WriteContext, WritePlan } from '@/domain/records/types';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useCommit } from '@/hooks/useCommit';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 /** Guards a form that edits one scout's records, and closes it after a successful commit. */
 export function useScoutFormCommit(scoutId: string, isDirty: boolean) {

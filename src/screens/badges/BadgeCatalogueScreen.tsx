@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
-import { getHoldersByBadgeId } from '@/domain/reports/scoutGroups';
+import { Screen } from '@/components/layout/Screen';
+import { getHoldersByBadgeId } from '@/domain/scouts/scoutGroups';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { BadgeList } from './BadgeList';

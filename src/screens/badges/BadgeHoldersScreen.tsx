@@ -1,26 +1,28 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 import { getBadge } from '@/catalogue';
-import { BadgeMedallion } from '@/components/BadgeMedallion';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ListRow } from '@/components/ListRow';
-import { PanelList } from '@/components/PanelList';
-import { Screen } from '@/components/Screen';
-import { Tile } from '@/components/Tile';
-import { TitleBanner } from '@/components/TitleBanner';
+import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
+import { PanelList } from '@/components/layout/PanelList';
+import { Screen } from '@/components/layout/Screen';
+import { TitleBanner } from '@/components/layout/TitleBanner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Tile } from '@/components/ui/Tile';
 import { getCompletionDate } from '@/domain/advancement/completions';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { getHoldersByBadgeId } from '@/domain/reports/scoutGroups';
 import { getFullName, getInitials } from '@/domain/scouts/names';
+import { getHoldersByBadgeId } from '@/domain/scouts/scoutGroups';
+import { formatDate } from '@/formatting/dates';
+import { formatRankAndPatrol } from '@/formatting/scouts';
+import { joinDetails } from '@/formatting/text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { formatDate, formatRankAndPatrol, joinDetails } from '@/i18n/formatters';
+import type { RouteProps } from '@/navigation/routes';
 import { formatBadgeDetail } from './formatBadgeDetail';
 
-export function BadgeHoldersScreen({ route }: StaticScreenProps<{ badgeId: string }>) {
+export function BadgeHoldersScreen({ route }: RouteProps<'BadgeHolders'>) {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
   const { badgeId } = route.params;

@@ -1,17 +1,18 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MeritBadge } from '@/catalogue';
-import { TONE_BY_BADGE_STATUS } from '@/components/BadgeMedallion';
-import { CompletionSheet } from '@/components/CompletionSheet';
-import { MissingScoutScreen } from '@/components/MissingScoutScreen';
-import { Screen } from '@/components/Screen';
+import { TONE_BY_BADGE_STATUS } from '@/components/badges/BadgeMedallion';
+import { Screen } from '@/components/layout/Screen';
+import { CompletionSheet } from '@/components/scouts/CompletionSheet';
+import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { getBadgeProgress, getBadgeStatus } from '@/domain/advancement/badgeProgress';
+import { formatDate } from '@/formatting/dates';
 import { useScoutRecords } from '@/hooks/useTroop';
-import { formatDate } from '@/i18n/formatters';
+import type { RouteProps } from '@/navigation/routes';
 import { BadgeList } from './BadgeList';
 
-export function BadgePickerScreen({ route }: StaticScreenProps<{ scoutId: string }>) {
+export function BadgePickerScreen({ route }: RouteProps<'BadgePicker'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useScoutRecords(route.params.scoutId);

@@ -1,6 +1,7 @@
 import { getAlternativeBadges, type MeritBadge } from '@/catalogue';
+import { formatAlternatives } from '@/formatting/advancement';
+import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
-import { formatAlternatives, joinDetails } from '@/i18n/formatters';
 
 export function formatBadgeDetail(badge: MeritBadge): string {
   const alternatives = getAlternativeBadges(badge);

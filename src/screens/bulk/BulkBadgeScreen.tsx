@@ -1,11 +1,11 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { RouteProps } from '@/navigation/routes';
 import { createBadgeTarget } from './bulkTarget';
 import { ConfirmStep } from './ConfirmStep';
 import { ScoutsStep } from './ScoutsStep';
 import { useBulkFlow } from './useBulkFlow';
 
-export function BulkBadgeScreen({ route }: StaticScreenProps<{ badgeId: string }>) {
+export function BulkBadgeScreen({ route }: RouteProps<'BulkBadge'>) {
   const { t } = useTranslation();
   const flow = useBulkFlow({
     title: t('bulk.badgeTitle'),

@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { DateField } from '@/components/DateField';
-import { ListRow } from '@/components/ListRow';
-import { PanelList } from '@/components/PanelList';
-import { StatGrid } from '@/components/StatGrid';
-import { StepScreen } from '@/components/StepScreen';
+import { DateField } from '@/components/forms/DateField';
+import { PanelList } from '@/components/layout/PanelList';
+import { StepScreen } from '@/components/layout/StepScreen';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { ListRow } from '@/components/ui/ListRow';
+import { StatGrid } from '@/components/ui/StatGrid';
 import { useToday } from '@/context/contexts';
 import {
   countBulkCompletions,
@@ -17,11 +17,11 @@ import {
 import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
+import { formatWarnings } from '@/formatting/eligibility';
+import { formatGroupDateError, formatScoutNames } from '@/formatting/scouts';
+import { formatNumber } from '@/formatting/text';
 import { useCommit } from '@/hooks/useCommit';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { formatWarnings } from '@/i18n/eligibilityFormatters';
-import { formatNumber } from '@/i18n/formatters';
-import { formatGroupDateError, formatScoutNames } from '@/i18n/rosterFormatters';
 import { getScoutOption, willAddHiddenCompletion, type BulkTarget } from './bulkTarget';
 import type { BulkFlow } from './useBulkFlow';
 

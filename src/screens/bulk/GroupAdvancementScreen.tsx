@@ -1,8 +1,8 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getRank, getRankRequirements, getRequirement } from '@/catalogue';
+import type { RouteProps } from '@/navigation/routes';
 import { createSelectionStore } from '@/store/selectionStore';
 import { createRequirementTarget } from './bulkTarget';
 import { ConfirmStep } from './ConfirmStep';
@@ -12,11 +12,7 @@ import { ScoutsStep } from './ScoutsStep';
 import { useBulkFlow } from './useBulkFlow';
 
 /** With parameters, the flow starts at the scouts step with that requirement and those scouts selected. */
-type GroupAdvancementParams = { requirementId: string; scoutIds: string[] } | undefined;
-
-export function GroupAdvancementScreen({
-  route: { params },
-}: StaticScreenProps<GroupAdvancementParams>) {
+export function GroupAdvancementScreen({ route: { params } }: RouteProps<'GroupAdvancement'>) {
   const { t } = useTranslation();
   const flow = useBulkFlow({
     title: t('bulk.groupTitle'),

@@ -1,23 +1,22 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '@/components/Callout';
-import { CompletionSheet } from '@/components/CompletionSheet';
-import { EmptyState } from '@/components/EmptyState';
-import { ListRow } from '@/components/ListRow';
-import { PanelList } from '@/components/PanelList';
-import { Screen } from '@/components/Screen';
+import { PanelList } from '@/components/layout/PanelList';
+import { Screen } from '@/components/layout/Screen';
+import { CompletionSheet } from '@/components/scouts/CompletionSheet';
+import { Callout } from '@/components/ui/Callout';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
 import { listHiddenCompletions, type HiddenCompletion } from '@/domain/advancement/bulkCompletions';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { getFullName } from '@/domain/scouts/names';
+import { formatItemName } from '@/formatting/advancement';
+import { formatDate } from '@/formatting/dates';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { formatDate, formatItemName } from '@/i18n/formatters';
+import type { RouteProps } from '@/navigation/routes';
 
 /** Scout Detail does not display hidden completions, so this screen is where one is corrected. */
-export function HiddenCompletionsScreen({
-  route,
-}: StaticScreenProps<{ items: readonly AdvancementItem[] }>) {
+export function HiddenCompletionsScreen({ route }: RouteProps<'HiddenCompletions'>) {
   const { t } = useTranslation();
   const completions = listHiddenCompletions(useActiveRoster(), route.params.items);
   const [selectedCompletion, setSelectedCompletion] = useState<HiddenCompletion | null>(null);

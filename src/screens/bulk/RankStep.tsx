@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { getRankRequirements, RANKS, type Rank } from '@/catalogue';
-import { Callout } from '@/components/Callout';
-import { MenuRow } from '@/components/MenuRow';
-import { Panel } from '@/components/Panel';
-import { ICON_BY_RANK_CODE } from '@/components/rankIcons';
-import { ScrollBody } from '@/components/ScrollBody';
-import { StepScreen } from '@/components/StepScreen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { StepScreen } from '@/components/layout/StepScreen';
+import { ICON_BY_RANK_CODE } from '@/components/scouts/rankIcons';
+import { Callout } from '@/components/ui/Callout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
 import type { BulkFlow } from './useBulkFlow';
 
 export function RankStep({ flow, onSelect }: { flow: BulkFlow; onSelect: (rank: Rank) => void }) {

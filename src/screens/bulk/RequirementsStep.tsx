@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { getRankRequirements, type Rank, type Requirement } from '@/catalogue';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { Panel } from '@/components/Panel';
-import { RequirementCheckboxRow } from '@/components/RequirementCheckboxRow';
-import { ScrollBody } from '@/components/ScrollBody';
-import { StepScreen } from '@/components/StepScreen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { StepScreen } from '@/components/layout/StepScreen';
+import { RequirementCheckboxRow } from '@/components/scouts/RequirementCheckboxRow';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Panel } from '@/components/ui/Panel';
 import type { BulkFlow } from './useBulkFlow';
 
 interface RequirementsStepProps {

@@ -5,14 +5,16 @@ import {
   type Rank,
   type Requirement,
 } from '@/catalogue';
-import type { ScoutOption } from '@/components/ScoutPicker';
+import type { ScoutOption } from '@/components/scouts/ScoutPicker';
 import { isItemHidden, listIncompleteItems } from '@/domain/advancement/bulkCompletions';
 import { getCompletionDate, type AdvancementItem } from '@/domain/advancement/completions';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { getLaterDate } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
+import { formatCurrentRank } from '@/formatting/advancement';
+import { formatDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
-import { formatCurrentRank, formatDate, joinDetails } from '@/i18n/formatters';
 
 /** The items that a bulk flow completes, with their display text. */
 export interface BulkTarget {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useToday } from '@/context/contexts';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { createSelectionStore } from '@/store/selectionStore';
 
 interface BulkFlowOptions<Step> {

@@ -1,10 +1,10 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { StatusPanel } from '@/components/StatusPanel';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { StatusPanel } from '@/components/ui/StatusPanel';
 import type { ImportFileError } from '@/domain/imports/errors';
 import { MAX_FILE_MEGABYTES } from '@/domain/imports/fileChecks';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Callout } from '@/components/Callout';
+import { Callout } from '@/components/ui/Callout';
 import type { ImportFormat } from '@/domain/imports/types';
 
 interface MissingBirthDatesNoticeProps {

@@ -1,10 +1,10 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { StatusPanel } from '@/components/StatusPanel';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { StatusPanel } from '@/components/ui/StatusPanel';
 
 interface ProgressStepProps {
   phase: 'reading' | 'writing';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '@/components/ListRow';
-import { PanelList } from '@/components/PanelList';
-import { Tile } from '@/components/Tile';
+import { PanelList } from '@/components/layout/PanelList';
+import { ListRow } from '@/components/ui/ListRow';
+import { Tile } from '@/components/ui/Tile';
 import type { ScoutPreview } from '@/domain/imports/previewImport';
 import { getFullName, getInitials } from '@/domain/scouts/names';
 import { formatScoutChanges } from './formatters';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Callout } from '@/components/Callout';
-import { ListRow } from '@/components/ListRow';
-import { PanelList } from '@/components/PanelList';
+import { PanelList } from '@/components/layout/PanelList';
+import { Callout } from '@/components/ui/Callout';
+import { ListRow } from '@/components/ui/ListRow';
 import type { SkippedRow } from '@/domain/imports/types';
 
 export function SkippedRowsTab({ rows }: { rows: readonly SkippedRow[] }) {

@@ -5,13 +5,13 @@ import Table from 'lucide-react-native/icons/table';
 import Tent from 'lucide-react-native/icons/tent';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { MenuRow } from '@/components/MenuRow';
-import { Panel } from '@/components/Panel';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { Section } from '@/components/Section';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
 
 const FILE_SOURCES = [
   { key: 'advancement', icon: Award },

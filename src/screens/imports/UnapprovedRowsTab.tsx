@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { CheckboxRow } from '@/components/Checkbox';
-import { ListRow } from '@/components/ListRow';
-import { Panel } from '@/components/Panel';
-import { PanelList } from '@/components/PanelList';
+import { CheckboxRow } from '@/components/forms/Checkbox';
+import { PanelList } from '@/components/layout/PanelList';
+import { ListRow } from '@/components/ui/ListRow';
+import { Panel } from '@/components/ui/Panel';
 import { getFullName } from '@/domain/scouts/names';
-import { formatDate, joinDetails } from '@/i18n/formatters';
+import { formatDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
 import { formatImportedItem } from './formatters';
 import { getUnapprovedOptionRow } from './optionRows';
 import type { PreviewProps } from './previewProps';

@@ -1,17 +1,13 @@
 import { getBadge, getRank, rankCodeSchema } from '@/catalogue';
-import type { ListRowProps } from '@/components/ListRow';
+import type { ListRowProps } from '@/components/ui/ListRow';
 import type { ImportTotals } from '@/domain/imports/importTotals';
 import type { ScoutPreview } from '@/domain/imports/previewImport';
 import { countDrafts, IMPORTED_COLLECTION_NAMES } from '@/domain/imports/resolveRecords';
 import type { ImportedItem } from '@/domain/imports/types';
+import { formatItemName } from '@/formatting/advancement';
+import { formatDate } from '@/formatting/dates';
+import { formatList, formatNumber, joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
-import {
-  formatDate,
-  formatItemName,
-  formatList,
-  formatNumber,
-  joinDetails,
-} from '@/i18n/formatters';
 
 /** Returns a row that shows `count`, or no row when `count` is 0. */
 export function listCountRow(count: number, row: ListRowProps): ListRowProps[] {

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import type { CheckboxRow } from '@/components/Checkbox';
+import type { CheckboxRow } from '@/components/forms/Checkbox';
 import { getImportTotals } from '@/domain/imports/importTotals';
 import { t } from '@/i18n';
 import type { PreviewProps } from './previewProps';

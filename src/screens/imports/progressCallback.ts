@@ -1,5 +1,5 @@
 import type { ProgressCallback } from '@/domain/imports/types';
-import { waitForRender } from '@/hooks/waitForRender';
+import { waitForRender } from '@/hooks/ui/waitForRender';
 
 const MAX_BLOCKING_DURATION_MS = 50;
 

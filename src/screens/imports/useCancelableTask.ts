@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { WriteOptions } from '@/database/troopRepository';
-import { useAsyncAction, type AsyncActionOptions } from '@/hooks/useAsyncAction';
+import { useAsyncAction, type AsyncActionOptions } from '@/hooks/ui/useAsyncAction';
 
 type Task = (options: Required<WriteOptions>) => Promise<void>;
 

@@ -7,7 +7,7 @@ import {
 } from '@/domain/imports/previewImport';
 import type { ImportFile } from '@/domain/imports/types';
 import type { WritePlan } from '@/domain/records/types';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { commitImport } from './importTasks';

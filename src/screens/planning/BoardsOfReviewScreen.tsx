@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { ReportActions } from '@/components/ReportActions';
-import { ReportList } from '@/components/ReportList';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { ReportList } from '@/components/reports/ReportList';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { buildBoardReport } from '@/reports/boardReport';
+import { buildBoardReport } from '@/reports/builders/boardReport';
 
 export function BoardsOfReviewScreen() {
   const roster = useActiveRoster();

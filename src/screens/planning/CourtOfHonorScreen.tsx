@@ -3,13 +3,13 @@ import Medal from 'lucide-react-native/icons/medal';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ReportActions } from '@/components/ReportActions';
-import { ReportList } from '@/components/ReportList';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { UnderlineTabs } from '@/components/UnderlineTabs';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { ReportList } from '@/components/reports/ReportList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useToday } from '@/context/contexts';
 import {
   getAwardKey,
@@ -19,7 +19,10 @@ import {
 } from '@/domain/planning/pendingAwards';
 import { useCommit } from '@/hooks/useCommit';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { buildCourtOfHonorReport, buildQuantitySections } from '@/reports/courtOfHonorReport';
+import {
+  buildCourtOfHonorReport,
+  buildQuantitySections,
+} from '@/reports/builders/courtOfHonorReport';
 import { createSelectionStore, type SelectionStore } from '@/store/selectionStore';
 import { PendingAwardList } from './PendingAwardList';
 

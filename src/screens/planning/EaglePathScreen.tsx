@@ -1,19 +1,19 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { MissingScoutScreen } from '@/components/MissingScoutScreen';
-import { ReportActions } from '@/components/ReportActions';
-import { ReportList } from '@/components/ReportList';
-import { Screen } from '@/components/Screen';
-import { TitleBanner } from '@/components/TitleBanner';
+import { Screen } from '@/components/layout/Screen';
+import { TitleBanner } from '@/components/layout/TitleBanner';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { ReportList } from '@/components/reports/ReportList';
+import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useScoutRecords } from '@/hooks/useTroop';
-import { buildEaglePathReport } from '@/reports/eaglePathReport';
-import { getEagleStatus } from '@/reports/eagleStatus';
+import type { RouteProps } from '@/navigation/routes';
+import { buildEaglePathReport } from '@/reports/builders/eaglePathReport';
+import { getEagleStatus } from '@/reports/builders/eagleStatus';
 
-export function EaglePathScreen({ route }: StaticScreenProps<{ scoutId: string }>) {
+export function EaglePathScreen({ route }: RouteProps<'EaglePath'>) {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
   const ruleContext = useRuleContext();
@@ -55,7 +55,7 @@ export function EaglePathScreen({ route }: StaticScreenProps<{ scoutId: string }
         }
         footer={
           <Button
-            label={t('planning.eagle.openScout')}
+            label={t('planning.eagle.navigateToScout')}
             onPress={() => navigation.navigate('ScoutDetail', { scoutId }, { pop: true })}
           />
         }

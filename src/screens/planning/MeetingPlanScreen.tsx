@@ -1,21 +1,22 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
-import { ListRow } from '@/components/ListRow';
-import { NoScouts } from '@/components/NoScouts';
-import { PanelList } from '@/components/PanelList';
-import { ReportActions } from '@/components/ReportActions';
-import { PatrolChips } from '@/components/RosterFilterControls';
-import { Screen } from '@/components/Screen';
-import { Tile } from '@/components/Tile';
-import { listMeetingTopics, type OpenSkill } from '@/domain/planning/meetingPlan';
+import { PanelList } from '@/components/layout/PanelList';
+import { Screen } from '@/components/layout/Screen';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { NoScouts } from '@/components/scouts/NoScouts';
+import { PatrolChips } from '@/components/scouts/RosterFilterControls';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Tile } from '@/components/ui/Tile';
+import { listMeetingTopics, type IncompleteSkill } from '@/domain/planning/meetingPlan';
+import { formatRequirementName } from '@/formatting/advancement';
+import { formatFirstNames } from '@/formatting/scouts';
+import { formatNumber, joinDetails } from '@/formatting/text';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { formatNumber, formatRequirementName, joinDetails } from '@/i18n/formatters';
-import { formatFirstNames } from '@/i18n/rosterFormatters';
-import { buildMeetingReport } from '@/reports/meetingReport';
+import { buildMeetingReport } from '@/reports/builders/meetingReport';
 
 export function MeetingPlanScreen() {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function MeetingPlanScreen() {
   const filter = useRosterFilter(useActiveRoster());
   const topics = useMemo(() => listMeetingTopics(filter.matchingScouts), [filter.matchingScouts]);
 
-  function renderSkillRow({ requirement, scouts }: OpenSkill) {
+  function renderSkillRow({ requirement, scouts }: IncompleteSkill) {
     const summary = joinDetails(
       formatRequirementName(requirement),
       t('planning.meeting.scoutCount', { count: scouts.length }),
@@ -54,10 +55,10 @@ export function MeetingPlanScreen() {
     >
       <PanelList
         header={filter.patrols.length > 0 && <PatrolChips filter={filter} />}
-        sections={topics.map(({ topic, skills, openCompletionCount }) => ({
+        sections={topics.map(({ topic, skills, missingCompletionCount }) => ({
           key: topic,
           title: topic,
-          caption: t('planning.meeting.openCompletionCount', { count: openCompletionCount }),
+          caption: t('planning.meeting.missingCompletionCount', { count: missingCompletionCount }),
           data: skills,
         }))}
         getRowKey={({ requirement }) => requirement.id}

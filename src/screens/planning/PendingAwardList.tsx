@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { PanelList } from '@/components/PanelList';
-import { SelectableRow, SelectionSummary } from '@/components/SelectionRows';
+import { SelectableRow, SelectionSummary } from '@/components/forms/SelectionRows';
+import { PanelList } from '@/components/layout/PanelList';
 import { getAwardKey, listPendingAwards } from '@/domain/planning/pendingAwards';
 import { getFullName } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
-import { formatDate } from '@/i18n/formatters';
+import { formatDate } from '@/formatting/dates';
 import type { SelectionStore } from '@/store/selectionStore';
 
 export function PendingAwardList({

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { ReportActions } from '@/components/ReportActions';
-import { ReportList } from '@/components/ReportList';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { ReportList } from '@/components/reports/ReportList';
 import { useToday } from '@/context/contexts';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { buildTroopEagleReport } from '@/reports/troopEagleReport';
+import { buildTroopEagleReport } from '@/reports/builders/troopEagleReport';
 
 export function TroopEaglePathScreen() {
   const navigation = useTabNavigation();

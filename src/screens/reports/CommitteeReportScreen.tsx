@@ -1,19 +1,19 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '@/components/DateField';
-import { RadioChips } from '@/components/RadioChips';
-import { ReportActions } from '@/components/ReportActions';
-import { ReportList } from '@/components/ReportList';
-import { Screen } from '@/components/Screen';
+import { DateField } from '@/components/forms/DateField';
+import { RadioChips } from '@/components/forms/RadioChips';
+import { Screen } from '@/components/layout/Screen';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { ReportList } from '@/components/reports/ReportList';
 import { useToday } from '@/context/contexts';
 import {
   getPresetRange,
   RANGE_PRESETS,
   type DateRange,
   type RangePreset,
-} from '@/domain/reports/committee';
+} from '@/domain/advancement/committee';
 import { useTroop } from '@/hooks/useTroop';
-import { buildCommitteeReport } from '@/reports/committeeReport';
+import { buildCommitteeReport } from '@/reports/builders/committeeReport';
 
 export function CommitteeReportScreen() {
   const { t } = useTranslation();

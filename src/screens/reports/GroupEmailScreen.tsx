@@ -3,15 +3,15 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { IconButton } from '@/components/IconButton';
-import { ScoutPicker } from '@/components/ScoutPicker';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { ScoutPicker } from '@/components/scouts/ScoutPicker';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { IconButton } from '@/components/ui/IconButton';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { buildGroupEmailReport } from '@/reports/groupEmailReport';
+import { buildGroupEmailReport } from '@/reports/builders/groupEmailReport';
 import { createSelectionStore } from '@/store/selectionStore';
 
 export function GroupEmailScreen() {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BadgeMedallion } from '@/components/BadgeMedallion';
-import { ListRow } from '@/components/ListRow';
-import { NoBadges } from '@/components/NoBadges';
-import { NoScouts } from '@/components/NoScouts';
-import { PanelList } from '@/components/PanelList';
-import { ReportActions } from '@/components/ReportActions';
-import { Screen } from '@/components/Screen';
-import { UnderlineTabs } from '@/components/UnderlineTabs';
+import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
+import { NoBadges } from '@/components/badges/NoBadges';
+import { PanelList } from '@/components/layout/PanelList';
+import { Screen } from '@/components/layout/Screen';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { NoScouts } from '@/components/scouts/NoScouts';
+import { ListRow } from '@/components/ui/ListRow';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useToday } from '@/context/contexts';
 import {
   getFilterKey,
@@ -15,11 +15,11 @@ import {
   listNonEmptyGroups,
   type GroupDimension,
   type ScoutGroup,
-} from '@/domain/reports/scoutGroups';
+} from '@/domain/scouts/scoutGroups';
+import { formatFirstNames } from '@/formatting/scouts';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { formatFirstNames } from '@/i18n/rosterFormatters';
-import { buildGroupReport, formatFilter } from '@/reports/groupReport';
+import { buildGroupReport, formatFilter } from '@/reports/builders/groupReport';
 
 export function GroupReportScreen() {
   const { t } = useTranslation();

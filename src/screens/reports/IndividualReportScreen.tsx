@@ -1,17 +1,17 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { MissingScoutScreen } from '@/components/MissingScoutScreen';
-import { RankTrack } from '@/components/RankTrack';
-import { ReportActions } from '@/components/ReportActions';
-import { ReportList } from '@/components/ReportList';
-import { Screen } from '@/components/Screen';
-import { TitleBanner } from '@/components/TitleBanner';
+import { Screen } from '@/components/layout/Screen';
+import { TitleBanner } from '@/components/layout/TitleBanner';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { ReportList } from '@/components/reports/ReportList';
+import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
+import { RankTrack } from '@/components/scouts/RankTrack';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useScoutRecords } from '@/hooks/useTroop';
-import { buildIndividualReport } from '@/reports/individualReport';
+import type { RouteProps } from '@/navigation/routes';
+import { buildIndividualReport } from '@/reports/builders/individualReport';
 
-export function IndividualReportScreen({ route }: StaticScreenProps<{ scoutId: string }>) {
+export function IndividualReportScreen({ route }: RouteProps<'IndividualReport'>) {
   const { t } = useTranslation();
   const ruleContext = useRuleContext();
   const records = useScoutRecords(route.params.scoutId);

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RosterList } from '@/components/RosterList';
-import { ScoutRow } from '@/components/ScoutRow';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { RosterList } from '@/components/scouts/RosterList';
+import { ScoutRow } from '@/components/scouts/ScoutRow';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
 

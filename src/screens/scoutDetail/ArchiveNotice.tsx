@@ -1,12 +1,12 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { planScoutUpdate } from '@/domain/scouts/scoutChanges';
+import { formatDate } from '@/formatting/dates';
 import { useCommit } from '@/hooks/useCommit';
-import { formatDate } from '@/i18n/formatters';
 
 export function ArchiveNotice({ scout }: { scout: Scout }) {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { MeritBadge } from '@/catalogue';
-import { AppText } from '@/components/AppText';
-import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/BadgeMedallion';
+import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/badges/BadgeMedallion';
+import { AppText } from '@/components/ui/AppText';
 import type { BadgeStatus } from '@/domain/advancement/badgeProgress';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import type { CalendarDate } from '@/domain/dates';
-import { formatDate } from '@/i18n/formatters';
+import { formatDate } from '@/formatting/dates';
 import { createStyleHook, SPACING } from '@/theme';
 
 interface BadgeCellProps {

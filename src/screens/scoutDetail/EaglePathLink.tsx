@@ -1,8 +1,8 @@
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MenuRow } from '@/components/MenuRow';
-import { Panel } from '@/components/Panel';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { SPACING } from '@/theme';
 

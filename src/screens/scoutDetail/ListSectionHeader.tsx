@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { PanelRow } from '@/components/Panel';
-import { SectionHeader } from '@/components/Section';
+import { AppText } from '@/components/ui/AppText';
+import { PanelRow } from '@/components/ui/Panel';
+import { SectionHeader } from '@/components/ui/Section';
 import { createStyleHook, SPACING } from '@/theme';
 
 interface ListSectionHeaderProps {

@@ -2,13 +2,13 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rank } from '@/catalogue';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { DateField } from '@/components/DateField';
-import { SaveButton } from '@/components/SaveButton';
-import { Sheet } from '@/components/Sheet';
-import { Stack } from '@/components/Stack';
+import { DateField } from '@/components/forms/DateField';
+import { SaveButton } from '@/components/forms/SaveButton';
+import { Sheet } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Stack } from '@/components/ui/Stack';
 import { useToday } from '@/context/contexts';
 import {
   findBackfillDate,
@@ -21,9 +21,10 @@ import { findRankAward, getRankProgress } from '@/domain/advancement/rankProgres
 import { validateEntryDate } from '@/domain/dates';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
+import { formatDate } from '@/formatting/dates';
+import { formatFieldError } from '@/formatting/fieldErrors';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useCommit } from '@/hooks/useCommit';
-import { useFeedback } from '@/hooks/useFeedback';
-import { formatDate, formatFieldError } from '@/i18n/formatters';
 
 interface RankBackfillSheetProps {
   records: ScoutRecords;

@@ -4,8 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { findPreviousRank, type Rank } from '@/catalogue';
-import { ListRow } from '@/components/ListRow';
-import { PanelRow } from '@/components/Panel';
+import { ListRow } from '@/components/ui/ListRow';
+import { PanelRow } from '@/components/ui/Panel';
 import { findBackfillDate } from '@/domain/advancement/rankBackfill';
 import {
   findRankAward,
@@ -14,7 +14,7 @@ import {
   type RankProgress,
 } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { formatDate } from '@/i18n/formatters';
+import { formatDate } from '@/formatting/dates';
 import { SPACING, usePalette } from '@/theme';
 
 interface RankHeaderRowProps {
@@ -54,7 +54,9 @@ export function RankHeaderRow({
           value={
             award
               ? t('scoutDetail.ranks.earnedOn', { date: formatDate(award.awardedOn) })
-              : t('scoutDetail.ranks.openCount', { count: progress.openRequirements.length })
+              : t('scoutDetail.ranks.incompleteCount', {
+                  count: progress.incompleteRequirements.length,
+                })
           }
           trailing={<Chevron size={16} color={palette.secondaryText} />}
           onPress={onToggle}

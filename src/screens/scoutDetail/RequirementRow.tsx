@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import type { Requirement } from '@/catalogue';
-import { PanelRow } from '@/components/Panel';
-import { RequirementCheckboxRow } from '@/components/RequirementCheckboxRow';
+import { RequirementCheckboxRow } from '@/components/scouts/RequirementCheckboxRow';
+import { PanelRow } from '@/components/ui/Panel';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import type { CalendarDate } from '@/domain/dates';
-import { formatDate } from '@/i18n/formatters';
+import { formatDate } from '@/formatting/dates';
 
 interface RequirementRowProps {
   requirement: Requirement;

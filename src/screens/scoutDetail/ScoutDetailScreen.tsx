@@ -1,13 +1,13 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { MissingScoutScreen } from '@/components/MissingScoutScreen';
-import { Screen } from '@/components/Screen';
-import { TextButton } from '@/components/TextButton';
+import { Screen } from '@/components/layout/Screen';
+import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
+import { TextButton } from '@/components/ui/TextButton';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useScoutRecords } from '@/hooks/useTroop';
+import type { RouteProps } from '@/navigation/routes';
 import { ScoutDetailBody } from './ScoutDetailBody';
 
-export function ScoutDetailScreen({ route }: StaticScreenProps<{ scoutId: string }>) {
+export function ScoutDetailScreen({ route }: RouteProps<'ScoutDetail'>) {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
   const { scoutId } = route.params;

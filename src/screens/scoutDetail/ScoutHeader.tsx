@@ -3,20 +3,21 @@ import Mail from 'lucide-react-native/icons/mail';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { RankTrack } from '@/components/RankTrack';
-import { Stack } from '@/components/Stack';
-import { TitleBanner } from '@/components/TitleBanner';
+import { TitleBanner } from '@/components/layout/TitleBanner';
+import { RankTrack } from '@/components/scouts/RankTrack';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Stack';
 import { useToday } from '@/context/contexts';
 import { countNextRankRequirements, getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
+import { formatAge } from '@/formatting/scouts';
+import { joinDetails } from '@/formatting/text';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
-import { formatAge, joinDetails } from '@/i18n/formatters';
-import { buildIndividualReport } from '@/reports/individualReport';
+import { buildIndividualReport } from '@/reports/builders/individualReport';
 import { ArchiveNotice } from './ArchiveNotice';
 
 interface ScoutHeaderProps {

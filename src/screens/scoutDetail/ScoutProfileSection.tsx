@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Panel, PanelCell } from '@/components/Panel';
-import { Section } from '@/components/Section';
-import { Stack } from '@/components/Stack';
+import { AppText } from '@/components/ui/AppText';
+import { Panel, PanelCell } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
 import type { Scout } from '@/domain/records/types';
-import { formatDate, joinDetails } from '@/i18n/formatters';
+import { formatDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
 import { SPACING } from '@/theme';
 
 export function ScoutProfileSection({ scout: { joinDate, memberId, notes } }: { scout: Scout }) {

@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import UserStar from 'lucide-react-native/icons/user-star';
 import type { ReactElement } from 'react';
-import { ActivityRow } from '@/components/ActivityRow';
-import { BadgeMedallion } from '@/components/BadgeMedallion';
-import { ListRow } from '@/components/ListRow';
-import { MenuRow } from '@/components/MenuRow';
-import { PanelRow } from '@/components/Panel';
-import { ICON_BY_RANK_CODE } from '@/components/rankIcons';
-import { StatGrid } from '@/components/StatGrid';
+import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
+import { ActivityRow } from '@/components/scouts/ActivityRow';
+import { ICON_BY_RANK_CODE } from '@/components/scouts/rankIcons';
+import { ListRow } from '@/components/ui/ListRow';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { PanelRow } from '@/components/ui/Panel';
+import { StatGrid } from '@/components/ui/StatGrid';
 import { getActivityTotals } from '@/domain/activities/activityTotals';
 import { listAttendedActivities } from '@/domain/activities/attendance';
 import { listHeldPositions } from '@/domain/activities/positionTerms';
@@ -17,10 +17,11 @@ import type { RuleContext } from '@/domain/advancement/ruleContext';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Activity } from '@/domain/records/types';
 import { compareStrings } from '@/domain/text';
+import { formatTermDates } from '@/formatting/activities';
+import { formatDate } from '@/formatting/dates';
+import { formatNumber, joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
-import { formatTermDates } from '@/i18n/activityFormatters';
-import { formatDate, formatNumber, joinDetails } from '@/i18n/formatters';
-import type { TabNavigation } from '@/navigation/navigators';
+import type { TabNavigation } from '@/navigation/routes';
 import { ListSectionHeader } from './ListSectionHeader';
 
 function renderPositionRows(records: ScoutRecords, navigation: TabNavigation): ReactElement[] {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EAGLE_SLOTS, MERIT_BADGES, type MeritBadge } from '@/catalogue';
-import { PanelRow } from '@/components/Panel';
+import { PanelRow } from '@/components/ui/Panel';
 import { getBadgeProgress, getBadgeStatus } from '@/domain/advancement/badgeProgress';
-import { getOpenStartByBadgeId } from '@/domain/advancement/badgeStarts';
+import { getUnearnedStartByBadgeId } from '@/domain/advancement/badgeStarts';
 import type { AdvancementItem } from '@/domain/advancement/completions';
-import { splitIntoChunks } from '@/domain/collections';
+import { splitIntoChunks } from '@/domain/arrays';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { t } from '@/i18n';
 import { BadgeCell } from './BadgeCell';
@@ -21,7 +21,7 @@ export function renderBadgeRows(
   onSelectItem: (item: AdvancementItem) => void,
 ): ReactElement[] {
   const progress = getBadgeProgress(records);
-  const isStarted = (badge: MeritBadge) => getOpenStartByBadgeId(records).has(badge.id);
+  const isStarted = (badge: MeritBadge) => getUnearnedStartByBadgeId(records).has(badge.id);
   const earnedElectives = progress.awards
     .map(({ badge }) => badge)
     .filter((badge) => !badge.required);

@@ -1,24 +1,24 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
-import { RosterList } from '@/components/RosterList';
-import { ScoutRow } from '@/components/ScoutRow';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { RosterList } from '@/components/scouts/RosterList';
+import { ScoutRow } from '@/components/scouts/ScoutRow';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { getArchivedRoster } from '@/domain/scouts/roster';
-import { useOpenScout } from '@/hooks/useTabNavigation';
+import { useNavigateToScout } from '@/hooks/useTabNavigation';
 import { useTroop } from '@/hooks/useTroop';
 
 export function ArchivedScoutsScreen() {
   const { t } = useTranslation();
   const roster = getArchivedRoster(useTroop());
-  const openScout = useOpenScout();
+  const navigateToScout = useNavigateToScout();
   return (
     <Screen title={t('scouts.archive.title')}>
       {roster.length > 0 ? (
         <RosterList
           roster={roster}
-          renderRow={(records) => <ScoutRow records={records} onPress={openScout} />}
+          renderRow={(records) => <ScoutRow records={records} onPress={navigateToScout} />}
         />
       ) : (
         <ScrollBody>

@@ -1,12 +1,12 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RANKS } from '@/catalogue';
-import { Callout } from '@/components/Callout';
-import { Chip, ChipGroup } from '@/components/Chip';
-import { Field } from '@/components/Field';
-import { FormDateField, FormTextField } from '@/components/FormFields';
-import { RadioChips } from '@/components/RadioChips';
-import { Stack } from '@/components/Stack';
+import { Field } from '@/components/forms/Field';
+import { FormDateField, FormTextField } from '@/components/forms/FormFields';
+import { RadioChips } from '@/components/forms/RadioChips';
+import { Callout } from '@/components/ui/Callout';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { Stack } from '@/components/ui/Stack';
 import { useToday } from '@/context/contexts';
 import { addMonths } from '@/domain/dates';
 import { getFullName } from '@/domain/scouts/names';

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SaveButton } from '@/components/SaveButton';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
+import { SaveButton } from '@/components/forms/SaveButton';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useToday } from '@/context/contexts';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { getProfileFields, planScoutCreation, planScoutUpdate } from '@/domain/scouts/scoutChanges';
@@ -14,14 +14,15 @@ import {
   getScoutFormDefaults,
   type ScoutFormValues,
 } from '@/domain/scouts/scoutForm';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useCommit } from '@/hooks/useCommit';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useScoutRecords, useTroop } from '@/hooks/useTroop';
+import type { RouteProps } from '@/navigation/routes';
 import { ScoutFormFields } from './ScoutFormFields';
 import { ScoutRemovalActions } from './ScoutRemovalActions';
 
 /** Edits the scout with `scoutId`, or adds a scout when the route has no parameters. */
-export function ScoutFormScreen({ route }: StaticScreenProps<{ scoutId: string } | undefined>) {
+export function ScoutFormScreen({ route }: RouteProps<'ScoutForm'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scoutId = route.params?.scoutId;

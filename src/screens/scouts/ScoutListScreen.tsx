@@ -1,13 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/IconButton';
-import { MenuRow } from '@/components/MenuRow';
-import { Panel } from '@/components/Panel';
-import { RosterList } from '@/components/RosterList';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
+import { RosterList } from '@/components/scouts/RosterList';
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
 import { getActiveRoster, getArchivedRoster } from '@/domain/scouts/roster';
-import { useOpenScout, useTabNavigation } from '@/hooks/useTabNavigation';
+import { useNavigateToScout, useTabNavigation } from '@/hooks/useTabNavigation';
 import { useTroop } from '@/hooks/useTroop';
 import { SwipeableScoutRow } from './SwipeableScoutRow';
 import { useDeleteScout } from './useDeleteScout';
@@ -16,7 +16,7 @@ export function ScoutListScreen() {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
   const troop = useTroop();
-  const openScout = useOpenScout();
+  const navigateToScout = useNavigateToScout();
   const deleteScout = useDeleteScout();
   const archivedCount = getArchivedRoster(troop).length;
   return (
@@ -35,7 +35,7 @@ export function ScoutListScreen() {
       <RosterList
         roster={getActiveRoster(troop)}
         renderRow={(records) => (
-          <SwipeableScoutRow records={records} onPress={openScout} onDelete={deleteScout} />
+          <SwipeableScoutRow records={records} onPress={navigateToScout} onDelete={deleteScout} />
         )}
         footer={
           archivedCount > 0 && (

@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { planScoutDeletion } from '@/domain/scouts/scoutChanges';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useCommit } from '@/hooks/useCommit';
-import { useFeedback } from '@/hooks/useFeedback';
 import { t } from '@/i18n';
 
 /** Returns a function that asks for confirmation and resolves to whether the scout was deleted. */

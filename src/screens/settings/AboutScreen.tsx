@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { CATALOGUE_DATE } from '@/catalogue';
-import { BrandedBody } from '@/components/BrandedBody';
-import { ListRow } from '@/components/ListRow';
-import { Panel } from '@/components/Panel';
-import { Screen } from '@/components/Screen';
-import { formatDate } from '@/i18n/formatters';
+import { BrandedBody } from '@/components/layout/BrandedBody';
+import { Screen } from '@/components/layout/Screen';
+import { ListRow } from '@/components/ui/ListRow';
+import { Panel } from '@/components/ui/Panel';
+import { formatDate } from '@/formatting/dates';
 import appConfig from '../../../app.json';
 
 export function AboutScreen() {

@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { MenuRow } from '@/components/MenuRow';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { useServices, useTroopStore } from '@/context/contexts';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 
 export function DeleteAllDataRow() {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
-import { MenuRow } from '@/components/MenuRow';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { useServices, useToday, useTroopStore } from '@/context/contexts';
-import { createCompletionCsv } from '@/domain/reports/completionCsv';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { createCompletionCsv } from '@/domain/advancement/completionCsv';
+import { formatInstantDate } from '@/formatting/dates';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { waitForRender } from '@/hooks/ui/waitForRender';
 import { useSettings } from '@/hooks/useTroop';
-import { waitForRender } from '@/hooks/waitForRender';
-import { formatInstantDate } from '@/i18n/formatters';
 
 export function ExportCsvRow() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
-import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/BadgeMedallion';
-import { ListRow } from '@/components/ListRow';
-import { Panel, PanelCell } from '@/components/Panel';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { Section } from '@/components/Section';
+import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/badges/BadgeMedallion';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { Panel, PanelCell } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
 
 const BADGE_EXAMPLES = [
   { status: 'earned', badgeId: 'hiking' },

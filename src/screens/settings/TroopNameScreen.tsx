@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SaveButton } from '@/components/SaveButton';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { TextField } from '@/components/TextField';
+import { SaveButton } from '@/components/forms/SaveButton';
+import { TextField } from '@/components/forms/TextField';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
 import { MAX_NAME_LENGTH } from '@/domain/records/schemas';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useCommit } from '@/hooks/useCommit';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSettings } from '@/hooks/useTroop';
 
 export function TroopNameScreen() {

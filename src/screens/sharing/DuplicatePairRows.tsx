@@ -1,17 +1,18 @@
 import Merge from 'lucide-react-native/icons/merge';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { ListRow } from '@/components/ListRow';
-import { PanelCell } from '@/components/Panel';
-import { Tile } from '@/components/Tile';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { PanelCell } from '@/components/ui/Panel';
+import { Tile } from '@/components/ui/Tile';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { excludeDeleted } from '@/domain/records/versions';
 import { getFullName, getInitials } from '@/domain/scouts/names';
 import type { DuplicatePair } from '@/domain/sharing/duplicateScouts';
 import { planDuplicateScoutMerge } from '@/domain/sharing/mergeDuplicateScouts';
+import { formatDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useCommit } from '@/hooks/useCommit';
-import { useFeedback } from '@/hooks/useFeedback';
-import { formatDate, joinDetails } from '@/i18n/formatters';
 import { formatScoutDetail } from './formatScoutDetail';
 
 export function DuplicatePairRows({ pair: [first, second] }: { pair: DuplicatePair }) {
@@ -28,7 +29,7 @@ export function DuplicatePairRows({ pair: [first, second] }: { pair: DuplicatePa
     if (!isConfirmed) return;
     await commitPlan(
       (troop, { now }) => planDuplicateScoutMerge(troop, first.scout.id, second.scout.id, now),
-      ({ keptScout }) => t('sharing.duplicates.done', { name: getFullName(keptScout) }),
+      ({ canonicalScout }) => t('sharing.duplicates.done', { name: getFullName(canonicalScout) }),
     );
   }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Merge from 'lucide-react-native/icons/merge';
 import { useTranslation } from 'react-i18next';
-import { MenuRow } from '@/components/MenuRow';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { listDuplicatePairs } from '@/domain/sharing/duplicateScouts';
 import { useTroop } from '@/hooks/useTroop';
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { EmptyState } from '@/components/EmptyState';
-import { PanelList } from '@/components/PanelList';
-import { Screen } from '@/components/Screen';
+import { PanelList } from '@/components/layout/PanelList';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { getPairKey, listDuplicatePairs } from '@/domain/sharing/duplicateScouts';
 import { useTroop } from '@/hooks/useTroop';
 import { DuplicatePairRows } from './DuplicatePairRows';

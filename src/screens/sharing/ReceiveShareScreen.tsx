@@ -1,26 +1,19 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { useServices } from '@/context/contexts';
 import type { Snapshot, SnapshotCounts } from '@/domain/sharing/snapshot';
 import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import type { RouteProps } from '@/navigation/routes';
 import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
 import { MergeFailureScreen } from './merge/MergeFailureScreen';
 import { MergeFlow } from './merge/MergeFlow';
 import { ShareFailureCallout } from './ShareCallouts';
 import { SnapshotCountsSection } from './SnapshotCountsSection';
 
-type ReceiveShareScreenProps = StaticScreenProps<{
-  code: string;
-  counts: SnapshotCounts;
-  /** True when the previous screen shows a code of this phone, to which Done must return. */
-  hasOpenShare: boolean;
-}>;
-
-export function ReceiveShareScreen({ route }: ReceiveShareScreenProps) {
+export function ReceiveShareScreen({ route }: RouteProps<'ReceiveShare'>) {
   const { code, counts, hasOpenShare } = route.params;
   const { t } = useTranslation();
   const navigation = useTabNavigation();

@@ -1,11 +1,11 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
+import type { RouteProps } from '@/navigation/routes';
 import { SendActions } from './send/SendActions';
 import { SendBody } from './send/SendBody';
 import { useSendFlow } from './send/useSendFlow';
 
-export function ShareBackScreen({ route }: StaticScreenProps<{ scoutIds: readonly string[] }>) {
+export function ShareBackScreen({ route }: RouteProps<'ShareBack'>) {
   const { t } = useTranslation();
   const flow = useSendFlow(route.params.scoutIds);
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Callout } from '@/components/Callout';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { Callout } from '@/components/ui/Callout';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
 
 export function ShareFailureCallout({ failure }: { failure: ShareFailure }) {

@@ -1,8 +1,8 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
-import { UnderlineTabs } from '@/components/UnderlineTabs';
+import { Screen } from '@/components/layout/Screen';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import type { RouteProps } from '@/navigation/routes';
 import { ReceiveForm } from './ReceiveForm';
 import { SendActions } from './send/SendActions';
 import { SendBody } from './send/SendBody';
@@ -10,9 +10,7 @@ import { useSendFlow } from './send/useSendFlow';
 
 const TABS = ['send', 'receive'] as const;
 
-export function ShareDataScreen({
-  route,
-}: StaticScreenProps<{ initialTab: (typeof TABS)[number] }>) {
+export function ShareDataScreen({ route }: RouteProps<'ShareData'>) {
   const { t } = useTranslation();
   const [tab, setTab] = useState(route.params.initialTab);
   // Held here so that a code stays open while this phone receives another phone's share.

@@ -1,12 +1,12 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import { useTranslation } from 'react-i18next';
-import { MenuRow } from '@/components/MenuRow';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { useTroopStore } from '@/context/contexts';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { formatInstantDate } from '@/formatting/dates';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useSettings } from '@/hooks/useTroop';
-import { formatInstantDate } from '@/i18n/formatters';
 import { DuplicateScoutsRow } from './DuplicateScoutsRow';
 import { useSnapshotExport } from './useSnapshotExport';
 

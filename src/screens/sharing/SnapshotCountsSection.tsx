@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Section } from '@/components/Section';
-import { StatGrid } from '@/components/StatGrid';
+import { Section } from '@/components/ui/Section';
+import { StatGrid } from '@/components/ui/StatGrid';
 import type { SnapshotCounts } from '@/domain/sharing/snapshot';
-import { formatNumber } from '@/i18n/formatters';
+import { formatNumber } from '@/formatting/text';
 
 const COUNT_NAMES = ['scoutCount', 'requirementCount', 'badgeCount'] as const;
 

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { countSnapshotRecords, SnapshotError, type Snapshot } from '@/domain/sharing/snapshot';
 import { parseSnapshot } from '@/domain/sharing/validateSnapshot';
-import { formatInstantDate, joinDetails } from '@/i18n/formatters';
+import { formatInstantDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
 import { MergeFailureScreen } from './merge/MergeFailureScreen';
 import { MergeFlow } from './merge/MergeFlow';
 import { SnapshotCountsSection } from './SnapshotCountsSection';

@@ -1,6 +1,7 @@
 import type { ScoutRecords } from '@/domain/records/troop';
+import { formatRankAndPatrol } from '@/formatting/scouts';
+import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
-import { formatRankAndPatrol, joinDetails } from '@/i18n/formatters';
 
 /** For lists that mix active and archived scouts. */
 export function formatScoutDetail(records: ScoutRecords): string {

@@ -1,7 +1,7 @@
 import { useServices, useToday, useTroopStore } from '@/context/contexts';
 import { createSnapshot, type SnapshotScope } from '@/domain/sharing/createSnapshot';
 import type { Snapshot } from '@/domain/sharing/snapshot';
-import { waitForRender } from '@/hooks/waitForRender';
+import { waitForRender } from '@/hooks/ui/waitForRender';
 
 const BACKUP_FILE_TYPE = {
   baseName: 'trailmark-backup',

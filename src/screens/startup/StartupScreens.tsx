@@ -3,9 +3,9 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { BrandedBody } from '@/components/BrandedBody';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { BrandedBody } from '@/components/layout/BrandedBody';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { createStyleHook, usePalette } from '@/theme';
 
 function StartupLayout({ children }: PropsWithChildren) {

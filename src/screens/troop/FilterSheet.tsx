@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
-import { Chip, ChipGroup } from '@/components/Chip';
-import { Section } from '@/components/Section';
-import { Sheet } from '@/components/Sheet';
+import { Sheet } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/ui/AppText';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { Section } from '@/components/ui/Section';
 import { useToday } from '@/context/contexts';
+import type { Roster } from '@/domain/scouts/roster';
 import {
   getFilterKey,
   GROUP_DIMENSIONS,
   listNonEmptyGroups,
   type ScoutFilter,
-} from '@/domain/reports/scoutGroups';
-import type { Roster } from '@/domain/scouts/roster';
-import { joinDetails } from '@/i18n/formatters';
-import { formatFilter } from '@/reports/groupReport';
+} from '@/domain/scouts/scoutGroups';
+import { joinDetails } from '@/formatting/text';
+import { formatFilter } from '@/reports/builders/groupReport';
 
 interface FilterSheetProps {
   scouts: Roster;

@@ -1,32 +1,34 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
-import { Chip, ChipGroup } from '@/components/Chip';
-import { EmptyState } from '@/components/EmptyState';
-import { PanelList } from '@/components/PanelList';
-import { ReportActions } from '@/components/ReportActions';
-import { ScoutRow } from '@/components/ScoutRow';
-import { Screen } from '@/components/Screen';
+import { PanelList } from '@/components/layout/PanelList';
+import { Screen } from '@/components/layout/Screen';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { ScoutRow } from '@/components/scouts/ScoutRow';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useToday } from '@/context/contexts';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { applyFilters, getFilterKey, type ScoutFilter } from '@/domain/reports/scoutGroups';
-import { useOpenScout } from '@/hooks/useTabNavigation';
+import { applyFilters, getFilterKey, type ScoutFilter } from '@/domain/scouts/scoutGroups';
+import { formatCurrentRank } from '@/formatting/advancement';
+import { formatAge } from '@/formatting/scouts';
+import { joinDetails } from '@/formatting/text';
+import { useNavigateToScout } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { formatAge, formatCurrentRank, joinDetails } from '@/i18n/formatters';
-import { buildFilteredScoutsReport, formatFilter } from '@/reports/groupReport';
+import type { RouteProps } from '@/navigation/routes';
+import { buildFilteredScoutsReport, formatFilter } from '@/reports/builders/groupReport';
 import { createFilterStore } from '@/store/filterStore';
 import { FilterSheet } from './FilterSheet';
 
-export function FilteredScoutListScreen({ route }: StaticScreenProps<{ filter: ScoutFilter }>) {
+export function FilteredScoutListScreen({ route }: RouteProps<'FilteredScoutList'>) {
   const { t } = useTranslation();
   const today = useToday();
-  const openScout = useOpenScout();
+  const navigateToScout = useNavigateToScout();
   const [filterStore] = useState(() => createFilterStore(route.params.filter));
   const { filters, addFilter, removeFilter, clearFilters } = useStore(filterStore);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -37,7 +39,7 @@ export function FilteredScoutListScreen({ route }: StaticScreenProps<{ filter: S
       formatCurrentRank(getRankProgress(records).currentRank),
       formatAge(records.scout.birthDate, today),
     );
-    return <ScoutRow records={records} detail={detail} onPress={openScout} />;
+    return <ScoutRow records={records} detail={detail} onPress={navigateToScout} />;
   }
 
   return (

@@ -1,7 +1,7 @@
 import { Pressable, View, type ViewStyle } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Panel } from '@/components/Panel';
-import { formatNumber } from '@/i18n/formatters';
+import { AppText } from '@/components/ui/AppText';
+import { Panel } from '@/components/ui/Panel';
+import { formatNumber } from '@/formatting/text';
 import { createStyleHook, layoutStyles, SIZES, SPACING } from '@/theme';
 import { BarPlot } from './BarPlot';
 import { useChartWidth, type ChartBar } from './chartBars';

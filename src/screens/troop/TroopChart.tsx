@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { NoBadges } from '@/components/NoBadges';
-import { Section } from '@/components/Section';
+import { NoBadges } from '@/components/badges/NoBadges';
+import { Section } from '@/components/ui/Section';
 import { useToday } from '@/context/contexts';
+import type { Roster } from '@/domain/scouts/roster';
 import {
   getFilterKey,
   groupScouts,
   type GroupDimension,
   type ScoutFilter,
-} from '@/domain/reports/scoutGroups';
-import type { Roster } from '@/domain/scouts/roster';
+} from '@/domain/scouts/scoutGroups';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
-import { formatFilter } from '@/reports/groupReport';
+import { formatFilter } from '@/reports/builders/groupReport';
 import { SIZES } from '@/theme';
 import { useChartWidth, type ChartBar } from './chartBars';
 import { HorizontalBarChart } from './HorizontalBarChart';

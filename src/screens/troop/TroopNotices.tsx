@@ -1,15 +1,15 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
-import { MenuRow } from '@/components/MenuRow';
-import { Panel } from '@/components/Panel';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
 import { useToday } from '@/context/contexts';
 import { listAtRiskDeadlines } from '@/domain/planning/deadlineRisk';
 import { groupReviewCandidates } from '@/domain/planning/reviewCandidates';
 import type { Roster } from '@/domain/scouts/roster';
+import { formatFirstNames } from '@/formatting/scouts';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
-import { formatFirstNames } from '@/i18n/rosterFormatters';
-import { formatDeadline } from '@/reports/eagleStatus';
+import { formatDeadline } from '@/reports/builders/eagleStatus';
 
 export function TroopNotices({ roster }: { roster: Roster }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { BrandMark } from '@/components/Brand';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { GROUP_DIMENSIONS } from '@/domain/reports/scoutGroups';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { BrandMark } from '@/components/ui/Brand';
+import { GROUP_DIMENSIONS } from '@/domain/scouts/scoutGroups';
 import { useActiveRoster, useSettings } from '@/hooks/useTroop';
 import { TroopChart } from './TroopChart';
 import { TroopEmptyState } from './TroopEmptyState';

@@ -1,15 +1,15 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { PanelRow } from '@/components/Panel';
-import { StatGrid } from '@/components/StatGrid';
-import { splitIntoChunks } from '@/domain/collections';
-import { countAwards } from '@/domain/reports/scoutGroups';
+import { AppText } from '@/components/ui/AppText';
+import { PanelRow } from '@/components/ui/Panel';
+import { StatGrid } from '@/components/ui/StatGrid';
+import { splitIntoChunks } from '@/domain/arrays';
 import type { Roster } from '@/domain/scouts/roster';
-import { useIsStackedLayout } from '@/hooks/useLayout';
+import { countAwards } from '@/domain/scouts/scoutGroups';
+import { formatNumber } from '@/formatting/text';
+import { useIsStackedLayout } from '@/hooks/ui/useLayout';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
-import { formatNumber } from '@/i18n/formatters';
 import { createStyleHook, layoutStyles, SIZES, SPACING, usePalette } from '@/theme';
 
 const QUICK_LINKS = [

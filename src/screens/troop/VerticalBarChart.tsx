@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Panel } from '@/components/Panel';
+import { AppText } from '@/components/ui/AppText';
+import { Panel } from '@/components/ui/Panel';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SPACING } from '@/theme';
 import { BarPlot } from './BarPlot';
 import { getMaxValue, useChartWidth, type ChartBar } from './chartBars';

@@ -2,7 +2,7 @@ import { findRequirement, MERIT_BADGES, RANKS, type Rank } from '@/catalogue';
 import { normalizeText } from '../../text';
 import { ImportRowError } from '../errors';
 import type { ImportedItem } from '../types';
-import { cleanCell, memoizeByText } from './cells';
+import { memoizeByText, normalizeCell } from './cells';
 
 /**
  * Resolves an Advancement cell. It returns null for an item of another program, and throws
@@ -65,14 +65,14 @@ function resolveBadgeItem(type: 'badge' | 'badgeRequirement', name: string): Imp
 
 /** Splits "Camping #1a" into the name and the requirement number. */
 function splitRequirementName(advancement: string): [name: string, number: string] {
-  const text = cleanCell(advancement);
+  const text = normalizeCell(advancement);
   const [, name = text, number = ''] = /^(.*?)#(.*)$/.exec(text) ?? /^(\D*)(.*)$/.exec(text) ?? [];
   return [name, number];
 }
 
 /** Returns null for an Advancement Type that the app does not track, such as an award. */
 export function createItemResolver(advancementType: string): ItemResolver | null {
-  const type = cleanCell(advancementType)
+  const type = normalizeCell(advancementType)
     .normalize('NFKC')
     .replace(/s?\.?$/i, '');
   if (/^rank$/i.test(type)) return memoizeByText(resolveRankItem);

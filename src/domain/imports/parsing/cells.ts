@@ -13,7 +13,7 @@ export function isPlaceholder(text: string): boolean {
 }
 
 /** Composes accents, and removes invisible characters and redundant whitespace. */
-export function cleanCell(cell: string): string {
+export function normalizeCell(cell: string): string {
   return (
     cell
       // A space before the opening quote makes a CSV parser keep the quotes.
@@ -27,7 +27,7 @@ export function cleanCell(cell: string): string {
 
 /** Reads text that is stored in a scout record. Returns null for a blank cell. */
 export function readText(cell: string): string | null {
-  const text = cleanCell(cell);
+  const text = normalizeCell(cell);
   if (ENCODING_ERROR_PATTERN.test(text)) throw new ImportFileError('notUtf8');
   if (text.length > MAX_NAME_LENGTH) throw new ImportRowError('tooLong', text);
   return text || null;
@@ -45,7 +45,7 @@ export function readMemberId(cell: string): string | null {
 }
 
 export function readFlag(cell: string): boolean {
-  const text = cleanCell(cell).normalize('NFKC');
+  const text = normalizeCell(cell).normalize('NFKC');
   return /^(true|t|yes|y|x|✓|approved|awarded)\.?$/i.test(text) || Number(text) === 1;
 }
 

@@ -1,6 +1,6 @@
 import { findBadge, findRequirement } from '@/catalogue';
+import { FORMULA_PREFIX_PATTERN } from '../../advancement/completionCsv';
 import { RECORD_SCHEMAS } from '../../records/schemas';
-import { FORMULA_PREFIX_PATTERN } from '../../reports/completionCsv';
 import { normalizeText } from '../../text';
 import { ImportRowError } from '../errors';
 import type { ImportedItem } from '../types';

@@ -1,6 +1,6 @@
 import { validateEntryDate, type CalendarDate } from '../../dates';
 import { ImportFileError, ImportRowError } from '../errors';
-import { cleanCell, isPlaceholder, memoizeByText } from './cells';
+import { isPlaceholder, memoizeByText, normalizeCell } from './cells';
 import { parseDateCandidates } from './dateFormats';
 
 interface ParsedDate {
@@ -16,7 +16,7 @@ export function createDateReader(today: CalendarDate) {
   let monthFirstCount = 0;
 
   const parseCell = memoizeByText((cell): ParsedDate => {
-    const text = cleanCell(cell);
+    const text = normalizeCell(cell);
     if (isPlaceholder(text)) return BLANK_DATE;
     const { monthFirst, dayFirst } = parseDateCandidates(text);
     if (dayFirst && !monthFirst) dayFirstTexts.push(text);

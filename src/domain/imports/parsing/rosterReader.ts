@@ -1,7 +1,7 @@
 import { getFullName } from '../../scouts/names';
 import { ImportRowError } from '../errors';
 import type { ScoutProfile } from '../types';
-import { cleanCell, isPlaceholder, readMemberId, readText } from './cells';
+import { isPlaceholder, normalizeCell, readMemberId, readText } from './cells';
 import { findColumnIndexes, getCell } from './columns';
 import { findSectionTitle } from './layout';
 import { readNameProfile, type ReaderContext, type RowReader } from './rowReader';
@@ -35,7 +35,7 @@ export function createTypedRosterReader(context: ReaderContext): RowReader {
   return ({ cells, isMalformed }, rowNumber) => {
     if (isMalformed) throw new ImportRowError('malformedRow');
     if ('firstName' in findColumnIndexes([getCell(cells, context.columns.firstName)])) return;
-    const firstText = cells.map(cleanCell).find(Boolean);
+    const firstText = cells.map(normalizeCell).find(Boolean);
     if (firstText === undefined || TOTAL_LABEL_PATTERN.test(firstText)) return;
 
     const profile = readProfile(cells, context);
@@ -53,7 +53,8 @@ export function createRosterReportReader(context: ReaderContext): RowReader {
   return (row, rowNumber) => {
     if (findSectionTitle(row.cells)) isInYouthSection = false;
     // A row without a name continues the row above with further parents, which are not stored.
-    const hasName = cleanCell(getCell(row.cells, firstName) + getCell(row.cells, lastName)) !== '';
+    const hasName =
+      normalizeCell(getCell(row.cells, firstName) + getCell(row.cells, lastName)) !== '';
     if (isInYouthSection && (hasName || row.isMalformed)) readScoutRow(row, rowNumber);
   };
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '../../collections';
+import { groupBy } from '../../arrays';
 import { getNormalizedName } from '../../scouts/names';
 import {
   getIdentityKey,

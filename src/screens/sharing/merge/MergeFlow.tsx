@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { ScrollBody } from '@/components/ScrollBody';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
 import type { Snapshot } from '@/domain/sharing/snapshot';
-import { useExitGuard } from '@/hooks/useExitGuard';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useExitGuard } from '@/hooks/ui/useExitGuard';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 import { MergeFailureScreen } from './MergeFailureScreen';
 import { MergeStepScreen } from './MergeStepScreen';
 import { RemovalStep } from './RemovalStep';

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { ButtonRow } from '@/components/ButtonRow';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Screen } from '@/components/Screen';
-import { Stack } from '@/components/Stack';
+import { Screen } from '@/components/layout/Screen';
+import { AppText } from '@/components/ui/AppText';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Stack } from '@/components/ui/Stack';
 import type { MergeChoices, SnapshotComparison } from '@/domain/sharing/mergeSnapshot';
 import { SIZES, usePalette } from '@/theme';
 

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { ListRow } from '@/components/ListRow';
-import { PanelList } from '@/components/PanelList';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { PanelList } from '@/components/layout/PanelList';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { ListRow } from '@/components/ui/ListRow';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { MergeStepScreen, type ChoiceStepProps } from './MergeStepScreen';
 import { createRemovalSections, describeRemoval } from './removalRows';
 

@@ -1,12 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { ScoutPicker } from '@/components/ScoutPicker';
+import { ScoutPicker } from '@/components/scouts/ScoutPicker';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { createScoutRecords } from '@/domain/records/troop';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { formatInstantDate, joinDetails } from '@/i18n/formatters';
+import { formatInstantDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { createSelectionStore } from '@/store/selectionStore';
 import { MergeStepScreen, type ChoiceStepProps } from './MergeStepScreen';
 

@@ -1,14 +1,15 @@
 import { findBadge, findPosition, findRequirement, RANKS } from '@/catalogue';
-import type { ListRowProps } from '@/components/ListRow';
-import type { PanelSection } from '@/components/PanelList';
-import { groupBy } from '@/domain/collections';
+import type { PanelSection } from '@/components/layout/PanelList';
+import type { ListRowProps } from '@/components/ui/ListRow';
+import { groupBy } from '@/domain/arrays';
 import type { CalendarDate } from '@/domain/dates';
 import type { Troop } from '@/domain/records/troop';
 import type { Presentation } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import type { Removal } from '@/domain/sharing/removals';
+import { formatRequirementName } from '@/formatting/advancement';
+import { formatDate } from '@/formatting/dates';
 import { t } from '@/i18n';
-import { formatDate, formatRequirementName } from '@/i18n/formatters';
 
 /** Returns a section of scouts, one of activities, and one for each scout who would lose records. */
 export function createRemovalSections(removals: readonly Removal[]): PanelSection<Removal>[] {

@@ -2,8 +2,8 @@ import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import type { ProfileFieldName } from '@/domain/scouts/profileFields';
 import type { MergeSummary, ScoutDifference } from '@/domain/sharing/mergeSummary';
+import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
-import { joinDetails } from '@/i18n/formatters';
 
 export interface ResultRow {
   key: string;

@@ -10,8 +10,8 @@ import {
 } from '@/domain/sharing/mergeSnapshot';
 import { summarizeMerge, type MergeSummary } from '@/domain/sharing/mergeSummary';
 import { SnapshotError, type Snapshot, type SnapshotErrorReason } from '@/domain/sharing/snapshot';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { waitForRender } from '@/hooks/waitForRender';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { waitForRender } from '@/hooks/ui/waitForRender';
 
 interface PendingMerge {
   comparison: SnapshotComparison;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
-import { ProgressTrack } from '@/components/ProgressBar';
+import { AppText } from '@/components/ui/AppText';
+import { ProgressTrack } from '@/components/ui/ProgressBar';
 import { useServices } from '@/context/contexts';
 import type { OutgoingShare } from './useSharePolling';
 

@@ -1,11 +1,11 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
-import { MenuRow } from '@/components/MenuRow';
-import { Panel, PanelCell } from '@/components/Panel';
-import { ScrollBody } from '@/components/ScrollBody';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel, PanelCell } from '@/components/ui/Panel';
 import { SnapshotCountsSection } from '../SnapshotCountsSection';
 import { Countdown } from './Countdown';
 import { ShareCode } from './ShareCode';

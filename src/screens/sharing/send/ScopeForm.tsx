@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '@/components/Callout';
-import { Field } from '@/components/Field';
-import { RadioChips } from '@/components/RadioChips';
-import { ScoutPicker } from '@/components/ScoutPicker';
-import { ScrollBody } from '@/components/ScrollBody';
+import { Field } from '@/components/forms/Field';
+import { RadioChips } from '@/components/forms/RadioChips';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { ScoutPicker } from '@/components/scouts/ScoutPicker';
+import { Callout } from '@/components/ui/Callout';
 import { selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
 import { countSnapshotRecords } from '@/domain/sharing/snapshot';
 import { useTroop } from '@/hooks/useTroop';

@@ -1,5 +1,5 @@
-import { NoScouts } from '@/components/NoScouts';
-import { ScrollBody } from '@/components/ScrollBody';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { NoScouts } from '@/components/scouts/NoScouts';
 import { ClosedShare } from './ClosedShare';
 import { OpenShare } from './OpenShare';
 import { ScopeForm } from './ScopeForm';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { AppText } from '@/components/ui/AppText';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { COMPACT_FONT_SCALE, createStyleHook } from '@/theme';
 
 export function ShareCode({ code }: { code: string }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useServices } from '@/context/contexts';
 import { countSnapshotRecords, type Snapshot } from '@/domain/sharing/snapshot';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useExitGuard } from '@/hooks/useExitGuard';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useExitGuard } from '@/hooks/ui/useExitGuard';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 import { t } from '@/i18n';
 import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
 import { useSharePolling, type OutgoingShare } from './useSharePolling';

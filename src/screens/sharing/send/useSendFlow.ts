@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { getFullRoster } from '@/domain/scouts/roster';
 import type { SnapshotScope } from '@/domain/sharing/createSnapshot';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useTroop } from '@/hooks/useTroop';
 import { createSelectionStore } from '@/store/selectionStore';
 import { useSnapshotExport } from '../useSnapshotExport';

@@ -1,9 +1,0 @@
-import { type ComponentProps } from 'react';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { EmptyState } from './EmptyState';
-
-/** An `EmptyState` that screen readers announce, because it appears without a navigation. */
-export function StatusPanel(props: ComponentProps<typeof EmptyState>) {
-  useAnnouncement(props.title);
-  return <EmptyState {...props} />;
-}

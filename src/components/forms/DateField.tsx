@@ -1,0 +1,111 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useServices, useToday } from '@/context/contexts';
+import type { CalendarDate } from '@/domain/dates';
+import { formatDate } from '@/formatting/dates';
+import { layoutStyles, SPACING, usePalette } from '@/theme';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { Field, useFieldStyles, type FieldProps } from './Field';
+
+export interface DateFieldProps extends FieldProps {
+  value: CalendarDate | null;
+  onChange: (date: CalendarDate) => void;
+  /** Makes the date optional by adding a clear button. */
+  onClear?: () => void;
+  /** The picker's initial date while `value` is null. Defaults to today. */
+  suggestedDate?: CalendarDate;
+}
+
+export function DateField({
+  value,
+  onChange,
+  onClear,
+  suggestedDate,
+  ...fieldProps
+}: DateFieldProps) {
+  const { t } = useTranslation();
+  const { DatePicker } = useServices();
+  const fieldStyles = useFieldStyles();
+  const palette = usePalette();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const { label, errorMessage } = fieldProps;
+  const pickerDate = value ?? suggestedDate ?? today;
+  const dateText = value ? formatDate(value) : t('common.dateField.notSet');
+  const valueText = value === today ? t('common.dateField.today', { date: dateText }) : dateText;
+  const expandText = value ? t('common.dateField.change') : t('common.dateField.choose');
+  const actionText = isOpen ? t('common.done') : expandText;
+
+  function togglePicker() {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <View
+        style={[
+          fieldStyles.control,
+          isOpen && fieldStyles.focusedControl,
+          Boolean(errorMessage) && fieldStyles.invalidControl,
+        ]}
+      >
+        <Pressable
+          role="button"
+          aria-label={`${label}, ${valueText}, ${actionText}`}
+          aria-expanded={isOpen}
+          onPress={togglePicker}
+          style={({ pressed }) => [styles.button, pressed && layoutStyles.pressed]}
+        >
+          <Calendar size={18} color={palette.accent} />
+          <View style={styles.texts}>
+            <AppText tone={value ? 'default' : 'secondary'}>{valueText}</AppText>
+            <AppText variant="smallLabel" tone="accent">
+              {actionText}
+            </AppText>
+          </View>
+        </Pressable>
+        {onClear && value !== null && !isOpen && (
+          <IconButton
+            label={t('common.dateField.clear', { label })}
+            icon={X}
+            tone="secondary"
+            onPress={onClear}
+          />
+        )}
+      </View>
+      {isOpen && (
+        <DatePicker
+          label={label}
+          value={pickerDate}
+          maximumDate={today}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    padding: SPACING.row,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.small,
+  },
+});

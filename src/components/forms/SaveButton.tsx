@@ -1,0 +1,14 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+
+interface SaveButtonProps {
+  isBusy: boolean;
+  isDisabled?: boolean;
+  onPress: () => unknown;
+}
+
+export function SaveButton(props: SaveButtonProps) {
+  const { t } = useTranslation();
+  return <Button variant="primary" icon={Check} label={t('common.save')} {...props} />;
+}

@@ -1,0 +1,47 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, usePalette } from '@/theme';
+import { IconButton } from '../ui/IconButton';
+import { TextControl } from './TextControl';
+
+interface SearchFieldProps {
+  label: string;
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ label, query, onChange }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <TextControl
+      role="searchbox"
+      label={label}
+      placeholder={label}
+      value={query}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={
+        <View style={styles.icon}>
+          <Search size={18} color={palette.secondaryText} />
+        </View>
+      }
+      trailing={
+        query !== '' && (
+          <IconButton
+            label={t('common.clearSearch')}
+            icon={X}
+            tone="secondary"
+            onPress={() => onChange('')}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ icon: { marginLeft: SPACING.row, marginRight: -SPACING.tiny } });

@@ -1,0 +1,58 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, layoutStyles, SPACING } from '@/theme';
+import { Toast } from '../overlays/Toast';
+import { Stack } from '../ui/Stack';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Identifies a step that replaces another without a transition, which needs a double-tap guard. */
+  stepKey?: string | number;
+}
+
+export function Screen({ footer, stepKey, children, ...headerProps }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(TabBarLayoutContext) !== undefined;
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.screen, safeAreaPadding]}>
+      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+        <ScreenHeader {...headerProps} />
+        <View style={styles.body}>
+          {children}
+          <Toast />
+        </View>
+        {footer ? (
+          <View style={styles.footer}>
+            <Stack gap="small" style={layoutStyles.contentColumn}>
+              {footer}
+            </Stack>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+      {stepKey !== undefined && <DoubleTapGuard key={stepKey} />}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.header },
+  body: {
+    flex: 1,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.background,
+  },
+  footer: { paddingVertical: SPACING.row, borderTopWidth: 1, borderColor: palette.border },
+}));

@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { COMPACT_FONT_SCALE } from '@/theme';
+import { AppText } from '../ui/AppText';
+import { Screen } from './Screen';
+
+export interface StepHeader {
+  title: string;
+  /** Starts at 1. */
+  stepNumber: number;
+  stepCount: number;
+}
+
+export function StepScreen({
+  header: { title, stepNumber, stepCount },
+  ...screenProps
+}: PropsWithChildren<{ header: StepHeader; footer?: ReactNode }>) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      {...screenProps}
+      title={title}
+      stepKey={stepNumber}
+      actions={
+        <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {t('common.step', { stepNumber, stepCount })}
+        </AppText>
+      }
+    />
+  );
+}

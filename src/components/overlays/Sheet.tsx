@@ -1,0 +1,142 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFeedbackStore } from '@/context/contexts';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useBackButton } from '@/hooks/ui/useBackButton';
+import { createStyleHook, layoutStyles, SPACING } from '@/theme';
+import { useIsDoubleTapPossible } from '../layout/DoubleTapGuard';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { Stack } from '../ui/Stack';
+
+const ANIMATION_CONFIG = { duration: 180 };
+
+interface SheetProps {
+  title: string;
+  /** A line of context above `title`. */
+  overline?: string;
+  /** Called when the user dismisses the sheet. The parent then unmounts it. */
+  onClose: () => void;
+}
+
+/**
+ * A bottom sheet that is open for as long as it is mounted. `children` render in a portal outside
+ * the navigator, so they cannot call navigation hooks.
+ */
+export function Sheet({ title, overline, onClose, children }: PropsWithChildren<SheetProps>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const feedbackStore = useFeedbackStore();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useBackButton(onClose);
+  useAnnouncement(title);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const modal = modalRef.current;
+    modal?.present();
+    // Without this, a sheet that unmounts before its opening animation stays on screen.
+    return () => modal?.dismiss();
+  }, []);
+  useEffect(() => feedbackStore.getState().registerSheet(), [feedbackStore]);
+
+  function handleDismiss() {
+    // After an unmount, onDismiss fires when the animation ends; another sheet may be open by then.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={insets.top}
+      animationConfigs={ANIMATION_CONFIG}
+      // A pan on the content would compete with the date picker's wheels.
+      enableContentPanningGesture={false}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView>
+        <Stack
+          role="dialog"
+          collapsable={false}
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          gap="screen"
+          style={[layoutStyles.contentColumn, { paddingBottom: insets.bottom + SPACING.section }]}
+        >
+          <Stack direction="row" gap="tiny" style={styles.heading}>
+            <Stack gap="tiny" style={styles.titles}>
+              {overline ? (
+                <AppText variant="caption" tone="secondary">
+                  {overline}
+                </AppText>
+              ) : null}
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+            </Stack>
+            <IconButton label={t('common.close')} icon={X} tone="secondary" onPress={onClose} />
+          </Stack>
+          {children}
+        </Stack>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  const isDoubleTapPossible = useIsDoubleTapPossible();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      // Index 0 is the open position.
+      pressBehavior={isDoubleTapPossible ? 0 : 'close'}
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createStyleHook((palette) => ({
+  backdrop: { backgroundColor: palette.scrim },
+  background: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: SPACING.row,
+    backgroundColor: palette.controlBorder,
+  },
+  heading: { marginRight: -10 },
+  titles: { flex: 1, justifyContent: 'center' },
+}));

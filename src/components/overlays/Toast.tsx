@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useFeedbackStore } from '@/context/contexts';
+import { createStyleHook, layoutStyles, SPACING, usePalette } from '@/theme';
+import { AppText } from '../ui/AppText';
+import { TextButton } from '../ui/TextButton';
+
+/** The bottom padding that lets the last row of a list scroll above a toast. */
+export const TOAST_CLEARANCE = 76;
+
+export function Toast() {
+  const styles = useStyles();
+  const palette = usePalette();
+  const isFocused = useIsFocused();
+  const toast = useStore(useFeedbackStore(), (state) => (isFocused ? state.toast : null));
+  if (!toast) return null;
+  return (
+    <View style={[layoutStyles.contentColumn, styles.container]}>
+      <View role="status" style={styles.toast}>
+        <Check size={18} color={palette.accent} />
+        <AppText variant="label" style={styles.message}>
+          {toast.message}
+        </AppText>
+        {toast.action && <TextButton {...toast.action} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  container: { position: 'absolute', bottom: SPACING.row, pointerEvents: 'box-none' },
+  toast: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: palette.accent,
+    backgroundColor: palette.accentSurface,
+  },
+  message: { flex: 1, paddingVertical: SPACING.small },
+}));

@@ -1,0 +1,84 @@
+import { useMemo, type ReactNode } from 'react';
+import { useNavigateToScout } from '@/hooks/useTabNavigation';
+import { listVisibleSections, type Report, type ReportRow } from '@/reports/report';
+import { BadgeMedallion } from '../badges/BadgeMedallion';
+import { PanelList } from '../layout/PanelList';
+import { ICON_BY_RANK_CODE } from '../scouts/rankIcons';
+import { ListRow } from '../ui/ListRow';
+import { StatGrid } from '../ui/StatGrid';
+import { Tile } from '../ui/Tile';
+
+interface ReportListProps {
+  report: Report;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Defaults to opening Scout Detail. */
+  onSelectScout?: (scoutId: string) => void;
+}
+
+/** Shows the totals and sections of `report` as the body of a screen. */
+export function ReportList({ report, header, footer, onSelectScout }: ReportListProps) {
+  const navigateToScout = useNavigateToScout();
+  const sections = useMemo(
+    () =>
+      listVisibleSections(report).map((section, index) => ({
+        ...section,
+        key: String(index),
+        data: section.rows,
+      })),
+    [report],
+  );
+  return (
+    <PanelList
+      footer={footer}
+      sections={sections}
+      getRowKey={(_row, index) => String(index)}
+      renderRow={(row) => (
+        <ReportListRow row={row} onSelectScout={onSelectScout ?? navigateToScout} />
+      )}
+      header={
+        (header ?? report.totals) && (
+          <>
+            {header}
+            {report.totals && <StatGrid stats={report.totals} />}
+          </>
+        )
+      }
+    />
+  );
+}
+
+const TONE_BY_STATUS = {
+  earned: 'success',
+  required: 'info',
+  next: 'warning',
+  pending: 'secondary',
+} as const;
+
+function renderLeading({ badgeId, rankCode, marker, status }: ReportRow): ReactNode {
+  const tone = status ? TONE_BY_STATUS[status] : 'accent';
+  if (marker) return <Tile text={marker} tone={tone} />;
+  if (badgeId) return <BadgeMedallion badgeId={badgeId} tone={tone} />;
+  return rankCode && <Tile icon={ICON_BY_RANK_CODE[rankCode]} tone={tone} />;
+}
+
+function ReportListRow({
+  row,
+  onSelectScout,
+}: {
+  row: ReportRow;
+  onSelectScout: (scoutId: string) => void;
+}) {
+  const { label, detail, value, scoutId } = row;
+  return (
+    <ListRow
+      accessible
+      title={label}
+      titleVariant={(scoutId ?? row.badgeId ?? row.rankCode) ? 'label' : 'body'}
+      detail={detail}
+      value={value}
+      leading={renderLeading(row)}
+      onPress={scoutId ? () => onSelectScout(scoutId) : undefined}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getRequirement } from '@/catalogue';
+import { useToday } from '@/context/contexts';
+import { getUnearnedStartByBadgeId } from '@/domain/advancement/badgeStarts';
+import { getCompletionDate, type AdvancementItem } from '@/domain/advancement/completions';
+import { validateEntryDate } from '@/domain/dates';
+import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
+import type { ScoutRecords } from '@/domain/records/troop';
+import { getFullName } from '@/domain/scouts/names';
+import { formatItemName } from '@/formatting/advancement';
+import { formatWarnings } from '@/formatting/eligibility';
+import { formatFieldError } from '@/formatting/fieldErrors';
+import { joinDetails } from '@/formatting/text';
+import { useCompletionActions } from '@/hooks/useCompletionActions';
+import { BadgeNotices } from '../badges/BadgeNotices';
+import { DateField } from '../forms/DateField';
+import { SaveButton } from '../forms/SaveButton';
+import { Sheet } from '../overlays/Sheet';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { Stack } from '../ui/Stack';
+
+interface CompletionSheetProps {
+  records: ScoutRecords;
+  item: AdvancementItem;
+  onClose: () => void;
+  /** Called after `onClose` when the user saved or reset. */
+  onCommitted?: () => void;
+}
+
+export function CompletionSheet({
+  records: latestRecords,
+  item,
+  onClose,
+  onCommitted,
+}: CompletionSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  // The records at opening, so that a save does not resize the sheet while it closes.
+  const [records] = useState(latestRecords);
+  const savedDate = getCompletionDate(records, item);
+  const [date, setDate] = useState(savedDate ?? today);
+  const { saveCompletion, resetCompletion, isSaving } = useCompletionActions(records, item, () => {
+    onClose();
+    onCommitted?.();
+  });
+
+  const { scout } = records;
+  const itemName = formatItemName(item);
+  const isBadge = item.type === 'badge';
+  const isStarted = getUnearnedStartByBadgeId(records).has(item.id);
+  const dateError = validateEntryDate(date, today, scout.birthDate);
+  const warnings = dateError ? [] : listCompletionWarnings(records, [item], date);
+
+  function openBadgeStartForm() {
+    onClose();
+    navigation.navigate('BadgeStartForm', { scoutId: scout.id, badgeId: item.id });
+  }
+
+  return (
+    <Sheet
+      overline={joinDetails(
+        getFullName(scout),
+        isBadge ? t('scoutDetail.completion.meritBadge') : itemName,
+      )}
+      title={isBadge ? itemName : getRequirement(item.id).label}
+      onClose={onClose}
+    >
+      {isBadge && <BadgeNotices records={records} badgeId={item.id} />}
+      <DateField
+        label={t(`scoutDetail.completion.dateLabel.${item.type}`)}
+        value={date}
+        onChange={setDate}
+        errorMessage={formatFieldError(dateError)}
+      />
+      {warnings.length > 0 && (
+        <Callout
+          tone="warning"
+          title={t('eligibility.warnings.title')}
+          message={formatWarnings(warnings)}
+        />
+      )}
+      <Stack gap="small">
+        <SaveButton
+          isBusy={isSaving}
+          isDisabled={dateError !== null}
+          onPress={() => saveCompletion(date)}
+        />
+        {savedDate !== null && (
+          <Button
+            icon={RotateCcw}
+            label={t('scoutDetail.completion.reset')}
+            onPress={resetCompletion}
+          />
+        )}
+        {savedDate === null && isBadge && (
+          <Button
+            icon={CircleDashed}
+            label={isStarted ? t('activities.badgeStart.edit') : t('activities.badgeStart.start')}
+            onPress={openBadgeStartForm}
+          />
+        )}
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+export function AddScoutButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="primary"
+      icon={Plus}
+      label={t('scouts.add')}
+      onPress={() => navigation.navigate('ScoutForm')}
+    />
+  );
+}
+
+/** The empty state of any screen that needs at least one scout. */
+export function NoScouts() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={UsersRound}
+      title={t('scouts.empty.title')}
+      message={t('scouts.empty.message')}
+    >
+      <AddScoutButton />
+    </EmptyState>
+  );
+}

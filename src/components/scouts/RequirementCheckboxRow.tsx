@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+import type { Requirement } from '@/catalogue';
+import { formatRequirementName } from '@/formatting/advancement';
+import { SPACING } from '@/theme';
+import { Checkbox } from '../forms/Checkbox';
+import { AppText } from '../ui/AppText';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { Stack } from '../ui/Stack';
+
+interface RequirementCheckboxRowProps extends Omit<ListRowProps, 'title'> {
+  requirement: Requirement;
+  isChecked: boolean;
+}
+
+export function RequirementCheckboxRow({
+  requirement,
+  isChecked,
+  ...rowProps
+}: RequirementCheckboxRowProps) {
+  const labelParts = [
+    formatRequirementName(requirement),
+    requirement.label,
+    rowProps.detail,
+    rowProps.value,
+  ];
+  return (
+    <ListRow
+      {...rowProps}
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      title={requirement.label}
+      titleVariant="body"
+      leading={
+        <Stack direction="row" gap="small" style={styles.leading}>
+          <Checkbox isChecked={isChecked} />
+          <AppText tone="secondary" style={styles.number}>
+            {requirement.number}
+          </AppText>
+        </Stack>
+      }
+      trailing={null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { alignItems: 'center', marginRight: -SPACING.tiny },
+  number: { minWidth: 20 },
+});

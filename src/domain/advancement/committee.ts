@@ -1,0 +1,56 @@
+import dayjs from 'dayjs';
+import { REQUIREMENTS, type Requirement } from '@/catalogue';
+import { toCalendarDate, type CalendarDate } from '../dates';
+import type { ScoutRecords } from '../records/troop';
+import type { Scout } from '../records/types';
+import type { Roster } from '../scouts/roster';
+import { getBadgeProgress, type BadgeAward } from './badgeProgress';
+import { getRankProgress, isRankHidden, type RankAward } from './rankProgress';
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  start: CalendarDate;
+  end: CalendarDate;
+}
+
+export const RANGE_PRESETS = ['thisMonth', 'lastMonth', 'thisYear'] as const;
+export type RangePreset = (typeof RANGE_PRESETS)[number];
+
+export function getPresetRange(preset: RangePreset, today: CalendarDate): DateRange {
+  const end =
+    preset === 'lastMonth' ? dayjs(today).subtract(1, 'month').endOf('month') : dayjs(today);
+  const start = end.startOf(preset === 'thisYear' ? 'year' : 'month');
+  return { start: toCalendarDate(start.toDate()), end: toCalendarDate(end.toDate()) };
+}
+
+export interface ScoutAdvancement {
+  scout: Scout;
+  ranks: RankAward[];
+  badges: BadgeAward[];
+  /** In handbook order, without hidden completions. */
+  requirements: { requirement: Requirement; completedOn: CalendarDate }[];
+}
+
+function getScoutAdvancement(records: ScoutRecords, { start, end }: DateRange): ScoutAdvancement {
+  const isInRange = (date: CalendarDate) => date >= start && date <= end;
+  const progress = getRankProgress(records);
+  const requirements: ScoutAdvancement['requirements'] = [];
+  for (const requirement of REQUIREMENTS) {
+    if (isRankHidden(progress, requirement.rankCode)) break;
+    const completedOn = progress.completionByRequirementId.get(requirement.id)?.completedOn;
+    if (completedOn && isInRange(completedOn)) requirements.push({ requirement, completedOn });
+  }
+  return {
+    scout: records.scout,
+    ranks: progress.awards.filter(({ awardedOn }) => isInRange(awardedOn)),
+    badges: getBadgeProgress(records).awards.filter(({ earnedOn }) => isInRange(earnedOn)),
+    requirements,
+  };
+}
+
+/** Returns what each scout completed within `range`, omitting scouts with nothing. */
+export function listAdvancementInRange(roster: Roster, range: DateRange): ScoutAdvancement[] {
+  return roster
+    .map((records) => getScoutAdvancement(records, range))
+    .filter(({ badges, requirements }) => badges.length + requirements.length > 0);
+}

@@ -1,0 +1,34 @@
+import type { Activity, BadgeStart, PositionTerm } from '@/domain/records/types';
+import { t } from '@/i18n';
+import { formatDate } from './dates';
+import { joinDetails } from './text';
+
+export function formatActivityDetail({
+  isOutdoor,
+  nightCount,
+  serviceHours,
+  isConservation,
+}: Activity): string {
+  return joinDetails(
+    isOutdoor ? t('activities.outdoors') : t('activities.indoors'),
+    nightCount > 0 && t('activities.nightCount', { count: nightCount }),
+    serviceHours > 0 &&
+      t(isConservation ? 'activities.conservationHours' : 'activities.serviceHours', {
+        count: serviceHours,
+      }),
+  );
+}
+
+export function formatTermDates({ startedOn, endedOn }: PositionTerm): string {
+  const start = formatDate(startedOn);
+  return endedOn
+    ? t('common.dateRange', { start, end: formatDate(endedOn) })
+    : t('common.since', { date: start });
+}
+
+export function formatBadgeStartDetail({ counselorName, notes }: BadgeStart): string {
+  return joinDetails(
+    counselorName && t('activities.badgeStart.counselorDetail', { name: counselorName }),
+    notes,
+  );
+}

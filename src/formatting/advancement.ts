@@ -1,0 +1,27 @@
+import {
+  getBadge,
+  getRank,
+  getRequirement,
+  type MeritBadge,
+  type Rank,
+  type Requirement,
+} from '@/catalogue';
+import type { AdvancementItem } from '@/domain/advancement/completions';
+import { t } from '@/i18n';
+
+export function formatCurrentRank(rank: Rank | null): string {
+  return rank?.title ?? t('common.rankNone');
+}
+
+/** Returns a name such as "Second Class 2f". */
+export function formatRequirementName(requirement: Requirement): string {
+  return `${getRank(requirement.rankCode).title} ${requirement.number}`;
+}
+
+export function formatItemName({ type, id }: AdvancementItem): string {
+  return type === 'badge' ? getBadge(id).name : formatRequirementName(getRequirement(id));
+}
+
+export function formatAlternatives(badges: readonly MeritBadge[]): string {
+  return badges.map((badge) => badge.name).join(t('common.alternativeSeparator'));
+}

@@ -1,0 +1,49 @@
+import { getRankProgress } from '@/domain/advancement/rankProgress';
+import { getAge, validateEntryDate, type CalendarDate } from '@/domain/dates';
+import type { ScoutRecords } from '@/domain/records/troop';
+import { getFullName } from '@/domain/scouts/names';
+import type { Roster } from '@/domain/scouts/roster';
+import { t } from '@/i18n';
+import { formatCurrentRank } from './advancement';
+import { formatFieldError } from './fieldErrors';
+import { formatList, joinDetails } from './text';
+
+const MAX_LISTED_NAME_COUNT = 6;
+const MAX_LISTED_FIRST_NAME_COUNT = 3;
+
+export function formatFirstNames(scouts: Roster): string {
+  return formatList(
+    scouts.map(({ scout }) => scout.firstName),
+    MAX_LISTED_FIRST_NAME_COUNT,
+  );
+}
+
+export function formatScoutNames(scouts: Roster): string {
+  return formatList(
+    scouts.map(({ scout }) => getFullName(scout)),
+    MAX_LISTED_NAME_COUNT,
+  );
+}
+
+/** Returns the error for a `date` that applies to all of `scouts`, or undefined when it is valid. */
+export function formatGroupDateError(
+  date: CalendarDate,
+  today: CalendarDate,
+  scouts: Roster,
+): string | undefined {
+  const scoutsBornLater = scouts.filter(
+    ({ scout }) => validateEntryDate(date, today, scout.birthDate) === 'beforeBirthDate',
+  );
+  if (scoutsBornLater.length > 0)
+    return t('bulk.beforeBirthDate', { names: formatScoutNames(scoutsBornLater) });
+  return formatFieldError(validateEntryDate(date, today, null));
+}
+
+export function formatRankAndPatrol(records: ScoutRecords): string {
+  return joinDetails(formatCurrentRank(getRankProgress(records).currentRank), records.scout.patrol);
+}
+
+export function formatAge(birthDate: CalendarDate | null, today: CalendarDate): string {
+  const age = getAge(birthDate, today);
+  return age === null ? t('common.ageUnknown') : t('common.age', { age });
+}

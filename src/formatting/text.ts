@@ -1,0 +1,24 @@
+import { t } from '@/i18n';
+
+const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns "A, B and C", or "A, B and 4 more" when `items` exceeds `maxItemCount`. */
+export function formatList(items: readonly string[], maxItemCount = Infinity): string {
+  const omittedCount = items.length - maxItemCount;
+  const parts =
+    omittedCount > 0
+      ? [...items.slice(0, maxItemCount), t('common.moreCount', { count: omittedCount })]
+      : items;
+  const lastItem = parts.at(-1) ?? '';
+  if (parts.length < 2) return lastItem;
+  return t('common.list', { leadingItems: parts.slice(0, -1).join(', '), lastItem });
+}

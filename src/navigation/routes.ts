@@ -1,0 +1,82 @@
+import type { CompositeNavigationProp, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { AdvancementItem } from '@/domain/advancement/completions';
+import type { ScoutFilter } from '@/domain/scouts/scoutGroups';
+import type { SnapshotCounts } from '@/domain/sharing/snapshot';
+
+/** The parameters of the screens shown above the tab bar. */
+export type TabParamList = {
+  TroopOverview: undefined;
+  FilteredScoutList: { filter: ScoutFilter };
+  ScoutList: undefined;
+  ArchivedScouts: undefined;
+  ScoutDetail: { scoutId: string };
+  BadgeCatalogue: undefined;
+  BadgeHolders: { badgeId: string };
+  ReportMenu: undefined;
+  ReportScoutList: undefined;
+  IndividualReport: { scoutId: string };
+  GroupReport: undefined;
+  CommitteeReport: undefined;
+  EaglePath: { scoutId: string };
+  TroopEaglePath: undefined;
+  BoardsOfReview: undefined;
+  MeetingPlan: undefined;
+  CourtOfHonor: undefined;
+  ActivityLog: undefined;
+  Settings: undefined;
+  Help: undefined;
+  About: undefined;
+  ShareData: { initialTab: 'send' | 'receive' };
+  ReceiveShare: {
+    code: string;
+    counts: SnapshotCounts;
+    /** True when the previous screen shows a code of this phone, to which Done must return. */
+    hasOpenShare: boolean;
+  };
+};
+
+/** The parameters of forms and multi-step flows, which cover the tab bar. */
+export type FlowParamList = {
+  ScoutForm: { scoutId: string } | undefined;
+  BadgePicker: { scoutId: string };
+  BulkBadge: { badgeId: string };
+  GroupAdvancement: { requirementId: string; scoutIds: string[] } | undefined;
+  HiddenCompletions: { items: readonly AdvancementItem[] };
+  GroupEmail: undefined;
+  ActivityForm: { activityId?: string; attendeeIds?: string[] } | undefined;
+  PositionForm: { scoutId: string; termId?: string };
+  BadgeStartForm: { scoutId: string; badgeId: string };
+  TroopName: undefined;
+  ImportFile: undefined;
+  ShareBack: { scoutIds: readonly string[] };
+  DuplicateScouts: undefined;
+};
+
+type TabName = 'TroopTab' | 'ScoutsTab' | 'BadgesTab' | 'ReportsTab' | 'SettingsTab';
+
+type RootStackParamList = FlowParamList & {
+  Tabs:
+    | NavigatorScreenParams<Record<TabName, NavigatorScreenParams<TabParamList> | undefined>>
+    | undefined;
+};
+
+type ScreenParamList = TabParamList & FlowParamList;
+
+export type RouteName = keyof ScreenParamList;
+
+/** The props of the screen registered as `Name`. */
+export interface RouteProps<Name extends RouteName> {
+  route: { params: ScreenParamList[Name] };
+}
+
+export type TabNavigation = CompositeNavigationProp<
+  NativeStackNavigationProp<TabParamList>,
+  NativeStackNavigationProp<RootStackParamList>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,114 @@
+import { findBadge, getRankRequirements } from '@/catalogue';
+import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
+import { getUnearnedStartByBadgeId } from '@/domain/advancement/badgeStarts';
+import { getRankProgress } from '@/domain/advancement/rankProgress';
+import type { RuleContext } from '@/domain/advancement/ruleContext';
+import { findRequirementHint } from '@/domain/eligibility/requirementHints';
+import type { ScoutRecords } from '@/domain/records/troop';
+import { getFullName } from '@/domain/scouts/names';
+import { formatBadgeStartDetail } from '@/formatting/activities';
+import { formatDate } from '@/formatting/dates';
+import { formatHint } from '@/formatting/eligibility';
+import { formatAge, formatRankAndPatrol } from '@/formatting/scouts';
+import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
+import type { Report, ReportRow, ReportSection } from '../report';
+import { buildEarnedBadgeRow, buildUnfilledSlotRow } from './badgeRows';
+
+function buildNextRankSections(records: ScoutRecords, context: RuleContext): ReportSection[] {
+  const { nextRank, incompleteRequirements, completionByRequirementId } = getRankProgress(records);
+  if (!nextRank)
+    return [
+      {
+        title: t('reports.individual.eagleTitle'),
+        rows: [],
+        emptyText: t('reports.individual.eagleMessage'),
+      },
+    ];
+  return [
+    {
+      title: t('reports.individual.incompleteRequirements', { rank: nextRank.title }),
+      caption: t('reports.individual.incompleteCount', { count: incompleteRequirements.length }),
+      rows: incompleteRequirements.map((requirement) => ({
+        marker: requirement.number,
+        label: requirement.label,
+        detail: formatHint(findRequirementHint(records, requirement, context)),
+      })),
+    },
+    {
+      title: t('reports.individual.completedRequirements', { rank: nextRank.title }),
+      rows: getRankRequirements(nextRank.code).flatMap(({ id, number, label }) => {
+        const completion = completionByRequirementId.get(id);
+        return completion
+          ? [{ marker: number, label, value: formatDate(completion.completedOn) }]
+          : [];
+      }),
+    },
+  ];
+}
+
+function buildStartedBadgesSection(records: ScoutRecords): ReportSection {
+  const rows = [...getUnearnedStartByBadgeId(records).values()].flatMap((start): ReportRow[] => {
+    const badge = findBadge(start.badgeId);
+    if (!badge) return [];
+    const detail = joinDetails(
+      t('activities.badgeStart.started', { date: formatDate(start.startedOn) }),
+      formatBadgeStartDetail(start),
+    );
+    return [
+      {
+        label: badge.name,
+        detail,
+        badgeId: badge.id,
+        status: badge.required ? 'required' : 'pending',
+      },
+    ];
+  });
+  return { title: t('activities.badgeStart.sectionTitle'), rows };
+}
+
+function buildBadgeSections(records: ScoutRecords): ReportSection[] {
+  const { unfilledSlots, awards } = getBadgeProgress(records);
+  return [
+    {
+      title: t('reports.individual.unearnedBadges'),
+      caption: t('reports.individual.incompleteCount', { count: unfilledSlots.length }),
+      rows: unfilledSlots.map(buildUnfilledSlotRow),
+      emptyText: t('reports.individual.noUnfilledSlots'),
+    },
+    {
+      title: t('reports.individual.earnedBadges'),
+      caption: t('common.badgeCount', { count: awards.length }),
+      rows: awards.map(buildEarnedBadgeRow),
+      emptyText: t('reports.individual.noEarnedBadges'),
+    },
+  ];
+}
+
+function buildEarnedRanksSection(records: ScoutRecords): ReportSection {
+  return {
+    title: t('reports.individual.earnedRanks'),
+    rows: getRankProgress(records).awards.map(({ rank, awardedOn }) => ({
+      label: rank.title,
+      value: formatDate(awardedOn),
+      rankCode: rank.code,
+      status: 'earned',
+    })),
+  };
+}
+
+export function buildIndividualReport(records: ScoutRecords, context: RuleContext): Report {
+  const { today } = context;
+  const name = getFullName(records.scout);
+  return {
+    title: name,
+    subtitle: joinDetails(formatRankAndPatrol(records), formatAge(records.scout.birthDate, today)),
+    subject: t('reports.individual.subject', { name, date: formatDate(today) }),
+    sections: [
+      ...buildNextRankSections(records, context),
+      buildStartedBadgesSection(records),
+      ...buildBadgeSections(records),
+      buildEarnedRanksSection(records),
+    ],
+  };
+}
