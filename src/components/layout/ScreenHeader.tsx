@@ -9,13 +9,21 @@ import { IconButton } from '../ui/IconButton';
 
 export interface ScreenHeaderProps {
   title: string;
+  /** Names the record that the screen is about, such as a scout or a file. */
+  subtitle?: string;
   /** The first screen of a tab has a larger title and no back button. */
   isTabRoot?: boolean;
   titleIcon?: ReactNode;
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, isTabRoot = false, titleIcon, actions }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  isTabRoot = false,
+  titleIcon,
+  actions,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -30,15 +38,26 @@ export function ScreenHeader({ title, isTabRoot = false, titleIcon, actions }: S
         </View>
       )}
       {titleIcon}
-      <AppText
-        role="heading"
-        variant={isTabRoot ? 'screenTitle' : 'title'}
-        numberOfLines={2}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={layoutStyles.fill}
-      >
-        {title}
-      </AppText>
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          variant={isTabRoot ? 'screenTitle' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant="caption"
+            tone="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
       <View style={styles.actions}>{actions}</View>
     </View>
   );
@@ -47,5 +66,6 @@ export function ScreenHeader({ title, isTabRoot = false, titleIcon, actions }: S
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   backButton: { marginLeft: -SPACING.screen, marginRight: -SPACING.small },
+  titles: { flex: 1, paddingVertical: SPACING.tiny },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -6,13 +6,14 @@ import { Screen } from './Screen';
 
 export interface StepHeader {
   title: string;
+  subtitle?: string;
   /** Starts at 1. */
   stepNumber: number;
   stepCount: number;
 }
 
 export function StepScreen({
-  header: { title, stepNumber, stepCount },
+  header: { title, subtitle, stepNumber, stepCount },
   ...screenProps
 }: PropsWithChildren<{ header: StepHeader; footer?: ReactNode }>) {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function StepScreen({
     <Screen
       {...screenProps}
       title={title}
+      subtitle={subtitle}
       stepKey={stepNumber}
       actions={
         <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
