@@ -10,6 +10,8 @@ const requirementSchema = z.object({
   order: z.int(),
   topic: z.string(),
   label: z.string(),
+  /** The tests, counts, items and conditions that `label` omits. */
+  details: z.string(),
   kind: z.enum([
     'skill',
     'fitness',
