@@ -2,6 +2,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from '@/components/overlays/DoubleTapGuard';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { ServicesContext, useServices } from '@/context/contexts';
 import { StoreProviders } from '@/context/StoreProviders';
@@ -20,7 +21,9 @@ export function App({ services }: { services: Services }) {
           <ServicesContext value={services}>
             {/* The stored theme preference is unknown until the database opens. */}
             <ThemeProvider preference="system">
-              <AppContent />
+              <DoubleTapGuard>
+                <AppContent />
+              </DoubleTapGuard>
             </ThemeProvider>
           </ServicesContext>
         </I18nextProvider>

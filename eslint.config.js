@@ -119,6 +119,24 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/components/ui/AppPressable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['react-native', 'react-native-gesture-handler', '@gorhom/bottom-sheet'],
+              importNamePattern: '^(Pressable|Touchable\\w+|\\w*Button)$',
+              message: 'Use AppPressable, which guards against double taps.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['src/{domain,catalogue}/**/*.ts'],
     rules: {
       'no-restricted-imports': [

@@ -5,7 +5,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, usePalette } from '@/theme';
 
@@ -36,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const isSelected = state.routes[state.index]?.name === name;
           const label = t(`common.tabs.${name}`);
           return (
-            <Pressable
+            <AppPressable
               key={name}
               role="tab"
               aria-label={label}
@@ -62,7 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               >
                 {label}
               </AppText>
-            </Pressable>
+            </AppPressable>
           );
         })}
       </View>

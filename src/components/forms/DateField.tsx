@@ -2,11 +2,12 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useServices, useToday } from '@/context/contexts';
 import type { CalendarDate } from '@/domain/dates';
 import { formatDate } from '@/formatting/dates';
 import { layoutStyles, SPACING, usePalette } from '@/theme';
+import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Field, useFieldStyles, type FieldProps } from './Field';
@@ -55,7 +56,7 @@ export function DateField({
           Boolean(errorMessage) && fieldStyles.invalidControl,
         ]}
       >
-        <Pressable
+        <AppPressable
           role="button"
           aria-label={`${label}, ${valueText}, ${actionText}`}
           aria-expanded={isOpen}
@@ -69,7 +70,7 @@ export function DateField({
               {actionText}
             </AppText>
           </View>
-        </Pressable>
+        </AppPressable>
         {onClear && value !== null && !isOpen && (
           <IconButton
             label={t('common.dateField.clear', { label })}

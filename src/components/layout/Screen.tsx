@@ -5,17 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
 import { Toast } from '../overlays/Toast';
 import { Stack } from '../ui/Stack';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
-  /** Identifies a step that replaces another without a transition, which needs a double-tap guard. */
-  stepKey?: string | number;
 }
 
-export function Screen({ footer, stepKey, children, ...headerProps }: ScreenProps) {
+export function Screen({ footer, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(TabBarLayoutContext) !== undefined;
@@ -41,7 +38,6 @@ export function Screen({ footer, stepKey, children, ...headerProps }: ScreenProp
           </View>
         ) : null}
       </KeyboardAvoidingView>
-      {stepKey !== undefined && <DoubleTapGuard key={stepKey} />}
     </View>
   );
 }

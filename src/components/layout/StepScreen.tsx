@@ -22,7 +22,6 @@ export function StepScreen({
       {...screenProps}
       title={title}
       subtitle={subtitle}
-      stepKey={stepNumber}
       actions={
         <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('common.step', { stepNumber, stepCount })}

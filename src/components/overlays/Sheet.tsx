@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -14,7 +15,7 @@ import { useFeedbackStore } from '@/context/contexts';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBackButton } from '@/hooks/ui/useBackButton';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
-import { useIsDoubleTapPossible } from '../layout/DoubleTapGuard';
+import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Stack } from '../ui/Stack';
@@ -102,7 +103,7 @@ export function Sheet({ title, overline, onClose, children }: PropsWithChildren<
 
 function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
   const styles = useStyles();
-  const isDoubleTapPossible = useIsDoubleTapPossible();
+  const sheet = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
@@ -110,10 +111,17 @@ function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
-      // Index 0 is the open position.
-      pressBehavior={isDoubleTapPossible ? 0 : 'close'}
+      // The built-in tap gesture would bypass DoubleTapGuard.
+      pressBehavior="none"
       style={[style, styles.backdrop]}
-    />
+    >
+      <AppPressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => sheet.close()}
+        style={layoutStyles.fill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -1,12 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import {
-  ActivityIndicator,
-  Pressable,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { layoutStyles, SIZES, SPACING, usePalette, useToneColors } from '@/theme';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
 const TONE_BY_VARIANT = { primary: 'accent', secondary: 'default', danger: 'danger' } as const;
@@ -38,12 +33,12 @@ export function Button({
     borderColor: variant === 'secondary' ? palette.border : foreground,
   };
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         colors,
@@ -60,7 +55,7 @@ export function Button({
       <AppText variant="label" tone={tone} align="center">
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
-import { Pressable, ScrollView, View, type AccessibilityProps } from 'react-native';
+import { ScrollView, View, type AccessibilityProps } from 'react-native';
 import { createStyleHook, layoutStyles, SIZES, SPACING, useToneColors } from '@/theme';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
 interface ChipProps extends AccessibilityProps {
@@ -22,11 +23,11 @@ export function Chip({
   const tone = isSelected ? 'accent' : 'secondary';
   const { foreground } = useToneColors(tone);
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
       {...accessibilityProps}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.chip,
         isSelected && styles.selectedChip,
@@ -37,7 +38,7 @@ export function Chip({
         {label}
       </AppText>
       {Icon && <Icon size={15} color={foreground} />}
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layoutStyles, SIZES, useToneColors, type Tone } from '@/theme';
+import { AppPressable } from './AppPressable';
 
 interface IconButtonProps {
   label: string;
@@ -19,10 +20,10 @@ export function IconButton({
 }: IconButtonProps) {
   const { foreground, surface } = useToneColors(tone);
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         isTinted && { backgroundColor: surface },
@@ -30,7 +31,7 @@ export function IconButton({
       ]}
     >
       <Icon size={22} color={foreground} />
-    </Pressable>
+    </AppPressable>
   );
 }
 

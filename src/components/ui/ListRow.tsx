@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { createStyleHook, layoutStyles, SIZES, SPACING, usePalette, type Tone } from '@/theme';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
 export interface ListRowProps extends AccessibilityProps {
@@ -71,12 +72,12 @@ export function ListRow({
       </View>
     );
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={[title, detail, value].filter(Boolean).join(', ')}
       {...accessibilityProps}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.row,
         pressed !== isHighlighted && styles.highlightedRow,
@@ -84,7 +85,7 @@ export function ListRow({
       ]}
     >
       {content}
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layoutStyles, SIZES, type Tone } from '@/theme';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
 interface TextButtonProps {
@@ -16,16 +17,16 @@ export function TextButton({
   tone = 'accent',
 }: TextButtonProps) {
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.button, pressed && layoutStyles.pressed]}
     >
       <AppText variant="label" tone={tone}>
         {label}
       </AppText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES } from '@/theme';
+import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
 interface UnderlineTabsProps<Value> {
@@ -20,7 +21,7 @@ export function UnderlineTabs<Value extends string>({
         {tabs.map((tab) => {
           const isSelected = tab.value === value;
           return (
-            <Pressable
+            <AppPressable
               key={tab.value}
               role="tab"
               aria-label={tab.label}
@@ -39,7 +40,7 @@ export function UnderlineTabs<Value extends string>({
               >
                 {tab.label}
               </AppText>
-            </Pressable>
+            </AppPressable>
           );
         })}
       </View>

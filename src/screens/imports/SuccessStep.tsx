@@ -38,7 +38,6 @@ export function SuccessStep({
   return (
     <Screen
       title={t('imports.title')}
-      stepKey="success"
       footer={<ResultActions plan={plan} onUndone={onUndone} onDone={() => navigation.goBack()} />}
     >
       <ScrollBody>

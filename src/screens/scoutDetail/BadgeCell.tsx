@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { MeritBadge } from '@/catalogue';
 import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/badges/BadgeMedallion';
+import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import type { BadgeStatus } from '@/domain/advancement/badgeProgress';
 import type { AdvancementItem } from '@/domain/advancement/completions';
@@ -33,7 +34,7 @@ export const BadgeCell = memo(function BadgeCell({
   });
   const startedText = isStarted ? t('activities.badgeStart.mark') : null;
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={[badge.name, statusText, startedText].filter(Boolean).join(', ')}
       onPress={() => onPress({ type: 'badge', id: badge.id })}
@@ -53,7 +54,7 @@ export const BadgeCell = memo(function BadgeCell({
           {startedText}
         </AppText>
       )}
-    </Pressable>
+    </AppPressable>
   );
 });
 

@@ -1,9 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ScoutRow } from '@/components/scouts/ScoutRow';
+import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Scout } from '@/domain/records/types';
@@ -38,7 +39,7 @@ export const SwipeableScoutRow = memo(function SwipeableScoutRow({
     // Swipeable needs only the width until a swipe starts.
     if (!isSwiped) return <View style={styles.deleteButton} />;
     return (
-      <Pressable
+      <AppPressable
         role="button"
         aria-label={t('scouts.deletion.actionFor', { name: getFullName(scout) })}
         onPress={() => {
@@ -55,7 +56,7 @@ export const SwipeableScoutRow = memo(function SwipeableScoutRow({
         >
           {t('common.delete')}
         </AppText>
-      </Pressable>
+      </AppPressable>
     );
   }
 

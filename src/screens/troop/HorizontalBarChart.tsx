@@ -1,4 +1,5 @@
-import { Pressable, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
+import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { formatNumber } from '@/formatting/text';
@@ -37,7 +38,7 @@ export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
           style={plotStyle}
         />
         {bars.map(({ key, label, accessibilityLabel, value, onPress }) => (
-          <Pressable
+          <AppPressable
             key={key}
             role="button"
             aria-label={accessibilityLabel}
@@ -58,7 +59,7 @@ export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
             <AppText variant="smallLabel" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {formatNumber(value)}
             </AppText>
-          </Pressable>
+          </AppPressable>
         ))}
       </View>
     </Panel>

@@ -1,6 +1,7 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { PanelRow } from '@/components/ui/Panel';
 import { StatGrid } from '@/components/ui/StatGrid';
@@ -39,7 +40,7 @@ export function TroopSummary({ roster }: { roster: Roster }) {
       {splitIntoChunks(QUICK_LINKS, columnCount).map((links, rowIndex) => (
         <PanelRow key={rowIndex} style={styles.linkRow}>
           {links.map(({ routeName, labelKey }) => (
-            <Pressable
+            <AppPressable
               key={routeName}
               role="button"
               aria-label={t(labelKey)}
@@ -50,7 +51,7 @@ export function TroopSummary({ roster }: { roster: Roster }) {
                 {t(labelKey)}
               </AppText>
               <ArrowUpRight size={16} color={palette.accent} />
-            </Pressable>
+            </AppPressable>
           ))}
         </PanelRow>
       ))}

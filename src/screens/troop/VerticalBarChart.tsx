@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SPACING } from '@/theme';
@@ -24,7 +25,7 @@ export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
           style={{ top: PLOT_TOP }}
         />
         {bars.map(({ key, label, accessibilityLabel, value, isMuted, onPress }) => (
-          <Pressable
+          <AppPressable
             key={key}
             role="button"
             aria-label={accessibilityLabel}
@@ -56,7 +57,7 @@ export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
             >
               {label}
             </AppText>
-          </Pressable>
+          </AppPressable>
         ))}
       </View>
     </Panel>

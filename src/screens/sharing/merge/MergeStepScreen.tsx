@@ -44,7 +44,7 @@ export function MergeStepScreen({
     </ButtonRow>
   );
   return (
-    <Screen title={status.title} stepKey="choice" footer={footer}>
+    <Screen title={status.title} footer={footer}>
       {children}
     </Screen>
   );

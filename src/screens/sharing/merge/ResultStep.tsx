@@ -71,7 +71,6 @@ export function ResultStep({
   return (
     <Screen
       title={title}
-      stepKey="result"
       footer={<ResultActions plan={plan} onUndone={onUndone} onDone={onDone} />}
     >
       <PanelList
