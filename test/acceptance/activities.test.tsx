@@ -148,6 +148,7 @@ describe('badges in progress', () => {
   test('the individual email lists it', async () => {
     const { services } = await startHiking();
 
+    await selectScreenTab('Ranks');
     expect((await pressEmailButton(services)).text).toContain(
       '- Hiking (Started Jan 9, 2027 · Counselor: Dana · The 20-mile hike)',
     );

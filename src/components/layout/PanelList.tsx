@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
-import { layoutStyles, SPACING } from '@/theme';
-import { TOAST_CLEARANCE } from '../overlays/Toast';
+import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { PanelRow } from '../ui/Panel';
 import { SectionHeader } from '../ui/Section';
 import { Stack } from '../ui/Stack';
+import { RowList, type RowListHandle } from './RowList';
 
 export interface PanelSection<Row> {
   key: string;
@@ -19,13 +19,41 @@ export interface PanelSection<Row> {
 interface PanelListProps<Row> {
   /** Sections without rows are omitted. */
   sections: readonly PanelSection<Row>[];
+  /** Returns a key that is unique within the row's section. */
   getRowKey: (row: Row, index: number) => string;
+  /** While this function keeps its identity, only the rows that changed render again. */
   renderRow: (row: Row) => ReactNode;
   header?: ReactNode;
   /** Set when `header` ends with a panel row that the first list row continues. */
   isHeaderAttached?: boolean;
   footer?: ReactNode;
   emptyState?: ReactElement;
+  /** `scrollToRow` takes the result of `getPanelRowKey`. */
+  ref?: Ref<RowListHandle>;
+}
+
+/** One row. The first row of a section also has the section's headings. */
+interface PanelItem<Row> extends Omit<PanelSection<Row>, 'data'> {
+  row: Row;
+  position: 'listStart' | 'sectionStart' | 'following';
+}
+
+export const getPanelRowKey = (sectionKey: string, rowKey: string) => `${sectionKey}:${rowKey}`;
+
+function listPanelItems<Row>(
+  sections: PanelListProps<Row>['sections'],
+  getRowKey: PanelListProps<Row>['getRowKey'],
+): PanelItem<Row>[] {
+  return sections
+    .filter(({ data }) => data.length > 0)
+    .flatMap(({ key: sectionKey, data, groupTitle, title, caption }, sectionIndex) =>
+      data.map((row, index): PanelItem<Row> => {
+        const key = getPanelRowKey(sectionKey, getRowKey(row, index));
+        if (index > 0) return { key, row, position: 'following' };
+        const position = sectionIndex === 0 ? 'listStart' : 'sectionStart';
+        return { key, row, position, groupTitle, title, caption };
+      }),
+    );
 }
 
 /** A virtualized list of ruled panels that fills the body of a screen. */
@@ -36,47 +64,41 @@ export function PanelList<Row>({
   header,
   isHeaderAttached = false,
   footer,
-  emptyState,
+  ...listProps
 }: PanelListProps<Row>) {
-  const visibleSections = sections.filter((section) => section.data.length > 0);
+  const items = useMemo(() => listPanelItems(sections, getRowKey), [sections, getRowKey]);
+  const renderItem = useCallback(
+    ({ row, position, groupTitle, title, caption }: PanelItem<Row>) => (
+      <>
+        {position !== 'following' && (
+          <Stack style={position === 'sectionStart' && styles.followingBlock}>
+            {groupTitle ? (
+              <AppText role="heading" variant="title" tone="accent">
+                {groupTitle}
+              </AppText>
+            ) : null}
+            {title ? <SectionHeader title={title} caption={caption} /> : null}
+          </Stack>
+        )}
+        <PanelRow isFirst={position !== 'following' && !isHeaderAttached}>
+          {renderRow(row)}
+        </PanelRow>
+      </>
+    ),
+    [renderRow, isHeaderAttached],
+  );
   return (
-    <SectionList<Row, PanelSection<Row>>
-      {...LIST_PROPS}
-      sections={visibleSections}
-      keyExtractor={getRowKey}
-      renderItem={({ item, index }) => (
-        <PanelRow isFirst={index === 0 && !isHeaderAttached}>{renderRow(item)}</PanelRow>
-      )}
-      renderSectionHeader={({ section }) => (
-        <Stack style={section.key !== visibleSections[0]?.key && styles.followingBlock}>
-          {section.groupTitle ? (
-            <AppText role="heading" variant="title" tone="accent">
-              {section.groupTitle}
-            </AppText>
-          ) : null}
-          {section.title ? <SectionHeader title={section.title} caption={section.caption} /> : null}
-        </Stack>
-      )}
-      ListHeaderComponent={
-        header ? <Stack style={!isHeaderAttached && styles.header}>{header}</Stack> : null
-      }
-      ListFooterComponent={footer ? <Stack style={styles.followingBlock}>{footer}</Stack> : null}
-      ListEmptyComponent={emptyState}
-      stickySectionHeadersEnabled={false}
+    <RowList
+      {...listProps}
+      rows={items}
+      renderRow={renderItem}
+      header={header ? <Stack style={!isHeaderAttached && styles.header}>{header}</Stack> : null}
+      footer={footer ? <Stack style={styles.followingBlock}>{footer}</Stack> : null}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.screen, paddingBottom: TOAST_CLEARANCE },
   header: { paddingBottom: SPACING.screen },
   followingBlock: { paddingTop: SPACING.section },
 });
-
-/** The layout and virtualization settings of every list that fills a screen. */
-export const LIST_PROPS = {
-  contentContainerStyle: [layoutStyles.contentColumn, styles.content],
-  keyboardShouldPersistTaps: 'handled' as const,
-  initialNumToRender: 16,
-  windowSize: 5,
-};

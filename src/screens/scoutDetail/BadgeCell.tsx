@@ -1,21 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { MeritBadge } from '@/catalogue';
 import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/badges/BadgeMedallion';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
-import type { BadgeStatus } from '@/domain/advancement/badgeProgress';
 import type { AdvancementItem } from '@/domain/advancement/completions';
-import type { CalendarDate } from '@/domain/dates';
 import { formatDate } from '@/formatting/dates';
 import { createStyleHook, SPACING } from '@/theme';
+import type { BadgeCellDescriptor } from './badgeRows';
 
-interface BadgeCellProps {
-  badge: MeritBadge;
-  status: BadgeStatus;
-  earnedOn: CalendarDate | undefined;
-  isStarted: boolean;
+interface BadgeCellProps extends BadgeCellDescriptor {
   onPress: (item: AdvancementItem) => void;
 }
 

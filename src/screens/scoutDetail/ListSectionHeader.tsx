@@ -7,14 +7,13 @@ import { createStyleHook, SPACING } from '@/theme';
 interface ListSectionHeaderProps {
   title: string;
   caption?: string;
-  isFirst?: boolean;
 }
 
 /** A section header that also draws the top rule of the `PanelRow` after it. */
-export function ListSectionHeader({ isFirst = false, ...headerProps }: ListSectionHeaderProps) {
+export function ListSectionHeader(headerProps: ListSectionHeaderProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.header, !isFirst && styles.followingHeader]}>
+    <View style={styles.header}>
       <SectionHeader {...headerProps} />
     </View>
   );
@@ -32,8 +31,7 @@ export function GroupTitleRow({ title }: { title: string }) {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  header: { borderBottomWidth: 1, borderColor: palette.border },
-  followingHeader: { marginTop: SPACING.section },
+  header: { marginTop: SPACING.section, borderBottomWidth: 1, borderColor: palette.border },
   groupTitle: {
     paddingHorizontal: SPACING.row,
     paddingVertical: 6,

@@ -3,85 +3,60 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { findPreviousRank, type Rank } from '@/catalogue';
+import { RequirementCheckboxRow } from '@/components/scouts/RequirementCheckboxRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { PanelRow } from '@/components/ui/Panel';
-import { findBackfillDate } from '@/domain/advancement/rankBackfill';
-import {
-  findRankAward,
-  getRankProgress,
-  isRankHidden,
-  type RankProgress,
-} from '@/domain/advancement/rankProgress';
-import type { ScoutRecords } from '@/domain/records/troop';
 import { formatDate } from '@/formatting/dates';
 import { SPACING, usePalette } from '@/theme';
+import type { RankHeaderDescriptor, RequirementDescriptor } from './rankRows';
 
-interface RankHeaderRowProps {
-  rank: Rank;
-  progress: RankProgress;
-  isFirst: boolean;
-  isExpanded: boolean;
-  onToggle: () => void;
+const ICON_BY_STATE = { locked: Lock, collapsed: ChevronDown, expanded: ChevronUp };
+
+interface RowProps<Descriptor> {
+  row: Descriptor;
+  onPress: () => void;
 }
 
-export function RankHeaderRow({
-  rank,
-  progress,
-  isFirst,
-  isExpanded,
-  onToggle,
-}: RankHeaderRowProps) {
-  const { t } = useTranslation();
+export function RankHeaderRow({ row, onPress }: RowProps<RankHeaderDescriptor>) {
   const palette = usePalette();
-  const award = findRankAward(progress, rank.code);
-  const previousRank = findPreviousRank(rank.code);
-  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  const Icon = ICON_BY_STATE[row.state];
+  const contentProps = {
+    title: row.rank.title,
+    value: row.statusText,
+    trailing: <Icon size={16} color={palette.secondaryText} />,
+  };
   return (
-    <PanelRow isFirst style={!isFirst && styles.followingSection}>
-      {previousRank && isRankHidden(progress, rank.code) ? (
-        <ListRow
-          accessible
-          title={rank.title}
-          titleTone="secondary"
-          value={t('scoutDetail.ranks.locked', { rank: previousRank.title })}
-          trailing={<Lock size={16} color={palette.secondaryText} />}
-        />
+    <PanelRow isFirst style={!row.isFirst && styles.followingSection}>
+      {row.state === 'locked' ? (
+        <ListRow {...contentProps} accessible titleTone="secondary" />
       ) : (
-        <ListRow
-          aria-expanded={isExpanded}
-          title={rank.title}
-          value={
-            award
-              ? t('scoutDetail.ranks.earnedOn', { date: formatDate(award.awardedOn) })
-              : t('scoutDetail.ranks.incompleteCount', {
-                  count: progress.incompleteRequirements.length,
-                })
-          }
-          trailing={<Chevron size={16} color={palette.secondaryText} />}
-          onPress={onToggle}
-        />
+        <ListRow {...contentProps} aria-expanded={row.state === 'expanded'} onPress={onPress} />
       )}
     </PanelRow>
   );
 }
 
-interface BackfillRowProps {
-  records: ScoutRecords;
-  rank: Rank;
-  onPress: () => void;
+export function RequirementRow({ row, onPress }: RowProps<RequirementDescriptor>) {
+  return (
+    <PanelRow>
+      <RequirementCheckboxRow
+        requirement={row.requirement}
+        isChecked={row.completedOn !== undefined}
+        detail={row.hintText}
+        detailTone={row.isHintMet ? 'accent' : 'secondary'}
+        value={row.completedOn && formatDate(row.completedOn)}
+        onPress={onPress}
+      />
+    </PanelRow>
+  );
 }
 
-export function BackfillRow({ records, rank, onPress }: BackfillRowProps) {
+export function BackfillRow({ row, onPress }: RowProps<{ isEarned: boolean }>) {
   const { t } = useTranslation();
-  const isNextRank = rank === getRankProgress(records).nextRank;
-  if (!isNextRank && findBackfillDate(records, rank.code) === null) return null;
   return (
     <PanelRow>
       <ListRow
-        title={
-          isNextRank ? t('scoutDetail.ranks.backfill') : t('scoutDetail.ranks.changeBackfillDate')
-        }
+        title={t(`scoutDetail.ranks.${row.isEarned ? 'changeBackfillDate' : 'backfill'}`)}
         titleTone="accent"
         onPress={onPress}
       />

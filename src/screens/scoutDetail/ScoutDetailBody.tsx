@@ -1,80 +1,47 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import type { Rank } from '@/catalogue';
-import { LIST_PROPS } from '@/components/layout/PanelList';
-import { CompletionSheet } from '@/components/scouts/CompletionSheet';
+import type { RowListHandle } from '@/components/layout/RowList';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
-import type { AdvancementItem } from '@/domain/advancement/completions';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { useGridColumnCount } from '@/hooks/ui/useLayout';
-import { useRuleContext } from '@/hooks/useRuleContext';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
-import { SPACING } from '@/theme';
-import { renderActivityRows } from './activityRows';
-import { renderBadgeRows } from './badgeRows';
-import { RankBackfillSheet } from './RankBackfillSheet';
-import { ScoutHeader } from './ScoutHeader';
-import { useRankRows } from './useRankRows';
+import { ActivityTab } from './ActivityTab';
+import { BadgesTab } from './BadgesTab';
+import { RanksTab } from './RanksTab';
+import { ScoutSheets, type ScoutSheet, type ScoutSheetsHandle } from './ScoutSheets';
 
 const TAB_NAMES = ['ranks', 'badges', 'activity'] as const;
+const TAB_BY_NAME = { ranks: RanksTab, badges: BadgesTab, activity: ActivityTab };
 
-/** One virtualized list holds the header and the rows of the selected tab, so they scroll together. */
+/** The pinned tabs, the list of the selected tab and the sheets. */
 export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('ranks');
-  const [selectedItem, setSelectedItem] = useState<AdvancementItem | null>(null);
-  const [backfillRank, setBackfillRank] = useState<Rank | null>(null);
-  const ruleContext = useRuleContext();
-  const columnCount = useGridColumnCount();
-  const rankRows = useRankRows(records, setSelectedItem, setBackfillRank);
+  const listRef = useRef<RowListHandle>(null);
+  const sheetsRef = useRef<ScoutSheetsHandle>(null);
+  const scoutId = records.scout.id;
 
-  function renderTabRows() {
-    if (tabName === 'badges') return renderBadgeRows(records, columnCount, setSelectedItem);
-    return tabName === 'activity' ? renderActivityRows(records, ruleContext, navigation) : rankRows;
-  }
-
-  function openBadgePicker() {
+  const showSheet = useCallback((sheet: ScoutSheet) => sheetsRef.current?.showSheet(sheet), []);
+  const showBadgePicker = useCallback(() => {
     setTabName('badges');
-    navigation.navigate('BadgePicker', { scoutId: records.scout.id });
-  }
+    navigation.navigate('BadgePicker', { scoutId });
+  }, [navigation, scoutId]);
 
-  const tabs = TAB_NAMES.map((value) => ({ value, label: t(`scoutDetail.tabs.${value}`) }));
+  const tabs = useMemo(
+    () => TAB_NAMES.map((value) => ({ value, label: t(`scoutDetail.tabs.${value}`) })),
+    [t],
+  );
+  const Tab = TAB_BY_NAME[tabName];
   return (
     <>
-      <FlatList
-        {...LIST_PROPS}
-        data={renderTabRows()}
-        renderItem={({ item }) => item}
-        ListHeaderComponent={
-          <>
-            <ScoutHeader records={records} onAddBadge={openBadgePicker} />
-            <View testID="scout-tabs" style={styles.tabs}>
-              <UnderlineTabs tabs={tabs} value={tabName} onChange={setTabName} />
-            </View>
-          </>
-        }
+      <UnderlineTabs tabs={tabs} value={tabName} onChange={setTabName} />
+      <Tab
+        records={records}
+        listRef={listRef}
+        onShowSheet={showSheet}
+        onAddBadge={showBadgePicker}
       />
-      {selectedItem && (
-        <CompletionSheet
-          key={selectedItem.id}
-          records={records}
-          item={selectedItem}
-          onClose={() => setSelectedItem(null)}
-        />
-      )}
-      {backfillRank && (
-        <RankBackfillSheet
-          records={records}
-          rank={backfillRank}
-          onClose={() => setBackfillRank(null)}
-        />
-      )}
+      <ScoutSheets ref={sheetsRef} records={records} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { marginHorizontal: -SPACING.screen, marginBottom: SPACING.screen },
-});

@@ -2,9 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { TextButton } from '@/components/ui/TextButton';
+import { getRankProgress } from '@/domain/advancement/rankProgress';
+import { getFullName } from '@/domain/scouts/names';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useScoutRecords } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
+import { formatNextRank } from './formatNextRank';
 import { ScoutDetailBody } from './ScoutDetailBody';
 
 export function ScoutDetailScreen({ route }: RouteProps<'ScoutDetail'>) {
@@ -13,9 +16,12 @@ export function ScoutDetailScreen({ route }: RouteProps<'ScoutDetail'>) {
   const { scoutId } = route.params;
   const records = useScoutRecords(scoutId);
   if (!records) return <MissingScoutScreen title={t('scoutDetail.title')} />;
+
+  const progress = getRankProgress(records);
   return (
     <Screen
-      title={t('scoutDetail.title')}
+      title={getFullName(records.scout)}
+      subtitle={formatNextRank(progress) ?? progress.currentRank?.title}
       actions={
         <TextButton
           label={t('common.edit')}

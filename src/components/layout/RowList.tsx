@@ -1,0 +1,108 @@
+import {
+  memo,
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItem } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { layoutStyles, SIZES, SPACING } from '@/theme';
+import { TOAST_CLEARANCE } from '../overlays/Toast';
+
+/** The least height that a screen's header and its tab bar or footer take from the window. */
+const MIN_BAR_HEIGHT = 130;
+const SCROLL_RETRY_DELAY_MS = 80;
+
+/** Plain data that describes one row. */
+export interface RowDescriptor {
+  /** Unique within the list. */
+  key: string;
+}
+
+export interface RowListHandle {
+  scrollToTop: () => void;
+  /** Does nothing when no row has `key`. */
+  scrollToRow: (key: string) => void;
+}
+
+interface RowListProps<Row> {
+  rows: readonly Row[];
+  /** While this function keeps its identity, a row renders again only when one of its fields changes. */
+  renderRow: (row: Row) => ReactNode;
+  header?: ReactElement | null;
+  /** A lower bound of the height of `header`. The first frame omits the rows that it displaces. */
+  minHeaderHeight?: number;
+  footer?: ReactElement | null;
+  emptyState?: ReactElement;
+  ref?: Ref<RowListHandle>;
+}
+
+/** The virtualized list that fills the body of a screen. */
+export function RowList<Row extends RowDescriptor>({
+  rows,
+  renderRow,
+  header,
+  minHeaderHeight = 0,
+  footer,
+  emptyState,
+  ref,
+}: RowListProps<Row>) {
+  const listRef = useRef<FlatList<Row>>(null);
+  const { height } = useWindowDimensions();
+  const visibleRowCount = Math.ceil((height - MIN_BAR_HEIGHT - minHeaderHeight) / SIZES.row);
+
+  function scrollToRow(key: string | undefined) {
+    const list = listRef.current;
+    const index = Array.from(list?.props.data ?? []).findIndex((row) => row.key === key);
+    if (index >= 0) list?.scrollToIndex({ index, viewOffset: SPACING.screen });
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0 }),
+    scrollToRow,
+  }));
+
+  const renderItem = useCallback<ListRenderItem<Row>>(
+    ({ item }) => <MemoizedRow row={item} renderRow={renderRow} />,
+    [renderRow],
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={rows}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={CONTENT_STYLE}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={Math.max(visibleRowCount, 1)}
+      windowSize={5}
+      onScrollToIndexFailed={({ index, averageItemLength }) => {
+        // A row has no position until it is mounted, and scrolling toward it mounts it.
+        listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+        setTimeout(() => scrollToRow(rows[index]?.key), SCROLL_RETRY_DELAY_MS);
+      }}
+    />
+  );
+}
+
+function RenderedRow<Row>({ row, renderRow }: { row: Row; renderRow: (row: Row) => ReactNode }) {
+  return renderRow(row);
+}
+
+// The assertion restores the type parameter, which memo erases.
+const MemoizedRow = memo(
+  RenderedRow,
+  (previous, next) => previous.renderRow === next.renderRow && shallow(previous.row, next.row),
+) as typeof RenderedRow;
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.screen, paddingBottom: TOAST_CLEARANCE },
+});
+
+const CONTENT_STYLE = [layoutStyles.contentColumn, styles.content];

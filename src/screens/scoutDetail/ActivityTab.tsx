@@ -1,0 +1,109 @@
+import Plus from 'lucide-react-native/icons/plus';
+import UserStar from 'lucide-react-native/icons/user-star';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
+import { RowList } from '@/components/layout/RowList';
+import { ActivityRow } from '@/components/scouts/ActivityRow';
+import { ICON_BY_RANK_CODE } from '@/components/scouts/rankIcons';
+import { ListRow } from '@/components/ui/ListRow';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { PanelRow } from '@/components/ui/Panel';
+import { StatGrid } from '@/components/ui/StatGrid';
+import { getActivityTotals } from '@/domain/activities/activityTotals';
+import { listAttendedActivities } from '@/domain/activities/attendance';
+import { formatTermDates } from '@/formatting/activities';
+import { formatDate } from '@/formatting/dates';
+import { formatNumber, joinDetails } from '@/formatting/text';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useActivityById } from '@/hooks/useTroop';
+import { listActivityTabRows, type ActivityPanelRow, type ActivityTabRow } from './activityRows';
+import { ListSectionHeader } from './ListSectionHeader';
+import type { ScoutTabProps } from './tabProps';
+
+export function ActivityTab({ records, listRef }: ScoutTabProps) {
+  const { t } = useTranslation();
+  const activities = listAttendedActivities(records, useActivityById());
+  const totals = getActivityTotals(activities);
+  const stats = [
+    { label: t('activities.totals.activities'), value: formatNumber(totals.activityCount) },
+    { label: t('activities.totals.nights'), value: formatNumber(totals.nightCount) },
+    { label: t('activities.totals.serviceHours'), value: formatNumber(totals.serviceHours) },
+  ];
+
+  const scoutId = records.scout.id;
+  const renderRow = useCallback(
+    (row: ActivityTabRow) =>
+      row.type === 'sectionHeader' ? (
+        <ListSectionHeader title={row.title} />
+      ) : (
+        <PanelRow>
+          <RowContent row={row} scoutId={scoutId} />
+        </PanelRow>
+      ),
+    [scoutId],
+  );
+
+  return (
+    <RowList
+      ref={listRef}
+      rows={listActivityTabRows(records, activities)}
+      renderRow={renderRow}
+      header={<StatGrid stats={stats} />}
+    />
+  );
+}
+
+function RowContent({ row, scoutId }: { row: ActivityPanelRow; scoutId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  switch (row.type) {
+    case 'position':
+      return (
+        <MenuRow
+          icon={UserStar}
+          iconTone={row.term.endedOn ? 'secondary' : 'accent'}
+          title={row.title}
+          detail={formatTermDates(row.term)}
+          onPress={() => navigation.navigate('PositionForm', { scoutId, termId: row.term.id })}
+        />
+      );
+    case 'addPosition':
+      return (
+        <AddRow
+          title={t('activities.position.add')}
+          onPress={() => navigation.navigate('PositionForm', { scoutId })}
+        />
+      );
+    case 'addActivity':
+      return (
+        <AddRow
+          title={t('activities.add')}
+          onPress={() => navigation.navigate('ActivityForm', { attendeeIds: [scoutId] })}
+        />
+      );
+    case 'activity':
+      return <ActivityRow activity={row.activity} />;
+    case 'badge':
+      return (
+        <ListRow
+          title={row.badge.name}
+          detail={joinDetails(formatDate(row.date), t('activities.badgeEarned'))}
+          leading={<BadgeMedallion badgeId={row.badge.id} tone="success" />}
+        />
+      );
+    case 'rank':
+      return (
+        <MenuRow
+          icon={ICON_BY_RANK_CODE[row.rank.code]}
+          iconTone="success"
+          title={row.rank.title}
+          detail={joinDetails(formatDate(row.date), t('activities.rankEarned'))}
+        />
+      );
+  }
+}
+
+function AddRow(rowProps: { title: string; onPress: () => void }) {
+  return <MenuRow {...rowProps} icon={Plus} titleTone="accent" trailing={null} />;
+}

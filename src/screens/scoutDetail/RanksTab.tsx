@@ -1,0 +1,57 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { RowList } from '@/components/layout/RowList';
+import { useRuleContext } from '@/hooks/useRuleContext';
+import { EaglePathLink } from './EaglePathLink';
+import { listRanksTabRows, type IsExpandedByRankCode, type RanksTabRow } from './rankRows';
+import { BackfillRow, RankHeaderRow, RequirementRow } from './RankSectionRows';
+import { ScoutProfileSection } from './ScoutProfileSection';
+import { MIN_SUMMARY_HEIGHT, ScoutSummary } from './ScoutSummary';
+import type { ScoutTabProps } from './tabProps';
+
+export function RanksTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTabProps) {
+  const ruleContext = useRuleContext();
+  const [isExpandedByRankCode, setIsExpandedByRankCode] = useState<IsExpandedByRankCode>({});
+
+  const renderRow = useCallback(
+    (row: RanksTabRow): ReactElement => {
+      switch (row.type) {
+        case 'rankHeader': {
+          const toggleRank = () =>
+            setIsExpandedByRankCode((choices) => ({
+              ...choices,
+              [row.key]: row.state !== 'expanded',
+            }));
+          return <RankHeaderRow row={row} onPress={toggleRank} />;
+        }
+        case 'requirement': {
+          const item = { type: 'requirement', id: row.requirement.id } as const;
+          return (
+            <RequirementRow row={row} onPress={() => onShowSheet({ type: 'completion', item })} />
+          );
+        }
+        case 'backfill':
+          return (
+            <BackfillRow
+              row={row}
+              onPress={() => onShowSheet({ type: 'backfill', rank: row.rank })}
+            />
+          );
+        case 'eaglePath':
+          return <EaglePathLink scoutId={row.scoutId} />;
+        case 'profile':
+          return <ScoutProfileSection scout={row.scout} />;
+      }
+    },
+    [onShowSheet],
+  );
+
+  return (
+    <RowList
+      ref={listRef}
+      rows={listRanksTabRows(records, ruleContext, isExpandedByRankCode)}
+      renderRow={renderRow}
+      header={<ScoutSummary records={records} onAddBadge={onAddBadge} />}
+      minHeaderHeight={MIN_SUMMARY_HEIGHT}
+    />
+  );
+}

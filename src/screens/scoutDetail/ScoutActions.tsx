@@ -1,0 +1,58 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Mail from 'lucide-react-native/icons/mail';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Stack';
+import { useTroopStore } from '@/context/contexts';
+import { getScoutRecords } from '@/domain/records/troop';
+import { useReportActions } from '@/hooks/useReportActions';
+import { useRuleContext } from '@/hooks/useRuleContext';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { buildIndividualReport } from '@/reports/builders/individualReport';
+
+interface ScoutActionsProps {
+  scoutId: string;
+  onAddBadge: () => void;
+}
+
+/** Reads the scout's records only when Email is pressed, so a sign-off does not render the buttons. */
+export const ScoutActions = memo(function ScoutActions({ scoutId, onAddBadge }: ScoutActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const troopStore = useTroopStore();
+  const ruleContext = useRuleContext();
+  const { emailReport, isBusy } = useReportActions(() =>
+    buildIndividualReport(getScoutRecords(troopStore.getState().troop, scoutId), ruleContext),
+  );
+  return (
+    <Stack direction="row" gap="small" style={styles.actions}>
+      <Button
+        icon={Plus}
+        label={t('scoutDetail.addBadge')}
+        onPress={onAddBadge}
+        style={styles.action}
+      />
+      <Button
+        icon={FileText}
+        label={t('scoutDetail.report')}
+        onPress={() => navigation.navigate('IndividualReport', { scoutId })}
+        style={styles.action}
+      />
+      <Button
+        icon={Mail}
+        label={t('reports.email')}
+        isBusy={isBusy}
+        onPress={emailReport}
+        style={styles.action}
+      />
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1, gap: 5, paddingHorizontal: 5 },
+});

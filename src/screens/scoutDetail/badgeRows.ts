@@ -1,0 +1,92 @@
+import { EAGLE_SLOTS, MERIT_BADGES, type MeritBadge } from '@/catalogue';
+import {
+  getBadgeProgress,
+  getBadgeStatus,
+  type BadgeStatus,
+} from '@/domain/advancement/badgeProgress';
+import { getUnearnedStartByBadgeId } from '@/domain/advancement/badgeStarts';
+import { splitIntoChunks } from '@/domain/arrays';
+import type { CalendarDate } from '@/domain/dates';
+import type { ScoutRecords } from '@/domain/records/troop';
+import { t } from '@/i18n';
+
+const ALTERNATIVE_SLOTS = EAGLE_SLOTS.filter((slot) => slot.badges.length > 1);
+const MANDATORY_BADGES = EAGLE_SLOTS.flatMap(({ badges }) => (badges.length === 1 ? badges : []));
+
+export interface BadgeCellDescriptor {
+  badge: MeritBadge;
+  status: BadgeStatus;
+  earnedOn: CalendarDate | undefined;
+  isStarted: boolean;
+}
+
+export type BadgesTabRow =
+  | { type: 'sectionHeader'; key: string; title: string; caption: string }
+  | { type: 'groupTitle'; key: string; title: string }
+  | { type: 'cells'; key: string; cells: readonly BadgeCellDescriptor[] };
+
+/** Returns the rows of the Badges tab, a grid that is `columnCount` badges wide. */
+export function listBadgesTabRows(records: ScoutRecords, columnCount: number): BadgesTabRow[] {
+  const progress = getBadgeProgress(records);
+  const isStarted = (badge: MeritBadge) => getUnearnedStartByBadgeId(records).has(badge.id);
+  const earnedElectives = progress.awards
+    .map(({ badge }) => badge)
+    .filter((badge) => !badge.required);
+  const unearnedElectives = MERIT_BADGES.filter(
+    (badge) => getBadgeStatus(progress, badge) === 'elective',
+  );
+
+  const describeCell = (badge: MeritBadge): BadgeCellDescriptor => ({
+    badge,
+    status: getBadgeStatus(progress, badge),
+    earnedOn: progress.awardByBadgeId.get(badge.id)?.earnedOn,
+    isStarted: isStarted(badge),
+  });
+
+  function listGroupRows(
+    key: string,
+    title: string,
+    badges: readonly MeritBadge[],
+  ): BadgesTabRow[] {
+    if (badges.length === 0) return [];
+    return [
+      { type: 'groupTitle', key, title },
+      ...splitIntoChunks(badges.map(describeCell), columnCount).map(
+        (cells, rowIndex): BadgesTabRow => ({ type: 'cells', key: `${key}.${rowIndex}`, cells }),
+      ),
+    ];
+  }
+
+  return [
+    {
+      type: 'sectionHeader',
+      key: 'required',
+      title: t('scoutDetail.badges.required'),
+      caption: t('common.progressCount', {
+        completedCount: progress.filledSlotCount,
+        totalCount: EAGLE_SLOTS.length,
+      }),
+    },
+    ...ALTERNATIVE_SLOTS.flatMap((slot) =>
+      listGroupRows(slot.id, t('scoutDetail.badges.earnOne'), slot.badges),
+    ),
+    ...listGroupRows('mandatory', t('scoutDetail.badges.earnAll'), MANDATORY_BADGES),
+    {
+      type: 'sectionHeader',
+      key: 'electives',
+      title: t('scoutDetail.badges.electives'),
+      caption: t('scoutDetail.badges.earnedCount', { count: earnedElectives.length }),
+    },
+    ...listGroupRows('earned', t('scoutDetail.badges.earned'), earnedElectives),
+    ...listGroupRows(
+      'started',
+      t('activities.badgeStart.groupTitle'),
+      unearnedElectives.filter(isStarted),
+    ),
+    ...listGroupRows(
+      'unearned',
+      t('scoutDetail.badges.notEarned'),
+      unearnedElectives.filter((badge) => badge.active && !isStarted(badge)),
+    ),
+  ];
+}
