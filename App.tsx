@@ -7,6 +7,7 @@ import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { ServicesContext, useServices } from '@/context/contexts';
 import { StoreProviders } from '@/context/StoreProviders';
 import { ThemeProvider } from '@/context/ThemeProvider';
+import { useOpenedFile } from '@/hooks/useOpenedFile';
 import { useTroopLoader } from '@/hooks/useTroopLoader';
 import { i18n } from '@/i18n';
 import { AppNavigation } from '@/navigation/AppNavigation';
@@ -35,6 +36,8 @@ export function App({ services }: { services: Services }) {
 function AppContent() {
   const services = useServices();
   const { loadState, retryLoad } = useTroopLoader(services);
+  // Held above the error boundary, so that recovering does not open the launch file again.
+  const { openedFileUri, clearOpenedFile } = useOpenedFile();
   if (loadState.status === 'loading') return <LoadingScreen />;
   if (loadState.status === 'failed')
     return <FailureScreen reason={loadState.reason} onRetry={retryLoad} />;
@@ -42,7 +45,7 @@ function AppContent() {
     <StoreProviders troopStore={loadState.troopStore}>
       <ErrorBoundary FallbackComponent={RenderFailure} onError={services.logError}>
         <OverlayHost>
-          <AppNavigation />
+          <AppNavigation openedFileUri={openedFileUri} onOpenedFileShown={clearOpenedFile} />
         </OverlayHost>
       </ErrorBoundary>
     </StoreProviders>

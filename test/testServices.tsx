@@ -27,6 +27,9 @@ export function createTestServices(connection: SqlConnection) {
     files: {
       shareFile: createAsyncMock<OutgoingFile>(),
       pickFile: jest.fn<Promise<PickedFile | null>, []>().mockResolvedValue(null),
+      saveFile: jest.fn<Promise<boolean>, [OutgoingFile]>().mockResolvedValue(true),
+      subscribeToOpenedFiles: jest.fn<() => void, [(uri: string) => void]>(() => jest.fn()),
+      openFile: jest.fn<Promise<PickedFile>, [string]>(),
       deleteCachedFiles: jest.fn(),
     },
     mail: {

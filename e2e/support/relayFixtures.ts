@@ -54,6 +54,7 @@ export async function enterShareCode(app: AppPage, code: string): Promise<void> 
 export async function createBackup(app: AppPage): Promise<Buffer> {
   const download = app.page.waitForEvent('download');
   await openSettingsRow(app, 'Back up');
+  await app.pressButton('Save to a folder');
   return readFile(await (await download).path());
 }
 

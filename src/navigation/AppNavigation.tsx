@@ -1,16 +1,25 @@
 import {
   createStaticNavigation,
   DefaultTheme,
+  StackActions,
+  useNavigationContainerRef,
   type NavigationState,
+  type ParamListBase,
 } from '@react-navigation/native';
-import { useContext, useMemo, useRef } from 'react';
+import { useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { useFeedbackStore } from '@/context/contexts';
 import { ColorSchemeContext, PALETTES } from '@/theme';
 import { RootStack } from './navigators';
 
 const Navigation = createStaticNavigation(RootStack);
 
-export function AppNavigation() {
+interface AppNavigationProps {
+  /** A file that another app opened in this one. */
+  openedFileUri: string | null;
+  onOpenedFileShown: () => void;
+}
+
+export function AppNavigation({ openedFileUri, onOpenedFileShown }: AppNavigationProps) {
   const colorScheme = useContext(ColorSchemeContext);
   const theme = useMemo(() => {
     const { accent, background, header, text, border } = PALETTES[colorScheme];
@@ -31,5 +40,23 @@ export function AppNavigation() {
     rootIndexRef.current = rootIndex;
   }
 
-  return <Navigation theme={theme} onStateChange={handleStateChange} />;
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    if (!isReady || !openedFileUri) return;
+    // An open dialog refers to the screen that is about to be covered.
+    feedbackStore.getState().closeDialog(false);
+    // A push keeps the current form or import, with its unsaved state, below the new screen.
+    navigationRef.dispatch(StackActions.push('ImportFile', { openedFileUri }));
+    onOpenedFileShown();
+  }, [feedbackStore, isReady, navigationRef, onOpenedFileShown, openedFileUri]);
+
+  return (
+    <Navigation
+      ref={navigationRef}
+      theme={theme}
+      onReady={() => setIsReady(true)}
+      onStateChange={handleStateChange}
+    />
+  );
 }

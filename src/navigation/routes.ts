@@ -48,7 +48,7 @@ export type FlowParamList = {
   PositionForm: { scoutId: string; termId?: string };
   BadgeStartForm: { scoutId: string; badgeId: string };
   TroopName: undefined;
-  ImportFile: undefined;
+  ImportFile: { openedFileUri: string } | undefined;
   ShareBack: { scoutIds: readonly string[] };
   DuplicateScouts: undefined;
 };

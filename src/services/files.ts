@@ -1,63 +1,32 @@
-import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
-import { MAX_FILE_BYTE_COUNT } from '@/domain/imports/fileChecks';
+import { deleteCachedFiles } from './fileCache';
+import { openFile, pickFile, subscribeToOpenedFiles, type PickedFile } from './incomingFiles';
+import { saveFile, shareFile, type OutgoingFile } from './outgoingFiles';
 
-export interface OutgoingFile {
-  name: string;
-  mimeType: string;
-  text: string;
-}
-
-export interface PickedFile {
-  name: string;
-  byteCount: number;
-  readText: () => Promise<string>;
-}
+export type { OutgoingFile, PickedFile };
 
 export interface FileService {
   /** Opens the system share sheet. It also resolves when the user cancels. */
   shareFile: (file: OutgoingFile) => Promise<void>;
+  /** Adds `file` to a directory that the user picks. Resolves to false when the user cancels. */
+  saveFile: (file: OutgoingFile) => Promise<boolean>;
   /** Opens the system file picker. Resolves to null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
-  /** Deletes the cached copies of shared and picked files, which contain scouts' records. */
+  /**
+   * Reports the file that launched the app, and each one that another app opens in it later, until
+   * the returned function is called.
+   */
+  subscribeToOpenedFiles: (onOpen: (uri: string) => void) => () => void;
+  /** Opens a `uri` that `subscribeToOpenedFiles` reported. */
+  openFile: (uri: string) => Promise<PickedFile>;
+  /** Deletes the app's copies of shared, picked and opened files, which contain scouts' records. */
   deleteCachedFiles: () => void;
 }
 
-const getCacheDirectory = () => new Directory(Paths.cache, 'files');
-
-/** Writes `file` to the cache directory and returns its URI. */
-export function writeOutgoingFile({ name, text }: OutgoingFile): string {
-  const file = new File(getCacheDirectory(), name);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(text);
-  return file.uri;
-}
-
-/** The `name` of an Android content URI is a document id; a copy has the name that the user sees. */
-async function copyToCache(file: File): Promise<File> {
-  const directory = new Directory(getCacheDirectory(), 'picked');
-  if (directory.exists) directory.delete();
-  directory.create({ intermediates: true });
-  await file.copy(directory);
-  return directory.list().find((entry) => entry instanceof File) ?? file;
-}
-
 export const deviceFiles: FileService = {
-  async shareFile(file) {
-    await shareAsync(writeOutgoingFile(file), { mimeType: file.mimeType });
-  },
-
-  async pickFile() {
-    // Providers report inconsistent MIME types for CSV files, so the picker accepts every type.
-    const { canceled, result } = await File.pickFileAsync({ mimeTypes: '*/*' });
-    if (canceled) return null;
-    // An oversized file is refused by its size, so it is not copied.
-    const file = result.size > MAX_FILE_BYTE_COUNT ? result : await copyToCache(result);
-    return { name: file.name, byteCount: file.size, readText: () => file.text() };
-  },
-
-  deleteCachedFiles() {
-    const directory = getCacheDirectory();
-    if (directory.exists) directory.delete();
-  },
+  shareFile,
+  saveFile,
+  pickFile,
+  subscribeToOpenedFiles,
+  openFile,
+  deleteCachedFiles,
 };

@@ -1,11 +1,11 @@
+import { File, Paths } from 'expo-file-system';
 import { composeAsync } from 'expo-mail-composer';
+import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { deviceMail, MAX_INTENT_TEXT_LENGTH } from './mail';
 
 jest.mock('expo-mail-composer');
-jest.mock('./files', () => ({
-  writeOutgoingFile: ({ name }: { name: string }) => `file:///cache/${name}`,
-}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const draft = { subject: 'Report', text: 'Plain', html: '<p>Rich</p>' };
 const htmlOptions = { subject: 'Report', body: draft.html, isHtml: true };
@@ -18,10 +18,30 @@ test('the body is HTML on iOS and plain text on Android', async () => {
   );
 });
 
-test('a long report is attached on Android only', async () => {
-  await deviceMail.composeDraft({ ...draft, text: 'x'.repeat(MAX_INTENT_TEXT_LENGTH + 1) });
+describe('a long report', () => {
+  const longDraft = {
+    ...draft,
+    subject: 'Troop 9/10 · Committee report',
+    text: 'x'.repeat(MAX_INTENT_TEXT_LENGTH + 1),
+  };
 
-  const expectedOptions =
-    Platform.OS === 'ios' ? htmlOptions : { attachments: ['file:///cache/trailmark-report.html'] };
-  expect(composeAsync).toHaveBeenCalledWith(expect.objectContaining(expectedOptions));
+  if (Platform.OS === 'ios') {
+    test('stays in the body', async () => {
+      await deviceMail.composeDraft(longDraft);
+
+      expect(composeAsync).toHaveBeenCalledWith({ ...htmlOptions, subject: longDraft.subject });
+    });
+  } else {
+    test.each(['composeDraft', 'shareDraft'] as const)(
+      'goes from %s to the share sheet, as a file with a MIME type',
+      async (methodName) => {
+        await deviceMail[methodName](longDraft);
+
+        const expectedFile = new File(Paths.cache, 'files', 'Troop-9-10-Committee-report.html');
+        expect(shareAsync).toHaveBeenCalledWith(expectedFile.uri, { mimeType: 'text/html' });
+        expect(expectedFile.textSync()).toBe(draft.html);
+        expect(composeAsync).not.toHaveBeenCalled();
+      },
+    );
+  }
 });

@@ -1,7 +1,6 @@
 import { composeAsync, isAvailableAsync, type MailComposerOptions } from 'expo-mail-composer';
 import { Platform, Share } from 'react-native';
-import { t } from '@/i18n';
-import { deviceFiles, writeOutgoingFile, type OutgoingFile } from './files';
+import { shareFile } from './outgoingFiles';
 
 export interface MailDraft {
   subject: string;
@@ -24,30 +23,31 @@ function exceedsIntentLimit({ text }: MailDraft): boolean {
   return Platform.OS === 'android' && text.length > MAX_INTENT_TEXT_LENGTH;
 }
 
-function createAttachment({ html }: MailDraft): OutgoingFile {
-  return { name: 'trailmark-report.html', mimeType: 'text/html', text: html };
+const MAX_FILE_NAME_LENGTH = 60;
+
+/** The share sheet takes no subject, so the file is named after it. */
+function shareAsAttachment({ subject, html }: MailDraft): Promise<void> {
+  const baseName = subject.slice(0, MAX_FILE_NAME_LENGTH).replace(/[^\p{L}\p{N}]+/gu, '-');
+  return shareFile({ name: `${baseName}.html`, mimeType: 'text/html', text: html });
 }
 
 /** The composer takes one body, and Android mail apps strip most HTML. */
-function createBodyOptions(draft: MailDraft): MailComposerOptions {
-  if (Platform.OS === 'ios') return { body: draft.html, isHtml: true };
-  if (!exceedsIntentLimit(draft)) return { body: draft.text };
-  return {
-    body: t('reports.attachmentBody', { subject: draft.subject }),
-    attachments: [writeOutgoingFile(createAttachment(draft))],
-  };
+function createBodyOptions({ text, html }: MailDraft): MailComposerOptions {
+  return Platform.OS === 'ios' ? { body: html, isHtml: true } : { body: text };
 }
 
 export const deviceMail: MailService = {
   hasAccount: isAvailableAsync,
 
   async composeDraft(draft) {
-    await composeAsync({ subject: draft.subject, ...createBodyOptions(draft) });
+    // The composer's own attachment intent has no MIME type, so some phones offer no app for it.
+    if (exceedsIntentLimit(draft)) await shareAsAttachment(draft);
+    else await composeAsync({ subject: draft.subject, ...createBodyOptions(draft) });
   },
 
   async shareDraft(draft) {
     const { subject, text } = draft;
-    if (exceedsIntentLimit(draft)) await deviceFiles.shareFile(createAttachment(draft));
+    if (exceedsIntentLimit(draft)) await shareAsAttachment(draft);
     else await Share.share({ title: subject, message: text }, { subject });
   },
 };

@@ -1,4 +1,5 @@
 import { printAsync } from 'expo-print';
+import { hasErrorCode } from './nativeErrors';
 
 export interface Printer {
   /** Opens the system print dialog, which can save a PDF. It also resolves when the user cancels. */
@@ -16,9 +17,7 @@ export const devicePrinter: Printer = {
     try {
       await printAsync({ html, margins: IOS_MARGINS });
     } catch (error) {
-      const isCancellation =
-        error instanceof Error && 'code' in error && error.code === CANCELLATION_CODE;
-      if (!isCancellation) throw error;
+      if (!hasErrorCode(error, CANCELLATION_CODE)) throw error;
     }
   },
 };

@@ -17,18 +17,57 @@ const scouts = [
 ];
 const snapshot = buildSnapshot(scouts, activities);
 
-test('Back up shares a dated file and records the date', async () => {
-  const { services } = await renderApp({ scouts, activities });
+describe('Back up', () => {
+  const NO_BACKUP_LABEL = 'Back up, One file that sets up a new phone';
 
-  await openSettingsRow('Back up');
+  async function openBackupSheet() {
+    const { services } = await renderApp({ scouts, activities });
+    await openSettingsRow('Back up');
+    return services.files;
+  }
 
-  expect(services.files.shareFile.mock.lastCall?.[0].name).toBe('trailmark-backup-2027-01-09.json');
-  expect(getButton('Back up, Last backup Jan 9, 2027')).toBeOnTheScreen();
+  test('saves a dated file and records the date', async () => {
+    const files = await openBackupSheet();
+
+    await pressButton('Save to a folder');
+
+    expect(files.saveFile.mock.lastCall?.[0].name).toBe('trailmark-backup-2027-01-09.json');
+    expect(getButton('Back up, Last backup Jan 9, 2027')).toBeOnTheScreen();
+  });
+
+  test('records no date when the directory picker is canceled', async () => {
+    const files = await openBackupSheet();
+    files.saveFile.mockResolvedValue(false);
+
+    await pressButton('Save to a folder');
+
+    expect(getButton(NO_BACKUP_LABEL)).toBeOnTheScreen();
+  });
+
+  test('reports a failed save and records no date', async () => {
+    const files = await openBackupSheet();
+    files.saveFile.mockRejectedValue(new Error('ENOSPC'));
+
+    await pressButton('Save to a folder');
+    await pressButton('OK');
+
+    expect(getButton(NO_BACKUP_LABEL)).toBeOnTheScreen();
+  });
+
+  test('records no date for the share sheet, whose outcome is unknown', async () => {
+    const files = await openBackupSheet();
+
+    await pressButton('Send with another app');
+
+    expect(files.shareFile).toHaveBeenCalledTimes(1);
+    expect(getButton(NO_BACKUP_LABEL)).toBeOnTheScreen();
+  });
 });
 
 test('a backup restores every record and the troop name on a new phone', async () => {
   const oldPhone = await renderApp({ scouts, activities, settings: { troopName: 'Troop 214' } });
   await openSettingsRow('Back up');
+  await pressButton('Send with another app');
   screen.unmount();
   const { services, connection } = await renderApp();
 

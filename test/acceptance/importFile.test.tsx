@@ -16,11 +16,12 @@ import {
   queryButton,
   selectScreenTab,
 } from '../interactions';
+import { buildPickedFile } from '../pickedFile';
 import { renderApp } from '../renderApp';
 import { readStoredTroop } from '../testStore';
 
 function createPickedFile(name: string, text = readFixture(name)): PickedFile {
-  return { name, byteCount: text.length, readText: jest.fn(() => Promise.resolve(text)) };
+  return buildPickedFile(name, text);
 }
 
 /** Picks `file` from the empty Troop tab, or from Settings when the app has `scouts`. */
@@ -119,7 +120,7 @@ test('a deleted scout is restored on request', async () => {
 test('canceling while the file is read returns to the start', async () => {
   const readText = () =>
     new Promise<string>((resolve) => setTimeout(resolve, 1000, readFixture('summer_camp.csv')));
-  await openFile({ name: 'camp.csv', byteCount: 1, readText });
+  await openFile({ ...createPickedFile('summer_camp.csv'), readText });
   expect(screen.getByRole('progressbar', { name: 'Reading the file' })).toBeOnTheScreen();
 
   await pressButton('Cancel');
@@ -181,7 +182,7 @@ test.each([
 
 test.each([
   ['has a garbled name', {}],
-  ['cannot be read', { readText: () => Promise.reject(new Error('Invalid encoding.')) }],
+  ['cannot be decoded', { readText: () => Promise.reject(new Error('Invalid encoding.')) }],
 ])('a file that %s gets the "CSV UTF-8" message', async (_description, fields) => {
   await openFile({ ...createPickedFile('not_utf8.csv'), ...fields });
 

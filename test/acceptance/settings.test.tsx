@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { EMPTY_TROOP } from '@/domain/records/troop';
 import { PALETTES } from '@/theme';
 import { buildScout } from '../builders';
 import { fillField, getButton, openTab, pressButton, pressRadio } from '../interactions';
 import { renderApp } from '../renderApp';
+import { readStoredTroop } from '../testStore';
 
 const maya = buildScout({
   lastName: 'Okafor',
@@ -33,7 +35,7 @@ test('an export shows its local date', async () => {
 
   await pressButton(/^Export CSV/);
 
-  expect(getButton('Export CSV, Last exported Jan 9, 2027')).toBeOnTheScreen();
+  expect(getButton('Export CSV, File last made Jan 9, 2027')).toBeOnTheScreen();
 });
 
 test('the troop name becomes the title of the Troop tab', async () => {
@@ -69,6 +71,33 @@ test.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+test.each([
+  ['Delete everything', 1],
+  ['Cancel', 0],
+])(
+  '"%s" in the delete dialog clears cached files %i time(s)',
+  async (buttonName, expectedCount) => {
+    const { services } = await openSettings();
+    await pressButton(/^Delete all data/);
+
+    await pressButton(buttonName);
+
+    expect(services.files.deleteCachedFiles).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test('records are deleted even when a cached file cannot be', async () => {
+  const { services, connection } = await openSettings();
+  services.files.deleteCachedFiles.mockImplementation(() => {
+    throw new Error('EACCES');
+  });
+  await pressButton(/^Delete all data/);
+
+  await pressButton('Delete everything');
+
+  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
+});
 
 test('About states the catalogue date', async () => {
   await openSettings();

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { Snapshot } from '@/domain/sharing/snapshot';
 import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
 import { fillField, openTab, pressButton, selectScreenTab } from '../interactions';
+import { buildPickedFile } from '../pickedFile';
 import type { TestServices } from '../testServices';
 import { getResultValue } from './getResultValue';
 
@@ -39,11 +40,7 @@ export async function downloadDisplayedShare({ shareClient }: TestServices): Pro
 }
 
 export async function importFile({ files }: TestServices, text: string): Promise<void> {
-  files.pickFile.mockResolvedValue({
-    name: 'backup.json',
-    byteCount: text.length,
-    readText: () => Promise.resolve(text),
-  });
+  files.pickFile.mockResolvedValue(buildPickedFile('backup.json', text));
   await openSettingsRow('Import a file');
   await pressButton('Choose a file');
 }

@@ -1,6 +1,7 @@
 export type FileErrorCode =
   | 'tooLarge'
   | 'workbook'
+  | 'unreadable'
   | 'notUtf8'
   | 'empty'
   | 'unknownFormat'

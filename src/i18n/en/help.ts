@@ -22,7 +22,7 @@ export const help = {
     },
     backups: {
       title: 'Backups',
-      body: 'In Settings, tap Back up and keep the file somewhere other than this phone. On a new phone, Import a file restores everything. The CSV export holds only sign-offs and badges.',
+      body: 'In Settings, tap Back up, then Save to a folder, and choose one that isn’t only on this phone. On a new phone, open that file in Trailmark, or use Import a file, to restore everything. The CSV export holds only sign-offs and badges.',
     },
     privacy: {
       title: 'What leaves this phone',

@@ -151,6 +151,11 @@ export const imports = {
       message:
         'Trailmark can’t open spreadsheet workbooks. In your spreadsheet app, choose Save As or Export, pick “CSV UTF-8”, and import that file.',
     },
+    unreadable: {
+      title: 'This file didn’t open',
+      message:
+        'It may have been moved, or may not be on this phone yet. Download it from your mail or cloud drive, then choose it again.',
+    },
     notUtf8: {
       title: 'The text in this file can’t be read',
       message:

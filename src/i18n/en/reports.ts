@@ -3,7 +3,6 @@ export const reports = {
   email: 'Email',
   print: 'Print or save as PDF',
   footer: 'Prepared with Trailmark. Requirements are summarized; the handbook’s wording governs.',
-  attachmentBody: '{{subject}}\n\nThe report is too long for an email body, so it is attached.',
   noMailAccount: {
     title: 'No mail account set up on this device',
     message: 'You can send the report with another app instead.',

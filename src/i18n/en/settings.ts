@@ -11,7 +11,7 @@ export const settings = {
   exportCsv: {
     title: 'Export CSV',
     never: 'Every completion, for a spreadsheet',
-    last: 'Last exported {{date}}',
+    last: 'File last made {{date}}',
   },
   deleteAll: {
     action: 'Delete all data',

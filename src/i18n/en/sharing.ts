@@ -219,5 +219,13 @@ export const sharing = {
     title: 'Back up',
     never: 'One file that sets up a new phone',
     last: 'Last backup {{date}}',
+    sheetTitle: 'Back up this phone',
+    advice:
+      'Keep the file somewhere private that outlasts this phone, such as your cloud drive. It holds birth dates and notes.',
+    save: 'Save to a folder',
+    share: 'Send with another app',
+    shareNote:
+      'Trailmark can’t tell whether another app sent the file, so only saving to a folder counts as your last backup.',
+    saved: 'Backup saved',
   },
 } as const;

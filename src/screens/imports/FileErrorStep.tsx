@@ -9,7 +9,8 @@ import type { ImportFileError } from '@/domain/imports/errors';
 import { MAX_FILE_MEGABYTES } from '@/domain/imports/fileChecks';
 
 interface FileErrorStepProps {
-  fileName: string;
+  /** Absent when even the file's name could not be read. */
+  fileName?: string;
   error: ImportFileError;
   onChooseAnotherFile: () => void;
 }
@@ -32,9 +33,11 @@ export function FileErrorStep({ fileName, error, onChooseAnotherFile }: FileErro
             onPress={onChooseAnotherFile}
           />
         </StatusPanel>
-        <AppText variant="caption" tone="secondary" align="center">
-          {t('imports.rejectedFile', { fileName })}
-        </AppText>
+        {fileName !== undefined && (
+          <AppText variant="caption" tone="secondary" align="center">
+            {t('imports.rejectedFile', { fileName })}
+          </AppText>
+        )}
       </ScrollBody>
     </Screen>
   );

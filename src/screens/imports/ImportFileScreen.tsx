@@ -1,3 +1,4 @@
+import type { RouteProps } from '@/navigation/routes';
 import { SnapshotFileMerge } from '../sharing/SnapshotFileMerge';
 import { CsvImport } from './CsvImport';
 import { FileErrorStep } from './FileErrorStep';
@@ -5,8 +6,10 @@ import { ProgressStep } from './ProgressStep';
 import { StartStep } from './StartStep';
 import { useFileSelection } from './useFileSelection';
 
-export function ImportFileScreen() {
-  const { selection, chooseFile, progressFraction, cancelReading } = useFileSelection();
+export function ImportFileScreen({ route }: RouteProps<'ImportFile'>) {
+  const { selection, chooseFile, progressFraction, cancelReading } = useFileSelection(
+    route.params?.openedFileUri,
+  );
   if (progressFraction !== null) {
     return <ProgressStep phase="reading" fraction={progressFraction} onCancel={cancelReading} />;
   }

@@ -1,5 +1,5 @@
 import type { WriteOptions } from '@/database/troopRepository';
-import { ImportFileError } from '@/domain/imports/errors';
+import { ImportFileError, type FileErrorCode } from '@/domain/imports/errors';
 import { assertReadableFile } from '@/domain/imports/fileChecks';
 import { planImport } from '@/domain/imports/planImport';
 import type { ImportPreview } from '@/domain/imports/previewImport';
@@ -11,15 +11,25 @@ import { createProgressCallback } from './progressCallback';
 /** The part of the progress bar that planning fills. The transaction fills the rest. */
 const PLANNING_FRACTION = 0.7;
 
+/** Explains a failed `readText`: the encoding is at fault only if the bytes can be read. */
+function getReadErrorCode(file: PickedFile): Promise<FileErrorCode> {
+  return file.readBytes().then(
+    () => 'notUtf8',
+    () => 'unreadable',
+  );
+}
+
 /** Rejects with `ImportFileError`, or as soon as `signal` is aborted. The native read continues. */
 export function readFileText(file: PickedFile, signal: AbortSignal): Promise<string> {
   return new Promise((resolve, reject) => {
+    if (signal.aborted) throw new Error('signal was aborted before the read.');
     assertReadableFile(file);
     signal.addEventListener('abort', () =>
       reject(new Error('signal was aborted during the read.')),
     );
-    // On iOS, reading fails for a file that is not valid text.
-    file.readText().then(resolve, () => reject(new ImportFileError('notUtf8')));
+    file
+      .readText()
+      .then(resolve, async () => reject(new ImportFileError(await getReadErrorCode(file))));
   });
 }
 

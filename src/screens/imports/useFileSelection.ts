@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices, useToday } from '@/context/contexts';
 import type { WriteOptions } from '@/database/troopRepository';
 import type { CalendarDate } from '@/domain/dates';
@@ -14,7 +14,7 @@ import { useCancelableTask } from './useCancelableTask';
 type FileSelection =
   | { type: 'csv'; fileName: string; file: ImportFile }
   | { type: 'snapshot'; text: string }
-  | { type: 'rejected'; fileName: string; error: ImportFileError };
+  | { type: 'rejected'; fileName?: string; error: ImportFileError };
 
 async function loadSelection(
   pickedFile: PickedFile,
@@ -31,25 +31,47 @@ async function loadSelection(
   } catch (error) {
     if (error instanceof ImportFileError) return { type: 'rejected', fileName, error };
     throw error;
+  } finally {
+    pickedFile.deleteCopy();
   }
 }
 
-/** Picks and parses a file. Canceling either step keeps the previous selection. */
-export function useFileSelection() {
-  const { files } = useServices();
+/**
+ * Parses the file at `openedFileUri`, if given, and each file that the user picks. Canceling the
+ * picker or the read keeps the previous selection.
+ */
+export function useFileSelection(openedFileUri?: string) {
+  const { files, logError } = useServices();
   const today = useToday();
   const { runTask, cancelTask, progressFraction } = useCancelableTask('actionFailure');
   // `key` differs for each file, so that no state of the previous file's components survives.
   const [selection, setSelection] = useState<(FileSelection & { key: number }) | null>(null);
 
+  function replaceSelection(nextSelection: FileSelection) {
+    setSelection((previous) => ({ ...nextSelection, key: (previous?.key ?? 0) + 1 }));
+  }
+
   function chooseFile() {
     void runTask(async (options) => {
       const pickedFile = await files.pickFile();
-      if (!pickedFile) return;
-      const nextSelection = await loadSelection(pickedFile, today, options);
-      setSelection((previous) => ({ ...nextSelection, key: (previous?.key ?? 0) + 1 }));
+      if (pickedFile) replaceSelection(await loadSelection(pickedFile, today, options));
     });
   }
+
+  const loadOpenedFile = useEffectEvent((uri: string) =>
+    runTask(async (options) => {
+      options.onProgress(0);
+      const openedFile = await files.openFile(uri).catch(logError);
+      replaceSelection(
+        openedFile
+          ? await loadSelection(openedFile, today, options)
+          : { type: 'rejected', error: new ImportFileError('unreadable') },
+      );
+    }),
+  );
+  useEffect(() => {
+    if (openedFileUri) void loadOpenedFile(openedFileUri);
+  }, [openedFileUri]);
 
   return { selection, chooseFile, progressFraction, cancelReading: cancelTask };
 }

@@ -20,8 +20,8 @@ export function DeleteAllDataRow() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    files.deleteCachedFiles();
     await troopStore.getState().deleteAllData();
+    files.deleteCachedFiles();
     playConfirmHaptic();
     showToast({ message: t('settings.deleteAll.done') });
   }

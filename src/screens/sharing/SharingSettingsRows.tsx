@@ -1,14 +1,9 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { useTroopStore } from '@/context/contexts';
-import { formatInstantDate } from '@/formatting/dates';
-import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
-import { useSettings } from '@/hooks/useTroop';
+import { BackupRow } from './BackupRow';
 import { DuplicateScoutsRow } from './DuplicateScoutsRow';
-import { useSnapshotExport } from './useSnapshotExport';
 
 export function SharingSettingsRows() {
   const { t } = useTranslation();
@@ -24,32 +19,5 @@ export function SharingSettingsRows() {
       <DuplicateScoutsRow />
       <BackupRow />
     </>
-  );
-}
-
-function BackupRow() {
-  const { t } = useTranslation();
-  const { commitPlan } = useTroopStore().getState();
-  const { lastBackupAt } = useSettings();
-  const { shareSnapshotFile } = useSnapshotExport();
-  const { runAction, isBusy } = useAsyncAction();
-
-  async function createBackup() {
-    await shareSnapshotFile({ type: 'backup' });
-    await commitPlan((_troop, { now }) => ({ changes: {}, settings: { lastBackupAt: now } }));
-  }
-
-  return (
-    <MenuRow
-      icon={DatabaseBackup}
-      title={t('sharing.backup.title')}
-      detail={
-        lastBackupAt
-          ? t('sharing.backup.last', { date: formatInstantDate(lastBackupAt) })
-          : t('sharing.backup.never')
-      }
-      isBusy={isBusy}
-      onPress={() => runAction(createBackup)}
-    />
   );
 }

@@ -2,6 +2,7 @@ import { useServices, useToday, useTroopStore } from '@/context/contexts';
 import { createSnapshot, type SnapshotScope } from '@/domain/sharing/createSnapshot';
 import type { Snapshot } from '@/domain/sharing/snapshot';
 import { waitForRender } from '@/hooks/ui/waitForRender';
+import type { OutgoingFile } from '@/services/files';
 
 const BACKUP_FILE_TYPE = {
   baseName: 'trailmark-backup',
@@ -22,15 +23,22 @@ export function useSnapshotExport() {
     return createSnapshot(troop, troopStore.getState().settings, scope, getNow().toISOString());
   }
 
-  async function shareSnapshotFile(scope: SnapshotScope): Promise<void> {
+  async function createSnapshotFile(scope: SnapshotScope): Promise<OutgoingFile> {
     const { baseName, extension, mimeType } =
       scope.type === 'backup' ? BACKUP_FILE_TYPE : SHARE_FILE_TYPE;
-    await files.shareFile({
+    return {
       name: `${baseName}-${today}.${extension}`,
       mimeType,
       text: JSON.stringify(await readSnapshot(scope)),
-    });
+    };
   }
 
-  return { readSnapshot, shareSnapshotFile };
+  return {
+    readSnapshot,
+    shareSnapshotFile: async (scope: SnapshotScope) =>
+      files.shareFile(await createSnapshotFile(scope)),
+    /** Resolves to false when the user cancels. */
+    saveSnapshotFile: async (scope: SnapshotScope) =>
+      files.saveFile(await createSnapshotFile(scope)),
+  };
 }
