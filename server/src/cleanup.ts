@@ -1,11 +1,19 @@
 import type { Dependencies } from './dependencies.js';
 import { deleteExpiredCounters } from './rateLimits/counterRepository.js';
 import { closeExpiredShares, deleteSessionsPastRetention } from './shares/shareRepository.js';
+import { deleteExpiredUploads } from './uploads/uploadRepository.js';
+
+const CLEANUP_STEPS = [
+  closeExpiredShares,
+  deleteSessionsPastRetention,
+  deleteExpiredUploads,
+  deleteExpiredCounters,
+];
 
 /** Safe to run on several instances at once. */
 export async function deleteExpiredData({ clock, database }: Dependencies): Promise<void> {
   const now = clock.getNow();
-  for (const runStep of [closeExpiredShares, deleteSessionsPastRetention, deleteExpiredCounters]) {
+  for (const runStep of CLEANUP_STEPS) {
     await database.runTransaction((transaction) => runStep(transaction, now));
   }
 }

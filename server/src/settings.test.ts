@@ -13,6 +13,16 @@ test('trusts no proxy and allows no origin by default', () => {
   expect(parseSettings()).toMatchObject({ TRUSTED_PROXIES: [], CORS_ORIGINS: [] });
 });
 
+test('has the failed-lookup defaults from which docs/relay.md derives the odds of a guess', () => {
+  expect(parseSettings()).toMatchObject({
+    SHARE_TTL_SECONDS: 600,
+    FAILED_LOOKUP_ADDRESS_LIMIT: 40,
+    ADDRESS_WINDOW_SECONDS: 600,
+    FAILED_LOOKUP_OVERALL_CEILING: 300,
+    OVERALL_WINDOW_SECONDS: 60,
+  });
+});
+
 test.for([
   ['PORT', '8080', 8080],
   ['PORT', '', 4000],

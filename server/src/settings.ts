@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
+const MEBIBYTE = 1024 * 1024;
 
 const positiveInteger = z.coerce.number().pipe(z.int32().positive());
+const byteCount = z.coerce.number().pipe(z.int().positive());
+const timerSeconds = positiveInteger.pipe(z.number().max(3600));
 const commaSeparatedList = z.string().transform((text) => text.trim().split(/\s*,\s*/));
 
 const proxyHopCount = z.string().regex(/^\d+$/).transform(Number);
@@ -34,12 +37,17 @@ export const settingsSchema = z.object({
   CORS_ORIGINS: commaSeparatedList.pipe(z.array(corsOrigin)).default([]),
   SHARE_TTL_SECONDS: positiveInteger.default(600),
   SESSION_RETENTION_SECONDS: positiveInteger.default(3600),
-  CLEANUP_INTERVAL_SECONDS: positiveInteger.pipe(z.number().max(3600)).default(10),
-  MAX_SNAPSHOT_BYTES: positiveInteger.default(32 * 1024 * 1024),
-  FAILED_LOOKUP_ADDRESS_LIMIT: positiveInteger.default(10),
+  CLEANUP_INTERVAL_SECONDS: timerSeconds.default(10),
+  MAX_SNAPSHOT_BYTES: positiveInteger.default(32 * MEBIBYTE),
+  MAX_IN_FLIGHT_BYTES: byteCount.default(96 * MEBIBYTE),
+  MAX_STORED_BYTES: byteCount.default(4096 * MEBIBYTE),
+  UPLOAD_IDLE_TIMEOUT_SECONDS: timerSeconds.default(15),
+  SHUTDOWN_TIMEOUT_SECONDS: timerSeconds.default(300),
+  FAILED_LOOKUP_ADDRESS_LIMIT: positiveInteger.default(40),
   FAILED_LOOKUP_OVERALL_LIMIT: positiveInteger.default(60),
-  UPLOAD_ADDRESS_LIMIT: positiveInteger.default(30),
-  UPLOAD_OVERALL_LIMIT: positiveInteger.default(120),
+  FAILED_LOOKUP_OVERALL_CEILING: positiveInteger.default(300),
+  UPLOAD_ADDRESS_LIMIT: positiveInteger.default(300),
+  UPLOAD_ADDRESS_BYTES: byteCount.default(512 * MEBIBYTE),
   ADDRESS_WINDOW_SECONDS: positiveInteger.default(600),
   OVERALL_WINDOW_SECONDS: positiveInteger.default(60),
 });

@@ -83,3 +83,9 @@ test.for([
     expect(response.body).toEqual(snapshot);
   },
 );
+
+test('announces the inflated size in Snapshot-Length', async ({ relay }) => {
+  const response = await relay.downloadShare(await relay.createShare());
+
+  expect(response.get('Snapshot-Length')).toBe(String(response.text.length));
+});

@@ -41,11 +41,13 @@ describe('CORS', () => {
     expect(response.get('Access-Control-Allow-Origin')).toBe(expectedHeader);
   });
 
-  test('allows the headers of a gzipped upload', async ({ startInstance }) => {
+  test('allows the headers of an upload', async ({ startInstance }) => {
     const relay = await startInstance({ CORS_ORIGINS: [ORIGIN] });
 
     const response = await relay.http.options('/shares').set('Origin', ORIGIN).expect(204);
 
-    expect(response.get('Access-Control-Allow-Headers')).toBe('Content-Type,Content-Encoding');
+    expect(response.get('Access-Control-Allow-Headers')).toBe(
+      'Content-Type,Content-Encoding,share-token,upload-part-index,upload-complete',
+    );
   });
 });

@@ -26,6 +26,22 @@ describe('the database', () => {
     expect(await dumpDatabase(sqlClient)).not.toContain('Josephine');
   });
 
+  test('contains no record of an unfinished upload', async ({ relay, sqlClient }) => {
+    await relay.createTokenClient().uploadPart(0, Buffer.alloc(5000, 'Josephine')).expect(202);
+
+    expect(await dumpDatabase(sqlClient)).not.toContain('Josephine');
+  });
+
+  test('contains no token', async ({ relay, sqlClient }) => {
+    const [sender, receiver] = [relay.createTokenClient(), relay.createTokenClient()];
+    await receiver.downloadShare(await sender.createShare()).expect(200);
+
+    const dump = await dumpDatabase(sqlClient);
+
+    expect(dump).not.toContain(sender.token);
+    expect(dump).not.toContain(receiver.token);
+  });
+
   test('contains no client address', async ({ relay, sqlClient }) => {
     await relay.createShare();
 

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
-import { text } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
+import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished } from 'vitest';
 import { startRelayProcess } from '../../dev/relay/relayProcess.js';
 import { spawnServerScript } from '../../dev/relay/serverScripts.js';
@@ -8,7 +9,8 @@ import type { RelaySettings } from '../../dev/relay/settings.js';
 import { countRows } from './support/databaseContents.js';
 import { test } from './support/fixtures.js';
 import { RelayClient } from './support/RelayClient.js';
-import { buildSnapshot } from './support/snapshots.js';
+import { buildLargeSnapshot, buildSnapshot } from './support/snapshots.js';
+import { startDownload } from './support/transfers.js';
 
 async function startProcess(settings: RelaySettings) {
   const { url, stop } = await startRelayProcess(settings);
@@ -46,6 +48,18 @@ test('completes a request in progress after SIGTERM', async ({ temporaryDatabase
 
   const [response] = (await once(upload, 'response')) as [IncomingMessage];
   expect(response.statusCode).toBe(201);
+  expect(await exitCode).toBe(0);
+});
+
+test('completes a large download after SIGTERM', async ({ temporaryDatabase }) => {
+  const { relay, stop } = await startProcess(temporaryDatabase.environment);
+  const snapshot = buildLargeSnapshot(8000);
+  const response = await startDownload(relay, await relay.createShare(snapshot));
+
+  const exitCode = stop('SIGTERM');
+  await expect.poll(() => isAcceptingConnections(relay)).toBe(false);
+
+  expect(gunzipSync(await buffer(response))).toHaveLength(JSON.stringify(snapshot).length);
   expect(await exitCode).toBe(0);
 });
 

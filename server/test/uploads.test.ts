@@ -17,6 +17,15 @@ test('accepts a gzipped body', async ({ relay }) => {
   expect((await relay.downloadShare(code)).text).toBe(JSON_BODY);
 });
 
+test('accepts formatVersion 2 with fields and collections that it does not know', async ({
+  relay,
+}) => {
+  const scouts = [buildRecord({ fieldVersions: { firstName: [1, 'a'] } })];
+  const code = await relay.createShare(buildSnapshot({ formatVersion: 2, scouts, devices: ['a'] }));
+
+  expect((await relay.previewShare(code)).body).toMatchObject({ scoutCount: 1 });
+});
+
 describe('a malformed upload', () => {
   const expectedError = { status: 400, code: 'invalid_request' };
 
@@ -95,6 +104,19 @@ describe('the size limit', () => {
       expect(response.statusCode).toBe(413);
     },
   );
+
+  test.for([
+    { name: 'a record with 100,000 keys', value: `[{${'"a":0,'.repeat(100_000)}"b":0}]` },
+    { name: 'arrays nested 100,000 deep', value: '['.repeat(100_000) + ']'.repeat(100_000) },
+    { name: 'a string of 9 MB', value: `"${'x'.repeat(9_000_000)}"` },
+    { name: 'a collection of 2 million numbers', value: `[${'0,'.repeat(2_000_000)}0]` },
+  ])('rejects $name', async ({ value }, { relay }) => {
+    const json = `{"extra":${value},${JSON_BODY.slice(1)}`;
+
+    const response = await relay.uploadBody(gzipSync(json), 'gzip');
+
+    expect(parseErrorResponse(response)).toMatchObject(expectedError);
+  });
 
   test('rejects a body with millions of tiny JSON values', async ({ relay }) => {
     const response = await relay.uploadBody(gzipSync(`[${'{},'.repeat(2_000_000)}{}]`), 'gzip');

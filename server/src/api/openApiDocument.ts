@@ -4,8 +4,10 @@ import {
   createdShareSchema,
   errorResponseSchema,
   healthSchema,
+  partHeadersSchema,
   sharePreviewSchema,
   snapshotSchema,
+  tokenHeadersSchema,
 } from './schemas.js';
 
 function describeJson(description: string, schema: z.ZodType) {
@@ -16,16 +18,21 @@ function describeError(description: string) {
   return describeJson(description, errorResponseSchema);
 }
 
-const unavailableResponse = describeError('The database is unavailable.');
+const retryHeaders = z.object({ 'Retry-After': z.int().meta({ description: 'In seconds.' }) });
+const unavailableResponse = {
+  ...describeError('The database is unavailable, or a memory or storage limit was reached.'),
+  headers: retryHeaders.partial(),
+};
 const rateLimitedResponse = {
   ...describeError('A rate limit was reached.'),
-  headers: z.object({ 'Retry-After': z.int().meta({ description: 'Seconds until it resets.' }) }),
+  headers: retryHeaders,
 };
 
 const lookupRequest = {
   params: z.object({
     code: z.string().meta({ description: 'Case-insensitive. O is read as 0, and I and L as 1.' }),
   }),
+  headers: tokenHeadersSchema,
 };
 const lookupErrorResponses = {
   404: describeError('The code is unknown. Counts as a failed lookup.'),
@@ -41,15 +48,24 @@ const ROUTES: RouteConfig[] = [
     operationId: 'createShare',
     summary: 'Store a snapshot under a new code',
     request: {
+      headers: partHeadersSchema.partial(),
       body: {
-        ...describeJson('UTF-8 JSON, optionally with `Content-Encoding: gzip`.', snapshotSchema),
+        description:
+          'UTF-8 JSON, optionally with `Content-Encoding: gzip`, or one part of the gzipped JSON.',
+        content: {
+          'application/json': { schema: snapshotSchema },
+          'application/octet-stream': { schema: { type: 'string', format: 'binary' } },
+        },
         required: true,
       },
     },
     responses: {
       201: describeJson('The share is open.', createdShareSchema),
-      400: describeError('The gzip stream, the JSON or the envelope is malformed.'),
-      413: describeError('The inflated body exceeds the size limit.'),
+      202: { description: 'The part is stored, and more are expected.' },
+      400: describeError('A header, the gzip stream, the JSON or the envelope is malformed.'),
+      408: describeError('The body stopped arriving.'),
+      409: describeError('An earlier part is missing or has expired.'),
+      413: describeError('The snapshot, a record or a part exceeds its size limit.'),
       415: describeError('The content type or content encoding is unsupported.'),
       429: rateLimitedResponse,
       503: unavailableResponse,
@@ -70,10 +86,18 @@ const ROUTES: RouteConfig[] = [
     method: 'get',
     path: '/shares/{code}',
     operationId: 'downloadShare',
-    summary: 'Download the snapshot once and mark the share received',
+    summary: 'Download the snapshot',
+    description:
+      'Without a token, marks the share received. With one, claims it: only that token can download it, until the share closes.',
     request: lookupRequest,
     responses: {
-      200: describeJson('The snapshot as it was uploaded.', snapshotSchema),
+      200: {
+        ...describeJson('The snapshot as it was uploaded.', snapshotSchema),
+        headers: z.object({
+          'Snapshot-Length': z.int().meta({ description: 'Bytes of JSON once inflated.' }),
+        }),
+      },
+      409: describeError("The token is the sender's."),
       ...lookupErrorResponses,
     },
   },
@@ -81,9 +105,10 @@ const ROUTES: RouteConfig[] = [
     method: 'delete',
     path: '/shares/{code}',
     operationId: 'cancelShare',
-    summary: 'Cancel a share and delete its snapshot',
+    summary: 'Close a share and delete its snapshot',
+    description: 'With the token that claimed the share, confirms receipt. Otherwise cancels it.',
     request: lookupRequest,
-    responses: { 204: { description: 'The share is cancelled.' }, ...lookupErrorResponses },
+    responses: { 204: { description: 'The share is closed.' }, ...lookupErrorResponses },
   },
   {
     method: 'get',

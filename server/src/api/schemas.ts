@@ -5,18 +5,32 @@ export const snapshotRecordSchema = z
   .looseObject({ id: z.string().min(1), updatedAt: z.iso.datetime(), deleted: z.boolean() })
   .meta({ id: 'SnapshotRecord' });
 
-export function createEnvelopeSchema<T extends z.ZodType>(recordSchema: T) {
-  return z.looseObject({
+export const snapshotSchema = z
+  .looseObject({
     formatVersion: z.int().positive(),
-    scouts: z.array(recordSchema),
-    requirementCompletions: z.array(recordSchema),
-    badgesEarned: z.array(recordSchema),
+    scouts: z.array(snapshotRecordSchema),
+    requirementCompletions: z.array(snapshotRecordSchema),
+    badgesEarned: z.array(snapshotRecordSchema),
+  })
+  .meta({
+    id: 'Snapshot',
+    description: 'Only this envelope is validated. Other fields and collections pass through.',
   });
-}
 
-export const snapshotSchema = createEnvelopeSchema(snapshotRecordSchema).meta({
-  id: 'Snapshot',
-  description: 'Only this envelope is validated. Other fields and collections pass through.',
+const shareTokenSchema = z
+  .string()
+  .regex(/^[\w-]{32,128}$/)
+  .meta({ description: 'A random value that identifies the sender or the receiver of one share.' });
+
+export const tokenHeadersSchema = z.object({ 'share-token': shareTokenSchema.optional() });
+
+export const partHeadersSchema = z.object({
+  'share-token': shareTokenSchema,
+  'upload-part-index': z
+    .string()
+    .regex(/^\d{1,6}$/)
+    .meta({ description: 'Makes the body a part of a multipart upload. Starts at 0.' }),
+  'upload-complete': z.enum(['true', 'false']).meta({ description: 'True for the last part.' }),
 });
 
 export const createdShareSchema = z
@@ -42,12 +56,17 @@ const errorCodeSchema = z.enum([
   'invalid_request',
   'share_not_found',
   'route_not_found',
+  'upload_timeout',
+  'own_share',
+  'upload_part_missing',
   'share_closed',
   'snapshot_too_large',
   'unsupported_media_type',
   'rate_limited',
   'internal_error',
   'database_unavailable',
+  'relay_busy',
+  'storage_full',
 ]);
 
 export const errorResponseSchema = z

@@ -2,19 +2,19 @@ import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client } from 'pg';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies the pending migrations. Concurrent calls run one after the other. */
 export async function applyMigrations(databaseUrl: string): Promise<void> {
-  const client = new Client(databaseUrl);
-  await client.connect();
+  const database = drizzle(databaseUrl);
   try {
-    const database = drizzle(client);
-    await database.execute(sql`select pg_advisory_lock(hashtext('migrations'))`);
-    await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    // A second connection holds the lock in a transaction: PgBouncer would leak a session lock.
+    await database.transaction(async (lockTransaction) => {
+      await lockTransaction.execute(sql`select pg_advisory_xact_lock(hashtext('migrations'))`);
+      await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    });
   } finally {
-    await client.end();
+    await database.$client.end();
   }
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { Pool, type PoolClient } from 'pg';
@@ -5,6 +6,14 @@ import type { Logger } from 'pino';
 
 /** A timed-out query and its rollback both end within the app's 10-second request timeout. */
 const DATABASE_TIMEOUT_MS = 4500;
+
+/**
+ * Set per transaction, because pg sends pool options as startup parameters, which PgBouncer rejects.
+ * The idle timeout releases the locks of an instance that stops responding inside a transaction.
+ */
+const SET_TIMEOUTS = sql`select
+  set_config('statement_timeout', ${DATABASE_TIMEOUT_MS}, true),
+  set_config('idle_in_transaction_session_timeout', ${DATABASE_TIMEOUT_MS}, true)`;
 
 export type Transaction = PgDatabase<NodePgQueryResultHKT>;
 
@@ -23,9 +32,6 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
     query_timeout: DATABASE_TIMEOUT_MS,
-    statement_timeout: DATABASE_TIMEOUT_MS,
-    // Releases the locks of an instance that stops responding inside a transaction.
-    idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
   });
   pool.on('error', (error) => logger.warn({ error }, 'Idle database connection failed'));
   pool.on('connect', (client) => {
@@ -38,7 +44,10 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
       let client: PoolClient | undefined;
       try {
         client = await pool.connect();
-        const result = await drizzle(client).transaction(runQueries);
+        const result = await drizzle(client).transaction(async (transaction) => {
+          await transaction.execute(SET_TIMEOUTS);
+          return runQueries(transaction);
+        });
         client.release();
         return result;
       } catch (cause) {

@@ -24,7 +24,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       return;
     }
     const { status, code, message, details } = convertToApiError(error);
-    if (status >= 500) logger.error({ error }, 'Request failed');
+    if (status >= 500 && !(error instanceof ApiError)) logger.error({ error }, 'Request failed');
+    if (code === 'upload_timeout') response.set('Connection', 'close');
     if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
     const body: ErrorResponse = { error: { code, message, state: details.state } };
     response.status(status).json(body);

@@ -1,63 +1,48 @@
 import { Router, type Request } from 'express';
+import { parseInput } from '../api/parseInput.js';
+import { tokenHeadersSchema, type SharePreview } from '../api/schemas.js';
 import type { Dependencies } from '../dependencies.js';
-import { RateLimiter } from '../rateLimits/RateLimiter.js';
+import type { MemoryBudget } from '../rateLimits/MemoryBudget.js';
 import { normalizeShareCode } from '../shares/shareCode.js';
 import { ShareService } from '../shares/ShareService.js';
 import { sendSnapshot } from './sendSnapshot.js';
-import { createSnapshotReader } from './snapshotReader.js';
 
-export function createShareRouter(dependencies: Dependencies): Router {
-  const { settings } = dependencies;
+/** The routes that take a code. */
+export function createShareRouter(dependencies: Dependencies, memoryBudget: MemoryBudget): Router {
   const shares = new ShareService(dependencies);
-  const readSnapshot = createSnapshotReader(settings.MAX_SNAPSHOT_BYTES);
-  const uploadLimiter = new RateLimiter(dependencies, {
-    name: 'upload',
-    addressLimit: settings.UPLOAD_ADDRESS_LIMIT,
-    overallLimit: settings.UPLOAD_OVERALL_LIMIT,
-  });
-  const failedLookupLimiter = new RateLimiter(dependencies, {
-    name: 'failed-lookup',
-    addressLimit: settings.FAILED_LOOKUP_ADDRESS_LIMIT,
-    overallLimit: settings.FAILED_LOOKUP_OVERALL_LIMIT,
-  });
 
-  /** Applies the failed-lookup limits and returns the normalized code. */
-  async function admitLookup(request: Request<{ code: string }>): Promise<string> {
-    const code = normalizeShareCode(request.params.code);
-    await failedLookupLimiter.admitRequest(request.ip, (transaction) =>
-      shares.isCodeUnknown(transaction, code),
-    );
-    return code;
+  async function lookUpShare(request: Request<{ code: string }>) {
+    const credentials = {
+      code: normalizeShareCode(request.params.code),
+      token: parseInput(tokenHeadersSchema, request.headers, ['headers'])['share-token'],
+    };
+    return { credentials, share: await shares.lookUpShare(credentials, request.ip) };
   }
 
   const router = Router();
 
-  router.post('/shares', async (request, response) => {
-    await uploadLimiter.admitRequest(request.ip);
-    const upload = await readSnapshot(request);
-    response.status(201).json(await shares.createShare(upload));
-  });
-
   router.get('/shares/:code/preview', async (request, response) => {
-    const code = await admitLookup(request);
-    response.json(await shares.previewShare(code));
+    const { counts, expiresAt } = (await lookUpShare(request)).share;
+    response.json({ ...counts, expiresAt: expiresAt.toISOString() } satisfies SharePreview);
   });
 
   // Without this route, Express would answer HEAD with the GET handler and consume the share.
   router.head('/shares/:code', async (request, response) => {
-    const code = await admitLookup(request);
-    await shares.previewShare(code);
+    await lookUpShare(request);
     response.type('json').end();
   });
 
   router.get('/shares/:code', async (request, response) => {
-    const code = await admitLookup(request);
-    await sendSnapshot(request, response, await shares.claimShare(code));
+    const { credentials, share } = await lookUpShare(request);
+    await memoryBudget.runTransfer(request.ip, async (reserveBytes) => {
+      reserveBytes(share.byteCount);
+      await sendSnapshot(request, response, await shares.claimShare(credentials));
+    });
   });
 
   router.delete('/shares/:code', async (request, response) => {
-    const code = await admitLookup(request);
-    await shares.cancelShare(code);
+    const { credentials } = await lookUpShare(request);
+    await shares.closeShare(credentials);
     response.status(204).end();
   });
 

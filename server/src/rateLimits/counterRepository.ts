@@ -12,6 +12,11 @@ export interface Quota {
 
 const { key, hitCount, resetsAt } = rateLimitCounters;
 
+/** Serializes the transactions that check and then count against `quota`, on all instances. */
+export async function lockQuota(transaction: Transaction, quota: Quota): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${quota.key}))`);
+}
+
 /** Returns when the last exhausted quota resets, or undefined when none is exhausted. */
 export async function findBlockedUntil(
   transaction: Transaction,
@@ -28,12 +33,21 @@ export async function findBlockedUntil(
   return row?.blockedUntil ?? undefined;
 }
 
-export async function recordHit(transaction: Transaction, quota: Quota, now: Date): Promise<void> {
+export async function recordHits(
+  transaction: Transaction,
+  quota: Quota,
+  now: Date,
+  addedCount = 1,
+): Promise<void> {
   await transaction.delete(rateLimitCounters).where(and(eq(key, quota.key), lte(resetsAt, now)));
   await transaction
     .insert(rateLimitCounters)
-    .values({ key: quota.key, hitCount: 1, resetsAt: addSeconds(now, quota.windowSeconds) })
-    .onConflictDoUpdate({ target: key, set: { hitCount: sql`${hitCount} + 1` } });
+    .values({
+      key: quota.key,
+      hitCount: addedCount,
+      resetsAt: addSeconds(now, quota.windowSeconds),
+    })
+    .onConflictDoUpdate({ target: key, set: { hitCount: sql`${hitCount} + ${addedCount}` } });
 }
 
 /** Skips the rows that a request has locked, because waiting for them could deadlock. */

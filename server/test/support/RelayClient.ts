@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { createdShareSchema } from '../../src/api/schemas.js';
 import { buildSnapshot } from './snapshots.js';
@@ -10,8 +11,16 @@ export const LOOKUP_METHODS = ['previewShare', 'downloadShare', 'cancelShare'] a
 export class RelayClient {
   readonly http;
 
-  constructor(readonly url: string) {
-    this.http = supertest(url);
+  constructor(
+    readonly url: string,
+    readonly token?: string,
+  ) {
+    this.http = supertest.agent(url).set(token ? { 'Share-Token': token } : {});
+  }
+
+  /** Returns a client that has a token of its own, and sends it with every request. */
+  createTokenClient(): RelayClient {
+    return new RelayClient(this.url, randomUUID());
   }
 
   /** Returns the code of a new share. */
@@ -34,12 +43,25 @@ export class RelayClient {
       .send(body);
   }
 
+  uploadPart(index: number, bytes: Buffer, { isLast = false } = {}) {
+    return this.http
+      .post('/shares')
+      .type('application/octet-stream')
+      .set({ 'Upload-Part-Index': String(index), 'Upload-Complete': String(isLast) })
+      .send(bytes);
+  }
+
   previewShare(code: string) {
     return this.http.get(`/shares/${code}/preview`);
   }
 
   downloadShare(code: string) {
     return this.http.get(`/shares/${code}`);
+  }
+
+  /** The token tells a confirmation from a cancellation. */
+  confirmShare(code: string) {
+    return this.cancelShare(code);
   }
 
   cancelShare(code: string) {

@@ -26,7 +26,9 @@ export const test = baseTest
     const client = new Client(temporaryDatabase.url);
     await client.connect();
     onCleanup(() => client.end());
-    await client.query('DELETE FROM share_sessions; DELETE FROM rate_limit_counters');
+    await client.query(
+      'DELETE FROM share_sessions; DELETE FROM uploads; DELETE FROM rate_limit_counters',
+    );
     return client;
   })
   .extend('dependencies', ({ temporaryDatabase, clock, logLines }, { onCleanup }): Dependencies => {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { Snapshot, SnapshotRecord } from '../../src/api/schemas.js';
 
 export function buildRecord(fields: Record<string, unknown> = {}): SnapshotRecord {
@@ -13,4 +13,10 @@ export function buildSnapshot(fields: Record<string, unknown> = {}): Snapshot {
     badgesEarned: [],
     ...fields,
   };
+}
+
+/** Returns a snapshot that gzips to slightly more than `kilobyteCount` × 1,000 bytes. */
+export function buildLargeSnapshot(kilobyteCount: number): Snapshot {
+  const buildScout = () => buildRecord({ notes: randomBytes(1000).toString('base64') });
+  return buildSnapshot({ scouts: Array.from({ length: kilobyteCount }, buildScout) });
 }
