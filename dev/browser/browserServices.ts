@@ -1,9 +1,9 @@
 import type { Services } from '@/services/services';
-import { createDeviceShareClient } from '@/services/sharing/deviceShareClient';
 import { getRelayUrl } from '../relayAddress';
 import { addSampleDatabase } from '../sample/sampleDatabase';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
+import { createBrowserShareClient } from './browserShareClient';
 import { injectFault } from './faults';
 import { showDocument } from './showDocument';
 
@@ -28,7 +28,7 @@ export function createBrowserServices(deviceServices: Services): Services {
         browserFiles.shareFile({ name: `${subject}.txt`, mimeType: 'text/plain', text }),
     },
     printer: { printHtml: (html) => showDocument('Print preview', '', html) },
-    shareClient: relayUrl ? createDeviceShareClient(relayUrl) : null,
+    shareClient: relayUrl ? createBrowserShareClient(relayUrl) : null,
   };
   return injectFault(services, query.get('fault'));
 }

@@ -47,17 +47,18 @@ test('a parent receives only the chosen scout', async ({ app, otherApp, relay })
   await expect(otherApp.getText('Zoë Castellan')).toBeVisible();
 });
 
-test('leaving the code cancels the share on the relay', async ({ app, relay }) => {
+test('leaving the code cancels the share on the relay', async ({ app, otherApp, relay }) => {
   await app.open({ relay, sample: '5' });
   await openSettingsRow(app, 'Share data');
   const code = await createShareCode(app);
 
   await app.pressButton('Back');
   await app.pressButton('Cancel share');
-  await app.pressButton(/^Share data,/);
-  await enterShareCode(app, code);
+  await otherApp.open({ relay });
+  await otherApp.pressButton('Enter a share code');
+  await enterShareCode(otherApp, code);
 
-  await expect(app.getText('Code expired, ask the sender for a new one')).toBeVisible();
+  await expect(otherApp.getText('Code expired, ask the sender for a new one')).toBeVisible();
 });
 
 test('the countdown is right on a phone whose clock is a day ahead', async ({

@@ -1,16 +1,21 @@
 import { readFile } from 'node:fs/promises';
 import type { RelaySettings } from '../../dev/relay/settings';
 import { startTemporaryRelay } from '../../dev/relay/temporaryRelay';
+import { startThrottledProxy, type ThrottledProxy } from '../../dev/relay/throttledProxy';
 import { AppPage } from './AppPage';
 import { test as baseTest } from './fixtures';
 
-/** Adds the URL of a real relay for each worker, and a second phone with a browser context of its own. */
+const SLOW_BITS_PER_SECOND = 150_000;
+
+/**
+ * Adds the URL of a real relay for each worker, a slow connection to it, and a second phone with a
+ * browser context of its own.
+ */
 export const test = baseTest.extend<
-  { otherApp: AppPage },
+  { otherApp: AppPage; slowRelay: ThrottledProxy },
   { relay: string; relaySettings: RelaySettings }
 >({
-  // All tests of a worker upload from one address.
-  relaySettings: [{ UPLOAD_ADDRESS_LIMIT: '1000' }, { scope: 'worker', option: true }],
+  relaySettings: [{}, { scope: 'worker', option: true }],
   relay: [
     async ({ relaySettings }, provideFixture) => {
       const { url, stop } = await startTemporaryRelay({ settings: relaySettings });
@@ -19,6 +24,11 @@ export const test = baseTest.extend<
     },
     { scope: 'worker' },
   ],
+  slowRelay: async ({ relay }, provideFixture) => {
+    const proxy = await startThrottledProxy(relay, SLOW_BITS_PER_SECOND);
+    await provideFixture(proxy);
+    proxy.stop();
+  },
   otherApp: async ({ browser }, provideFixture) => {
     const context = await browser.newContext();
     await provideFixture(new AppPage(await context.newPage()));
@@ -49,6 +59,14 @@ export async function enterShareCode(app: AppPage, code: string): Promise<void> 
   await app.selectScreenTab('Receive');
   await app.fillField('Share code', code);
   await app.pressButton('Continue');
+}
+
+/** Waits until a transfer shows from 20% to 99%. */
+export async function waitForPartialProgress(app: AppPage): Promise<void> {
+  await app.page
+    .getByText(/^[2-9]\d%$/)
+    .filter({ visible: true })
+    .waitFor();
 }
 
 export async function createBackup(app: AppPage): Promise<Buffer> {

@@ -5,31 +5,39 @@ import type {
   RequestFailure,
   ShareClient,
   ShareResult,
+  TransferOptions,
+  TransferResult,
 } from '@/services/sharing/shareClient';
 
 interface StoredShare {
   snapshot: Snapshot;
   expiresAtMs: number;
   state: 'open' | ClosedShareState;
+  isOwn: boolean;
 }
 
-/** An in-memory relay. Phones that use the same instance can share with each other. */
+/** An in-memory relay as one phone sees it. A test plays the other phone through the same instance. */
 export class FakeShareClient implements ShareClient {
   /** The relay's clock, which only a test advances. */
   nowMs = 0;
   /** While set, every request fails with it and has no effect. */
   requestFailure: RequestFailure | null = null;
+  /** While set, a transfer reports this fraction and then waits until it is aborted. */
+  stalledFraction: number | null = null;
   private readonly shareByCode = new Map<string, StoredShare>();
 
   constructor(private readonly lifetimeMs = 600_000) {}
 
-  createShare(snapshot: Snapshot) {
-    return this.handleRequest(() => {
-      const code = `K${String(this.shareByCode.size + 1).padStart(SHARE_CODE_LENGTH - 1, '0')}`;
-      const expiresAtMs = this.nowMs + this.lifetimeMs;
-      this.shareByCode.set(code, { snapshot, expiresAtMs, state: 'open' });
-      return { failure: null, value: { code, expiresInMs: this.lifetimeMs } };
-    });
+  /** The app always passes `options`. A call without them is the other phone's upload. */
+  createShare(snapshot: Snapshot, options?: TransferOptions) {
+    return this.handleTransfer(options, () =>
+      this.handleRequest(() => {
+        const code = `K${String(this.shareByCode.size + 1).padStart(SHARE_CODE_LENGTH - 1, '0')}`;
+        const expiresAtMs = this.nowMs + this.lifetimeMs;
+        this.shareByCode.set(code, { snapshot, expiresAtMs, state: 'open', isOwn: !!options });
+        return { failure: null, value: { code, expiresInMs: this.lifetimeMs } };
+      }),
+    );
   }
 
   previewShare(code: string) {
@@ -39,17 +47,35 @@ export class FakeShareClient implements ShareClient {
     }));
   }
 
-  downloadShare(code: string) {
-    return this.handleCodeRequest(code, (share): unknown => {
-      share.state = 'received';
-      return JSON.parse(JSON.stringify(share.snapshot));
-    });
+  downloadShare(code: string, options?: TransferOptions) {
+    return this.handleTransfer(options, () =>
+      this.handleCodeRequest(code, (share): unknown => {
+        share.state = 'received';
+        return JSON.parse(JSON.stringify(share.snapshot));
+      }),
+    );
   }
 
   cancelShare(code: string) {
     return this.handleCodeRequest(code, (share) => {
       share.state = 'cancelled';
       return null;
+    });
+  }
+
+  isOwnCode(code: string) {
+    return this.shareByCode.get(parseShareCode(code) ?? '')?.isOwn ?? false;
+  }
+
+  private handleTransfer<Value>(
+    options: TransferOptions | undefined,
+    sendRequest: () => Promise<ShareResult<Value>>,
+  ): Promise<TransferResult<Value>> {
+    if (options?.signal?.aborted) return Promise.resolve({ failure: 'aborted' });
+    if (this.stalledFraction === null) return sendRequest();
+    options?.onProgress?.(this.stalledFraction);
+    return new Promise((resolve) => {
+      options?.signal?.addEventListener('abort', () => resolve({ failure: 'aborted' }));
     });
   }
 

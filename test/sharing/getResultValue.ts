@@ -1,6 +1,6 @@
-import type { ShareResult } from '@/services/sharing/shareClient';
+import type { TransferResult } from '@/services/sharing/shareClient';
 
-export function getResultValue<Value>(result: ShareResult<Value>): Value {
+export function getResultValue<Value>(result: TransferResult<Value>): Value {
   if (result.failure) throw new Error(`The request failed with "${result.failure}".`);
   return result.value;
 }

@@ -11,6 +11,7 @@ import { scoutDetail } from './scoutDetail';
 import { scouts } from './scouts';
 import { settings } from './settings';
 import { sharing } from './sharing';
+import { transfer } from './transfer';
 import { troop } from './troop';
 
 export const en = {
@@ -27,5 +28,6 @@ export const en = {
   scouts,
   settings,
   sharing,
+  transfer,
   troop,
 };

@@ -49,17 +49,19 @@ function CodeForm({
   const navigation = useTabNavigation();
   const { runAction, isBusy } = useAsyncAction();
   const [input, setInput] = useState('');
-  const [failure, setFailure] = useState<ShareFailure | 'invalidCode' | null>(null);
+  const [failure, setFailure] = useState<ShareFailure | null>(null);
+  const [inputError, setInputError] = useState<string>();
 
   function changeInput(text: string) {
     setInput(text);
+    setInputError(undefined);
     setFailure(null);
   }
 
   async function previewShare() {
     const code = parseShareCode(input);
-    if (!code) {
-      setFailure('invalidCode');
+    if (!code || shareClient.isOwnCode(code)) {
+      setInputError(code ? t('transfer.ownCode') : t('sharing.receive.invalidCode'));
       return;
     }
     setFailure(null);
@@ -79,7 +81,7 @@ function CodeForm({
       <TextField
         label={t('sharing.receive.codeLabel')}
         hint={t('sharing.receive.codeHint')}
-        errorMessage={failure === 'invalidCode' ? t('sharing.receive.invalidCode') : undefined}
+        errorMessage={inputError}
         value={input}
         onChangeText={changeInput}
         onSubmitEditing={() => void runAction(previewShare)}
@@ -89,7 +91,7 @@ function CodeForm({
         spellCheck={false}
         enterKeyHint="go"
       />
-      {failure && failure !== 'invalidCode' && <ShareFailureCallout failure={failure} />}
+      {failure && <ShareFailureCallout failure={failure} />}
       <Button
         variant="primary"
         label={t('sharing.receive.continue')}

@@ -12,6 +12,8 @@ import { MergeFailureScreen } from './merge/MergeFailureScreen';
 import { MergeFlow } from './merge/MergeFlow';
 import { ShareFailureCallout } from './ShareCallouts';
 import { SnapshotCountsSection } from './SnapshotCountsSection';
+import { TransferProgress } from './TransferProgress';
+import { useTransfer } from './useTransfer';
 
 export function ReceiveShareScreen({ route }: RouteProps<'ReceiveShare'>) {
   const { code, counts, hasOpenShare } = route.params;
@@ -19,12 +21,15 @@ export function ReceiveShareScreen({ route }: RouteProps<'ReceiveShare'>) {
   const navigation = useTabNavigation();
   const { shareClient } = useServices();
   const [failure, setFailure] = useState<ShareFailure | null>(null);
-  // The relay serves a snapshot once, so a retry after a failed write uses this copy.
+  const { fraction, runTransfer, abortTransfer } = useTransfer();
+  // A complete download closes the share, so a retry after a failed write uses this copy.
   const [downloadedSnapshot, setDownloadedSnapshot] = useState<Snapshot | null>(null);
 
   async function loadSnapshot(): Promise<Snapshot | null> {
     if (downloadedSnapshot || !shareClient) return downloadedSnapshot;
-    const result = await shareClient.downloadShare(code);
+    setFailure(null);
+    const result = await runTransfer((options) => shareClient.downloadShare(code, options));
+    if (result.failure === 'aborted') return null;
     setFailure(result.failure);
     if (result.failure) return null;
     const snapshot = validateSnapshot(result.value);
@@ -52,10 +57,14 @@ export function ReceiveShareScreen({ route }: RouteProps<'ReceiveShare'>) {
       onDone={() => (hasOpenShare ? navigation.goBack() : navigation.popToTop())}
     >
       {failure && <ShareFailureCallout failure={failure} />}
-      <Callout
-        title={t('sharing.receive.noticeTitle', { code })}
-        message={t('sharing.merge.explanation')}
-      />
+      {fraction === null ? (
+        <Callout
+          title={t('sharing.receive.noticeTitle', { code })}
+          message={t('sharing.merge.explanation')}
+        />
+      ) : (
+        <TransferProgress direction="download" fraction={fraction} onCancel={abortTransfer} />
+      )}
       <SnapshotCountsSection counts={counts} />
     </MergeFlow>
   );

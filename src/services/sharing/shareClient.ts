@@ -12,6 +12,14 @@ export type ShareFailure = ClosedShareState | RequestFailure;
 
 export type ShareResult<Value> = { failure: null; value: Value } | { failure: ShareFailure };
 
+export type TransferResult<Value> = ShareResult<Value> | { failure: 'aborted' };
+
+export interface TransferOptions {
+  signal?: AbortSignal;
+  /** Receives the fraction, from 0 to 1, that has reached the other end. */
+  onProgress?: (fraction: number) => void;
+}
+
 export interface CreatedShare {
   code: string;
   /** Measured on the relay's clock, so it does not depend on this phone's. */
@@ -25,11 +33,20 @@ export interface SharePreview {
 
 /** The relay's four routes. A failed request resolves to its `ShareFailure`. */
 export interface ShareClient {
-  createShare: (snapshot: Snapshot) => Promise<ShareResult<CreatedShare>>;
+  /** An aborted upload leaves no open share. */
+  createShare: (
+    snapshot: Snapshot,
+    options?: TransferOptions,
+  ) => Promise<TransferResult<CreatedShare>>;
   previewShare: (code: string) => Promise<ShareResult<SharePreview>>;
-  /** Succeeds once for each code. The value is not validated. */
-  downloadShare: (code: string) => Promise<ShareResult<unknown>>;
+  /**
+   * Claims the share for this phone, which can repeat the call after a failure. Success confirms
+   * the receipt to the relay, which closes the share. The value is not validated.
+   */
+  downloadShare: (code: string, options?: TransferOptions) => Promise<TransferResult<unknown>>;
   cancelShare: (code: string) => Promise<ShareResult<null>>;
+  /** True when this phone created the share. Sends no request. */
+  isOwnCode: (code: string) => boolean;
 }
 
 export const CLOSED_SHARE_STATES = [

@@ -1,18 +1,27 @@
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { NoScouts } from '@/components/scouts/NoScouts';
+import { TransferProgress } from '../TransferProgress';
 import { ClosedShare } from './ClosedShare';
 import { OpenShare } from './OpenShare';
 import { ScopeForm } from './ScopeForm';
 import type { SendFlow } from './useSendFlow';
 
 export function SendBody({ flow }: { flow: SendFlow }) {
-  const { share, isChoosingScope } = flow;
+  const { share, isChoosingScope, uploadFraction } = flow;
   if (isChoosingScope) return <ScopeForm flow={flow} />;
   if (share?.state === 'open') return <OpenShare flow={flow} share={share} />;
   if (share) return <ClosedShare flow={flow} state={share.state} counts={share.counts} />;
   return (
     <ScrollBody>
-      <NoScouts />
+      {uploadFraction === null ? (
+        <NoScouts />
+      ) : (
+        <TransferProgress
+          direction="upload"
+          fraction={uploadFraction}
+          onCancel={flow.abortUpload}
+        />
+      )}
     </ScrollBody>
   );
 }

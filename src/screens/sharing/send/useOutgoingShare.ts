@@ -5,24 +5,31 @@ import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useExitGuard } from '@/hooks/ui/useExitGuard';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { t } from '@/i18n';
-import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
+import {
+  isClosedShareState,
+  type ShareFailure,
+  type TransferOptions,
+} from '@/services/sharing/shareClient';
+import { useTransfer } from '../useTransfer';
 import { useSharePolling, type OutgoingShare } from './useSharePolling';
 
-/** Tracks one share from upload until it closes. Closing the screen cancels an open share. */
+/** Tracks one share from upload until it closes. Closing the screen cancels an upload or a share. */
 export function useOutgoingShare(readSnapshot: () => Promise<Snapshot>) {
   const { shareClient, getNow, playConfirmHaptic } = useServices();
   const { showDialog, showToast } = useFeedback();
   const { runAction, isBusy } = useAsyncAction();
   const [share, setShare] = useState<OutgoingShare | null>(null);
   const [uploadFailure, setUploadFailure] = useState<ShareFailure | null>(null);
+  const { fraction, runTransfer, abortTransfer } = useTransfer();
   useSharePolling(share, setShare);
 
-  async function createShare() {
+  async function createShare(options: TransferOptions) {
     if (!shareClient) return;
     setShare(null);
     setUploadFailure(null);
     const snapshot = await readSnapshot();
-    const result = await shareClient.createShare(snapshot);
+    const result = await shareClient.createShare(snapshot, options);
+    if (result.failure === 'aborted') return;
     if (result.failure) {
       setUploadFailure(result.failure);
       return;
@@ -71,9 +78,11 @@ export function useOutgoingShare(readSnapshot: () => Promise<Snapshot>) {
   return {
     share,
     uploadFailure,
+    uploadFraction: fraction,
     hasRelay: shareClient !== null,
     isRequestPending: isBusy,
-    createShare: () => runAction(createShare),
+    createShare: () => runAction(() => runTransfer(createShare)),
+    abortUpload: abortTransfer,
     cancelShare: () => runAction(cancelShare),
     clearShare: () => setShare(null),
   };

@@ -32,7 +32,8 @@ export function useSendFlow(receivedScoutIds?: readonly string[]) {
     setScopeType,
     selection,
     isShareBack: receivedScoutIds !== undefined,
-    isChoosingScope: outgoingShare.share === null && roster.length > 0,
+    isChoosingScope:
+      outgoingShare.share === null && outgoingShare.uploadFraction === null && roster.length > 0,
     sendFile: () => runAction(() => shareSnapshotFile(getScope())),
     isSendingFile,
   };

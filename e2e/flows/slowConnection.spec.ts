@@ -1,0 +1,36 @@
+import { expect } from '@playwright/test';
+import {
+  createShareCode,
+  enterShareCode,
+  openSettingsRow,
+  test,
+  waitForPartialProgress,
+} from '../support/relayFixtures';
+
+test('a download that is cut off succeeds after a restart, and only then is the sender told', async ({
+  app,
+  otherApp,
+  relay,
+  slowRelay,
+}) => {
+  await app.open({ relay, sample: '40' });
+  await openSettingsRow(app, 'Share data');
+  const code = await createShareCode(app);
+  async function startDownload(relayUrl: string) {
+    await otherApp.open({ relay: relayUrl });
+    await otherApp.pressButton('Enter a share code');
+    await enterShareCode(otherApp, code);
+    await otherApp.pressButton('Merge');
+  }
+
+  await startDownload(slowRelay.url);
+  await waitForPartialProgress(otherApp);
+  slowRelay.dropConnections();
+  await expect(otherApp.getText('Trailmark couldn’t get through')).toBeVisible();
+  expect((await app.page.waitForResponse(/\/preview$/)).ok()).toBe(true);
+
+  await startDownload(relay);
+
+  await expect(otherApp.getText('40 scouts changed on this phone.')).toBeVisible();
+  await expect(app.getText('The other phone received it')).toBeVisible();
+});
