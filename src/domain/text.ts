@@ -19,12 +19,6 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-/** Returns a predicate that accepts normalized text containing every word of `query`. */
-export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
-  const words = normalizeText(query).split(/[ ,.-]/);
-  return (normalizedText) => words.every((word) => normalizedText.includes(word));
-}
-
 /** Compares by code unit: the order for dates, ids and normalized text. */
 export function compareStrings(first: string, second: string): number {
   if (first === second) return 0;

@@ -1,5 +1,12 @@
 import { useMemo, useState } from 'react';
-import { filterByPatrol, listPatrols, searchRoster, type Roster } from '@/domain/scouts/roster';
+import {
+  filterByPatrol,
+  getArchivedRoster,
+  listPatrols,
+  searchRoster,
+  type Roster,
+} from '@/domain/scouts/roster';
+import { useTroop } from './useTroop';
 
 /** Holds the search text and patrol filter of a scout list. */
 export function useRosterFilter(roster: Roster) {
@@ -12,6 +19,14 @@ export function useRosterFilter(roster: Roster) {
     () => searchRoster(filterByPatrol(roster, patrol), query),
     [roster, patrol, query],
   );
+  const archivedRoster = getArchivedRoster(useTroop());
+  const archivedMatches = useMemo(() => {
+    if (query.trim() === '') return [];
+    const listedIds = new Set(matchingScouts.map(({ scout }) => scout.id));
+    return searchRoster(filterByPatrol(archivedRoster, patrol), query).filter(
+      ({ scout }) => !listedIds.has(scout.id),
+    );
+  }, [archivedRoster, matchingScouts, patrol, query]);
 
   function clearFilter() {
     setQuery('');
@@ -26,6 +41,8 @@ export function useRosterFilter(roster: Roster) {
     setPatrol,
     clearFilter,
     matchingScouts,
+    /** The archived scouts outside `roster` that match a non-blank `query`. */
+    archivedMatches,
     totalCount: roster.length,
   };
 }

@@ -44,6 +44,7 @@ export function RosterFilterControls({ filter }: RosterFilterProps) {
 
 export function NoMatchingScouts({ filter }: RosterFilterProps) {
   const { t } = useTranslation();
+  if (filter.archivedMatches.length > 0) return null;
   return (
     <EmptyState
       icon={SearchX}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Roster } from '@/domain/scouts/roster';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
@@ -14,11 +15,15 @@ interface RosterListProps {
 
 /** A scout list with search and patrol chips that fills the body of a screen. */
 export function RosterList({ roster, ...listProps }: RosterListProps) {
+  const { t } = useTranslation();
   const filter = useRosterFilter(roster);
   return (
     <PanelList
       {...listProps}
-      sections={[{ key: 'scouts', data: filter.matchingScouts }]}
+      sections={[
+        { key: 'scouts', data: filter.matchingScouts },
+        { key: 'archived', title: t('scouts.archive.title'), data: filter.archivedMatches },
+      ]}
       // Index keys let a search update the mounted rows, which costs less than mounting new ones.
       getRowKey={(_records, index) => String(index)}
       header={roster.length > 0 && <RosterFilterControls filter={filter} />}

@@ -1,8 +1,9 @@
 import { memoizeByReference } from '../memoize';
 import type { ScoutRecords, Troop } from '../records/troop';
 import type { Scout } from '../records/types';
-import { compareStrings, createSearchMatcher } from '../text';
-import { compareScouts, getNormalizedName, type ScoutName } from './names';
+import { createSearchIndex, createSearchMatcher } from '../search';
+import { compareStrings } from '../text';
+import { compareScouts, getFullName, getNormalizedName, type ScoutName } from './names';
 import { getPatrolKey } from './profileFields';
 
 /** Scouts in name order. */
@@ -45,9 +46,12 @@ export function filterByPatrol(roster: Roster, patrol: string | null): Roster {
   return roster.filter(({ scout }) => getScoutPatrolKey(scout) === patrolKey);
 }
 
+const getSearchIndex = memoizeByReference((scout: Scout) => createSearchIndex(getFullName(scout)));
+
 export function searchRoster(roster: Roster, query: string): Roster {
+  if (query === '') return roster;
   const matchesQuery = createSearchMatcher(query);
-  return roster.filter(({ scout }) => matchesQuery(getNormalizedName(scout)));
+  return roster.filter(({ scout }) => matchesQuery(getSearchIndex(scout)));
 }
 
 export function findScoutByName(roster: Roster, name: ScoutName): Scout | undefined {

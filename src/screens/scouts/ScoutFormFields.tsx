@@ -12,7 +12,7 @@ import { addMonths } from '@/domain/dates';
 import { getFullName } from '@/domain/scouts/names';
 import { findScoutByName, listPatrols, type Roster } from '@/domain/scouts/roster';
 import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
-import { createSearchMatcher, normalizeText } from '@/domain/text';
+import { createSearchIndex, createSearchMatcher } from '@/domain/search';
 
 const TYPICAL_JOINING_AGE_MONTHS = 11 * 12;
 const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;
@@ -92,7 +92,7 @@ function PatrolField({ control, otherScouts }: FieldGroupProps) {
   const { value, onChange } = useController({ control, name: 'patrol' }).field;
   const matchesValue = createSearchMatcher(value);
   const suggestions = listPatrols(otherScouts).filter(
-    (patrol) => patrol !== value && matchesValue(normalizeText(patrol)),
+    (patrol) => patrol !== value && matchesValue(createSearchIndex(patrol)),
   );
   return (
     <Stack gap="small">
