@@ -4,7 +4,6 @@ import { validateEntryDate, type CalendarDate } from './dates';
 /** Form schemas report these codes as issue messages; the UI translates them. */
 export const FIELD_ERROR_CODES = [
   'required',
-  'tooLong',
   'futureDate',
   'beforeBirthDate',
   'afterCompletionDate',
@@ -18,8 +17,15 @@ export const FIELD_ERROR_CODES = [
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
 
+/** The issue message of a length error is this prefix followed by the maximum length. */
+export const LENGTH_ERROR_PREFIX = 'tooLong:';
+
+function createTextSchema(maxLength: number) {
+  return z.string().trim().max(maxLength, `${LENGTH_ERROR_PREFIX}${maxLength}`);
+}
+
 export function createRequiredTextSchema(maxLength: number) {
-  return z.string().trim().min(1, 'required').max(maxLength, 'tooLong');
+  return createTextSchema(maxLength).min(1, 'required');
 }
 
 /** Blank text becomes null. */
@@ -27,11 +33,7 @@ export function createOptionalTextSchema(
   maxLength: number,
   normalizeValue = (text: string) => text,
 ) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, 'tooLong')
-    .transform((text) => normalizeValue(text) || null);
+  return createTextSchema(maxLength).transform((text) => normalizeValue(text) || null);
 }
 
 export function createEntryDateSchema(today: CalendarDate, birthDate: CalendarDate | null) {

@@ -39,8 +39,12 @@ export function formatGroupDateError(
   return formatFieldError(validateEntryDate(date, today, null));
 }
 
+export function formatScoutRank(records: ScoutRecords): string {
+  return formatCurrentRank(getRankProgress(records).currentRank);
+}
+
 export function formatRankAndPatrol(records: ScoutRecords): string {
-  return joinDetails(formatCurrentRank(getRankProgress(records).currentRank), records.scout.patrol);
+  return joinDetails(formatScoutRank(records), records.scout.patrol);
 }
 
 export function formatAge(birthDate: CalendarDate | null, today: CalendarDate): string {

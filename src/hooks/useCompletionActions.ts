@@ -7,6 +7,7 @@ import {
 } from '@/domain/advancement/completions';
 import type { CalendarDate } from '@/domain/dates';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import { getFullName } from '@/domain/scouts/names';
 import { formatItemName } from '@/formatting/advancement';
 import { t } from '@/i18n';
 import { useFeedback } from './ui/useFeedback';
@@ -21,13 +22,14 @@ export function useCompletionActions(
   const { showDialog } = useFeedback();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const { id: scoutId, firstName } = records.scout;
+  const name = getFullName(records.scout);
   const itemName = formatItemName(item);
 
   async function saveCompletion(date: CalendarDate) {
     const completedRank = findCompletedRank(records, item);
     const message = completedRank
-      ? t('scoutDetail.completion.rankEarned', { name: firstName, rank: completedRank.title })
-      : t('common.saved', { name: itemName });
+      ? t('scoutDetail.completion.rankEarned', { name, rank: completedRank.title })
+      : t('common.savedForScout', { item: itemName, name });
     const plan = await commitPlan(
       (troop, { now }) => planCompletion(getScoutRecords(troop, scoutId), item, date, now),
       () => message,
@@ -56,7 +58,7 @@ export function useCompletionActions(
     if (!(await confirmRankDrop())) return;
     const plan = await commitPlan(
       (troop, { now }) => planReset(getScoutRecords(troop, scoutId), item, now),
-      () => t('scoutDetail.completion.resetDone', { item: itemName }),
+      () => t('scoutDetail.completion.resetDone', { item: itemName, name }),
     );
     if (plan) onCommitted();
   }

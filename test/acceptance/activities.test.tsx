@@ -121,7 +121,7 @@ describe('positions', () => {
     await pressButton(/^Scribe,/);
     await pressButton('Delete position');
 
-    expect(screen.getByText('Position deleted')).toBeOnTheScreen();
+    expect(screen.getByText('Position deleted for Maya')).toBeOnTheScreen();
     expect(queryButton(/^Scribe,/)).toBeNull();
   });
 });

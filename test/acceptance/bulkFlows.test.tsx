@@ -3,6 +3,7 @@ import { getRankRequirements } from '@/catalogue';
 import { buildScout, buildTroop, mapIdsToDate } from '../builders';
 import {
   chooseDate,
+  fillField,
   getButton,
   getCheckbox,
   openScout,
@@ -132,8 +133,8 @@ describe('bulk badge assignment', () => {
     buildScout({ firstName: 'Ada' }),
   ];
 
-  async function chooseCooking() {
-    const app = await renderApp({ scouts });
+  async function chooseCooking(roster = scouts) {
+    const app = await renderApp({ scouts: roster });
     await openTab('Badges');
     await pressButton('Cooking, 1 scout');
     await pressButton('Assign to scouts');
@@ -144,6 +145,37 @@ describe('bulk badge assignment', () => {
     await chooseCooking();
 
     expect(getCheckbox('Maya, Has it since May 1, 2026')).toBeDisabled();
+  });
+
+  test('a holder is listed after the scouts who can be chosen', async () => {
+    await chooseCooking([buildScout({ firstName: 'Zoë' }), ...scouts]);
+
+    expect(screen.getAllByRole('checkbox').at(-1)).toHaveAccessibleName(/^Maya,/);
+  });
+
+  test('a row shows the patrol and age', async () => {
+    await chooseCooking([buildScout({ patrol: 'Otter', birthDate: '2013-04-09' })]);
+
+    expect(getCheckbox('Maya, Otter · Age 13 · Rank: none')).toBeOnTheScreen();
+  });
+
+  describe('with only a holder selected', () => {
+    beforeEach(async () => {
+      await chooseCooking();
+      await fillField('Search 3 scouts', 'maya');
+      await pressButton('Select all');
+      await pressButton('Clear search');
+    });
+
+    test('Next is disabled', () => {
+      expect(getButton('Next: choose the date')).toBeDisabled();
+    });
+
+    test('the selection can be cleared', async () => {
+      await pressButton('Clear selection');
+
+      expect(screen.getByText('0 selected')).toBeOnTheScreen();
+    });
   });
 
   test('a holder is skipped and keeps the date', async () => {

@@ -27,14 +27,22 @@ function getBadgeStatusText(badgeName: string, statusText: string) {
 }
 
 describe('requirements', () => {
-  test('a completion defaults to the local date and survives a restart', async () => {
+  test('a completion defaults to the local date', async () => {
+    await openScoutDetail();
+    await pressCheckbox(/^Scout 1a,/);
+    await pressButton('Save');
+
+    expect(getCheckbox(/^Scout 1a,.*Jan 9, 2027$/)).toBeChecked();
+  });
+
+  test('a completion survives a restart', async () => {
     const { restartApp } = await openScoutDetail();
     await pressCheckbox(/^Scout 1a,/);
     await pressButton('Save');
     await restartApp();
     await openScout('Maya');
 
-    expect(getCheckbox(/^Scout 1a,.*Jan 9, 2027$/)).toBeChecked();
+    expect(getCheckbox(/^Scout 1a,/)).toBeChecked();
   });
 
   test('the default date advances at midnight', async () => {
@@ -112,20 +120,24 @@ describe('requirements', () => {
 });
 
 describe('badges', () => {
-  test('earning Hiking makes it green with its date, and its alternatives yellow', async () => {
-    await openScoutDetail();
-    await selectScreenTab('Badges');
-    await pressButton('Hiking, complete?');
-    await pressButton('Save');
+  describe('earning Hiking', () => {
+    beforeEach(async () => {
+      await openScoutDetail();
+      await selectScreenTab('Badges');
+      await pressButton('Hiking, complete?');
+      await pressButton('Save');
+    });
 
-    expect(getBadgeStatusText('Hiking', 'Jan 9, 2027')).toHaveStyle({
-      color: PALETTES.light.success,
+    test('makes it green with its date', () => {
+      expect(getBadgeStatusText('Hiking', 'Jan 9, 2027')).toHaveStyle({
+        color: PALETTES.light.success,
+      });
     });
-    expect(getBadgeStatusText('Swimming', 'optional now')).toHaveStyle({
-      color: PALETTES.light.warning,
-    });
-    expect(getBadgeStatusText('Cycling', 'optional now')).toHaveStyle({
-      color: PALETTES.light.warning,
+
+    test.each(['Swimming', 'Cycling'])('makes the alternative %s yellow', (badgeName) => {
+      expect(getBadgeStatusText(badgeName, 'optional now')).toHaveStyle({
+        color: PALETTES.light.warning,
+      });
     });
   });
 

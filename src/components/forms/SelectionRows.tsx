@@ -1,8 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { SelectionStore } from '@/store/selectionStore';
-import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { SPACING } from '@/theme';
+import { AppText } from '../ui/AppText';
+import type { ListRowProps } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { TextButton } from '../ui/TextButton';
 import { CheckboxRow } from './Checkbox';
@@ -19,17 +22,24 @@ export function SelectionSummary({ listedIds, selection }: SelectionSummaryProps
   const areAllSelected = listedIds.every((id) => selectedIds.has(id));
   return (
     <Panel>
-      <ListRow
-        title={t('common.selection.selectedCount', { count: selectedIds.size })}
-        trailing={
+      <View style={styles.summary}>
+        <AppText variant="label" style={styles.count}>
+          {t('common.selection.selectedCount', { count: selectedIds.size })}
+        </AppText>
+        {selectedIds.size > 0 && !areAllSelected && (
           <TextButton
-            label={
-              areAllSelected ? t('common.selection.deselectAll') : t('common.selection.selectAll')
-            }
-            onPress={() => setSelected(listedIds, !areAllSelected)}
+            label={t('common.selection.clear')}
+            accessibilityLabel={t('common.selection.clearLabel')}
+            onPress={() => setSelected([...selectedIds], false)}
           />
-        }
-      />
+        )}
+        <TextButton
+          label={
+            areAllSelected ? t('common.selection.deselectAll') : t('common.selection.selectAll')
+          }
+          onPress={() => setSelected(listedIds, !areAllSelected)}
+        />
+      </View>
     </Panel>
   );
 }
@@ -52,4 +62,15 @@ export const SelectableRow = memo(function SelectableRow({
       onPress={() => selection.getState().setSelected([rowId], !isSelected)}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.screen,
+    paddingHorizontal: SPACING.row,
+  },
+  count: { flexGrow: 1 },
 });

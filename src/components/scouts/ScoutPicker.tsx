@@ -1,69 +1,109 @@
-import { type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/context/contexts';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
-import { formatRankAndPatrol } from '@/formatting/scouts';
+import { formatAge, formatScoutNames, formatScoutRank } from '@/formatting/scouts';
+import { joinDetails } from '@/formatting/text';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
 import type { SelectionStore } from '@/store/selectionStore';
 import { SelectableRow, SelectionSummary } from '../forms/SelectionRows';
 import { PanelList } from '../layout/PanelList';
+import { AppText } from '../ui/AppText';
+import { Callout } from '../ui/Callout';
 import { NoScouts } from './NoScouts';
 import { NoMatchingScouts, RosterFilterControls } from './RosterFilterControls';
-
-export interface ScoutOption {
-  detail: string;
-  /** A disabled row ignores taps. "Select all" still selects it, so it counts as skipped. */
-  isDisabled?: boolean;
-}
 
 interface ScoutPickerProps {
   roster: Roster;
   selection: SelectionStore;
-  getOption?: (records: ScoutRecords) => ScoutOption;
+  /** A short instruction above the search field. */
+  prompt?: string;
+  /** The text after a row's patrol and age. Defaults to the rank. */
+  formatDetail?: (records: ScoutRecords) => string;
+  /** A disabled row is listed last and ignores taps. "Select all" selects it, so it counts as skipped. */
+  isScoutDisabled?: (records: ScoutRecords) => boolean;
   header?: ReactNode;
   footer?: ReactNode;
 }
 
-function getDefaultOption(records: ScoutRecords): ScoutOption {
-  return { detail: formatRankAndPatrol(records) };
-}
+const getScoutId = ({ scout }: ScoutRecords) => scout.id;
 
 /** The multi-select scout list of every bulk flow. It fills the body of a screen. */
 export function ScoutPicker({
   roster,
   selection,
-  getOption = getDefaultOption,
+  prompt,
+  formatDetail = formatScoutRank,
+  isScoutDisabled,
   header,
   footer,
 }: ScoutPickerProps) {
+  const { t } = useTranslation();
+  const today = useToday();
   const filter = useRosterFilter(roster);
-  const hasMatches = filter.matchingScouts.length > 0;
+  const { matchingScouts, archivedMatches } = filter;
+  const hasMatches = matchingScouts.length > 0;
+
+  const sections = useMemo(() => {
+    const enabledScouts = matchingScouts.filter((records) => !isScoutDisabled?.(records));
+    const disabledScouts = matchingScouts.filter((records) => isScoutDisabled?.(records));
+    return [{ key: 'scouts', data: [...enabledScouts, ...disabledScouts] }];
+  }, [matchingScouts, isScoutDisabled]);
+
+  const renderRow = useCallback(
+    (records: ScoutRecords) => {
+      const { scout } = records;
+      return (
+        <SelectableRow
+          rowId={scout.id}
+          title={getFullName(scout)}
+          detail={joinDetails(
+            scout.patrol,
+            scout.birthDate && formatAge(scout.birthDate, today),
+            formatDetail(records),
+            scout.archivedOn && t('scouts.archive.label'),
+          )}
+          isDisabled={isScoutDisabled?.(records)}
+          selection={selection}
+        />
+      );
+    },
+    [formatDetail, isScoutDisabled, selection, t, today],
+  );
+
   return (
     <PanelList
-      sections={[{ key: 'scouts', data: filter.matchingScouts }]}
-      getRowKey={({ scout }) => scout.id}
-      renderRow={(records) => (
-        <SelectableRow
-          rowId={records.scout.id}
-          title={getFullName(records.scout)}
-          selection={selection}
-          {...getOption(records)}
-        />
-      )}
+      sections={sections}
+      getRowKey={getScoutId}
+      renderRow={renderRow}
       isHeaderAttached={hasMatches}
       header={
         <>
           {header}
+          {prompt ? (
+            <AppText variant="caption" tone="secondary">
+              {prompt}
+            </AppText>
+          ) : null}
           {roster.length > 0 && <RosterFilterControls filter={filter} />}
           {hasMatches && (
-            <SelectionSummary
-              listedIds={filter.matchingScouts.map(({ scout }) => scout.id)}
-              selection={selection}
-            />
+            <SelectionSummary listedIds={matchingScouts.map(getScoutId)} selection={selection} />
           )}
         </>
       }
-      footer={footer}
+      footer={
+        <>
+          {archivedMatches.length > 0 && (
+            <Callout
+              title={t('scouts.archive.matchesTitle', { names: formatScoutNames(archivedMatches) })}
+              message={t('scouts.archive.matchesMessage')}
+            />
+          )}
+          {footer}
+        </>
+      }
       emptyState={roster.length > 0 ? <NoMatchingScouts filter={filter} /> : <NoScouts />}
     />
   );

@@ -58,7 +58,7 @@ export const activities = {
     counselorDetail: 'Counselor: {{name}}',
     notes: 'What remains',
     delete: 'Mark as not started',
-    saved: '{{name}} is in progress',
-    deleted: '{{name}} is no longer in progress',
+    saved: '{{badge}} is in progress for {{name}}',
+    deleted: '{{badge}} is no longer in progress for {{name}}',
   },
 } as const;

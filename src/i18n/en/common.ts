@@ -24,6 +24,8 @@ export const common = {
   step: 'Step {{stepNumber}} of {{stepCount}}',
   saved: '{{name}} saved',
   deleted: '{{name}} deleted',
+  savedForScout: '{{item}} saved for {{name}}',
+  deletedForScout: '{{item}} deleted for {{name}}',
   deleteTitle: 'Delete {{name}}?',
   dateRange: '{{start}} to {{end}}',
   since: 'Since {{date}}',
@@ -51,7 +53,7 @@ export const common = {
   },
   fieldErrors: {
     required: 'This can’t be blank',
-    tooLong: 'This is too long',
+    tooLong: 'Use {{maxLength, number}} characters or fewer',
     invalid: 'Check this entry',
     futureDate: 'The date can’t be in the future',
     beforeBirthDate: 'The date can’t be before the scout’s birth date',
@@ -75,6 +77,8 @@ export const common = {
     selectedCount: '{{count, number}} selected',
     selectAll: 'Select all',
     deselectAll: 'Deselect all',
+    clear: 'Clear',
+    clearLabel: 'Clear selection',
   },
   discard: {
     title: 'Discard your changes?',

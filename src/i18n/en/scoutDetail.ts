@@ -37,7 +37,7 @@ export const scoutDetail = {
     meritBadge: 'Merit badge',
     dateLabel: { requirement: 'Completed on', badge: 'Earned on' },
     reset: 'Reset to incomplete',
-    resetDone: '{{item}} reset',
+    resetDone: '{{item}} reset for {{name}}',
     rankEarned: '{{name}} earned {{rank}}',
     rankDropTitle: '{{name}} will no longer hold {{rank}}',
     rankDropMessage:
@@ -55,12 +55,12 @@ export const scoutDetail = {
     laterTitle: '{{rank}} will be dated {{date}}',
     laterMessage:
       'A rank takes the date of its latest sign-off. Change that sign-off to use an earlier date.',
-    done: '{{rank}} rank saved',
+    done: '{{rank}} rank saved for {{name}}',
     remove: '{{rank}} was not earned',
     removeTitle: 'Remove the {{rank}} rank?',
     removeMessage:
       'The requirements filled in for {{rank}} and any higher rank become incomplete. Sign-offs entered one by one are kept.',
     removeConfirm: 'Remove',
-    removed: '{{rank}} rank removed',
+    removed: '{{rank}} rank removed for {{name}}',
   },
 } as const;

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { FormCheckbox, FormDateField, FormTextField } from '@/components/forms/FormFields';
@@ -15,6 +13,7 @@ import {
 } from '@/domain/activities/activityForm';
 import { listAttendeeIds } from '@/domain/activities/attendance';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useTroop } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
 import { createSelectionStore } from '@/store/selectionStore';
@@ -28,17 +27,17 @@ export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
   const troop = useTroop();
   const { activityId, attendeeIds } = route.params ?? {};
   const activity = activityId ? troop.activityById.get(activityId) : undefined;
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: getActivityFormDefaults(activity, today),
-    resolver: zodResolver(createActivityFormSchema(today)),
-  });
+  const { control, handleSubmit, isDirty } = useSchemaForm(
+    createActivityFormSchema(today),
+    getActivityFormDefaults(activity, today),
+  );
   const [validatedValues, setValidatedValues] = useState<ActivityFormValues | null>(null);
   const [selection] = useState(() =>
     createSelectionStore(activity ? listAttendeeIds(troop, activity.id) : attendeeIds),
   );
   const isSelectionEdited = useStore(selection, (state) => state !== selection.getInitialState());
   const { closeScreen } = useDiscardGuard(
-    formState.isDirty || isSelectionEdited,
+    isDirty || isSelectionEdited,
     validatedValues ? () => setValidatedValues(null) : undefined,
   );
 

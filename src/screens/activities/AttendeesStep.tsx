@@ -62,7 +62,7 @@ export function AttendeesStep({
 
   return (
     <StepScreen
-      header={header}
+      header={{ ...header, subtitle: values.name }}
       footer={
         <>
           {dateErrorMessage ? <Callout tone="danger" title={dateErrorMessage} /> : null}
@@ -77,12 +77,7 @@ export function AttendeesStep({
       <ScoutPicker
         roster={roster}
         selection={selection}
-        header={
-          <Callout
-            title={values.name}
-            message={joinDetails(formatDate(values.occurredOn), t('activities.form.prompt'))}
-          />
-        }
+        prompt={joinDetails(formatDate(values.occurredOn), t('activities.form.prompt'))}
       />
     </StepScreen>
   );

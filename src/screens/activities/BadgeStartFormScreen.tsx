@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getBadge } from '@/catalogue';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
@@ -18,6 +16,7 @@ import {
   planBadgeStartDeletion,
 } from '@/domain/advancement/badgeStarts';
 import { getFullName } from '@/domain/scouts/names';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useScoutRecords } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
 import { useScoutFormCommit } from './useScoutFormCommit';
@@ -28,37 +27,38 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
   const { scoutId, badgeId } = route.params;
   const records = useScoutRecords(scoutId);
   const start = records && getUnearnedStartByBadgeId(records).get(badgeId);
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: {
+  const { control, handleSubmit, isDirty } = useSchemaForm(
+    createBadgeStartFormSchema(today, records?.scout.birthDate ?? null),
+    {
       startedOn: start?.startedOn ?? today,
       counselorName: start?.counselorName ?? '',
       notes: start?.notes ?? '',
     },
-    resolver: zodResolver(createBadgeStartFormSchema(today, records?.scout.birthDate ?? null)),
-  });
-  const { commitAndClose, isSaving } = useScoutFormCommit(scoutId, formState.isDirty);
+  );
+  const { commitAndClose, isSaving } = useScoutFormCommit(scoutId, isDirty);
 
-  const { name } = getBadge(badgeId);
+  const badge = getBadge(badgeId).name;
+  const name = records ? getFullName(records.scout) : '';
   const saveStart = handleSubmit((values) =>
     commitAndClose(
       (latestRecords, { now }) => planBadgeStart(latestRecords, badgeId, values, now),
-      t('saved', { name }),
+      t('saved', { badge, name }),
     ),
   );
   const deleteStart = () =>
     commitAndClose(
       (latestRecords, { now }) => planBadgeStartDeletion(latestRecords, badgeId, now),
-      t('deleted', { name }),
+      t('deleted', { badge, name }),
     );
 
   return (
-    <Screen title={t('title')} footer={<SaveButton isBusy={isSaving} onPress={saveStart} />}>
+    <Screen
+      title={t('title')}
+      subtitle={name}
+      footer={<SaveButton isBusy={isSaving} onPress={saveStart} />}
+    >
       <ScrollBody>
-        <TitleBanner
-          title={name}
-          subtitle={records && getFullName(records.scout)}
-          leading={<BadgeMedallion badgeId={badgeId} isLarge />}
-        />
+        <TitleBanner title={badge} leading={<BadgeMedallion badgeId={badgeId} isLarge />} />
         <FormDateField control={control} name="startedOn" label={t('startedOn')} />
         <FormTextField
           control={control}

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '@/components/forms/FormFields';
 import { SaveButton } from '@/components/forms/SaveButton';
@@ -13,6 +11,8 @@ import {
   planPositionDeletion,
   planPositionSave,
 } from '@/domain/activities/positionTerms';
+import { getFullName } from '@/domain/scouts/names';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useScoutRecords } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
 import { PositionField } from './PositionField';
@@ -25,32 +25,34 @@ export function PositionFormScreen({ route }: RouteProps<'PositionForm'>) {
   const { scoutId, termId } = route.params;
   const records = useScoutRecords(scoutId);
   const term = records?.positionTerms.find(({ id }) => id === termId);
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: {
+  const { control, handleSubmit, isDirty } = useSchemaForm(
+    createPositionFormSchema(today, records?.scout.birthDate ?? null),
+    {
       positionId: term?.positionId ?? '',
       startedOn: term?.startedOn ?? today,
       endedOn: term?.endedOn ?? null,
     },
-    resolver: zodResolver(createPositionFormSchema(today, records?.scout.birthDate ?? null)),
-  });
-  const { commitAndClose, isSaving } = useScoutFormCommit(scoutId, formState.isDirty);
+  );
+  const { commitAndClose, isSaving } = useScoutFormCommit(scoutId, isDirty);
 
-  const name = t('activities.position.label');
+  const name = records ? getFullName(records.scout) : '';
+  const item = t('activities.position.label');
   const saveTerm = handleSubmit((values) =>
     commitAndClose(
       (latestRecords, context) => planPositionSave(latestRecords, termId, values, context),
-      t('common.saved', { name }),
+      t('common.savedForScout', { item, name }),
     ),
   );
   const deleteTerm = (id: string) =>
     commitAndClose(
       (latestRecords, { now }) => planPositionDeletion(latestRecords, id, now),
-      t('common.deleted', { name }),
+      t('common.deletedForScout', { item, name }),
     );
 
   return (
     <Screen
       title={term ? t('activities.position.editTitle') : t('activities.position.add')}
+      subtitle={name}
       footer={<SaveButton isBusy={isSaving} onPress={saveTerm} />}
     >
       <ScrollBody>

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { CompletionSheet } from '@/components/scouts/CompletionSheet';
 import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { getBadgeProgress, getBadgeStatus } from '@/domain/advancement/badgeProgress';
+import { getFullName } from '@/domain/scouts/names';
 import { formatDate } from '@/formatting/dates';
 import { useScoutRecords } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
@@ -29,7 +30,7 @@ export function BadgePickerScreen({ route }: RouteProps<'BadgePicker'>) {
   }
 
   return (
-    <Screen title={t('scoutDetail.addBadge')}>
+    <Screen title={t('scoutDetail.addBadge')} subtitle={getFullName(records.scout)}>
       <BadgeList getAppearance={getAppearance} onSelect={setSelectedBadge} />
       {selectedBadge && (
         <CompletionSheet

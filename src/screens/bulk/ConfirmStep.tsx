@@ -22,7 +22,12 @@ import { formatGroupDateError, formatScoutNames } from '@/formatting/scouts';
 import { formatNumber } from '@/formatting/text';
 import { useCommit } from '@/hooks/useCommit';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { getScoutOption, willAddHiddenCompletion, type BulkTarget } from './bulkTarget';
+import {
+  formatTargetStatus,
+  holdsAllItems,
+  willAddHiddenCompletion,
+  type BulkTarget,
+} from './bulkTarget';
 import type { BulkFlow } from './useBulkFlow';
 
 export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarget }) {
@@ -46,7 +51,13 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
     const title = getFullName(records.scout);
     const warningText = formatWarnings(listWarnings(records));
     if (warningText) return <ListRow title={title} detail={warningText} detailTone="warning" />;
-    return <ListRow title={title} {...getScoutOption(records, target)} />;
+    return (
+      <ListRow
+        title={title}
+        detail={formatTargetStatus(records, target)}
+        isDisabled={holdsAllItems(records, target)}
+      />
+    );
   }
 
   async function saveCompletions() {

@@ -5,26 +5,27 @@ import { useStore } from 'zustand';
 import { StepScreen } from '@/components/layout/StepScreen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
 import { listHiddenCompletions } from '@/domain/advancement/bulkCompletions';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { getScoutOption, type BulkTarget } from './bulkTarget';
+import { formatTargetStatus, holdsAllItems, type BulkTarget } from './bulkTarget';
 import type { BulkFlow } from './useBulkFlow';
 
 export function ScoutsStep({ flow, target }: { flow: BulkFlow; target: BulkTarget }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const roster = useActiveRoster();
-  const hasSelection = useStore(flow.selection, (state) => state.selectedIds.size > 0);
+  const canContinue = useStore(flow.selection, ({ selectedIds }) =>
+    roster.some((records) => selectedIds.has(records.scout.id) && !holdsAllItems(records, target)),
+  );
   const hiddenCount = listHiddenCompletions(roster, target.items).length;
   return (
     <StepScreen
-      header={flow.header}
+      header={{ ...flow.header, subtitle: target.title }}
       footer={
         <Button
           variant="primary"
           label={t('bulk.nextDate')}
-          isDisabled={!hasSelection}
+          isDisabled={!canContinue}
           onPress={flow.goToNextStep}
         />
       }
@@ -32,18 +33,17 @@ export function ScoutsStep({ flow, target }: { flow: BulkFlow; target: BulkTarge
       <ScoutPicker
         roster={roster}
         selection={flow.selection}
-        getOption={(records) => getScoutOption(records, target)}
-        header={
-          <>
-            <Callout title={target.title} message={target.prompt} />
-            {hiddenCount > 0 && (
-              <Button
-                icon={EyeOff}
-                label={t('bulk.hiddenCompletions.action', { count: hiddenCount })}
-                onPress={() => navigation.navigate('HiddenCompletions', { items: target.items })}
-              />
-            )}
-          </>
+        prompt={target.prompt}
+        formatDetail={(records) => formatTargetStatus(records, target)}
+        isScoutDisabled={(records) => holdsAllItems(records, target)}
+        footer={
+          hiddenCount > 0 && (
+            <Button
+              icon={EyeOff}
+              label={t('bulk.hiddenCompletions.action', { count: hiddenCount })}
+              onPress={() => navigation.navigate('HiddenCompletions', { items: target.items })}
+            />
+          )
         }
       />
     </StepScreen>

@@ -5,14 +5,12 @@ import {
   type Rank,
   type Requirement,
 } from '@/catalogue';
-import type { ScoutOption } from '@/components/scouts/ScoutPicker';
 import { isItemHidden, listIncompleteItems } from '@/domain/advancement/bulkCompletions';
 import { getCompletionDate, type AdvancementItem } from '@/domain/advancement/completions';
-import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { getLaterDate } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { formatCurrentRank } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
+import { formatScoutRank } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 
@@ -54,27 +52,27 @@ export function willAddHiddenCompletion(records: ScoutRecords, { items }: BulkTa
   return listIncompleteItems(records, items).some((item) => isItemHidden(records, item));
 }
 
-export function getScoutOption(records: ScoutRecords, target: BulkTarget): ScoutOption {
+export function holdsAllItems(records: ScoutRecords, { items }: BulkTarget): boolean {
+  return listIncompleteItems(records, items).length === 0;
+}
+
+/** Describes the items that the scout holds or that would stay hidden. Falls back to the rank. */
+export function formatTargetStatus(records: ScoutRecords, target: BulkTarget): string {
   const { items, prerequisiteRankTitle } = target;
-  const dates = items.flatMap((item) => getCompletionDate(records, item) ?? []);
-  if (dates.length === items.length) {
-    return {
-      isDisabled: true,
-      detail: t('bulk.holdsAll', {
-        count: items.length,
-        date: formatDate(dates.reduce(getLaterDate)),
-      }),
-    };
+  if (holdsAllItems(records, target)) {
+    const dates = items.flatMap((item) => getCompletionDate(records, item) ?? []);
+    return t('bulk.holdsAll', {
+      count: items.length,
+      date: formatDate(dates.reduce(getLaterDate)),
+    });
   }
   const completedNumbers = items
     .filter((item) => getCompletionDate(records, item) !== null)
     .map(({ id }) => getRequirement(id).number);
-  return {
-    detail: joinDetails(
-      formatCurrentRank(getRankProgress(records).currentRank),
-      completedNumbers.length > 0 && t('bulk.holdsSome', { numbers: completedNumbers.join(', ') }),
-      willAddHiddenCompletion(records, target) &&
-        t('bulk.hiddenUntil', { rank: prerequisiteRankTitle }),
-    ),
-  };
+  const status = joinDetails(
+    completedNumbers.length > 0 && t('bulk.holdsSome', { numbers: completedNumbers.join(', ') }),
+    willAddHiddenCompletion(records, target) &&
+      t('bulk.hiddenUntil', { rank: prerequisiteRankTitle }),
+  );
+  return status || formatScoutRank(records);
 }

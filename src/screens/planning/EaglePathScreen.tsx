@@ -6,6 +6,7 @@ import { ReportList } from '@/components/reports/ReportList';
 import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { getFullName } from '@/domain/scouts/names';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useScoutRecords } from '@/hooks/useTroop';
@@ -29,6 +30,7 @@ export function EaglePathScreen({ route }: RouteProps<'EaglePath'>) {
   return (
     <Screen
       title={title}
+      subtitle={getFullName(records.scout)}
       actions={
         <ReportActions
           buildReport={() => ({ ...report, sections: [statusSection, ...report.sections] })}

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
 import { IconButton } from '@/components/ui/IconButton';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
@@ -43,11 +42,7 @@ export function GroupEmailScreen() {
         />
       }
     >
-      <ScoutPicker
-        roster={roster}
-        selection={selection}
-        header={<Callout message={t('reports.groupEmail.prompt')} />}
-      />
+      <ScoutPicker roster={roster} selection={selection} prompt={t('reports.groupEmail.prompt')} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { ReportList } from '@/components/reports/ReportList';
 import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { RankTrack } from '@/components/scouts/RankTrack';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
+import { getFullName } from '@/domain/scouts/names';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useScoutRecords } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
@@ -20,6 +21,7 @@ export function IndividualReportScreen({ route }: RouteProps<'IndividualReport'>
   return (
     <Screen
       title={t('reports.individual.title')}
+      subtitle={getFullName(records.scout)}
       actions={<ReportActions buildReport={() => report} />}
     >
       <ReportList

@@ -48,7 +48,7 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
   const { scout } = records;
   const dateError = validateEntryDate(date, today, scout.birthDate);
   const rankDate = getRankDateAfterBackfill(records, rank.code, date);
-  const textValues = { rank: rank.title, date: formatDate(rankDate) };
+  const textValues = { name: getFullName(scout), rank: rank.title, date: formatDate(rankDate) };
 
   const planSave = savedDate ? planBackfillDateChange : planRankBackfill;
 
@@ -72,7 +72,7 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
 
   return (
     <Sheet
-      overline={getFullName(scout)}
+      overline={textValues.name}
       title={t(savedDate ? 'changeTitle' : 'title', textValues)}
       onClose={onClose}
     >

@@ -1,12 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useToday } from '@/context/contexts';
+import { getFullName } from '@/domain/scouts/names';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { getProfileFields, planScoutCreation, planScoutUpdate } from '@/domain/scouts/scoutChanges';
 import {
@@ -15,6 +14,7 @@ import {
   type ScoutFormValues,
 } from '@/domain/scouts/scoutForm';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useCommit } from '@/hooks/useCommit';
 import { useScoutRecords, useTroop } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
@@ -31,12 +31,12 @@ export function ScoutFormScreen({ route }: RouteProps<'ScoutForm'>) {
   const roster = getFullRoster(useTroop());
   // Captured at opening, so that a saved scout is not reported as its own duplicate.
   const [otherScouts] = useState(() => roster.filter((records) => records.scout.id !== scoutId));
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: getScoutFormDefaults(scout),
-    resolver: zodResolver(createScoutFormSchema(useToday(), otherScouts, editedRecords)),
-  });
+  const { control, handleSubmit, isDirty } = useSchemaForm(
+    createScoutFormSchema(useToday(), otherScouts, editedRecords),
+    getScoutFormDefaults(scout),
+  );
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
-  const { disableGuard, closeScreen } = useDiscardGuard(formState.isDirty);
+  const { disableGuard, closeScreen } = useDiscardGuard(isDirty);
 
   async function saveScout(values: ScoutFormValues) {
     if (scoutId) {
@@ -67,12 +67,13 @@ export function ScoutFormScreen({ route }: RouteProps<'ScoutForm'>) {
   return (
     <Screen
       title={scoutId ? t('scouts.form.editTitle') : t('scouts.add')}
+      subtitle={scout && getFullName(scout)}
       footer={<SaveButton isBusy={isSaving} onPress={handleSubmit(saveScout)} />}
     >
       <ScrollBody>
         <ScoutFormFields control={control} otherScouts={otherScouts} isNewScout={!scoutId} />
         {scout && (
-          <ScoutRemovalActions scout={scout} handleSubmit={handleSubmit} onRemoved={disableGuard} />
+          <ScoutRemovalActions scout={scout} handleSubmit={handleSubmit} onRemoved={closeScreen} />
         )}
       </ScrollBody>
     </Screen>

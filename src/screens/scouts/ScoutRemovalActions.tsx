@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
 import type { UseFormHandleSubmit } from 'react-hook-form';
@@ -11,31 +10,23 @@ import { getFullName } from '@/domain/scouts/names';
 import { getProfileFields, planScoutUpdate } from '@/domain/scouts/scoutChanges';
 import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
 import { useCommit } from '@/hooks/useCommit';
+import { useCloseScoutScreens } from './useCloseScoutScreens';
 import { useDeleteScout } from './useDeleteScout';
 
 interface ScoutRemovalActionsProps {
   scout: Scout;
   /** Archiving also saves the form. */
   handleSubmit: UseFormHandleSubmit<ScoutFormInput, ScoutFormValues>;
-  /** Called after the scout is archived or deleted, before navigation to the scout list. */
+  /** Called after the scout is archived or deleted. */
   onRemoved: () => void;
 }
 
 export function ScoutRemovalActions({ scout, handleSubmit, onRemoved }: ScoutRemovalActionsProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScoutScreens = useCloseScoutScreens();
   const today = useToday();
   const deleteScout = useDeleteScout();
   const { commitPlan } = useCommit({ isSingleUse: true });
-
-  function showScoutList() {
-    onRemoved();
-    navigation.navigate(
-      'Tabs',
-      { screen: 'ScoutsTab', params: { screen: 'ScoutList', pop: true } },
-      { pop: true },
-    );
-  }
 
   async function archiveScout(values: ScoutFormValues) {
     const plan = await commitPlan(
@@ -43,11 +34,13 @@ export function ScoutRemovalActions({ scout, handleSubmit, onRemoved }: ScoutRem
         planScoutUpdate(troop, scout.id, { ...getProfileFields(values), archivedOn: today }, now),
       () => t('scouts.archive.done', { name: getFullName(scout) }),
     );
-    if (plan) showScoutList();
+    if (!plan) return;
+    closeScoutScreens(scout.id);
+    onRemoved();
   }
 
   async function handleDelete() {
-    if (await deleteScout(scout)) showScoutList();
+    if (await deleteScout(scout)) onRemoved();
   }
 
   return (

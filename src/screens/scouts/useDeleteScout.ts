@@ -5,11 +5,13 @@ import { planScoutDeletion } from '@/domain/scouts/scoutChanges';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useCommit } from '@/hooks/useCommit';
 import { t } from '@/i18n';
+import { useCloseScoutScreens } from './useCloseScoutScreens';
 
 /** Returns a function that asks for confirmation and resolves to whether the scout was deleted. */
 export function useDeleteScout(): (scout: Scout) => Promise<boolean> {
   const { showDialog } = useFeedback();
   const { commitPlan } = useCommit();
+  const closeScoutScreens = useCloseScoutScreens();
   return useCallback(
     async (scout) => {
       const name = getFullName(scout);
@@ -24,8 +26,9 @@ export function useDeleteScout(): (scout: Scout) => Promise<boolean> {
         (troop, { now }) => planScoutDeletion(troop, scout.id, now),
         () => t('common.deleted', { name }),
       );
+      if (plan) closeScoutScreens(scout.id);
       return plan !== null;
     },
-    [commitPlan, showDialog],
+    [closeScoutScreens, commitPlan, showDialog],
   );
 }

@@ -12,11 +12,9 @@ import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useToday } from '@/context/contexts';
-import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { applyFilters, getFilterKey, type ScoutFilter } from '@/domain/scouts/scoutGroups';
-import { formatCurrentRank } from '@/formatting/advancement';
-import { formatAge } from '@/formatting/scouts';
+import { formatAge, formatScoutRank } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { useNavigateToScout } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
@@ -35,10 +33,7 @@ export function FilteredScoutListScreen({ route }: RouteProps<'FilteredScoutList
   const scouts = applyFilters(useActiveRoster(), filters, today);
 
   function renderScoutRow(records: ScoutRecords) {
-    const detail = joinDetails(
-      formatCurrentRank(getRankProgress(records).currentRank),
-      formatAge(records.scout.birthDate, today),
-    );
+    const detail = joinDetails(formatScoutRank(records), formatAge(records.scout.birthDate, today));
     return <ScoutRow records={records} detail={detail} onPress={navigateToScout} />;
   }
 

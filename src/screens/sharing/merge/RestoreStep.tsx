@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { createScoutRecords } from '@/domain/records/troop';
 import { formatInstantDate } from '@/formatting/dates';
-import { joinDetails } from '@/formatting/text';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { createSelectionStore } from '@/store/selectionStore';
 import { MergeStepScreen, type ChoiceStepProps } from './MergeStepScreen';
@@ -49,12 +48,9 @@ export function RestoreStep({
       <ScoutPicker
         roster={roster}
         selection={selection}
-        getOption={({ scout }) => ({
-          detail: joinDetails(
-            scout.patrol,
-            t('sharing.restore.deletedOn', { date: formatInstantDate(scout.updatedAt) }),
-          ),
-        })}
+        formatDetail={({ scout }) =>
+          t('sharing.restore.deletedOn', { date: formatInstantDate(scout.updatedAt) })
+        }
         header={
           <Callout title={t('sharing.restore.title')} message={t('sharing.restore.message')} />
         }

@@ -8,7 +8,6 @@ import { Callout } from '@/components/ui/Callout';
 import { selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
 import { countSnapshotRecords } from '@/domain/sharing/snapshot';
 import { useTroop } from '@/hooks/useTroop';
-import { formatScoutDetail } from '../formatScoutDetail';
 import { RelayUnavailableCallout } from '../ShareCallouts';
 import { SnapshotCountsSection } from '../SnapshotCountsSection';
 import { SCOPE_TYPES, type SendFlow } from './useSendFlow';
@@ -30,14 +29,7 @@ export function ScopeForm({ flow }: { flow: SendFlow }) {
     </>
   );
   if (flow.scopeType === 'scouts') {
-    return (
-      <ScoutPicker
-        roster={flow.roster}
-        selection={flow.selection}
-        getOption={(records) => ({ detail: formatScoutDetail(records) })}
-        header={header}
-      />
-    );
+    return <ScoutPicker roster={flow.roster} selection={flow.selection} header={header} />;
   }
   return (
     <ScrollBody>
