@@ -136,7 +136,7 @@ describe('bulk badge assignment', () => {
   async function chooseCooking(roster = scouts) {
     const app = await renderApp({ scouts: roster });
     await openTab('Badges');
-    await pressButton('Cooking, 1 scout');
+    await pressButton(/^Cooking/);
     await pressButton('Assign to scouts');
     return app;
   }

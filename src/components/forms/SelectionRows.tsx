@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { SelectionStore } from '@/store/selectionStore';
-import { SPACING } from '@/theme';
+import { createStyleHook, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
 import type { ListRowProps } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
@@ -18,6 +18,7 @@ interface SelectionSummaryProps {
 
 export function SelectionSummary({ listedIds, selection }: SelectionSummaryProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { selectedIds, setSelected } = useStore(selection);
   const areAllSelected = listedIds.every((id) => selectedIds.has(id));
   return (
@@ -64,13 +65,14 @@ export const SelectableRow = memo(function SelectableRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((palette) => ({
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.screen,
     paddingHorizontal: SPACING.row,
+    backgroundColor: palette.surface,
   },
   count: { flexGrow: 1 },
-});
+}));

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field } from '@/components/forms/Field';
 import { RadioChips } from '@/components/forms/RadioChips';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
+import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
+import { Stack } from '@/components/ui/Stack';
 import { selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
 import { countSnapshotRecords } from '@/domain/sharing/snapshot';
 import { useTroop } from '@/hooks/useTroop';
@@ -14,18 +15,15 @@ import { SCOPE_TYPES, type SendFlow } from './useSendFlow';
 
 export function ScopeForm({ flow }: { flow: SendFlow }) {
   const { t } = useTranslation();
-  const hintKey = flow.isShareBack && flow.scopeType === 'scouts' ? 'received' : flow.scopeType;
   const header = (
     <>
       {!flow.hasRelay && <RelayUnavailableCallout />}
-      <Field label={t('sharing.send.scopeLabel')} hint={t(`sharing.send.scopeHint.${hintKey}`)}>
-        <RadioChips
-          label={t('sharing.send.scopeLabel')}
-          options={SCOPE_TYPES.map((value) => ({ value, label: t(`sharing.send.scope.${value}`) }))}
-          value={flow.scopeType}
-          onChange={flow.setScopeType}
-        />
-      </Field>
+      <RadioChips
+        label={t('sharing.send.scopeLabel')}
+        options={SCOPE_TYPES.map((value) => ({ value, label: t(`sharing.send.scope.${value}`) }))}
+        value={flow.scopeType}
+        onChange={flow.setScopeType}
+      />
     </>
   );
   if (flow.scopeType === 'scouts') {
@@ -33,7 +31,12 @@ export function ScopeForm({ flow }: { flow: SendFlow }) {
   }
   return (
     <ScrollBody>
-      {header}
+      <Stack>
+        {header}
+        <AppText variant="caption" tone="secondary">
+          {t('sharing.send.scopeHint.troop')}
+        </AppText>
+      </Stack>
       <TroopCounts />
       {flow.hasRelay && (
         <Callout title={t('sharing.send.methodTitle')} message={t('sharing.send.methodMessage')} />
