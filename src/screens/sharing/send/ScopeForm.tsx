@@ -27,7 +27,15 @@ export function ScopeForm({ flow }: { flow: SendFlow }) {
     </>
   );
   if (flow.scopeType === 'scouts') {
-    return <ScoutPicker roster={flow.roster} selection={flow.selection} header={header} />;
+    return (
+      <ScoutPicker
+        roster={flow.roster}
+        selection={flow.selection}
+        header={header}
+        prompt={flow.isShareBack ? t('sharing.send.scopeHint.received') : undefined}
+        footer={<Callout message={t('sharing.send.scopeHint.scouts')} />}
+      />
+    );
   }
   return (
     <ScrollBody>
