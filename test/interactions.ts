@@ -23,13 +23,18 @@ export const pressButton = (name: Name) => pressElement(getButton(name));
 export const pressCheckbox = (name: Name) => pressElement(getCheckbox(name));
 export const pressRadio = (name: Name) => pressElement(screen.getByRole('radio', { name }));
 
+/** On iOS, a tab is a button whose accessibility value gives its position. */
+const TAB_VALUE = { text: /^tab, / };
+
 export function openTab(name: string): Promise<void> {
-  return pressElement(within(screen.getByTestId('tab-bar')).getByRole('tab', { name }));
+  return pressElement(
+    within(screen.getByTestId('tab-bar')).getByRole('button', { name, value: TAB_VALUE }),
+  );
 }
 
 /** Selects an underlined tab within the current screen. */
 export async function selectScreenTab(name: string): Promise<void> {
-  const [tab] = screen.getAllByRole('tab', { name });
+  const [tab] = screen.getAllByRole('button', { name, value: TAB_VALUE });
   if (tab) await pressElement(tab);
 }
 

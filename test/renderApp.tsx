@@ -35,7 +35,8 @@ export async function renderApp({
 
   async function restartApp() {
     screen.unmount();
-    render(<App services={services} />);
+    // The app keeps one store for each services object, so a copy loads the database again.
+    render(<App services={{ ...services }} />);
     await advanceTimers();
   }
 

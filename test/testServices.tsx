@@ -9,8 +9,13 @@ import { NOW } from './builders';
 import { FakeShareClient } from './sharing/FakeShareClient';
 
 /** Ignores `maximumDate`, so that a test can reach the app's own validation. */
-function TestDatePicker({ label, value, onChange }: DatePickerProps) {
-  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+function TestDatePicker({ label, value, onChange, confirmButton }: DatePickerProps) {
+  return (
+    <>
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
+      {confirmButton}
+    </>
+  );
 }
 
 const createAsyncMock = <Argument,>() => jest.fn<Promise<void>, [Argument]>().mockResolvedValue();
@@ -22,6 +27,7 @@ export function createTestServices(connection: SqlConnection) {
     createId: randomUUID,
     logError: jest.fn(),
     playConfirmHaptic: jest.fn(),
+    setNativeTheme: jest.fn(),
     interceptBackButton: () => () => undefined,
     DatePicker: jest.fn(TestDatePicker),
     files: {

@@ -18,6 +18,7 @@ export function createBrowserServices(deviceServices: Services): Services {
   const services: Services = {
     ...addSampleDatabase(deviceServices, Number(query.get('sample'))),
     playConfirmHaptic: () => undefined,
+    setNativeTheme: () => undefined,
     interceptBackButton: interceptEscapeKey,
     DatePicker: BrowserDatePicker,
     files: browserFiles,

@@ -38,6 +38,8 @@ export function injectFault(services: Services, faultName: string | null): Servi
       return interceptStatements(services, /^insert/, throwFault);
     case 'datePickerRender':
       return { ...services, DatePicker: throwFault };
+    case 'fileOpen':
+      return { ...services, files: { ...services.files, openFile: () => new Promise(throwFault) } };
     case 'noMailAccount':
       return { ...services, mail: { ...services.mail, hasAccount: () => Promise.resolve(false) } };
     default:

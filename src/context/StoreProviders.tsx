@@ -1,8 +1,8 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 import { createFeedbackStore } from '@/store/feedbackStore';
 import type { TroopStore } from '@/store/troopStore';
-import { FeedbackStoreContext, TroopStoreContext } from './contexts';
+import { FeedbackStoreContext, TroopStoreContext, useServices } from './contexts';
 import { ThemeProvider } from './ThemeProvider';
 import { TodayProvider } from './TodayProvider';
 
@@ -13,6 +13,8 @@ export function StoreProviders({
 }: PropsWithChildren<{ troopStore: TroopStore }>) {
   const [feedbackStore] = useState(createFeedbackStore);
   const themePreference = useStore(troopStore, (state) => state.settings.themePreference);
+  const { setNativeTheme } = useServices();
+  useEffect(() => setNativeTheme(themePreference), [setNativeTheme, themePreference]);
   return (
     <TroopStoreContext value={troopStore}>
       <FeedbackStoreContext value={feedbackStore}>

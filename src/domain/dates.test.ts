@@ -4,7 +4,7 @@ import {
   countDaysBetween,
   getAge,
   toCalendarDate,
-  toLocalDate,
+  toLocalNoon,
   validateEntryDate,
 } from './dates';
 
@@ -12,8 +12,8 @@ test('an evening west of UTC keeps its local date', () => {
   expect(toCalendarDate(new Date('2026-10-21T00:30:00Z'))).toBe('2026-10-20');
 });
 
-test('a calendar date converts to local midnight', () => {
-  expect(toLocalDate('2026-03-01')).toEqual(new Date(2026, 2, 1));
+test('a calendar date converts to local noon', () => {
+  expect(toLocalNoon('2026-03-01')).toEqual(new Date(2026, 2, 1, 12));
 });
 
 test.each([

@@ -7,9 +7,12 @@ export function toCalendarDate(instant: Date): CalendarDate {
   return dayjs(instant).format('YYYY-MM-DD');
 }
 
-/** Returns local midnight at the start of `date`. */
-export function toLocalDate(date: CalendarDate): Date {
-  return dayjs(date).toDate();
+/**
+ * Returns the instant that represents `date` in native code. Hermes caches the time zone, so after
+ * the phone travels west, its midnight is the previous day there.
+ */
+export function toLocalNoon(date: CalendarDate): Date {
+  return dayjs(date).hour(12).toDate();
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

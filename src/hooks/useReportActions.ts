@@ -14,7 +14,9 @@ export function useReportActions(buildReport: () => Report) {
   const troopStore = useTroopStore();
   const today = useToday();
   const { showDialog } = useFeedback();
-  const { runAction, isBusy } = useAsyncAction();
+  const emailAction = useAsyncAction();
+  // A separate lock, so that a print dialog that never reports its result cannot block email.
+  const printAction = useAsyncAction();
 
   function getMetadata(): ReportMetadata {
     return {
@@ -46,9 +48,11 @@ export function useReportActions(buildReport: () => Report) {
   }
 
   return {
-    isBusy,
-    emailReport: () => runAction(openComposer),
+    isBusy: emailAction.isBusy,
+    emailReport: () => emailAction.runAction(openComposer),
     printReport: () =>
-      runAction(() => printer.printHtml(renderReportHtml(buildReport(), getMetadata()))),
+      printAction.runAction(() =>
+        printer.printHtml(renderReportHtml(buildReport(), getMetadata())),
+      ),
   };
 }

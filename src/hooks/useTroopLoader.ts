@@ -18,13 +18,29 @@ async function openTroopStore(services: Services): Promise<TroopStore> {
   }
 }
 
+const troopStoreByServices = new WeakMap<Services, Promise<TroopStore>>();
+
+/**
+ * Android remounts the app for each new activity while the JavaScript runtime stays alive. A second
+ * open would share its native database with the first, and garbage collection would close both.
+ */
+function getTroopStore(services: Services): Promise<TroopStore> {
+  let troopStore = troopStoreByServices.get(services);
+  if (!troopStore) {
+    troopStore = openTroopStore(services);
+    troopStoreByServices.set(services, troopStore);
+    troopStore.catch(() => troopStoreByServices.delete(services));
+  }
+  return troopStore;
+}
+
 export function useTroopLoader(services: Services) {
   const [loadState, setLoadState] = useState<LoadState>({ status: 'loading' });
   const isLoading = loadState.status === 'loading';
 
   useEffect(() => {
     if (!isLoading) return;
-    openTroopStore(services).then(
+    getTroopStore(services).then(
       (troopStore) => setLoadState({ status: 'loaded', troopStore }),
       (error: unknown) => {
         services.logError(error);

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
+import { getTabAccessibilityProps } from '@/components/ui/tabAccessibility';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, usePalette } from '@/theme';
 
 const TABS = [
@@ -33,13 +34,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" testID="tab-bar" style={styles.tabList}>
-        {TABS.map(({ name, Icon }) => {
+        {TABS.map(({ name, Icon }, index) => {
           const isSelected = state.routes[state.index]?.name === name;
           const label = t(`common.tabs.${name}`);
           return (
             <AppPressable
               key={name}
-              role="tab"
+              {...getTabAccessibilityProps(index, TABS.length)}
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => selectTab(name)}

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { toCalendarDate, toLocalDate, type CalendarDate } from '@/domain/dates';
+import { toCalendarDate, toLocalNoon, type CalendarDate } from '@/domain/dates';
 import { ColorSchemeContext } from '@/theme';
 
 /** A date picker is open for as long as it is mounted. */
@@ -12,32 +12,25 @@ export interface DatePickerProps {
   onChange: (date: CalendarDate) => void;
   /** Called when the picker closes itself, as Android's dialog does. */
   onClose: () => void;
+  /** Selects `value` itself. An inline picker, which emits only changes, renders it; a dialog has OK. */
+  confirmButton?: ReactNode;
 }
 
-/** An inline picker emits only changes, so an empty field would otherwise not take the date shown. */
-export function useInitialDateSelection({
-  value,
-  onChange,
-}: Pick<DatePickerProps, 'value' | 'onChange'>): void {
-  const selectInitialDate = useEffectEvent(() => onChange(value));
-  useEffect(() => {
-    selectInitialDate();
-  }, []);
-}
-
-function IosDatePicker({ label, value, maximumDate, onChange }: DatePickerProps) {
-  useInitialDateSelection({ value, onChange });
+function IosDatePicker({ label, value, maximumDate, onChange, confirmButton }: DatePickerProps) {
   return (
-    <DateTimePicker
-      accessibilityLabel={label}
-      mode="date"
-      display="spinner"
-      style={styles.spinner}
-      themeVariant={useContext(ColorSchemeContext)}
-      value={toLocalDate(value)}
-      maximumDate={maximumDate ? toLocalDate(maximumDate) : undefined}
-      onValueChange={(_event, date) => onChange(toCalendarDate(date))}
-    />
+    <>
+      <DateTimePicker
+        accessibilityLabel={label}
+        mode="date"
+        display="spinner"
+        style={styles.spinner}
+        themeVariant={useContext(ColorSchemeContext)}
+        value={toLocalNoon(value)}
+        maximumDate={maximumDate ? toLocalNoon(maximumDate) : undefined}
+        onValueChange={(_event, date) => onChange(toCalendarDate(date))}
+      />
+      {confirmButton}
+    </>
   );
 }
 
@@ -45,8 +38,8 @@ function AndroidDatePicker({ value, maximumDate, onChange, onClose }: DatePicker
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: toLocalDate(value),
-      maximumDate: maximumDate ? toLocalDate(maximumDate) : undefined,
+      value: toLocalNoon(value),
+      maximumDate: maximumDate ? toLocalNoon(maximumDate) : undefined,
       onValueChange: (_event, date) => {
         onChange(toCalendarDate(date));
         onClose();

@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { BackHandler } from 'react-native';
+import { Appearance, BackHandler } from 'react-native';
 import { openExpoConnection } from '@/database/expoConnection';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFiles } from './files';
@@ -20,6 +20,8 @@ export function createDeviceServices(): Services {
     // The message of a DrizzleQueryError contains the query parameters, which are scouts' records.
     logError: (error) => console.error(error instanceof DrizzleQueryError ? error.cause : error),
     playConfirmHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
+    setNativeTheme: (preference) =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
     interceptBackButton(onPress) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         onPress();

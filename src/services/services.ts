@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { SqlConnection } from '@/database/connection';
+import type { ThemePreference } from '@/domain/records/types';
 import type { DatePickerProps } from './DeviceDatePicker';
 import type { FileService } from './files';
 import type { MailService } from './mail';
@@ -14,6 +15,8 @@ export interface Services {
   /** Records an error that the app handled and reported to the user. */
   logError: (error: unknown) => void;
   playConfirmHaptic: () => void;
+  /** Applies `preference` to native dialogs, pickers and the keyboard. */
+  setNativeTheme: (preference: ThemePreference) => void;
   /** Intercepts Android's back button until the returned function is called. */
   interceptBackButton: (onPress: () => void) => () => void;
   DatePicker: ComponentType<DatePickerProps>;

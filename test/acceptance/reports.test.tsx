@@ -85,6 +85,18 @@ describe('individual report', () => {
     expect(services.printer.printHtml).toHaveBeenCalledWith(html);
   });
 
+  test('a print dialog that never resolves does not block email', async () => {
+    const { services } = await renderApp({ scouts });
+    services.printer.printHtml.mockReturnValue(new Promise(() => undefined));
+    await openScout('Maya');
+    await pressButton('Report');
+    await pressButton('Print or save as PDF');
+
+    await pressEmailButton(services);
+
+    expect(services.mail.composeDraft).toHaveBeenCalledTimes(1);
+  });
+
   test('without a mail account, the share sheet is offered', async () => {
     const { services } = await renderApp({ scouts });
     services.mail.hasAccount.mockResolvedValue(false);

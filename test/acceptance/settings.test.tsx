@@ -57,6 +57,14 @@ test('the theme survives a restart', async () => {
   expect(screen.getByRole('heading', { name: 'Troop' })).toHaveStyle({ color: PALETTES.dark.text });
 });
 
+test('the chosen theme is applied to native dialogs', async () => {
+  const { services } = await openSettings();
+
+  await pressRadio('Dark');
+
+  expect(services.setNativeTheme.mock.calls).toEqual([['system'], ['dark']]);
+});
+
 test.each([
   ['Delete everything', 'No scouts yet'],
   ['Cancel', 'Scouts by rank'],

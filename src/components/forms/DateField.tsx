@@ -1,14 +1,16 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useServices, useToday } from '@/context/contexts';
 import type { CalendarDate } from '@/domain/dates';
 import { formatDate } from '@/formatting/dates';
 import { layoutStyles, SPACING, usePalette } from '@/theme';
+import { ScrollToViewContext } from '../layout/useScrollToView';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
@@ -34,17 +36,25 @@ export function DateField({
   const palette = usePalette();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
+  const scrollToView = useContext(ScrollToViewContext);
+  const pickerRef = useRef<View>(null);
 
   const { label, errorMessage } = fieldProps;
   const pickerDate = value ?? suggestedDate ?? today;
   const dateText = value ? formatDate(value) : t('common.dateField.notSet');
   const valueText = value === today ? t('common.dateField.today', { date: dateText }) : dateText;
   const expandText = value ? t('common.dateField.change') : t('common.dateField.choose');
-  const actionText = isOpen ? t('common.done') : expandText;
+  const collapseText = value ? t('common.done') : t('common.cancel');
+  const actionText = isOpen ? collapseText : expandText;
 
   function togglePicker() {
     Keyboard.dismiss();
     setIsOpen(!isOpen);
+  }
+
+  function selectPickerDate() {
+    onChange(pickerDate);
+    setIsOpen(false);
   }
 
   return (
@@ -81,13 +91,28 @@ export function DateField({
         )}
       </View>
       {isOpen && (
-        <DatePicker
-          label={label}
-          value={pickerDate}
-          maximumDate={today}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
+        <View
+          ref={pickerRef}
+          testID="date-picker"
+          style={styles.picker}
+          onLayout={() => scrollToView?.(pickerRef.current)}
+        >
+          <DatePicker
+            label={label}
+            value={pickerDate}
+            maximumDate={today}
+            onChange={onChange}
+            onClose={() => setIsOpen(false)}
+            confirmButton={
+              value === null && (
+                <Button
+                  label={t('common.dateField.confirm', { date: formatDate(pickerDate) })}
+                  onPress={selectPickerDate}
+                />
+              )
+            }
+          />
+        </View>
       )}
     </Field>
   );
@@ -101,6 +126,7 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     padding: SPACING.row,
   },
+  picker: { gap: SPACING.small },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { useContext, useEffect, useRef, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { createStyleHook, SIZES, SPACING } from '@/theme';
-import { ScrollToViewContext } from '../layout/ScrollBody';
+import { ScrollToViewContext } from '../layout/useScrollToView';
 import { AppText } from '../ui/AppText';
 
 export interface FieldProps {

@@ -1,7 +1,7 @@
 import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { ColorSchemeContext, usePalette } from '@/theme';
-import { ScrollToViewContext } from '../layout/ScrollBody';
+import { ScrollToViewContext } from '../layout/useScrollToView';
 import { useFieldStyles } from './Field';
 
 export interface TextControlProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {

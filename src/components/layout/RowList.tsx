@@ -7,10 +7,11 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View, type ListRenderItem } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { layoutStyles, SIZES, SPACING } from '@/theme';
 import { TOAST_CLEARANCE } from '../overlays/Toast';
+import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 
 /** The least height that a screen's header and its tab bar or footer take from the window. */
 const MIN_BAR_HEIGHT = 130;
@@ -51,6 +52,9 @@ export function RowList<Row extends RowDescriptor>({
   ref,
 }: RowListProps<Row>) {
   const listRef = useRef<FlatList<Row>>(null);
+  const { scrollToView, contentRef, viewportProps } = useScrollToView(
+    useCallback((offset) => listRef.current?.scrollToOffset({ offset }), []),
+  );
   const { height } = useWindowDimensions();
   const visibleRowCount = Math.ceil((height - MIN_BAR_HEIGHT - minHeaderHeight) / SIZES.row);
 
@@ -73,9 +77,16 @@ export function RowList<Row extends RowDescriptor>({
   return (
     <FlatList
       ref={listRef}
+      {...viewportProps}
       data={rows}
       renderItem={renderItem}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        header && (
+          <View ref={contentRef}>
+            <ScrollToViewContext value={scrollToView}>{header}</ScrollToViewContext>
+          </View>
+        )
+      }
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       contentContainerStyle={CONTENT_STYLE}

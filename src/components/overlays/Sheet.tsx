@@ -5,9 +5,10 @@ import {
   useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ import { useFeedbackStore } from '@/context/contexts';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBackButton } from '@/hooks/ui/useBackButton';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
+import { ScrollToViewContext, useScrollToView } from '../layout/useScrollToView';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -40,6 +42,10 @@ export function Sheet({ title, overline, onClose, children }: PropsWithChildren<
   const insets = useSafeAreaInsets();
   const feedbackStore = useFeedbackStore();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const { scrollToView, contentRef, viewportProps } = useScrollToView(
+    useCallback((y) => scrollViewRef.current?.scrollTo({ y }), []),
+  );
 
   useBackButton(onClose);
   useAnnouncement(title);
@@ -72,8 +78,9 @@ export function Sheet({ title, overline, onClose, children }: PropsWithChildren<
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView ref={scrollViewRef} {...viewportProps}>
         <Stack
+          ref={contentRef}
           role="dialog"
           collapsable={false}
           aria-label={title}
@@ -94,7 +101,7 @@ export function Sheet({ title, overline, onClose, children }: PropsWithChildren<
             </Stack>
             <IconButton label={t('common.close')} icon={X} tone="secondary" onPress={onClose} />
           </Stack>
-          {children}
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
         </Stack>
       </BottomSheetScrollView>
     </BottomSheetModal>

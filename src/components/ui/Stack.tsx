@@ -1,7 +1,8 @@
-import { View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef } from 'react';
+import { View } from 'react-native';
 import { SPACING } from '@/theme';
 
-interface StackProps extends ViewProps {
+interface StackProps extends ComponentPropsWithRef<typeof View> {
   gap?: keyof typeof SPACING;
   direction?: 'column' | 'row';
 }

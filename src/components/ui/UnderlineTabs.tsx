@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { getTabAccessibilityProps } from './tabAccessibility';
 
 interface UnderlineTabsProps<Value> {
   tabs: readonly { value: Value; label: string }[];
@@ -18,12 +19,12 @@ export function UnderlineTabs<Value extends string>({
   return (
     <View style={styles.bar}>
       <View role="tablist" style={[layoutStyles.contentColumn, styles.tabList]}>
-        {tabs.map((tab) => {
+        {tabs.map((tab, index) => {
           const isSelected = tab.value === value;
           return (
             <AppPressable
               key={tab.value}
-              role="tab"
+              {...getTabAccessibilityProps(index, tabs.length)}
               aria-label={tab.label}
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}

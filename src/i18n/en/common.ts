@@ -9,6 +9,7 @@ export const common = {
     ReportsTab: 'Reports',
     SettingsTab: 'Settings',
   },
+  tabPosition: 'tab, {{position}} of {{tabCount}}',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
@@ -49,6 +50,7 @@ export const common = {
     notSet: 'Not set',
     change: 'Change date',
     choose: 'Choose date',
+    confirm: 'Use {{date}}',
     clear: 'Clear {{label}}',
   },
   fieldErrors: {

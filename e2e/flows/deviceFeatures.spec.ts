@@ -1,0 +1,57 @@
+import type { Locator } from '@playwright/test';
+import { dropFile } from '../support/dropFile';
+import { expect, test } from '../support/fixtures';
+
+test('a file opened over a form is imported, and the form keeps its text', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.pressButton('Add scout');
+  await app.fillField('First name', 'Luis');
+
+  await dropFile(app, 'roster.csv', 'First Name,Last Name\nMaya,Okafor');
+  await app.pressButton('Import');
+  await app.pressButton('Done');
+
+  await expect(page.getByRole('textbox', { name: 'First name' })).toHaveValue('Luis');
+});
+
+test.describe('on a short screen, an opened date picker scrolls into view', () => {
+  test.use({ viewport: { width: 320, height: 280 } });
+
+  async function pressAtBottomEdge(field: Locator): Promise<void> {
+    await field.click({ trial: true });
+    await field.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+    await field.press('Enter');
+  }
+
+  test('in a form', async ({ app }) => {
+    await app.open();
+    await app.pressButton('Add scout');
+
+    await pressAtBottomEdge(app.getButton(/^Birth date/));
+
+    await expect(app.getButton(/^Use /)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('in a sheet', async ({ app, page }) => {
+    await app.open();
+    await app.addScout('Maya');
+    await app.getCheckbox(/^Scout 1a,/).click();
+
+    await pressAtBottomEdge(app.getButton(/Change date$/));
+
+    await expect(page.locator('input[type=date]')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('above a list', async ({ app, page }) => {
+    await app.open({ sample: '5' });
+    await app.openTab('Reports');
+    await app.pressButton(/^Committee report/);
+
+    await pressAtBottomEdge(app.getButton(/Change date$/).last());
+
+    await expect(page.locator('input[type=date]')).toBeInViewport({ ratio: 1 });
+  });
+});
