@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { createAttendance } from '@/domain/activities/activityChanges';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
+import { createRecord } from '@/domain/records/edits';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Activity, PositionTerm } from '@/domain/records/types';
 import { buildTroop, NOW, TODAY } from './builders';
 
-const createVersion = () => ({ id: randomUUID(), updatedAt: NOW, deleted: false });
+const createVersion = () => createRecord(randomUUID(), {}, NOW);
 
 export function buildActivity(fields: Partial<Activity> = {}): Activity {
   return {
     ...createVersion(),
     name: 'Campout',
     occurredOn: '2026-06-01',
+    mergedIntoId: null,
+    isMeeting: false,
     isOutdoor: true,
     nightCount: 0,
     serviceHours: 0,

@@ -7,10 +7,11 @@ import {
   applyChanges,
   createScoutRecords,
   EMPTY_TROOP,
+  flattenRecords,
   type ScoutRecords,
   type Troop,
 } from '@/domain/records/troop';
-import type { Activity, RecordSet, Scout, WritePlan } from '@/domain/records/types';
+import type { Activity, Scout, WritePlan } from '@/domain/records/types';
 import { createScout } from '@/domain/scouts/scoutChanges';
 
 /** 19:30 local time on `TODAY`, when the UTC date is already the next day. */
@@ -43,7 +44,7 @@ export function buildScout({
   for (const [id, date] of Object.entries(badges)) {
     records = applyPlan(records, planCompletion(records, { type: 'badge', id }, date, NOW));
   }
-  return { ...records, presentations: [] };
+  return { ...records, awardSteps: [] };
 }
 
 export function applyPlan(records: ScoutRecords, { changes }: WritePlan): ScoutRecords {
@@ -52,27 +53,11 @@ export function applyPlan(records: ScoutRecords, { changes }: WritePlan): ScoutR
   );
 }
 
-export function buildRecordSet(
-  scouts: readonly ScoutRecords[],
-  activities: readonly Activity[] = [],
-): RecordSet {
-  return {
-    activities,
-    scouts: scouts.map(({ scout }) => scout),
-    requirementCompletions: scouts.flatMap((records) => records.requirementCompletions),
-    badgesEarned: scouts.flatMap((records) => records.badgesEarned),
-    badgeStarts: scouts.flatMap((records) => records.badgeStarts),
-    presentations: scouts.flatMap((records) => records.presentations),
-    attendances: scouts.flatMap((records) => records.attendances),
-    positionTerms: scouts.flatMap((records) => records.positionTerms),
-  };
-}
-
 export function buildTroop(
   scouts: readonly ScoutRecords[],
   activities: readonly Activity[] = [],
 ): Troop {
-  return applyChanges(EMPTY_TROOP, buildRecordSet(scouts, activities));
+  return applyChanges(EMPTY_TROOP, flattenRecords(scouts, activities));
 }
 
 /** Maps each of `ids` to `date`, for `ScoutOptions.requirements` and `ScoutOptions.badges`. */

@@ -5,15 +5,10 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { countRecords } from '@/domain/records/troop';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
-import {
-  compareSnapshot,
-  DEFAULT_MERGE_CHOICES,
-  planSnapshotMerge,
-} from '@/domain/sharing/mergeSnapshot';
 import { parseSnapshot } from '@/domain/sharing/validateSnapshot';
 import type { TroopState } from '@/store/troopStore';
 import { openTestConnection } from './testDatabase';
-import { loadTestStore } from './testStore';
+import { commitSnapshot, loadTestStore } from './testStore';
 
 async function openDatabaseFixture(version: string): Promise<TroopState> {
   const connection = await openTestConnection(
@@ -25,10 +20,7 @@ async function openDatabaseFixture(version: string): Promise<TroopState> {
 async function restoreBackupFixture(version: string): Promise<TroopState> {
   const snapshot = parseSnapshot(readFileSync(`test/fixtures/${version}/backup.json`, 'utf8'));
   const store = await loadTestStore(await openTestConnection());
-  const { commitPlan, settings } = store.getState();
-  await commitPlan((troop, { now }) =>
-    planSnapshotMerge(compareSnapshot(troop, snapshot), DEFAULT_MERGE_CHOICES, settings, now),
-  );
+  await commitSnapshot(store, snapshot);
   return store.getState();
 }
 
@@ -39,7 +31,9 @@ describe.each([
   test('has every record with every field', async () => {
     const records = selectSnapshotRecords((await loadFixture('1.0.0')).troop, { type: 'troop' });
     const expectedRecords = JSON.parse(
-      readFileSync('test/fixtures/1.0.0/backup.json', 'utf8'),
+      readFileSync('test/fixtures/1.0.0/backup.json', 'utf8')
+        .replaceAll('"presentedOn"', '"completedOn"')
+        .replaceAll('"isBackfilled":false', '"provenance":"entered"'),
     ) as object;
 
     expect(countRecords(records)).toBe(415);

@@ -1,8 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
-import type { ScoutRecords } from '@/domain/records/troop';
+import { flattenRecords, type ScoutRecords } from '@/domain/records/troop';
 import type { Activity, Settings } from '@/domain/records/types';
 import { App } from '../App';
-import { buildRecordSet } from './builders';
 import { advanceTimers } from './interactions';
 import { openTestConnection } from './testDatabase';
 import { createTestServices, type TestServices } from './testServices';
@@ -26,7 +25,7 @@ export async function renderApp({
   const store = await loadTestStore(connection);
   await store
     .getState()
-    .commitPlan(() => ({ changes: buildRecordSet(scouts, activities), settings }));
+    .commitPlan(() => ({ changes: flattenRecords(scouts, activities), settings }));
   const services = createTestServices(connection);
   configureServices?.(services);
 

@@ -2,6 +2,7 @@ import { POSITIONS } from '@/catalogue';
 import { createAttendance } from '@/domain/activities/activityChanges';
 import { planBadgeStart } from '@/domain/advancement/badgeStarts';
 import { addDays, type CalendarDate } from '@/domain/dates';
+import { createRecord } from '@/domain/records/edits';
 import { createScoutRecords } from '@/domain/records/troop';
 import type { Activity, Changes, PositionTerm, Scout } from '@/domain/records/types';
 import type { Random } from './random';
@@ -26,13 +27,15 @@ export function createSampleActivities(
   random: Random,
 ): Changes {
   const now = `${addDays(today, -1)}T00:00:00.000Z`;
-  const createVersion = () => ({ id: random.createId(), updatedAt: now, deleted: false });
+  const createVersion = () => createRecord(random.createId(), {}, now);
   const listMembersOn = (date: CalendarDate) =>
     scouts.filter(({ joinDate }) => joinDate !== null && joinDate <= date);
 
   const activities = ACTIVITY_TEMPLATES.map((template, index): Activity => ({
     ...createVersion(),
     occurredOn: addDays(today, -20 - index * DAYS_BETWEEN_ACTIVITIES),
+    mergedIntoId: null,
+    isMeeting: false,
     isOutdoor: true,
     nightCount: 0,
     serviceHours: 0,

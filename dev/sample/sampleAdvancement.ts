@@ -5,19 +5,11 @@ import {
   type RankCode,
   type Requirement,
 } from '@/catalogue';
-import {
-  createBadgeEarned,
-  createPresentation,
-  createRequirementCompletion,
-} from '@/domain/advancement/itemRecords';
+import { ENTERED } from '@/domain/advancement/completions';
 import { addDays, type CalendarDate } from '@/domain/dates';
+import { upsertItemRecord } from '@/domain/records/edits';
 import { createScoutRecords } from '@/domain/records/troop';
-import type {
-  BadgeEarned,
-  Presentation,
-  RequirementCompletion,
-  Scout,
-} from '@/domain/records/types';
+import type { AwardStep, BadgeEarned, RequirementCompletion, Scout } from '@/domain/records/types';
 import type { Random } from './random';
 
 const TYPICAL_DAY_COUNT_BY_RANK: Record<RankCode, number> = {
@@ -63,15 +55,28 @@ export function createSampleAdvancement(scout: Scout, today: CalendarDate, rando
   const electiveIds = [...ELECTIVE_IDS];
   const requirementCompletions: RequirementCompletion[] = [];
   const badgesEarned: BadgeEarned[] = [];
-  const presentations: Presentation[] = [];
+  const awardSteps: AwardStep[] = [];
 
   function addPresentation(
-    awardType: Presentation['awardType'],
+    awardType: AwardStep['awardType'],
     awardId: string,
     earnedOn: CalendarDate,
   ) {
     if (earnedOn <= presentedOn)
-      presentations.push(createPresentation(records, { awardType, awardId, presentedOn }, now));
+      awardSteps.push(
+        upsertItemRecord(
+          'awardSteps',
+          records,
+          {
+            awardType,
+            awardId,
+            step: 'presentation',
+            completedOn: presentedOn,
+            provenance: 'entered',
+          },
+          now,
+        ),
+      );
   }
 
   const durationFactor = random.getInteger(75, 190) / 100;
@@ -83,9 +88,10 @@ export function createSampleAdvancement(scout: Scout, today: CalendarDate, rando
       const completedOn = addDays(startDate, getCompletionDay(requirement, rankDayCount, random));
       if (completedOn > today) continue;
       requirementCompletions.push(
-        createRequirementCompletion(
+        upsertItemRecord(
+          'requirementCompletions',
           records,
-          { requirementId: requirement.id, completedOn, source: 'individual', isBackfilled: false },
+          { ...ENTERED, requirementId: requirement.id, completedOn, source: 'individual' },
           now,
         ),
       );
@@ -97,7 +103,12 @@ export function createSampleAdvancement(scout: Scout, today: CalendarDate, rando
       const earnedOn = addDays(startDate, random.getInteger(30, rankDayCount - 30));
       if (earnedOn > today) continue;
       badgesEarned.push(
-        createBadgeEarned(records, { badgeId, earnedOn, source: 'individual' }, now),
+        upsertItemRecord(
+          'badgesEarned',
+          records,
+          { ...ENTERED, badgeId, earnedOn, source: 'individual' },
+          now,
+        ),
       );
       addPresentation('badge', badgeId, earnedOn);
     }
@@ -105,5 +116,5 @@ export function createSampleAdvancement(scout: Scout, today: CalendarDate, rando
     startDate = addDays(startDate, rankDayCount);
     addPresentation('rank', rank.code, startDate);
   }
-  return { requirementCompletions, badgesEarned, presentations };
+  return { requirementCompletions, badgesEarned, awardSteps };
 }

@@ -1,5 +1,5 @@
-import { initializeDatabase } from '@/database/database';
 import { openExpoConnection } from '@/database/expoConnection';
+import { initializeDatabase } from '@/database/initializeDatabase';
 import { scouts } from '@/database/schema';
 import { writeTransaction } from '@/database/troopRepository';
 import { toCalendarDate } from '@/domain/dates';
@@ -14,7 +14,7 @@ export function addSampleDatabase(services: Services, scoutCount: number): Servi
     ...services,
     async openDatabase() {
       const connection = await openExpoConnection(`trailmark-sample-${scoutCount}.db`);
-      const database = await initializeDatabase(connection);
+      const database = await initializeDatabase(connection, services.getNow().toISOString());
       const storedScouts = await database.select().from(scouts).limit(1);
       if (storedScouts.length === 0) {
         await writeTransaction(database, {

@@ -23,6 +23,6 @@ export function createSampleTroop(scoutCount: number, today: CalendarDate, seed 
     ...createSampleActivities(scouts, today, random),
     requirementCompletions: advancements.flatMap((records) => records.requirementCompletions),
     badgesEarned: advancements.flatMap((records) => records.badgesEarned),
-    presentations: advancements.flatMap((records) => records.presentations),
+    awardSteps: advancements.flatMap((records) => records.awardSteps),
   };
 }

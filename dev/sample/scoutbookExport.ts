@@ -33,8 +33,8 @@ const formatDate = (date?: CalendarDate | null) => (date ? dayjs(date).format('M
 const formatFlag = (date: string) => (date ? 'True' : 'False');
 const formatSignature = (date: string) => [date && LEADER_NAME, date];
 
-function findPresentationDate({ presentations }: ScoutRecords, awardId: string) {
-  return presentations.find((row) => row.awardId === awardId)?.presentedOn;
+function findPresentationDate({ awardSteps }: ScoutRecords, awardId: string) {
+  return awardSteps.find((row) => row.awardId === awardId)?.completedOn;
 }
 
 function listRankRows(records: ScoutRecords, { code, title }: Rank): ExportRow[] {

@@ -1,31 +1,41 @@
 import { inArray, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { splitIntoChunks } from '@/domain/arrays';
-import { countRecords } from '@/domain/records/troop';
 import {
   COLLECTION_NAMES,
+  type CollectionName,
+  type TroopRecord,
+} from '@/domain/records/collections';
+import {
+  applyWritePlan,
+  countRecords,
+  createRecordSet,
+  EMPTY_TROOP,
+  type Troop,
+} from '@/domain/records/troop';
+import {
   DEFAULT_SETTINGS,
   type Changes,
-  type RecordSet,
   type Settings,
   type VersionedRecord,
+  type WritePlan,
 } from '@/domain/records/types';
 import { selectAllRows, upsertRows } from './bulkQueries';
 import type { Database } from './database';
+import { upsertHistoryRow, type HistoryRow } from './historyRepository';
 import * as tables from './schema';
 
 const BATCH_ROW_COUNT = 2000;
 
-export async function readRecords(database: Database): Promise<RecordSet> {
-  return {
-    scouts: await selectAllRows(database, tables.scouts),
-    activities: await selectAllRows(database, tables.activities),
-    requirementCompletions: await selectAllRows(database, tables.requirementCompletions),
-    badgesEarned: await selectAllRows(database, tables.badgesEarned),
-    badgeStarts: await selectAllRows(database, tables.badgeStarts),
-    presentations: await selectAllRows(database, tables.presentations),
-    attendances: await selectAllRows(database, tables.attendances),
-    positionTerms: await selectAllRows(database, tables.positionTerms),
-  };
+export async function readTroop(database: Database): Promise<Troop> {
+  const rowsByName = new Map<CollectionName, TroopRecord[]>();
+  for (const name of COLLECTION_NAMES)
+    rowsByName.set(name, await selectAllRows(database, tables[name]));
+  const declinedRows = await selectAllRows(database, tables.declinedKeys);
+  return applyWritePlan(EMPTY_TROOP, {
+    changes: createRecordSet((name) => rowsByName.get(name) ?? []),
+    addedDeclinedKeys: declinedRows.map(({ key }) => key),
+  });
 }
 
 export async function readSettings(database: Database): Promise<Settings> {
@@ -33,10 +43,9 @@ export async function readSettings(database: Database): Promise<Settings> {
   return settings ?? DEFAULT_SETTINGS;
 }
 
-export interface TransactionContents {
-  changes: Changes;
-  removals?: Changes;
+interface TransactionContents extends WritePlan {
   settings?: Settings;
+  historyRow?: HistoryRow;
 }
 
 export interface WriteOptions {
@@ -52,39 +61,76 @@ export class WriteAbortedError extends Error {
   }
 }
 
-/** Writes `contents` in one transaction. Calls must not overlap: they share one connection. */
-export async function writeTransaction(
-  database: Database,
-  { changes, removals = {}, settings }: TransactionContents,
+export async function upsertChanges(
+  transaction: Database,
+  changes: Changes,
   { onProgress, signal }: WriteOptions = {},
 ): Promise<void> {
   const totalRowCount = countRecords(changes);
   let writtenRowCount = 0;
+  for (const { table, rows } of listBatches(changes)) {
+    await upsertRows(transaction, table, rows);
+    writtenRowCount += rows.length;
+    onProgress?.(writtenRowCount / totalRowCount);
+    if (signal?.aborted) throw new WriteAbortedError();
+  }
+}
 
+async function writeDeclinedKeys(
+  transaction: Database,
+  { addedDeclinedKeys = [], removedDeclinedKeys = [] }: WritePlan,
+): Promise<void> {
+  const { declinedKeys } = tables;
+  for (const keys of splitIntoChunks(addedDeclinedKeys, BATCH_ROW_COUNT)) {
+    await transaction
+      .insert(declinedKeys)
+      .values(keys.map((key) => ({ key })))
+      .onConflictDoNothing();
+  }
+  for (const keys of splitIntoChunks(removedDeclinedKeys, BATCH_ROW_COUNT)) {
+    await transaction.delete(declinedKeys).where(inArray(declinedKeys.key, keys));
+  }
+}
+
+/** Writes `contents` in one transaction. Calls must not overlap: they share one connection. */
+export async function writeTransaction(
+  database: Database,
+  contents: TransactionContents,
+  options?: WriteOptions,
+): Promise<void> {
+  const { changes, removals = {}, settings, historyRow } = contents;
   await database.transaction(async (transaction) => {
-    for (const { table, rows } of listBatches(changes)) {
-      await upsertRows(transaction, table, rows);
-      writtenRowCount += rows.length;
-      onProgress?.(writtenRowCount / totalRowCount);
-      if (signal?.aborted) throw new WriteAbortedError();
-    }
+    await upsertChanges(transaction, changes, options);
     for (const { table, rows } of listBatches(removals)) {
       const ids = rows.map((row) => row.id);
       await transaction.delete(table).where(inArray(table.id, ids));
     }
+    await writeDeclinedKeys(transaction, contents);
     if (settings) {
       await transaction.delete(tables.settings);
       await transaction.insert(tables.settings).values(settings);
     }
+    if (historyRow) await upsertHistoryRow(transaction, historyRow);
   });
 }
 
-export async function deleteAllRows(database: Database): Promise<void> {
+async function eraseTables(
+  database: Database,
+  erasedTables: readonly SQLiteTable[],
+): Promise<void> {
   // Without secure_delete, deleted rows stay readable in the free pages of the file.
   await database.run(sql`PRAGMA secure_delete = ON`);
   await database.transaction(async (transaction) => {
-    for (const table of Object.values(tables)) await transaction.delete(table);
+    for (const table of erasedTables) await transaction.delete(table);
   });
+}
+
+export function deleteAllRows(database: Database): Promise<void> {
+  return eraseTables(database, Object.values(tables));
+}
+
+export function deleteHistory(database: Database): Promise<void> {
+  return eraseTables(database, [tables.history]);
 }
 
 function listBatches(changes: Changes) {

@@ -18,3 +18,9 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+export function indexById<Item extends { id: string }>(items: Iterable<Item>): Map<string, Item> {
+  const itemById = new Map<string, Item>();
+  for (const item of items) itemById.set(item.id, item);
+  return itemById;
+}

@@ -15,7 +15,7 @@ export function useCommit({ isSingleUse }: Pick<AsyncActionOptions, 'isSingleUse
   const troopStore = useTroopStore();
   const { playConfirmHaptic } = useServices();
   const { showToast } = useFeedback();
-  const { undoPlan } = useUndo();
+  const { undoEntry } = useUndo();
   const { runAction, isBusy } = useAsyncAction({ isSingleUse, failureKey: 'saveFailure' });
 
   const commitPlan = useCallback(
@@ -23,14 +23,15 @@ export function useCommit({ isSingleUse }: Pick<AsyncActionOptions, 'isSingleUse
       runAction(async () => {
         const plan = await troopStore.getState().commitPlan(createPlan);
         playConfirmHaptic();
-        if (getToastMessage)
-          showToast({
-            message: getToastMessage(plan),
-            action: { label: t('common.undo'), onPress: () => undoPlan(plan) },
-          });
+        const { entryId } = plan;
+        const action =
+          entryId === null
+            ? undefined
+            : { label: t('common.undo'), onPress: () => undoEntry(entryId) };
+        if (getToastMessage) showToast({ message: getToastMessage(plan), action });
         return plan;
       }),
-    [playConfirmHaptic, runAction, showToast, troopStore, undoPlan],
+    [playConfirmHaptic, runAction, showToast, troopStore, undoEntry],
   );
 
   return { commitPlan, isSaving: isBusy };

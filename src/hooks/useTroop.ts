@@ -41,6 +41,10 @@ export function useSettings(): Settings {
   return useTroopState((state) => state.settings);
 }
 
+export function useHistory(): TroopState['history'] {
+  return useTroopState((state) => state.history);
+}
+
 export function useActivityById(): Troop['activityById'] {
   return useTroopState((state) => state.troop.activityById);
 }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { NewerDatabaseError } from '@/database/database';
+import { NewerDatabaseError } from '@/database/initializeDatabase';
 import type { Services } from '@/services/services';
 import { loadTroopStore, type TroopStore } from '@/store/troopStore';
 

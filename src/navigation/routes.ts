@@ -1,6 +1,8 @@
 import type { CompositeNavigationProp, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { AdvancementItem } from '@/domain/advancement/completions';
+import type { IdPair } from '@/domain/reconciliation/duplicateSources';
+import type { RootCollectionName } from '@/domain/records/collections';
 import type { ScoutFilter } from '@/domain/scouts/scoutGroups';
 import type { SnapshotCounts } from '@/domain/sharing/snapshot';
 
@@ -25,6 +27,7 @@ export type TabParamList = {
   CourtOfHonor: undefined;
   ActivityLog: undefined;
   Settings: undefined;
+  History: { scoutId: string } | undefined;
   Help: undefined;
   About: undefined;
   ShareData: { initialTab: 'send' | 'receive' };
@@ -47,10 +50,13 @@ export type FlowParamList = {
   ActivityForm: { activityId?: string; attendeeIds?: string[] } | undefined;
   PositionForm: { scoutId: string; termId?: string };
   BadgeStartForm: { scoutId: string; badgeId: string };
-  TroopName: undefined;
+  NameSetting: { settingName: 'troopName' | 'userName' };
+  RestoreBackup: undefined;
   ImportFile: { openedFileUri: string } | undefined;
   ShareBack: { scoutIds: readonly string[] };
-  DuplicateScouts: undefined;
+  Duplicates: undefined;
+  DuplicatePicker: undefined;
+  MergeDuplicates: { collectionName: RootCollectionName; ids: IdPair };
 };
 
 type TabName = 'TroopTab' | 'ScoutsTab' | 'BadgesTab' | 'ReportsTab' | 'SettingsTab';

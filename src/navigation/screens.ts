@@ -9,6 +9,10 @@ import { BadgePickerScreen } from '@/screens/badges/BadgePickerScreen';
 import { BulkBadgeScreen } from '@/screens/bulk/BulkBadgeScreen';
 import { GroupAdvancementScreen } from '@/screens/bulk/GroupAdvancementScreen';
 import { HiddenCompletionsScreen } from '@/screens/bulk/HiddenCompletionsScreen';
+import { DuplicatePickerScreen } from '@/screens/duplicates/DuplicatePickerScreen';
+import { DuplicatesScreen } from '@/screens/duplicates/DuplicatesScreen';
+import { MergeDuplicatesScreen } from '@/screens/duplicates/MergeDuplicatesScreen';
+import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { ImportFileScreen } from '@/screens/imports/ImportFileScreen';
 import { BoardsOfReviewScreen } from '@/screens/planning/BoardsOfReviewScreen';
 import { CourtOfHonorScreen } from '@/screens/planning/CourtOfHonorScreen';
@@ -27,10 +31,10 @@ import { ScoutFormScreen } from '@/screens/scouts/ScoutFormScreen';
 import { ScoutListScreen } from '@/screens/scouts/ScoutListScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { HelpScreen } from '@/screens/settings/HelpScreen';
+import { NameSettingScreen } from '@/screens/settings/NameSettingScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { TroopNameScreen } from '@/screens/settings/TroopNameScreen';
-import { DuplicateScoutsScreen } from '@/screens/sharing/DuplicateScoutsScreen';
 import { ReceiveShareScreen } from '@/screens/sharing/ReceiveShareScreen';
+import { RestoreBackupScreen } from '@/screens/sharing/RestoreBackupScreen';
 import { ShareBackScreen } from '@/screens/sharing/ShareBackScreen';
 import { ShareDataScreen } from '@/screens/sharing/ShareDataScreen';
 import { FilteredScoutListScreen } from '@/screens/troop/FilteredScoutListScreen';
@@ -61,6 +65,7 @@ export const TAB_SCREENS = {
   CourtOfHonor: CourtOfHonorScreen,
   ActivityLog: ActivityLogScreen,
   Settings: SettingsScreen,
+  History: HistoryScreen,
   Help: HelpScreen,
   About: AboutScreen,
   ShareData: ShareDataScreen,
@@ -77,8 +82,11 @@ export const FLOW_SCREENS = {
   ActivityForm: ActivityFormScreen,
   PositionForm: PositionFormScreen,
   BadgeStartForm: BadgeStartFormScreen,
-  TroopName: TroopNameScreen,
+  RestoreBackup: RestoreBackupScreen,
+  NameSetting: NameSettingScreen,
   ImportFile: ImportFileScreen,
   ShareBack: ShareBackScreen,
-  DuplicateScouts: DuplicateScoutsScreen,
+  Duplicates: DuplicatesScreen,
+  DuplicatePicker: DuplicatePickerScreen,
+  MergeDuplicates: MergeDuplicatesScreen,
 } satisfies ScreenComponents<keyof FlowParamList>;

@@ -1,43 +1,59 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand';
 import type { SqlConnection } from '@/database/connection';
-import { initializeDatabase } from '@/database/database';
+import {
+  markHistoryExported,
+  pruneHistory,
+  readLaterReplacedRows,
+  readReversal,
+  type HistoryRow,
+} from '@/database/historyRepository';
+import { initializeDatabase } from '@/database/initializeDatabase';
 import {
   deleteAllRows,
-  readRecords,
+  deleteHistory,
   readSettings,
+  readTroop,
   writeTransaction,
   type WriteOptions,
 } from '@/database/troopRepository';
-import { applyChanges, countRecords, EMPTY_TROOP, type Troop } from '@/domain/records/troop';
+import { planUndo, type UndoPlan } from '@/domain/history/planUndo';
+import { prepareWrite } from '@/domain/history/prepareWrite';
+import { getMinHistoryInstant, type HistoryEntry, type Reversal } from '@/domain/history/types';
+import { applyWritePlan, EMPTY_TROOP, type Troop } from '@/domain/records/troop';
 import {
   DEFAULT_SETTINGS,
   type Settings,
   type WriteContext,
   type WritePlan,
 } from '@/domain/records/types';
-import { planUndo } from '@/domain/records/undo';
+import { toVersion } from '@/domain/records/versions';
 import { createTaskQueue } from './taskQueue';
 
 export type Planner<Plan extends WritePlan> = (troop: Troop, context: WriteContext) => Plan;
 
+/** `entryId` is null when the write changed no record, and so has no History entry. */
+export type CommittedPlan<Plan extends WritePlan = WritePlan> = Plan & { entryId: number | null };
+
 export interface TroopState {
   troop: Troop;
   settings: Settings;
-  /** The last write and the state before it. Null once undo has expired. */
-  undoEntry: { plan: WritePlan; troop: Troop; settings: Settings } | null;
+  /** Oldest first. */
+  history: readonly HistoryEntry[];
   /**
-   * The only write path. It runs `createPlan` on the latest troop, commits the plan in one queued
-   * transaction, and then updates memory. On rejection nothing has changed.
+   * The only write path. It runs `createPlan` on the latest troop, commits the plan and its History
+   * entry in one queued transaction, and then updates memory. On rejection nothing has changed.
    */
   commitPlan: <Plan extends WritePlan>(
     createPlan: Planner<Plan>,
     options?: WriteOptions,
-  ) => Promise<Plan>;
-  /** Reverses `plan`. Resolves to false when a later write or snapshot has expired its undo. */
-  undoPlan: (plan: WritePlan) => Promise<boolean>;
-  /** Returns the troop after all queued writes, and expires undo: its records may leave the phone. */
+  ) => Promise<CommittedPlan<Plan>>;
+  /** Reverses a write. Resolves to null when History no longer has the entry. */
+  undoEntry: (entryId: number) => Promise<UndoPlan | null>;
+  readReversal: (entryId: number) => Promise<Reversal>;
+  clearHistory: () => Promise<void>;
+  /** Returns the troop after all queued writes, and marks those writes as exported. */
   readTroopForSnapshot: () => Promise<Troop>;
-  /** Erases records and settings without tombstones, so it never propagates to another phone. */
+  /** Erases records, settings and History without tombstones, so it never propagates to another phone. */
   deleteAllData: () => Promise<void>;
 }
 
@@ -52,58 +68,104 @@ export async function loadTroopStore(
   connection: SqlConnection,
   { getNow, createId }: TroopStoreDependencies,
 ): Promise<TroopStore> {
-  const database = await initializeDatabase(connection);
-  const storedTroop = applyChanges(EMPTY_TROOP, await readRecords(database));
-  const storedSettings = await readSettings(database);
+  const getInstant = () => toVersion(getNow().getTime());
+  const database = await initializeDatabase(connection, getInstant());
+  const storedState = {
+    troop: await readTroop(database),
+    settings: await readSettings(database),
+    history: await pruneHistory(database, getMinHistoryInstant(getInstant())),
+  };
   const enqueueTask = createTaskQueue();
+  // It outlives a cleared History, so a toast's Undo can never reach a different write.
+  let lastEntryId = storedState.history.at(-1)?.id ?? 0;
 
-  return createStore<TroopState>((set, get) => ({
-    troop: storedTroop,
-    settings: storedSettings,
-    undoEntry: null,
+  return createStore<TroopState>((set, get) => {
+    /** Returns the troop and settings after `plan`. */
+    async function writePlan(
+      plan: WritePlan,
+      historyRow: HistoryRow | undefined,
+      options?: WriteOptions,
+    ) {
+      const troop = applyWritePlan(get().troop, plan);
+      const settings = plan.settings && { ...get().settings, ...plan.settings };
+      if (troop !== get().troop || settings || historyRow) {
+        await writeTransaction(database, { ...plan, settings, historyRow }, options);
+      }
+      return { troop, settings: settings ?? get().settings };
+    }
 
-    commitPlan: (createPlan, options) =>
-      enqueueTask(async () => {
-        const { troop, settings } = get();
-        const plan = createPlan(troop, { now: getNow().toISOString(), createId });
-        const hasChanges = countRecords(plan.changes) > 0;
-        if (!hasChanges && !plan.settings) return plan;
+    return {
+      ...storedState,
 
-        const nextTroop = hasChanges ? applyChanges(troop, plan.changes) : troop;
-        const nextSettings = plan.settings && { ...settings, ...plan.settings };
-        await writeTransaction(
-          database,
-          { changes: plan.changes, settings: nextSettings },
-          options,
-        );
-        set({
-          troop: nextTroop,
-          settings: nextSettings ?? settings,
-          undoEntry: { plan, troop, settings },
-        });
-        return plan;
-      }),
+      commitPlan: (createPlan, options) =>
+        enqueueTask(async () => {
+          const { troop, settings, history } = get();
+          const now = getInstant();
+          const plan = createPlan(troop, { now, createId });
+          const { changes, description } = prepareWrite(troop, settings, plan);
+          if (!description) {
+            set(await writePlan({ ...plan, changes }, undefined, options));
+            return { ...plan, entryId: null };
+          }
+          lastEntryId += 1;
+          const { reversal, ...fields } = description;
+          const entry: HistoryEntry = {
+            ...fields,
+            id: lastEntryId,
+            createdAt: now,
+            isExported: false,
+            status: 'applied',
+          };
+          const state = await writePlan({ ...plan, changes }, { ...entry, reversal }, options);
+          set({ ...state, history: [...history, entry] });
+          return { ...plan, entryId: entry.id };
+        }),
 
-    undoPlan: (plan) =>
-      enqueueTask(async () => {
-        const { undoEntry } = get();
-        if (undoEntry?.plan !== plan) return false;
-        const { changes, removals } = planUndo(undoEntry.troop, plan.changes);
-        await writeTransaction(database, { changes, removals, settings: undoEntry.settings });
-        set({ troop: undoEntry.troop, settings: undoEntry.settings, undoEntry: null });
-        return true;
-      }),
+      undoEntry: (entryId) =>
+        enqueueTask(async () => {
+          const { troop, settings, history } = get();
+          const entry = history.find(({ id }) => id === entryId);
+          if (!entry) return null;
+          const reversal = await readReversal(database, entryId);
+          const laterReplacedRows = await readLaterReplacedRows(database, entryId);
+          const plan = planUndo(
+            troop,
+            settings,
+            { entry, reversal, laterReplacedRows },
+            getInstant(),
+          );
+          const updatedEntry = { ...entry, status: plan.status };
+          const state = await writePlan(plan, {
+            ...updatedEntry,
+            reversal: plan.remainingReversal,
+          });
+          set({
+            ...state,
+            history: history.map((other) => (other === entry ? updatedEntry : other)),
+          });
+          return plan;
+        }),
 
-    readTroopForSnapshot: () =>
-      enqueueTask(() => {
-        set({ undoEntry: null });
-        return Promise.resolve(get().troop);
-      }),
+      readReversal: (entryId) => enqueueTask(() => readReversal(database, entryId)),
 
-    deleteAllData: () =>
-      enqueueTask(async () => {
-        await deleteAllRows(database);
-        set({ troop: EMPTY_TROOP, settings: DEFAULT_SETTINGS, undoEntry: null });
-      }),
-  }));
+      clearHistory: () =>
+        enqueueTask(async () => {
+          await deleteHistory(database);
+          set({ history: [] });
+        }),
+
+      readTroopForSnapshot: () =>
+        enqueueTask(async () => {
+          await markHistoryExported(database);
+          set({ history: get().history.map((entry) => ({ ...entry, isExported: true })) });
+          return get().troop;
+        }),
+
+      deleteAllData: () =>
+        enqueueTask(async () => {
+          await deleteAllRows(database);
+          set({ troop: EMPTY_TROOP, settings: DEFAULT_SETTINGS, history: [] });
+        }),
+    };
+  });
 }

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { EMPTY_TROOP } from '@/domain/records/troop';
 import { buildScout, buildTroop, TODAY } from '../builders';
-import { fillField, openTab, pressButton, selectScreenTab } from '../interactions';
+import { fillField, openTab, pressButton, pressRadio, selectScreenTab } from '../interactions';
 import { renderApp } from '../renderApp';
-import { buildSnapshot } from '../sharing/recordBuilders';
+import { buildId, buildSnapshot } from '../sharing/recordBuilders';
 import {
   downloadDisplayedShare,
   enterShareCode,
@@ -29,18 +29,27 @@ async function openPreview() {
   return { ...app, shareClient: app.services.shareClient, code };
 }
 
-test('a merge shows the sender’s 5 scouts, and merging again creates no duplicates', async () => {
-  const { services, connection } = await openPreview();
+test('the preview shows the sender’s counts', async () => {
+  await openPreview();
+
   expect(screen.getByLabelText('Scouts: 5')).toBeOnTheScreen();
+});
+
+test('a merge shows the sender’s 5 scouts', async () => {
+  await openPreview();
+
   await pressButton('Merge');
-  expect(screen.getAllByText('Added · +1 badge')).toHaveLength(5);
-  await pressButton('Done');
+  await openTab('Scouts');
+
+  expect(screen.getAllByRole('button', { name: /, 1 badge$/ })).toHaveLength(5);
+});
+
+test('merging again creates no duplicates', async () => {
+  const { services, connection } = await renderApp({ scouts });
 
   await mergeByCode(services, snapshot);
 
   expect(screen.getByText('Already up to date')).toBeOnTheScreen();
-  await openTab('Scouts');
-  expect(screen.getAllByRole('button', { name: /, 1 badge$/ })).toHaveLength(5);
   expect(await readStoredTroop(connection)).toEqual(buildTroop(scouts));
 });
 
@@ -135,10 +144,40 @@ test('Share back preselects only the scouts received', async () => {
   const { services } = await renderApp({ scouts: [buildScout()] });
   await mergeByCode(services, snapshot);
 
+  await pressButton('Merge');
   await pressButton(/^Share back,/);
   await pressButton('Get a code');
 
   expect((await downloadDisplayedShare(services)).scouts).toEqual(snapshot.scouts);
+});
+
+test('Share back sends a received scout who was combined after the merge', async () => {
+  const { services } = await renderApp({ scouts: [buildScout({ id: buildId(1) })] });
+  await mergeByCode(services, buildSnapshot([buildScout({ id: buildId(2) })]));
+  for (const label of ['Merge', /^Possible duplicates,/, 'Combine', 'Combine', 'Back'])
+    await pressButton(label);
+
+  await pressButton(/^Share back,/);
+  await pressButton('Get a code');
+
+  expect((await downloadDisplayedShare(services)).scouts).toContainEqual(
+    expect.objectContaining({ id: buildId(1), deleted: false }),
+  );
+});
+
+test('Share back does not preselect a scout whom the sender deleted', async () => {
+  const [maya, luis] = [buildScout(), buildScout({ firstName: 'Luis' })];
+  const { services } = await renderApp({ scouts: [maya, luis] });
+  await mergeByCode(
+    services,
+    buildSnapshot([maya, { ...luis, scout: { ...luis.scout, deleted: true } }]),
+  );
+  await pressRadio(/^Luis,.*Keep$/);
+  await pressButton('Merge');
+
+  await pressButton(/^Share back,/);
+
+  expect(screen.getByText('Sending Maya')).toBeOnTheScreen();
 });
 
 test('a phone can receive while its own code stays open', async () => {
@@ -149,7 +188,7 @@ test('a phone can receive while its own code stays open', async () => {
 
   await selectScreenTab('Receive');
   await fillField('Share code', await uploadSnapshot(services, snapshot));
-  for (const label of ['Continue', 'Merge', 'Done']) await pressButton(label);
+  for (const label of ['Continue', 'Merge', 'Merge', 'Done']) await pressButton(label);
   await selectScreenTab('Send');
 
   expect(getDisplayedCode()).toBe(ownCode);

@@ -49,8 +49,9 @@ describe('ranks and requirements', () => {
       'Scout Rank Requirement,1b,7/1/2025,1',
     );
 
-    expect(requirementCompletions.filter((row) => !row.isBackfilled)).toMatchObject([
+    expect(requirementCompletions.filter((row) => row.provenance === 'imported')).toMatchObject([
       { requirementId: 'scout.1a' },
+      { requirementId: 'scout.7', completedOn: '2025-06-01' },
     ]);
   });
 
@@ -116,16 +117,16 @@ describe('badges', () => {
 
 describe('flags', () => {
   test('Awarded presents a rank or badge on its awarded date, or else its own date', async () => {
-    const { presentations } = await importRows(
+    const { awardSteps } = await importRows(
       'Rank,Scout,3/4/2024,1,1,4/5/2024',
       'Merit Badge,Art,3/4/2024,1,1',
       'Merit Badge,Chess,3/4/2024,1,0',
       'Scout Rank Requirement,1a,3/4/2024,1,1',
     );
 
-    expect(presentations).toMatchObject([
-      { awardType: 'rank', awardId: 'scout', presentedOn: '2024-04-05' },
-      { awardType: 'badge', awardId: 'art', presentedOn: '2024-03-04' },
+    expect(awardSteps).toMatchObject([
+      { awardType: 'rank', awardId: 'scout', completedOn: '2024-04-05' },
+      { awardType: 'badge', awardId: 'art', completedOn: '2024-03-04' },
     ]);
   });
 

@@ -7,8 +7,8 @@ import {
   previewImport,
   type ImportOptions,
 } from '@/domain/imports/previewImport';
+import { excludeDeleted } from '@/domain/records/edits';
 import { applyChanges, EMPTY_TROOP, type ScoutRecords, type Troop } from '@/domain/records/troop';
-import { excludeDeleted } from '@/domain/records/versions';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { NOW, TODAY } from '../builders';
 
@@ -20,7 +20,7 @@ export async function importText(
 ) {
   const file = await parseImportFile(text, TODAY);
   const preview = previewImport(troop, file, { ...DEFAULT_IMPORT_OPTIONS, ...options });
-  const { changes } = await planImport(preview, { now: NOW, createId: randomUUID });
+  const { changes } = planImport(preview, 'troop.csv', { now: NOW, createId: randomUUID });
   return {
     preview,
     totals: getImportTotals(preview),

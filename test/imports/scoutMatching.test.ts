@@ -1,8 +1,8 @@
 import { deriveScoutId } from '@/domain/records/ids';
 import { applyChanges, type Troop } from '@/domain/records/troop';
 import { planScoutDeletion } from '@/domain/scouts/scoutChanges';
-import { planDuplicateScoutMerge } from '@/domain/sharing/mergeDuplicateScouts';
 import { buildScout, buildTroop, NOW, type ScoutOptions } from '../builders';
+import { createPhoneWithTroop } from '../sharing/shareTroop';
 import { buildAdvancementCsv, joinLines } from './csvText';
 import { getBadgeDates, getOnlyScout, importText, listScouts } from './importText';
 
@@ -63,7 +63,7 @@ test('a row without a member id joins the only scout of that name in the file', 
   expect(getBadgeDates(getOnlyScout(troop))).toEqual({ art: '2024-03-04', chess: '2024-05-06' });
 });
 
-test('an import fills only blank fields, and adds 1 ms to updatedAt', async () => {
+test('an import fills only blank fields, and gives them no version', async () => {
   const { troop } = await importRoster(
     [{ ...NAME, patrol: 'Wolf' }],
     'zoe,marchbanks,901,4/9/2013,Otter',
@@ -74,21 +74,17 @@ test('an import fills only blank fields, and adds 1 ms to updatedAt', async () =
     patrol: 'Wolf',
     memberId: '901',
     birthDate: '2013-04-09',
-    updatedAt: '2027-01-10T03:30:00.001Z',
+    fieldVersions: { memberId: null, birthDate: null },
   });
 });
 
 test('the rows of two combined scouts go to the kept scout', async () => {
   const csv = `${BADGE_CSV}900000002,Octavian,Quillon,Merit Badge,Art,5/6/2024,1`;
   const { troop } = await importText(csv);
-  const { changes } = planDuplicateScoutMerge(
-    troop,
-    deriveScoutId('900000001'),
-    deriveScoutId('900000002'),
-    NOW,
-  );
+  const phone = createPhoneWithTroop(troop);
+  phone.mergeDuplicateScouts(deriveScoutId('900000001'), deriveScoutId('900000002'));
 
-  const result = await importText(csv.replaceAll('Art', 'Chess'), applyChanges(troop, changes));
+  const result = await importText(csv.replaceAll('Art', 'Chess'), phone.troop);
 
   expect(result.changes.badgesEarned).toMatchObject([
     { scoutId: getOnlyScout(result.troop).scout.id, badgeId: 'chess', earnedOn: '2024-03-04' },
@@ -118,6 +114,12 @@ describe.each([
     });
 
     const expectedScout = { ...records.scout, updatedAt: '2027-01-10T03:30:00.001Z' };
-    expect(getOnlyScout(result.troop)).toEqual({ ...records, scout: expectedScout });
+    expect(getOnlyScout(result.troop)).toEqual({
+      ...records,
+      scout: {
+        ...expectedScout,
+        fieldVersions: expect.not.objectContaining({ deleted: null }) as object,
+      },
+    });
   });
 });

@@ -1,9 +1,9 @@
 import { planCompletion, planReset } from '@/domain/advancement/completions';
+import { reviseRecord } from '@/domain/records/edits';
 import { applyChanges, type ScoutRecords, type Troop } from '@/domain/records/troop';
 import { type WritePlan } from '@/domain/records/types';
-import { reviseRecord } from '@/domain/records/versions';
 import { createScoutbookAdvancementCsv } from '../../dev/sample/scoutbookExport';
-import { NOW, TODAY } from '../builders';
+import { applyPlan, NOW, TODAY } from '../builders';
 import { shareTroop } from '../sharing/shareTroop';
 import { buildAdvancementCsv, readFixture } from './csvText';
 import { getBadgeDates, getOnlyScout, importText } from './importText';
@@ -32,7 +32,12 @@ describe.each([
     (records: ScoutRecords) => planCompletion(records, BADGE, '2024-05-06', NOW),
     { art: '2024-05-06' },
   ],
-  ['a reset', (records: ScoutRecords) => planReset(records, BADGE, NOW), {}],
+  [
+    'a reset of an entered date',
+    (records: ScoutRecords) =>
+      planReset(applyPlan(records, planCompletion(records, BADGE, '2024-05-06', NOW)), BADGE, NOW),
+    {},
+  ],
 ])('%s', (_description, planEdit, expectedDates) => {
   test('survives a later import on the same phone', async () => {
     const { troop } = await importText(BADGE_CSV, await importAndEdit(planEdit));
@@ -51,7 +56,7 @@ describe.each([
 
 test('a corrected name survives a roster import on the other phone', async () => {
   const editedTroop = await importAndEdit(({ scout }) => ({
-    changes: { scouts: [reviseRecord(scout, { firstName: 'Octavian' }, NOW)] },
+    changes: { scouts: [reviseRecord('scouts', scout, { firstName: 'Octavian' }, NOW)] },
   }));
   const { troop } = await importText(
     'First Name,Member ID,Patrol\nTavi,900000001,Otter',

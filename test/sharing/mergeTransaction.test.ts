@@ -1,14 +1,9 @@
-import { DEFAULT_SETTINGS } from '@/domain/records/types';
-import { planDuplicateScoutMerge } from '@/domain/sharing/mergeDuplicateScouts';
-import {
-  compareSnapshot,
-  DEFAULT_MERGE_CHOICES,
-  planSnapshotMerge,
-} from '@/domain/sharing/mergeSnapshot';
+import { createDuplicateScoutSource } from '@/domain/reconciliation/duplicateSources';
+import { flattenRecords } from '@/domain/records/troop';
 import { SnapshotError, type Snapshot } from '@/domain/sharing/snapshot';
-import { buildRecordSet } from '../builders';
+import { NOW } from '../builders';
 import { openTestConnection } from '../testDatabase';
-import { loadTestStore, readStoredTroop } from '../testStore';
+import { commitSnapshot, commitSource, loadTestStore, readStoredTroop } from '../testStore';
 import {
   buildActivity,
   buildCompleteScout,
@@ -24,16 +19,8 @@ async function openStore() {
   const connection = await openTestConnection();
   const store = await loadTestStore(connection);
   const { commitPlan } = store.getState();
-  await commitPlan(() => ({ changes: buildRecordSet([maya], [activity]) }));
-  const mergeSnapshot = (snapshot: Snapshot) =>
-    commitPlan((troop, { now }) =>
-      planSnapshotMerge(
-        compareSnapshot(troop, snapshot),
-        DEFAULT_MERGE_CHOICES,
-        DEFAULT_SETTINGS,
-        now,
-      ),
-    );
+  await commitPlan(() => ({ changes: flattenRecords([maya], [activity]) }));
+  const mergeSnapshot = (snapshot: Snapshot) => commitSnapshot(store, snapshot);
   return { connection, store, mergeSnapshot, initialTroop: store.getState().troop };
 }
 
@@ -68,11 +55,8 @@ test('the database equals memory after a merge of duplicate scouts', async () =>
   const { connection, store, mergeSnapshot } = await openStore();
   await mergeSnapshot(buildSnapshot([luis], [activity]));
 
-  await store
-    .getState()
-    .commitPlan((troop, { now }) =>
-      planDuplicateScoutMerge(troop, maya.scout.id, luis.scout.id, now),
-    );
+  const { troop } = store.getState();
+  await commitSource(store, createDuplicateScoutSource(troop, [maya.scout.id, luis.scout.id], NOW));
 
   expect(listSharedRecords(await readStoredTroop(connection))).toEqual(
     listSharedRecords(store.getState().troop),

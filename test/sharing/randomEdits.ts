@@ -1,90 +1,134 @@
-// The edits of the property tests. Few scouts, items and dates make conflicts frequent.
-import { planCompletion } from '@/domain/advancement/completions';
-import { createPresentation } from '@/domain/advancement/itemRecords';
-import type { ScoutRecords } from '@/domain/records/troop';
-import { SCOUT_COLLECTION_NAMES, type VersionedRecord } from '@/domain/records/types';
-import { createTombstone, excludeDeleted, reviseRecord } from '@/domain/records/versions';
-import {
-  buildActivity,
-  buildAttendance,
-  buildBadgeStart,
-  buildPositionTerm,
-} from './recordBuilders';
+import { getRankRequirements } from '@/catalogue';
+import { planActivityDeletion, planActivitySave } from '@/domain/activities/activityChanges';
+import type { AdvancementItem } from '@/domain/advancement/completions';
+import { planBackfillRemoval } from '@/domain/advancement/rankBackfill';
+import { UNASSIGNED_ID, type RecordSource } from '@/domain/reconciliation/types';
+import { createImportedRecord, excludeDeleted } from '@/domain/records/edits';
+import { BLANK_SCOUT_FIELDS } from '@/domain/scouts/scoutChanges';
+import { buildActivity, buildPositionTerm } from './recordBuilders';
 import type { SimulatedPhone } from './SimulatedPhone';
 
-interface EditInput {
+/** The random inputs of one step. `pickItem` is deterministic within the step. */
+export interface Step {
   phone: SimulatedPhone;
-  records: ScoutRecords;
-  /** Selects the item or the record to edit. */
-  index: number;
-  date: string;
-  unusedId: string;
+  otherPhone: SimulatedPhone;
+  scoutId: string;
+  newId: string;
+  pickItem: <Item>(items: readonly Item[]) => Item;
 }
 
-const EPOCH = new Date(0).toISOString();
+const DATES = ['2025-02-01', '2025-09-01', '2026-05-01'];
+const ITEMS: readonly AdvancementItem[] = [
+  { type: 'requirement', id: 'scout.1a' },
+  { type: 'requirement', id: 'scout.7' },
+  { type: 'badge', id: 'cooking' },
+];
 
-export function selectItem<Item>(items: readonly Item[], index: number): Item | undefined {
-  return items[index % items.length];
+/** A file with a patrol and a dated Scout rank. */
+function createImportSource({ phone: { now }, scoutId, pickItem }: Step): RecordSource {
+  const completedOn = pickItem(DATES);
+  const profile = {
+    ...BLANK_SCOUT_FIELDS,
+    firstName: 'Maya',
+    patrol: pickItem(['Heron', 'Wolf']),
+    createdAt: now,
+  };
+  const requirementCompletions = getRankRequirements('scout').map(({ id: requirementId }) =>
+    createImportedRecord(
+      'requirementCompletions',
+      UNASSIGNED_ID,
+      {
+        scoutId,
+        requirementId,
+        completedOn,
+        source: 'group',
+        provenance: requirementId === 'scout.7' ? 'imported' : 'estimated',
+        enteredBy: null,
+      },
+      now,
+    ),
+  );
+  return {
+    type: 'import',
+    name: 'troop.csv',
+    records: {
+      scouts: [createImportedRecord('scouts', scoutId, profile, now)],
+      requirementCompletions,
+    },
+  };
 }
 
-const selectBadgeId = (index: number) => (index % 2 === 0 ? 'cooking' : 'hiking');
-
-const selectActivity = (phone: SimulatedPhone, index: number) =>
-  selectItem(excludeDeleted([...phone.troop.activityById.values()]), index);
+const listActivityIds = ({ troop }: SimulatedPhone) =>
+  excludeDeleted([...troop.activityById.values()]).map(({ id }) => id);
 
 export const EDITS = {
-  editScout: ({ phone, records, date }) => phone.editScout(records.scout.id, { joinDate: date }),
-  deleteScout: ({ phone, records }) => phone.deleteScout(records.scout.id),
-  mergeDuplicateScouts({ phone, records: { scout }, index }) {
-    const otherId = selectItem(
-      phone.listScoutIds().filter((id) => id !== scout.id),
-      index,
+  addScout: ({ phone, newId }) => phone.addScout(newId),
+  editPatrol: ({ phone, scoutId, pickItem }) =>
+    phone.editScout(scoutId, { patrol: pickItem(['Otter', 'Raven', null]) }),
+  editNotes: ({ phone, scoutId, newId }) => phone.editScout(scoutId, { notes: `Note ${newId}` }),
+  archiveScout: ({ phone, scoutId, pickItem }) =>
+    phone.editScout(scoutId, { archivedOn: pickItem([...DATES, null]) }),
+  deleteScout: ({ phone, scoutId }) => phone.deleteScout(scoutId),
+  completeItem: ({ phone, scoutId, pickItem }) =>
+    phone.completeItem(scoutId, pickItem(ITEMS), pickItem(DATES)),
+  resetItem: ({ phone, scoutId, pickItem }) => phone.resetItem(scoutId, pickItem(ITEMS)),
+  backfillRank: ({ phone, scoutId, pickItem }) =>
+    phone.backfillRank(scoutId, pickItem(['scout', 'tenderfoot'] as const), pickItem(DATES)),
+  removeBackfill: ({ phone, scoutId }) =>
+    phone.commitPlan(planBackfillRemoval(phone.getRecords(scoutId), 'scout', phone.now)),
+  importFile: (step) => step.phone.mergeSource(createImportSource(step)),
+  addPositionTerm: ({ phone, scoutId, newId }) =>
+    phone.commitChanges({ positionTerms: [buildPositionTerm(scoutId, { id: newId })] }),
+  saveActivity({ phone, newId, pickItem }) {
+    const { name, occurredOn, isMeeting, isOutdoor, serviceHours, isConservation } =
+      buildActivity();
+    const entry = {
+      activityId: pickItem([newId, ...listActivityIds(phone)]),
+      values: {
+        name,
+        occurredOn,
+        isMeeting,
+        isOutdoor,
+        serviceHours,
+        isConservation,
+        nightCount: pickItem([1, 2, 6]),
+      },
+      attendeeIds: new Set(phone.listScoutIds().filter(() => pickItem([true, false]))),
+    };
+    phone.commitPlan(
+      planActivitySave(phone.troop, entry, { now: phone.now, createId: () => newId }),
     );
-    if (otherId) phone.mergeDuplicateScouts(scout.id, otherId);
   },
-  completeBadge: ({ phone, records, index, date }) =>
-    phone.completeBadge(records.scout.id, selectBadgeId(index), date),
-  completeRequirement({ phone, records, index, date }) {
-    // A CSV import writes the epoch.
-    const now = index % 2 === 0 ? phone.now : EPOCH;
-    const item = { type: 'requirement', id: 'scout.1a' } as const;
-    phone.commitChanges(planCompletion(records, item, date, now).changes);
+  deleteActivity({ phone, newId, pickItem }) {
+    phone.commitPlan(
+      planActivityDeletion(phone.troop, pickItem([newId, ...listActivityIds(phone)]), phone.now),
+    );
   },
-  startBadge({ phone, records, index, date }) {
-    const badgeStart = buildBadgeStart(records, selectBadgeId(index), phone.now);
-    phone.commitChanges({ badgeStarts: [{ ...badgeStart, startedOn: date }] });
+  mergeDuplicateScouts({ phone, scoutId, pickItem }) {
+    const otherId = pickItem(phone.listScoutIds());
+    if (otherId !== scoutId) phone.mergeDuplicateScouts(scoutId, otherId);
   },
-  presentAward({ phone, records, index, date }) {
-    const awardType = index % 2 === 0 ? 'rank' : 'badge';
-    const fields = { awardType, awardId: 'scout', presentedOn: date } as const;
-    phone.commitChanges({ presentations: [createPresentation(records, fields, phone.now)] });
+  mergeDuplicateActivities({ phone }) {
+    const [firstId, secondId] = listActivityIds(phone);
+    if (firstId && secondId) phone.mergeDuplicateActivities(firstId, secondId);
   },
-  attendActivity({ phone, records, index, date, unusedId }) {
-    const activity =
-      selectActivity(phone, index) ?? buildActivity({ id: unusedId, updatedAt: EPOCH });
-    phone.commitChanges({
-      activities: [reviseRecord(activity, { occurredOn: date }, phone.now)],
-      attendances: [buildAttendance(records, activity.id, phone.now)],
-    });
+  undoEntry({ phone, pickItem }) {
+    phone.undoEntry(pickItem(phone.history.slice(-3)).id);
   },
-  deleteActivity({ phone, index }) {
-    const activity = selectActivity(phone, index);
-    if (activity) phone.commitChanges({ activities: [createTombstone(activity, phone.now)] });
-  },
-  addPositionTerm({ phone, records, unusedId }) {
-    // The unique positionId identifies the term after its id has changed.
-    const fields = { id: unusedId, positionId: unusedId, updatedAt: phone.now };
-    phone.commitChanges({ positionTerms: [buildPositionTerm(records.scout.id, fields)] });
-  },
-  editPositionTerm({ phone, records, index, date }) {
-    const term = selectItem(excludeDeleted(records.positionTerms), index);
-    if (!term) return;
-    phone.commitChanges({ positionTerms: [reviseRecord(term, { startedOn: date }, phone.now)] });
-  },
-  deleteRecords({ phone, records, index }) {
-    for (const name of SCOUT_COLLECTION_NAMES) {
-      const row = selectItem(excludeDeleted<VersionedRecord>(records[name]), index);
-      if (row) phone.commitChanges({ [name]: [createTombstone(row, phone.now)] });
-    }
-  },
-} satisfies Record<string, (input: EditInput) => void>;
+  shareTroop: ({ phone, otherPhone }) => otherPhone.mergeFrom(phone),
+  shareScout: ({ phone, otherPhone, scoutId }) =>
+    otherPhone.mergeSnapshot(
+      phone.exportSnapshot({ type: 'scouts', scoutIds: new Set([scoutId]), includesNotes: false }),
+    ),
+  // Declined additions stay on one phone by design, so this reviewer declines none.
+  overruleDefaults: ({ phone, otherPhone, pickItem }) =>
+    otherPhone.mergeSnapshot(
+      phone.exportSnapshot({ type: pickItem(['troop', 'backup'] as const) }),
+      ({ operation, pair }) =>
+        operation === 'add' || pair.local?.deleted
+          ? 'incoming'
+          : pickItem(['local', 'incoming'] as const),
+    ),
+} satisfies Record<string, (step: Step) => unknown>;
+
+export type EditName = keyof typeof EDITS;

@@ -1,75 +1,83 @@
 import fc from 'fast-check';
-import { EDITS, selectItem } from './randomEdits';
-import { buildId } from './recordBuilders';
+import { deriveScoutId } from '@/domain/records/ids';
+import { countRecords } from '@/domain/records/troop';
+import { EDITS, type EditName } from './randomEdits';
 import { SimulatedPhone } from './SimulatedPhone';
 
-export const PHONE_INDEXES = [0, 1, 2] as const;
+const HOUR_MS = 3_600_000;
+const CLOCK_OFFSETS_MS = [0, -2 * HOUR_MS, 3 * HOUR_MS, 500];
+const STEP_DURATION_MS = 60_000;
+const MAX_ROUND_COUNT = 8;
 
-const DAY_MS = 86_400_000;
-/** Each phone starts with two scouts that all phones have, and one of its own. */
-const COMMON_SCOUT_IDS = [buildId(1), buildId(7)];
+export const INITIAL_SCOUT_IDS = ['first', 'second', 'third'].map(deriveScoutId);
 
-const phoneIndex = fc.constantFrom(...PHONE_INDEXES);
-const clockOffsetMs = fc.constantFrom(0, 1, -1, DAY_MS, -DAY_MS);
+const phoneIndex = fc.nat(CLOCK_OFFSETS_MS.length - 1);
 
-export const answersArbitrary = fc.record({
-  shouldKeep: fc.boolean(),
-  shouldRestore: fc.boolean(),
-});
-
-const editStep = fc.record({
-  applyEdit: fc.constantFrom(...Object.values(EDITS)),
-  index: fc.nat(5),
-  date: fc.constantFrom('2026-03-01', '2026-04-01', '2026-05-01'),
-});
-
-const shareStep = fc.record({
-  receiverIndex: phoneIndex,
-  isWholeTroop: fc.boolean(),
-  answers: answersArbitrary,
-});
-
-export const historyArbitrary = fc.record({
-  clockOffsetsMs: fc.tuple(clockOffsetMs, clockOffsetMs, clockOffsetMs),
-  steps: fc.array(
+/** Histories of the edits in `editNames`, with shares between them. */
+export function createHistoryArbitrary(editNames = Object.keys(EDITS) as EditName[]) {
+  return fc.array(
     fc.record({
+      editName: fc.oneof(
+        { weight: 4, arbitrary: fc.constantFrom(...editNames) },
+        { weight: 1, arbitrary: fc.constant('shareTroop' as const) },
+      ),
       phoneIndex,
-      scoutIndex: fc.nat(4),
-      elapsedMs: fc.constantFrom(0, 0, 1, 1000),
-      action: fc.oneof({ arbitrary: editStep, weight: 3 }, { arbitrary: shareStep, weight: 1 }),
+      otherPhoneIndex: phoneIndex,
+      randomNumbers: fc.array(fc.nat(59), { minLength: 6, maxLength: 6 }),
     }),
-    { maxLength: 60, size: 'max' },
-  ),
-});
+    { maxLength: 40, size: 'max' },
+  );
+}
 
-type History = typeof historyArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type History =
+  ReturnType<typeof createHistoryArbitrary> extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Returns three phones after they have edited and shared as `history` describes. */
-export function replayHistory({ clockOffsetsMs, steps }: History) {
-  function createPhone(index: (typeof PHONE_INDEXES)[number]) {
-    const phone = new SimulatedPhone(clockOffsetsMs[index]);
-    for (const id of [...COMMON_SCOUT_IDS, buildId(2 + index)]) phone.addScout(id);
-    return phone;
-  }
-  const phones = [createPhone(0), createPhone(1), createPhone(2)] as const;
+function getItem<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index % items.length];
+  if (item === undefined) throw new Error('items is empty.');
+  return item;
+}
 
-  for (const [stepIndex, step] of steps.entries()) {
-    for (const phone of phones) phone.clockOffsetMs += step.elapsedMs;
-    const { action } = step;
-    const phone = phones[step.phoneIndex];
-    const scoutId = selectItem(phone.listScoutIds(), step.scoutIndex);
-    if ('receiverIndex' in action) {
-      const snapshot = phone.exportSnapshot(
-        action.isWholeTroop || !scoutId
-          ? { type: 'troop' }
-          : { type: 'scouts', scoutIds: new Set([scoutId]) },
-      );
-      phones[action.receiverIndex].mergeSnapshot(snapshot, action.answers);
-    } else if (scoutId) {
-      // Like random ids, these differ in bits that the XOR of two scout ids leaves unchanged.
-      const unusedId = buildId((stepIndex + 1) * 0x100);
-      action.applyEdit({ ...action, phone, records: phone.getRecords(scoutId), unusedId });
-    }
-  }
+/** Four phones with skewed clocks that hold the same three scouts. */
+export function createPhones(): SimulatedPhone[] {
+  const origin = new SimulatedPhone(-24 * HOUR_MS);
+  for (const id of INITIAL_SCOUT_IDS) origin.addScout(id);
+  const phones = CLOCK_OFFSETS_MS.map((offsetMs) => new SimulatedPhone(offsetMs));
+  for (const phone of phones) phone.mergeFrom(origin);
   return phones;
+}
+
+export function advanceClocks(phones: readonly SimulatedPhone[]): void {
+  for (const phone of phones) phone.clockOffsetMs += STEP_DURATION_MS;
+}
+
+export function runHistory(history: History, phones = createPhones()): SimulatedPhone[] {
+  history.forEach(({ editName, phoneIndex, otherPhoneIndex, randomNumbers }, stepIndex) => {
+    advanceClocks(phones);
+    let drawCount = 0;
+    const pickItem = <Item>(items: readonly Item[]) =>
+      getItem(items, getItem(randomNumbers, drawCount++));
+    const phone = getItem(phones, phoneIndex);
+    if (phone.listScoutIds().length === 0) return;
+    EDITS[editName]({
+      phone,
+      otherPhone: getItem(phones, otherPhoneIndex),
+      scoutId: pickItem(phone.listScoutIds()),
+      newId: deriveScoutId(String(stepIndex)),
+      pickItem,
+    });
+  });
+  return phones;
+}
+
+/** Shares around the ring of `phones` until a whole round writes nothing. */
+export function shareUntilStable(phones: readonly SimulatedPhone[]): void {
+  for (let round = 0; round < MAX_ROUND_COUNT; round += 1) {
+    advanceClocks(phones);
+    const writtenCounts = phones.map((phone, index) =>
+      countRecords(getItem(phones, index + 1).mergeFrom(phone)),
+    );
+    if (writtenCounts.every((count) => count === 0)) return;
+  }
+  throw new Error(`Merges still write rows after ${MAX_ROUND_COUNT} rounds.`);
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createItemVersion, createPresentation } from '@/domain/advancement/itemRecords';
+import { createAttendance } from '@/domain/activities/activityChanges';
+import { ENTERED } from '@/domain/advancement/completions';
+import { COLLECTION_NAMES } from '@/domain/records/collections';
+import { createRecord, upsertItemRecord } from '@/domain/records/edits';
 import type { ScoutRecords, Troop } from '@/domain/records/troop';
 import {
-  COLLECTION_NAMES,
   DEFAULT_SETTINGS,
   type Activity,
-  type Attendance,
-  type BadgeStart,
   type PositionTerm,
   type VersionedRecord,
 } from '@/domain/records/types';
@@ -22,9 +22,9 @@ export function buildId(index: number): string {
 
 export function buildActivity(fields: Partial<Activity> = {}): Activity {
   return {
-    id: randomUUID(),
-    updatedAt: NOW,
-    deleted: false,
+    ...createRecord(randomUUID(), {}, NOW),
+    mergedIntoId: null,
+    isMeeting: false,
     name: 'Pine Lake campout',
     occurredOn: TODAY,
     isOutdoor: true,
@@ -35,30 +35,11 @@ export function buildActivity(fields: Partial<Activity> = {}): Activity {
   };
 }
 
-export function buildAttendance(
-  { scout, attendances }: ScoutRecords,
-  activityId: string,
-  now = NOW,
-): Attendance {
-  const previous = attendances.find((row) => row.activityId === activityId);
-  return { ...createItemVersion(scout.id, 'attendance', activityId, previous, now), activityId };
-}
-
-export function buildBadgeStart(
-  { scout, badgeStarts }: ScoutRecords,
-  badgeId: string,
-  now = NOW,
-): BadgeStart {
-  const previous = badgeStarts.find((row) => row.badgeId === badgeId);
-  const version = createItemVersion(scout.id, 'badge_start', badgeId, previous, now);
-  return { ...version, badgeId, startedOn: TODAY, counselorName: null, notes: null };
-}
-
 export function buildPositionTerm(
   scoutId: string,
   fields: Partial<PositionTerm> = {},
 ): PositionTerm {
-  const version = { id: randomUUID(), updatedAt: NOW, deleted: false };
+  const version = createRecord(randomUUID(), {}, NOW);
   return { ...version, scoutId, positionId: 'scribe', startedOn: TODAY, endedOn: null, ...fields };
 }
 
@@ -71,15 +52,49 @@ export function buildCompleteScout(activityId: string, options: ScoutOptions = {
   });
   return {
     ...records,
-    badgeStarts: [buildBadgeStart(records, 'hiking')],
-    presentations: [
-      createPresentation(
+    badgeRequirementCompletions: [
+      upsertItemRecord(
+        'badgeRequirementCompletions',
         records,
-        { awardType: 'badge', awardId: 'cooking', presentedOn: TODAY },
+        {
+          ...ENTERED,
+          badgeId: 'hiking',
+          requirementId: '2026:2',
+          completedOn: TODAY,
+          source: 'individual',
+        },
         NOW,
       ),
     ],
-    attendances: [buildAttendance(records, activityId)],
+    badgeStarts: [
+      upsertItemRecord(
+        'badgeStarts',
+        records,
+        {
+          badgeId: 'hiking',
+          startedOn: TODAY,
+          editionYear: null,
+          counselorName: null,
+          notes: null,
+        },
+        NOW,
+      ),
+    ],
+    awardSteps: [
+      upsertItemRecord(
+        'awardSteps',
+        records,
+        {
+          awardType: 'badge',
+          awardId: 'cooking',
+          step: 'presentation',
+          completedOn: TODAY,
+          provenance: 'entered',
+        },
+        NOW,
+      ),
+    ],
+    attendances: [createAttendance(records, activityId, NOW)],
     positionTerms: [buildPositionTerm(records.scout.id)],
   };
 }

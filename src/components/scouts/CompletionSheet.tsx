@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { getRequirement } from '@/catalogue';
 import { useToday } from '@/context/contexts';
 import { getUnearnedStartByBadgeId } from '@/domain/advancement/badgeStarts';
-import { getCompletionDate, type AdvancementItem } from '@/domain/advancement/completions';
+import {
+  findCompletion,
+  getCompletionDate,
+  type AdvancementItem,
+} from '@/domain/advancement/completions';
 import { validateEntryDate } from '@/domain/dates';
 import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
 import type { ScoutRecords } from '@/domain/records/troop';
@@ -14,6 +18,7 @@ import { getFullName } from '@/domain/scouts/names';
 import { formatItemName } from '@/formatting/advancement';
 import { formatWarnings } from '@/formatting/eligibility';
 import { formatFieldError } from '@/formatting/fieldErrors';
+import { formatProvenance } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
 import { useCompletionActions } from '@/hooks/useCompletionActions';
 import { BadgeNotices } from '../badges/BadgeNotices';
@@ -44,6 +49,7 @@ export function CompletionSheet({
   // The records at opening, so that a save does not resize the sheet while it closes.
   const [records] = useState(latestRecords);
   const savedDate = getCompletionDate(records, item);
+  const completion = findCompletion(records, item);
   const [date, setDate] = useState(savedDate ?? today);
   const { saveCompletion, resetCompletion, isSaving } = useCompletionActions(records, item, () => {
     onClose();
@@ -74,6 +80,7 @@ export function CompletionSheet({
       {isBadge && <BadgeNotices records={records} badgeId={item.id} />}
       <DateField
         label={t(`scoutDetail.completion.dateLabel.${item.type}`)}
+        hint={completion && date === savedDate ? formatProvenance(completion) : undefined}
         value={date}
         onChange={setDate}
         errorMessage={formatFieldError(dateError)}

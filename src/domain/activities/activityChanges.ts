@@ -1,7 +1,6 @@
-import { createItemVersion } from '../advancement/itemRecords';
+import { createRecord, createTombstones, reviseRecord, upsertItemRecord } from '../records/edits';
 import type { ScoutRecords, Troop } from '../records/troop';
 import type { Attendance, WriteContext, WritePlan } from '../records/types';
-import { createTombstone, listRowsToSave } from '../records/versions';
 import { getFullRoster } from '../scouts/roster';
 import type { ActivityFormValues } from './activityForm';
 import { hasAttended } from './attendance';
@@ -11,11 +10,12 @@ export function createAttendance(
   activityId: string,
   now: string,
 ): Attendance {
-  const previous = records.attendances.find((row) => row.activityId === activityId);
-  return {
-    ...createItemVersion(records.scout.id, 'attendance', activityId, previous, now),
-    activityId,
-  };
+  return upsertItemRecord(
+    'attendances',
+    records,
+    { activityId, nightCount: null, serviceHours: null },
+    now,
+  );
 }
 
 interface ActivityEntry {
@@ -32,18 +32,28 @@ export function planActivitySave(
   { now, createId }: WriteContext,
 ): WritePlan {
   const { activityId = createId(), values, attendeeIds } = entry;
-  const activities = listRowsToSave(activityId, troop.activityById.get(activityId), values, now);
+  const previous = troop.activityById.get(activityId);
+  const activity = previous
+    ? reviseRecord('activities', previous, { ...values, deleted: false, mergedIntoId: null }, now)
+    : createRecord(activityId, { isMeeting: false, mergedIntoId: null, ...values }, now);
   const attendances = getFullRoster(troop)
     .filter((records) => hasAttended(records, activityId) !== attendeeIds.has(records.scout.id))
-    .map((records) => ({
-      ...createAttendance(records, activityId, now),
-      deleted: !attendeeIds.has(records.scout.id),
-    }));
-  return { changes: { activities, attendances } };
+    .flatMap((records) =>
+      attendeeIds.has(records.scout.id)
+        ? createAttendance(records, activityId, now)
+        : createTombstones(
+            'attendances',
+            records.attendances.filter((row) => row.activityId === activityId),
+            now,
+          ),
+    );
+  return { changes: { activities: [activity], attendances } };
 }
 
 /** Tombstones the activity row alone; its attendances are filtered on read. */
 export function planActivityDeletion(troop: Troop, activityId: string, now: string): WritePlan {
   const activity = troop.activityById.get(activityId);
-  return { changes: { activities: activity ? [createTombstone(activity, now)] : [] } };
+  return {
+    changes: { activities: createTombstones('activities', activity ? [activity] : [], now) },
+  };
 }

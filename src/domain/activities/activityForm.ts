@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../dates';
 import { createEntryDateSchema, createRequiredTextSchema } from '../formFields';
-import { MAX_NAME_LENGTH, MAX_NIGHT_COUNT, MAX_SERVICE_HOURS } from '../records/schemas';
+import { MAX_NAME_LENGTH, MAX_NIGHT_COUNT, MAX_SERVICE_HOURS } from '../records/fieldSchemas';
 import type { Activity } from '../records/types';
 
 const HOURS_PER_DAY = 24;

@@ -1,6 +1,6 @@
+import { excludeDeleted } from '../records/edits';
 import type { ScoutRecords, Troop } from '../records/troop';
 import type { Activity } from '../records/types';
-import { excludeDeleted } from '../records/versions';
 import { getFullRoster, type Roster } from '../scouts/roster';
 import { compareStrings } from '../text';
 

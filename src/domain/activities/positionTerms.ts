@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { findPosition, type Position } from '@/catalogue';
 import type { CalendarDate } from '../dates';
 import { createEntryDateSchema } from '../formFields';
+import { createRecord, createTombstones, excludeDeleted, reviseRecord } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
 import type { PositionTerm, WriteContext, WritePlan } from '../records/types';
-import { createTombstones, excludeDeleted, listRowsToSave } from '../records/versions';
 import { compareStrings } from '../text';
 
 export interface HeldPosition {
@@ -46,10 +46,10 @@ export function planPositionSave(
   { now, createId }: WriteContext,
 ): WritePlan {
   const previous = records.positionTerms.find(({ id }) => id === termId);
-  const fields = { ...values, scoutId: records.scout.id };
-  return {
-    changes: { positionTerms: listRowsToSave(termId ?? createId(), previous, fields, now) },
-  };
+  const term = previous
+    ? reviseRecord('positionTerms', previous, { ...values, deleted: false }, now)
+    : createRecord(termId ?? createId(), { ...values, scoutId: records.scout.id }, now);
+  return { changes: { positionTerms: [term] } };
 }
 
 export function planPositionDeletion(
@@ -58,5 +58,5 @@ export function planPositionDeletion(
   now: string,
 ): WritePlan {
   const terms = records.positionTerms.filter(({ id }) => id === termId);
-  return { changes: { positionTerms: createTombstones(terms, now) } };
+  return { changes: { positionTerms: createTombstones('positionTerms', terms, now) } };
 }

@@ -2,12 +2,11 @@ import { z } from 'zod';
 import type { CalendarDate } from '../dates';
 import { createEntryDateSchema, createOptionalTextSchema } from '../formFields';
 import { memoizeByReference } from '../memoize';
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records/schemas';
+import { createTombstones, excludeDeleted, upsertItemRecord } from '../records/edits';
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
 import type { BadgeStart, WritePlan } from '../records/types';
-import { createTombstones, excludeDeleted } from '../records/versions';
 import { getBadgeProgress } from './badgeProgress';
-import { createItemVersion } from './itemRecords';
 
 /** The start records of badges that are not yet earned. */
 export const getUnearnedStartByBadgeId = memoizeByReference(
@@ -37,8 +36,8 @@ export function planBadgeStart(
   now: string,
 ): WritePlan {
   const previous = records.badgeStarts.find((row) => row.badgeId === badgeId);
-  const version = createItemVersion(records.scout.id, 'badge_start', badgeId, previous, now);
-  return { changes: { badgeStarts: [{ ...version, badgeId, ...values }] } };
+  const fields = { badgeId, editionYear: previous?.editionYear ?? null, ...values };
+  return { changes: { badgeStarts: [upsertItemRecord('badgeStarts', records, fields, now)] } };
 }
 
 export function planBadgeStartDeletion(
@@ -47,5 +46,5 @@ export function planBadgeStartDeletion(
   now: string,
 ): WritePlan {
   const starts = records.badgeStarts.filter((row) => row.badgeId === badgeId);
-  return { changes: { badgeStarts: createTombstones(starts, now) } };
+  return { changes: { badgeStarts: createTombstones('badgeStarts', starts, now) } };
 }

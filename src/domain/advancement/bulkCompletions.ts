@@ -1,10 +1,10 @@
 import { getRequirement } from '@/catalogue';
 import type { CalendarDate } from '../dates';
+import { upsertItemRecord } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
 import type { BadgeEarned, RequirementCompletion, WritePlan } from '../records/types';
 import type { Roster } from '../scouts/roster';
-import { getCompletionDate, type AdvancementItem } from './completions';
-import { createBadgeEarned, createRequirementCompletion } from './itemRecords';
+import { ENTERED, getCompletionDate, type AdvancementItem } from './completions';
 import { getRankProgress, isRankHidden } from './rankProgress';
 
 /** Both counts are of pairs of a scout and an item. */
@@ -48,13 +48,19 @@ export function planBulkCompletion(
     for (const { type, id } of listIncompleteItems(records, items)) {
       if (type === 'badge') {
         badgesEarned.push(
-          createBadgeEarned(records, { badgeId: id, earnedOn: date, source: 'bulk' }, now),
+          upsertItemRecord(
+            'badgesEarned',
+            records,
+            { ...ENTERED, badgeId: id, earnedOn: date, source: 'bulk' },
+            now,
+          ),
         );
       } else {
         requirementCompletions.push(
-          createRequirementCompletion(
+          upsertItemRecord(
+            'requirementCompletions',
             records,
-            { requirementId: id, completedOn: date, source: 'group', isBackfilled: false },
+            { ...ENTERED, requirementId: id, completedOn: date, source: 'group' },
             now,
           ),
         );

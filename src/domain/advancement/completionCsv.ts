@@ -1,9 +1,10 @@
 import { unparse } from 'papaparse';
 import { findBadge, findRequirement } from '@/catalogue';
+import { excludeDeleted } from '../records/edits';
 import type { ScoutRecords, Troop } from '../records/troop';
-import { excludeDeleted } from '../records/versions';
 import { getFullRoster } from '../scouts/roster';
 import { compareStrings } from '../text';
+import { getRankProgress } from './rankProgress';
 
 const COMPLETION_CSV_COLUMNS = [
   'scout_id',
@@ -21,8 +22,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** A spreadsheet evaluates a cell that matches this pattern, unless an apostrophe precedes it. */
 export const FORMULA_PREFIX_PATTERN = /^[=+\-@\t\r]/;
 
-function listCsvRows({ scout, requirementCompletions, badgesEarned }: ScoutRecords): string[][] {
-  const requirements = excludeDeleted(requirementCompletions).map(
+function listCsvRows(records: ScoutRecords): string[][] {
+  const { scout, badgesEarned } = records;
+  const requirements = [...getRankProgress(records).completionByRequirementId.values()].map(
     ({ requirementId: id, completedOn: date }) => ({
       type: 'requirement',
       id,

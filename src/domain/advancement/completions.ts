@@ -1,10 +1,9 @@
 import type { Rank } from '@/catalogue';
 import type { CalendarDate } from '../dates';
+import { createTombstones, upsertItemRecord } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
 import type { WritePlan } from '../records/types';
-import { createTombstones } from '../records/versions';
 import { getBadgeProgress } from './badgeProgress';
-import { createBadgeEarned, createRequirementCompletion } from './itemRecords';
 import { getRankProgress } from './rankProgress';
 
 export interface AdvancementItem {
@@ -24,6 +23,9 @@ export function getCompletionDate(
   return date ?? null;
 }
 
+/** The evidence of a date that a person chose. The store adds the person's name. */
+export const ENTERED = { provenance: 'entered', enteredBy: null } as const;
+
 /** Completes `item` for one scout, or changes the date of its completion. */
 export function planCompletion(
   records: ScoutRecords,
@@ -32,29 +34,41 @@ export function planCompletion(
   now: string,
 ): WritePlan {
   if (getCompletionDate(records, item) === date) return { changes: {} };
+  const fields = { ...ENTERED, source: 'individual' } as const;
   if (item.type === 'badge') {
-    const badgeEarned = createBadgeEarned(
+    const badgeEarned = upsertItemRecord(
+      'badgesEarned',
       records,
-      { badgeId: item.id, earnedOn: date, source: 'individual' },
+      { ...fields, badgeId: item.id, earnedOn: date },
       now,
     );
     return { changes: { badgesEarned: [badgeEarned] } };
   }
-  const completion = createRequirementCompletion(
+  const completion = upsertItemRecord(
+    'requirementCompletions',
     records,
-    { requirementId: item.id, completedOn: date, source: 'individual', isBackfilled: false },
+    { ...fields, requirementId: item.id, completedOn: date },
     now,
   );
   return { changes: { requirementCompletions: [completion] } };
 }
 
+/** Returns the live record of `item`. */
+export function findCompletion(records: ScoutRecords, item: AdvancementItem) {
+  return item.type === 'badge'
+    ? records.badgesEarned.find((row) => row.badgeId === item.id && !row.deleted)
+    : getRankProgress(records).completionByRequirementId.get(item.id);
+}
+
 export function planReset(records: ScoutRecords, item: AdvancementItem, now: string): WritePlan {
   if (item.type === 'badge') {
     const rows = records.badgesEarned.filter((row) => row.badgeId === item.id);
-    return { changes: { badgesEarned: createTombstones(rows, now) } };
+    return { changes: { badgesEarned: createTombstones('badgesEarned', rows, now) } };
   }
   const rows = records.requirementCompletions.filter((row) => row.requirementId === item.id);
-  return { changes: { requirementCompletions: createTombstones(rows, now) } };
+  return {
+    changes: { requirementCompletions: createTombstones('requirementCompletions', rows, now) },
+  };
 }
 
 /** Returns the next rank when `item` is its only incomplete requirement, and otherwise null. */

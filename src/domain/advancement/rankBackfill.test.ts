@@ -20,7 +20,7 @@ test('a backfill marks only the ranks that it completes as presented', () => {
   const records = buildScout({ ranks: { scout: '2025-01-01' } });
 
   expect(
-    planRankBackfill(records, 'tenderfoot', '2026-01-01', NOW).changes.presentations,
+    planRankBackfill(records, 'tenderfoot', '2026-01-01', NOW).changes.awardSteps,
   ).toMatchObject([{ awardId: 'tenderfoot' }]);
 });
 

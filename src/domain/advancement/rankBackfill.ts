@@ -1,17 +1,16 @@
 // A backfill records a rank that was earned elsewhere, where only the date of the rank is known.
-// Its records are provisional, so they never replace exact dates on another phone.
+// Its dates are inexact, so they never replace exact dates on another phone.
 import { getRank, getRankRequirements, RANKS, type RankCode } from '@/catalogue';
 import { getLaterDate, type CalendarDate } from '../dates';
+import { createTombstones, reviseRecord, upsertItemRecord } from '../records/edits';
+import { isExactProvenance } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
-import type { RequirementCompletion, WritePlan } from '../records/types';
-import {
-  createTombstones,
-  isProvisional,
-  reviseRecord,
-  toProvisionalInstant,
-} from '../records/versions';
-import { createPresentation, createRequirementCompletion } from './itemRecords';
+import type { AwardStep, RequirementCompletion, WritePlan } from '../records/types';
 import { findRankAward, getRankProgress } from './rankProgress';
+
+function isBackfilled({ provenance }: RequirementCompletion | AwardStep): boolean {
+  return !isExactProvenance(provenance);
+}
 
 function listRankCodesThrough(rankCode: RankCode): RankCode[] {
   return RANKS.slice(0, getRank(rankCode).order).map((rank) => rank.code);
@@ -22,38 +21,59 @@ function listRankCompletions(records: ScoutRecords, rankCode: RankCode): Require
   return getRankRequirements(rankCode).flatMap(({ id }) => completionByRequirementId.get(id) ?? []);
 }
 
-/** Completes every open requirement through `rankCode` on `date`, and marks those ranks presented. */
+/** Completes every incomplete requirement through `rankCode` on `date`, and marks those ranks presented. */
 export function planRankBackfill(
   records: ScoutRecords,
   rankCode: RankCode,
   date: CalendarDate,
   now: string,
 ): WritePlan {
-  const provisionalNow = toProvisionalInstant(now);
   const progress = getRankProgress(records);
   const unearnedRankCodes = listRankCodesThrough(rankCode).filter(
     (code) => !findRankAward(progress, code),
   );
+  const getProvenance = (code: RankCode) => (code === rankCode ? 'estimated' : 'implied');
   const requirementCompletions = unearnedRankCodes
     .flatMap(getRankRequirements)
     .filter(({ id }) => !progress.completionByRequirementId.has(id))
-    .map(({ id }) =>
-      createRequirementCompletion(
+    .map((requirement) =>
+      upsertItemRecord(
+        'requirementCompletions',
         records,
-        { requirementId: id, completedOn: date, source: 'individual', isBackfilled: true },
-        provisionalNow,
+        {
+          requirementId: requirement.id,
+          completedOn: date,
+          source: 'individual',
+          provenance: getProvenance(requirement.rankCode),
+          enteredBy: null,
+        },
+        now,
       ),
     );
-  const presentations = unearnedRankCodes.map((awardId) =>
-    createPresentation(records, { awardType: 'rank', awardId, presentedOn: date }, provisionalNow),
+  const awardSteps = unearnedRankCodes.map((awardId) =>
+    upsertItemRecord(
+      'awardSteps',
+      records,
+      {
+        awardType: 'rank',
+        awardId,
+        step: 'presentation',
+        completedOn: date,
+        provenance: getProvenance(awardId),
+      },
+      now,
+    ),
   );
-  return { changes: { requirementCompletions, presentations } };
+  return {
+    changes: { requirementCompletions, awardSteps },
+    summary: { type: 'rank', operation: 'add', rankCode },
+  };
 }
 
 /** Returns the latest date among the backfilled completions of `rankCode`, or null for none. */
 export function findBackfillDate(records: ScoutRecords, rankCode: RankCode): CalendarDate | null {
   const dates = listRankCompletions(records, rankCode)
-    .filter((row) => row.isBackfilled)
+    .filter(isBackfilled)
     .map((row) => row.completedOn);
   return dates.length > 0 ? dates.reduce(getLaterDate) : null;
 }
@@ -68,18 +88,20 @@ export function planBackfillDateChange(
   date: CalendarDate,
   now: string,
 ): WritePlan {
-  const provisionalNow = toProvisionalInstant(now);
   const previousDate = findBackfillDate(records, rankCode);
   const requirementCompletions = listRankCodesThrough(rankCode).flatMap((code) =>
     listRankCompletions(records, code)
-      .filter(({ isBackfilled, completedOn }) => isBackfilled && completedOn !== date)
+      .filter((row) => isBackfilled(row) && row.completedOn !== date)
       .filter(
         ({ completedOn }) =>
           code === rankCode || completedOn === previousDate || completedOn > date,
       )
-      .map((row) => reviseRecord(row, { completedOn: date }, provisionalNow)),
+      .map((row) => reviseRecord('requirementCompletions', row, { completedOn: date }, now)),
   );
-  return { changes: { requirementCompletions } };
+  return {
+    changes: { requirementCompletions },
+    summary: { type: 'rank', operation: 'change', rankCode },
+  };
 }
 
 /** Deletes the backfilled completions of `rankCode` and every higher rank, with their presentations. */
@@ -88,19 +110,19 @@ export function planBackfillRemoval(
   rankCode: RankCode,
   now: string,
 ): WritePlan {
-  const provisionalNow = toProvisionalInstant(now);
   const ranks = RANKS.slice(getRank(rankCode).order - 1);
   const completions = ranks
     .flatMap(({ code }) => listRankCompletions(records, code))
-    .filter((row) => row.isBackfilled);
-  const presentations = records.presentations.filter(
-    (row) => isProvisional(row) && ranks.some(({ code }) => code === row.awardId),
+    .filter(isBackfilled);
+  const awardSteps = records.awardSteps.filter(
+    (row) => isBackfilled(row) && ranks.some(({ code }) => code === row.awardId),
   );
   return {
     changes: {
-      requirementCompletions: createTombstones(completions, provisionalNow),
-      presentations: createTombstones(presentations, provisionalNow),
+      requirementCompletions: createTombstones('requirementCompletions', completions, now),
+      awardSteps: createTombstones('awardSteps', awardSteps, now),
     },
+    summary: { type: 'rank', operation: 'remove', rankCode },
   };
 }
 
@@ -111,7 +133,7 @@ export function getRankDateAfterBackfill(
   date: CalendarDate,
 ): CalendarDate {
   return listRankCompletions(records, rankCode)
-    .filter((row) => !row.isBackfilled)
+    .filter((row) => !isBackfilled(row))
     .map((row) => row.completedOn)
     .reduce(getLaterDate, date);
 }

@@ -8,6 +8,7 @@ import {
 } from '@/catalogue';
 import { getLaterDate, type CalendarDate } from '../dates';
 import { memoizeByReference } from '../memoize';
+import { isExactProvenance } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
 import type { RequirementCompletion } from '../records/types';
 
@@ -29,10 +30,40 @@ export interface RankProgress {
   incompleteRequirements: readonly Requirement[];
 }
 
+const RANKS_DESCENDING = [...RANKS].reverse();
+
+/**
+ * Lowers each inexact date to the exact date of its rank's last requirement, and each implied date
+ * to the date of the rank above. The stored rows keep their dates, so no merge order matters.
+ */
+function capInexactDates(completionByRequirementId: Map<string, RequirementCompletion>): void {
+  let higherRankDate: CalendarDate | undefined;
+  for (const { code } of RANKS_DESCENDING) {
+    const listCompletions = () =>
+      getRankRequirements(code).map(({ id }) => completionByRequirementId.get(id));
+    const rows = listCompletions();
+    const lastRow = rows.at(-1);
+    const exactDate =
+      lastRow && isExactProvenance(lastRow.provenance) ? lastRow.completedOn : undefined;
+    for (const row of rows) {
+      if (!row || isExactProvenance(row.provenance)) continue;
+      const maxDate = exactDate ?? (row.provenance === 'implied' ? higherRankDate : undefined);
+      if (maxDate && row.completedOn > maxDate)
+        completionByRequirementId.set(row.requirementId, { ...row, completedOn: maxDate });
+    }
+    const dates = listCompletions().map((row) => row?.completedOn);
+    if (dates.every((date) => date !== undefined)) higherRankDate = dates.reduce(getLaterDate);
+  }
+}
+
 export const getRankProgress = memoizeByReference((records: ScoutRecords): RankProgress => {
   const completionByRequirementId = new Map<string, RequirementCompletion>();
   for (const completion of records.requirementCompletions) {
     if (!completion.deleted) completionByRequirementId.set(completion.requirementId, completion);
+  }
+
+  if (records.requirementCompletions.some(({ provenance }) => !isExactProvenance(provenance))) {
+    capInexactDates(completionByRequirementId);
   }
 
   const awards: RankAward[] = [];

@@ -1,6 +1,6 @@
+import { getProvenance } from '../records/fields';
 import type { ScoutRecords } from '../records/troop';
 import type { VersionedRecord } from '../records/types';
-import { isProvisional } from '../records/versions';
 import type { RecordDrafts } from './resolveRecords';
 
 export interface RecordComparison {
@@ -24,8 +24,9 @@ export function compareRecords(
     storedRows: readonly (NoInfer<Draft> & VersionedRecord)[],
     getItemKey: (draft: Draft) => string,
   ): Draft[] {
-    // The tombstone of a removed backfill is not a reset.
-    const blockingRows = storedRows.filter((row) => !(row.deleted && isProvisional(row)));
+    const blockingRows = storedRows.filter(
+      (row) => !row.deleted || getProvenance(row) === 'entered',
+    );
     const storedRowByKey = new Map(blockingRows.map((row) => [getItemKey(row), row]));
     return candidates.filter((draft) => {
       const storedRow = storedRowByKey.get(getItemKey(draft));
@@ -50,9 +51,9 @@ export function compareRecords(
       stored.badgeStarts,
       (row) => row.badgeId,
     ),
-    presentations: selectNewDrafts(
-      drafts.presentations.filter((row) => row.awardType === 'rank' || !isReset(row.awardId)),
-      stored.presentations,
+    awardSteps: selectNewDrafts(
+      drafts.awardSteps.filter((row) => row.awardType === 'rank' || !isReset(row.awardId)),
+      stored.awardSteps,
       (row) => `${row.awardType}:${row.awardId}`,
     ),
   };

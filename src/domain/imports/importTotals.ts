@@ -24,7 +24,7 @@ export const getImportTotals = memoizeByReference(({ scouts }: ImportPreview) =>
       requirementCompletions: countAdditions('requirementCompletions'),
       badgesEarned: countAdditions('badgesEarned'),
       badgeStarts: countAdditions('badgeStarts'),
-      presentations: countAdditions('presentations'),
+      awardSteps: countAdditions('awardSteps'),
     },
     existingRecordCount: sumBy(({ existingCount }) => existingCount),
     resetRecordCount: sumBy(({ resetCount }) => resetCount),

@@ -1,11 +1,10 @@
 import { groupBy } from '../arrays';
 import { memoizeByReference } from '../memoize';
 import { deriveScoutId } from '../records/ids';
-import type { ScoutRecords, Troop } from '../records/troop';
+import { findCanonicalScout, type ScoutRecords, type Troop } from '../records/troop';
 import { getNormalizedName } from '../scouts/names';
 import { normalizeMemberId } from '../scouts/profileFields';
 import { getFullRoster } from '../scouts/roster';
-import { resolveScout } from '../sharing/recordIdentity';
 import { normalizeText } from '../text';
 import { getIdentityKey, hasIdentifier, isNameMatch, mergeImportedScouts } from './profiles';
 import type { ImportedScout } from './types';
@@ -35,7 +34,8 @@ function findIdMatch(troop: Troop, imported: ImportedScout): ScoutRecords | unde
   if (member || troop.recordsByScoutId.size === 0) return member;
 
   const records = troop.recordsByScoutId.get(getImportedScoutId(imported));
-  if (!records || records.scout.deleted) return records && resolveScout(troop, records.scout.id);
+  if (!records || records.scout.deleted)
+    return records && findCanonicalScout(troop, records.scout.id);
   // A scout keeps the id derived from a mistyped member id after a user has corrected or cleared it.
   const isOtherScout =
     memberId !== null &&

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates';
-import { MAX_NAME_LENGTH } from '../records/schemas';
+import { MAX_NAME_LENGTH } from '../records/fieldSchemas';
 import { ImportFileError, ImportRowError } from './errors';
 import { createAdvancementReader } from './parsing/advancementReader';
 import { normalizeCell } from './parsing/cells';

@@ -1,16 +1,16 @@
-import { createItemVersion } from '../advancement/itemRecords';
-import type { ItemType } from '../records/ids';
-import type { Troop } from '../records/troop';
-import type { Scout, WriteContext, WritePlan } from '../records/types';
-import { reviseRecord, UNIX_EPOCH } from '../records/versions';
+import { toCalendarDate } from '../dates';
+import { compareRecords } from '../reconciliation/compareRecords';
+import { planReconciliation } from '../reconciliation/planReconciliation';
+import { UNASSIGNED_ID, type RecordSource } from '../reconciliation/types';
+import { createImportedRecord } from '../records/edits';
+import { createRecordSet, type Troop } from '../records/troop';
+import type { WriteContext, WritePlan } from '../records/types';
 import { getPatrolKey } from '../scouts/profileFields';
 import { getFullRoster, listPatrols } from '../scouts/roster';
-import { createScout } from '../scouts/scoutChanges';
+import { BLANK_SCOUT_FIELDS } from '../scouts/scoutChanges';
 import { getImportedScoutId } from './matchScouts';
 import type { ImportPreview, ScoutPreview } from './previewImport';
-import { fillBlankFields } from './profiles';
-import type { RecordDrafts } from './resolveRecords';
-import type { ProgressCallback } from './types';
+import { IMPORTED_COLLECTION_NAMES } from './resolveRecords';
 
 /** Returns a function that maps each spelling of a patrol to the stored one, or else the first. */
 function createPatrolResolver(troop: Troop) {
@@ -31,64 +31,57 @@ function chooseScoutId(troop: Troop, { imported, stored }: ScoutPreview, context
   return troop.recordsByScoutId.has(id) ? context.createId() : id;
 }
 
-/** Returns null when the stored scout row is unchanged. */
-function planScoutRow(
-  scout: ScoutPreview,
-  id: string,
-  patrol: string | null,
-  now: string,
-): Scout | null {
-  const profile = { ...scout.imported.profile, patrol };
-  if (!scout.stored) return createScout({ id, ...profile, updatedAt: UNIX_EPOCH }, now);
-  const filledScout = fillBlankFields(scout.stored.scout, profile);
-  // A restoration is the user's own edit, and must win against the tombstone on other phones.
-  if (scout.status === 'restored') return reviseRecord(filledScout, { deleted: false }, now);
-  return scout.filledFields.length > 0 ? reviseRecord(filledScout, {}, UNIX_EPOCH) : null;
-}
-
-function createItemRecords(scoutId: string, drafts: RecordDrafts) {
-  const createRecord = <Draft>(draft: Draft, itemType: ItemType, itemId: string) => ({
-    ...createItemVersion(scoutId, itemType, itemId, undefined, UNIX_EPOCH),
-    ...draft,
-  });
-  return {
-    requirementCompletions: drafts.requirementCompletions.map((draft) =>
-      createRecord(draft, 'requirement', draft.requirementId),
-    ),
-    badgesEarned: drafts.badgesEarned.map((draft) => createRecord(draft, 'badge', draft.badgeId)),
-    badgeStarts: drafts.badgeStarts.map((draft) =>
-      createRecord(draft, 'badge_start', draft.badgeId),
-    ),
-    presentations: drafts.presentations.map((draft) =>
-      createRecord(draft, `${draft.awardType}_presentation`, draft.awardId),
-    ),
-  };
-}
-
-/** Builds the records that `preview` announces. The plan is valid only for `preview.troop`. */
-export async function planImport(
+/** Returns the records of the file under the ids of the scouts that they match. */
+export function createImportSource(
   { troop, scouts }: ImportPreview,
+  fileName: string,
   context: WriteContext,
-  onProgress?: ProgressCallback,
-): Promise<WritePlan> {
+): RecordSource {
+  const { now } = context;
   const resolvePatrol = createPatrolResolver(troop);
-  const scoutRows: Scout[] = [];
-  const itemRecords: ReturnType<typeof createItemRecords>[] = [];
-  for (const [index, scout] of scouts.entries()) {
-    await onProgress?.(index / scouts.length);
-    const id = chooseScoutId(troop, scout, context);
-    const { patrol } = scout.imported.profile;
-    const scoutRow = planScoutRow(scout, id, patrol && resolvePatrol(patrol), context.now);
-    if (scoutRow) scoutRows.push(scoutRow);
-    itemRecords.push(createItemRecords(id, scout.additions));
-  }
-  return {
-    changes: {
-      scouts: scoutRows,
-      requirementCompletions: itemRecords.flatMap((records) => records.requirementCompletions),
-      badgesEarned: itemRecords.flatMap((records) => records.badgesEarned),
-      badgeStarts: itemRecords.flatMap((records) => records.badgeStarts),
-      presentations: itemRecords.flatMap((records) => records.presentations),
-    },
-  };
+  const entries = scouts.map((scout) => ({
+    ...scout,
+    scoutId: chooseScoutId(troop, scout, context),
+  }));
+  const ownedRecords = createRecordSet((collectionName) =>
+    IMPORTED_COLLECTION_NAMES.filter((name) => name === collectionName).flatMap((name) =>
+      entries.flatMap(({ scoutId, drafts }) =>
+        drafts[name].map((draft) =>
+          createImportedRecord(name, UNASSIGNED_ID, { ...draft, scoutId }, now),
+        ),
+      ),
+    ),
+  );
+  const scoutRows = entries.map(({ scoutId, imported: { profile } }) =>
+    createImportedRecord(
+      'scouts',
+      scoutId,
+      {
+        ...BLANK_SCOUT_FIELDS,
+        ...profile,
+        patrol: profile.patrol && resolvePatrol(profile.patrol),
+        createdAt: now,
+      },
+      now,
+    ),
+  );
+  return { type: 'import', name: fileName, records: { ...ownedRecords, scouts: scoutRows } };
+}
+
+/** Plans `preview` with the default choices. The plan is valid only for `preview.troop`. */
+export function planImport(
+  preview: ImportPreview,
+  fileName: string,
+  context: WriteContext,
+): WritePlan {
+  const clock = { now: context.now, today: toCalendarDate(new Date(context.now)) };
+  const comparison = compareRecords(
+    preview.troop,
+    createImportSource(preview, fileName, context),
+    clock,
+  );
+  const restorations = comparison.listedDifferences.filter(
+    ({ pair, fieldName }) => pair.collectionName === 'scouts' && fieldName === 'deleted',
+  );
+  return planReconciliation(comparison, new Map(restorations.map(({ key }) => [key, 'incoming'])));
 }

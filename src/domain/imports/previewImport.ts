@@ -8,7 +8,7 @@ import {
   listFillableFields,
   type OptionalField,
 } from './profiles';
-import { resolveRecords } from './resolveRecords';
+import { resolveRecords, type RecordDrafts } from './resolveRecords';
 import type { ImportedRow, ImportFile, ScoutProfile, SkippedRow } from './types';
 
 export interface ImportOptions {
@@ -22,6 +22,7 @@ export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
 };
 
 export interface ScoutPreview extends ScoutMatch, RecordComparison {
+  drafts: RecordDrafts;
   status: 'new' | 'matched' | 'restored';
   /** The scout's profile after the import. */
   profile: ScoutProfile;
@@ -55,6 +56,7 @@ function previewScout({ imported, stored }: ScoutMatch, options: ImportOptions):
     if (row.isApproved || options.includesUnapprovedRows) includedRows.push(row);
   }
 
+  const drafts = resolveRecords(includedRows);
   const storedStatus = stored?.scout.deleted ? 'restored' : 'matched';
   return {
     imported,
@@ -64,7 +66,8 @@ function previewScout({ imported, stored }: ScoutMatch, options: ImportOptions):
     filledFields: stored ? listFillableFields(stored.scout, imported.profile) : [],
     unapprovedRows,
     skippedRows,
-    ...compareRecords(resolveRecords(includedRows), stored),
+    drafts: { ...drafts, badgeStarts: compareRecords(drafts, stored).additions.badgeStarts },
+    ...compareRecords(drafts, stored),
   };
 }
 

@@ -1,20 +1,20 @@
 import { findRequirement, getRankRequirements, RANKS } from '@/catalogue';
-import type { ItemFields } from '../advancement/itemRecords';
 import type { CalendarDate } from '../dates';
-import type { Presentation, RecordOf } from '../records/types';
+import type { ItemFields } from '../records/edits';
+import type { Provenance } from '../records/fieldSchemas';
 import type { ImportedItem, ImportedRow } from './types';
 
 export const IMPORTED_COLLECTION_NAMES = [
   'requirementCompletions',
   'badgesEarned',
   'badgeStarts',
-  'presentations',
+  'awardSteps',
 ] as const;
 
 export type ImportedCollectionName = (typeof IMPORTED_COLLECTION_NAMES)[number];
 
 /** One scout's records without ids, which are slow to derive and which a preview does not need. */
-export type RecordDrafts = { [Name in ImportedCollectionName]: ItemFields<RecordOf<Name>>[] };
+export type RecordDrafts = { [Name in ImportedCollectionName]: ItemFields<Name>[] };
 
 type DateById = Map<string, CalendarDate>;
 
@@ -27,24 +27,32 @@ function createDateIndex(): Record<ImportedItem['type'], DateById> {
   return { rank: new Map(), requirement: new Map(), badge: new Map(), badgeRequirement: new Map() };
 }
 
-/** A rank's date completes its open requirements and caps the dates of the others. */
+/** A rank's date completes its remaining requirements and caps the dates of the others. */
 function resolveRequirements(rankDates: DateById, requirementDates: DateById) {
   const drafts: RecordDrafts['requirementCompletions'] = [];
+  const addDraft = (requirementId: string, completedOn: CalendarDate, provenance: Provenance) =>
+    drafts.push({ requirementId, completedOn, source: 'group', provenance, enteredBy: null });
   let rankDate: CalendarDate | undefined;
   for (const { code } of [...RANKS].reverse()) {
     // An undated rank takes the date of the nearest dated rank above it.
     rankDate = rankDates.get(code) ?? rankDate;
-    for (const { id: requirementId } of getRankRequirements(code)) {
-      const ownDate = requirementDates.get(requirementId);
-      const isBackfilled = rankDate !== undefined && (ownDate === undefined || ownDate > rankDate);
-      const completedOn = isBackfilled ? rankDate : ownDate;
-      if (completedOn) drafts.push({ requirementId, completedOn, source: 'group', isBackfilled });
+    const requirements = getRankRequirements(code);
+    for (const requirement of requirements) {
+      const ownDate = requirementDates.get(requirement.id);
+      if (ownDate && (!rankDate || ownDate <= rankDate))
+        addDraft(requirement.id, ownDate, 'imported');
+      else if (rankDate && !rankDates.has(code)) addDraft(requirement.id, rankDate, 'implied');
+      else if (rankDate)
+        addDraft(
+          requirement.id,
+          rankDate,
+          requirement === requirements.at(-1) ? 'imported' : 'estimated',
+        );
     }
   }
   // The app's own CSV export can hold requirements of a newer catalogue.
   for (const [requirementId, completedOn] of requirementDates) {
-    if (findRequirement(requirementId)) continue;
-    drafts.push({ requirementId, completedOn, source: 'group', isBackfilled: false });
+    if (!findRequirement(requirementId)) addDraft(requirementId, completedOn, 'imported');
   }
   return drafts;
 }
@@ -60,11 +68,13 @@ export function resolveRecords(rows: readonly ImportedRow[]): RecordDrafts {
     }
   }
 
-  const listPresentations = (awardType: Presentation['awardType']) =>
+  const listPresentations = (awardType: 'rank' | 'badge') =>
     [...presentationDates[awardType]].map(([awardId, presentedOn]) => ({
       awardType,
       awardId,
-      presentedOn,
+      step: 'presentation' as const,
+      completedOn: presentedOn,
+      provenance: 'imported' as const,
     }));
   return {
     requirementCompletions: resolveRequirements(dates.rank, dates.requirement),
@@ -72,11 +82,19 @@ export function resolveRecords(rows: readonly ImportedRow[]): RecordDrafts {
       badgeId,
       earnedOn,
       source: 'bulk',
+      provenance: 'imported',
+      enteredBy: null,
     })),
     badgeStarts: [...dates.badgeRequirement]
       .filter(([badgeId]) => !dates.badge.has(badgeId))
-      .map(([badgeId, startedOn]) => ({ badgeId, startedOn, counselorName: null, notes: null })),
-    presentations: [...listPresentations('rank'), ...listPresentations('badge')],
+      .map(([badgeId, startedOn]) => ({
+        badgeId,
+        startedOn,
+        editionYear: null,
+        counselorName: null,
+        notes: null,
+      })),
+    awardSteps: [...listPresentations('rank'), ...listPresentations('badge')],
   };
 }
 

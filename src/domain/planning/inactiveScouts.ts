@@ -1,8 +1,8 @@
 import { listAttendedActivities } from '../activities/attendance';
 import type { RuleContext } from '../advancement/ruleContext';
 import { addMonths, getLaterDate, toCalendarDate, type CalendarDate } from '../dates';
+import { excludeDeleted } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
-import { excludeDeleted } from '../records/versions';
 import type { Roster } from '../scouts/roster';
 import { compareStrings } from '../text';
 

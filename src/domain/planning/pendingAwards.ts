@@ -1,21 +1,21 @@
 import { MERIT_BADGES, RANKS } from '@/catalogue';
 import { getBadgeProgress } from '../advancement/badgeProgress';
-import { createPresentation } from '../advancement/itemRecords';
 import { getRankProgress } from '../advancement/rankProgress';
 import { groupBy } from '../arrays';
 import type { CalendarDate } from '../dates';
 import { memoizeByReference } from '../memoize';
+import { excludeDeleted, upsertItemRecord } from '../records/edits';
 import { getScoutRecords, type ScoutRecords, type Troop } from '../records/troop';
-import type { Presentation, WritePlan } from '../records/types';
-import { excludeDeleted } from '../records/versions';
+import type { AwardStep, WritePlan } from '../records/types';
 
 /** A rank or badge that is earned and not yet presented. */
-export interface PendingAward extends Pick<Presentation, 'scoutId' | 'awardType' | 'awardId'> {
+export interface PendingAward extends Pick<AwardStep, 'scoutId' | 'awardId'> {
+  awardType: 'rank' | 'badge';
   name: string;
   earnedOn: CalendarDate;
 }
 
-export function getAwardKey({ scoutId, awardType, awardId }: PendingAward | Presentation): string {
+export function getAwardKey({ scoutId, awardType, awardId }: PendingAward | AwardStep): string {
   return `${scoutId}:${awardType}:${awardId}`;
 }
 
@@ -23,7 +23,11 @@ export function getAwardKey({ scoutId, awardType, awardId }: PendingAward | Pres
 export const listPendingAwards = memoizeByReference(
   (records: ScoutRecords): readonly PendingAward[] => {
     const scoutId = records.scout.id;
-    const presentedKeys = new Set(excludeDeleted(records.presentations).map(getAwardKey));
+    const presentedKeys = new Set(
+      excludeDeleted(records.awardSteps)
+        .filter(({ step }) => step === 'presentation')
+        .map(getAwardKey),
+    );
     const rankAwards = getRankProgress(records).awards.map(({ rank, awardedOn }): PendingAward => ({
       scoutId,
       awardType: 'rank',
@@ -67,8 +71,13 @@ export function planPresentations(
   presentedOn: CalendarDate,
   now: string,
 ): WritePlan {
-  const presentations = awards.map(({ scoutId, awardType, awardId }) =>
-    createPresentation(getScoutRecords(troop, scoutId), { awardType, awardId, presentedOn }, now),
+  const awardSteps = awards.map(({ scoutId, awardType, awardId }) =>
+    upsertItemRecord(
+      'awardSteps',
+      getScoutRecords(troop, scoutId),
+      { awardType, awardId, step: 'presentation', completedOn: presentedOn, provenance: 'entered' },
+      now,
+    ),
   );
-  return { changes: { presentations } };
+  return { changes: { awardSteps } };
 }

@@ -1,22 +1,40 @@
+import { buildScout, NOW } from '@test/builders';
+import { reviseRecord } from './edits';
 import { deriveItemRecordId } from './ids';
-import { getNextUpdatedAt, listRowsToSave } from './versions';
+import { getFieldVersion, getNextVersion, NO_VERSION } from './versions';
 
-const previous = { id: 'a', updatedAt: '2027-01-09T12:00:00.000Z', deleted: false, name: 'Hike' };
+const LATER = '2027-02-01T00:00:00.000Z';
+const { scout } = buildScout({ patrol: 'Otter' });
 
 test('a derived id equals the value that released versions store', () => {
-  expect(
-    deriveItemRecordId('11111111-1111-4111-8111-111111111111', 'requirement', 'scout.1a'),
-  ).toBe('d0144294-a670-589f-ada4-78464e77d4d6');
+  expect(deriveItemRecordId('11111111-1111-4111-8111-111111111111', 'requirement:scout.1a')).toBe(
+    'd0144294-a670-589f-ada4-78464e77d4d6',
+  );
 });
 
 test.each([
   ['2027-01-09T13:00:00.000Z', '2027-01-09T13:00:00.000Z'],
   ['2027-01-09T12:00:00.000Z', '2027-01-09T12:00:00.001Z'],
   ['2020-01-01T00:00:00.000Z', '2027-01-09T12:00:00.001Z'],
-])('an edit at %s has updatedAt %s', (now, expectedUpdatedAt) => {
-  expect(getNextUpdatedAt(previous, now)).toBe(expectedUpdatedAt);
+])('an edit at %s has the version %s', (now, expectedVersion) => {
+  expect(getNextVersion('2027-01-09T12:00:00.000Z', now)).toBe(expectedVersion);
 });
 
-test('saving unchanged fields writes no row', () => {
-  expect(listRowsToSave('a', previous, { name: 'Hike' }, '2027-02-01T00:00:00.000Z')).toEqual([]);
+test('a version never exceeds the year 9999', () => {
+  expect(getNextVersion('9999-12-31T23:59:59.999Z', NOW)).toBe('9999-12-31T23:59:59.999Z');
+});
+
+test('saving unchanged fields returns the stored row', () => {
+  expect(reviseRecord('scouts', scout, { patrol: 'Otter' }, LATER)).toBe(scout);
+});
+
+test.each([
+  ['patrol', LATER],
+  ['firstName', NOW],
+  ['deleted', NOW],
+  ['birthDate', NO_VERSION],
+])('after the patrol is erased, %s has the version "%s"', (fieldName, expectedVersion) => {
+  expect(getFieldVersion(reviseRecord('scouts', scout, { patrol: null }, LATER), fieldName)).toBe(
+    expectedVersion,
+  );
 });

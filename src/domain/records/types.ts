@@ -1,37 +1,23 @@
 import type { z } from 'zod';
-import type { RECORD_SCHEMAS } from './schemas';
+import type { RankCode } from '@/catalogue';
+import type {
+  CollectionName,
+  RecordOf,
+  ScoutCollectionName,
+  TroopRecord,
+  versionedRecordSchema,
+} from './collections';
 
-/** Collections whose records have a `scoutId`. */
-export const SCOUT_COLLECTION_NAMES = [
-  'requirementCompletions',
-  'badgesEarned',
-  'badgeStarts',
-  'presentations',
-  'attendances',
-  'positionTerms',
-] as const;
-
-export const COLLECTION_NAMES = ['scouts', 'activities', ...SCOUT_COLLECTION_NAMES] as const;
-
-export type ScoutCollectionName = (typeof SCOUT_COLLECTION_NAMES)[number];
-export type CollectionName = (typeof COLLECTION_NAMES)[number];
-export type RecordOf<Name extends CollectionName> = z.infer<(typeof RECORD_SCHEMAS)[Name]>;
-
+export type VersionedRecord = z.infer<typeof versionedRecordSchema>;
+export type ScoutOwnedRecord = RecordOf<ScoutCollectionName>;
 export type Scout = RecordOf<'scouts'>;
 export type Activity = RecordOf<'activities'>;
 export type RequirementCompletion = RecordOf<'requirementCompletions'>;
 export type BadgeEarned = RecordOf<'badgesEarned'>;
 export type BadgeStart = RecordOf<'badgeStarts'>;
-export type Presentation = RecordOf<'presentations'>;
+export type AwardStep = RecordOf<'awardSteps'>;
 export type Attendance = RecordOf<'attendances'>;
 export type PositionTerm = RecordOf<'positionTerms'>;
-
-export interface VersionedRecord {
-  id: string;
-  /** A UTC instant in ISO format, with milliseconds. */
-  updatedAt: string;
-  deleted: boolean;
-}
 
 export type RecordSet = { [Name in CollectionName]: readonly RecordOf<Name>[] };
 
@@ -39,20 +25,26 @@ export type RecordSet = { [Name in CollectionName]: readonly RecordOf<Name>[] };
 export type Changes = Partial<RecordSet>;
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export interface Settings {
   troopName: string;
+  /** Stored with this phone's completions and snapshots, unless it is empty. */
+  userName: string;
   themePreference: ThemePreference;
   lastExportAt: string | null;
   lastBackupAt: string | null;
+  lastReceivedAt: string | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   troopName: '',
+  userName: '',
   themePreference: 'system',
   lastExportAt: null,
   lastBackupAt: null,
+  lastReceivedAt: null,
 };
 
 /** The impure inputs of a write, passed as a parameter so that planning stays pure. */
@@ -62,8 +54,40 @@ export interface WriteContext {
   createId: () => string;
 }
 
+/** Where records that meet the stored ones come from. */
+export type SourceType = 'share' | 'backup' | 'import' | 'duplicate';
+
+export const WRITE_OPERATIONS = ['add', 'change', 'remove'] as const;
+
+export type WriteOperation = (typeof WRITE_OPERATIONS)[number];
+
+/** Describes a write in History. */
+export type WriteSummary =
+  | {
+      type: 'records';
+      operation: WriteOperation;
+      collectionName: CollectionName;
+      /** One written row for each distinct item. */
+      rows: readonly TroopRecord[];
+      changedFields: readonly string[];
+    }
+  | { type: 'rank'; operation: WriteOperation; rankCode: RankCode }
+  | {
+      type: 'reconciliation';
+      sourceType: SourceType;
+      sourceName: string;
+      counts: Record<WriteOperation, number>;
+    };
+
 /** The contents of one transaction. A planner may add result fields, such as counts. */
 export interface WritePlan {
   changes: Changes;
+  /** Stored records to erase without a tombstone. */
+  removals?: Changes;
   settings?: Partial<Settings>;
+  /** Additions to and removals from `Troop.declinedKeys`. */
+  addedDeclinedKeys?: readonly string[];
+  removedDeclinedKeys?: readonly string[];
+  /** Defaults to a summary of type `records`, derived from `changes`. */
+  summary?: WriteSummary;
 }

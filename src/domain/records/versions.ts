@@ -1,66 +1,87 @@
+import { getCollection, type CollectionName } from './collections';
+import { getFieldValue, listFieldGroup } from './fields';
 import type { VersionedRecord } from './types';
 
-/**
- * Replaces the clock in an import, so that a person's edit on any phone wins a merge: a new record
- * takes this value, and a revised record advances by 1 ms.
- */
-export const UNIX_EPOCH = new Date(0).toISOString();
+// A version is the UTC instant of a field's last change, and compares as a string.
 
-const PROVISIONAL_OFFSET_MS = 200 * 365 * 24 * 60 * 60 * 1000;
+/** The version of a field that was never filled, or that only an import has set. It sorts first. */
+export const NO_VERSION = '';
 
-/**
- * Shifts `now` to before `UNIX_EPOCH`. A provisional record therefore loses a merge to any entered
- * or imported record, while provisional records keep their order among themselves.
- */
-export function toProvisionalInstant(now: string): string {
-  return new Date(Date.parse(now) - PROVISIONAL_OFFSET_MS).toISOString();
+/** A later instant would not have a four-digit year. */
+const MAX_VERSION_MS = Date.parse('9999-12-31T23:59:59.999Z');
+
+export function toVersion(timeMs: number): string {
+  return new Date(Math.min(timeMs, MAX_VERSION_MS)).toISOString();
 }
 
-export function isProvisional({ updatedAt }: VersionedRecord): boolean {
-  return updatedAt < UNIX_EPOCH;
+export function addMilliseconds(version: string, durationMs: number): string {
+  return toVersion(Date.parse(version) + durationMs);
 }
 
-/** Returns the later of `now` and `previous.updatedAt` plus 1 ms, so an edit wins on a slow clock. */
-export function getNextUpdatedAt(previous: VersionedRecord | undefined, now: string): string {
-  if (!previous || now > previous.updatedAt) return now;
-  return new Date(Date.parse(previous.updatedAt) + 1).toISOString();
+/** Returns the later of `now` and `previousVersion` plus 1 ms, so an edit wins on a slow clock. */
+export function getNextVersion(previousVersion: string, now: string): string {
+  return now > previousVersion ? now : addMilliseconds(previousVersion, 1);
 }
 
-export function reviseRecord<Row extends VersionedRecord>(
-  previous: Row,
-  fields: Partial<Row>,
-  now: string,
+function getImpliedVersion(row: VersionedRecord, fieldName: string, updatedAt: string): string {
+  return getFieldValue(row, fieldName) === null ? NO_VERSION : updatedAt;
+}
+
+/** Unless `row.fieldVersions` lists it, a filled field has `updatedAt` and a blank one no version. */
+export function getFieldVersion(row: VersionedRecord, fieldName: string): string {
+  const listedVersion = row.fieldVersions?.[fieldName];
+  if (listedVersion === undefined) return getImpliedVersion(row, fieldName, row.updatedAt);
+  return listedVersion ?? NO_VERSION;
+}
+
+/** Returns `row` with the versions that `getVersion` gives, stored in their shortest form. */
+export function setFieldVersions<Row extends VersionedRecord>(
+  collectionName: CollectionName,
+  row: Row,
+  getVersion: (fieldName: string) => string,
 ): Row {
-  return { ...previous, ...fields, updatedAt: getNextUpdatedAt(previous, now) };
+  const entries = getCollection(collectionName).versionedFields.map((fieldName) => ({
+    fieldName,
+    version: getVersion(fieldName),
+  }));
+  const latestVersion = entries.reduce(
+    (latest, { version }) => (version > latest ? version : latest),
+    NO_VERSION,
+  );
+  const updatedAt = latestVersion || row.updatedAt;
+  let fieldVersions: VersionedRecord['fieldVersions'] = null;
+  for (const { fieldName, version } of entries) {
+    if (version === getImpliedVersion(row, fieldName, updatedAt)) continue;
+    fieldVersions ??= {};
+    fieldVersions[fieldName] = version || null;
+  }
+  return { ...row, updatedAt, fieldVersions };
 }
 
-export function createTombstone<Row extends VersionedRecord>(previous: Row, now: string): Row {
-  return { ...previous, deleted: true, updatedAt: getNextUpdatedAt(previous, now) };
+/** Returns `target` with the value and dependent fields of `fieldName` taken from `source`. */
+export function copyField<Row extends VersionedRecord>(
+  collectionName: CollectionName,
+  target: Row,
+  source: Row,
+  fieldName: string,
+  version = getFieldVersion(source, fieldName),
+): Row {
+  const values = Object.fromEntries(
+    listFieldGroup(collectionName, fieldName).map((name) => [name, getFieldValue(source, name)]),
+  );
+  return setFieldVersions(collectionName, { ...target, ...values }, (name) =>
+    name === fieldName ? version : getFieldVersion(target, name),
+  );
 }
 
-export function excludeDeleted<Row extends VersionedRecord>(rows: readonly Row[]): Row[] {
-  return rows.filter((row) => !row.deleted);
-}
-
-export function createTombstones<Row extends VersionedRecord>(
-  rows: readonly Row[],
-  now: string,
-): Row[] {
-  return excludeDeleted(rows).map((row) => createTombstone(row, now));
-}
-
-/**
- * Returns the row that stores a form's `fields`, or no row when `previous` already has them. An
- * unchanged form must not advance `updatedAt`, or it would override another phone's edit in a merge.
- */
-export function listRowsToSave<Fields extends object>(
-  id: string,
-  previous: (VersionedRecord & NoInfer<Fields>) | undefined,
-  fields: Fields,
-  now: string,
-): (VersionedRecord & Fields)[] {
-  const fieldNames = Object.keys(fields) as (keyof Fields)[];
-  if (previous?.deleted === false && fieldNames.every((name) => previous[name] === fields[name]))
-    return [];
-  return [{ ...fields, id, updatedAt: getNextUpdatedAt(previous, now), deleted: false }];
+/** Returns `row` with `fieldNames` blank and without versions, so that they change nothing in a merge. */
+export function omitFields<Row extends VersionedRecord>(
+  collectionName: CollectionName,
+  row: Row,
+  fieldNames: readonly string[],
+): Row {
+  const blankValues = Object.fromEntries(fieldNames.map((name) => [name, null]));
+  return setFieldVersions(collectionName, { ...row, ...blankValues }, (name) =>
+    fieldNames.includes(name) ? NO_VERSION : getFieldVersion(row, name),
+  );
 }

@@ -1,22 +1,7 @@
-import type { Scout } from '../records/types';
+import type { RecordFields } from '../records/edits';
 import { normalizeText } from '../text';
 
-const PROFILE_FIELD_NAMES = [
-  'firstName',
-  'lastName',
-  'birthDate',
-  'joinDate',
-  'patrol',
-  'memberId',
-  'notes',
-  'archivedOn',
-] as const;
-
-export type ProfileFieldName = (typeof PROFILE_FIELD_NAMES)[number];
-
-export function listChangedFields(previous: Scout, current: Scout): ProfileFieldName[] {
-  return PROFILE_FIELD_NAMES.filter((name) => previous[name] !== current[name]);
-}
+export type ProfileFieldName = Exclude<keyof RecordFields<'scouts'>, 'createdAt' | 'mergedIntoId'>;
 
 /** Removes a typed label, and the grouping, decimals and leading zeros that spreadsheets vary. */
 export function normalizeMemberId(memberId: string): string {

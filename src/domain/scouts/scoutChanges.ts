@@ -1,33 +1,29 @@
 import { planRankBackfill } from '../advancement/rankBackfill';
+import { createRecord, createTombstones, reviseRecord } from '../records/edits';
 import { deriveScoutId } from '../records/ids';
 import { createScoutRecords, getScoutRecords, type Troop } from '../records/troop';
 import type { Scout, WriteContext, WritePlan } from '../records/types';
-import { listRowsToSave, reviseRecord } from '../records/versions';
 import type { ProfileFieldName } from './profileFields';
 import type { ScoutFormValues } from './scoutForm';
 
-const EMPTY_PERSONAL_FIELDS = {
+export const BLANK_SCOUT_FIELDS = {
   lastName: null,
+  nickname: null,
   birthDate: null,
   joinDate: null,
   patrol: null,
   notes: null,
   memberId: null,
+  familyEmails: null,
+  archivedOn: null,
+  mergedIntoId: null,
 };
 
 export function createScout(
   fields: Pick<Scout, 'id' | 'firstName'> & Partial<Scout>,
   now: string,
 ): Scout {
-  return {
-    ...EMPTY_PERSONAL_FIELDS,
-    archivedOn: null,
-    mergedIntoId: null,
-    createdAt: now,
-    updatedAt: now,
-    deleted: false,
-    ...fields,
-  };
+  return createRecord(fields.id, { ...BLANK_SCOUT_FIELDS, createdAt: now, ...fields }, now);
 }
 
 export function getProfileFields(values: ScoutFormValues) {
@@ -65,16 +61,11 @@ export function planScoutUpdate(
   now: string,
 ): WritePlan {
   const { scout } = getScoutRecords(troop, scoutId);
-  return { changes: { scouts: listRowsToSave(scoutId, scout, { ...scout, ...fields }, now) } };
-}
-
-/** A scout's tombstone keeps no personal field except `firstName`. */
-export function createScoutTombstone(scout: Scout, now: string): Scout {
-  return reviseRecord(scout, { ...EMPTY_PERSONAL_FIELDS, deleted: true }, now);
+  return { changes: { scouts: [reviseRecord('scouts', scout, fields, now)] } };
 }
 
 /** Tombstones the scout row alone; the scout's other records are filtered on read. */
 export function planScoutDeletion(troop: Troop, scoutId: string, now: string): WritePlan {
   const { scout } = getScoutRecords(troop, scoutId);
-  return { changes: { scouts: [createScoutTombstone(scout, now)] } };
+  return { changes: { scouts: createTombstones('scouts', [scout], now) } };
 }

@@ -6,10 +6,10 @@ import {
   createRequiredTextSchema,
   type FieldErrorCode,
 } from '../formFields';
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records/schemas';
+import { excludeDeleted } from '../records/edits';
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
 import type { Scout } from '../records/types';
-import { excludeDeleted } from '../records/versions';
 import { normalizeMemberId, removePatrolSuffix } from './profileFields';
 import type { Roster } from './roster';
 

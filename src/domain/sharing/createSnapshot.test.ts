@@ -1,12 +1,12 @@
-import { buildRecordSet, buildScout, buildTroop, NOW } from '@test/builders';
+import { buildScout, buildTroop, NOW } from '@test/builders';
 import {
   buildActivity,
   buildCompleteScout,
   buildId,
   buildSnapshot,
 } from '@test/sharing/recordBuilders';
-import type { ScoutRecords } from '../records/troop';
-import { createTombstone } from '../records/versions';
+import { createTombstones } from '../records/edits';
+import { flattenRecords, type ScoutRecords } from '../records/troop';
 import { selectSnapshotRecords } from './createSnapshot';
 
 const [campout, hike] = [buildActivity(), buildActivity({ name: 'Ridge hike' })];
@@ -14,22 +14,26 @@ const maya = buildCompleteScout(campout.id, { id: buildId(1) });
 
 function selectRecordsOfMaya(scouts: ScoutRecords[]) {
   const scoutIds = new Set([maya.scout.id]);
-  return selectSnapshotRecords(buildTroop(scouts, [campout, hike]), { type: 'scouts', scoutIds });
+  return selectSnapshotRecords(buildTroop(scouts, [campout, hike]), {
+    type: 'scouts',
+    includesNotes: true,
+    scoutIds,
+  });
 }
 
 test('a snapshot of the troop includes archived scouts', () => {
   const archivedScout = buildCompleteScout(hike.id, { archivedOn: '2026-05-01' });
 
   expect(buildSnapshot([archivedScout], [hike])).toMatchObject(
-    buildRecordSet([archivedScout], [hike]),
+    flattenRecords([archivedScout], [hike]),
   );
 });
 
 test('a deleted scout contributes only its tombstone', () => {
-  const scout = createTombstone(maya.scout, NOW);
+  const scout = { ...maya.scout, deleted: true };
 
   expect(buildSnapshot([{ ...maya, scout }])).toMatchObject({
-    ...buildRecordSet([]),
+    ...flattenRecords([]),
     scouts: [scout],
   });
 });
@@ -41,11 +45,11 @@ test('a snapshot of one scout has no record, tombstone or activity of another', 
     buildScout({ deleted: true }),
   ];
 
-  expect(selectRecordsOfMaya([maya, ...otherScouts])).toEqual(buildRecordSet([maya], [campout]));
+  expect(selectRecordsOfMaya([maya, ...otherScouts])).toEqual(flattenRecords([maya], [campout]));
 });
 
 test('a snapshot of one scout omits an activity whose attendance was deleted', () => {
-  const attendances = maya.attendances.map((row) => createTombstone(row, NOW));
+  const attendances = createTombstones('attendances', maya.attendances, NOW);
 
   expect(selectRecordsOfMaya([{ ...maya, attendances }])).toMatchObject({
     attendances,

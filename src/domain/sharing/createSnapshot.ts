@@ -1,15 +1,28 @@
-import type { ScoutRecords, Troop } from '../records/troop';
-import type { Activity, Attendance, Settings } from '../records/types';
-import { excludeDeleted } from '../records/versions';
-import { resolveScout } from './recordIdentity';
+import { COLLECTIONS } from '../records/collections';
+import { excludeDeleted } from '../records/edits';
+import {
+  createScoutRecords,
+  findCanonicalScout,
+  flattenRecords,
+  type ScoutRecords,
+  type Troop,
+} from '../records/troop';
+import type { RecordSet, Settings } from '../records/types';
+import { omitFields } from '../records/versions';
 import { SNAPSHOT_FORMAT, SNAPSHOT_FORMAT_VERSION, type Snapshot } from './snapshot';
 
 export type SnapshotScope =
-  { type: 'troop' } | { type: 'backup' } | { type: 'scouts'; scoutIds: ReadonlySet<string> };
+  | { type: 'troop' }
+  | { type: 'backup' }
+  | { type: 'scouts'; scoutIds: ReadonlySet<string>; includesNotes?: boolean };
+
+const FIELDS_OMITTED_FROM_TOMBSTONE = COLLECTIONS.scouts.versionedFields.filter(
+  (fieldName) => fieldName !== 'deleted' && fieldName !== 'firstName',
+);
 
 export function createSnapshot(
   troop: Troop,
-  { troopName, themePreference }: Settings,
+  { troopName, userName, themePreference }: Settings,
   scope: SnapshotScope,
   now: string,
 ): Snapshot {
@@ -18,26 +31,31 @@ export function createSnapshot(
     formatVersion: SNAPSHOT_FORMAT_VERSION,
     createdAt: now,
     troopName,
+    senderName: userName,
     backupSettings: scope.type === 'backup' ? { themePreference } : null,
     ...selectSnapshotRecords(troop, scope),
   };
 }
 
-/** A deleted scout contributes its tombstone and none of its records. */
-export function selectSnapshotRecords(troop: Troop, scope: SnapshotScope) {
-  const includedScouts = listIncludedScouts(troop, scope);
-  const owners = includedScouts.filter(({ scout }) => !scout.deleted);
-  const attendances = owners.flatMap((records) => records.attendances);
-  const activities = [...troop.activityById.values()];
+export function selectSnapshotRecords(troop: Troop, scope: SnapshotScope): RecordSet {
+  const records = flattenRecords(
+    listIncludedScouts(troop, scope).map((scout) => redactScout(scout, scope)),
+    troop.activityById.values(),
+  );
+  // The attendances of a merged duplicate were copied to the canonical activity.
+  const attendances = records.attendances.filter(
+    (row) => troop.activityById.get(row.activityId)?.mergedIntoId === null,
+  );
+  if (scope.type !== 'scouts') return { ...records, attendances };
+
+  const attendedIds = new Set(excludeDeleted(attendances).map((row) => row.activityId));
+  const isAttended = (id: string | null | undefined): boolean =>
+    typeof id === 'string' &&
+    (attendedIds.has(id) || isAttended(troop.activityById.get(id)?.mergedIntoId));
   return {
-    scouts: includedScouts.map(({ scout }) => scout),
-    activities: scope.type === 'scouts' ? filterByAttendance(activities, attendances) : activities,
-    requirementCompletions: owners.flatMap((records) => records.requirementCompletions),
-    badgesEarned: owners.flatMap((records) => records.badgesEarned),
-    badgeStarts: owners.flatMap((records) => records.badgeStarts),
-    presentations: owners.flatMap((records) => records.presentations),
+    ...records,
     attendances,
-    positionTerms: owners.flatMap((records) => records.positionTerms),
+    activities: records.activities.filter(({ id }) => isAttended(id)),
   };
 }
 
@@ -46,11 +64,19 @@ function listIncludedScouts(troop: Troop, scope: SnapshotScope): ScoutRecords[] 
   const allScouts = [...troop.recordsByScoutId.values()];
   if (scope.type !== 'scouts') return allScouts;
   return allScouts.filter(({ scout }) =>
-    scope.scoutIds.has(resolveScout(troop, scout.id).scout.id),
+    scope.scoutIds.has(findCanonicalScout(troop, scout.id)?.scout.id ?? scout.id),
   );
 }
 
-function filterByAttendance(activities: Activity[], attendances: Attendance[]): Activity[] {
-  const attendedIds = new Set(excludeDeleted(attendances).map((row) => row.activityId));
-  return activities.filter(({ id }) => attendedIds.has(id));
+/** A deleted scout contributes a tombstone with the first name alone, and none of its records. */
+function redactScout(records: ScoutRecords, scope: SnapshotScope): ScoutRecords {
+  const { scout, badgeStarts } = records;
+  if (scout.deleted)
+    return createScoutRecords(omitFields('scouts', scout, FIELDS_OMITTED_FROM_TOMBSTONE));
+  if (scope.type !== 'scouts' || scope.includesNotes) return records;
+  return {
+    ...records,
+    scout: omitFields('scouts', scout, ['notes']),
+    badgeStarts: badgeStarts.map((row) => omitFields('badgeStarts', row, ['notes'])),
+  };
 }

@@ -1,31 +1,24 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, RECORD_SCHEMAS } from '../records/schemas';
+import { excludeDeleted } from '../records/edits';
+import { FIELD_SCHEMAS, MAX_NAME_LENGTH } from '../records/fieldSchemas';
 import { THEME_PREFERENCES, type RecordSet } from '../records/types';
-import { excludeDeleted } from '../records/versions';
 
 export const SNAPSHOT_FORMAT = 'trailmark';
-
 /** Increment for a new field or collection: an older app would drop it and forward the rest. */
-export const SNAPSHOT_FORMAT_VERSION = 1;
+export const SNAPSHOT_FORMAT_VERSION = 2;
 
-export const snapshotSchema = z.object({
+export const snapshotHeaderSchema = z.object({
   format: z.literal(SNAPSHOT_FORMAT),
-  formatVersion: z.literal(SNAPSHOT_FORMAT_VERSION),
-  createdAt: z.iso.datetime(),
+  formatVersion: z.int().min(1),
+  createdAt: FIELD_SCHEMAS.instant,
   troopName: z.string().max(MAX_NAME_LENGTH),
+  /** Absent in format 1. */
+  senderName: z.string().max(MAX_NAME_LENGTH).default(''),
   /** Null unless the snapshot is a backup. */
   backupSettings: z.object({ themePreference: z.enum(THEME_PREFERENCES) }).nullable(),
-  scouts: z.array(RECORD_SCHEMAS.scouts),
-  activities: z.array(RECORD_SCHEMAS.activities),
-  requirementCompletions: z.array(RECORD_SCHEMAS.requirementCompletions),
-  badgesEarned: z.array(RECORD_SCHEMAS.badgesEarned),
-  badgeStarts: z.array(RECORD_SCHEMAS.badgeStarts),
-  presentations: z.array(RECORD_SCHEMAS.presentations),
-  attendances: z.array(RECORD_SCHEMAS.attendances),
-  positionTerms: z.array(RECORD_SCHEMAS.positionTerms),
-}) satisfies z.ZodType<RecordSet>;
+});
 
-export type Snapshot = z.infer<typeof snapshotSchema>;
+export type Snapshot = z.infer<typeof snapshotHeaderSchema> & RecordSet;
 
 export interface SnapshotCounts {
   scoutCount: number;
@@ -42,7 +35,7 @@ export function countSnapshotRecords(records: RecordSet): SnapshotCounts {
   };
 }
 
-export type SnapshotErrorReason = 'damaged' | 'foreign' | 'newerFormat';
+export type SnapshotErrorReason = 'invalidContent' | 'unknownFormat' | 'newerFormat';
 
 /** The message never quotes a record's contents. */
 export class SnapshotError extends Error {

@@ -4,7 +4,11 @@ import {
   buildId,
   buildSnapshot,
 } from '@test/sharing/recordBuilders';
-import { COLLECTION_NAMES, SCOUT_COLLECTION_NAMES, type CollectionName } from '../records/types';
+import {
+  COLLECTION_NAMES,
+  SCOUT_COLLECTION_NAMES,
+  type CollectionName,
+} from '../records/collections';
 import { SnapshotError, type SnapshotErrorReason } from './snapshot';
 import { parseSnapshot } from './validateSnapshot';
 
@@ -37,41 +41,46 @@ test('unknown fields are dropped', () => {
   );
 });
 
-test.each(['{}', '[]', 'null', '{"formatVersion":2,"scouts":[]}'])('%s is foreign', (text) => {
-  expect(findErrorReason(text)).toBe('foreign');
-});
+test.each(['{}', '[]', 'null', '{"formatVersion":2,"scouts":[]}'])(
+  '%s has an unknown format',
+  (text) => {
+    expect(findErrorReason(text)).toBe('unknownFormat');
+  },
+);
 
 test('a newer formatVersion is recognized whatever its records look like', () => {
-  expect(findErrorReason(replaceFields({ formatVersion: 2, scouts: {} }))).toBe('newerFormat');
+  expect(findErrorReason(replaceFields({ formatVersion: 3, scouts: {} }))).toBe('newerFormat');
 });
 
-test('truncated JSON is damaged', () => {
-  expect(findErrorReason(JSON.stringify(snapshot).slice(0, -20))).toBe('damaged');
+test('truncated JSON is invalid', () => {
+  expect(findErrorReason(JSON.stringify(snapshot).slice(0, -20))).toBe('invalidContent');
 });
 
-test.each(COLLECTION_NAMES)('a snapshot without %s is damaged', (name) => {
-  expect(findErrorReason(replaceFields({ [name]: undefined }))).toBe('damaged');
+test.each(COLLECTION_NAMES)('a snapshot without %s is invalid', (name) => {
+  expect(findErrorReason(replaceFields({ [name]: undefined }))).toBe('invalidContent');
 });
 
-test.each(COLLECTION_NAMES)('a repeated id in %s is damaged', (name) => {
+test.each(COLLECTION_NAMES)('a repeated id in %s is invalid', (name) => {
   expect(findErrorReason(replaceFields({ [name]: [...snapshot[name], ...snapshot[name]] }))).toBe(
-    'damaged',
+    'invalidContent',
   );
 });
 
-test.each(SCOUT_COLLECTION_NAMES)('a record of %s for a missing scout is damaged', (name) => {
-  expect(findErrorReason(replaceRecordFields(name, { scoutId: buildId(9) }))).toBe('damaged');
+test.each(SCOUT_COLLECTION_NAMES)('a record of %s for a missing scout is invalid', (name) => {
+  expect(findErrorReason(replaceRecordFields(name, { scoutId: buildId(9) }))).toBe(
+    'invalidContent',
+  );
 });
 
 test.each<[CollectionName, object]>([
   ['scouts', { firstName: '' }],
   ['scouts', { updatedAt: '2027-01-10T03:30:00Z' }],
-  ['scouts', { updatedAt: '9999-12-31T23:59:59.999Z' }],
+  ['scouts', { fieldVersions: { patrol: 'yesterday' } }],
   ['requirementCompletions', { completedOn: '2026-02-30' }],
   ['activities', { nightCount: -1 }],
   ['attendances', { activityId: buildId(9) }],
-])('a record of %s with %j is damaged', (name, fields) => {
-  expect(findErrorReason(replaceRecordFields(name, fields))).toBe('damaged');
+])('a record of %s with %j is invalid', (name, fields) => {
+  expect(findErrorReason(replaceRecordFields(name, fields))).toBe('invalidContent');
 });
 
 test.each([
@@ -79,8 +88,8 @@ test.each([
   ['a higher id', { id: buildId(4), deleted: true, mergedIntoId: scout.id }],
   ['a missing scout', { id: buildId(6), deleted: true, mergedIntoId: buildId(1) }],
   ['another scout without being deleted', { id: buildId(6), mergedIntoId: scout.id }],
-])('a scout merged into %s is damaged', (_name, fields) => {
+])('a scout merged into %s is invalid', (_name, fields) => {
   expect(findErrorReason(replaceFields({ scouts: [scout, { ...scout, ...fields }] }))).toBe(
-    'damaged',
+    'invalidContent',
   );
 });

@@ -1,23 +1,23 @@
-import { z } from 'zod';
+import { indexById } from '../arrays';
 import {
   COLLECTION_NAMES,
   SCOUT_COLLECTION_NAMES,
-  type CollectionName,
-  type Scout,
-  type VersionedRecord,
-} from '../records/types';
+  type RecordOf,
+  type RootCollectionName,
+} from '../records/collections';
+import { getRecordKey } from '../records/fields';
+import { InvalidRecordError, parseRecords, parseRows } from '../records/parseRecords';
+import { flattenRecords, type Troop } from '../records/troop';
+import type { RecordSet, ScoutOwnedRecord } from '../records/types';
+import { format1RowSchema, upgradeRecords } from '../records/upgradeRecords';
 import {
-  SNAPSHOT_FORMAT,
   SNAPSHOT_FORMAT_VERSION,
   SnapshotError,
-  snapshotSchema,
+  snapshotHeaderSchema,
   type Snapshot,
 } from './snapshot';
 
-/** An edit must be able to add 1 ms to `updatedAt` and keep a four-digit year. */
-const MAX_UPDATED_AT = '9999-01-01T00:00:00.000Z';
-
-const headerSchema = z.object({ format: z.literal(SNAPSHOT_FORMAT), formatVersion: z.int() });
+const formatSchema = snapshotHeaderSchema.pick({ format: true, formatVersion: true }).loose();
 
 /** Parses the text of a snapshot file. Throws `SnapshotError`. */
 export function parseSnapshot(text: string): Snapshot {
@@ -29,58 +29,93 @@ function parseJson(text: string): unknown {
     // Trimming removes a byte order mark.
     return JSON.parse(text.trimStart());
   } catch {
-    throw new SnapshotError('damaged', 'The text is not valid JSON.');
+    throw new SnapshotError('invalidContent', 'The text is not valid JSON.');
   }
 }
 
-/** Checks every record of `value` and every reference between records. Throws `SnapshotError`. */
+/** Returns `value` in the current format, with every record and reference checked. Throws `SnapshotError`. */
 export function validateSnapshot(value: unknown): Snapshot {
-  const header = headerSchema.safeParse(value).data;
-  if (!header) throw new SnapshotError('foreign', 'The format or formatVersion field is invalid.');
-  if (header.formatVersion > SNAPSHOT_FORMAT_VERSION) {
-    throw new SnapshotError('newerFormat', `formatVersion ${header.formatVersion} is unsupported.`);
+  const fields = formatSchema.safeParse(value).data;
+  if (!fields)
+    throw new SnapshotError('unknownFormat', 'The format or formatVersion field is invalid.');
+  if (fields.formatVersion > SNAPSHOT_FORMAT_VERSION) {
+    throw new SnapshotError('newerFormat', `formatVersion ${fields.formatVersion} is unsupported.`);
   }
+  const header = snapshotHeaderSchema.safeParse(fields).data;
+  assertIntegrity(header !== undefined, 'The value does not match snapshotHeaderSchema.');
+  const records = readRecords(fields, header.createdAt);
+  assertReferences(records);
+  return { ...header, formatVersion: SNAPSHOT_FORMAT_VERSION, ...records };
+}
 
-  const snapshot = snapshotSchema.safeParse(value).data;
-  assertIntegrity(snapshot !== undefined, 'The value does not match snapshotSchema.');
-  for (const name of COLLECTION_NAMES) {
-    assertUniqueIds(name, snapshot[name]);
-    assertIntegrity(
-      snapshot[name].every((row) => row.updatedAt <= MAX_UPDATED_AT),
-      `An updatedAt in ${name} exceeds ${MAX_UPDATED_AT}.`,
+function readRecords(fields: Record<string, unknown>, createdAt: string): RecordSet {
+  try {
+    return parseRecords(
+      fields.formatVersion === 1
+        ? upgradeRecords((name) => parseRows(name, format1RowSchema, fields[name]), createdAt)
+        : fields,
     );
+  } catch (error) {
+    throw error instanceof InvalidRecordError
+      ? new SnapshotError('invalidContent', error.message)
+      : error;
   }
-  assertReferences(snapshot);
-  return snapshot;
 }
 
-export function assertUniqueIds(name: CollectionName, rows: readonly VersionedRecord[]): void {
-  const ids = new Set(rows.map((row) => row.id));
-  assertIntegrity(ids.size === rows.length, `Two records of ${name} have the same id.`);
-}
-
-function assertReferences(snapshot: Snapshot): void {
-  const scoutIds = new Set(snapshot.scouts.map(({ id }) => id));
-  const activityIds = new Set(snapshot.activities.map(({ id }) => id));
-  const hasValidMergedIntoId = ({ id, deleted, mergedIntoId }: Scout) =>
-    mergedIntoId === null || (deleted && mergedIntoId < id && scoutIds.has(mergedIntoId));
-
-  assertIntegrity(
-    snapshot.scouts.every(hasValidMergedIntoId),
-    'A mergedIntoId does not lead from a tombstone to an included scout with a lower id.',
-  );
+function assertReferences(records: RecordSet): void {
+  for (const name of COLLECTION_NAMES) {
+    const ids = new Set(records[name].map((row) => row.id));
+    assertIntegrity(ids.size === records[name].length, `Two records of ${name} have the same id.`);
+  }
+  const scoutById = indexById(records.scouts);
+  const activityById = indexById(records.activities);
+  assertMergedIntoIds('scouts', scoutById);
+  assertMergedIntoIds('activities', activityById);
   for (const name of SCOUT_COLLECTION_NAMES) {
     assertIntegrity(
-      snapshot[name].every((row) => scoutIds.has(row.scoutId)),
+      records[name].every((row) => scoutById.has(row.scoutId)),
       `A scoutId in ${name} is missing from scouts.`,
     );
   }
   assertIntegrity(
-    snapshot.attendances.every((row) => row.deleted || activityIds.has(row.activityId)),
+    records.attendances.every((row) => row.deleted || activityById.has(row.activityId)),
     'An activityId in attendances is missing from activities.',
   );
 }
 
+function assertMergedIntoIds(
+  name: RootCollectionName,
+  rowById: ReadonlyMap<string, RecordOf<RootCollectionName>>,
+): void {
+  assertIntegrity(
+    [...rowById.values()].every(
+      ({ id, deleted, mergedIntoId }) =>
+        mergedIntoId === null || (deleted && mergedIntoId < id && rowById.has(mergedIntoId)),
+    ),
+    `A mergedIntoId in ${name} does not lead from a tombstone to an included record with a lower id.`,
+  );
+}
+
+/** Throws `SnapshotError` when a record of `snapshot` has the id of a different record of `troop`. */
+export function assertCompatibleIds(troop: Troop, snapshot: Snapshot): void {
+  const storedRecords = flattenRecords([...troop.recordsByScoutId.values()]);
+  for (const name of SCOUT_COLLECTION_NAMES) {
+    const storedRowById = indexById<ScoutOwnedRecord>(storedRecords[name]);
+    const isCompatible = (row: ScoutOwnedRecord) => {
+      const storedRow = storedRowById.get(row.id);
+      return (
+        !storedRow ||
+        (storedRow.scoutId === row.scoutId &&
+          getRecordKey(name, storedRow) === getRecordKey(name, row))
+      );
+    };
+    assertIntegrity(
+      snapshot[name].every(isCompatible),
+      `An id in ${name} belongs to a different stored record.`,
+    );
+  }
+}
+
 function assertIntegrity(isValid: boolean, message: string): asserts isValid {
-  if (!isValid) throw new SnapshotError('damaged', message);
+  if (!isValid) throw new SnapshotError('invalidContent', message);
 }

@@ -12,7 +12,7 @@ export const activities = {
   conservationHours_one: '{{count, number}} conservation hour',
   conservationHours_other: '{{count, number}} conservation hours',
   totals: { activities: 'Activities', nights: 'Nights camped', serviceHours: 'Service hours' },
-  history: 'History',
+  timeline: 'Timeline',
   rankEarned: 'Rank earned',
   badgeEarned: 'Merit badge earned',
   form: {

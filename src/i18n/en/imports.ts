@@ -70,7 +70,7 @@ export const imports = {
     requirementCompletions: 'Requirements',
     badgesEarned: 'Merit badges',
     badgeStarts: 'Badges in progress',
-    presentations: 'Ranks and badges marked presented',
+    awardSteps: 'Ranks and badges marked presented',
   },
   noChanges: {
     title: 'Nothing new to import',

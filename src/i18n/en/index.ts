@@ -2,11 +2,15 @@ import { activities } from './activities';
 import { badges } from './badges';
 import { bulk } from './bulk';
 import { common } from './common';
+import { duplicates } from './duplicates';
 import { eligibility } from './eligibility';
 import { help } from './help';
+import { history } from './history';
 import { imports } from './imports';
 import { planning } from './planning';
+import { records } from './records';
 import { reports } from './reports';
+import { review } from './review';
 import { scoutDetail } from './scoutDetail';
 import { scouts } from './scouts';
 import { settings } from './settings';
@@ -19,11 +23,15 @@ export const en = {
   badges,
   bulk,
   common,
+  duplicates,
   eligibility,
   help,
+  history,
   imports,
   planning,
+  records,
   reports,
+  review,
   scoutDetail,
   scouts,
   settings,

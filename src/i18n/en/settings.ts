@@ -2,12 +2,18 @@ export const settings = {
   title: 'Settings',
   troopName: {
     label: 'Troop name',
-    notSet: 'Not set',
     placeholder: 'Troop 214',
     hint: 'Shown on the Troop tab and at the top of reports.',
   },
+  userName: {
+    label: 'Your name',
+    placeholder: 'Dana Wexley',
+    hint: 'Optional. Other phones see it beside the sign-offs that you enter and the shares that you send.',
+  },
+  notSet: 'Not set',
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
   dataSection: 'Your records',
+  correctionSection: 'Fix a mistake',
   exportCsv: {
     title: 'Export CSV',
     never: 'Every completion, for a spreadsheet',

@@ -12,7 +12,7 @@ interface CsvImportProps {
 }
 
 export function CsvImport({ fileName, file, onChooseAnotherFile }: CsvImportProps) {
-  const { progressFraction, result, ...csvImport } = useCsvImport(file);
+  const { progressFraction, result, ...csvImport } = useCsvImport(file, fileName);
   const stepProps = { fileName, format: file.format, onChooseAnotherFile };
   if (progressFraction !== null) {
     return (
@@ -24,7 +24,7 @@ export function CsvImport({ fileName, file, onChooseAnotherFile }: CsvImportProp
       <SuccessStep
         {...stepProps}
         totals={getImportTotals(result.preview)}
-        plan={result.plan}
+        entryId={result.entryId}
         onUndone={csvImport.clearResult}
       />
     );

@@ -12,7 +12,6 @@ import { Section } from '@/components/ui/Section';
 import { StatusPanel } from '@/components/ui/StatusPanel';
 import type { ImportTotals } from '@/domain/imports/importTotals';
 import type { ImportFormat } from '@/domain/imports/types';
-import type { WritePlan } from '@/domain/records/types';
 import { listAdditionRows } from './formatters';
 import { MissingBirthDatesNotice } from './MissingBirthDatesNotice';
 
@@ -20,7 +19,7 @@ interface SuccessStepProps {
   fileName: string;
   format: ImportFormat;
   totals: ImportTotals;
-  plan: WritePlan;
+  entryId: number | null;
   onUndone: () => void;
   onChooseAnotherFile: () => void;
 }
@@ -29,7 +28,7 @@ export function SuccessStep({
   fileName,
   format,
   totals,
-  plan,
+  entryId,
   onUndone,
   onChooseAnotherFile,
 }: SuccessStepProps) {
@@ -38,7 +37,9 @@ export function SuccessStep({
   return (
     <Screen
       title={t('imports.title')}
-      footer={<ResultActions plan={plan} onUndone={onUndone} onDone={() => navigation.goBack()} />}
+      footer={
+        <ResultActions entryId={entryId} onUndone={onUndone} onDone={() => navigation.goBack()} />
+      }
     >
       <ScrollBody>
         <StatusPanel

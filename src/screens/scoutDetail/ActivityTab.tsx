@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import HistoryIcon from 'lucide-react-native/icons/rotate-ccw-clock';
 import UserStar from 'lucide-react-native/icons/user-star';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,8 @@ import { ActivityRow } from '@/components/scouts/ActivityRow';
 import { ICON_BY_RANK_CODE } from '@/components/scouts/rankIcons';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { PanelRow } from '@/components/ui/Panel';
+import { Panel, PanelRow } from '@/components/ui/Panel';
+import { Stack } from '@/components/ui/Stack';
 import { StatGrid } from '@/components/ui/StatGrid';
 import { getActivityTotals } from '@/domain/activities/activityTotals';
 import { listAttendedActivities } from '@/domain/activities/attendance';
@@ -49,7 +51,12 @@ export function ActivityTab({ records, listRef }: ScoutTabProps) {
       ref={listRef}
       rows={listActivityTabRows(records, activities)}
       renderRow={renderRow}
-      header={<StatGrid stats={stats} />}
+      header={
+        <Stack>
+          <StatGrid stats={stats} />
+          <HistoryLink scoutId={scoutId} />
+        </Stack>
+      }
     />
   );
 }
@@ -102,6 +109,21 @@ function RowContent({ row, scoutId }: { row: ActivityPanelRow; scoutId: string }
         />
       );
   }
+}
+
+function HistoryLink({ scoutId }: { scoutId: string }) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  return (
+    <Panel>
+      <MenuRow
+        icon={HistoryIcon}
+        title={t('history.title')}
+        detail={t('history.scoutDescription')}
+        onPress={() => navigation.navigate('History', { scoutId })}
+      />
+    </Panel>
+  );
 }
 
 function AddRow(rowProps: { title: string; onPress: () => void }) {

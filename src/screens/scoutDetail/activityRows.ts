@@ -63,7 +63,7 @@ export function listActivityTabRows(
     { type: 'sectionHeader', key: 'positions', title: t('activities.position.sectionTitle') },
     ...positionRows.reverse(),
     { type: 'addPosition', key: 'addPosition' },
-    { type: 'sectionHeader', key: 'history', title: t('activities.history') },
+    { type: 'sectionHeader', key: 'timeline', title: t('activities.timeline') },
     { type: 'addActivity', key: 'addActivity' },
     ...listTimelineRows(records, activities),
   ];

@@ -2,13 +2,17 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Flag from 'lucide-react-native/icons/flag';
 import Info from 'lucide-react-native/icons/info';
+import HistoryIcon from 'lucide-react-native/icons/rotate-ccw-clock';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { RadioChips } from '@/components/forms/RadioChips';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { DuplicatesRow } from '@/components/review/DuplicatesRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
+import { HISTORY_DAY_COUNT } from '@/domain/history/types';
 import { THEME_PREFERENCES } from '@/domain/records/types';
 import { useCommit } from '@/hooks/useCommit';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
@@ -16,6 +20,11 @@ import { useSettings } from '@/hooks/useTroop';
 import { SharingSettingsRows } from '../sharing/SharingSettingsRows';
 import { DeleteAllDataRow } from './DeleteAllDataRow';
 import { ExportCsvRow } from './ExportCsvRow';
+
+const NAME_SETTINGS = [
+  { settingName: 'troopName', icon: Flag },
+  { settingName: 'userName', icon: UserRound },
+] as const;
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -26,13 +35,16 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')} isTabRoot>
       <ScrollBody>
         <Panel>
-          <MenuRow
-            icon={Flag}
-            iconTone="accent"
-            title={t('settings.troopName.label')}
-            detail={settings.troopName || t('settings.troopName.notSet')}
-            onPress={() => navigation.navigate('TroopName')}
-          />
+          {NAME_SETTINGS.map(({ settingName, icon }) => (
+            <MenuRow
+              key={settingName}
+              icon={icon}
+              iconTone="accent"
+              title={t(`settings.${settingName}.label`)}
+              detail={settings[settingName] || t('settings.notSet')}
+              onPress={() => navigation.navigate('NameSetting', { settingName })}
+            />
+          ))}
         </Panel>
         <Section title={t('settings.dataSection')}>
           <Panel>
@@ -44,6 +56,17 @@ export function SettingsScreen() {
               onPress={() => navigation.navigate('ImportFile')}
             />
             <ExportCsvRow />
+          </Panel>
+        </Section>
+        <Section title={t('settings.correctionSection')}>
+          <Panel>
+            <MenuRow
+              icon={HistoryIcon}
+              title={t('history.title')}
+              detail={t('history.description', { dayCount: HISTORY_DAY_COUNT })}
+              onPress={() => navigation.navigate('History')}
+            />
+            <DuplicatesRow />
           </Panel>
         </Section>
         <Section title={t('settings.theme.title')}>

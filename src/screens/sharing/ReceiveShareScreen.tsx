@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { useServices } from '@/context/contexts';
-import type { Snapshot, SnapshotCounts } from '@/domain/sharing/snapshot';
+import type { Snapshot } from '@/domain/sharing/snapshot';
 import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import type { RouteProps } from '@/navigation/routes';
@@ -52,6 +52,7 @@ export function ReceiveShareScreen({ route }: RouteProps<'ReceiveShare'>) {
     <MergeFlow
       title={title}
       loadSnapshot={loadSnapshot}
+      isDownloading={fraction !== null}
       isShareConsumed={downloadedSnapshot !== null}
       retryButton={retryButton}
       onDone={() => (hasOpenShare ? navigation.goBack() : navigation.popToTop())}

@@ -1,13 +1,16 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { getFullRoster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useTroop } from '@/hooks/useTroop';
 import { BackupRow } from './BackupRow';
-import { DuplicateScoutsRow } from './DuplicateScoutsRow';
 
 export function SharingSettingsRows() {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
+  const hasScouts = getFullRoster(useTroop()).length > 0;
   return (
     <>
       <MenuRow
@@ -16,8 +19,13 @@ export function SharingSettingsRows() {
         detail={t('sharing.description')}
         onPress={() => navigation.navigate('ShareData', { initialTab: 'send' })}
       />
-      <DuplicateScoutsRow />
-      <BackupRow />
+      {hasScouts && <BackupRow />}
+      <MenuRow
+        icon={ArchiveRestore}
+        title={t('sharing.restore.title')}
+        detail={t('sharing.restore.description')}
+        onPress={() => navigation.navigate('RestoreBackup')}
+      />
     </>
   );
 }

@@ -50,13 +50,13 @@ export function SnapshotFileMerge({ text, onChooseAnotherFile }: SnapshotFileMer
   );
   return (
     <MergeFlow
-      title={title}
+      title={snapshot.backupSettings ? t('sharing.restore.title') : title}
       loadSnapshot={() => Promise.resolve(snapshot)}
       retryButton={retryButton}
       onDone={() => navigation.goBack()}
     >
       <Callout
-        title={joinDetails(snapshot.troopName, origin)}
+        title={joinDetails(snapshot.troopName, snapshot.senderName, origin)}
         message={t('sharing.merge.explanation')}
       />
       <SnapshotCountsSection

@@ -1,6 +1,7 @@
 import { useServices, useToday, useTroopStore } from '@/context/contexts';
 import { createSnapshot, type SnapshotScope } from '@/domain/sharing/createSnapshot';
 import type { Snapshot } from '@/domain/sharing/snapshot';
+import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
 import { waitForRender } from '@/hooks/ui/waitForRender';
 import type { OutgoingFile } from '@/services/files';
 
@@ -26,10 +27,13 @@ export function useSnapshotExport() {
   async function createSnapshotFile(scope: SnapshotScope): Promise<OutgoingFile> {
     const { baseName, extension, mimeType } =
       scope.type === 'backup' ? BACKUP_FILE_TYPE : SHARE_FILE_TYPE;
+    const snapshot = await readSnapshot(scope);
+    // A file that no phone could open must not pass for a backup.
+    validateSnapshot(snapshot);
     return {
       name: `${baseName}-${today}.${extension}`,
       mimeType,
-      text: JSON.stringify(await readSnapshot(scope)),
+      text: JSON.stringify(snapshot),
     };
   }
 

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '../../records/schemas';
+import { MAX_NAME_LENGTH } from '../../records/fieldSchemas';
 import { normalizeMemberId } from '../../scouts/profileFields';
 import { ImportFileError, ImportRowError } from '../errors';
 

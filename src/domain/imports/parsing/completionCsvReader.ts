@@ -1,6 +1,6 @@
 import { findBadge, findRequirement } from '@/catalogue';
 import { FORMULA_PREFIX_PATTERN } from '../../advancement/completionCsv';
-import { RECORD_SCHEMAS } from '../../records/schemas';
+import { FIELD_SCHEMAS } from '../../records/fieldSchemas';
 import { normalizeText } from '../../text';
 import { ImportRowError } from '../errors';
 import type { ImportedItem } from '../types';
@@ -13,8 +13,8 @@ import {
   type RowReader,
 } from './rowReader';
 
-const scoutIdSchema = RECORD_SCHEMAS.scouts.shape.id;
-const itemIdSchema = RECORD_SCHEMAS.badgesEarned.shape.badgeId;
+const scoutIdSchema = FIELD_SCHEMAS.id;
+const itemIdSchema = FIELD_SCHEMAS.itemId;
 
 function removeFormulaGuard(cell: string): string {
   return cell.startsWith("'") && FORMULA_PREFIX_PATTERN.test(cell.slice(1)) ? cell.slice(1) : cell;

@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Button } from '@/components/ui/Button';
+import { CommitActions } from '@/components/review/CommitActions';
+import { ReviewScreen } from '@/components/review/ReviewScreen';
 import type { Snapshot } from '@/domain/sharing/snapshot';
+import { formatSnapshotOrigin } from '@/formatting/differences';
 import { useExitGuard } from '@/hooks/ui/useExitGuard';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { MergeFailureScreen } from './MergeFailureScreen';
-import { MergeStepScreen } from './MergeStepScreen';
-import { RemovalStep } from './RemovalStep';
-import { RestoreStep } from './RestoreStep';
 import { ResultStep } from './ResultStep';
 import { useSnapshotMerge } from './useSnapshotMerge';
 
@@ -19,6 +18,8 @@ interface MergeFlowProps extends PropsWithChildren {
   loadSnapshot: () => Promise<Snapshot | null>;
   /** True when closing the screen would lose a snapshot that cannot be loaded again. */
   isShareConsumed?: boolean;
+  /** True while `loadSnapshot` runs a download, which shows its own progress and can be left. */
+  isDownloading?: boolean;
   /** Shown when the snapshot is invalid. */
   retryButton: ReactElement;
   onDone: () => void;
@@ -29,16 +30,16 @@ export function MergeFlow({
   title,
   loadSnapshot,
   isShareConsumed = false,
+  isDownloading = false,
   retryButton,
   onDone,
   children,
 }: MergeFlowProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showDialog } = useFeedback();
-  const { state, isBusy, writeProgress, startMerge, submitChoices, showPreview } =
+  const { state, progressFraction, startMerge, submitChoices, showPreview } =
     useSnapshotMerge(loadSnapshot);
-  const status = { title, isBusy, writeProgress };
+  const isBusy = progressFraction !== null && !isDownloading;
 
   const isFinished = state.step === 'result' || state.step === 'failure';
   useExitGuard(isBusy || (isShareConsumed && !isFinished), async () => {
@@ -55,29 +56,31 @@ export function MergeFlow({
   switch (state.step) {
     case 'preview':
       return (
-        <MergeStepScreen
-          status={status}
-          secondaryButton={
-            <Button label={t('common.cancel')} onPress={() => navigation.goBack()} />
-          }
-          primaryButton={
-            <Button variant="primary" label={t('sharing.merge.action')} onPress={startMerge} />
+        <Screen
+          title={title}
+          footer={
+            !isDownloading && (
+              <CommitActions
+                label={t('sharing.merge.action')}
+                progressFraction={progressFraction}
+                onCommit={startMerge}
+              />
+            )
           }
         >
           <ScrollBody>{children}</ScrollBody>
-        </MergeStepScreen>
+        </Screen>
       );
-    case 'removals':
-    case 'restore': {
-      const Step = state.step === 'removals' ? RemovalStep : RestoreStep;
+    case 'review':
       return (
-        <Step
-          status={status}
-          comparison={state.pendingMerge.comparison}
-          onSubmit={(choices) => submitChoices(state.pendingMerge, choices)}
+        <ReviewScreen
+          comparison={state.comparison}
+          subtitle={formatSnapshotOrigin(state.comparison)}
+          commitLabel={t('sharing.merge.action')}
+          progressFraction={progressFraction}
+          onCommit={submitChoices}
         />
       );
-    }
     case 'result':
       return (
         <ResultStep title={title} result={state.result} onUndone={showPreview} onDone={onDone} />

@@ -6,78 +6,93 @@ import { useTranslation } from 'react-i18next';
 import { ResultActions } from '@/components/history/ResultActions';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
-import { Callout } from '@/components/ui/Callout';
+import { DuplicatesRow } from '@/components/review/DuplicatesRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
+import { groupBy } from '@/domain/arrays';
+import {
+  countOperations,
+  listAcceptedDifferences,
+} from '@/domain/reconciliation/planReconciliation';
+import { listReceivedScoutIds } from '@/domain/sharing/snapshotSource';
+import { formatOperationCounts, formatOwnerName } from '@/formatting/differences';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
-import { DuplicateScoutsRow } from '../DuplicateScoutsRow';
-import { createResultRows } from './resultRows';
-import type { MergeResult } from './useSnapshotMerge';
+import { useTroop } from '@/hooks/useTroop';
+import type { ReviewResult } from '@/store/commitReview';
 
 interface ResultStepProps {
   title: string;
-  result: MergeResult;
+  result: ReviewResult;
   onUndone: () => void;
   onDone: () => void;
 }
 
 export function ResultStep({
   title,
-  result: { plan, summary, keptCount, isBackup },
+  result: { comparison, choices, entryId },
   onUndone,
   onDone,
 }: ResultStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const rows = useMemo(() => createResultRows(summary), [summary]);
-  const isUnchanged = rows.length === 0 && keptCount === 0;
-  const scoutCount = summary.changedScouts.length + summary.removedScouts.length;
+  const troop = useTroop();
+  const { source, listedDifferences } = comparison;
+  const rows = useMemo(
+    () =>
+      Array.from(
+        groupBy(listAcceptedDifferences(comparison, choices), ({ pair }) => pair.scoutId),
+        ([scoutId, differences]) => ({ scoutId, differences }),
+      ),
+    [comparison, choices],
+  );
+  const isUnchanged = listedDifferences.length === 0;
+  const scoutCount = rows.filter(({ scoutId }) => scoutId !== null).length;
   const heading = isUnchanged ? t('sharing.result.unchangedTitle') : t('sharing.result.title');
   useAnnouncement(heading);
 
-  const header = (
-    <>
-      <Panel>
-        <MenuRow
-          icon={Check}
-          iconTone="accent"
-          titleTone="accent"
-          title={heading}
-          detail={
-            isUnchanged
-              ? t('sharing.result.unchangedMessage')
-              : t('sharing.result.message', { count: scoutCount })
-          }
-        />
-        <DuplicateScoutsRow />
-        {!isBackup && (
-          <MenuRow
-            icon={Reply}
-            title={t('sharing.result.shareBack')}
-            detail={t('sharing.result.shareBackDetail')}
-            onPress={() => navigation.navigate('ShareBack', { scoutIds: summary.receivedScoutIds })}
-          />
-        )}
-      </Panel>
-      {keptCount > 0 && (
-        <Callout
-          title={t('sharing.result.keptTitle', { count: keptCount })}
-          message={t('sharing.result.keptMessage')}
-        />
-      )}
-    </>
-  );
   return (
     <Screen
       title={title}
-      footer={<ResultActions plan={plan} onUndone={onUndone} onDone={onDone} />}
+      footer={<ResultActions entryId={entryId} onUndone={onUndone} onDone={onDone} />}
     >
       <PanelList
-        header={header}
+        header={
+          <Panel>
+            <MenuRow
+              icon={Check}
+              iconTone="accent"
+              titleTone="accent"
+              title={heading}
+              detail={
+                isUnchanged
+                  ? t('sharing.result.unchangedMessage')
+                  : t('sharing.result.message', { count: scoutCount })
+              }
+            />
+            <DuplicatesRow isOptional />
+            {source.type === 'share' && (
+              <MenuRow
+                icon={Reply}
+                title={t('sharing.result.shareBack')}
+                detail={t('sharing.result.shareBackDetail')}
+                onPress={() =>
+                  navigation.navigate('ShareBack', {
+                    scoutIds: listReceivedScoutIds(source, troop),
+                  })
+                }
+              />
+            )}
+          </Panel>
+        }
         sections={[{ key: 'changes', title: t('sharing.result.changedSection'), data: rows }]}
-        getRowKey={({ key }) => key}
-        renderRow={(row) => <ListRow title={row.title} detail={row.formatDetail()} />}
+        getRowKey={({ scoutId }) => scoutId ?? 'activities'}
+        renderRow={({ scoutId, differences }) => (
+          <ListRow
+            title={formatOwnerName(scoutId, comparison)}
+            detail={formatOperationCounts(countOperations(differences))}
+          />
+        )}
       />
     </Screen>
   );

@@ -1,74 +1,49 @@
 import { useState } from 'react';
 import { useServices, useTroopStore } from '@/context/contexts';
-import type { WritePlan } from '@/domain/records/types';
-import {
-  compareSnapshot,
-  DEFAULT_MERGE_CHOICES,
-  planSnapshotMerge,
-  type MergeChoices,
-  type SnapshotComparison,
-} from '@/domain/sharing/mergeSnapshot';
-import { summarizeMerge, type MergeSummary } from '@/domain/sharing/mergeSummary';
+import { compareRecords, needsReview } from '@/domain/reconciliation/compareRecords';
+import type { Choices, Comparison } from '@/domain/reconciliation/types';
 import { SnapshotError, type Snapshot, type SnapshotErrorReason } from '@/domain/sharing/snapshot';
+import { createSnapshotSource } from '@/domain/sharing/snapshotSource';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { waitForRender } from '@/hooks/ui/waitForRender';
-
-interface PendingMerge {
-  comparison: SnapshotComparison;
-  /** The choices that the user has made so far. */
-  choices: Partial<MergeChoices>;
-}
-
-export interface MergeResult {
-  plan: WritePlan;
-  summary: MergeSummary;
-  keptCount: number;
-  isBackup: boolean;
-}
+import { useClock } from '@/hooks/useClock';
+import { commitReview, type ReviewResult } from '@/store/commitReview';
 
 type MergeState =
   | { step: 'preview' }
-  | { step: 'removals' | 'restore'; pendingMerge: PendingMerge }
-  | { step: 'result'; result: MergeResult }
+  | { step: 'review'; comparison: Comparison }
+  | { step: 'result'; result: ReviewResult }
   | { step: 'failure'; reason: SnapshotErrorReason };
 
-/** Collects the user's choices, then merges in one transaction. A failed write keeps the step. */
+/** Compares a snapshot with this phone, and merges it in one transaction. A failed write keeps the step. */
 export function useSnapshotMerge(loadSnapshot: () => Promise<Snapshot | null>) {
   const troopStore = useTroopStore();
   const { playConfirmHaptic } = useServices();
+  const readClock = useClock();
   const { runAction, isBusy } = useAsyncAction({ failureKey: 'saveFailure' });
   const [state, setState] = useState<MergeState>({ step: 'preview' });
   const [writeProgress, setWriteProgress] = useState(0);
 
-  async function commitMerge({ comparison, choices }: PendingMerge): Promise<MergeResult> {
-    const { snapshot } = comparison;
-    const plan = await troopStore.getState().commitPlan(
-      (troop, { now }) => ({
-        previousTroop: troop,
-        ...planSnapshotMerge(
-          // The user can edit records in another tab while a question is open.
-          troop === comparison.troop ? comparison : compareSnapshot(troop, snapshot),
-          { ...DEFAULT_MERGE_CHOICES, ...choices },
-          troopStore.getState().settings,
-          now,
-        ),
-      }),
-      { onProgress: setWriteProgress },
-    );
+  async function commitMerge(comparison: Comparison, choices: Choices) {
+    const result = await commitReview(troopStore, comparison, choices, {
+      onProgress: setWriteProgress,
+    });
     playConfirmHaptic();
-    const summary = summarizeMerge(plan.previousTroop, troopStore.getState().troop, snapshot);
-    return { plan, summary, keptCount: plan.keptCount, isBackup: snapshot.backupSettings !== null };
+    setState({ step: 'result', result });
   }
 
-  async function advanceMerge(pendingMerge: PendingMerge) {
-    const { comparison, choices } = pendingMerge;
-    if (comparison.removals.length > 0 && !choices.removedIds) {
-      setState({ step: 'removals', pendingMerge });
-    } else if (comparison.restorableScouts.length > 0 && !choices.restoredScoutIds) {
-      setState({ step: 'restore', pendingMerge });
-    } else {
-      setState({ step: 'result', result: await commitMerge(pendingMerge) });
-    }
+  async function compareSnapshot() {
+    const snapshot = await loadSnapshot();
+    if (!snapshot) return;
+    const { troop, settings } = troopStore.getState();
+    const clock = readClock();
+    const comparison = compareRecords(
+      troop,
+      createSnapshotSource(snapshot, troop, settings, clock.now),
+      clock,
+    );
+    if (needsReview(comparison)) setState({ step: 'review', comparison });
+    else await commitMerge(comparison, new Map());
   }
 
   const runStep = (step: () => Promise<void>) =>
@@ -81,22 +56,12 @@ export function useSnapshotMerge(loadSnapshot: () => Promise<Snapshot | null>) {
       });
     });
 
-  const startMerge = () =>
-    runStep(async () => {
-      const snapshot = await loadSnapshot();
-      if (!snapshot) return;
-      await advanceMerge({
-        comparison: compareSnapshot(troopStore.getState().troop, snapshot),
-        choices: {},
-      });
-    });
-
-  const submitChoices = (
-    { comparison, choices }: PendingMerge,
-    newChoices: Partial<MergeChoices>,
-  ) => runStep(() => advanceMerge({ comparison, choices: { ...choices, ...newChoices } }));
-
-  const showPreview = () => setState({ step: 'preview' });
-
-  return { showPreview, state, isBusy, writeProgress, startMerge, submitChoices };
+  return {
+    state,
+    progressFraction: isBusy ? writeProgress : null,
+    showPreview: () => setState({ step: 'preview' }),
+    startMerge: () => runStep(compareSnapshot),
+    submitChoices: (comparison: Comparison, choices: Choices) =>
+      runStep(() => commitMerge(comparison, choices)),
+  };
 }

@@ -44,7 +44,7 @@ export function ClosedShare({ flow, state, counts }: ClosedShareProps) {
           onPress={() => navigation.goBack()}
         />
         {isReceived && (
-          <Button label={t('sharing.closedShare.sendAgain')} onPress={flow.clearShare} />
+          <Button label={t('sharing.closedShare.sendAgain')} onPress={flow.startNextShare} />
         )}
       </EmptyState>
       {isReceived && <SnapshotCountsSection counts={counts} />}

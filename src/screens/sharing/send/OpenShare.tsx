@@ -6,14 +6,19 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel, PanelCell } from '@/components/ui/Panel';
+import { formatScoutNames } from '@/formatting/scouts';
+import { joinDetails } from '@/formatting/text';
 import { SnapshotCountsSection } from '../SnapshotCountsSection';
 import { Countdown } from './Countdown';
 import { ShareCode } from './ShareCode';
+import { useSelectedScouts } from './useSelectedScouts';
 import type { SendFlow } from './useSendFlow';
 import type { OutgoingShare } from './useSharePolling';
 
 export function OpenShare({ flow, share }: { flow: SendFlow; share: OutgoingShare }) {
   const { t } = useTranslation();
+  const scouts = useSelectedScouts(flow);
+  const includesNotes = flow.scopeType === 'troop' || flow.includesNotes;
   return (
     <ScrollBody>
       <Panel>
@@ -22,6 +27,12 @@ export function OpenShare({ flow, share }: { flow: SendFlow; share: OutgoingShar
             {t('sharing.openShare.instructions')}
           </AppText>
           <ShareCode code={share.code} />
+          <AppText variant="label" align="center">
+            {joinDetails(
+              t(`sharing.send.contents.${flow.scopeType}`, { names: formatScoutNames(scouts) }),
+              includesNotes ? t('sharing.send.withNotes') : t('sharing.send.withoutNotes'),
+            )}
+          </AppText>
           <Countdown expiresAtMs={share.expiresAtMs} lifetimeMs={share.lifetimeMs} />
         </PanelCell>
       </Panel>

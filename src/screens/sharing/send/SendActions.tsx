@@ -1,17 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { CheckboxRow } from '@/components/forms/Checkbox';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Panel } from '@/components/ui/Panel';
+import { formatScoutNames } from '@/formatting/scouts';
 import { ShareFailureCallout } from '../ShareCallouts';
+import { useSelectedScouts } from './useSelectedScouts';
 import type { SendFlow } from './useSendFlow';
 
 export function SendActions({ flow }: { flow: SendFlow }) {
   const { t } = useTranslation();
-  const hasSelection = useStore(flow.selection, (state) => state.selectedIds.size > 0);
-  const isScopeEmpty = flow.scopeType === 'scouts' && !hasSelection;
+  const scouts = useSelectedScouts(flow);
+  const isScopeEmpty = flow.scopeType === 'scouts' && scouts.length === 0;
   return (
     <>
       {flow.uploadFailure && <ShareFailureCallout failure={flow.uploadFailure} />}
+      {flow.scopeType === 'scouts' && scouts.length > 0 && (
+        <Panel>
+          <CheckboxRow
+            title={t('sharing.send.includeNotes')}
+            detail={t('sharing.send.contents.scouts', { names: formatScoutNames(scouts) })}
+            isChecked={flow.includesNotes}
+            isHighlighted={false}
+            onPress={() => flow.setIncludesNotes(!flow.includesNotes)}
+          />
+        </Panel>
+      )}
       <ButtonRow>
         <Button
           variant={flow.hasRelay ? 'secondary' : 'primary'}

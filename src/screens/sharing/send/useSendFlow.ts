@@ -16,17 +16,37 @@ export function useSendFlow(receivedScoutIds?: readonly string[]) {
     receivedScoutIds ? 'scouts' : 'troop',
   );
   const [selection] = useState(() => createSelectionStore(receivedScoutIds));
+  const [includesNotes, setIncludesNotes] = useState(false);
   const { readSnapshot, shareSnapshotFile } = useSnapshotExport();
   const { runAction, isBusy: isSendingFile } = useAsyncAction();
 
   const getScope = (): SnapshotScope =>
     scopeType === 'troop'
       ? { type: 'troop' }
-      : { type: 'scouts', scoutIds: selection.getState().selectedIds };
+      : { type: 'scouts', scoutIds: selection.getState().selectedIds, includesNotes };
   const outgoingShare = useOutgoingShare(() => readSnapshot(getScope()));
+
+  /** The next share may be for another family, so it must not inherit this one's scouts. */
+  function resetScope() {
+    selection.setState({ selectedIds: new Set() });
+    setIncludesNotes(false);
+  }
+
+  async function sendFile() {
+    await shareSnapshotFile(getScope());
+    if (outgoingShare.share === null) resetScope();
+  }
+
+  function startNextShare() {
+    resetScope();
+    outgoingShare.clearShare();
+  }
 
   return {
     ...outgoingShare,
+    includesNotes,
+    setIncludesNotes,
+    startNextShare,
     roster,
     scopeType,
     setScopeType,
@@ -34,7 +54,7 @@ export function useSendFlow(receivedScoutIds?: readonly string[]) {
     isShareBack: receivedScoutIds !== undefined,
     isChoosingScope:
       outgoingShare.share === null && outgoingShare.uploadFraction === null && roster.length > 0,
-    sendFile: () => runAction(() => shareSnapshotFile(getScope())),
+    sendFile: () => runAction(sendFile),
     isSendingFile,
   };
 }

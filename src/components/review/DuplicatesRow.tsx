@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import Merge from 'lucide-react-native/icons/merge';
+import { useTranslation } from 'react-i18next';
+import { listDuplicateSuggestions } from '@/domain/reconciliation/duplicateSuggestions';
+import { useTroop } from '@/hooks/useTroop';
+import { MenuRow } from '../ui/MenuRow';
+
+/** Links to the duplicate suggestions. With `isOptional`, it renders nothing while there are none. */
+export function DuplicatesRow({ isOptional = false }: { isOptional?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = listDuplicateSuggestions(useTroop()).length;
+  if (count === 0 && isOptional) return null;
+  return (
+    <MenuRow
+      icon={Merge}
+      iconTone={count > 0 ? 'warning' : undefined}
+      title={count > 0 ? t('duplicates.suggestionTitle') : t('duplicates.title')}
+      detail={count > 0 ? t('duplicates.count', { count }) : t('duplicates.description')}
+      onPress={() => navigation.navigate('Duplicates')}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { WRITE_OPERATIONS } from '@/domain/records/types';
+import { formatNumber } from '@/formatting/text';
+import type { Review } from '@/hooks/useReview';
+import { createSelectionStore } from '@/store/selectionStore';
+import { usePalette } from '@/theme';
+import { PanelList } from '../layout/PanelList';
+import { Callout } from '../ui/Callout';
+import { ListRow } from '../ui/ListRow';
+import { StatGrid } from '../ui/StatGrid';
+import { ChooseForAll } from './ChooseForAll';
+import { AdditionGroupRow, AdditionRow, QuestionRow } from './DifferenceRows';
+import { categorizeDifferences, listReviewRows, type ReviewRow } from './reviewRows';
+
+interface ReviewListProps {
+  review: Review;
+  header?: ReactNode;
+  footer?: ReactNode;
+  emptyState?: ReactElement;
+}
+
+const getRowKey = ({ key }: ReviewRow) => key;
+
+/** Lists the differences of any source with their choices. It fills the body of a screen. */
+export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const [expansionStore] = useState(() => createSelectionStore());
+  const { selectedIds: expandedKeys, setSelected: setExpanded } = useStore(expansionStore);
+  const { comparison, choices } = review;
+  const { questions, counts, hasFutureAdditions } = categorizeDifferences(comparison);
+  const { questionRows, additionRows, declinedRows } = listReviewRows(
+    comparison,
+    choices,
+    expandedKeys,
+  );
+  const operations = WRITE_OPERATIONS.filter(
+    (operation) => operation !== 'remove' || counts.remove > 0,
+  );
+
+  function renderRow(row: ReviewRow) {
+    switch (row.type) {
+      case 'question':
+        return <QuestionRow difference={row.difference} review={review} />;
+      case 'addition':
+        return <AdditionRow difference={row.difference} review={review} />;
+      case 'group':
+        return (
+          <AdditionGroupRow
+            group={row.group}
+            review={review}
+            isExpanded={row.isExpanded}
+            onToggle={() => setExpanded([row.key], !row.isExpanded)}
+          />
+        );
+      case 'declined': {
+        const Chevron = row.isExpanded ? ChevronUp : ChevronDown;
+        return (
+          <ListRow
+            aria-expanded={row.isExpanded}
+            title={t('review.declined.title')}
+            detail={t('review.declined.detail')}
+            value={formatNumber(row.count)}
+            trailing={<Chevron size={16} color={palette.secondaryText} />}
+            onPress={() => setExpanded([row.key], !row.isExpanded)}
+          />
+        );
+      }
+    }
+  }
+
+  return (
+    <PanelList
+      {...listProps}
+      header={
+        <>
+          {header}
+          <StatGrid
+            stats={operations.map((operation) => ({
+              label: t(`review.counts.${operation}`),
+              value: formatNumber(counts[operation]),
+            }))}
+          />
+          {hasFutureAdditions && (
+            <Callout tone="warning" message={t('review.reasons.futureVersion')} />
+          )}
+          {questions.length > 0 && <ChooseForAll questions={questions} review={review} />}
+        </>
+      }
+      sections={[
+        { key: 'questions', data: questionRows },
+        { key: 'additions', title: t('review.sections.additions'), data: additionRows },
+        { key: 'declined', data: declinedRows },
+      ]}
+      getRowKey={getRowKey}
+      renderRow={renderRow}
+    />
+  );
+}

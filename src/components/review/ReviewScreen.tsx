@@ -1,0 +1,58 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Choices, Comparison } from '@/domain/reconciliation/types';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useReview } from '@/hooks/useReview';
+import { Screen } from '../layout/Screen';
+import { EmptyState } from '../ui/EmptyState';
+import { CommitActions } from './CommitActions';
+import { ReviewList } from './ReviewList';
+
+interface ReviewScreenProps {
+  comparison: Comparison;
+  subtitle: string;
+  commitLabel: string;
+  progressFraction: number | null;
+  header?: ReactNode;
+  onCommit: (comparison: Comparison, choices: Choices) => unknown;
+}
+
+export function ReviewScreen({
+  comparison,
+  subtitle,
+  commitLabel,
+  progressFraction,
+  header,
+  onCommit,
+}: ReviewScreenProps) {
+  const { t } = useTranslation();
+  const review = useReview(comparison);
+  useAnnouncement(t('review.title'));
+  return (
+    <Screen
+      title={t('review.title')}
+      subtitle={subtitle}
+      footer={
+        <CommitActions
+          label={commitLabel}
+          progressFraction={progressFraction}
+          unansweredCount={review.unansweredCount}
+          onCommit={() => onCommit(review.comparison, review.choices)}
+        />
+      }
+    >
+      <ReviewList
+        review={review}
+        header={header}
+        emptyState={
+          <EmptyState
+            icon={Check}
+            title={t('review.noDifferences.title')}
+            message={t('review.noDifferences.message')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

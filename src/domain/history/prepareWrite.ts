@@ -1,0 +1,146 @@
+import { listAttendeeIds } from '../activities/attendance';
+import { indexById } from '../arrays';
+import {
+  COLLECTION_NAMES,
+  isCompletionCollection,
+  type CollectionName,
+  type TroopRecord,
+} from '../records/collections';
+import { getRecordKey, listChangedFields } from '../records/fields';
+import { parseRecords } from '../records/parseRecords';
+import {
+  countRecords,
+  createRecordSet,
+  listRows,
+  listScoutIds,
+  selectStoredRecords,
+  type Troop,
+} from '../records/troop';
+import type { Changes, Settings, WriteOperation, WritePlan, WriteSummary } from '../records/types';
+import type { HistoryEntry, Reversal } from './types';
+
+interface RowChange {
+  previous: TroopRecord | undefined;
+  row: TroopRecord;
+}
+
+type RowChanges = ReadonlyMap<CollectionName, readonly RowChange[]>;
+
+export interface PreparedWrite {
+  /** The rows to store. */
+  changes: Changes;
+  /** Null when the write changes nothing that a user can see. */
+  description: (Pick<HistoryEntry, 'summary' | 'scoutIds'> & { reversal: Reversal }) | null;
+}
+
+/** A planner returns the stored row itself for a record that it leaves unchanged. */
+function listRowChanges(troop: Troop, changes: Changes, scoutIds: readonly string[]): RowChanges {
+  const storedRecords = selectStoredRecords(troop, scoutIds);
+  return new Map(
+    COLLECTION_NAMES.filter((name) => listRows(changes, name).length > 0).map((name) => {
+      const storedRowById = indexById(listRows(storedRecords, name));
+      const rowChanges = listRows(changes, name).map((row) => ({
+        previous: storedRowById.get(row.id),
+        row,
+      }));
+      return [name, rowChanges.filter(({ previous, row }) => previous !== row)];
+    }),
+  );
+}
+
+function getOperation({ previous, row }: RowChange): WriteOperation {
+  if (row.deleted) return 'remove';
+  return !previous || previous.deleted ? 'add' : 'change';
+}
+
+function isVisible(collectionName: CollectionName, { previous, row }: RowChange): boolean {
+  if (!previous || previous.deleted) return !row.deleted;
+  return listChangedFields(collectionName, previous, row).length > 0;
+}
+
+/** The first changed collection is the subject of a write: an activity rather than its attendances. */
+function summarizeRowChanges(rowChanges: RowChanges): WriteSummary | undefined {
+  for (const [collectionName, changes] of rowChanges) {
+    const [operation, otherOperation] = new Set(changes.map(getOperation));
+    if (!operation) continue;
+    return {
+      type: 'records',
+      collectionName,
+      operation: otherOperation ? 'change' : operation,
+      rows: [
+        ...new Map(changes.map(({ row }) => [getRecordKey(collectionName, row), row])).values(),
+      ],
+      changedFields: [
+        ...new Set(
+          changes.flatMap(({ previous, row }) =>
+            previous ? listChangedFields(collectionName, previous, row) : [],
+          ),
+        ),
+      ],
+    };
+  }
+  return undefined;
+}
+
+/** Validates the rows, so that no write can make a backup unrestorable. A snapshot's rows are already valid. */
+function finalizeChanges(
+  rowChanges: RowChanges,
+  { summary }: WritePlan,
+  userName: string,
+): Changes {
+  const sourceType = summary?.type === 'reconciliation' ? summary.sourceType : null;
+  const changes = createRecordSet((name) =>
+    (rowChanges.get(name) ?? []).map(({ row }) =>
+      sourceType === null && isCompletionCollection(name) && !row.deleted && userName
+        ? { ...row, enteredBy: userName }
+        : row,
+    ),
+  );
+  return sourceType === 'share' || sourceType === 'backup' ? changes : parseRecords(changes);
+}
+
+/** Returns the rows that `plan` really changes, attributed to the user, with their History entry. */
+export function prepareWrite(troop: Troop, settings: Settings, plan: WritePlan): PreparedWrite {
+  const scoutIds = listScoutIds(plan.changes);
+  const rowChanges = listRowChanges(troop, plan.changes, scoutIds);
+  const changes = finalizeChanges(rowChanges, plan, settings.userName);
+  const visibleChanges: RowChanges = new Map(
+    Array.from(rowChanges, ([name, group]) => [
+      name,
+      group.filter((change) => plan.summary?.type !== 'reconciliation' || isVisible(name, change)),
+    ]),
+  );
+  const visibleRecords = createRecordSet((name) =>
+    (visibleChanges.get(name) ?? []).map(({ row }) => row),
+  );
+  const summary = plan.summary ?? summarizeRowChanges(visibleChanges);
+  if (!summary || countRecords(visibleRecords) === 0) return { changes, description: null };
+
+  const attendeeIds = (visibleChanges.get('activities') ?? []).flatMap(({ previous }) =>
+    previous ? listAttendeeIds(troop, previous.id) : [],
+  );
+  const reversal: Reversal = {
+    scoutIds,
+    replacedRows: createRecordSet((name) =>
+      (rowChanges.get(name) ?? [])
+        .map(({ previous }) => previous)
+        .filter((row) => row !== undefined),
+    ),
+    createdIds: Object.fromEntries(
+      Array.from(rowChanges, ([name, group]) => [
+        name,
+        group.filter(({ previous }) => !previous).map(({ row }) => row.id),
+      ]),
+    ),
+    addedDeclinedKeys: plan.addedDeclinedKeys ?? [],
+    settings: plan.settings ? { previous: settings, written: plan.settings } : null,
+  };
+  return {
+    changes,
+    description: {
+      summary,
+      scoutIds: [...new Set([...listScoutIds(visibleRecords), ...attendeeIds])],
+      reversal,
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { CollectionName } from '../records/collections';
+import type { Changes, Settings, WriteSummary } from '../records/types';
+import { addMilliseconds } from '../records/versions';
+
+export const HISTORY_DAY_COUNT = 90;
+
+/** Returns the earliest `createdAt` that History retains. */
+export function getMinHistoryInstant(now: string): string {
+  return addMilliseconds(now, -HISTORY_DAY_COUNT * 24 * 60 * 60 * 1000);
+}
+
+/** One write. History stays on this phone: no snapshot includes it. */
+export interface HistoryEntry {
+  /** Increases with each write. */
+  id: number;
+  createdAt: string;
+  summary: WriteSummary;
+  /** The scouts whose visible records the write changed. */
+  scoutIds: readonly string[];
+  /** True once a snapshot was made after the write, so that another phone may hold its records. */
+  isExported: boolean;
+  status: 'applied' | 'partlyUndone' | 'undone';
+}
+
+/** What is needed to reverse the part of a write that is not yet undone. */
+export interface Reversal {
+  /** The scouts that own the rows below. */
+  scoutIds: readonly string[];
+  replacedRows: Changes;
+  createdIds: Partial<Record<CollectionName, readonly string[]>>;
+  addedDeclinedKeys: readonly string[];
+  settings: { previous: Settings; written: Partial<Settings> } | null;
+}

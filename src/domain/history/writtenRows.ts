@@ -1,0 +1,26 @@
+import { indexById } from '../arrays';
+import { COLLECTION_NAMES, type CollectionName, type TroopRecord } from '../records/collections';
+import { listRows, selectStoredRecords, type Troop } from '../records/troop';
+import type { Reversal } from './types';
+
+export interface WrittenRow {
+  collectionName: CollectionName;
+  /** Undefined when the write created the record. */
+  previous: TroopRecord | undefined;
+  current: TroopRecord;
+}
+
+/** Returns the records of a write that are still stored. */
+export function listWrittenRows(
+  troop: Troop,
+  { scoutIds, replacedRows, createdIds }: Reversal,
+): WrittenRow[] {
+  const storedRecords = selectStoredRecords(troop, scoutIds);
+  return COLLECTION_NAMES.flatMap((collectionName) => {
+    const previousById = indexById(listRows(replacedRows, collectionName));
+    const createdIdSet = new Set(createdIds[collectionName]);
+    return listRows(storedRecords, collectionName)
+      .filter(({ id }) => previousById.has(id) || createdIdSet.has(id))
+      .map((current) => ({ collectionName, previous: previousById.get(current.id), current }));
+  });
+}

@@ -1,0 +1,51 @@
+import { getCollection, type CollectionName, type TroopRecord } from '../records/collections';
+import { getFieldValue } from '../records/fields';
+import { copyField } from '../records/versions';
+import { compareField, compareProvenances, hasExactDate, overrideField } from './fieldOrder';
+import { haveDivergentNotes, joinNotes } from './notes';
+
+/**
+ * Of two duplicates, returns the one whose value of `fieldName` loses the least: a live record, a
+ * filled field, or the earlier of two comparable dates. Returns null when neither does.
+ */
+export function findPreferredDuplicate(
+  collectionName: CollectionName,
+  first: TroopRecord,
+  second: TroopRecord,
+  fieldName: string,
+): TroopRecord | null {
+  const firstValue = getFieldValue(first, fieldName);
+  const secondValue = getFieldValue(second, fieldName);
+  if (firstValue === secondValue || fieldName === 'archivedOn') return null;
+  if (fieldName === 'deleted') return first.deleted ? second : first;
+  if (firstValue === null) return second;
+  if (secondValue === null) return first;
+  if (fieldName !== getCollection(collectionName).dateField) return null;
+  const evidenceOrder =
+    hasExactDate(first) && hasExactDate(second) ? 0 : compareProvenances(first, second);
+  if (evidenceOrder !== 0) return evidenceOrder > 0 ? first : second;
+  return firstValue < secondValue ? first : second;
+}
+
+/** Combines the rows of two duplicates that another phone has merged, and keeps the id of `first`. */
+export function combineRows(
+  collectionName: CollectionName,
+  first: TroopRecord,
+  second: TroopRecord,
+): TroopRecord {
+  const { versionedFields, dateField } = getCollection(collectionName);
+  return versionedFields.reduce((row, fieldName) => {
+    if (fieldName === 'notes' && haveDivergentNotes(row, second))
+      return joinNotes(collectionName, row, second);
+    if (fieldName === dateField && first.deleted !== second.deleted) {
+      return copyField(collectionName, row, first.deleted ? second : first, fieldName);
+    }
+    const [winner, loser] =
+      compareField(collectionName, first, second, fieldName) >= 0
+        ? [first, second]
+        : [second, first];
+    return findPreferredDuplicate(collectionName, first, second, fieldName) === loser
+      ? overrideField(collectionName, row, { fieldName, chosen: loser, refused: winner })
+      : copyField(collectionName, row, winner, fieldName);
+  }, first);
+}

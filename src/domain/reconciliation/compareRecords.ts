@@ -1,0 +1,168 @@
+import { groupBy } from '../arrays';
+import { getCollection } from '../records/collections';
+import { excludeDeleted } from '../records/edits';
+import { getFieldValue, listChangedFields } from '../records/fields';
+import type { Troop } from '../records/troop';
+import type { VersionedRecord, WriteOperation } from '../records/types';
+import { getFieldVersion, NO_VERSION } from '../records/versions';
+import { getFullRoster } from '../scouts/roster';
+import { decideDefault } from './defaults';
+import { compareField } from './fieldOrder';
+import { getDifferenceKey, pairRecords } from './pairRecords';
+import {
+  type Choices,
+  type Clock,
+  type ComparedRecord,
+  type Comparison,
+  type DefaultContext,
+  type Difference,
+  type RecordGroup,
+  type RecordPair,
+  type RecordSource,
+  type Side,
+} from './types';
+
+/** True for a field that was never filled, or that a snapshot left out. A blank `archivedOn` means active. */
+function isUnset(row: VersionedRecord, fieldName: string): boolean {
+  return (
+    fieldName !== 'archivedOn' &&
+    getFieldValue(row, fieldName) === null &&
+    getFieldVersion(row, fieldName) === NO_VERSION
+  );
+}
+
+function listDifferingFields(
+  { collectionName, local, incoming }: RecordPair,
+  source: RecordSource,
+): string[] {
+  if (!local) return incoming.deleted ? [] : ['deleted'];
+  if (incoming.deleted) return local.deleted ? [] : ['deleted'];
+  const { dateField } = getCollection(collectionName);
+  const isOmitted = (fieldName: string) =>
+    source.type === 'import'
+      ? getFieldValue(incoming, fieldName) === null
+      : isUnset(incoming, fieldName);
+  return listChangedFields(collectionName, local, incoming).filter(
+    (fieldName) => !isOmitted(fieldName) && !(local.deleted && fieldName === dateField),
+  );
+}
+
+function getOperation(
+  { local, incoming }: RecordPair,
+  fieldName: string,
+  winner: Side,
+): WriteOperation {
+  if (incoming.deleted) return 'remove';
+  const isNew =
+    !local || (fieldName === 'deleted' ? winner === 'incoming' : isUnset(local, fieldName));
+  return isNew ? 'add' : 'change';
+}
+
+function comparePair(pair: RecordPair, context: DefaultContext): ComparedRecord {
+  const { collectionName, local, incoming } = pair;
+  const differences = listDifferingFields(pair, context.source).map((fieldName): Difference => {
+    const key = getDifferenceKey(pair.key, fieldName);
+    const winner =
+      local && compareField(collectionName, local, incoming, fieldName) > 0 ? 'local' : 'incoming';
+    const operation = getOperation(pair, fieldName, winner);
+    const { defaultChoice, reason } = decideDefault(
+      { key, pair, fieldName, winner, operation },
+      context,
+    );
+    return { key, pair, fieldName, winner, operation, defaultChoice, reason };
+  });
+  return { pair, differences };
+}
+
+function compareGroup(context: DefaultContext): RecordGroup<ComparedRecord> {
+  const { root, members } = context.group;
+  return {
+    root: comparePair(root, context),
+    members: members.map((pair) => comparePair(pair, context)),
+  };
+}
+
+/** True when the record is live on this phone, or the source has it and this phone never deleted it. */
+function isReviewable({ pair: { local, incoming }, differences }: ComparedRecord): boolean {
+  if (!local) return !incoming.deleted;
+  return (
+    !local.deleted ||
+    differences.some(({ fieldName, operation }) => fieldName === 'deleted' && operation === 'add')
+  );
+}
+
+/** A share omits what this phone has already superseded, except a deleted scout, who can be restored. */
+function isListed(
+  { pair, fieldName, winner, defaultChoice, reason }: Difference,
+  source: RecordSource,
+): boolean {
+  if (winner === 'incoming' || defaultChoice !== 'local' || reason === 'futureVersion') return true;
+  if (reason === 'mergedDuplicate') return false;
+  const isDeletedScout =
+    pair.collectionName === 'scouts' && fieldName === 'deleted' && !pair.incoming.deleted;
+  return source.type !== 'share' || isDeletedScout;
+}
+
+/** The fields of a record that stays deleted are not worth a question; only its restoration is. */
+function listOwnDifferences(record: ComparedRecord): readonly Difference[] {
+  return isReviewable(record)
+    ? record.differences
+    : record.differences.filter(({ fieldName }) => fieldName === 'deleted');
+}
+
+/**
+ * Lists how `source` differs from `troop`, with a default for each difference. Of `choices`, only
+ * those with the reason `mergedDuplicate` affect the result.
+ */
+export function compareRecords(
+  troop: Troop,
+  source: RecordSource,
+  clock: Clock,
+  choices: Choices = new Map(),
+): Comparison {
+  const { activityPairs, scoutGroups } = pairRecords(troop, source.records, choices);
+  const attendancesByActivityId = groupBy(
+    getFullRoster(troop).flatMap((records) => excludeDeleted(records.attendances)),
+    (row) => row.activityId,
+  );
+  const pairedAttendances = new Set(
+    scoutGroups.flatMap(({ members }) =>
+      members.filter((pair) => pair.collectionName === 'attendances').map((pair) => pair.stored),
+    ),
+  );
+  const activityGroups = activityPairs.map((root) => {
+    const rows = attendancesByActivityId.get(root.key) ?? [];
+    const attendance = {
+      // The attendees of a merged duplicate move to this activity.
+      hasAttendees: rows.length > 0 || root.local !== root.stored,
+      isCompleteInSource: rows.every((row) => pairedAttendances.has(row)),
+    };
+    return compareGroup({ troop, source, clock, group: { root, members: [] }, attendance });
+  });
+  const groupByScoutId = new Map(
+    scoutGroups.map((group) => [group.root.key, compareGroup({ troop, source, clock, group })]),
+  );
+
+  const deletedActivityIds = new Set<unknown>(
+    activityGroups.filter(({ root }) => !isReviewable(root)).map(({ root }) => root.pair.key),
+  );
+  const listedDifferences: Difference[] = [];
+  for (const { root, members } of [...groupByScoutId.values(), ...activityGroups]) {
+    for (const record of isReviewable(root) ? [root, ...members] : [root]) {
+      if (deletedActivityIds.has(getFieldValue(record.pair.incoming, 'activityId'))) continue;
+      for (const difference of listOwnDifferences(record)) {
+        if (isListed(difference, source)) listedDifferences.push(difference);
+      }
+    }
+  }
+  return { troop, source, clock, activityGroups, groupByScoutId, listedDifferences };
+}
+
+/** False when nothing differs, or when an empty phone would only take ordinary additions. */
+export function needsReview({ troop, listedDifferences }: Comparison): boolean {
+  const isEmpty = troop.recordsByScoutId.size === 0;
+  return listedDifferences.some(
+    ({ operation, defaultChoice }) =>
+      !isEmpty || operation !== 'add' || defaultChoice !== 'incoming',
+  );
+}

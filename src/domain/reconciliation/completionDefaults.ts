@@ -1,0 +1,119 @@
+import { findRequirement, getRank, getRankRequirements, type RankCode } from '@/catalogue';
+import { findRankAward, getRankProgress, type RankProgress } from '../advancement/rankProgress';
+import { toCalendarDate, type CalendarDate } from '../dates';
+import { memoizeByReference } from '../memoize';
+import { getCollection, type TroopRecord } from '../records/collections';
+import { getFieldValue, getProvenance, getRecordDate } from '../records/fields';
+import { EMPTY_TROOP } from '../records/troop';
+import { compareProvenances, hasExactDate } from './fieldOrder';
+import { mergeWinningFields, previewScoutRecords } from './mergeRows';
+import type { DefaultContext, RecordPair, Rule, Side } from './types';
+
+const getOtherSide = (side: Side): Side => (side === 'local' ? 'incoming' : 'local');
+
+const getResetDate = (tombstone: TroopRecord) => toCalendarDate(new Date(tombstone.updatedAt));
+
+function findRankCode({ collectionName, incoming }: RecordPair) {
+  if (collectionName !== 'requirementCompletions') return undefined;
+  return findRequirement(String(getFieldValue(incoming, 'requirementId')))?.rankCode;
+}
+
+function previewCompletions(
+  { troop, group }: DefaultContext,
+  getRow: (pair: RecordPair) => TroopRecord,
+) {
+  const pairs = group.members.filter((pair) => pair.collectionName === 'requirementCompletions');
+  return previewScoutRecords(
+    troop,
+    group.root,
+    pairs.map((pair) => ({ pair, row: getRow(pair) })),
+  );
+}
+
+const getMergedRecords = memoizeByReference((context: DefaultContext) =>
+  previewCompletions(context, (pair) => mergeWinningFields(pair)),
+);
+
+const getSourceRecords = memoizeByReference((context: DefaultContext) =>
+  previewCompletions({ ...context, troop: EMPTY_TROOP }, (pair) => pair.incoming),
+);
+
+/** Returns the last requirement of `rankCode` and of each higher rank, as far as they are earned. */
+function listLastRequirementIds({ awards }: RankProgress, rankCode: RankCode): string[] {
+  return awards
+    .slice(getRank(rankCode).order - 1)
+    .flatMap(({ rank }) => getRankRequirements(rank.code).at(-1)?.id ?? []);
+}
+
+/** True when `liveSide` has an exact date for this rank or a higher one that the other side never had. */
+function hasUnseenRankEvidence(pair: RecordPair, liveSide: Side, context: DefaultContext): boolean {
+  const rankCode = findRankCode(pair);
+  const storedRecords = context.troop.recordsByScoutId.get(context.group.root.key);
+  if (!rankCode || !storedRecords) return false;
+  const recordsBySide = { local: storedRecords, incoming: getSourceRecords(context) };
+  const hasExactRow = (side: Side, requirementId: string) =>
+    recordsBySide[side].requirementCompletions.some(
+      (row) => row.requirementId === requirementId && hasExactDate(row),
+    );
+  return listLastRequirementIds(getRankProgress(recordsBySide[liveSide]), rankCode).some(
+    (lastId) => hasExactRow(liveSide, lastId) && !hasExactRow(getOtherSide(liveSide), lastId),
+  );
+}
+
+/** A reset says nothing about better evidence than it removed, or about a later completion. */
+export const ignoreUnrelatedReset: Rule = ({ pair, fieldName }, context) => {
+  const { collectionName, local, incoming } = pair;
+  if (!local || fieldName !== 'deleted' || !getCollection(collectionName).dateField) return null;
+  const liveSide = local.deleted ? 'incoming' : 'local';
+  const [tombstone, liveRow] = local.deleted ? [local, incoming] : [incoming, local];
+  const isWeakerReset =
+    !hasExactDate(tombstone) &&
+    (compareProvenances(liveRow, tombstone) > 0 || hasUnseenRankEvidence(pair, liveSide, context));
+  if (isWeakerReset) return { defaultChoice: liveSide, reason: 'inexactReset' };
+  const isEarlierReset = getResetDate(tombstone) < String(getRecordDate(collectionName, liveRow));
+  return isEarlierReset ? { defaultChoice: liveSide, reason: 'earlierReset' } : null;
+};
+
+/** Returns the date by which a file says that `rankCode`, or else a rank above it, was earned. */
+function findImportedRankDate(
+  progress: RankProgress,
+  rankCode: RankCode,
+): CalendarDate | undefined {
+  return listLastRequirementIds(progress, rankCode)
+    .map((id) => progress.completionByRequirementId.get(id))
+    .find((row) => row?.provenance === 'imported')?.completedOn;
+}
+
+export const keepRankOrder: Rule = ({ pair, fieldName, winner }, context) => {
+  const rankCode = findRankCode(pair);
+  const winningRow = pair[winner];
+  const otherRow = pair[getOtherSide(winner)];
+  if (!rankCode || fieldName === 'deleted' || !winningRow || !otherRow) return null;
+  const progress = getRankProgress(getMergedRecords(context));
+  // Only an imported rank date is evidence enough to prefer an inexact date to a stronger one.
+  const isOtherWeaker = !hasExactDate(otherRow) && compareProvenances(winningRow, otherRow) > 0;
+  const higherRankDate = isOtherWeaker
+    ? undefined
+    : progress.awards[getRank(rankCode).order]?.awardedOn;
+  const maxDates = [higherRankDate, findImportedRankDate(progress, rankCode)];
+  const isTooLate = (row: TroopRecord) =>
+    maxDates.some(
+      (maxDate) => maxDate !== undefined && String(getFieldValue(row, fieldName)) > maxDate,
+    );
+  return isTooLate(winningRow) && !isTooLate(otherRow)
+    ? { defaultChoice: getOtherSide(winner), reason: 'rankOrder' }
+    : null;
+};
+
+export const restoreImportedItem: Rule = ({ pair, fieldName }, context) => {
+  const { collectionName, local, incoming } = pair;
+  const fileDate = getRecordDate(collectionName, incoming);
+  if (context.source.type !== 'import' || fieldName !== 'deleted' || !local || !fileDate)
+    return null;
+  const rankCode = findRankCode(pair);
+  const isDeliberateReset =
+    getProvenance(local) === 'entered' &&
+    getResetDate(local) > fileDate &&
+    !(rankCode && findRankAward(getRankProgress(getSourceRecords(context)), rankCode));
+  return { defaultChoice: isDeliberateReset ? 'local' : 'incoming', reason: 'locallyDeleted' };
+};

@@ -1,0 +1,130 @@
+import { getCollection, isCompletionCollection, type TroopRecord } from '../records/collections';
+import { getFieldValue, getRecordDate } from '../records/fields';
+import { getFieldVersion, NO_VERSION } from '../records/versions';
+import { findPreferredDuplicate } from './combineRows';
+import { ignoreUnrelatedReset, keepRankOrder, restoreImportedItem } from './completionDefaults';
+import { compareProvenances, isFutureVersion } from './fieldOrder';
+import { haveDivergentNotes } from './notes';
+import type { Decision, DefaultContext, RecordSource, Rule, UndecidedDifference } from './types';
+
+/** Identifies the incoming version of a difference. A file's records have no lasting version, only a value. */
+export function getDeclineKey(
+  { key, pair, fieldName }: UndecidedDifference,
+  source: RecordSource,
+): string {
+  const { collectionName, incoming } = pair;
+  const version = source.type === 'import' ? NO_VERSION : getFieldVersion(incoming, fieldName);
+  const date = getRecordDate(collectionName, incoming) ?? '';
+  return `${key}:${date}:${version || String(getFieldValue(incoming, fieldName))}`;
+}
+
+const acceptMergedDuplicate: Rule = ({ pair, winner }) =>
+  getFieldValue(pair.incoming, 'mergedIntoId') === null
+    ? null
+    : { defaultChoice: winner, reason: 'mergedDuplicate' };
+
+const refuseFutureDate: Rule = ({ pair: { collectionName, incoming } }, { clock }) => {
+  if (incoming.deleted || !isCompletionCollection(collectionName)) return null;
+  const isFuture = String(getRecordDate(collectionName, incoming)) > clock.today;
+  return isFuture ? { defaultChoice: 'local', reason: 'futureDate' } : null;
+};
+
+const refuseDeclinedVersion: Rule = (difference, { troop: { declinedKeys }, source }) =>
+  declinedKeys.size > 0 && declinedKeys.has(getDeclineKey(difference, source))
+    ? { defaultChoice: 'local', reason: 'declined' }
+    : null;
+
+const distrustFutureVersion: Rule = (
+  { pair: { local, incoming }, fieldName, operation },
+  { clock },
+) => {
+  const isFuture = (row: TroopRecord) => isFutureVersion(getFieldVersion(row, fieldName), clock);
+  if (!isFuture(incoming) && !(local && isFuture(local))) return null;
+  const isNew = operation === 'add' && !local?.deleted;
+  return { defaultChoice: isNew ? 'incoming' : 'local', reason: 'futureVersion' };
+};
+
+const acceptAddition: Rule = ({ operation }) =>
+  operation === 'add' ? { defaultChoice: 'incoming', reason: 'onlyInSource' } : null;
+
+const askAboutCascadingDeletion: Rule = ({ pair, operation, winner }, { attendance }) => {
+  const isCascading = pair.collectionName === 'scouts' || attendance?.hasAttendees === true;
+  return operation === 'remove' && winner === 'incoming' && isCascading
+    ? { defaultChoice: null, reason: 'cascadingDeletion' }
+    : null;
+};
+
+const keepSharedActivity: Rule = ({ fieldName }, { attendance, source }) =>
+  attendance &&
+  !attendance.isCompleteInSource &&
+  fieldName !== 'deleted' &&
+  source.type !== 'duplicate'
+    ? { defaultChoice: 'local', reason: 'missingAttendees' }
+    : null;
+
+const keepBothNotes: Rule = ({ pair: { local, incoming }, fieldName }) =>
+  fieldName === 'notes' && local && haveDivergentNotes(local, incoming)
+    ? { defaultChoice: 'both', reason: 'divergentNotes' }
+    : null;
+
+const keepFilledField: Rule = ({ pair, fieldName }, { source }) =>
+  source.type === 'import' &&
+  fieldName !== 'deleted' &&
+  fieldName !== getCollection(pair.collectionName).dateField
+    ? { defaultChoice: 'local', reason: 'filledField' }
+    : null;
+
+const combineDuplicates: Rule = (
+  { pair: { collectionName, local, incoming }, fieldName },
+  { source },
+) => {
+  if (!source.preferredSide || !local) return null;
+  // A scout who is active under either entry stays active.
+  const activeRow =
+    fieldName === 'archivedOn'
+      ? [local, incoming].find((row) => getFieldValue(row, fieldName) === null)
+      : undefined;
+  const preferredRow =
+    activeRow ?? findPreferredDuplicate(collectionName, local, incoming, fieldName);
+  if (!preferredRow) return { defaultChoice: source.preferredSide, reason: 'duplicate' };
+  return { defaultChoice: preferredRow === local ? 'local' : 'incoming', reason: 'duplicate' };
+};
+
+function takeWinner({
+  pair: { collectionName, local, incoming },
+  fieldName,
+  winner,
+}: UndecidedDifference): Decision {
+  if (fieldName === 'deleted' && local?.deleted)
+    return { defaultChoice: winner, reason: 'locallyDeleted' };
+  const isByProvenance =
+    local &&
+    fieldName === getCollection(collectionName).dateField &&
+    compareProvenances(local, incoming) !== 0;
+  return { defaultChoice: winner, reason: isByProvenance ? 'provenance' : 'version' };
+}
+
+/** The first rule that applies decides. */
+const RULES: readonly Rule[] = [
+  acceptMergedDuplicate,
+  refuseFutureDate,
+  refuseDeclinedVersion,
+  distrustFutureVersion,
+  acceptAddition,
+  askAboutCascadingDeletion,
+  ignoreUnrelatedReset,
+  keepSharedActivity,
+  keepBothNotes,
+  keepRankOrder,
+  restoreImportedItem,
+  keepFilledField,
+  combineDuplicates,
+];
+
+export function decideDefault(difference: UndecidedDifference, context: DefaultContext): Decision {
+  for (const applyRule of RULES) {
+    const decision = applyRule(difference, context);
+    if (decision) return decision;
+  }
+  return takeWinner(difference);
+}

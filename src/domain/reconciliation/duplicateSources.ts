@@ -1,0 +1,114 @@
+import { isScoutCollection } from '../records/collections';
+import { createTombstones, excludeDeleted, reviseRecord } from '../records/edits';
+import {
+  countRecords,
+  createRecordSet,
+  getActivity,
+  getScoutRecords,
+  type ScoutRecords,
+  type Troop,
+} from '../records/troop';
+import type { PositionTerm, ScoutOwnedRecord, WritePlan } from '../records/types';
+import { getFullName } from '../scouts/names';
+import { getFullRoster } from '../scouts/roster';
+import { reassignRecord } from './pairRecords';
+import { UNASSIGNED_ID, type RecordSource } from './types';
+
+// Of two duplicates, the one with the lower id is canonical, so that two phones choose alike.
+
+export type IdPair = readonly [string, string];
+
+export function sortIdPair([first, second]: IdPair): IdPair {
+  return first < second ? [first, second] : [second, first];
+}
+
+function countLiveRecords(records: ScoutRecords): number {
+  return countRecords(
+    createRecordSet((name) =>
+      isScoutCollection(name) ? excludeDeleted<ScoutOwnedRecord>(records[name]) : [],
+    ),
+  );
+}
+
+/** Presents the duplicate's profile and records as incoming records of the canonical scout. */
+export function createDuplicateScoutSource(
+  troop: Troop,
+  scoutIds: IdPair,
+  now: string,
+): RecordSource {
+  const [canonicalId, duplicateId] = sortIdPair(scoutIds);
+  const canonical = getScoutRecords(troop, canonicalId);
+  const duplicate = getScoutRecords(troop, duplicateId);
+  const isDuplicatePreferred = countLiveRecords(duplicate) > countLiveRecords(canonical);
+  const ownedRecords = createRecordSet((name) =>
+    isScoutCollection(name)
+      ? duplicate[name].map((row) => reassignRecord(name, row, canonicalId))
+      : [],
+  );
+  return {
+    type: 'duplicate',
+    name: getFullName((isDuplicatePreferred ? duplicate : canonical).scout),
+    records: {
+      ...ownedRecords,
+      scouts: [{ ...duplicate.scout, id: canonicalId }],
+      activities: [...troop.activityById.values()],
+    },
+    fixedChanges: {
+      scouts: [
+        reviseRecord('scouts', duplicate.scout, { deleted: true, mergedIntoId: canonicalId }, now),
+      ],
+    },
+    preferredSide: isDuplicatePreferred ? 'incoming' : 'local',
+  };
+}
+
+/** Presents the duplicate and its attendances as incoming records of the canonical activity. */
+export function createDuplicateActivitySource(
+  troop: Troop,
+  activityIds: IdPair,
+  now: string,
+): RecordSource {
+  const [canonicalId, duplicateId] = sortIdPair(activityIds);
+  const duplicate = getActivity(troop, duplicateId);
+  const roster = getFullRoster(troop);
+  const listAttendances = (activityId: string) =>
+    roster.flatMap((records) =>
+      excludeDeleted(records.attendances).filter((row) => row.activityId === activityId),
+    );
+  const attendances = listAttendances(duplicateId);
+  return {
+    type: 'duplicate',
+    name: getActivity(troop, canonicalId).name,
+    records: {
+      scouts: roster.map(({ scout }) => scout),
+      activities: [{ ...duplicate, id: canonicalId }],
+      attendances: attendances.map((row) => ({
+        ...row,
+        id: UNASSIGNED_ID,
+        activityId: canonicalId,
+      })),
+    },
+    fixedChanges: {
+      activities: [
+        reviseRecord('activities', duplicate, { deleted: true, mergedIntoId: canonicalId }, now),
+      ],
+    },
+    preferredSide: attendances.length > listAttendances(canonicalId).length ? 'incoming' : 'local',
+  };
+}
+
+/** Two equal terms have nothing to review, so the one with the higher id is deleted. */
+export function planDuplicateTermMerge(
+  [first, second]: readonly [PositionTerm, PositionTerm],
+  now: string,
+): WritePlan {
+  return {
+    changes: {
+      positionTerms: createTombstones(
+        'positionTerms',
+        [first.id < second.id ? second : first],
+        now,
+      ),
+    },
+  };
+}

@@ -1,0 +1,120 @@
+import { getCollection, type TroopRecord } from '../records/collections';
+import { getFieldValue } from '../records/fields';
+import { copyField, getFieldVersion, setFieldVersions } from '../records/versions';
+import { compareProvenances, isFutureVersion, overrideField } from './fieldOrder';
+import { mergeWinningFields } from './mergeRows';
+import { joinNotes } from './notes';
+import type {
+  Choice,
+  Choices,
+  Clock,
+  ComparedRecord,
+  Comparison,
+  Difference,
+  Reason,
+  RecordPair,
+} from './types';
+
+/** A refusal for one of these reasons stays on this phone: it writes no edit. */
+const LOCAL_REFUSAL_REASONS: readonly Reason[] = ['futureDate', 'futureVersion', 'declined'];
+
+/** Returns null while a difference without a default is unanswered. */
+export function getChoice(difference: Difference, choices: Choices): Choice | null {
+  // Hashing the key is most of the cost of a large merge that has no choices.
+  return (choices.size > 0 ? choices.get(difference.key) : undefined) ?? difference.defaultChoice;
+}
+
+function restampFutureVersions(
+  { collectionName }: RecordPair,
+  row: TroopRecord,
+  clock: Clock,
+): TroopRecord {
+  if (!isFutureVersion(row.updatedAt, clock)) return row;
+  return setFieldVersions(collectionName, { ...row, updatedAt: clock.now }, (fieldName) => {
+    const version = getFieldVersion(row, fieldName);
+    return isFutureVersion(version, clock) ? clock.now : version;
+  });
+}
+
+/** Merges what no user would see: the versions and evidence of equal values, and two tombstones. */
+function mergeInvisibleFields(
+  pair: RecordPair,
+  local: TroopRecord,
+  { source, clock }: Comparison,
+): TroopRecord {
+  const { collectionName, incoming } = pair;
+  const { versionedFields, dateField } = getCollection(collectionName);
+  const fieldNames = versionedFields.filter((fieldName) => {
+    if (isFutureVersion(getFieldVersion(incoming, fieldName), clock)) return false;
+    if (local.deleted && incoming.deleted) return true;
+    if (
+      local.deleted ||
+      incoming.deleted ||
+      getFieldValue(local, fieldName) !== getFieldValue(incoming, fieldName)
+    )
+      return false;
+    // Importing a file again must not renew its dates.
+    return (
+      source.type !== 'import' ||
+      (fieldName === dateField && compareProvenances(incoming, local) > 0)
+    );
+  });
+  return mergeWinningFields({ ...pair, local }, fieldNames);
+}
+
+function applyChoice(
+  row: TroopRecord,
+  difference: Difference,
+  choice: Choice,
+  { source, clock }: Comparison,
+): TroopRecord {
+  const { pair, fieldName, operation, winner, defaultChoice, reason } = difference;
+  const { collectionName } = pair;
+  if (choice === 'both') return joinNotes(collectionName, row, pair.incoming);
+
+  const isLocalRefusal =
+    source.type === 'import' || operation === 'add' || LOCAL_REFUSAL_REASONS.includes(reason);
+  if (choice === 'local' && isLocalRefusal) return row;
+
+  const isOverruled = choice !== defaultChoice;
+  const isSnapshot = source.type === 'share' || source.type === 'backup';
+  const isEdit =
+    choice !== winner ||
+    (isOverruled && operation !== 'add' && (!isSnapshot || reason === 'futureVersion'));
+  const incoming = restampFutureVersions(pair, pair.incoming, clock);
+  if (!isEdit)
+    return choice === 'local' ? row : copyField(collectionName, row, incoming, fieldName);
+
+  const local = reason === 'futureVersion' ? restampFutureVersions(pair, row, clock) : row;
+  const [chosen, refused] = choice === 'local' ? [local, incoming] : [incoming, local];
+  return overrideField(collectionName, local, {
+    fieldName,
+    chosen,
+    refused,
+    now: isOverruled ? clock.now : undefined,
+  });
+}
+
+/** Returns the record that results from `choices`, or undefined when this phone does not take it. */
+export function resolveRecord(
+  { pair, differences }: ComparedRecord,
+  comparison: Comparison,
+  choices: Choices,
+): TroopRecord | undefined {
+  const { collectionName, local } = pair;
+  const existence = differences.find(({ fieldName }) => fieldName === 'deleted');
+  const isRefused = existence !== undefined && getChoice(existence, choices) !== 'incoming';
+  if (isRefused && (!local || local.deleted)) return local;
+
+  const incoming = restampFutureVersions(pair, pair.incoming, comparison.clock);
+  if (!local) return incoming;
+
+  let row = local;
+  for (const difference of differences) {
+    row = applyChoice(row, difference, getChoice(difference, choices) ?? 'local', comparison);
+  }
+  const { dateField } = getCollection(collectionName);
+  if (dateField && row.deleted !== local.deleted)
+    row = copyField(collectionName, row, incoming, dateField);
+  return mergeInvisibleFields(pair, row, comparison);
+}

@@ -1,0 +1,214 @@
+import { z } from 'zod';
+import { FIELD_SCHEMAS } from './fieldSchemas';
+
+const { id, date, instant, name, notes, emailList, itemId, nightCount, serviceHours, provenance } =
+  FIELD_SCHEMAS;
+
+export const versionedRecordSchema = z.object({
+  id,
+  /** The latest field version, or the time of creation when no field has a version. */
+  updatedAt: instant,
+  deleted: z.boolean(),
+  /** The versions that `updatedAt` does not imply; see `getFieldVersion`. */
+  fieldVersions: z.record(z.string(), instant.nullable()).nullable(),
+});
+
+const scoutOwnedSchema = versionedRecordSchema.extend({ scoutId: id });
+const completionSchema = scoutOwnedSchema.extend({ provenance, enteredBy: name.nullable() });
+/** `mergedIntoId` is set on the tombstone of a duplicate, and is always lower than its `id`. */
+const mergeableSchema = versionedRecordSchema.extend({ mergedIntoId: id.nullable() });
+
+interface CollectionRules<Row, FieldName extends string> {
+  /** The editable fields. Each has its own version and merges independently of the others. */
+  versionedFields: readonly FieldName[];
+  /** The fields that share the version of a versioned field, and are copied with it. */
+  dependentFields?: Partial<Record<FieldName, readonly FieldName[]>>;
+  /** The versioned field that `provenance` describes. */
+  dateField?: FieldName;
+  /** Set when a scout has one record per key. Ids derive from it, so it is part of the stored format. */
+  getNaturalKey?(row: Row): string;
+}
+
+function defineCollection<Row>(
+  schema: z.ZodType<Row>,
+  rules: CollectionRules<Row, keyof Row & string>,
+): CollectionRules<Row, string> & { schema: z.ZodType<Row> } {
+  return { schema, ...rules };
+}
+
+/** Every record type. The keys name database tables and snapshot fields. */
+export const COLLECTIONS = {
+  scouts: defineCollection(
+    mergeableSchema.extend({
+      firstName: name,
+      lastName: name.nullable(),
+      nickname: name.nullable(),
+      birthDate: date.nullable(),
+      joinDate: date.nullable(),
+      patrol: name.nullable(),
+      notes: notes.nullable(),
+      memberId: name.nullable(),
+      familyEmails: emailList.nullable(),
+      archivedOn: date.nullable(),
+      createdAt: instant,
+    }),
+    {
+      versionedFields: [
+        'deleted',
+        'firstName',
+        'lastName',
+        'nickname',
+        'birthDate',
+        'joinDate',
+        'patrol',
+        'notes',
+        'memberId',
+        'familyEmails',
+        'archivedOn',
+      ],
+      dependentFields: { deleted: ['mergedIntoId'] },
+    },
+  ),
+  activities: defineCollection(
+    mergeableSchema.extend({
+      name,
+      occurredOn: date,
+      isMeeting: z.boolean(),
+      isOutdoor: z.boolean(),
+      nightCount,
+      serviceHours,
+      isConservation: z.boolean(),
+    }),
+    {
+      versionedFields: [
+        'deleted',
+        'name',
+        'occurredOn',
+        'isMeeting',
+        'isOutdoor',
+        'nightCount',
+        'serviceHours',
+        'isConservation',
+      ],
+      dependentFields: { deleted: ['mergedIntoId'] },
+    },
+  ),
+  requirementCompletions: defineCollection(
+    completionSchema.extend({
+      requirementId: itemId,
+      completedOn: date,
+      source: z.enum(['individual', 'group']),
+    }),
+    {
+      versionedFields: ['deleted', 'completedOn'],
+      dependentFields: { completedOn: ['provenance', 'enteredBy', 'source'] },
+      dateField: 'completedOn',
+      getNaturalKey: (row) => `requirement:${row.requirementId}`,
+    },
+  ),
+  badgesEarned: defineCollection(
+    completionSchema.extend({
+      badgeId: itemId,
+      earnedOn: date,
+      source: z.enum(['individual', 'bulk']),
+    }),
+    {
+      versionedFields: ['deleted', 'earnedOn'],
+      dependentFields: { earnedOn: ['provenance', 'enteredBy', 'source'] },
+      dateField: 'earnedOn',
+      getNaturalKey: (row) => `badge:${row.badgeId}`,
+    },
+  ),
+  badgeRequirementCompletions: defineCollection(
+    completionSchema.extend({
+      badgeId: itemId,
+      requirementId: itemId,
+      completedOn: date,
+      source: z.enum(['individual', 'group']),
+    }),
+    {
+      versionedFields: ['deleted', 'completedOn'],
+      dependentFields: { completedOn: ['provenance', 'enteredBy', 'source'] },
+      dateField: 'completedOn',
+      getNaturalKey: (row) => `badge_requirement:${row.badgeId}:${row.requirementId}`,
+    },
+  ),
+  badgeStarts: defineCollection(
+    scoutOwnedSchema.extend({
+      badgeId: itemId,
+      startedOn: date,
+      /** Null selects the edition that was in effect on `startedOn`. */
+      editionYear: z.int().min(1900).max(9999).nullable(),
+      counselorName: name.nullable(),
+      notes: notes.nullable(),
+    }),
+    {
+      versionedFields: ['deleted', 'startedOn', 'editionYear', 'counselorName', 'notes'],
+      getNaturalKey: (row) => `badge_start:${row.badgeId}`,
+    },
+  ),
+  awardSteps: defineCollection(
+    scoutOwnedSchema.extend({
+      awardType: z.enum(['rank', 'badge', 'palm']),
+      /** A rank code, a badge id or the ordinal of a Palm. */
+      awardId: itemId,
+      step: z.enum(['report', 'purchase', 'presentation']),
+      completedOn: date,
+      provenance,
+    }),
+    {
+      versionedFields: ['deleted', 'completedOn'],
+      dependentFields: { completedOn: ['provenance'] },
+      dateField: 'completedOn',
+      getNaturalKey: (row) => `${row.awardType}_${row.step}:${row.awardId}`,
+    },
+  ),
+  attendances: defineCollection(
+    // A null amount means the activity's amount.
+    scoutOwnedSchema.extend({
+      activityId: id,
+      nightCount: nightCount.nullable(),
+      serviceHours: serviceHours.nullable(),
+    }),
+    {
+      versionedFields: ['deleted', 'nightCount', 'serviceHours'],
+      getNaturalKey: (row) => `attendance:${row.activityId}`,
+    },
+  ),
+  positionTerms: defineCollection(
+    scoutOwnedSchema.extend({ positionId: itemId, startedOn: date, endedOn: date.nullable() }),
+    { versionedFields: ['deleted', 'positionId', 'startedOn', 'endedOn'] },
+  ),
+};
+
+export type CollectionName = keyof typeof COLLECTIONS;
+export type RecordOf<Name extends CollectionName> = z.infer<(typeof COLLECTIONS)[Name]['schema']>;
+export type TroopRecord = RecordOf<CollectionName>;
+
+/** The collections whose records belong to no scout. */
+export type RootCollectionName = 'scouts' | 'activities';
+export type ScoutCollectionName = Exclude<CollectionName, RootCollectionName>;
+
+export function isScoutCollection(name: CollectionName): name is ScoutCollectionName {
+  return name !== 'scouts' && name !== 'activities';
+}
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as readonly CollectionName[];
+export const SCOUT_COLLECTION_NAMES = COLLECTION_NAMES.filter(isScoutCollection);
+
+/** The collections whose records are sign-offs, and have `enteredBy`. */
+export const COMPLETION_COLLECTION_NAMES = [
+  'requirementCompletions',
+  'badgesEarned',
+  'badgeRequirementCompletions',
+] as const;
+
+export function isCompletionCollection(
+  name: CollectionName,
+): name is (typeof COMPLETION_COLLECTION_NAMES)[number] {
+  return COMPLETION_COLLECTION_NAMES.some((candidate) => candidate === name);
+}
+
+export function getCollection(name: CollectionName): CollectionRules<object, string> {
+  return COLLECTIONS[name];
+}

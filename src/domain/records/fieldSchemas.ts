@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 2000;
+/** Higher than `MAX_NOTES_LENGTH`, because a merge can join the notes of several phones. */
+export const MAX_STORED_NOTES_LENGTH = 50_000;
+export const MAX_EMAIL_LIST_LENGTH = 1000;
+export const MAX_NIGHT_COUNT = 60;
+export const MAX_SERVICE_HOURS = 200;
+
+/**
+ * The evidence for a date, weakest first. An `implied` date is only an upper bound for a rank whose
+ * date nobody gave; an `estimated` date is the date of the requirement's rank.
+ */
+export const PROVENANCES = ['implied', 'estimated', 'imported', 'entered'] as const;
+
+export type Provenance = (typeof PROVENANCES)[number];
+
+export function isExactProvenance(provenance: Provenance): boolean {
+  return provenance === 'imported' || provenance === 'entered';
+}
+
+export const FIELD_SCHEMAS = {
+  id: z.guid(),
+  date: z.iso.date(),
+  /** The fixed precision makes string order equal to chronological order. */
+  instant: z.iso.datetime({ precision: 3 }),
+  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  notes: z.string().max(MAX_STORED_NOTES_LENGTH),
+  /** Comma-separated addresses. */
+  emailList: z.string().min(1).max(MAX_EMAIL_LIST_LENGTH),
+  /** Not checked against the catalogue: ids from a newer catalogue are stored and forwarded. */
+  itemId: z.string().min(1).max(100),
+  nightCount: z.int().min(0).max(MAX_NIGHT_COUNT),
+  serviceHours: z.number().min(0).max(MAX_SERVICE_HOURS),
+  provenance: z.enum(PROVENANCES),
+};

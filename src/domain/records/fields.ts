@@ -1,0 +1,46 @@
+import { getCollection, type CollectionName } from './collections';
+import type { Provenance } from './fieldSchemas';
+import type { VersionedRecord } from './types';
+
+// Access to a record's fields by name, for code that serves every collection.
+
+export type FieldValue = string | number | boolean | null;
+
+export function getFieldValue(row: object, fieldName: string): FieldValue {
+  return (row as Record<string, FieldValue | undefined>)[fieldName] ?? null;
+}
+
+/** `row` must belong to a collection that has a `dateField`. */
+export function getProvenance(row: VersionedRecord): Provenance {
+  return getFieldValue(row, 'provenance') as Provenance;
+}
+
+/** Returns null when the collection has no `dateField`. */
+export function getRecordDate(collectionName: CollectionName, row: VersionedRecord): string | null {
+  const { dateField } = getCollection(collectionName);
+  return dateField ? String(getFieldValue(row, dateField)) : null;
+}
+
+/** Returns the versioned field `fieldName` and its dependent fields. */
+export function listFieldGroup(collectionName: CollectionName, fieldName: string): string[] {
+  return [fieldName, ...(getCollection(collectionName).dependentFields?.[fieldName] ?? [])];
+}
+
+/** Returns the versioned fields whose values differ. */
+export function listChangedFields(
+  collectionName: CollectionName,
+  first: VersionedRecord,
+  second: VersionedRecord,
+): string[] {
+  return getCollection(collectionName).versionedFields.filter(
+    (fieldName) => getFieldValue(first, fieldName) !== getFieldValue(second, fieldName),
+  );
+}
+
+/**
+ * Identifies `row` within one collection of one scout. Matching by this key equals matching by
+ * derived id, and an incorrect id cannot give a scout two records of one item.
+ */
+export function getRecordKey(collectionName: CollectionName, row: VersionedRecord): string {
+  return getCollection(collectionName).getNaturalKey?.(row) ?? row.id;
+}

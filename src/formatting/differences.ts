@@ -1,0 +1,211 @@
+import { countAttendeesByActivityId } from '@/domain/activities/attendance';
+import { indexById } from '@/domain/arrays';
+import { memoizeByReference } from '@/domain/memoize';
+import { findRankEffect } from '@/domain/reconciliation/rankEffects';
+import type {
+  Choice,
+  Choices,
+  Comparison,
+  Difference,
+  RecordSource,
+  Side,
+} from '@/domain/reconciliation/types';
+import { getCollection } from '@/domain/records/collections';
+import { getFieldValue } from '@/domain/records/fields';
+import { listRows } from '@/domain/records/troop';
+import { WRITE_OPERATIONS, type WriteOperation } from '@/domain/records/types';
+import { getFieldVersion } from '@/domain/records/versions';
+import { getFullName } from '@/domain/scouts/names';
+import { getFullRoster } from '@/domain/scouts/roster';
+import { t } from '@/i18n';
+import { formatInstantDate } from './dates';
+import {
+  formatFieldName,
+  formatFieldValue,
+  formatProvenance,
+  formatRecordName,
+  formatRecordNames,
+} from './records';
+import { joinDetails } from './text';
+
+/** This phone's names take precedence over the source's. */
+const getLookups = memoizeByReference(({ troop, source }: Comparison) => ({
+  activityById: indexById([...(source.records.activities ?? []), ...troop.activityById.values()]),
+  scoutById: indexById([
+    ...(source.records.scouts ?? []),
+    ...getFullRoster(troop).map(({ scout }) => scout),
+  ]),
+  attendeeCountById: countAttendeesByActivityId(getFullRoster(troop)),
+}));
+
+/** A null `scoutId` stands for the troop's activities. */
+export function formatOwnerName(scoutId: string | null, comparison: Comparison): string {
+  const scout = getLookups(comparison).scoutById.get(scoutId ?? '');
+  return scout ? getFullName(scout) : t('review.activities');
+}
+
+export function formatSnapshotOrigin({
+  source: { type, name, createdAt },
+  clock,
+}: Comparison): string {
+  const date = formatInstantDate(createdAt ?? clock.now);
+  const sender = name ? t('review.origin.share', { name }) : t('review.origin.unnamedShare');
+  return joinDetails(
+    type === 'backup' ? t('review.origin.backup') : sender,
+    date === formatInstantDate(clock.now) ? t('review.origin.today') : date,
+  );
+}
+
+export function formatSide(side: Side, { type, name }: RecordSource): string {
+  if (side === 'local')
+    return type === 'duplicate' ? t('review.sides.canonical') : t('review.sides.local');
+  return (type === 'share' && name) || t(`review.sides.${type}`);
+}
+
+/** Names the record and the field, without the scout. Empty for a whole scout. */
+export function formatSubject(
+  { pair: { collectionName, local, incoming }, fieldName }: Difference,
+  comparison: Comparison,
+): string {
+  const name = formatRecordName(
+    collectionName,
+    local ?? incoming,
+    getLookups(comparison).activityById,
+  );
+  return joinDetails(collectionName !== 'scouts' && name, formatFieldName(fieldName));
+}
+
+export function formatDifferenceTitle(difference: Difference, comparison: Comparison): string {
+  const { scoutId } = difference.pair;
+  return joinDetails(
+    scoutId && formatOwnerName(scoutId, comparison),
+    formatSubject(difference, comparison),
+  );
+}
+
+function formatExistence({ pair: { local, incoming }, reason }: Difference, side: Side): string {
+  const isLocal = side === 'local';
+  if (reason === 'mergedDuplicate')
+    return isLocal ? t('review.values.separate') : t('review.values.combine');
+  if (incoming.deleted) return isLocal ? t('review.values.keep') : t('review.values.remove');
+  if (local) return isLocal ? t('review.values.stayDeleted') : t('review.values.restore');
+  return isLocal ? t('review.values.omit') : t('review.values.add');
+}
+
+/** Returns the value that `choice` gives, with the evidence for a date. */
+export function formatChoice(
+  difference: Difference,
+  choice: Choice,
+): { title: string; detail?: string } {
+  if (choice === 'both') return { title: t('review.values.bothNotes') };
+  const { pair, fieldName } = difference;
+  const row = pair[choice];
+  const { dateField } = getCollection(pair.collectionName);
+  if (dateField) {
+    return row?.deleted === false
+      ? { title: formatFieldValue(row, dateField), detail: formatProvenance(row) }
+      : { title: t('review.values.reset') };
+  }
+  return {
+    title:
+      row && fieldName !== 'deleted'
+        ? formatFieldValue(row, fieldName)
+        : formatExistence(difference, choice),
+  };
+}
+
+function formatReason(
+  { pair: { collectionName, local, incoming }, reason, winner }: Difference,
+  comparison: Comparison,
+): string {
+  switch (reason) {
+    case 'mergedDuplicate': {
+      const canonical = listRows(comparison.source.records, collectionName).find(
+        ({ id }) => id === getFieldValue(incoming, 'mergedIntoId'),
+      );
+      return t('review.reasons.mergedDuplicate', {
+        name: formatRecordName(
+          collectionName,
+          canonical ?? incoming,
+          comparison.troop.activityById,
+        ),
+      });
+    }
+    case 'cascadingDeletion':
+      return collectionName === 'scouts' ? t('review.reasons.scoutDeletion') : '';
+    case 'locallyDeleted':
+      return local
+        ? t('review.reasons.locallyDeleted', {
+            date: formatInstantDate(getFieldVersion(local, 'deleted') || local.updatedAt),
+          })
+        : '';
+    case 'version':
+      return t(`review.reasons.version.${winner}`);
+    case 'onlyInSource':
+    case 'filledField':
+    case 'duplicate':
+      return '';
+    default:
+      return t(`review.reasons.${reason}`);
+  }
+}
+
+function formatRankEffect(
+  difference: Difference,
+  comparison: Comparison,
+  choices: Choices,
+): string {
+  const effect = findRankEffect([difference], comparison, choices);
+  const scout = getLookups(comparison).scoutById.get(difference.pair.scoutId ?? '');
+  if (!effect || !scout) return '';
+  const key = effect.localDate && effect.incomingDate ? 'date' : 'award';
+  return t(`review.rankEffects.${key}`, { name: scout.firstName, rank: effect.rank.title });
+}
+
+/** Says whom and which rank the choice affects, and why the default is what it is. */
+export function formatExplanation(
+  difference: Difference,
+  comparison: Comparison,
+  choices: Choices,
+): string {
+  const count = getLookups(comparison).attendeeCountById.get(difference.pair.key);
+  return [
+    count && t('review.attendeeCount', { count }),
+    formatRankEffect(difference, comparison, choices),
+    formatReason(difference, comparison),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Summarizes the additions of one scout, or of the troop's activities. */
+export function formatAdditions(
+  differences: readonly Difference[],
+  comparison: Comparison,
+  choices: Choices,
+): string {
+  const profileDifferences = differences.filter(({ pair }) => pair.collectionName === 'scouts');
+  const rows = differences
+    .filter(({ pair }) => pair.collectionName !== 'scouts')
+    .map(({ pair }) => ({ collectionName: pair.collectionName, row: pair.incoming }));
+  const effect = findRankEffect(differences, comparison, choices);
+  if (profileDifferences.some(({ fieldName }) => fieldName === 'deleted')) {
+    return joinDetails(
+      t('review.newScout'),
+      effect?.rank.title,
+      rows.length > 0 && t('review.recordCount', { count: rows.length }),
+    );
+  }
+  return joinDetails(
+    ...profileDifferences.map(({ fieldName }) => formatFieldName(fieldName)),
+    formatRecordNames(rows, getLookups(comparison).activityById),
+    effect && t('review.rankEffects.earned', { rank: effect.rank.title }),
+  );
+}
+
+/** Returns text such as "31 new, 1 changed". */
+export function formatOperationCounts(counts: Record<WriteOperation, number>): string {
+  return WRITE_OPERATIONS.filter((operation) => counts[operation] > 0)
+    .map((operation) => t(`review.summary.${operation}`, { count: counts[operation] }))
+    .join(', ');
+}

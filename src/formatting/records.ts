@@ -1,0 +1,112 @@
+import { findBadge, findPosition, findRequirement, getRank, RANKS } from '@/catalogue';
+import { groupBy } from '@/domain/arrays';
+import type { CollectionName, RecordOf, TroopRecord } from '@/domain/records/collections';
+import { getFieldValue, getProvenance } from '@/domain/records/fields';
+import { FIELD_SCHEMAS } from '@/domain/records/fieldSchemas';
+import type { Troop } from '@/domain/records/troop';
+import type { AwardStep } from '@/domain/records/types';
+import { getFullName } from '@/domain/scouts/names';
+import { t } from '@/i18n';
+import { formatRequirementName } from './advancement';
+import { formatDate } from './dates';
+import { formatList, formatNumber, joinDetails } from './text';
+
+// An item from a newer catalogue is shown by its id.
+
+type ActivityById = Troop['activityById'];
+
+export interface NamedRow {
+  collectionName: CollectionName;
+  row: TroopRecord;
+}
+
+const formatBadgeName = (badgeId: string) => findBadge(badgeId)?.name ?? badgeId;
+const formatPositionName = (positionId: string) => findPosition(positionId)?.title ?? positionId;
+
+function formatAwardName({ awardType, awardId }: AwardStep): string {
+  if (awardType === 'badge') return formatBadgeName(awardId);
+  if (awardType === 'palm') return t('records.names.palm', { ordinal: awardId });
+  return RANKS.find(({ code }) => code === awardId)?.title ?? awardId;
+}
+
+const NAME_FORMATTERS: {
+  [Name in CollectionName]: (row: RecordOf<Name>, activityById: ActivityById) => string;
+} = {
+  scouts: getFullName,
+  activities: ({ name }) => name,
+  requirementCompletions({ requirementId }) {
+    const requirement = findRequirement(requirementId);
+    return requirement ? formatRequirementName(requirement) : requirementId;
+  },
+  badgesEarned: ({ badgeId }) => formatBadgeName(badgeId),
+  badgeRequirementCompletions: ({ badgeId }) =>
+    t('records.names.badgeRequirement', { name: formatBadgeName(badgeId) }),
+  badgeStarts: ({ badgeId }) => t('records.names.badgeStart', { name: formatBadgeName(badgeId) }),
+  awardSteps: (row) => t(`records.names.awardStep.${row.step}`, { name: formatAwardName(row) }),
+  attendances: ({ activityId }, activityById) =>
+    t('records.names.attendance', { name: activityById.get(activityId)?.name ?? '' }),
+  positionTerms: ({ positionId }) => formatPositionName(positionId),
+};
+
+export function formatRecordName<Name extends CollectionName>(
+  collectionName: Name,
+  row: RecordOf<Name>,
+  activityById: ActivityById,
+): string {
+  return NAME_FORMATTERS[collectionName](row, activityById);
+}
+
+const MAX_LISTED_NAME_COUNT = 4;
+
+/** Returns a list such as "Second Class 2f, 2g, Chess and 3 more", which names each rank once. */
+export function formatRecordNames(rows: readonly NamedRow[], activityById: ActivityById): string {
+  const findRowRequirement = ({ collectionName, row }: NamedRow) =>
+    collectionName === 'requirementCompletions'
+      ? findRequirement(String(getFieldValue(row, 'requirementId')))
+      : undefined;
+  const requirements = rows
+    .flatMap((row) => findRowRequirement(row) ?? [])
+    .sort(
+      (first, second) =>
+        getRank(first.rankCode).order - getRank(second.rankCode).order ||
+        first.order - second.order,
+    );
+  const requirementNames = [...groupBy(requirements, ({ rankCode }) => rankCode).values()].flatMap(
+    (group) =>
+      group.map((requirement, index) =>
+        index === 0 ? formatRequirementName(requirement) : requirement.number,
+      ),
+  );
+  const otherNames = rows
+    .filter((row) => !findRowRequirement(row))
+    .map(({ collectionName, row }) => formatRecordName(collectionName, row, activityById));
+  return formatList([...requirementNames, ...new Set(otherNames)], MAX_LISTED_NAME_COUNT);
+}
+
+/** Returns undefined for `deleted` and for a record's own date, which need no label. */
+export function formatFieldName(fieldName: string): string | undefined {
+  const labels: Partial<Record<string, string>> = t('records.fields', { returnObjects: true });
+  return labels[fieldName];
+}
+
+export function formatFieldValue(row: TroopRecord, fieldName: string): string {
+  const value = getFieldValue(row, fieldName);
+  if (value === null)
+    return fieldName === 'archivedOn' ? t('records.values.no') : t('records.values.blank');
+  if (typeof value === 'boolean') return value ? t('records.values.yes') : t('records.values.no');
+  if (typeof value === 'number')
+    return fieldName === 'editionYear' ? String(value) : formatNumber(value);
+  if (fieldName === 'positionId') return formatPositionName(value);
+  return FIELD_SCHEMAS.date.safeParse(value).success ? formatDate(value) : value;
+}
+
+/** Says where the date of `row` came from and who entered it. Empty when neither is known. */
+export function formatProvenance(row: TroopRecord): string {
+  const provenance = getProvenance(row);
+  const name = getFieldValue(row, 'enteredBy');
+  return joinDetails(
+    provenance !== 'entered' && t(`records.provenances.${provenance}`),
+    typeof name === 'string' &&
+      t(provenance === 'imported' ? 'records.approvedBy' : 'records.enteredBy', { name }),
+  );
+}

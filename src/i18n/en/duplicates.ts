@@ -1,0 +1,23 @@
+export const duplicates = {
+  title: 'Combine duplicates',
+  description: 'For a scout or activity entered twice',
+  suggestionTitle: 'Possible duplicates',
+  count_one: '{{count, number}} entry may be listed twice',
+  count_other: '{{count, number}} entries may be listed twice',
+  born: 'Born {{date}}',
+  memberId: 'Member ID {{memberId}}',
+  requirementCount_one: '{{count, number}} requirement',
+  requirementCount_other: '{{count, number}} requirements',
+  combine: 'Combine',
+  dismiss: 'Not the same',
+  dismissed: 'Kept separate',
+  done: '{{name}} combined',
+  emptyTitle: 'No duplicates found',
+  emptyMessage: 'If a scout is listed twice under different names, choose the two yourself.',
+  chooseScouts: 'Choose two scouts',
+  chooseScoutsDetail: 'Combine any two into one',
+  prompt: 'Tick the two entries that are the same scout.',
+  next: 'Next: review',
+  notice:
+    'These become one, with everything from both. Phones you share with are offered the same.',
+} as const;

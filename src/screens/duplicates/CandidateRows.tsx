@@ -1,0 +1,81 @@
+import Tent from 'lucide-react-native/icons/tent';
+import UserStar from 'lucide-react-native/icons/user-star';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/ListRow';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Tile } from '@/components/ui/Tile';
+import { listAttendeeIds } from '@/domain/activities/attendance';
+import { excludeDeleted } from '@/domain/records/edits';
+import { getActivity, getScoutRecords, type Troop } from '@/domain/records/troop';
+import type { PositionTerm } from '@/domain/records/types';
+import { getFullName, getInitials } from '@/domain/scouts/names';
+import { formatActivityDetail, formatTermDates } from '@/formatting/activities';
+import { formatDate } from '@/formatting/dates';
+import { formatRecordName } from '@/formatting/records';
+import { formatRankAndPatrol } from '@/formatting/scouts';
+import { joinDetails } from '@/formatting/text';
+
+interface CandidateRowProps {
+  troop: Troop;
+  id: string;
+  label?: string;
+}
+
+function ScoutCandidateRow({ troop, id, label }: CandidateRowProps) {
+  const { t } = useTranslation();
+  const records = getScoutRecords(troop, id);
+  const { scout, requirementCompletions, badgesEarned } = records;
+  const { birthDate, memberId, archivedOn } = scout;
+  const lines = [
+    joinDetails(formatRankAndPatrol(records), archivedOn && t('records.fields.archivedOn')),
+    joinDetails(
+      t('duplicates.requirementCount', { count: excludeDeleted(requirementCompletions).length }),
+      t('common.badgeCount', { count: excludeDeleted(badgesEarned).length }),
+    ),
+    birthDate && t('duplicates.born', { date: formatDate(birthDate) }),
+    memberId && t('duplicates.memberId', { memberId }),
+  ];
+  return (
+    <ListRow
+      leading={<Tile text={getInitials(scout)} />}
+      title={getFullName(scout)}
+      detail={lines.filter(Boolean).join('\n')}
+      value={label}
+    />
+  );
+}
+
+function ActivityCandidateRow({ troop, id, label }: CandidateRowProps) {
+  const { t } = useTranslation();
+  const activity = getActivity(troop, id);
+  const summary = joinDetails(
+    formatDate(activity.occurredOn),
+    t('common.scoutCount', { count: listAttendeeIds(troop, id).length }),
+  );
+  return (
+    <MenuRow
+      icon={Tent}
+      title={activity.name}
+      detail={`${summary}\n${formatActivityDetail(activity)}`}
+      value={label}
+    />
+  );
+}
+
+export const CANDIDATE_ROW_BY_COLLECTION = {
+  scouts: ScoutCandidateRow,
+  activities: ActivityCandidateRow,
+};
+
+export function TermCandidateRow({ troop, term }: { troop: Troop; term: PositionTerm }) {
+  return (
+    <MenuRow
+      icon={UserStar}
+      title={joinDetails(
+        getFullName(getScoutRecords(troop, term.scoutId).scout),
+        formatRecordName('positionTerms', term, troop.activityById),
+      )}
+      detail={formatTermDates(term)}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { PanelList } from '@/components/layout/PanelList';
+import { Screen } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { listDuplicateSuggestions } from '@/domain/reconciliation/duplicateSuggestions';
+import { useTroop } from '@/hooks/useTroop';
+import { SuggestionRows } from './SuggestionRows';
+
+export function DuplicatesScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const troop = useTroop();
+  return (
+    <Screen title={t('duplicates.title')}>
+      <PanelList
+        header={
+          <Panel>
+            <MenuRow
+              icon={UsersRound}
+              iconTone="accent"
+              title={t('duplicates.chooseScouts')}
+              detail={t('duplicates.chooseScoutsDetail')}
+              onPress={() => navigation.navigate('DuplicatePicker')}
+            />
+          </Panel>
+        }
+        sections={listDuplicateSuggestions(troop).map((suggestion, index) => ({
+          key: suggestion.key,
+          title: index === 0 ? t('duplicates.suggestionTitle') : undefined,
+          data: [suggestion],
+        }))}
+        getRowKey={({ key }) => key}
+        renderRow={(suggestion) => <SuggestionRows troop={troop} suggestion={suggestion} />}
+        emptyState={
+          <EmptyState
+            icon={Check}
+            title={t('duplicates.emptyTitle')}
+            message={t('duplicates.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

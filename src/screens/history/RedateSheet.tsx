@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/forms/DateField';
+import { SaveButton } from '@/components/forms/SaveButton';
+import { Sheet } from '@/components/overlays/Sheet';
+import { AppText } from '@/components/ui/AppText';
+import { useToday } from '@/context/contexts';
+import { planRedate, type GroupCompletion } from '@/domain/history/redate';
+import { formatGroupDateError, formatScoutNames } from '@/formatting/scouts';
+import { useCommit } from '@/hooks/useCommit';
+
+interface RedateSheetProps {
+  title: string;
+  group: GroupCompletion;
+  onClose: () => void;
+}
+
+export function RedateSheet({
+  title,
+  group: { reversal, scouts, date: savedDate },
+  onClose,
+}: RedateSheetProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  const [date, setDate] = useState(savedDate);
+  const errorMessage = formatGroupDateError(date, today, scouts);
+
+  async function saveDate() {
+    const plan = await commitPlan(
+      (troop, { now }) => planRedate(troop, reversal, date, now),
+      date === savedDate ? undefined : () => t('history.redate.done', { count: scouts.length }),
+    );
+    if (plan) onClose();
+  }
+
+  return (
+    <Sheet overline={title} title={t('history.redate.title')} onClose={onClose}>
+      <AppText tone="secondary">{formatScoutNames(scouts)}</AppText>
+      <DateField
+        label={t('history.redate.date')}
+        value={date}
+        onChange={setDate}
+        errorMessage={errorMessage}
+      />
+      <SaveButton isBusy={isSaving} isDisabled={errorMessage !== undefined} onPress={saveDate} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import type { WriteOptions } from '@/database/troopRepository';
+import { compareRecords } from '@/domain/reconciliation/compareRecords';
+import { planReconciliation } from '@/domain/reconciliation/planReconciliation';
+import type { Choices, Comparison } from '@/domain/reconciliation/types';
+import type { Troop } from '@/domain/records/troop';
+import type { WritePlan } from '@/domain/records/types';
+import type { TroopStore } from './troopStore';
+
+export interface ReviewResult {
+  comparison: Comparison;
+  choices: Choices;
+  entryId: number | null;
+}
+
+/** Plans a reviewed comparison, after comparing again if `troop` has changed since. */
+export function planReviewedWrite(
+  troop: Troop,
+  comparison: Comparison,
+  choices: Choices,
+): WritePlan {
+  const { source, clock } = comparison;
+  return planReconciliation(
+    troop === comparison.troop ? comparison : compareRecords(troop, source, clock, choices),
+    choices,
+  );
+}
+
+export async function commitReview(
+  store: TroopStore,
+  comparison: Comparison,
+  choices: Choices,
+  options?: WriteOptions,
+): Promise<ReviewResult> {
+  const { entryId } = await store
+    .getState()
+    .commitPlan((troop) => planReviewedWrite(troop, comparison, choices), options);
+  return { comparison, choices, entryId };
+}

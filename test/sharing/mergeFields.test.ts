@@ -1,0 +1,267 @@
+import { createAttendance, planActivityDeletion } from '@/domain/activities/activityChanges';
+import { listAttendeeIds } from '@/domain/activities/attendance';
+import { reviseRecord } from '@/domain/records/edits';
+import { countRecords, getActivity } from '@/domain/records/troop';
+import { NOW } from '../builders';
+import { buildActivity, buildId } from './recordBuilders';
+import { acceptIncoming, refuseRemovals, SimulatedPhone } from './SimulatedPhone';
+
+const [MAYA, LUIS, CAMP, OTHER_CAMP] = [buildId(1), buildId(2), buildId(3), buildId(4)];
+const MINUTE_MS = 60_000;
+const YEAR_9999_OFFSET_MS = Date.parse('9999-06-01') - Date.parse(NOW);
+const MAYA_SCOPE = { type: 'scouts', scoutIds: new Set([MAYA]), includesNotes: false } as const;
+
+function addCamp(phone: SimulatedPhone, id: string, attendeeIds: string[]): void {
+  phone.commitChanges({
+    activities: [buildActivity({ id, nightCount: 6 })],
+    attendances: attendeeIds.map((scoutId) => createAttendance(phone.getRecords(scoutId), id, NOW)),
+  });
+}
+
+/** Maya and Luis attended one camp. The clock of `second` is ahead. */
+function createPhones() {
+  const [first, second] = [new SimulatedPhone(), new SimulatedPhone(MINUTE_MS)];
+  first.addScout(MAYA);
+  first.addScout(LUIS, { firstName: 'Luis' });
+  addCamp(first, CAMP, [MAYA, LUIS]);
+  second.mergeFrom(first);
+  return { first, second };
+}
+
+function shareBothWays(first: SimulatedPhone, second: SimulatedPhone, scoutId = MAYA) {
+  first.mergeFrom(second);
+  second.mergeFrom(first);
+  return [first, second].map((phone) => phone.getRecords(scoutId).scout);
+}
+
+describe('profiles', () => {
+  test('edits of different fields all reach both phones', () => {
+    const { first, second } = createPhones();
+    const expectedFields = { patrol: 'Otter', notes: 'Peanut allergy', birthDate: '2013-02-03' };
+    first.editScout(MAYA, { patrol: 'Otter', notes: 'Peanut allergy' });
+    second.editScout(MAYA, { birthDate: '2013-02-03' });
+
+    expect(shareBothWays(first, second)).toMatchObject([expectedFields, expectedFields]);
+  });
+
+  test('a later edit does not restore an archived scout', () => {
+    const { first, second } = createPhones();
+    first.editScout(MAYA, { archivedOn: '2027-01-01' });
+    second.editScout(MAYA, { patrol: 'Otter' });
+
+    expect(shareBothWays(first, second).map((scout) => scout.archivedOn)).toEqual([
+      '2027-01-01',
+      '2027-01-01',
+    ]);
+  });
+
+  test('two different notes are both kept', () => {
+    const { first, second } = createPhones();
+    first.editScout(MAYA, { notes: 'Asthma' });
+    second.editScout(MAYA, { notes: 'Bugler' });
+
+    expect(shareBothWays(first, second).map((scout) => scout.notes)).toEqual([
+      'Bugler\nAsthma',
+      'Bugler\nAsthma',
+    ]);
+  });
+
+  test('a value chosen against the newer one reaches the other phone', () => {
+    const { first, second } = createPhones();
+    first.editScout(MAYA, { patrol: 'Otter' });
+    second.editScout(MAYA, { patrol: 'Raven' });
+
+    first.mergeFrom(second, () => 'local');
+
+    expect(shareBothWays(first, second).map((scout) => scout.patrol)).toEqual(['Otter', 'Otter']);
+  });
+
+  test('a share of chosen scouts leaves out notes', () => {
+    const { first } = createPhones();
+    first.editScout(MAYA, { notes: 'Asthma' });
+
+    expect(JSON.stringify(first.exportSnapshot(MAYA_SCOPE))).not.toContain('Asthma');
+  });
+
+  test('notes that a share leaves out stay on the receiving phone', () => {
+    const { first, second } = createPhones();
+    first.editScout(MAYA, { notes: 'Asthma' });
+    second.editScout(MAYA, { notes: 'Bugler' });
+
+    first.mergeSnapshot(second.exportSnapshot(MAYA_SCOPE), acceptIncoming);
+
+    expect(first.getRecords(MAYA).scout.notes).toBe('Asthma');
+  });
+
+  test('the tombstone of a deleted scout is exported with the first name alone', () => {
+    const { first } = createPhones();
+    first.editScout(MAYA, { lastName: 'Okafor', notes: 'Asthma', birthDate: '2013-02-03' });
+    first.deleteScout(MAYA);
+
+    expect(JSON.stringify(first.exportSnapshot())).not.toMatch(/Okafor|Asthma|2013/);
+  });
+});
+
+describe('merged duplicates', () => {
+  test.each([MAYA, LUIS])('fields entered for %s on another phone survive', (scoutId) => {
+    const { first, second } = createPhones();
+    const expectedFields = {
+      birthDate: '2013-02-03',
+      memberId: '901',
+      patrol: 'Otter',
+      notes: 'Asthma',
+    };
+    first.editScout(scoutId, expectedFields);
+    second.mergeDuplicateScouts(MAYA, LUIS);
+
+    expect(shareBothWays(first, second)).toMatchObject([expectedFields, expectedFields]);
+  });
+
+  test('the receiver can refuse the merge, which separates the two on both phones', () => {
+    const { first, second } = createPhones();
+    second.mergeDuplicateScouts(MAYA, LUIS);
+
+    first.mergeFrom(second, refuseRemovals);
+    second.mergeFrom(first);
+
+    expect(second.listScoutIds()).toEqual([MAYA, LUIS]);
+  });
+
+  test('an attendee whom another phone adds to a duplicate activity reaches the canonical one', () => {
+    const { first, second } = createPhones();
+    addCamp(first, OTHER_CAMP, [MAYA]);
+    second.addScout(buildId(9), { firstName: 'Zoë' });
+    addCamp(second, OTHER_CAMP, [buildId(9)]);
+    first.mergeDuplicateActivities(CAMP, OTHER_CAMP);
+
+    second.mergeFrom(first);
+
+    expect(listAttendeeIds(second.troop, CAMP)).toEqual([LUIS, MAYA, buildId(9)]);
+  });
+});
+
+describe('activities', () => {
+  test('a phone that holds one attendee does not change the activity for the others', () => {
+    const { first: leader } = createPhones();
+    const parent = new SimulatedPhone(MINUTE_MS);
+    parent.mergeSnapshot(leader.exportSnapshot(MAYA_SCOPE));
+    parent.commitChanges({
+      activities: [
+        reviseRecord('activities', getActivity(parent.troop, CAMP), { nightCount: 3 }, parent.now),
+      ],
+    });
+
+    leader.mergeFrom(parent);
+
+    expect(getActivity(leader.troop, CAMP).nightCount).toBe(6);
+  });
+
+  test('the deletion of an attended activity or of a scout has no default', () => {
+    const { first, second } = createPhones();
+    second.commitPlan(planActivityDeletion(second.troop, CAMP, second.now));
+    second.deleteScout(LUIS);
+
+    expect(first.compareSnapshot(second.exportSnapshot()).listedDifferences).toMatchObject([
+      { defaultChoice: null },
+      { defaultChoice: null },
+    ]);
+  });
+});
+
+describe('a backup made before a reset, an erased note and a deleted campout', () => {
+  function createPhoneWithBackup() {
+    const { first: phone } = createPhones();
+    phone.completeBadge(MAYA, 'cooking');
+    phone.editScout(MAYA, { notes: 'Asthma' });
+    const backup = phone.exportSnapshot({ type: 'backup' });
+    phone.resetBadge(MAYA, 'cooking');
+    phone.editScout(MAYA, { notes: null });
+    phone.commitPlan(planActivityDeletion(phone.troop, CAMP, phone.now));
+    return { phone, backup };
+  }
+
+  test('offers each of them', () => {
+    const { phone, backup } = createPhoneWithBackup();
+
+    expect(
+      phone.compareSnapshot(backup).listedDifferences.map(({ pair }) => pair.collectionName),
+    ).toEqual(['scouts', 'badgesEarned', 'activities']);
+  });
+
+  test('restores them when the user chooses the backup', () => {
+    const { phone, backup } = createPhoneWithBackup();
+
+    phone.mergeSnapshot(backup, acceptIncoming);
+
+    expect(phone.compareSnapshot(backup).listedDifferences).toEqual([]);
+  });
+});
+
+describe('a declined addition', () => {
+  function createPhonesAfterDecline() {
+    const { first, second } = createPhones();
+    second.completeBadge(MAYA, 'cooking');
+    first.mergeFrom(second, () => 'local');
+    return { first, second };
+  }
+
+  test('stays out of the next merge', () => {
+    const { first, second } = createPhonesAfterDecline();
+
+    expect(countRecords(first.mergeFrom(second))).toBe(0);
+  });
+
+  test('stays on the phone that entered it', () => {
+    const { first, second } = createPhonesAfterDecline();
+
+    second.mergeFrom(first);
+
+    expect(second.listBadgeIds(MAYA)).toEqual(['cooking']);
+  });
+
+  test('can still be accepted', () => {
+    const { first, second } = createPhonesAfterDecline();
+
+    first.mergeFrom(second, acceptIncoming);
+
+    expect(first.listBadgeIds(MAYA)).toEqual(['cooking']);
+  });
+});
+
+describe('an edit made in the year 9999', () => {
+  function createPhonesWithFutureEdit() {
+    const { first, second } = createPhones();
+    first.editScout(MAYA, { patrol: 'Otter' });
+    second.clockOffsetMs = YEAR_9999_OFFSET_MS;
+    second.editScout(MAYA, { patrol: 'Raven' });
+    second.clockOffsetMs = MINUTE_MS;
+    return { first, second };
+  }
+
+  test('is restored from a backup with the current time as its version', () => {
+    const newPhone = new SimulatedPhone(2 * MINUTE_MS);
+
+    newPhone.mergeSnapshot(createPhonesWithFutureEdit().second.exportSnapshot({ type: 'backup' }));
+
+    expect(newPhone.getRecords(MAYA).scout).toMatchObject({
+      patrol: 'Raven',
+      updatedAt: newPhone.now,
+    });
+  });
+
+  test('replaces no value by default', () => {
+    const { first, second } = createPhonesWithFutureEdit();
+
+    first.mergeFrom(second);
+
+    expect(first.getRecords(MAYA).scout.patrol).toBe('Otter');
+  });
+
+  test('can be replaced on the phone that made it', () => {
+    const { first, second } = createPhonesWithFutureEdit();
+
+    second.mergeFrom(first, acceptIncoming);
+
+    expect(shareBothWays(first, second).map((scout) => scout.patrol)).toEqual(['Otter', 'Otter']);
+  });
+});
