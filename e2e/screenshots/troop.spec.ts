@@ -22,6 +22,8 @@ test('group advancement', async ({ app }) => {
   await app.getCheckbox(/^Second Class 2g/).click();
   await captureScreen(app, 'group-requirements');
   await app.pressButton('Next: choose scouts');
+  await app.page.getByRole('checkbox').first().click();
+  await captureScreen(app, 'group-scouts-partial');
   await app.page.getByRole('radio', { name: 'Wolf' }).click();
   await app.pressButton('Select all');
   await captureScreen(app, 'group-scouts');
@@ -34,6 +36,17 @@ test('group advancement', async ({ app }) => {
   await app.pressButton('Next: choose scouts');
   await app.pressButton(/^Review/);
   await captureScreen(app, 'group-hidden');
+});
+
+test('archived matches', async ({ app }) => {
+  await app.openScout('Ben Adler');
+  await app.pressButton('Edit');
+  await app.pressButton(/^Archive scout/);
+  await captureScreen(app, 'scouts-archived-match');
+  await app.openTab('Reports');
+  await app.pressButton(/^Email a group/);
+  await app.searchFor('ben adler');
+  await captureScreen(app, 'picker-archived-match');
 });
 
 test('badges', async ({ app }) => {
