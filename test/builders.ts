@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { RANKS, type RankCode } from '@/catalogue';
+import { getRank, getRankRequirements, RANKS, type RankCode } from '@/catalogue';
+import { listIncompleteItems } from '@/domain/advancement/bulkCompletions';
 import { planCompletion } from '@/domain/advancement/completions';
 import { planRankBackfill } from '@/domain/advancement/rankBackfill';
 import type { CalendarDate } from '@/domain/dates';
@@ -19,14 +20,32 @@ export const NOW = '2027-01-10T03:30:00.000Z';
 export const TODAY = '2027-01-09';
 
 export interface ScoutOptions extends Partial<Scout> {
-  /** Completes each rank, and any unlisted rank below it, on the date. No rank is marked presented. */
+  /** Enters every requirement of each rank, and of any unlisted rank below it, on the date. */
   ranks?: Partial<Record<RankCode, CalendarDate>>;
+  /** Like `ranks`, with the inexact dates of "Rank already earned". No rank is marked presented. */
+  backfilledRanks?: Partial<Record<RankCode, CalendarDate>>;
   requirements?: Record<string, CalendarDate>;
   badges?: Record<string, CalendarDate>;
 }
 
+/** Enters each incomplete requirement through `rankCode`, as the completion sheet does. */
+function planRankCompletions(
+  records: ScoutRecords,
+  rankCode: RankCode,
+  date: CalendarDate,
+): WritePlan {
+  const items = RANKS.slice(0, getRank(rankCode).order)
+    .flatMap(({ code }) => getRankRequirements(code))
+    .map(({ id }) => ({ type: 'requirement' as const, id }));
+  const requirementCompletions = listIncompleteItems(records, items).flatMap(
+    (item) => planCompletion(records, item, date, NOW).changes.requirementCompletions ?? [],
+  );
+  return { changes: { requirementCompletions } };
+}
+
 export function buildScout({
   ranks = {},
+  backfilledRanks = {},
   requirements = {},
   badges = {},
   ...fields
@@ -36,7 +55,10 @@ export function buildScout({
   );
   for (const { code } of RANKS) {
     const date = ranks[code];
-    if (date) records = applyPlan(records, planRankBackfill(records, code, date, NOW));
+    if (date) records = applyPlan(records, planRankCompletions(records, code, date));
+    const backfillDate = backfilledRanks[code];
+    if (backfillDate)
+      records = applyPlan(records, planRankBackfill(records, code, backfillDate, NOW));
   }
   for (const [id, date] of Object.entries(requirements)) {
     records = applyPlan(records, planCompletion(records, { type: 'requirement', id }, date, NOW));

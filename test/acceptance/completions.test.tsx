@@ -99,7 +99,7 @@ describe('requirements', () => {
   });
 
   test('the date of a backfilled rank can be changed', async () => {
-    await openScoutDetail({ ranks: { eagle: '2026-05-01' } });
+    await openScoutDetail({ backfilledRanks: { eagle: '2026-05-01' } });
     await pressButton(/^Eagle, Earned/);
     await pressButton('Change or remove rank');
     await chooseDate('Date earned', '2026-04-02');
@@ -109,7 +109,7 @@ describe('requirements', () => {
   });
 
   test('a backfilled rank can be removed with the ranks above it', async () => {
-    await openScoutDetail({ ranks: { eagle: '2026-05-01' } });
+    await openScoutDetail({ backfilledRanks: { eagle: '2026-05-01' } });
     await pressButton(/^Life, Earned/);
     await pressButton('Change or remove rank');
     await pressButton('Life was not earned');

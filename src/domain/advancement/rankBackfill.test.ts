@@ -25,7 +25,9 @@ test('a backfill marks only the ranks that it completes as presented', () => {
 });
 
 test('a date change moves the lower ranks of the same backfill, and no higher rank', () => {
-  const records = buildScout({ ranks: { scout: '2024-01-01', first_class: '2026-01-01' } });
+  const records = buildScout({
+    backfilledRanks: { scout: '2024-01-01', first_class: '2026-01-01' },
+  });
 
   const result = applyPlan(
     records,
@@ -37,7 +39,7 @@ test('a date change moves the lower ranks of the same backfill, and no higher ra
 
 test('a date change keeps the date of an individual completion', () => {
   const records = buildScout({
-    ranks: { scout: '2026-01-01' },
+    backfilledRanks: { scout: '2026-01-01' },
     requirements: { 'scout.1a': '2025-09-09' },
   });
 
