@@ -121,7 +121,7 @@ export const imports = {
   skipReasons: {
     malformedRow: 'Cut off, or has a stray quotation mark',
     missingName: 'No first name',
-    tooLong: 'Name, patrol or member ID is too long',
+    tooLong: 'Name, patrol or member ID is over {{maxLength}} characters',
     roundedMemberId: 'A spreadsheet rounded the member ID',
     duplicateScout: 'Same scout as an earlier row',
     ambiguousName: 'Several scouts have this name; add a member ID',

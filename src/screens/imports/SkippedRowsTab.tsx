@@ -3,6 +3,7 @@ import { PanelList } from '@/components/layout/PanelList';
 import { Callout } from '@/components/ui/Callout';
 import { ListRow } from '@/components/ui/ListRow';
 import type { SkippedRow } from '@/domain/imports/types';
+import { MAX_NAME_LENGTH } from '@/domain/records/fieldSchemas';
 
 export function SkippedRowsTab({ rows }: { rows: readonly SkippedRow[] }) {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function SkippedRowsTab({ rows }: { rows: readonly SkippedRow[] }) {
       renderRow={({ rowNumber, reason, value }) => (
         <ListRow
           accessible
-          title={t(`imports.skipReasons.${reason}`)}
+          title={t(`imports.skipReasons.${reason}`, { maxLength: MAX_NAME_LENGTH })}
           detail={value && t('imports.quotedValue', { value })}
           value={t('imports.rowNumber', { rowNumber })}
         />
