@@ -11,6 +11,12 @@ export interface Point {
   y: number;
 }
 
+interface DoubleTapOptions {
+  gapMs?: number;
+  /** Awaited between the taps, when the first tap reveals it only after a database write. */
+  revealedElement?: Locator;
+}
+
 /** Waits until `target` accepts taps, then returns a point at `heightFraction` of its height. */
 export async function getTapPoint(target: Locator, heightFraction = 0.5): Promise<Point> {
   await target.hover();
@@ -26,17 +32,18 @@ export async function getTapPoint(target: Locator, heightFraction = 0.5): Promis
 export async function doubleTapPoint(
   page: Page,
   { x, y }: Point,
-  gapMs = DEFAULT_GAP_MS,
+  { gapMs = DEFAULT_GAP_MS, revealedElement }: DoubleTapOptions = {},
 ): Promise<void> {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_OFFSET_MS);
   await page.mouse.click(x, y);
-  // Renders and database replies arrive between the frames.
+  // React renders between the frames.
   for (let elapsedMs = 0; elapsedMs < gapMs; elapsedMs += FRAME_DURATION_MS)
     await page.clock.runFor(FRAME_DURATION_MS);
+  await revealedElement?.waitFor();
   await page.mouse.click(x, y);
   await page.clock.resume();
 }
 
-export async function doubleTapElement(target: Locator, gapMs?: number): Promise<void> {
-  await doubleTapPoint(target.page(), await getTapPoint(target), gapMs);
+export async function doubleTapElement(target: Locator, options?: DoubleTapOptions): Promise<void> {
+  await doubleTapPoint(target.page(), await getTapPoint(target), options);
 }
