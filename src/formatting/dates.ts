@@ -10,6 +10,10 @@ export function formatDate(date: CalendarDate): string {
   return formattedDate;
 }
 
+export function formatMonthAndDay(date: CalendarDate): string {
+  return dayjs(date).format('MMM D');
+}
+
 /** Formats the local date of the UTC instant `instant`. */
 export function formatInstantDate(instant: string): string {
   return formatDate(toCalendarDate(new Date(instant)));

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { filterByAttendance, listActivities } from '@/domain/activities/attendance';
 import {
   filterByPatrol,
   getArchivedRoster,
@@ -8,18 +9,26 @@ import {
 } from '@/domain/scouts/roster';
 import { useTroop } from './useTroop';
 
-/** Holds the search text and patrol filter of a scout list. */
+/** Holds the search text, patrol filter and attendance filter of a scout list. */
 export function useRosterFilter(roster: Roster) {
+  const troop = useTroop();
   const [query, setQuery] = useState('');
   const [chosenPatrol, setPatrol] = useState<string | null>(null);
   const patrols = listPatrols(roster);
   // A patrol ceases to exist when its last scout leaves it.
   const patrol = chosenPatrol !== null && patrols.includes(chosenPatrol) ? chosenPatrol : null;
-  const matchingScouts = useMemo(
-    () => searchRoster(filterByPatrol(roster, patrol), query),
-    [roster, patrol, query],
+  const [chosenActivityId, setActivityId] = useState<string | null>(null);
+  const chosenActivity = chosenActivityId ? troop.activityById.get(chosenActivityId) : undefined;
+  const activity = chosenActivity && !chosenActivity.deleted ? chosenActivity : null;
+  const attendees = useMemo(
+    () => filterByAttendance(roster, activity?.id ?? null),
+    [roster, activity],
   );
-  const archivedRoster = getArchivedRoster(useTroop());
+  const matchingScouts = useMemo(
+    () => searchRoster(filterByPatrol(attendees, patrol), query),
+    [attendees, patrol, query],
+  );
+  const archivedRoster = getArchivedRoster(troop);
   const archivedMatches = useMemo(() => {
     if (query.trim() === '') return [];
     const listedIds = new Set(matchingScouts.map(({ scout }) => scout.id));
@@ -31,14 +40,20 @@ export function useRosterFilter(roster: Roster) {
   function clearFilter() {
     setQuery('');
     setPatrol(null);
+    setActivityId(null);
   }
 
   return {
+    roster,
     query,
     setQuery,
     patrols,
     patrol,
     setPatrol,
+    activities: listActivities(troop.activityById),
+    /** When set, only its attendees match. */
+    activity,
+    setActivityId,
     clearFilter,
     matchingScouts,
     /** The archived scouts outside `roster` that match a non-blank `query`. */

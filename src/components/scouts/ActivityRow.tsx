@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Tent from 'lucide-react-native/icons/tent';
 import Trees from 'lucide-react-native/icons/trees';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import type { Activity } from '@/domain/records/types';
 import { formatActivityDetail } from '@/formatting/activities';
@@ -10,21 +10,21 @@ import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import { MenuRow } from '../ui/MenuRow';
 
-function getActivityIcon({ isOutdoor, nightCount, serviceHours }: Activity) {
+function getActivityIcon({ isMeeting, isOutdoor, nightCount, serviceHours }: Activity) {
+  if (isMeeting) return Users;
   if (isOutdoor && nightCount > 0) return Tent;
   if (serviceHours > 0) return HandHeart;
   return isOutdoor ? Trees : Building;
 }
 
-export function ActivityRow({
-  activity,
-  attendeeCount,
-}: {
+interface ActivityRowProps {
   activity: Activity;
   attendeeCount?: number;
-}) {
+  onPress: () => void;
+}
+
+export function ActivityRow({ activity, attendeeCount, onPress }: ActivityRowProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const summary = joinDetails(
     formatDate(activity.occurredOn),
     attendeeCount !== undefined && t('common.scoutCount', { count: attendeeCount }),
@@ -35,7 +35,7 @@ export function ActivityRow({
       iconTone="accent"
       title={activity.name}
       detail={`${summary}\n${formatActivityDetail(activity)}`}
-      onPress={() => navigation.navigate('ActivityForm', { activityId: activity.id })}
+      onPress={onPress}
     />
   );
 }

@@ -4,27 +4,36 @@ import type { RosterFilter } from '@/hooks/useRosterFilter';
 import { RadioChips } from '../forms/RadioChips';
 import { SearchField } from '../forms/SearchField';
 import { Button } from '../ui/Button';
+import { ChipGroup } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
+import { AttendanceFilterChip } from './AttendanceFilterChip';
 
 interface RosterFilterProps {
   filter: RosterFilter;
 }
 
-export function PatrolChips({ filter }: RosterFilterProps) {
+/** The attendance filter and the patrol filter, on one line. */
+export function RosterFilterChips({ filter }: RosterFilterProps) {
   const { t } = useTranslation();
-  if (filter.patrols.length === 0) return null;
+  const hasActivities = filter.activities.length > 0;
+  const hasPatrols = filter.patrols.length > 0;
+  if (!hasActivities && !hasPatrols) return null;
   const options = [
     { value: null, label: t('common.all') },
     ...filter.patrols.map((patrol) => ({ value: patrol, label: patrol })),
   ];
   return (
-    <RadioChips
-      label={t('common.scoutFilter.patrol')}
-      options={options}
-      value={filter.patrol}
-      onChange={filter.setPatrol}
-      isScrollable
-    />
+    <ChipGroup isScrollable>
+      {hasActivities && <AttendanceFilterChip filter={filter} />}
+      {hasPatrols && (
+        <RadioChips
+          label={t('common.scoutFilter.patrol')}
+          options={options}
+          value={filter.patrol}
+          onChange={filter.setPatrol}
+        />
+      )}
+    </ChipGroup>
   );
 }
 
@@ -37,7 +46,7 @@ export function RosterFilterControls({ filter }: RosterFilterProps) {
         query={filter.query}
         onChange={filter.setQuery}
       />
-      <PatrolChips filter={filter} />
+      <RosterFilterChips filter={filter} />
     </>
   );
 }

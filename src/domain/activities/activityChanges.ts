@@ -3,19 +3,15 @@ import type { ScoutRecords, Troop } from '../records/troop';
 import type { Attendance, WriteContext, WritePlan } from '../records/types';
 import { getFullRoster } from '../scouts/roster';
 import type { ActivityFormValues } from './activityForm';
-import { hasAttended } from './attendance';
+import { findAttendance, type AttendanceAmounts } from './attendance';
 
 export function createAttendance(
   records: ScoutRecords,
   activityId: string,
   now: string,
+  amounts: AttendanceAmounts = { nightCount: null, serviceHours: null },
 ): Attendance {
-  return upsertItemRecord(
-    'attendances',
-    records,
-    { activityId, nightCount: null, serviceHours: null },
-    now,
-  );
+  return upsertItemRecord('attendances', records, { activityId, ...amounts }, now);
 }
 
 interface ActivityEntry {
@@ -37,7 +33,10 @@ export function planActivitySave(
     ? reviseRecord('activities', previous, { ...values, deleted: false, mergedIntoId: null }, now)
     : createRecord(activityId, { isMeeting: false, mergedIntoId: null, ...values }, now);
   const attendances = getFullRoster(troop)
-    .filter((records) => hasAttended(records, activityId) !== attendeeIds.has(records.scout.id))
+    .filter(
+      (records) =>
+        Boolean(findAttendance(records, activityId)) !== attendeeIds.has(records.scout.id),
+    )
     .flatMap((records) =>
       attendeeIds.has(records.scout.id)
         ? createAttendance(records, activityId, now)

@@ -1,8 +1,12 @@
+import { memoizeByReference } from '../memoize';
 import { excludeDeleted } from '../records/edits';
 import type { ScoutRecords, Troop } from '../records/troop';
-import type { Activity } from '../records/types';
+import type { Activity, Attendance } from '../records/types';
 import { getFullRoster, type Roster } from '../scouts/roster';
 import { compareStrings } from '../text';
+
+/** One scout's own nights and hours. A null amount means the activity's amount. */
+export type AttendanceAmounts = Pick<Attendance, 'nightCount' | 'serviceHours'>;
 
 /** The id breaks ties, so that every phone assigns the same projects to the same rank. */
 function sortActivities(activities: readonly Activity[]): Activity[] {
@@ -12,31 +16,61 @@ function sortActivities(activities: readonly Activity[]): Activity[] {
   );
 }
 
-/** Ascending by date. */
-export function listActivities(activityById: Troop['activityById']): Activity[] {
-  return sortActivities([...activityById.values()]);
+/** Meetings and outings, ascending by date. */
+export const listActivities = memoizeByReference(
+  (activityById: Troop['activityById']): readonly Activity[] =>
+    sortActivities([...activityById.values()]),
+);
+
+export function applyAmounts<Values extends Pick<Activity, keyof AttendanceAmounts>>(
+  activity: Values,
+  { nightCount, serviceHours }: AttendanceAmounts,
+): Values {
+  if (nightCount === null && serviceHours === null) return activity;
+  return {
+    ...activity,
+    nightCount: nightCount ?? activity.nightCount,
+    serviceHours: serviceHours ?? activity.serviceHours,
+  };
 }
 
-/** Ascending by date. */
+/** The outings that count toward totals, ascending by date, with the scout's own nights and hours. */
 export function listAttendedActivities(
   records: ScoutRecords,
   activityById: Troop['activityById'],
 ): Activity[] {
   return sortActivities(
-    excludeDeleted(records.attendances).flatMap(
-      ({ activityId }) => activityById.get(activityId) ?? [],
-    ),
+    excludeDeleted(records.attendances).flatMap((attendance) => {
+      const activity = activityById.get(attendance.activityId);
+      return activity && !activity.isMeeting ? applyAmounts(activity, attendance) : [];
+    }),
   );
 }
 
-export function hasAttended(records: ScoutRecords, activityId: string): boolean {
-  return records.attendances.some((row) => row.activityId === activityId && !row.deleted);
+/** Ascending by date. */
+export function listAttendedMeetings(
+  records: ScoutRecords,
+  activityById: Troop['activityById'],
+): Activity[] {
+  return sortActivities(
+    excludeDeleted(records.attendances)
+      .flatMap(({ activityId }) => activityById.get(activityId) ?? [])
+      .filter(({ isMeeting }) => isMeeting),
+  );
+}
+
+export function findAttendance(records: ScoutRecords, activityId: string): Attendance | undefined {
+  return records.attendances.find((row) => row.activityId === activityId && !row.deleted);
+}
+
+/** A null `activityId` selects every scout. */
+export function filterByAttendance(roster: Roster, activityId: string | null): Roster {
+  if (activityId === null) return roster;
+  return roster.filter((records) => findAttendance(records, activityId));
 }
 
 export function listAttendeeIds(troop: Troop, activityId: string): string[] {
-  return getFullRoster(troop)
-    .filter((records) => hasAttended(records, activityId))
-    .map(({ scout }) => scout.id);
+  return filterByAttendance(getFullRoster(troop), activityId).map(({ scout }) => scout.id);
 }
 
 export function countAttendeesByActivityId(roster: Roster): Map<string, number> {

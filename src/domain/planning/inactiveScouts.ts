@@ -1,4 +1,4 @@
-import { listAttendedActivities } from '../activities/attendance';
+import { listAttendedActivities, listAttendedMeetings } from '../activities/attendance';
 import type { RuleContext } from '../advancement/ruleContext';
 import { addMonths, getLaterDate, toCalendarDate, type CalendarDate } from '../dates';
 import { excludeDeleted } from '../records/edits';
@@ -19,6 +19,7 @@ function getLastRecordDate(records: ScoutRecords, { activityById }: RuleContext)
       (row) => row.startedOn,
     ),
     ...listAttendedActivities(records, activityById).map((activity) => activity.occurredOn),
+    ...listAttendedMeetings(records, activityById).map((meeting) => meeting.occurredOn),
   ];
   return dates.length > 0 ? dates.reduce(getLaterDate) : toCalendarDate(new Date(createdAt));
 }

@@ -3,6 +3,7 @@ export const activities = {
   add: 'Log an activity',
   emptyTitle: 'No activities yet',
   emptyMessage: 'Log a campout, hike or service project once, and it counts for everyone who came.',
+  meeting: 'Meeting',
   outdoors: 'Outdoors',
   indoors: 'Indoors',
   nightCount_one: '{{count}} night',
@@ -15,6 +16,14 @@ export const activities = {
   timeline: 'Timeline',
   rankEarned: 'Rank earned',
   badgeEarned: 'Merit badge earned',
+  filter: {
+    label: 'Who came',
+    title: 'Show only who came to…',
+    active: 'Came {{date}}',
+    remove: 'Remove filter: came to {{name}}',
+    description: 'Came to {{name}}, {{date}}',
+    showEarlier: 'Show earlier',
+  },
   form: {
     editTitle: 'Edit activity',
     name: 'Name',

@@ -72,7 +72,7 @@ export const common = {
     search_other: 'Search {{count, number}} scouts',
     patrol: 'Patrol',
     noMatchTitle: 'No scouts match',
-    noMatchMessage: 'Check the spelling, or look in every patrol.',
+    noMatchMessage: 'Check the spelling, or remove the filters.',
     clear: 'Show all scouts',
   },
   selection: {

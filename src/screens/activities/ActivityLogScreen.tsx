@@ -18,8 +18,9 @@ export function ActivityLogScreen() {
   const navigation = useTabNavigation();
   const troop = useTroop();
   const attendeeCounts = countAttendeesByActivityId(getFullRoster(troop));
-  const activitiesByYear = groupBy(listActivities(troop.activityById).reverse(), ({ occurredOn }) =>
-    occurredOn.slice(0, 4),
+  const activitiesByYear = groupBy(
+    [...listActivities(troop.activityById)].reverse(),
+    ({ occurredOn }) => occurredOn.slice(0, 4),
   );
   const openActivityForm = () => navigation.navigate('ActivityForm');
   return (
@@ -33,7 +34,11 @@ export function ActivityLogScreen() {
         sections={[...activitiesByYear].map(([year, data]) => ({ key: year, title: year, data }))}
         getRowKey={({ id }) => id}
         renderRow={(activity) => (
-          <ActivityRow activity={activity} attendeeCount={attendeeCounts.get(activity.id) ?? 0} />
+          <ActivityRow
+            activity={activity}
+            attendeeCount={attendeeCounts.get(activity.id) ?? 0}
+            onPress={() => navigation.navigate('ActivityForm', { activityId: activity.id })}
+          />
         )}
         emptyState={
           <EmptyState

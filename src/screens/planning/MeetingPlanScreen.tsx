@@ -5,7 +5,7 @@ import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
 import { ReportActions } from '@/components/reports/ReportActions';
 import { NoScouts } from '@/components/scouts/NoScouts';
-import { PatrolChips } from '@/components/scouts/RosterFilterControls';
+import { NoMatchingScouts, RosterFilterChips } from '@/components/scouts/RosterFilterControls';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tile } from '@/components/ui/Tile';
@@ -44,17 +44,35 @@ export function MeetingPlanScreen() {
     );
   }
 
+  function renderEmptyState() {
+    if (filter.totalCount === 0) return <NoScouts />;
+    if (filter.matchingScouts.length === 0) return <NoMatchingScouts filter={filter} />;
+    return (
+      <EmptyState
+        icon={CircleCheck}
+        title={t('planning.meeting.emptyTitle')}
+        message={t('planning.meeting.emptyMessage')}
+      />
+    );
+  }
+
   return (
     <Screen
       title={t('planning.meeting.title')}
       actions={
         topics.length > 0 && (
-          <ReportActions buildReport={() => buildMeetingReport(topics, filter.patrol)} />
+          <ReportActions
+            buildReport={() => buildMeetingReport(topics, filter.patrol, filter.activity)}
+          />
         )
       }
     >
       <PanelList
-        header={filter.patrols.length > 0 && <PatrolChips filter={filter} />}
+        header={
+          filter.patrols.length + filter.activities.length > 0 && (
+            <RosterFilterChips filter={filter} />
+          )
+        }
         sections={topics.map(({ topic, skills, missingCompletionCount }) => ({
           key: topic,
           title: topic,
@@ -63,17 +81,7 @@ export function MeetingPlanScreen() {
         }))}
         getRowKey={({ requirement }) => requirement.id}
         renderRow={renderSkillRow}
-        emptyState={
-          filter.totalCount > 0 ? (
-            <EmptyState
-              icon={CircleCheck}
-              title={t('planning.meeting.emptyTitle')}
-              message={t('planning.meeting.emptyMessage')}
-            />
-          ) : (
-            <NoScouts />
-          )
-        }
+        emptyState={renderEmptyState()}
       />
     </Screen>
   );

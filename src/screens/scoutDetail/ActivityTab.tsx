@@ -90,7 +90,12 @@ function RowContent({ row, scoutId }: { row: ActivityPanelRow; scoutId: string }
         />
       );
     case 'activity':
-      return <ActivityRow activity={row.activity} />;
+      return (
+        <ActivityRow
+          activity={row.activity}
+          onPress={() => navigation.navigate('ActivityForm', { activityId: row.activity.id })}
+        />
+      );
     case 'badge':
       return (
         <ListRow
