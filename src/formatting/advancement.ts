@@ -7,10 +7,16 @@ import {
   type Requirement,
 } from '@/catalogue';
 import type { AdvancementItem } from '@/domain/advancement/completions';
+import type { RankAward } from '@/domain/advancement/rankProgress';
 import { t } from '@/i18n';
+import { formatDate } from './dates';
 
 export function formatCurrentRank(rank: Rank | null): string {
   return rank?.title ?? t('common.rankNone');
+}
+
+export function formatRankDate({ awardedOn, dateStatus }: RankAward): string {
+  return dateStatus === 'unknown' ? t('eligibility.dateUnknown') : formatDate(awardedOn);
 }
 
 /** Returns a name such as "Second Class 2f". */

@@ -1,4 +1,3 @@
-import type { CompletionWarning } from '@/domain/eligibility/completionWarnings';
 import { areCountersMet, type Counter } from '@/domain/eligibility/counters';
 import type { PositionTime } from '@/domain/eligibility/positionTime';
 import type { RequirementHint } from '@/domain/eligibility/requirementHints';
@@ -51,23 +50,4 @@ export function formatHint(hint: RequirementHint | null): string | undefined {
   return hint
     ? joinDetails(formatHintProgress(hint), hint.isMet && t('eligibility.ready'))
     : undefined;
-}
-
-function formatWarning(warning: CompletionWarning): string {
-  switch (warning.type) {
-    case 'tenure':
-      return t('eligibility.warnings.tenure', { date: formatDate(warning.eligibleOn) });
-    case 'badgeCount':
-      return t('eligibility.warnings.badgeCount', { counters: formatCounters(warning.counters) });
-    case 'rankDate':
-      return t('eligibility.warnings.rankDate', {
-        rank: warning.rank.title,
-        previousDate: formatDate(warning.previousDate),
-        resultingDate: formatDate(warning.resultingDate),
-      });
-  }
-}
-
-export function formatWarnings(warnings: readonly CompletionWarning[]): string {
-  return warnings.map(formatWarning).join(' ');
 }

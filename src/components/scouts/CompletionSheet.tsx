@@ -16,8 +16,8 @@ import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings'
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { formatItemName } from '@/formatting/advancement';
-import { formatWarnings } from '@/formatting/eligibility';
 import { formatFieldError } from '@/formatting/fieldErrors';
+import { formatWarnings } from '@/formatting/recordIssues';
 import { formatProvenance } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
 import { useCompletionActions } from '@/hooks/useCompletionActions';

@@ -8,15 +8,26 @@ import {
 } from '@/catalogue';
 import { getLaterDate, type CalendarDate } from '../dates';
 import { memoizeByReference } from '../memoize';
-import { isExactProvenance } from '../records/fieldSchemas';
+import { isExactProvenance, type Provenance } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
 import type { RequirementCompletion } from '../records/types';
 
+export type RankDateStatus = 'known' | 'estimated' | 'unknown';
+
 export interface RankAward {
   rank: Rank;
-  /** The latest completion date among the rank's requirements. */
+  /** The latest completion date of the rank. It is only an upper bound when `dateStatus` is unknown. */
   awardedOn: CalendarDate;
+  /** Follows the provenance of the rank's last requirement. */
+  dateStatus: RankDateStatus;
 }
+
+const DATE_STATUS_BY_PROVENANCE: Record<Provenance, RankDateStatus> = {
+  implied: 'unknown',
+  estimated: 'estimated',
+  imported: 'known',
+  entered: 'known',
+};
 
 export interface RankProgress {
   /** Completions that are not deleted, hidden ones included. */
@@ -33,8 +44,8 @@ export interface RankProgress {
 const RANKS_DESCENDING = [...RANKS].reverse();
 
 /**
- * Lowers each inexact date to the exact date of its rank's last requirement, and each implied date
- * to the date of the rank above. The stored rows keep their dates, so no merge order matters.
+ * Lowers each inexact date to the date of its rank's last requirement or, when that is implied, to
+ * the date of the rank above. The stored rows keep their dates, so no merge order matters.
  */
 function capInexactDates(completionByRequirementId: Map<string, RequirementCompletion>): void {
   let higherRankDate: CalendarDate | undefined;
@@ -43,11 +54,10 @@ function capInexactDates(completionByRequirementId: Map<string, RequirementCompl
       getRankRequirements(code).map(({ id }) => completionByRequirementId.get(id));
     const rows = listCompletions();
     const lastRow = rows.at(-1);
-    const exactDate =
-      lastRow && isExactProvenance(lastRow.provenance) ? lastRow.completedOn : undefined;
+    const rankDate = lastRow?.provenance === 'implied' ? undefined : lastRow?.completedOn;
     for (const row of rows) {
       if (!row || isExactProvenance(row.provenance)) continue;
-      const maxDate = exactDate ?? (row.provenance === 'implied' ? higherRankDate : undefined);
+      const maxDate = rankDate ?? (row.provenance === 'implied' ? higherRankDate : undefined);
       if (maxDate && row.completedOn > maxDate)
         completionByRequirementId.set(row.requirementId, { ...row, completedOn: maxDate });
     }
@@ -68,11 +78,14 @@ export const getRankProgress = memoizeByReference((records: ScoutRecords): RankP
 
   const awards: RankAward[] = [];
   for (const rank of RANKS) {
-    const dates = getRankRequirements(rank.code).map(
-      ({ id }) => completionByRequirementId.get(id)?.completedOn,
-    );
-    if (!dates.every((date) => date !== undefined)) break;
-    awards.push({ rank, awardedOn: dates.reduce(getLaterDate) });
+    const rows = getRankRequirements(rank.code).map(({ id }) => completionByRequirementId.get(id));
+    const lastRow = rows.at(-1);
+    if (!lastRow || !rows.every((row) => row !== undefined)) break;
+    awards.push({
+      rank,
+      awardedOn: rows.map((row) => row.completedOn).reduce(getLaterDate),
+      dateStatus: DATE_STATUS_BY_PROVENANCE[lastRow.provenance],
+    });
   }
 
   const nextRank = RANKS[awards.length] ?? null;
@@ -88,6 +101,31 @@ export const getRankProgress = memoizeByReference((records: ScoutRecords): RankP
 
 export function findRankAward(progress: RankProgress, rankCode: RankCode): RankAward | undefined {
   return progress.awards.find(({ rank }) => rank.code === rankCode);
+}
+
+/** Returns null when `rankCode` is not earned or its date is unknown. */
+export function findRankDate(progress: RankProgress, rankCode: RankCode): CalendarDate | null {
+  const award = findRankAward(progress, rankCode);
+  return award && award.dateStatus !== 'unknown' ? award.awardedOn : null;
+}
+
+/** In handbook order, hidden completions included. */
+export function listRankCompletions(
+  { completionByRequirementId }: RankProgress,
+  rankCode: RankCode,
+): RequirementCompletion[] {
+  return getRankRequirements(rankCode)
+    .map(({ id }) => completionByRequirementId.get(id))
+    .filter((row) => row !== undefined);
+}
+
+/** Returns the completion of the last requirement of `rankCode`: its board of review or conference. */
+export function findFinalCompletion(
+  { completionByRequirementId }: RankProgress,
+  rankCode: RankCode,
+): RequirementCompletion | undefined {
+  const requirement = getRankRequirements(rankCode).at(-1);
+  return requirement && completionByRequirementId.get(requirement.id);
 }
 
 /** Completions of a rank above `progress.nextRank` are stored but not displayed. */

@@ -16,7 +16,7 @@ describe('with First Class on 2026-01-15 and six badges on 2026-06-01', () => {
   });
 
   test.each([
-    ['2026-05-14', ['tenure', 'badgeCount']],
+    ['2026-05-14', ['rankTooSoon', 'badgeCount']],
     ['2026-05-15', ['badgeCount']],
     ['2026-06-01', []],
   ])('a Star board on %s has the warnings %j', (date, expectedTypes) => {

@@ -1,40 +1,71 @@
 import {
-  findRankRequirement,
   getRank,
   getRankRequirements,
   getRequirement,
   type Rank,
   type Requirement,
 } from '@/catalogue';
-import { getBadgeProgress } from '../advancement/badgeProgress';
-import type { AdvancementItem } from '../advancement/completions';
-import { findRankAward, getRankProgress } from '../advancement/rankProgress';
+import { ENTERED, getCompletionDate, type AdvancementItem } from '../advancement/completions';
+import { getRankProgress } from '../advancement/rankProgress';
 import { groupBy } from '../arrays';
 import { getLaterDate, type CalendarDate } from '../dates';
+import { createRecord } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
-import { getBadgeCounters } from './badgeCounts';
-import { areCountersMet, type Counter } from './counters';
-import { findTenureDate } from './tenure';
+import { listDatedRanks } from './recordChecks/rankChecks';
+import { listCompletionIssues, mergeJoinDateIssues } from './recordChecks/recordIssues';
+import type { IssueSubject, RecordIssue } from './recordChecks/types';
 
 export type CompletionWarning =
-  | { type: 'tenure'; eligibleOn: CalendarDate }
-  | { type: 'badgeCount'; counters: Counter[] }
+  | RecordIssue
   | { type: 'rankDate'; rank: Rank; previousDate: CalendarDate; resultingDate: CalendarDate };
 
-function listBoardWarnings(
-  records: ScoutRecords,
-  rank: Rank,
-  date: CalendarDate,
-): CompletionWarning[] {
-  const warnings: CompletionWarning[] = [];
-  const eligibleOn = findTenureDate(records, rank.code);
-  if (eligibleOn && date < eligibleOn) warnings.push({ type: 'tenure', eligibleOn });
+const getSubjectKey = ({ type, id }: IssueSubject) => `${type}:${id}`;
+const getIssueKey = ({ type, subject }: RecordIssue) => `${type}:${getSubjectKey(subject)}`;
 
-  const badgeRequirement = findRankRequirement(rank.code, 'badges');
-  const awardsByDate = getBadgeProgress(records).awards.filter(({ earnedOn }) => earnedOn <= date);
-  const counters = badgeRequirement ? getBadgeCounters(awardsByDate, badgeRequirement) : [];
-  if (!areCountersMet(counters)) warnings.push({ type: 'badgeCount', counters });
-  return warnings;
+/** Returns the issues of `resultingRecords` that `records` lacks, or that are about `subjects`. */
+function listResultingIssues(
+  records: ScoutRecords,
+  resultingRecords: ScoutRecords,
+  subjects: readonly IssueSubject[],
+): RecordIssue[] {
+  const previousKeys = new Set(listCompletionIssues(records).map(getIssueKey));
+  const subjectKeys = new Set(subjects.map(getSubjectKey));
+  return mergeJoinDateIssues(
+    listCompletionIssues(resultingRecords).filter(
+      (issue) =>
+        !previousKeys.has(getIssueKey(issue)) || subjectKeys.has(getSubjectKey(issue.subject)),
+    ),
+  );
+}
+
+/** Appends a row for each of `items`, which overrides a stored row on read. The rows are never stored. */
+function addDraftCompletions(
+  records: ScoutRecords,
+  items: readonly AdvancementItem[],
+  date: CalendarDate,
+): ScoutRecords {
+  const draft = createRecord(
+    '',
+    { ...ENTERED, scoutId: records.scout.id, source: 'individual' } as const,
+    '',
+  );
+  const listIds = (type: AdvancementItem['type']) =>
+    items
+      .filter((item) => item.type === type && getCompletionDate(records, item) !== date)
+      .map(({ id }) => id);
+  return {
+    ...records,
+    requirementCompletions: records.requirementCompletions.concat(
+      listIds('requirement').map((requirementId) => ({
+        ...draft,
+        requirementId,
+        completedOn: date,
+      })),
+    ),
+    badgesEarned: records.badgesEarned.concat(
+      listIds('badge').map((badgeId) => ({ ...draft, badgeId, earnedOn: date })),
+    ),
+  };
 }
 
 function listRankDateWarnings(
@@ -51,8 +82,7 @@ function listRankDateWarnings(
     requirements.includes(requirement) ? date : getSavedDate(requirement),
   );
   // A rank whose final review is recorded has that date, even while another requirement is missing.
-  const previousDate =
-    findRankAward(progress, rank.code)?.awardedOn ?? rankRequirements.map(getSavedDate).at(-1);
+  const previousDate = listDatedRanks(records).find((datedRank) => datedRank.rank === rank)?.date;
   if (!previousDate || !dates.every((value) => value !== undefined)) return [];
 
   const resultingDate = dates.reduce(getLaterDate);
@@ -67,16 +97,14 @@ export function listCompletionWarnings(
   items: readonly AdvancementItem[],
   date: CalendarDate,
 ): CompletionWarning[] {
-  const allRequirements = items
-    .filter(({ type }) => type === 'requirement')
-    .map(({ id }) => getRequirement(id));
-  return [...groupBy(allRequirements, ({ rankCode }) => getRank(rankCode))].flatMap(
-    ([rank, requirements]) => {
-      const hasBoard = requirements.some(({ kind }) => kind === 'board_of_review');
-      return [
-        ...(hasBoard ? listBoardWarnings(records, rank, date) : []),
-        ...listRankDateWarnings(records, rank, requirements, date),
-      ];
-    },
+  const requirementsByRank = groupBy(
+    items.filter(({ type }) => type === 'requirement').map(({ id }) => getRequirement(id)),
+    ({ rankCode }) => getRank(rankCode),
   );
+  return [
+    ...listResultingIssues(records, addDraftCompletions(records, items, date), items),
+    ...[...requirementsByRank].flatMap(([rank, requirements]) =>
+      listRankDateWarnings(records, rank, requirements, date),
+    ),
+  ];
 }

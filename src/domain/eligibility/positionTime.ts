@@ -38,16 +38,20 @@ function measureTerms(
   };
 }
 
-/** Returns null when no position is recorded for the time since the previous rank. */
+/**
+ * Returns null when no position is recorded for the time since the previous rank. Terms that start
+ * after `cutoffDate` are ignored.
+ */
 export function findPositionTime(
   records: ScoutRecords,
   { rankCode, targets }: Requirement,
+  cutoffDate?: CalendarDate,
 ): PositionTime | null {
   const rankDate = findPreviousRankDate(records, rankCode);
   if (rankDate === null) return null;
-  const heldPositions = listHeldPositions(records).filter(
-    ({ term }) => term.endedOn === null || term.endedOn >= rankDate,
-  );
+  const heldPositions = listHeldPositions(records)
+    .filter(({ term }) => term.endedOn === null || term.endedOn >= rankDate)
+    .filter(({ term }) => cutoffDate === undefined || term.startedOn <= cutoffDate);
   const [first, ...others] = heldPositions.filter(({ position }) =>
     position.qualifyingRankCodes.includes(rankCode),
   );

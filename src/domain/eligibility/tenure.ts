@@ -1,5 +1,5 @@
 import { findPreviousRank, findRankRequirement, type RankCode } from '@/catalogue';
-import { findRankAward, getRankProgress } from '../advancement/rankProgress';
+import { findRankDate, getRankProgress } from '../advancement/rankProgress';
 import { addMonths, type CalendarDate } from '../dates';
 import type { ScoutRecords } from '../records/troop';
 
@@ -8,14 +8,13 @@ export function getTenureMonthCount(rankCode: RankCode): number {
   return findRankRequirement(rankCode, 'tenure')?.targets.monthCount ?? 0;
 }
 
-/** Returns null when the rank before `rankCode` is not earned or does not exist. */
+/** Returns null when the rank before `rankCode` does not exist, is not earned or has no date. */
 export function findPreviousRankDate(
   records: ScoutRecords,
   rankCode: RankCode,
 ): CalendarDate | null {
   const previousRank = findPreviousRank(rankCode);
-  if (!previousRank) return null;
-  return findRankAward(getRankProgress(records), previousRank.code)?.awardedOn ?? null;
+  return previousRank ? findRankDate(getRankProgress(records), previousRank.code) : null;
 }
 
 /** Returns the date on which the time in rank for `rankCode` is met, or null when there is none. */

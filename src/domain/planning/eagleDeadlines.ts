@@ -11,8 +11,6 @@ import { compareStrings } from '../text';
 const AGE_LIMIT_MONTH_COUNT = 18 * 12;
 const BOARD_EXTENSION_MONTH_COUNT = 24;
 
-export const CAMPING_NIGHT_COUNT = 20;
-
 export const MILESTONE_RANKS = RANKS.filter(({ order }) => order >= getRank('first_class').order);
 
 /** Required badges that take a fixed minimum time. */

@@ -1,5 +1,6 @@
 export const eligibility = {
   ready: 'ready to sign off',
+  dateUnknown: 'Date unknown',
   eligibleOn: 'Eligible {{date}}',
   eligibleSince: 'Eligible since {{date}}',
   position: {
@@ -36,8 +37,6 @@ export const eligibility = {
     title: 'Check this date',
     groupTitle: 'Check this date for {{names}}',
     groupMessage: 'The reason is beside each name below. You can still confirm.',
-    tenure: 'The time in rank isn’t met until {{date}}.',
-    badgeCount: 'The badge count isn’t met by this date: {{counters}}.',
     rankDate: 'This moves the date of {{rank}} from {{previousDate}} to {{resultingDate}}.',
   },
   alternativeBadge: {

@@ -8,6 +8,7 @@ import { help } from './help';
 import { history } from './history';
 import { imports } from './imports';
 import { planning } from './planning';
+import { recordCheck } from './recordCheck';
 import { records } from './records';
 import { reports } from './reports';
 import { review } from './review';
@@ -29,6 +30,7 @@ export const en = {
   history,
   imports,
   planning,
+  recordCheck,
   records,
   reports,
   review,

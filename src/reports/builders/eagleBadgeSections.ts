@@ -1,16 +1,14 @@
 import { EAGLE_SLOTS, getBadge } from '@/catalogue';
-import { getActivityTotals } from '@/domain/activities/activityTotals';
-import { listAttendedActivities } from '@/domain/activities/attendance';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
 import { getUnearnedStartByBadgeId } from '@/domain/advancement/badgeStarts';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
-import { excludeBeforeJoining } from '@/domain/eligibility/activityCounts';
 import {
   EAGLE_ELECTIVE_COUNT,
   getPalmProgress,
   splitEagleAwards,
 } from '@/domain/eligibility/badgeCounts';
-import { CAMPING_NIGHT_COUNT, listDeadlines, TIMED_BADGES } from '@/domain/planning/eagleDeadlines';
+import { getCampingCounter } from '@/domain/eligibility/campingNights';
+import { listDeadlines, TIMED_BADGES } from '@/domain/planning/eagleDeadlines';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { formatDate } from '@/formatting/dates';
 import { formatCounters } from '@/formatting/eligibility';
@@ -28,11 +26,10 @@ function formatDuration(dayCount: number): string {
 }
 
 function formatCampingNights(records: ScoutRecords, { activityById }: RuleContext): string {
-  const { nightCount } = getActivityTotals(
-    excludeBeforeJoining(listAttendedActivities(records, activityById), records.scout),
-  );
-  if (nightCount === 0) return t('activities.nightCount', { count: CAMPING_NIGHT_COUNT });
-  return formatCounters([{ unit: 'nights', actual: nightCount, target: CAMPING_NIGHT_COUNT }]);
+  const counter = getCampingCounter(records, activityById);
+  return counter.actual === 0
+    ? t('activities.nightCount', { count: counter.target })
+    : formatCounters([counter]);
 }
 
 export function buildTimedBadgeSection(records: ScoutRecords, context: RuleContext): ReportSection {

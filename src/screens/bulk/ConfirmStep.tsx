@@ -17,7 +17,7 @@ import {
 import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
-import { formatWarnings } from '@/formatting/eligibility';
+import { formatWarnings } from '@/formatting/recordIssues';
 import { formatGroupDateError, formatScoutNames } from '@/formatting/scouts';
 import { formatNumber } from '@/formatting/text';
 import { useCommit } from '@/hooks/useCommit';
