@@ -1,3 +1,4 @@
+export * from './badgeEditions';
 export * from './meritBadges';
 export * from './positions';
 export * from './ranks';

@@ -1,0 +1,87 @@
+import {
+  findBadge,
+  getBadgeEdition,
+  getEditionYear,
+  hasBadgeRequirements,
+  type EditionYear,
+  type MeritBadge,
+} from '@/catalogue';
+import { getBadgeProgress } from '../advancement/badgeProgress';
+import { groupBy } from '../arrays';
+import type { CalendarDate } from '../dates';
+import { memoizeByReference } from '../memoize';
+import type { RecordOf } from '../records/collections';
+import { excludeDeleted } from '../records/edits';
+import type { ScoutRecords } from '../records/troop';
+import type { BadgeStart } from '../records/types';
+import { compareStrings } from '../text';
+import { computeEditionProgress, type EditionProgress } from './requirementProgress';
+
+export type BadgeRequirementCompletion = RecordOf<'badgeRequirementCompletions'>;
+
+/** A scout's work on one badge: a start record, requirement completions, or both. */
+export interface BadgeAttempt {
+  badge: MeritBadge;
+  start: BadgeStart | undefined;
+  /** Without a start record, the date of the earliest completion. */
+  startedOn: CalendarDate;
+  editionYear: EditionYear;
+  /** The live completions of every edition. */
+  completionByRequirementId: ReadonlyMap<string, BadgeRequirementCompletion>;
+}
+
+export function getDefaultEditionYear(startedOn: CalendarDate): EditionYear {
+  return getEditionYear(Number(startedOn.slice(0, 4)));
+}
+
+/** Includes the attempts at earned badges. It loads no badge file. */
+export const getAttemptByBadgeId = memoizeByReference(
+  (records: ScoutRecords): ReadonlyMap<string, BadgeAttempt> => {
+    const startByBadgeId = new Map(
+      excludeDeleted(records.badgeStarts).map((start) => [start.badgeId, start]),
+    );
+    const completionsByBadgeId = groupBy(
+      excludeDeleted(records.badgeRequirementCompletions),
+      (row) => row.badgeId,
+    );
+    const attemptByBadgeId = new Map<string, BadgeAttempt>();
+    for (const badgeId of new Set([...startByBadgeId.keys(), ...completionsByBadgeId.keys()])) {
+      const badge = findBadge(badgeId);
+      const start = startByBadgeId.get(badgeId);
+      const completions = completionsByBadgeId.get(badgeId) ?? [];
+      const startedOn = start?.startedOn ?? completions.map((row) => row.completedOn).sort()[0];
+      if (!badge || !startedOn) continue;
+      attemptByBadgeId.set(badgeId, {
+        badge,
+        start,
+        startedOn,
+        editionYear: start?.editionYear
+          ? getEditionYear(start.editionYear)
+          : getDefaultEditionYear(startedOn),
+        completionByRequirementId: new Map(completions.map((row) => [row.requirementId, row])),
+      });
+    }
+    return attemptByBadgeId;
+  },
+);
+
+/** Returns the attempts at badges that are not earned, ordered by badge name. */
+export const listPartials = memoizeByReference((records: ScoutRecords): readonly BadgeAttempt[] =>
+  [...getAttemptByBadgeId(records).values()]
+    .filter(({ badge }) => !getBadgeProgress(records).awardByBadgeId.has(badge.id))
+    .sort((first, second) => compareStrings(first.badge.name, second.badge.name)),
+);
+
+export function findPartial(records: ScoutRecords, badgeId: string): BadgeAttempt | undefined {
+  return listPartials(records).find(({ badge }) => badge.id === badgeId);
+}
+
+const computeAttemptProgress = memoizeByReference(
+  ({ badge, editionYear, completionByRequirementId }: BadgeAttempt) =>
+    computeEditionProgress(getBadgeEdition(badge.id, editionYear), completionByRequirementId),
+);
+
+/** Returns null for a discontinued badge, whose requirements are not bundled. */
+export function getAttemptProgress(attempt: BadgeAttempt): EditionProgress | null {
+  return hasBadgeRequirements(attempt.badge.id) ? computeAttemptProgress(attempt) : null;
+}

@@ -1,0 +1,89 @@
+import type { BadgeEdition, BadgeRequirement } from '@/catalogue';
+
+export type CompletedIds = Pick<ReadonlySet<string>, 'has'>;
+
+export interface RequirementProgress {
+  requirement: BadgeRequirement;
+  /** True when it has a completion of its own, or `requiredCount` of its children are met. */
+  isMet: boolean;
+  /** The met children, at most `requiredCount`. */
+  metCount: number;
+  /** 0 for a requirement without children. */
+  requiredCount: number;
+  /** From 0 to 1. A partly met child counts in part. */
+  fraction: number;
+  children: readonly RequirementProgress[];
+}
+
+/** The progress of a whole badge: its children are the top-level requirements. */
+export interface EditionProgress extends Omit<RequirementProgress, 'requirement'> {
+  edition: BadgeEdition;
+}
+
+function evaluateGroup(
+  requirements: readonly BadgeRequirement[],
+  choiceCount: number | null,
+  completedIds: CompletedIds,
+): Omit<RequirementProgress, 'requirement'> {
+  const children = requirements.map((requirement) => ({
+    requirement,
+    ...evaluateGroup(requirement.children, requirement.choiceCount, completedIds),
+    ...(completedIds.has(requirement.id) && { isMet: true, fraction: 1 }),
+  }));
+  const requiredCount = choiceCount ?? children.length;
+  const metCount = Math.min(requiredCount, children.filter(({ isMet }) => isMet).length);
+  const fractionSum = children
+    .map(({ fraction }) => fraction)
+    .sort((first, second) => second - first)
+    .slice(0, requiredCount)
+    .reduce((sum, fraction) => sum + fraction, 0);
+  return {
+    isMet: requiredCount > 0 && metCount === requiredCount,
+    metCount,
+    requiredCount,
+    fraction: fractionSum / Math.max(1, requiredCount),
+    children,
+  };
+}
+
+export function computeEditionProgress(
+  edition: BadgeEdition,
+  completedIds: CompletedIds,
+): EditionProgress {
+  return { edition, ...evaluateGroup(edition.requirements, null, completedIds) };
+}
+
+/**
+ * Returns what is left as an outline, each parent before its children. A parent without progress
+ * stands for its children, and a choice lists only the options that are begun.
+ */
+export function listRemainingRequirements(
+  parent: EditionProgress | RequirementProgress,
+): RequirementProgress[] {
+  const isChoice = parent.requiredCount < parent.children.length;
+  return parent.children
+    .filter(({ isMet, fraction }) => !isMet && (!isChoice || fraction > 0))
+    .flatMap((child) => [child, ...(child.fraction > 0 ? listRemainingRequirements(child) : [])]);
+}
+
+/** Returns the fewest numbers that name what is left, such as 8d, 9a, 9b and 10. */
+export function listRemainingNumbers(parent: EditionProgress | RequirementProgress): string[] {
+  return parent.children
+    .filter(({ isMet }) => !isMet)
+    .flatMap((child) =>
+      child.fraction > 0 && child.requirement.choiceCount === null
+        ? listRemainingNumbers(child)
+        : child.requirement.number,
+    );
+}
+
+/**
+ * Returns the requirements that get a completion when `requirement` is completed whole. A parent
+ * that needs every child is stored as those children, so that each carries over to another edition
+ * by itself. A choice is stored as itself, because the chosen options are unknown.
+ */
+export function listCompletionTargets(requirement: BadgeRequirement): BadgeRequirement[] {
+  return requirement.children.length > 0 && requirement.choiceCount === null
+    ? requirement.children.flatMap(listCompletionTargets)
+    : [requirement];
+}
