@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { PALETTES, TONES, type ColorScheme, type Palette, type Tone } from './palettes';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
@@ -11,6 +11,23 @@ export function usePalette(): Palette {
 export function useToneColors(tone: Tone) {
   const palette = usePalette();
   return { foreground: palette[TONES[tone].foreground], surface: palette[TONES[tone].surface] };
+}
+
+/** Builds one style for each tone and palette, and returns the hook that selects a tone's. */
+export function createToneStyleHook(
+  createStyle: (colors: { foreground: string; surface: string }) => TextStyle,
+) {
+  const useStyles = createStyleHook((palette) =>
+    Object.fromEntries(
+      Object.entries(TONES).map(([tone, { foreground, surface }]) => [
+        tone,
+        createStyle({ foreground: palette[foreground], surface: palette[surface] }),
+      ]),
+    ),
+  );
+  return function useToneStyle(tone: Tone) {
+    return useStyles()[tone];
+  };
 }
 
 /** Builds a style sheet once per palette and returns the hook that selects the active one. */

@@ -1,7 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import { createStyleHook, layoutStyles, usePalette } from '@/theme';
+import { createStyleHook, layoutStyles } from '@/theme';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { CheckMark } from '../ui/RowMarks';
 
 interface CheckboxProps {
   isChecked: boolean;
@@ -11,10 +11,9 @@ interface CheckboxProps {
 /** The box alone. The enclosing row supplies the role, state and touch target. */
 export function Checkbox({ isChecked, isDisabled = false }: CheckboxProps) {
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <View style={[styles.box, isChecked && styles.checkedBox, isDisabled && layoutStyles.disabled]}>
-      {isChecked && <Check size={16} strokeWidth={2.5} color={palette.surface} />}
+      {isChecked && <CheckMark />}
     </View>
   );
 }

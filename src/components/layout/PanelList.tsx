@@ -1,11 +1,13 @@
 import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '@/theme';
+import { SIZES, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { PanelRow } from '../ui/Panel';
 import { SectionHeader } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { RowList, type RowListHandle } from './RowList';
+
+const TITLE_HEIGHT = 30;
 
 export interface PanelSection<Row> {
   key: string;
@@ -24,6 +26,10 @@ interface PanelListProps<Row> {
   /** While this function keeps its identity, only the rows that changed render again. */
   renderRow: (row: Row) => ReactNode;
   header?: ReactNode;
+  /** A lower bound of the height of `header` and of anything pinned above the list. */
+  minHeaderHeight?: number;
+  /** For rows that are all taller than `SIZES.row`. */
+  minRowHeight?: number;
   /** Set when `header` ends with a panel row that the first list row continues. */
   isHeaderAttached?: boolean;
   footer?: ReactNode;
@@ -63,6 +69,7 @@ export function PanelList<Row>({
   renderRow,
   header,
   isHeaderAttached = false,
+  minRowHeight = SIZES.row,
   footer,
   ...listProps
 }: PanelListProps<Row>) {
@@ -92,6 +99,11 @@ export function PanelList<Row>({
       {...listProps}
       rows={items}
       renderRow={renderItem}
+      getMinRowHeight={({ title, position }) =>
+        minRowHeight +
+        (title ? TITLE_HEIGHT : 0) +
+        (position === 'sectionStart' ? SPACING.section : 0)
+      }
       header={header ? <Stack style={!isHeaderAttached && styles.header}>{header}</Stack> : null}
       footer={footer ? <Stack style={styles.followingBlock}>{footer}</Stack> : null}
     />

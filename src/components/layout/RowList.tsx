@@ -3,6 +3,7 @@ import {
   useCallback,
   useImperativeHandle,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -11,6 +12,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View, type ListRenderItem } 
 import { shallow } from 'zustand/shallow';
 import { layoutStyles, SIZES, SPACING } from '@/theme';
 import { TOAST_CLEARANCE } from '../overlays/Toast';
+import { Deferred } from '../ui/Deferred';
 import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 
 /** The least height that a screen's header and its tab bar or footer take from the window. */
@@ -36,17 +38,36 @@ interface RowListProps<Row> {
   header?: ReactElement | null;
   /** A lower bound of the height of `header`. The first frame omits the rows that it displaces. */
   minHeaderHeight?: number;
+  /** A lower bound of a row's height, where it is not `SIZES.row`. */
+  getMinRowHeight?: (row: Row) => number;
   footer?: ReactElement | null;
   emptyState?: ReactElement;
   ref?: Ref<RowListHandle>;
 }
 
-/** The virtualized list that fills the body of a screen. */
+function countVisibleRows<Row>(
+  rows: readonly Row[],
+  getHeight: (row: Row) => number,
+  availableHeight: number,
+): number {
+  let offset = 0;
+  for (const [index, row] of rows.entries()) {
+    if (offset >= availableHeight) return index;
+    offset += getHeight(row);
+  }
+  return rows.length;
+}
+
+/**
+ * The virtualized list that fills the body of a screen. While it is at the top, which is where it
+ * opens and where a search changes it, a frame waits only for the rows inside the viewport.
+ */
 export function RowList<Row extends RowDescriptor>({
   rows,
   renderRow,
   header,
   minHeaderHeight = 0,
+  getMinRowHeight = () => SIZES.row,
   footer,
   emptyState,
   ref,
@@ -55,8 +76,11 @@ export function RowList<Row extends RowDescriptor>({
   const { scrollToView, contentRef, viewportProps } = useScrollToView(
     useCallback((offset) => listRef.current?.scrollToOffset({ offset }), []),
   );
-  const { height } = useWindowDimensions();
-  const visibleRowCount = Math.ceil((height - MIN_BAR_HEIGHT - minHeaderHeight) / SIZES.row);
+  const [isAtTop, setIsAtTop] = useState(true);
+  const availableHeight = useWindowDimensions().height - MIN_BAR_HEIGHT - minHeaderHeight;
+  const firstDeferredIndex = isAtTop
+    ? countVisibleRows(rows, getMinRowHeight, availableHeight)
+    : Infinity;
 
   function scrollToRow(key: string | undefined) {
     const list = listRef.current;
@@ -70,14 +94,22 @@ export function RowList<Row extends RowDescriptor>({
   }));
 
   const renderItem = useCallback<ListRenderItem<Row>>(
-    ({ item }) => <MemoizedRow row={item} renderRow={renderRow} />,
-    [renderRow],
+    ({ item, index }) => (
+      <Deferred isEnabled={index >= firstDeferredIndex} placeholderHeight={SIZES.row}>
+        <MemoizedRow row={item} renderRow={renderRow} />
+      </Deferred>
+    ),
+    [firstDeferredIndex, renderRow],
   );
 
   return (
     <FlatList
       ref={listRef}
       {...viewportProps}
+      onScroll={(event) => {
+        viewportProps.onScroll(event);
+        setIsAtTop(event.nativeEvent.contentOffset.y <= 0);
+      }}
       data={rows}
       renderItem={renderItem}
       ListHeaderComponent={
@@ -91,7 +123,7 @@ export function RowList<Row extends RowDescriptor>({
       ListEmptyComponent={emptyState}
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={Math.max(visibleRowCount, 1)}
+      initialNumToRender={Math.max(Math.ceil(availableHeight / SIZES.row), 1)}
       windowSize={5}
       onScrollToIndexFailed={({ index, averageItemLength }) => {
         // A row has no position until it is mounted, and scrolling toward it mounts it.

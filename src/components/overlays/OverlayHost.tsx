@@ -9,10 +9,36 @@ import { Dialog } from './Dialog';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 10_000;
 
-/** Layers sheets and dialogs over `children`, hides covered layers from screen readers, and times toasts. */
+/** Layers sheets and dialogs over `children`, and hides covered layers from screen readers. */
 export function OverlayHost({ children }: PropsWithChildren) {
-  const { toast, hideToast, dialog, closeDialog, openSheetCount } = useStore(useFeedbackStore());
+  const feedbackStore = useFeedbackStore();
+  const dialog = useStore(feedbackStore, (state) => state.dialog);
+  return (
+    <>
+      <View aria-hidden={dialog !== null} collapsable={false} style={layoutStyles.fill}>
+        <BottomSheetModalProvider>
+          <ScreenLayer>{children}</ScreenLayer>
+        </BottomSheetModalProvider>
+      </View>
+      {dialog && <Dialog content={dialog} onClose={feedbackStore.getState().closeDialog} />}
+      <ToastTimer />
+    </>
+  );
+}
 
+// These two subscribe separately, because rendering BottomSheetModalProvider renders every sheet.
+
+function ScreenLayer({ children }: PropsWithChildren) {
+  const isCovered = useStore(useFeedbackStore(), (state) => state.openSheetCount > 0);
+  return (
+    <View aria-hidden={isCovered} collapsable={false} style={layoutStyles.fill}>
+      {children}
+    </View>
+  );
+}
+
+function ToastTimer() {
+  const { toast, hideToast } = useStore(useFeedbackStore());
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -22,17 +48,5 @@ export function OverlayHost({ children }: PropsWithChildren) {
     );
     return () => clearTimeout(timeout);
   }, [toast, hideToast]);
-
-  return (
-    <>
-      <View aria-hidden={dialog !== null} collapsable={false} style={layoutStyles.fill}>
-        <BottomSheetModalProvider>
-          <View aria-hidden={openSheetCount > 0} collapsable={false} style={layoutStyles.fill}>
-            {children}
-          </View>
-        </BottomSheetModalProvider>
-      </View>
-      {dialog && <Dialog content={dialog} onClose={closeDialog} />}
-    </>
-  );
+  return null;
 }

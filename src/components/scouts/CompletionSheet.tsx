@@ -11,7 +11,7 @@ import {
   getCompletionDate,
   type AdvancementItem,
 } from '@/domain/advancement/completions';
-import { validateEntryDate } from '@/domain/dates';
+import { validateEntryDate, type CalendarDate } from '@/domain/dates';
 import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
@@ -51,10 +51,6 @@ export function CompletionSheet({
   const savedDate = getCompletionDate(records, item);
   const completion = findCompletion(records, item);
   const [date, setDate] = useState(savedDate ?? today);
-  const { saveCompletion, resetCompletion, isSaving } = useCompletionActions(records, item, () => {
-    onClose();
-    onCommitted?.();
-  });
 
   const { scout } = records;
   const itemName = formatItemName(item);
@@ -93,18 +89,15 @@ export function CompletionSheet({
         />
       )}
       <Stack gap="small">
-        <SaveButton
-          isBusy={isSaving}
-          isDisabled={dateError !== null}
-          onPress={() => saveCompletion(date)}
+        <CompletionButtons
+          records={records}
+          item={item}
+          date={dateError ? null : date}
+          onCommitted={() => {
+            onClose();
+            onCommitted?.();
+          }}
         />
-        {savedDate !== null && (
-          <Button
-            icon={RotateCcw}
-            label={t('scoutDetail.completion.reset')}
-            onPress={resetCompletion}
-          />
-        )}
         {savedDate === null && isBadge && (
           <Button
             icon={CircleDashed}
@@ -114,5 +107,37 @@ export function CompletionSheet({
         )}
       </Stack>
     </Sheet>
+  );
+}
+
+interface CompletionButtonsProps extends Pick<CompletionSheetProps, 'records' | 'item'> {
+  /** Null while the entered date is invalid. */
+  date: CalendarDate | null;
+  onCommitted: () => void;
+}
+
+/** Holds the busy state of a save, which would otherwise render the whole sheet and delay the write. */
+function CompletionButtons({ records, item, date, onCommitted }: CompletionButtonsProps) {
+  const { t } = useTranslation();
+  const { saveCompletion, resetCompletion, isSaving } = useCompletionActions(
+    records,
+    item,
+    onCommitted,
+  );
+  return (
+    <>
+      <SaveButton
+        isBusy={isSaving}
+        isDisabled={!date}
+        onPress={() => date && saveCompletion(date)}
+      />
+      {getCompletionDate(records, item) !== null && (
+        <Button
+          icon={RotateCcw}
+          label={t('scoutDetail.completion.reset')}
+          onPress={resetCompletion}
+        />
+      )}
+    </>
   );
 }

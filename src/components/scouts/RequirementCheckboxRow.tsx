@@ -5,7 +5,6 @@ import { SPACING } from '@/theme';
 import { Checkbox } from '../forms/Checkbox';
 import { AppText } from '../ui/AppText';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
-import { Stack } from '../ui/Stack';
 
 interface RequirementCheckboxRowProps extends Omit<ListRowProps, 'title'> {
   requirement: Requirement;
@@ -32,12 +31,12 @@ export function RequirementCheckboxRow({
       title={requirement.label}
       titleVariant="body"
       leading={
-        <Stack direction="row" gap="small" style={styles.leading}>
+        <>
           <Checkbox isChecked={isChecked} />
           <AppText tone="secondary" style={styles.number}>
             {requirement.number}
           </AppText>
-        </Stack>
+        </>
       }
       trailing={null}
     />
@@ -45,6 +44,5 @@ export function RequirementCheckboxRow({
 }
 
 const styles = StyleSheet.create({
-  leading: { alignItems: 'center', marginRight: -SPACING.tiny },
-  number: { minWidth: 20 },
+  number: { minWidth: 20, flexShrink: 0, marginHorizontal: -SPACING.tiny },
 });

@@ -1,6 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RosterFilter } from '@/hooks/useRosterFilter';
+import { SIZES, SPACING } from '@/theme';
 import { RadioChips } from '../forms/RadioChips';
 import { SearchField } from '../forms/SearchField';
 import { Button } from '../ui/Button';
@@ -14,27 +16,43 @@ interface RosterFilterProps {
 
 /** The attendance filter and the patrol filter, on one line. */
 export function RosterFilterChips({ filter }: RosterFilterProps) {
-  const { t } = useTranslation();
-  const hasActivities = filter.activities.length > 0;
-  const hasPatrols = filter.patrols.length > 0;
-  if (!hasActivities && !hasPatrols) return null;
-  const options = [
-    { value: null, label: t('common.all') },
-    ...filter.patrols.map((patrol) => ({ value: patrol, label: patrol })),
-  ];
+  const { activities, patrols, patrol, setPatrol } = filter;
+  if (activities.length === 0 && patrols.length === 0) return null;
   return (
     <ChipGroup isScrollable>
-      {hasActivities && <AttendanceFilterChip filter={filter} />}
-      {hasPatrols && (
-        <RadioChips
-          label={t('common.scoutFilter.patrol')}
-          options={options}
-          value={filter.patrol}
-          onChange={filter.setPatrol}
-        />
+      {activities.length > 0 && <AttendanceFilterChip filter={filter} />}
+      {patrols.length > 0 && (
+        <PatrolChips patrols={patrols} patrol={patrol} setPatrol={setPatrol} />
       )}
     </ChipGroup>
   );
+}
+
+/** Memoized, so that a search keystroke does not render the chips. */
+const PatrolChips = memo(function PatrolChips({
+  patrols,
+  patrol,
+  setPatrol,
+}: Pick<RosterFilter, 'patrols' | 'patrol' | 'setPatrol'>) {
+  const { t } = useTranslation();
+  const options = [
+    { value: null, label: t('common.all') },
+    ...patrols.map((name) => ({ value: name, label: name })),
+  ];
+  return (
+    <RadioChips
+      label={t('common.scoutFilter.patrol')}
+      options={options}
+      value={patrol}
+      onChange={setPatrol}
+    />
+  );
+});
+
+/** Returns a lower bound of the height of `RosterFilterControls`. */
+export function getFilterControlsHeight({ patrols }: RosterFilter): number {
+  const controlCount = patrols.length > 0 ? 2 : 1;
+  return controlCount * (SIZES.touchTarget + SPACING.screen);
 }
 
 export function RosterFilterControls({ filter }: RosterFilterProps) {

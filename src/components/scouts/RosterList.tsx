@@ -5,7 +5,11 @@ import type { Roster } from '@/domain/scouts/roster';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
 import { PanelList } from '../layout/PanelList';
 import { NoScouts } from './NoScouts';
-import { NoMatchingScouts, RosterFilterControls } from './RosterFilterControls';
+import {
+  getFilterControlsHeight,
+  NoMatchingScouts,
+  RosterFilterControls,
+} from './RosterFilterControls';
 
 interface RosterListProps {
   roster: Roster;
@@ -24,8 +28,8 @@ export function RosterList({ roster, ...listProps }: RosterListProps) {
         { key: 'scouts', data: filter.matchingScouts },
         { key: 'archived', title: t('scouts.archive.title'), data: filter.archivedMatches },
       ]}
-      // Index keys let a search update the mounted rows, which costs less than mounting new ones.
-      getRowKey={(_records, index) => String(index)}
+      getRowKey={({ scout }) => scout.id}
+      minHeaderHeight={getFilterControlsHeight(filter)}
       header={roster.length > 0 && <RosterFilterControls filter={filter} />}
       emptyState={roster.length > 0 ? <NoMatchingScouts filter={filter} /> : <NoScouts />}
     />

@@ -8,12 +8,17 @@ import { formatAge, formatScoutNames, formatScoutRank } from '@/formatting/scout
 import { joinDetails } from '@/formatting/text';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
 import type { SelectionStore } from '@/store/selectionStore';
+import { SIZES } from '@/theme';
 import { SelectableRow, SelectionSummary } from '../forms/SelectionRows';
 import { PanelList } from '../layout/PanelList';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { NoScouts } from './NoScouts';
-import { NoMatchingScouts, RosterFilterControls } from './RosterFilterControls';
+import {
+  getFilterControlsHeight,
+  NoMatchingScouts,
+  RosterFilterControls,
+} from './RosterFilterControls';
 
 interface ScoutPickerProps {
   roster: Roster;
@@ -78,6 +83,7 @@ export function ScoutPicker({
       sections={sections}
       getRowKey={getScoutId}
       renderRow={renderRow}
+      minHeaderHeight={getFilterControlsHeight(filter) + SIZES.touchTarget}
       isHeaderAttached={hasMatches}
       header={
         <>

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { textStyles, useToneColors, type Tone } from '@/theme';
+import { createToneStyleHook, textStyles, type Tone } from '@/theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
@@ -14,7 +14,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { foreground } = useToneColors(tone);
+  const colorStyle = useColorStyle(tone);
   return (
     <Text
       {...textProps}
@@ -22,15 +22,20 @@ export function AppText({
         styles.text,
         textStyles[variant],
         textProps.maxFontSizeMultiplier !== undefined && styles.cappedText,
-        { color: foreground, textAlign: align },
+        colorStyle,
+        align && styles[align],
         style,
       ]}
     />
   );
 }
 
+const useColorStyle = createToneStyleHook(({ foreground }) => ({ color: foreground }));
+
 const styles = StyleSheet.create({
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   // On Android, maxFontSizeMultiplier does not cap an explicit line height.
   cappedText: { lineHeight: undefined },
 });

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { usePalette } from '@/theme';
+import { Deferred } from './Deferred';
 
 const CANVAS_SIZE = 800;
 const RING_COUNT = 13;
@@ -32,22 +33,24 @@ export const ContourLines = memo(function ContourLines({
 }) {
   const palette = usePalette();
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
-      <View style={styles[placement]}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`}>
-          {RING_PATHS.map((path, index) => (
-            <Path
-              key={index}
-              d={path}
-              fill="none"
-              stroke={palette.accent}
-              strokeWidth={index % 4 === 3 ? 1.8 : 1.1}
-              strokeOpacity={0.2 * (1 - index / RING_COUNT)}
-            />
-          ))}
-        </Svg>
+    <Deferred>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
+        <View style={styles[placement]}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`}>
+            {RING_PATHS.map((path, index) => (
+              <Path
+                key={index}
+                d={path}
+                fill="none"
+                stroke={palette.accent}
+                strokeWidth={index % 4 === 3 ? 1.8 : 1.1}
+                strokeOpacity={0.2 * (1 - index / RING_COUNT)}
+              />
+            ))}
+          </Svg>
+        </View>
       </View>
-    </View>
+    </Deferred>
   );
 });
 

@@ -1,10 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
-import { createStyleHook, layoutStyles, SIZES, SPACING, usePalette, type Tone } from '@/theme';
+import { createStyleHook, layoutStyles, SIZES, SPACING, type Tone } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { Chevron } from './RowMarks';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -37,7 +37,6 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
-  const palette = usePalette();
   const isCompact = useIsCompactLayout();
   const valueText = value ? (
     <AppText variant="caption" tone="secondary" style={!isCompact && styles.value}>
@@ -46,22 +45,35 @@ export function ListRow({
   ) : null;
   const hasChevron = onPress !== undefined && trailing === undefined;
 
+  const hasSecondLine = Boolean(detail) || (isCompact && Boolean(value));
+  const titleText = (
+    <AppText
+      variant={titleVariant}
+      tone={isDisabled ? 'secondary' : titleTone}
+      style={!hasSecondLine && layoutStyles.fill}
+    >
+      {title}
+    </AppText>
+  );
+
   const content = (
     <>
       {leading}
-      <View style={layoutStyles.fill}>
-        <AppText variant={titleVariant} tone={isDisabled ? 'secondary' : titleTone}>
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText variant="caption" tone={detailTone}>
-            {detail}
-          </AppText>
-        ) : null}
-        {isCompact && valueText}
-      </View>
+      {hasSecondLine ? (
+        <View style={layoutStyles.fill}>
+          {titleText}
+          {detail ? (
+            <AppText variant="caption" tone={detailTone}>
+              {detail}
+            </AppText>
+          ) : null}
+          {isCompact && valueText}
+        </View>
+      ) : (
+        titleText
+      )}
       {!isCompact && valueText}
-      {hasChevron ? <ChevronRight size={16} color={palette.secondaryText} /> : trailing}
+      {hasChevron ? <Chevron direction="right" /> : trailing}
     </>
   );
 

@@ -1,5 +1,5 @@
 import type { ComponentPropsWithRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/theme';
 
 interface StackProps extends ComponentPropsWithRef<typeof View> {
@@ -8,5 +8,10 @@ interface StackProps extends ComponentPropsWithRef<typeof View> {
 }
 
 export function Stack({ gap = 'row', direction = 'column', style, ...viewProps }: StackProps) {
-  return <View {...viewProps} style={[{ gap: SPACING[gap], flexDirection: direction }, style]} />;
+  return <View {...viewProps} style={[gapStyles[gap], direction === 'row' && styles.row, style]} />;
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),
+);
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

@@ -1,6 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
-import { COMPACT_FONT_SCALE, SIZES, usePalette, useToneColors, type Tone } from '@/theme';
+import { View } from 'react-native';
+import {
+  COMPACT_FONT_SCALE,
+  createStyleHook,
+  createToneStyleHook,
+  SIZES,
+  useToneColors,
+  type Tone,
+} from '@/theme';
 import { AppText } from './AppText';
 
 interface TileProps {
@@ -12,11 +19,11 @@ interface TileProps {
 
 /** The square at the start of a list row. */
 export function Tile({ icon: Icon, text, tone = 'secondary' }: TileProps) {
-  const palette = usePalette();
-  const { foreground, surface } = useToneColors(tone);
-  const borderColor = tone === 'secondary' ? palette.border : surface;
+  const styles = useStyles();
+  const toneStyle = useToneStyle(tone);
+  const { foreground } = useToneColors(tone);
   return (
-    <View style={[styles.tile, { backgroundColor: surface, borderColor }]}>
+    <View style={[styles.tile, toneStyle, tone === 'secondary' && styles.outlinedTile]}>
       {Icon ? (
         <Icon size={19} color={foreground} />
       ) : (
@@ -28,12 +35,14 @@ export function Tile({ icon: Icon, text, tone = 'secondary' }: TileProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useToneStyle = createToneStyleHook(({ surface }) => ({ backgroundColor: surface }));
+
+const useStyles = createStyleHook((palette) => ({
   tile: {
     minWidth: SIZES.tile,
     height: SIZES.tile,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1,
   },
-});
+  outlinedTile: { borderWidth: 1, borderColor: palette.border },
+}));

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { ACTIVE_BADGES, searchBadges } from '@/domain/advancement/badgeSearch';
-import type { Tone } from '@/theme';
+import { SIZES, SPACING, type Tone } from '@/theme';
 import { formatBadgeDetail } from './formatBadgeDetail';
 
 const CATEGORIES = ['required', 'elective'] as const;
@@ -63,6 +63,7 @@ export function BadgeList({ getAppearance, onSelect }: BadgeListProps) {
         sections={sections}
         getRowKey={(badge) => badge.id}
         renderRow={renderBadgeRow}
+        minHeaderHeight={2 * SIZES.button + SPACING.screen}
         header={
           <SearchField
             label={t('badges.search', { count: ACTIVE_BADGES.length })}

@@ -7,10 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { PanelRow } from '@/components/ui/Panel';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { useGridColumnCount } from '@/hooks/ui/useLayout';
+import { SIZES } from '@/theme';
 import { BadgeCell } from './BadgeCell';
 import { listBadgesTabRows, type BadgesTabRow } from './badgeRows';
 import { GroupTitleRow, ListSectionHeader } from './ListSectionHeader';
 import type { ScoutTabProps } from './tabProps';
+
+const MIN_HEIGHT_BY_ROW_TYPE = { sectionHeader: 50, groupTitle: 31, cells: 119 };
 
 export function BadgesTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTabProps) {
   const { t } = useTranslation();
@@ -45,6 +48,8 @@ export function BadgesTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTa
       ref={listRef}
       rows={listBadgesTabRows(records, columnCount)}
       renderRow={renderRow}
+      minHeaderHeight={2 * SIZES.button}
+      getMinRowHeight={({ type }) => MIN_HEIGHT_BY_ROW_TYPE[type]}
       header={<Button icon={Plus} label={t('scoutDetail.addBadge')} onPress={onAddBadge} />}
     />
   );

@@ -1,16 +1,13 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RequirementCheckboxRow } from '@/components/scouts/RequirementCheckboxRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { PanelRow } from '@/components/ui/Panel';
+import { Chevron } from '@/components/ui/RowMarks';
 import { formatDate } from '@/formatting/dates';
 import { SPACING, usePalette } from '@/theme';
 import type { RankHeaderDescriptor, RequirementDescriptor } from './rankRows';
-
-const ICON_BY_STATE = { locked: Lock, collapsed: ChevronDown, expanded: ChevronUp };
 
 interface RowProps<Descriptor> {
   row: Descriptor;
@@ -19,18 +16,24 @@ interface RowProps<Descriptor> {
 
 export function RankHeaderRow({ row, onPress }: RowProps<RankHeaderDescriptor>) {
   const palette = usePalette();
-  const Icon = ICON_BY_STATE[row.state];
-  const contentProps = {
-    title: row.rank.title,
-    value: row.statusText,
-    trailing: <Icon size={16} color={palette.secondaryText} />,
-  };
+  const isExpanded = row.state === 'expanded';
+  const contentProps = { title: row.rank.title, value: row.statusText };
   return (
     <PanelRow isFirst style={!row.isFirst && styles.followingSection}>
       {row.state === 'locked' ? (
-        <ListRow {...contentProps} accessible titleTone="secondary" />
+        <ListRow
+          {...contentProps}
+          accessible
+          titleTone="secondary"
+          trailing={<Lock size={16} color={palette.secondaryText} />}
+        />
       ) : (
-        <ListRow {...contentProps} aria-expanded={row.state === 'expanded'} onPress={onPress} />
+        <ListRow
+          {...contentProps}
+          aria-expanded={isExpanded}
+          trailing={<Chevron direction={isExpanded ? 'up' : 'down'} />}
+          onPress={onPress}
+        />
       )}
     </PanelRow>
   );

@@ -41,7 +41,7 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
         onShowSheet={showSheet}
         onAddBadge={showBadgePicker}
       />
-      <ScoutSheets ref={sheetsRef} records={records} />
+      <ScoutSheets ref={sheetsRef} scoutId={scoutId} />
     </>
   );
 }

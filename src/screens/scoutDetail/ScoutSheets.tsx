@@ -1,8 +1,9 @@
-import { useImperativeHandle, useState, type Ref } from 'react';
+import { memo, useImperativeHandle, useState, type Ref } from 'react';
 import type { Rank } from '@/catalogue';
 import { CompletionSheet } from '@/components/scouts/CompletionSheet';
+import { useTroopStore } from '@/context/contexts';
 import type { AdvancementItem } from '@/domain/advancement/completions';
-import type { ScoutRecords } from '@/domain/records/troop';
+import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { RankBackfillSheet } from './RankBackfillSheet';
 
 export type ScoutSheet =
@@ -13,22 +14,28 @@ export interface ScoutSheetsHandle {
 }
 
 interface ScoutSheetsProps {
-  records: ScoutRecords;
+  scoutId: string;
   ref: Ref<ScoutSheetsHandle>;
 }
 
-/** Holds the visible sheet of Scout Detail, so that showing or closing one does not render the list. */
-export function ScoutSheets({ records, ref }: ScoutSheetsProps) {
-  const [sheet, setSheet] = useState<ScoutSheet | null>(null);
-  useImperativeHandle(ref, () => ({ showSheet: setSheet }), []);
-  const sheetProps = { records, onClose: () => setSheet(null) };
+/**
+ * Holds the visible sheet of Scout Detail, so that showing or closing one does not render the list.
+ * A sheet gets the records as of its opening, so that a save does not render it either.
+ */
+export const ScoutSheets = memo(function ScoutSheets({ scoutId, ref }: ScoutSheetsProps) {
+  const troopStore = useTroopStore();
+  const [sheet, setSheet] = useState<(ScoutSheet & { records: ScoutRecords }) | null>(null);
+  useImperativeHandle(ref, () => ({
+    showSheet: (nextSheet) =>
+      setSheet({ ...nextSheet, records: getScoutRecords(troopStore.getState().troop, scoutId) }),
+  }));
+  if (!sheet) return null;
 
-  switch (sheet?.type) {
+  const sheetProps = { records: sheet.records, onClose: () => setSheet(null) };
+  switch (sheet.type) {
     case 'completion':
       return <CompletionSheet key={sheet.item.id} {...sheetProps} item={sheet.item} />;
     case 'backfill':
       return <RankBackfillSheet {...sheetProps} rank={sheet.rank} />;
-    case undefined:
-      return null;
   }
-}
+});

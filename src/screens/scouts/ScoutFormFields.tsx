@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RANKS } from '@/catalogue';
@@ -22,7 +23,8 @@ interface FieldGroupProps {
   otherScouts: Roster;
 }
 
-export function ScoutFormFields({
+/** Memoized, because the form renders its owner again just after mounting. */
+export const ScoutFormFields = memo(function ScoutFormFields({
   control,
   otherScouts,
   isNewScout,
@@ -71,7 +73,7 @@ export function ScoutFormFields({
       <FormTextField control={control} name="notes" label={t('scouts.form.notes')} multiline />
     </>
   );
-}
+});
 
 function DuplicateNameWarning({ control, otherScouts }: FieldGroupProps) {
   const { t } = useTranslation();
