@@ -17,8 +17,6 @@ function createNativeProject(platform, testMatch) {
       ...sharedOptions.moduleNameMapper,
       // Metro bundles these sources; the precompiled build has no worklets.
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
-      '^react-native-gesture-handler/(ReanimatedSwipeable)$':
-        'react-native-gesture-handler/src/components/$1',
     },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/setupNative.ts'],

@@ -9,14 +9,14 @@ import { showDocument } from './showDocument';
 
 /**
  * Replaces the services that a browser lacks. The query string selects a scenario: `sample=<count>`
- * opens a sample troop of that size, `fault=<name>` makes one service fail, and `relay=<url>` selects
- * another relay, or none when the URL is empty.
+ * opens a sample troop of that size, `history` adds ten past years to it, `fault=<name>` makes one
+ * service fail, and `relay=<url>` selects another relay, or none when the URL is empty.
  */
 export function createBrowserServices(deviceServices: Services): Services {
   const query = new URLSearchParams(location.search);
   const relayUrl = query.get('relay') ?? getRelayUrl(location.hostname);
   const services: Services = {
-    ...addSampleDatabase(deviceServices, Number(query.get('sample'))),
+    ...addSampleDatabase(deviceServices, Number(query.get('sample')), query.has('history')),
     playConfirmHaptic: () => undefined,
     setNativeTheme: () => undefined,
     interceptBackButton: interceptEscapeKey,

@@ -21,36 +21,54 @@ const ACTIVITY_TEMPLATES: (Pick<Activity, 'name'> & Partial<Activity>)[] = [
   { name: 'Lake Alder canoe trip', nightCount: 1 },
 ];
 
-export function createSampleActivities(
+const getWriteInstant = (today: CalendarDate) => `${addDays(today, -1)}T00:00:00.000Z`;
+
+const listMembersOn = (scouts: readonly Scout[], date: CalendarDate) =>
+  scouts.filter(
+    ({ joinDate, archivedOn }) =>
+      joinDate !== null && joinDate <= date && date <= (archivedOn ?? date),
+  );
+
+/** Returns one activity on each of `dates`, attended by most of the members at that time. */
+export function createSampleOutings(
   scouts: readonly Scout[],
+  dates: readonly CalendarDate[],
   today: CalendarDate,
   random: Random,
-): Changes {
-  const now = `${addDays(today, -1)}T00:00:00.000Z`;
-  const createVersion = () => createRecord(random.createId(), {}, now);
-  const listMembersOn = (date: CalendarDate) =>
-    scouts.filter(({ joinDate }) => joinDate !== null && joinDate <= date);
-
-  const activities = ACTIVITY_TEMPLATES.map((template, index): Activity => ({
-    ...createVersion(),
-    occurredOn: addDays(today, -20 - index * DAYS_BETWEEN_ACTIVITIES),
+) {
+  const now = getWriteInstant(today);
+  const activities = dates.map((occurredOn, index): Activity => ({
+    ...createRecord(random.createId(), { name: '', occurredOn }, now),
     mergedIntoId: null,
     isMeeting: false,
     isOutdoor: true,
     nightCount: 0,
     serviceHours: 0,
     isConservation: false,
-    ...template,
+    ...ACTIVITY_TEMPLATES[index % ACTIVITY_TEMPLATES.length],
   }));
   const attendances = activities.flatMap(({ id, occurredOn }) =>
-    listMembersOn(occurredOn)
+    listMembersOn(scouts, occurredOn)
       .filter(() => random.getBoolean(70))
       .map((scout) => createAttendance(createScoutRecords(scout), id, now)),
   );
+  return { activities, attendances };
+}
 
-  const seniorScouts = listMembersOn(addDays(today, -DAYS_BEFORE_FIRST_POSITION));
+export function createSampleActivities(
+  scouts: readonly Scout[],
+  today: CalendarDate,
+  random: Random,
+): Changes {
+  const now = getWriteInstant(today);
+  const dates = ACTIVITY_TEMPLATES.map((_, index) =>
+    addDays(today, -20 - index * DAYS_BETWEEN_ACTIVITIES),
+  );
+  const { activities, attendances } = createSampleOutings(scouts, dates, today, random);
+
+  const seniorScouts = listMembersOn(scouts, addDays(today, -DAYS_BEFORE_FIRST_POSITION));
   const positionTerms = seniorScouts.map((scout, index): PositionTerm => ({
-    ...createVersion(),
+    ...createRecord(random.createId(), {}, now),
     scoutId: scout.id,
     positionId: POSITIONS[index % POSITIONS.length]?.id ?? '',
     startedOn: addDays(today, -random.getInteger(40, 200)),
