@@ -1,3 +1,6 @@
+import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
+import { buildId } from './sharing/recordBuilders';
+import { createPhoneWithTroop } from './sharing/shareTroop';
 // Each directory of fixtures/ has a database and a backup of the same records, as written by that
 // release. The files never change: every later version must open them.
 import { readFileSync } from 'node:fs';
@@ -56,6 +59,16 @@ describe.each([
       themePreference: 'dark',
     });
   });
+});
+
+test('a 1.0.0 share merges its one newer badge into the upgraded database of the same records', async () => {
+  const share = JSON.parse(readFileSync('test/fixtures/1.0.0/backup.json', 'utf8')) as { badgesEarned: object[] };
+  share.badgesEarned.push({ ...share.badgesEarned[0], id: buildId(1), badgeId: 'bugling', deleted: false });
+  const phone = createPhoneWithTroop((await openDatabaseFixture('1.0.0')).troop);
+
+  const changes = phone.mergeSnapshot(validateSnapshot({ ...share, backupSettings: null }));
+
+  expect(Object.values(changes).flat()).toMatchObject([{ badgeId: 'bugling', provenance: 'entered' }]);
 });
 
 function indexRecordsById(collections: object) {

@@ -1,3 +1,4 @@
+import { validateSnapshot } from './validateSnapshot';
 import {
   buildActivity,
   buildCompleteScout,
@@ -92,4 +93,12 @@ test.each([
   expect(findErrorReason(replaceFields({ scouts: [scout, { ...scout, ...fields }] }))).toBe(
     'invalidContent',
   );
+});
+
+test('validation stops at the first invalid record', () => {
+  const readId = jest.fn();
+  const secondRow = Object.defineProperty({}, 'id', { get: readId, enumerable: true });
+
+  expect(() => validateSnapshot({ ...snapshot, scouts: [{}, secondRow] })).toThrow(SnapshotError);
+  expect(readId).not.toHaveBeenCalled();
 });
