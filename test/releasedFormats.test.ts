@@ -1,6 +1,3 @@
-import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
-import { buildId } from './sharing/recordBuilders';
-import { createPhoneWithTroop } from './sharing/shareTroop';
 // Each directory of fixtures/ has a database and a backup of the same records, as written by that
 // release. The files never change: every later version must open them.
 import { readFileSync } from 'node:fs';
@@ -8,8 +5,10 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { countRecords } from '@/domain/records/troop';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
-import { parseSnapshot } from '@/domain/sharing/validateSnapshot';
+import { parseSnapshot, validateSnapshot } from '@/domain/sharing/validateSnapshot';
 import type { TroopState } from '@/store/troopStore';
+import { buildId } from './sharing/recordBuilders';
+import { createPhoneWithTroop } from './sharing/shareTroop';
 import { openTestConnection } from './testDatabase';
 import { commitSnapshot, loadTestStore } from './testStore';
 
@@ -62,13 +61,22 @@ describe.each([
 });
 
 test('a 1.0.0 share merges its one newer badge into the upgraded database of the same records', async () => {
-  const share = JSON.parse(readFileSync('test/fixtures/1.0.0/backup.json', 'utf8')) as { badgesEarned: object[] };
-  share.badgesEarned.push({ ...share.badgesEarned[0], id: buildId(1), badgeId: 'bugling', deleted: false });
+  const share = JSON.parse(readFileSync('test/fixtures/1.0.0/backup.json', 'utf8')) as {
+    badgesEarned: object[];
+  };
+  share.badgesEarned.push({
+    ...share.badgesEarned[0],
+    id: buildId(1),
+    badgeId: 'bugling',
+    deleted: false,
+  });
   const phone = createPhoneWithTroop((await openDatabaseFixture('1.0.0')).troop);
 
   const changes = phone.mergeSnapshot(validateSnapshot({ ...share, backupSettings: null }));
 
-  expect(Object.values(changes).flat()).toMatchObject([{ badgeId: 'bugling', provenance: 'entered' }]);
+  expect(Object.values(changes).flat()).toMatchObject([
+    { badgeId: 'bugling', provenance: 'entered' },
+  ]);
 });
 
 function indexRecordsById(collections: object) {

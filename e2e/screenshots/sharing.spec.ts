@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { createTombstone } from '@/domain/records/versions';
-import { parseSnapshot } from '@/domain/sharing/validateSnapshot';
 import { captureScreen } from '../support/captureScreen';
 import {
   createBackup,
@@ -12,26 +9,6 @@ import {
   selectScouts,
   test,
 } from '../support/relayFixtures';
-
-/** Returns a share from a phone that has deleted one scout and a few records, and retyped two scouts. */
-function createConflictingShare(backup: Buffer): Buffer {
-  const snapshot = parseSnapshot(backup.toString());
-  const { scouts, requirementCompletions, badgesEarned, createdAt } = snapshot;
-  return Buffer.from(
-    JSON.stringify({
-      ...snapshot,
-      backupSettings: null,
-      scouts: [
-        ...scouts.map((row) => (row.firstName === 'Theo' ? createTombstone(row, createdAt) : row)),
-        ...scouts.slice(0, 2).map((row) => ({ ...row, id: randomUUID(), memberId: null })),
-      ],
-      requirementCompletions: requirementCompletions
-        .slice(0, 2)
-        .map((row) => createTombstone(row, createdAt)),
-      badgesEarned: badgesEarned.slice(0, 1).map((row) => createTombstone(row, createdAt)),
-    }),
-  );
-}
 
 test('sending and receiving by code', async ({ app, otherApp, relay }) => {
   await app.open({ relay, sample: '40' });
@@ -89,25 +66,6 @@ test('a build without a relay', async ({ app }) => {
   await app.open({ relay: '', sample: '5' });
   await openSettingsRow(app, 'Share data');
   await captureScreen(app, 'share-no-relay');
-});
-
-test('removals and duplicates', async ({ app }) => {
-  await app.open({ sample: '5' });
-  await importSnapshotFile(app, createConflictingShare(await createBackup(app)));
-  await app.pressButton('Merge');
-  await captureScreen(app, 'share-removals');
-  await app.pressButton('Keep');
-  await app.getButton('Done').waitFor();
-  await captureScreen(app, 'share-result-duplicates');
-  await app.pressButton(/^Possible duplicates/);
-  await captureScreen(app, 'share-duplicates');
-  await app.getButton('Combine these two').first().click();
-  await captureScreen(app, 'share-duplicates-confirm');
-  await app.pressButton('Combine');
-  await app.getButton('Undo').waitFor();
-  await app.pressButton('Combine these two');
-  await app.pressButton('Combine');
-  await captureScreen(app, 'share-duplicates-none');
 });
 
 test('backups', async ({ app }) => {

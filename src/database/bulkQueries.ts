@@ -39,7 +39,7 @@ export async function upsertRows(
   const fieldNames = Object.keys(getTableColumns(table)) as (keyof VersionedRecord)[];
   const rowsJson = JSON.stringify(rows.map((row) => fieldNames.map((name) => row[name])));
   const fieldValues = sql.join(
-    fieldNames.map((_name, index) => sql.raw(`value ->> ${index}`)),
+    fieldNames.map((_name, index) => sql.raw(`fields ->> ${index}`)),
     sql`, `,
   );
   const excludedValues = Object.fromEntries(
@@ -47,9 +47,11 @@ export async function upsertRows(
       .filter((name) => name !== 'id')
       .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
   );
+  // Without MATERIALIZED, SQLite would parse a row's JSON text again for each column.
+  const parsedRows = sql`parsed_rows AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(${rowsJson}))`;
   await database
     .insert(table)
     // SQLite requires a WHERE clause between SELECT and ON CONFLICT.
-    .select(sql`SELECT ${fieldValues} FROM json_each(${rowsJson}) WHERE true`)
+    .select(sql`WITH ${parsedRows} SELECT ${fieldValues} FROM parsed_rows WHERE true`)
     .onConflictDoUpdate({ target: sql`id`, set: excludedValues });
 }

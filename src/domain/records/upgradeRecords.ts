@@ -1,10 +1,9 @@
-import { isExactProvenance } from './fieldSchemas';
 import { z } from 'zod';
 import { getRankRequirements, RANKS } from '@/catalogue';
 import { groupBy } from '../arrays';
 import { getLaterDate } from '../dates';
 import type { CollectionName } from './collections';
-import { MAX_NAME_LENGTH, type Provenance } from './fieldSchemas';
+import { isExactProvenance, MAX_NAME_LENGTH, type Provenance } from './fieldSchemas';
 import { NO_VERSION, setFieldVersions, toVersion } from './versions';
 
 // In format 1, `updatedAt` also carried the evidence for a record: an import used the Unix epoch,
@@ -52,20 +51,22 @@ function classifyBackfills(completions: readonly Format1Row[]): Map<Format1Row, 
   for (const { code } of [...RANKS].reverse()) {
     const rows = getRankRequirements(code).map(({ id }) => rowByRequirementId.get(id));
     const lastRow = rows.at(-1);
-const classifyRow = (row: Format1Row): Provenance => {
-if (!row.isBackfilled) return getRowProvenance(row);
-if (row.completedOn === higherRankDate) return 'implied';
-return row === lastRow && getRowProvenance(row) === 'imported' ? 'imported' : 'estimated';
-};
-const maxInexactDate = lastRow && isExactProvenance(classifyRow(lastRow)) ? lastRow.completedOn : undefined;
-for (const row of rows) {
-if (!row?.isBackfilled) continue;
-// An exact last requirement would cap a later inexact date, and so move the rank.
-const wouldBeCapped = maxInexactDate !== undefined && String(row.completedOn) > maxInexactDate;
-provenanceByRow.set(row, wouldBeCapped ? 'imported' : classifyRow(row));
-}
-const dates = rows.map((row) => row?.completedOn);
-if (dates.every((date) => date !== undefined)) higherRankDate = dates.reduce(getLaterDate);
+    const classifyRow = (row: Format1Row): Provenance => {
+      if (!row.isBackfilled) return getRowProvenance(row);
+      if (row.completedOn === higherRankDate) return 'implied';
+      return row === lastRow && getRowProvenance(row) === 'imported' ? 'imported' : 'estimated';
+    };
+    const maxInexactDate =
+      lastRow && isExactProvenance(classifyRow(lastRow)) ? lastRow.completedOn : undefined;
+    for (const row of rows) {
+      if (!row?.isBackfilled) continue;
+      // An exact last requirement would cap a later inexact date, and so move the rank.
+      const wouldBeCapped =
+        maxInexactDate !== undefined && String(row.completedOn) > maxInexactDate;
+      provenanceByRow.set(row, wouldBeCapped ? 'imported' : classifyRow(row));
+    }
+    const dates = rows.map((row) => row?.completedOn);
+    if (dates.every((date) => date !== undefined)) higherRankDate = dates.reduce(getLaterDate);
   }
   return provenanceByRow;
 }

@@ -1,4 +1,3 @@
-import { validateSnapshot } from './validateSnapshot';
 import {
   buildActivity,
   buildCompleteScout,
@@ -11,7 +10,7 @@ import {
   type CollectionName,
 } from '../records/collections';
 import { SnapshotError, type SnapshotErrorReason } from './snapshot';
-import { parseSnapshot } from './validateSnapshot';
+import { parseSnapshot, validateSnapshot } from './validateSnapshot';
 
 const activity = buildActivity();
 const { scout, ...ownedRecords } = buildCompleteScout(activity.id, { id: buildId(5) });
