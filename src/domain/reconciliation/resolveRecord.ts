@@ -36,7 +36,7 @@ function restampFutureVersions(
   });
 }
 
-/** Merges what no user would see: the versions and evidence of equal values, and two tombstones. */
+/** Merges what no user would see: the versions and evidence of equal values, two tombstones, and `createdAt`. */
 function mergeInvisibleFields(
   pair: RecordPair,
   local: TroopRecord,
@@ -59,7 +59,9 @@ function mergeInvisibleFields(
       (fieldName === dateField && compareProvenances(incoming, local) > 0)
     );
   });
-  return mergeWinningFields({ ...pair, local }, fieldNames);
+  const row = mergeWinningFields({ ...pair, local }, fieldNames);
+  const createdAt = String(getFieldValue(incoming, 'createdAt'));
+  return createdAt < String(getFieldValue(local, 'createdAt')) ? { ...row, createdAt } : row;
 }
 
 function applyChoice(

@@ -16,9 +16,13 @@ export const help = {
       title: 'Hidden sign-offs',
       body: 'Group advancement can sign off a requirement above a scout’s next rank. It is saved, but stays out of the scout’s page and reports until the rank before it is earned. Exports, backups and shares always include it.\n\nTo correct one, choose that requirement in Group advancement and tap the button above the list of scouts.',
     },
+    history: {
+      title: 'Fixing a mistake',
+      body: 'History, in Settings and on each scout’s Activity tab, keeps every change for 90 days. Undo any of them, or change the date of a group sign-off. History stays on this phone.\n\nIf a scout is listed twice, use Combine duplicates in Settings.',
+    },
     sharing: {
       title: 'Sharing',
-      body: 'In Settings, tap Share data. The sender picks the whole troop or some scouts and gets a code that works once, for 10 minutes. The other phone enters it and merges. Where both phones changed the same thing, the newer change wins.\n\nWith no signal, send a file by AirDrop, Quick Share or Bluetooth instead.',
+      body: 'In Settings, tap Share data. The sender picks the whole troop or some scouts and gets a code that works once, for 10 minutes. The other phone enters it and merges. It shows what is new or different, and you choose before anything changes.\n\nWith no signal, send a file by AirDrop, Quick Share or Bluetooth instead.',
     },
     backups: {
       title: 'Backups',
@@ -26,7 +30,7 @@ export const help = {
     },
     privacy: {
       title: 'What leaves this phone',
-      body: 'Trailmark has no account, ads or analytics. It sends records only when you share, email, print, export or back up. Your phone’s own backup may also include them.\n\nA share code uploads the chosen scouts’ records, with birth dates and notes, to the share server. The server stores them encrypted and deletes them once they are received, canceled or expired. This is not end-to-end encryption. Files that you send or back up are not encrypted.',
+      body: 'Trailmark has no account, ads or analytics. It sends records only when you share, email, print, export or back up. Your phone’s own backup may also include them.\n\nA share code uploads the chosen scouts’ records, with birth dates and any notes you include, to the share server. The server stores them encrypted and deletes them once they are received, canceled or expired. This is not end-to-end encryption. Files that you send or back up are not encrypted.',
     },
   },
   about: {
