@@ -2,6 +2,7 @@ import { useServices, useToday, useTroopStore } from '@/context/contexts';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
+import { renderReportPages } from '@/reports/renderers/print/renderReportPages';
 import { renderReportHtml } from '@/reports/renderers/renderReportHtml';
 import { renderReportText } from '@/reports/renderers/renderReportText';
 import type { Report, ReportMetadata } from '@/reports/report';
@@ -47,12 +48,17 @@ export function useReportActions(buildReport: () => Report) {
     if (isShareConfirmed) await mail.shareDraft(draft);
   }
 
+  function openPrintDialog() {
+    const report = buildReport();
+    return printer.printHtml(
+      renderReportPages(report, getMetadata()),
+      report.orientation ?? 'portrait',
+    );
+  }
+
   return {
     isBusy: emailAction.isBusy,
     emailReport: () => emailAction.runAction(openComposer),
-    printReport: () =>
-      printAction.runAction(() =>
-        printer.printHtml(renderReportHtml(buildReport(), getMetadata())),
-      ),
+    printReport: () => printAction.runAction(openPrintDialog),
   };
 }

@@ -1,4 +1,5 @@
 import type { RankCode } from '@/catalogue';
+import { joinDetails } from '@/formatting/text';
 
 /** The one model behind a report's screen, email and printout. Every string is plain text. */
 export interface Report {
@@ -8,7 +9,17 @@ export interface Report {
   subject?: string;
   totals?: readonly ReportTotal[];
   sections: readonly ReportSection[];
+  /** On paper. Defaults to portrait. */
+  orientation?: PageOrientation;
+  /** On paper, `slips` puts each section in a box to cut out. */
+  layout?: 'slips';
+  /** On paper, each of these roles gets a line for a signature and a date. */
+  signerRoles?: readonly string[];
+  /** Printed instead of this report. Each starts a new page, and has its own page header. */
+  printedParts?: readonly Report[];
 }
+
+export type PageOrientation = 'portrait' | 'landscape';
 
 export interface ReportTotal {
   label: string;
@@ -23,6 +34,10 @@ export interface ReportSection {
   rows: readonly ReportRow[];
   /** Replaces an empty `rows`. Without it, an empty section is omitted. */
   emptyText?: string;
+  /** On paper, the rows fill this many columns, each from top to bottom. Defaults to 1. */
+  columnCount?: number;
+  /** Makes the section a table: the heading of the rows' `label`, then one for each of their `cells`. */
+  tableHeadings?: readonly string[];
 }
 
 export interface ReportRow {
@@ -32,6 +47,8 @@ export interface ReportRow {
   detail?: string;
   /** A short right-aligned value, usually a date. */
   value?: string;
+  /** In a table, the cells after `label`. A table shows no `marker`, `detail` or `value`. */
+  cells?: readonly string[];
   /** On screen, the row opens this scout. */
   scoutId?: string;
   /** On screen, the row shows this badge's medallion. */
@@ -52,7 +69,22 @@ export interface ReportMetadata {
 export function listVisibleSections({ sections }: Pick<Report, 'sections'>): ReportSection[] {
   return sections.flatMap((section) => {
     if (section.rows.length > 0) return [section];
-    return section.emptyText ? [{ ...section, rows: [{ label: section.emptyText }] }] : [];
+    const { groupTitle, title, caption, emptyText } = section;
+    return emptyText ? [{ groupTitle, title, caption, rows: [{ label: emptyText }] }] : [];
+  });
+}
+
+/** Like `listVisibleSections`, for screens and email: the filled cells of a table row become its `detail`. */
+export function listNarrowSections(report: Pick<Report, 'sections'>): ReportSection[] {
+  return listVisibleSections(report).map(({ tableHeadings, ...section }) => {
+    if (!tableHeadings) return section;
+    const rows = section.rows.map(({ cells = [], ...row }) => {
+      const details = tableHeadings
+        .slice(1)
+        .map((heading, index) => cells[index] && `${heading}: ${cells[index]}`);
+      return { ...row, detail: joinDetails(...details) || undefined };
+    });
+    return { ...section, rows };
   });
 }
 
@@ -66,5 +98,5 @@ export function addGroupTitle(
 }
 
 export function formatByline({ troopName, date }: ReportMetadata): string {
-  return troopName ? `${troopName} · ${date}` : date;
+  return joinDetails(troopName, date);
 }

@@ -74,15 +74,17 @@ describe('individual report', () => {
     expect(text).toContain('- Hiking: Mar 31, 2026');
   });
 
-  test('print uses the HTML of the email', async () => {
+  test('print sends numbered pages that name the scout', async () => {
     const { services } = await renderApp({ scouts });
     await openScout('Maya');
     await pressButton('Report');
-    const { html } = await pressEmailButton(services);
 
     await pressButton('Print or save as PDF');
 
-    expect(services.printer.printHtml).toHaveBeenCalledWith(html);
+    expect(services.printer.printHtml).toHaveBeenCalledWith(
+      expect.stringMatching(/<header><p>Maya · .*Page 1 of 1.*Left to do for Scout/),
+      'portrait',
+    );
   });
 
   test('a print dialog that never resolves does not block email', async () => {

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useNavigateToScout } from '@/hooks/useTabNavigation';
-import { listVisibleSections, type Report, type ReportRow } from '@/reports/report';
+import { listNarrowSections, type Report, type ReportRow } from '@/reports/report';
 import { BadgeMedallion } from '../badges/BadgeMedallion';
 import { PanelList } from '../layout/PanelList';
 import { ICON_BY_RANK_CODE } from '../scouts/rankIcons';
@@ -21,7 +21,7 @@ export function ReportList({ report, header, footer, onSelectScout }: ReportList
   const navigateToScout = useNavigateToScout();
   const sections = useMemo(
     () =>
-      listVisibleSections(report).map((section, index) => ({
+      listNarrowSections(report).map((section, index) => ({
         ...section,
         key: String(index),
         data: section.rows,

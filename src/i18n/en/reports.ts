@@ -3,6 +3,11 @@ export const reports = {
   email: 'Email',
   print: 'Print or save as PDF',
   footer: 'Prepared with Trailmark. Requirements are summarized; the handbook’s wording governs.',
+  page: {
+    number: 'Page {{pageNumber}} of {{pageCount}}',
+    continued: 'continued',
+    signatureDate: 'Date',
+  },
   noMailAccount: {
     title: 'No mail account set up on this device',
     message: 'You can send the report with another app instead.',

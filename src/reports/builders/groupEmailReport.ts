@@ -9,6 +9,7 @@ import { buildIndividualReport } from './individualReport';
 
 /** Concatenates the individual reports of `scouts`. */
 export function buildGroupEmailReport(scouts: Roster, context: RuleContext): Report {
+  const reports = scouts.map((records) => buildIndividualReport(records, context));
   return {
     title: t('reports.groupEmail.reportTitle'),
     subtitle: formatScoutNames(scouts),
@@ -16,9 +17,9 @@ export function buildGroupEmailReport(scouts: Roster, context: RuleContext): Rep
       name: formatFirstNames(scouts),
       date: formatDate(context.today),
     }),
-    sections: scouts.flatMap((records) => {
-      const report = buildIndividualReport(records, context);
-      return addGroupTitle(joinDetails(report.title, report.subtitle), report.sections);
-    }),
+    sections: reports.flatMap(({ title, subtitle, sections }) =>
+      addGroupTitle(joinDetails(title, subtitle), sections),
+    ),
+    printedParts: reports,
   };
 }

@@ -75,12 +75,14 @@ function buildBadgeSections(records: ScoutRecords): ReportSection[] {
       caption: t('reports.individual.incompleteCount', { count: unfilledSlots.length }),
       rows: unfilledSlots.map(buildUnfilledSlotRow),
       emptyText: t('reports.individual.noUnfilledSlots'),
+      columnCount: 3,
     },
     {
       title: t('reports.individual.earnedBadges'),
       caption: t('common.badgeCount', { count: awards.length }),
       rows: awards.map(buildEarnedBadgeRow),
       emptyText: t('reports.individual.noEarnedBadges'),
+      columnCount: 3,
     },
   ];
 }
@@ -88,6 +90,7 @@ function buildBadgeSections(records: ScoutRecords): ReportSection[] {
 function buildEarnedRanksSection(records: ScoutRecords): ReportSection {
   return {
     title: t('reports.individual.earnedRanks'),
+    columnCount: 3,
     rows: getRankProgress(records).awards.map(({ rank, awardedOn }) => ({
       label: rank.title,
       value: formatDate(awardedOn),

@@ -43,3 +43,15 @@ Badges
 Footer
 `);
 });
+
+test('an email lists the filled cells of a table row with their headings', () => {
+  const rows = [{ label: 'Maya', cells: ['done', '', 'done'] }];
+  const sections = [{ title: 'Chart', tableHeadings: ['Scout', '1a', '1b', '2'], rows }];
+
+  const text = renderReportText(
+    { title: 'Chess', sections },
+    { troopName: '', date: '', footer: '' },
+  );
+
+  expect(text).toContain('- Maya (1a: done · 2: done)');
+});

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import {
   formatByline,
-  listVisibleSections,
+  listNarrowSections,
   type Report,
   type ReportMetadata,
   type ReportRow,
@@ -22,12 +22,10 @@ const STYLES = {
   totals: 'width:100%;margin-top:16px;border-collapse:collapse;table-layout:fixed',
   total: 'padding:10px 12px;border:1px solid #C2CFC8;vertical-align:top',
   totalValue: 'font-size:20px;font-weight:700',
-  groupTitle: 'margin:32px 0 0;color:#11644C;font-size:20px;break-after:avoid',
-  sectionTitle:
-    'margin:22px 0 0;padding-bottom:6px;border-bottom:1px solid #74897F;font-size:16px;break-after:avoid',
+  groupTitle: 'margin:32px 0 0;color:#11644C;font-size:20px',
+  sectionTitle: 'margin:22px 0 0;padding-bottom:6px;border-bottom:1px solid #74897F;font-size:16px',
   caption: `${SECONDARY_STYLE};margin-left:8px`,
   rows: 'width:100%;border-collapse:collapse',
-  row: 'break-inside:avoid',
   label: 'margin-right:6px',
   detail: `${SECONDARY_STYLE};display:inline-block`,
   marker: `${CELL_STYLE};width:36px;color:#11644C;font-weight:600`,
@@ -68,7 +66,7 @@ function renderRow(
     ),
     renderText('td', STYLES.value, value),
   ];
-  return renderElement('tr', STYLES.row, cells.join(''));
+  return `<tr>${cells.join('')}</tr>`;
 }
 
 function renderSection({ groupTitle, title, caption, rows }: ReportSection): string {
@@ -88,13 +86,14 @@ function renderSection({ groupTitle, title, caption, rows }: ReportSection): str
   ].join('');
 }
 
+/** Renders the body of an email. */
 export function renderReportHtml(report: Report, metadata: ReportMetadata): string {
   const content = [
     renderText('p', STYLES.byline, formatByline(metadata)),
     renderText('h1', STYLES.title, report.title),
     renderText('p', STYLES.subtitle, report.subtitle),
     report.totals ? renderTotals(report.totals) : '',
-    listVisibleSections(report).map(renderSection).join('\n'),
+    listNarrowSections(report).map(renderSection).join('\n'),
     renderText('p', STYLES.footer, metadata.footer),
   ];
   return `<!DOCTYPE html>
@@ -103,7 +102,6 @@ export function renderReportHtml(report: Report, metadata: ReportMetadata): stri
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(report.title)}</title>
-<style>@page { margin: 14mm; }</style>
 </head>
 <body style="margin:0">${renderElement('div', STYLES.page, content.join('\n'))}</body>
 </html>`;

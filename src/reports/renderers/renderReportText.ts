@@ -1,6 +1,6 @@
 import {
   formatByline,
-  listVisibleSections,
+  listNarrowSections,
   type Report,
   type ReportMetadata,
   type ReportRow,
@@ -27,6 +27,6 @@ function renderSection({ groupTitle, title, caption, rows }: ReportSection): str
 export function renderReportText(report: Report, metadata: ReportMetadata): string {
   const heading = joinPresent([report.title, report.subtitle, formatByline(metadata)], '\n');
   const totals = report.totals?.map(({ label, value }) => `${label}: ${value}`).join('\n');
-  const sections = listVisibleSections(report).map(renderSection).join('\n\n');
+  const sections = listNarrowSections(report).map(renderSection).join('\n\n');
   return `${joinPresent([heading, totals, sections, metadata.footer], '\n\n')}\n`;
 }
