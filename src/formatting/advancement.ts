@@ -8,8 +8,10 @@ import {
 } from '@/catalogue';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import type { RankAward } from '@/domain/advancement/rankProgress';
+import { groupBy } from '@/domain/arrays';
 import { t } from '@/i18n';
 import { formatDate } from './dates';
+import { joinDetails } from './text';
 
 export function formatCurrentRank(rank: Rank | null): string {
   return rank?.title ?? t('common.rankNone');
@@ -22,6 +24,16 @@ export function formatRankDate({ awardedOn, dateStatus }: RankAward): string {
 /** Returns a name such as "Second Class 2f". */
 export function formatRequirementName(requirement: Requirement): string {
   return `${getRank(requirement.rankCode).title} ${requirement.number}`;
+}
+
+/** Returns a text such as "Scout 4a, 4b · Tenderfoot 3a". */
+export function formatRequirementNames(requirements: readonly Requirement[]): string {
+  const groups = [...groupBy(requirements, ({ rankCode }) => getRank(rankCode))];
+  return joinDetails(
+    ...groups.map(
+      ([rank, group]) => `${rank.title} ${group.map(({ number }) => number).join(', ')}`,
+    ),
+  );
 }
 
 export function formatItemName({ type, id }: AdvancementItem): string {

@@ -1,6 +1,7 @@
 import type { CompositeNavigationProp, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { AdvancementItem } from '@/domain/advancement/completions';
+import type { CalendarDate } from '@/domain/dates';
 import type { IdPair } from '@/domain/reconciliation/duplicateSources';
 import type { RootCollectionName } from '@/domain/records/collections';
 import type { ScoutFilter } from '@/domain/scouts/scoutGroups';
@@ -44,7 +45,8 @@ export type FlowParamList = {
   ScoutForm: { scoutId: string } | undefined;
   BadgePicker: { scoutId: string };
   BulkBadge: { badgeId: string };
-  GroupAdvancement: { requirementId: string; scoutIds: string[] } | undefined;
+  GroupAdvancement:
+    { requirementId?: string; scoutIds?: readonly string[]; date?: CalendarDate } | undefined;
   HiddenCompletions: { items: readonly AdvancementItem[] };
   GroupEmail: undefined;
   ActivityForm: { activityId?: string; attendeeIds?: string[] } | undefined;

@@ -67,6 +67,26 @@ describe('group advancement', () => {
     expect(screen.getByText('6 added, 0 skipped')).toBeOnTheScreen();
   });
 
+  test('one pass lists and saves the requirements of several ranks', async () => {
+    await renderApp({ scouts: [buildScout()] });
+    await pressButton('Group advancement');
+    await pressButton(/^Scout,/);
+    await pressCheckbox(/^Scout 4a,/);
+    await pressButton('Back');
+    await pressButton(/^Tenderfoot,/);
+    await pressCheckbox(/^Tenderfoot 3a,/);
+    await pressRadio('Second Class');
+    await pressCheckbox(/^Second Class 2f,/);
+    await pressButton('Next: choose scouts');
+    await chooseAllScouts();
+    for (const name of ['Scout 4a', 'Tenderfoot 3a', 'Second Class 2f']) {
+      expect(screen.getByText(name)).toBeOnTheScreen();
+    }
+    await pressButton('Confirm');
+
+    expect(screen.getByText('3 added, 0 skipped')).toBeOnTheScreen();
+  });
+
   test('the confirm step names the scouts whose completion stays hidden', async () => {
     await renderApp({
       scouts: [

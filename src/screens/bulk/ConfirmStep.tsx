@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getRequirement } from '@/catalogue';
 import { DateField } from '@/components/forms/DateField';
 import { PanelList } from '@/components/layout/PanelList';
 import { StepScreen } from '@/components/layout/StepScreen';
@@ -14,21 +15,28 @@ import {
   listIncompleteItems,
   planBulkCompletion,
 } from '@/domain/advancement/bulkCompletions';
+import type { AdvancementItem } from '@/domain/advancement/completions';
 import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
+import { formatItemName } from '@/formatting/advancement';
 import { formatWarnings } from '@/formatting/recordIssues';
 import { formatGroupDateError, formatScoutNames } from '@/formatting/scouts';
 import { formatNumber } from '@/formatting/text';
 import { useCommit } from '@/hooks/useCommit';
 import { useActiveRoster } from '@/hooks/useTroop';
 import {
+  findRevealingRank,
   formatTargetStatus,
   holdsAllItems,
-  willAddHiddenCompletion,
   type BulkTarget,
 } from './bulkTarget';
 import type { BulkFlow } from './useBulkFlow';
+
+function renderItemRow(item: AdvancementItem) {
+  const label = item.type === 'requirement' ? getRequirement(item.id).label : undefined;
+  return <ListRow title={formatItemName(item)} detail={label} />;
+}
 
 export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarget }) {
   const { t } = useTranslation();
@@ -41,7 +49,7 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
   );
 
   const counts = countBulkCompletions(scouts, target.items);
-  const hiddenScouts = scouts.filter((records) => willAddHiddenCompletion(records, target));
+  const hiddenScouts = scouts.filter((records) => findRevealingRank(records, target));
   const dateErrorMessage = formatGroupDateError(flow.date, today, scouts);
   const listWarnings = (records: ScoutRecords) =>
     listCompletionWarnings(records, listIncompleteItems(records, target.items), flow.date);
@@ -74,7 +82,7 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
 
   return (
     <StepScreen
-      header={flow.header}
+      header={{ ...flow.header, subtitle: target.title }}
       footer={
         <Button
           variant="primary"
@@ -85,10 +93,9 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
         />
       }
     >
-      <PanelList
+      <PanelList<AdvancementItem | ScoutRecords>
         header={
           <>
-            <Callout title={target.title} />
             <DateField
               label={t('scoutDetail.completion.dateLabel.requirement')}
               value={flow.date}
@@ -106,7 +113,7 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
               <Callout
                 tone="warning"
                 title={t('bulk.hiddenTitle', { names: formatScoutNames(hiddenScouts) })}
-                message={t('bulk.hiddenMessage', { rank: target.prerequisiteRankTitle })}
+                message={t('bulk.hiddenMessage')}
               />
             )}
             {warnedScouts.length > 0 && (
@@ -120,9 +127,12 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
             )}
           </>
         }
-        sections={[{ key: 'scouts', title: t('bulk.selectedScouts'), data: scouts }]}
-        getRowKey={({ scout }) => scout.id}
-        renderRow={renderScoutRow}
+        sections={[
+          { key: 'items', title: t('bulk.selectedItems'), data: target.items },
+          { key: 'scouts', title: t('bulk.selectedScouts'), data: scouts },
+        ]}
+        getRowKey={(row) => ('scout' in row ? row.scout.id : row.id)}
+        renderRow={(row) => ('scout' in row ? renderScoutRow(row) : renderItemRow(row))}
       />
     </StepScreen>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { getRank, getRankRequirements, getRequirement } from '@/catalogue';
+import { REQUIREMENTS, type RankCode } from '@/catalogue';
 import type { RouteProps } from '@/navigation/routes';
 import { createSelectionStore } from '@/store/selectionStore';
 import { createRequirementTarget } from './bulkTarget';
@@ -11,34 +11,36 @@ import { RequirementsStep } from './RequirementsStep';
 import { ScoutsStep } from './ScoutsStep';
 import { useBulkFlow } from './useBulkFlow';
 
-/** With parameters, the flow starts at the scouts step with that requirement and those scouts selected. */
-export function GroupAdvancementScreen({ route: { params } }: RouteProps<'GroupAdvancement'>) {
+/** The route parameters are initial choices. With `requirementId`, the flow starts at the scouts step. */
+export function GroupAdvancementScreen({ route }: RouteProps<'GroupAdvancement'>) {
   const { t } = useTranslation();
+  const { requirementId, scoutIds, date } = route.params ?? {};
+  const [rankCode, setRankCode] = useState<RankCode>('scout');
+  const [requirementStore] = useState(() =>
+    createSelectionStore(requirementId ? [requirementId] : []),
+  );
+  const { selectedIds, setSelected } = useStore(requirementStore);
   const flow = useBulkFlow({
     title: t('bulk.groupTitle'),
     steps: ['rank', 'requirements', 'scouts', 'confirm'],
-    initialStep: params ? 'scouts' : 'rank',
-    initialScoutIds: params?.scoutIds,
+    initialStep: requirementId ? 'scouts' : 'rank',
+    initialScoutIds: scoutIds,
+    initialDate: date,
+    hasEditedItems: !requirementId && selectedIds.size > 0,
   });
-  const [rank, setRank] = useState(
-    params && getRank(getRequirement(params.requirementId).rankCode),
-  );
-  const [requirementStore] = useState(() => createSelectionStore(params && [params.requirementId]));
-  const { selectedIds, setSelected } = useStore(requirementStore);
 
-  if (flow.step === 'rank' || !rank) return <RankStep flow={flow} onSelect={setRank} />;
-
-  const requirements = getRankRequirements(rank.code).filter(({ id }) => selectedIds.has(id));
+  const requirements = REQUIREMENTS.filter(({ id }) => selectedIds.has(id));
+  const stepProps = { flow, selectedRequirements: requirements, onSelectRank: setRankCode };
+  if (flow.step === 'rank') return <RankStep {...stepProps} />;
   if (flow.step === 'requirements') {
     return (
       <RequirementsStep
-        flow={flow}
-        rank={rank}
-        selectedRequirements={requirements}
+        {...stepProps}
+        rankCode={rankCode}
         onToggle={({ id }) => setSelected([id], !selectedIds.has(id))}
       />
     );
   }
   const Step = flow.step === 'scouts' ? ScoutsStep : ConfirmStep;
-  return <Step flow={flow} target={createRequirementTarget(rank, requirements)} />;
+  return <Step flow={flow} target={createRequirementTarget(requirements)} />;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getRankRequirements, RANKS, type Rank } from '@/catalogue';
+import { getRankRequirements, RANKS, type RankCode, type Requirement } from '@/catalogue';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { StepScreen } from '@/components/layout/StepScreen';
 import { ICON_BY_RANK_CODE } from '@/components/scouts/rankIcons';
@@ -8,8 +8,21 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import type { BulkFlow } from './useBulkFlow';
 
-export function RankStep({ flow, onSelect }: { flow: BulkFlow; onSelect: (rank: Rank) => void }) {
+export interface RankStepProps {
+  flow: BulkFlow;
+  /** The selection across all ranks. */
+  selectedRequirements: readonly Requirement[];
+  onSelectRank: (rankCode: RankCode) => void;
+}
+
+export function RankStep({ flow, selectedRequirements, onSelectRank }: RankStepProps) {
   const { t } = useTranslation();
+
+  function formatSelectedCount(code: RankCode) {
+    const count = selectedRequirements.filter(({ rankCode }) => rankCode === code).length;
+    return count > 0 ? t('common.selection.selectedCount', { count }) : undefined;
+  }
+
   return (
     <StepScreen header={flow.header}>
       <ScrollBody>
@@ -22,8 +35,9 @@ export function RankStep({ flow, onSelect }: { flow: BulkFlow; onSelect: (rank: 
               iconTone="accent"
               title={rank.title}
               detail={t('bulk.requirementCount', { count: getRankRequirements(rank.code).length })}
+              value={formatSelectedCount(rank.code)}
               onPress={() => {
-                onSelect(rank);
+                onSelectRank(rank.code);
                 flow.goToNextStep();
               }}
             />

@@ -1,30 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { getRankRequirements, type Rank, type Requirement } from '@/catalogue';
+import { StyleSheet, View } from 'react-native';
+import { getRank, getRankRequirements, RANKS, type RankCode, type Requirement } from '@/catalogue';
+import { RadioChips } from '@/components/forms/RadioChips';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { StepScreen } from '@/components/layout/StepScreen';
 import { RequirementCheckboxRow } from '@/components/scouts/RequirementCheckboxRow';
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
 import { Panel } from '@/components/ui/Panel';
-import type { BulkFlow } from './useBulkFlow';
+import { Section } from '@/components/ui/Section';
+import { formatRequirementNames } from '@/formatting/advancement';
+import { SPACING } from '@/theme';
+import type { RankStepProps } from './RankStep';
 
-interface RequirementsStepProps {
-  flow: BulkFlow;
-  rank: Rank;
-  selectedRequirements: readonly Requirement[];
+interface RequirementsStepProps extends RankStepProps {
+  rankCode: RankCode;
   onToggle: (requirement: Requirement) => void;
 }
 
+const RANK_OPTIONS = RANKS.map(({ code, title }) => ({ value: code, label: title }));
+
 export function RequirementsStep({
   flow,
-  rank,
+  rankCode,
   selectedRequirements,
+  onSelectRank,
   onToggle,
 }: RequirementsStepProps) {
   const { t } = useTranslation();
+  const subtitle = formatRequirementNames(selectedRequirements) || t('bulk.noRequirements');
   return (
     <StepScreen
-      header={flow.header}
+      header={{ ...flow.header, subtitle }}
       footer={
         <Button
           variant="primary"
@@ -34,23 +40,41 @@ export function RequirementsStep({
         />
       }
     >
-      <ScrollBody>
-        <Callout title={rank.title} message={t('bulk.chooseRequirements')} />
-        <Panel>
-          {getRankRequirements(rank.code).map((requirement) => {
-            const isSelected = selectedRequirements.includes(requirement);
-            return (
-              <RequirementCheckboxRow
-                key={requirement.id}
-                requirement={requirement}
-                isChecked={isSelected}
-                isHighlighted={isSelected}
-                onPress={() => onToggle(requirement)}
-              />
-            );
-          })}
-        </Panel>
+      <View style={styles.ranks}>
+        <RadioChips
+          isScrollable
+          label={t('troop.filters.dimensions.rank')}
+          options={RANK_OPTIONS}
+          value={rankCode}
+          onChange={onSelectRank}
+        />
+      </View>
+      <ScrollBody key={rankCode}>
+        <Section title={getRank(rankCode).title} caption={t('bulk.chooseRequirements')}>
+          <Panel>
+            {getRankRequirements(rankCode).map((requirement) => {
+              const isSelected = selectedRequirements.includes(requirement);
+              return (
+                <RequirementCheckboxRow
+                  key={requirement.id}
+                  requirement={requirement}
+                  isChecked={isSelected}
+                  isHighlighted={isSelected}
+                  onPress={() => onToggle(requirement)}
+                />
+              );
+            })}
+          </Panel>
+        </Section>
       </ScrollBody>
     </StepScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  ranks: {
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.row,
+    paddingBottom: SPACING.small,
+  },
+});

@@ -1,14 +1,9 @@
-import {
-  findPreviousRank,
-  getBadge,
-  getRequirement,
-  type Rank,
-  type Requirement,
-} from '@/catalogue';
+import { findPreviousRank, getBadge, getRequirement, type Requirement } from '@/catalogue';
 import { isItemHidden, listIncompleteItems } from '@/domain/advancement/bulkCompletions';
 import { getCompletionDate, type AdvancementItem } from '@/domain/advancement/completions';
 import { getLaterDate } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
+import { formatRequirementNames } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
 import { formatScoutRank } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
@@ -19,8 +14,6 @@ export interface BulkTarget {
   items: readonly AdvancementItem[];
   title: string;
   prompt: string;
-  /** The rank that a scout must hold for a completion of `items` to be displayed; empty for none. */
-  prerequisiteRankTitle: string;
 }
 
 export function createBadgeTarget(badgeId: string): BulkTarget {
@@ -28,28 +21,26 @@ export function createBadgeTarget(badgeId: string): BulkTarget {
     items: [{ type: 'badge', id: badgeId }],
     title: getBadge(badgeId).name,
     prompt: t('bulk.prompt.badge'),
-    prerequisiteRankTitle: '',
   };
 }
 
-export function createRequirementTarget(
-  rank: Rank,
-  requirements: readonly Requirement[],
-): BulkTarget {
+export function createRequirementTarget(requirements: readonly Requirement[]): BulkTarget {
   return {
     items: requirements.map(({ id }) => ({ type: 'requirement', id })),
-    title: `${rank.title} ${requirements.map(({ number }) => number).join(', ')}`,
+    title: formatRequirementNames(requirements),
     prompt: t('bulk.prompt.requirement', {
       count: requirements.length,
       label: requirements[0]?.label ?? '',
     }),
-    prerequisiteRankTitle: findPreviousRank(rank.code)?.title ?? '',
   };
 }
 
-/** True when the flow would add a completion that stays hidden for this scout. */
-export function willAddHiddenCompletion(records: ScoutRecords, { items }: BulkTarget): boolean {
-  return listIncompleteItems(records, items).some((item) => isItemHidden(records, item));
+/** Returns the rank that reveals the first hidden completion that the flow would add, if any. */
+export function findRevealingRank(records: ScoutRecords, { items }: BulkTarget) {
+  const hiddenItem = listIncompleteItems(records, items).find((item) =>
+    isItemHidden(records, item),
+  );
+  return hiddenItem && findPreviousRank(getRequirement(hiddenItem.id).rankCode);
 }
 
 export function holdsAllItems(records: ScoutRecords, { items }: BulkTarget): boolean {
@@ -58,7 +49,7 @@ export function holdsAllItems(records: ScoutRecords, { items }: BulkTarget): boo
 
 /** Describes the items that the scout holds or that would stay hidden. Falls back to the rank. */
 export function formatTargetStatus(records: ScoutRecords, target: BulkTarget): string {
-  const { items, prerequisiteRankTitle } = target;
+  const { items } = target;
   if (holdsAllItems(records, target)) {
     const dates = items.flatMap((item) => getCompletionDate(records, item) ?? []);
     return t('bulk.holdsAll', {
@@ -66,13 +57,14 @@ export function formatTargetStatus(records: ScoutRecords, target: BulkTarget): s
       date: formatDate(dates.reduce(getLaterDate)),
     });
   }
-  const completedNumbers = items
+  const completedRequirements = items
     .filter((item) => getCompletionDate(records, item) !== null)
-    .map(({ id }) => getRequirement(id).number);
+    .map(({ id }) => getRequirement(id));
+  const revealingRank = findRevealingRank(records, target);
   const status = joinDetails(
-    completedNumbers.length > 0 && t('bulk.holdsSome', { numbers: completedNumbers.join(', ') }),
-    willAddHiddenCompletion(records, target) &&
-      t('bulk.hiddenUntil', { rank: prerequisiteRankTitle }),
+    completedRequirements.length > 0 &&
+      t('bulk.holdsSome', { items: formatRequirementNames(completedRequirements) }),
+    revealingRank && t('bulk.hiddenUntil', { rank: revealingRank.title }),
   );
   return status || formatScoutRank(records);
 }
