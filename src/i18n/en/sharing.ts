@@ -19,7 +19,6 @@ export const sharing = {
       scouts: 'For a parent. Sends nothing about any other scout.',
       received: 'Starts with the scouts you received. Choose Whole troop to send your others too.',
     },
-    archived: 'Archived',
     includeNotes: 'Include notes',
     contents: { troop: 'Sending the whole troop', scouts: 'Sending {{names}}' },
     withNotes: 'with notes',

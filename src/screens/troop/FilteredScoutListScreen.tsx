@@ -13,7 +13,7 @@ import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useToday } from '@/context/contexts';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { applyFilters, getFilterKey, type ScoutFilter } from '@/domain/scouts/scoutGroups';
+import { applyFilters, getFilterKey } from '@/domain/scouts/scoutGroups';
 import { formatAge, formatScoutRank } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { useNavigateToScout } from '@/hooks/useTabNavigation';
