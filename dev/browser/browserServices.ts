@@ -24,7 +24,12 @@ export function createBrowserServices(deviceServices: Services): Services {
     files: browserFiles,
     mail: {
       hasAccount: () => Promise.resolve(true),
-      composeDraft: ({ subject, html }) => showDocument('Mail draft', subject, html),
+      composeDraft: ({ recipients = [], subject, html }) =>
+        showDocument(
+          'Mail draft',
+          recipients.length > 0 ? `To: ${recipients.join(', ')}\n${subject}` : subject,
+          html,
+        ),
       shareDraft: ({ subject, text }) =>
         browserFiles.shareFile({ name: `${subject}.txt`, mimeType: 'text/plain', text }),
     },

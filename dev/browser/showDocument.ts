@@ -23,7 +23,7 @@ export function showDocument(title: string, subject: string, html: string): Prom
   );
   const heading = createElement(
     'div',
-    'flex:1',
+    'flex:1;white-space:pre-line',
     createElement('b', 'display:block', title),
     subject,
   );

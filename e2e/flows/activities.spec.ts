@@ -19,6 +19,7 @@ test('a campout logged for a patrol changes the hints of each member only', asyn
   }
 
   await app.openTab('Troop');
+  await app.pressButton('Attendance');
   await app.pressButton('Log an activity');
   await app.fillField('Name', 'Fall campout');
   await app.fillField('Nights', '2');

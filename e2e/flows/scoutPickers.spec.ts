@@ -17,6 +17,7 @@ const OPEN_PICKER_BY_NAME: Record<string, (app: AppPage) => Promise<void>> = {
     await app.pressButton('Assign to scouts');
   },
   attendance: async (app) => {
+    await app.pressButton('Attendance');
     await app.pressButton('Log an activity');
     await app.fillField('Name', 'Fall campout');
     await app.pressButton('Next: choose scouts');

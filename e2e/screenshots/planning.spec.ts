@@ -43,7 +43,7 @@ test('meeting, boards and court of honor', async ({ app }) => {
 });
 
 test('activities', async ({ app }) => {
-  await app.pressButton('Activity log');
+  await app.pressButton('Attendance');
   await captureScreen(app, 'activity-log');
   await app.pressButton(/^Pine Ridge campout/);
   await app.fillField('Service hours', '-3');
@@ -61,7 +61,7 @@ test('empty activity log', async ({ app }) => {
   await captureScreen(app, 'detail-activity-empty');
   await app.openTab('Troop');
   await captureScreen(app, 'troop-one-scout');
-  await app.pressButton('Activity log');
+  await app.pressButton('Attendance');
   await captureScreen(app, 'activity-log-empty');
 });
 

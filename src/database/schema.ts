@@ -1,7 +1,12 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { HistoryEntry, Reversal } from '@/domain/history/types';
 import { PROVENANCES } from '@/domain/records/fieldSchemas';
-import { THEME_PREFERENCES, type VersionedRecord, type WriteSummary } from '@/domain/records/types';
+import {
+  THEME_PREFERENCES,
+  type FamilyEmailProgress,
+  type VersionedRecord,
+  type WriteSummary,
+} from '@/domain/records/types';
 
 const createBooleanColumn = () => integer({ mode: 'boolean' }).notNull();
 const createJsonColumn = <Value>() => text({ mode: 'json' }).$type<Value>();
@@ -105,6 +110,7 @@ export const settings = sqliteTable('settings', {
   lastExportAt: text(),
   lastBackupAt: text(),
   lastReceivedAt: text(),
+  familyEmailProgress: createJsonColumn<FamilyEmailProgress>(),
 });
 
 export const declinedKeys = sqliteTable('declined_keys', { key: text().primaryKey() });

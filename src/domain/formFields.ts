@@ -8,6 +8,7 @@ export const FIELD_ERROR_CODES = [
   'beforeBirthDate',
   'afterCompletionDate',
   'duplicateMemberId',
+  'invalidEmails',
   'selectionRequired',
   'endBeforeStart',
   'invalidNightCount',

@@ -1,3 +1,9 @@
+import {
+  applyAmounts,
+  type ActivityAmounts,
+  type AttendanceAmounts,
+} from '@/domain/activities/attendance';
+import type { MeetingCounts } from '@/domain/activities/meetingAttendance';
 import type { Activity, BadgeStart, PositionTerm } from '@/domain/records/types';
 import { t } from '@/i18n';
 import { formatDate } from './dates';
@@ -19,6 +25,19 @@ export function formatActivityDetail({
         count: serviceHours,
       }),
   );
+}
+
+/** Returns short texts for the nights and hours. A zero is omitted unless it differs from the activity's. */
+export function formatAmounts(activity: ActivityAmounts, amounts?: AttendanceAmounts): string[] {
+  const { nightCount, serviceHours } = amounts ? applyAmounts(activity, amounts) : activity;
+  return [
+    nightCount + activity.nightCount > 0 && t('activities.nightCount', { count: nightCount }),
+    serviceHours + activity.serviceHours > 0 && t('activities.hourCount', { count: serviceHours }),
+  ].filter((text) => text !== false);
+}
+
+export function formatMeetingCounts({ attendedCount, meetingCount }: MeetingCounts): string {
+  return t('activities.meetings.counts', { attendedCount, count: meetingCount });
 }
 
 export function formatTermDates({ startedOn, endedOn }: PositionTerm): string {

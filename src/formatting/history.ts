@@ -55,6 +55,8 @@ function formatRecordsTitle(
     });
   }
   const name = formatRowNames(summary, troop, subject);
+  if (collectionName === 'positionTerms' && rows.length > 1)
+    return t('history.titles.election', { name });
   if (changedFields.includes('archivedOn')) {
     const isArchived = rows.some((row) => getFieldValue(row, 'archivedOn') !== null);
     return t(isArchived ? 'history.titles.archived' : 'history.titles.unarchived', { name });

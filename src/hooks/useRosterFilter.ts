@@ -10,10 +10,10 @@ import {
 import { useTroop } from './useTroop';
 
 /** Holds the search text, patrol filter and attendance filter of a scout list. */
-export function useRosterFilter(roster: Roster) {
+export function useRosterFilter(roster: Roster, initialPatrol: string | null = null) {
   const troop = useTroop();
   const [query, setQuery] = useState('');
-  const [chosenPatrol, setPatrol] = useState<string | null>(null);
+  const [chosenPatrol, setPatrol] = useState(initialPatrol);
   const patrols = listPatrols(roster);
   // A patrol ceases to exist when its last scout leaves it.
   const patrol = chosenPatrol !== null && patrols.includes(chosenPatrol) ? chosenPatrol : null;

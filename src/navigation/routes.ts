@@ -26,7 +26,8 @@ export type TabParamList = {
   BoardsOfReview: undefined;
   MeetingPlan: undefined;
   CourtOfHonor: undefined;
-  ActivityLog: undefined;
+  Attendance: undefined;
+  Positions: undefined;
   Settings: undefined;
   History: { scoutId: string } | undefined;
   Help: undefined;
@@ -49,7 +50,11 @@ export type FlowParamList = {
     { requirementId?: string; scoutIds?: readonly string[]; date?: CalendarDate } | undefined;
   HiddenCompletions: { items: readonly AdvancementItem[] };
   GroupEmail: undefined;
-  ActivityForm: { activityId?: string; attendeeIds?: string[] } | undefined;
+  ActivityForm: { activityId?: string; attendeeIds?: string[]; isMeeting?: boolean } | undefined;
+  FamilyEmail: undefined;
+  SelectScouts: undefined;
+  PatrolForm: { patrol: string };
+  Election: undefined;
   PositionForm: { scoutId: string; termId?: string };
   BadgeStartForm: { scoutId: string; badgeId: string };
   NameSetting: { settingName: 'troopName' | 'userName' };

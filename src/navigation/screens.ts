@@ -1,8 +1,7 @@
 import type { ComponentType } from 'react';
 import { ActivityFormScreen } from '@/screens/activities/ActivityFormScreen';
-import { ActivityLogScreen } from '@/screens/activities/ActivityLogScreen';
+import { AttendanceScreen } from '@/screens/activities/AttendanceScreen';
 import { BadgeStartFormScreen } from '@/screens/activities/BadgeStartFormScreen';
-import { PositionFormScreen } from '@/screens/activities/PositionFormScreen';
 import { BadgeCatalogueScreen } from '@/screens/badges/BadgeCatalogueScreen';
 import { BadgeHoldersScreen } from '@/screens/badges/BadgeHoldersScreen';
 import { BadgePickerScreen } from '@/screens/badges/BadgePickerScreen';
@@ -12,6 +11,7 @@ import { HiddenCompletionsScreen } from '@/screens/bulk/HiddenCompletionsScreen'
 import { DuplicatePickerScreen } from '@/screens/duplicates/DuplicatePickerScreen';
 import { DuplicatesScreen } from '@/screens/duplicates/DuplicatesScreen';
 import { MergeDuplicatesScreen } from '@/screens/duplicates/MergeDuplicatesScreen';
+import { FamilyEmailScreen } from '@/screens/families/FamilyEmailScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { ImportFileScreen } from '@/screens/imports/ImportFileScreen';
 import { BoardsOfReviewScreen } from '@/screens/planning/BoardsOfReviewScreen';
@@ -19,6 +19,9 @@ import { CourtOfHonorScreen } from '@/screens/planning/CourtOfHonorScreen';
 import { EaglePathScreen } from '@/screens/planning/EaglePathScreen';
 import { MeetingPlanScreen } from '@/screens/planning/MeetingPlanScreen';
 import { TroopEaglePathScreen } from '@/screens/planning/TroopEaglePathScreen';
+import { ElectionScreen } from '@/screens/positions/ElectionScreen';
+import { PositionFormScreen } from '@/screens/positions/PositionFormScreen';
+import { PositionsScreen } from '@/screens/positions/PositionsScreen';
 import { CommitteeReportScreen } from '@/screens/reports/CommitteeReportScreen';
 import { GroupEmailScreen } from '@/screens/reports/GroupEmailScreen';
 import { GroupReportScreen } from '@/screens/reports/GroupReportScreen';
@@ -27,8 +30,10 @@ import { ReportMenuScreen } from '@/screens/reports/ReportMenuScreen';
 import { ReportScoutListScreen } from '@/screens/reports/ReportScoutListScreen';
 import { ScoutDetailScreen } from '@/screens/scoutDetail/ScoutDetailScreen';
 import { ArchivedScoutsScreen } from '@/screens/scouts/ArchivedScoutsScreen';
+import { PatrolFormScreen } from '@/screens/scouts/PatrolFormScreen';
 import { ScoutFormScreen } from '@/screens/scouts/ScoutFormScreen';
 import { ScoutListScreen } from '@/screens/scouts/ScoutListScreen';
+import { SelectScoutsScreen } from '@/screens/scouts/SelectScoutsScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { HelpScreen } from '@/screens/settings/HelpScreen';
 import { NameSettingScreen } from '@/screens/settings/NameSettingScreen';
@@ -63,7 +68,8 @@ export const TAB_SCREENS = {
   BoardsOfReview: BoardsOfReviewScreen,
   MeetingPlan: MeetingPlanScreen,
   CourtOfHonor: CourtOfHonorScreen,
-  ActivityLog: ActivityLogScreen,
+  Attendance: AttendanceScreen,
+  Positions: PositionsScreen,
   Settings: SettingsScreen,
   History: HistoryScreen,
   Help: HelpScreen,
@@ -80,6 +86,10 @@ export const FLOW_SCREENS = {
   HiddenCompletions: HiddenCompletionsScreen,
   GroupEmail: GroupEmailScreen,
   ActivityForm: ActivityFormScreen,
+  FamilyEmail: FamilyEmailScreen,
+  SelectScouts: SelectScoutsScreen,
+  PatrolForm: PatrolFormScreen,
+  Election: ElectionScreen,
   PositionForm: PositionFormScreen,
   BadgeStartForm: BadgeStartFormScreen,
   RestoreBackup: RestoreBackupScreen,

@@ -7,6 +7,8 @@ export interface Report {
   subtitle?: string;
   /** The email subject after the troop name. Defaults to the title and the current date. */
   subject?: string;
+  /** The addresses of the email. Each must belong to every scout that the report shows. */
+  recipients?: string[];
   totals?: readonly ReportTotal[];
   sections: readonly ReportSection[];
   /** On paper. Defaults to portrait. */

@@ -45,3 +45,11 @@ describe('a long report', () => {
     );
   }
 });
+
+test('the composer receives the recipients', async () => {
+  const recipients = ['ann@example.com', 'bo@example.com'];
+
+  await deviceMail.composeDraft({ ...draft, recipients });
+
+  expect(composeAsync).toHaveBeenCalledWith(expect.objectContaining({ recipients }));
+});

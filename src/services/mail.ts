@@ -3,6 +3,8 @@ import { Platform, Share } from 'react-native';
 import { shareFile } from './outgoingFiles';
 
 export interface MailDraft {
+  /** Only the composer uses them; the share sheet takes none. */
+  recipients?: string[];
   subject: string;
   text: string;
   html: string;
@@ -42,7 +44,12 @@ export const deviceMail: MailService = {
   async composeDraft(draft) {
     // The composer's own attachment intent has no MIME type, so some phones offer no app for it.
     if (exceedsIntentLimit(draft)) await shareAsAttachment(draft);
-    else await composeAsync({ subject: draft.subject, ...createBodyOptions(draft) });
+    else
+      await composeAsync({
+        recipients: draft.recipients,
+        subject: draft.subject,
+        ...createBodyOptions(draft),
+      });
   },
 
   async shareDraft(draft) {

@@ -27,17 +27,18 @@ describe('activities', () => {
 
   async function editActivity() {
     await renderApp({ scouts: attendees, activities });
-    await pressButton('Activity log');
+    await pressButton('Attendance');
     await pressButton(/^Trail repair/);
   }
 
   test('logged service hours appear in the hint', async () => {
     await renderApp({ scouts: [maya] });
+    await pressButton('Attendance');
     await pressButton('Log an activity');
     await fillField('Name', 'Food bank');
     await fillField('Service hours', '4');
     await pressButton('Next: choose scouts');
-    await pressCheckbox(/^Maya,/);
+    await pressCheckbox('Maya');
     await pressButton('Save');
     await openScout('Maya');
 
@@ -56,7 +57,7 @@ describe('activities', () => {
     await editActivity();
     await pressCheckbox(/^Conservation work/);
     await pressButton('Next: choose scouts');
-    await pressCheckbox(/^Ben,/);
+    await pressCheckbox('Ben');
     await pressButton('Save');
 
     expect(getButton(/^Trail repair.*1 scout.*4 conservation hours/)).toBeOnTheScreen();

@@ -62,6 +62,7 @@ test('an end date error clears when the start date is corrected', async () => {
 });
 
 test('a service hours error clears when the nights are corrected', async () => {
+  await pressButton('Attendance');
   await pressButton('Log an activity');
   await fillField('Name', 'Trail crew');
   await fillField('Service hours', '30');

@@ -14,9 +14,11 @@ interface SelectionSummaryProps {
   /** The ids that "Select all" selects. */
   listedIds: readonly string[];
   selection: SelectionStore;
+  /** Defaults to "3 selected". */
+  formatSummary?: (selectedCount: number) => string;
 }
 
-export function SelectionSummary({ listedIds, selection }: SelectionSummaryProps) {
+export function SelectionSummary({ listedIds, selection, formatSummary }: SelectionSummaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { selectedIds, setSelected } = useStore(selection);
@@ -25,7 +27,8 @@ export function SelectionSummary({ listedIds, selection }: SelectionSummaryProps
     <Panel>
       <View style={styles.summary}>
         <AppText variant="label" style={styles.count}>
-          {t('common.selection.selectedCount', { count: selectedIds.size })}
+          {formatSummary?.(selectedIds.size) ??
+            t('common.selection.selectedCount', { count: selectedIds.size })}
         </AppText>
         {selectedIds.size > 0 && !areAllSelected && (
           <TextButton

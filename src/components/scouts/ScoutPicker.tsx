@@ -1,5 +1,6 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/context/contexts';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
@@ -8,7 +9,7 @@ import { formatAge, formatScoutNames, formatScoutRank } from '@/formatting/scout
 import { joinDetails } from '@/formatting/text';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
 import type { SelectionStore } from '@/store/selectionStore';
-import { SIZES } from '@/theme';
+import { layoutStyles, SIZES } from '@/theme';
 import { SelectableRow, SelectionSummary } from '../forms/SelectionRows';
 import { PanelList } from '../layout/PanelList';
 import { AppText } from '../ui/AppText';
@@ -29,6 +30,9 @@ interface ScoutPickerProps {
   formatDetail?: (records: ScoutRecords) => string;
   /** A disabled row is listed last and ignores taps. "Select all" selects it, so it counts as skipped. */
   isScoutDisabled?: (records: ScoutRecords) => boolean;
+  formatSummary?: (selectedCount: number) => string;
+  /** A separate control at the end of a row. The row's detail is then the patrol alone. */
+  renderAccessory?: (records: ScoutRecords) => ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
 }
@@ -42,6 +46,8 @@ export function ScoutPicker({
   prompt,
   formatDetail = formatScoutRank,
   isScoutDisabled,
+  formatSummary,
+  renderAccessory,
   header,
   footer,
 }: ScoutPickerProps) {
@@ -60,22 +66,32 @@ export function ScoutPicker({
   const renderRow = useCallback(
     (records: ScoutRecords) => {
       const { scout } = records;
-      return (
+      const row = (
         <SelectableRow
           rowId={scout.id}
           title={getFullName(scout)}
           detail={joinDetails(
             scout.patrol,
-            scout.birthDate && formatAge(scout.birthDate, today),
-            formatDetail(records),
+            !renderAccessory &&
+              joinDetails(
+                scout.birthDate && formatAge(scout.birthDate, today),
+                formatDetail(records),
+              ),
             scout.archivedOn && t('scouts.archive.label'),
           )}
           isDisabled={isScoutDisabled?.(records)}
           selection={selection}
         />
       );
+      if (!renderAccessory) return row;
+      return (
+        <View style={styles.rowWithAccessory}>
+          <View style={layoutStyles.fill}>{row}</View>
+          {renderAccessory(records)}
+        </View>
+      );
     },
-    [formatDetail, isScoutDisabled, selection, t, today],
+    [formatDetail, isScoutDisabled, renderAccessory, selection, t, today],
   );
 
   return (
@@ -95,7 +111,11 @@ export function ScoutPicker({
           ) : null}
           {roster.length > 0 && <RosterFilterControls filter={filter} />}
           {hasMatches && (
-            <SelectionSummary listedIds={matchingScouts.map(getScoutId)} selection={selection} />
+            <SelectionSummary
+              listedIds={matchingScouts.map(getScoutId)}
+              selection={selection}
+              formatSummary={formatSummary}
+            />
           )}
         </>
       }
@@ -114,3 +134,5 @@ export function ScoutPicker({
     />
   );
 }
+
+const styles = StyleSheet.create({ rowWithAccessory: { flexDirection: 'row' } });

@@ -8,6 +8,7 @@ const TONE_BY_VARIANT = { primary: 'accent', secondary: 'default', danger: 'dang
 
 interface ButtonProps {
   label: string;
+  accessibilityLabel?: string;
   onPress: () => unknown;
   variant?: keyof typeof TONE_BY_VARIANT;
   icon?: LucideIcon;
@@ -18,6 +19,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'secondary',
   icon: Icon,
@@ -35,7 +37,7 @@ export function Button({
   return (
     <AppPressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}

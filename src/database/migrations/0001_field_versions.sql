@@ -60,4 +60,5 @@ ALTER TABLE `scouts` ADD `field_versions` text;--> statement-breakpoint
 ALTER TABLE `scouts` ADD `nickname` text;--> statement-breakpoint
 ALTER TABLE `scouts` ADD `family_emails` text;--> statement-breakpoint
 ALTER TABLE `settings` ADD `user_name` text DEFAULT '' NOT NULL;--> statement-breakpoint
-ALTER TABLE `settings` ADD `last_received_at` text;
+ALTER TABLE `settings` ADD `last_received_at` text;--> statement-breakpoint
+ALTER TABLE `settings` ADD `family_email_progress` text;

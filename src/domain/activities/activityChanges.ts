@@ -14,11 +14,24 @@ export function createAttendance(
   return upsertItemRecord('attendances', records, { activityId, ...amounts }, now);
 }
 
-interface ActivityEntry {
+export function planAttendanceAmounts(
+  records: ScoutRecords,
+  activityId: string,
+  amounts: AttendanceAmounts,
+  now: string,
+): WritePlan {
+  return { changes: { attendances: [createAttendance(records, activityId, now, amounts)] } };
+}
+
+export type AmountsByScoutId = ReadonlyMap<string, AttendanceAmounts>;
+
+export interface ActivityEntry {
   /** Undefined for a new activity. */
   activityId?: string;
   values: ActivityFormValues;
   attendeeIds: ReadonlySet<string>;
+  /** An attendee without an entry keeps the stored amounts. */
+  amountsByScoutId?: AmountsByScoutId;
 }
 
 /** Writes only the rows that differ, so that a merge keeps another leader's edits to the others. */
@@ -27,25 +40,19 @@ export function planActivitySave(
   entry: ActivityEntry,
   { now, createId }: WriteContext,
 ): WritePlan {
-  const { activityId = createId(), values, attendeeIds } = entry;
+  const { activityId = createId(), values, attendeeIds, amountsByScoutId } = entry;
   const previous = troop.activityById.get(activityId);
   const activity = previous
     ? reviseRecord('activities', previous, { ...values, deleted: false, mergedIntoId: null }, now)
-    : createRecord(activityId, { isMeeting: false, mergedIntoId: null, ...values }, now);
-  const attendances = getFullRoster(troop)
-    .filter(
-      (records) =>
-        Boolean(findAttendance(records, activityId)) !== attendeeIds.has(records.scout.id),
-    )
-    .flatMap((records) =>
-      attendeeIds.has(records.scout.id)
-        ? createAttendance(records, activityId, now)
-        : createTombstones(
-            'attendances',
-            records.attendances.filter((row) => row.activityId === activityId),
-            now,
-          ),
-    );
+    : createRecord(activityId, { mergedIntoId: null, ...values }, now);
+  const attendances = getFullRoster(troop).flatMap((records) => {
+    const scoutId = records.scout.id;
+    const attendance = findAttendance(records, activityId);
+    if (!attendeeIds.has(scoutId))
+      return createTombstones('attendances', attendance ? [attendance] : [], now);
+    const amounts = amountsByScoutId?.get(scoutId);
+    return attendance && !amounts ? [] : createAttendance(records, activityId, now, amounts);
+  });
   return { changes: { activities: [activity], attendances } };
 }
 

@@ -41,3 +41,11 @@ test.each([
 test('a longer activity allows more service hours', () => {
   expect(parseForm({ nightCount: '6', serviceHours: '40' }).success).toBe(true);
 });
+
+test('a meeting ignores the outing fields, even invalid ones', () => {
+  expect(parseForm({ isMeeting: true, nightCount: 'two', serviceHours: '3' }).data).toMatchObject({
+    isOutdoor: false,
+    nightCount: 0,
+    serviceHours: 0,
+  });
+});

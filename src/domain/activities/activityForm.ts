@@ -21,21 +21,38 @@ const serviceHoursSchema = z
   .regex(/^(\d{1,9}[.,]?|\d{0,9}[.,]\d{1,2})?$/, { error: 'invalidServiceHours', abort: true })
   .transform((text) => Number(text.replace(',', '.')));
 
+const inputSchema = z.object({
+  name: z.string(),
+  occurredOn: z.string(),
+  isMeeting: z.boolean(),
+  isOutdoor: z.boolean(),
+  nightCount: z.string(),
+  serviceHours: z.string(),
+  isConservation: z.boolean(),
+});
+
+/** Replaces the fields that the form hides for a meeting. */
+const MEETING_INPUT = { isOutdoor: false, nightCount: '', serviceHours: '', isConservation: false };
+
+export function getMaxServiceHours(nightCount: number): number {
+  return Math.min(MAX_SERVICE_HOURS, (nightCount + 1) * HOURS_PER_DAY);
+}
+
 export function createActivityFormSchema(today: CalendarDate) {
-  return z
-    .object({
+  const valuesSchema = inputSchema
+    .extend({
       name: createRequiredTextSchema(MAX_NAME_LENGTH),
       occurredOn: createEntryDateSchema(today, null),
-      isOutdoor: z.boolean(),
       nightCount: nightCountSchema,
       serviceHours: serviceHoursSchema,
-      isConservation: z.boolean(),
     })
-    .refine(
-      ({ nightCount, serviceHours }) =>
-        serviceHours <= Math.min(MAX_SERVICE_HOURS, (nightCount + 1) * HOURS_PER_DAY),
-      { path: ['serviceHours'], error: 'excessiveServiceHours' },
-    );
+    .refine(({ nightCount, serviceHours }) => serviceHours <= getMaxServiceHours(nightCount), {
+      path: ['serviceHours'],
+      error: 'excessiveServiceHours',
+    });
+  return inputSchema
+    .transform((input) => (input.isMeeting ? { ...input, ...MEETING_INPUT } : input))
+    .pipe(valuesSchema);
 }
 
 type ActivityFormSchema = ReturnType<typeof createActivityFormSchema>;
@@ -43,12 +60,13 @@ export type ActivityFormInput = z.input<ActivityFormSchema>;
 export type ActivityFormValues = z.output<ActivityFormSchema>;
 
 export function getActivityFormDefaults(
-  activity: Activity | undefined,
+  activity: Partial<Activity> | undefined,
   today: CalendarDate,
 ): ActivityFormInput {
   return {
     name: activity?.name ?? '',
     occurredOn: activity?.occurredOn ?? today,
+    isMeeting: activity?.isMeeting ?? false,
     isOutdoor: activity?.isOutdoor ?? true,
     nightCount: activity?.nightCount ? String(activity.nightCount) : '',
     serviceHours: activity?.serviceHours ? String(activity.serviceHours) : '',

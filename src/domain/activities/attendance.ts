@@ -5,8 +5,10 @@ import type { Activity, Attendance } from '../records/types';
 import { getFullRoster, type Roster } from '../scouts/roster';
 import { compareStrings } from '../text';
 
+export type ActivityAmounts = Pick<Activity, 'nightCount' | 'serviceHours'>;
+
 /** One scout's own nights and hours. A null amount means the activity's amount. */
-export type AttendanceAmounts = Pick<Attendance, 'nightCount' | 'serviceHours'>;
+export type AttendanceAmounts = Pick<Attendance, keyof ActivityAmounts>;
 
 /** The id breaks ties, so that every phone assigns the same projects to the same rank. */
 function sortActivities(activities: readonly Activity[]): Activity[] {
@@ -22,15 +24,30 @@ export const listActivities = memoizeByReference(
     sortActivities([...activityById.values()]),
 );
 
-export function applyAmounts<Values extends Pick<Activity, keyof AttendanceAmounts>>(
+export function hasOwnAmounts({ nightCount, serviceHours }: AttendanceAmounts): boolean {
+  return nightCount !== null || serviceHours !== null;
+}
+
+export function applyAmounts<Values extends ActivityAmounts>(
   activity: Values,
-  { nightCount, serviceHours }: AttendanceAmounts,
+  amounts: AttendanceAmounts,
 ): Values {
-  if (nightCount === null && serviceHours === null) return activity;
+  if (!hasOwnAmounts(amounts)) return activity;
   return {
     ...activity,
-    nightCount: nightCount ?? activity.nightCount,
-    serviceHours: serviceHours ?? activity.serviceHours,
+    nightCount: amounts.nightCount ?? activity.nightCount,
+    serviceHours: amounts.serviceHours ?? activity.serviceHours,
+  };
+}
+
+/** An amount that equals the activity's becomes null, so that it follows later edits of `activity`. */
+export function toAttendanceAmounts(
+  activity: ActivityAmounts,
+  { nightCount, serviceHours }: ActivityAmounts,
+): AttendanceAmounts {
+  return {
+    nightCount: nightCount === activity.nightCount ? null : nightCount,
+    serviceHours: serviceHours === activity.serviceHours ? null : serviceHours,
   };
 }
 
@@ -63,6 +80,15 @@ export function findAttendance(records: ScoutRecords, activityId: string): Atten
   return records.attendances.find((row) => row.activityId === activityId && !row.deleted);
 }
 
+/** Both amounts are null when the scout has no attendance at `activityId`. */
+export function getAttendanceAmounts(
+  records: ScoutRecords,
+  activityId: string | undefined,
+): AttendanceAmounts {
+  const row = activityId ? findAttendance(records, activityId) : undefined;
+  return { nightCount: row?.nightCount ?? null, serviceHours: row?.serviceHours ?? null };
+}
+
 /** A null `activityId` selects every scout. */
 export function filterByAttendance(roster: Roster, activityId: string | null): Roster {
   if (activityId === null) return roster;
@@ -75,8 +101,9 @@ export function listAttendeeIds(troop: Troop, activityId: string): string[] {
 
 export function countAttendeesByActivityId(roster: Roster): Map<string, number> {
   const countByActivityId = new Map<string, number>();
-  for (const { activityId } of roster.flatMap((records) => excludeDeleted(records.attendances))) {
-    countByActivityId.set(activityId, (countByActivityId.get(activityId) ?? 0) + 1);
+  for (const { attendances } of roster) {
+    for (const { activityId } of excludeDeleted(attendances))
+      countByActivityId.set(activityId, (countByActivityId.get(activityId) ?? 0) + 1);
   }
   return countByActivityId;
 }

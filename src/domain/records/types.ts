@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { RankCode } from '@/catalogue';
+import type { CalendarDate } from '../dates';
 import type {
   CollectionName,
   RecordOf,
@@ -28,6 +29,13 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
+export type FamilyEmailStatus = 'opened' | 'skipped';
+
+export interface FamilyEmailProgress {
+  startedOn: CalendarDate;
+  statusByFamilyKey: Readonly<Record<string, FamilyEmailStatus>>;
+}
+
 export interface Settings {
   troopName: string;
   /** Stored with this phone's completions and snapshots, unless it is empty. */
@@ -36,6 +44,7 @@ export interface Settings {
   lastExportAt: string | null;
   lastBackupAt: string | null;
   lastReceivedAt: string | null;
+  familyEmailProgress: FamilyEmailProgress | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -45,6 +54,7 @@ export const DEFAULT_SETTINGS: Settings = {
   lastExportAt: null,
   lastBackupAt: null,
   lastReceivedAt: null,
+  familyEmailProgress: null,
 };
 
 /** The impure inputs of a write, passed as a parameter so that planning stays pure. */

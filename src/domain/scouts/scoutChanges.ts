@@ -27,8 +27,9 @@ export function createScout(
 }
 
 export function getProfileFields(values: ScoutFormValues) {
-  const { firstName, lastName, birthDate, joinDate, patrol, memberId, notes } = values;
-  return { firstName, lastName, birthDate, joinDate, patrol, memberId, notes };
+  const { firstName, lastName, birthDate, joinDate, patrol, memberId, familyEmails, notes } =
+    values;
+  return { firstName, lastName, birthDate, joinDate, patrol, memberId, familyEmails, notes };
 }
 
 /** Derives the id from `memberId`, unless a stored scout or tombstone already has that id. */
@@ -54,14 +55,27 @@ export function planScoutCreation(
   return { scoutId, changes: { scouts: [scout], ...backfill?.changes } };
 }
 
+type ProfileChanges = Partial<Pick<Scout, ProfileFieldName>>;
+
+export function planScoutUpdates(
+  troop: Troop,
+  scoutIds: readonly string[],
+  fields: ProfileChanges,
+  now: string,
+): WritePlan {
+  const scouts = scoutIds.map((scoutId) =>
+    reviseRecord('scouts', getScoutRecords(troop, scoutId).scout, fields, now),
+  );
+  return { changes: { scouts } };
+}
+
 export function planScoutUpdate(
   troop: Troop,
   scoutId: string,
-  fields: Partial<Pick<Scout, ProfileFieldName>>,
+  fields: ProfileChanges,
   now: string,
 ): WritePlan {
-  const { scout } = getScoutRecords(troop, scoutId);
-  return { changes: { scouts: [reviseRecord('scouts', scout, fields, now)] } };
+  return planScoutUpdates(troop, [scoutId], fields, now);
 }
 
 /** Tombstones the scout row alone; the scout's other records are filtered on read. */

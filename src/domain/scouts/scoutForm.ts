@@ -10,6 +10,7 @@ import { excludeDeleted } from '../records/edits';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
 import type { Scout } from '../records/types';
+import { familyEmailsSchema } from './families';
 import { normalizeMemberId, removePatrolSuffix } from './profileFields';
 import type { Roster } from './roster';
 
@@ -35,6 +36,7 @@ export function createScoutFormSchema(
       joinDate: z.iso.date().nullable(),
       patrol: createOptionalTextSchema(MAX_NAME_LENGTH, removePatrolSuffix),
       memberId: createOptionalTextSchema(MAX_NAME_LENGTH, normalizeMemberId),
+      familyEmails: familyEmailsSchema,
       notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
       earnedRankCode: rankCodeSchema.nullable(),
       earnedRankDate: z.iso.date().nullable(),
@@ -65,7 +67,7 @@ type ScoutFormSchema = ReturnType<typeof createScoutFormSchema>;
 export type ScoutFormInput = z.input<ScoutFormSchema>;
 export type ScoutFormValues = z.output<ScoutFormSchema>;
 
-export function getScoutFormDefaults(scout: Scout | undefined): ScoutFormInput {
+export function getScoutFormDefaults(scout: Partial<Scout> | undefined): ScoutFormInput {
   return {
     firstName: scout?.firstName ?? '',
     lastName: scout?.lastName ?? '',
@@ -73,6 +75,7 @@ export function getScoutFormDefaults(scout: Scout | undefined): ScoutFormInput {
     joinDate: scout?.joinDate ?? null,
     patrol: scout?.patrol ?? '',
     memberId: scout?.memberId ?? '',
+    familyEmails: scout?.familyEmails ?? '',
     notes: scout?.notes ?? '',
     earnedRankCode: null,
     earnedRankDate: null,

@@ -12,9 +12,9 @@ import { selectSnapshotRecords } from './createSnapshot';
 const [campout, hike] = [buildActivity(), buildActivity({ name: 'Ridge hike' })];
 const maya = buildCompleteScout(campout.id, { id: buildId(1) });
 
-function selectRecordsOfMaya(scouts: ScoutRecords[]) {
+function selectRecordsOfMaya(scouts: ScoutRecords[], activities = [campout, hike]) {
   const scoutIds = new Set([maya.scout.id]);
-  return selectSnapshotRecords(buildTroop(scouts, [campout, hike]), {
+  return selectSnapshotRecords(buildTroop(scouts, activities), {
     type: 'scouts',
     includesNotes: true,
     scoutIds,
@@ -46,6 +46,14 @@ test('a snapshot of one scout has no record, tombstone or activity of another', 
   ];
 
   expect(selectRecordsOfMaya([maya, ...otherScouts])).toEqual(flattenRecords([maya], [campout]));
+});
+
+test('a snapshot of one scout has a missed meeting, without its attendees', () => {
+  const meeting = buildActivity({ isMeeting: true });
+
+  expect(selectRecordsOfMaya([maya, buildCompleteScout(meeting.id)], [campout, meeting])).toEqual(
+    flattenRecords([maya], [campout, meeting]),
+  );
 });
 
 test('a snapshot of one scout omits an activity whose attendance was deleted', () => {

@@ -55,7 +55,8 @@ export function selectSnapshotRecords(troop: Troop, scope: SnapshotScope): Recor
   return {
     ...records,
     attendances,
-    activities: records.activities.filter(({ id }) => isAttended(id)),
+    // Without the missed meetings, the receiver would show full attendance.
+    activities: records.activities.filter(({ id, isMeeting }) => isMeeting || isAttended(id)),
   };
 }
 

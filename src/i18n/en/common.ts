@@ -53,6 +53,7 @@ export const common = {
     confirm: 'Use {{date}}',
     clear: 'Clear {{label}}',
   },
+  stepper: { decrease: 'Decrease {{label}}', increase: 'Increase {{label}}' },
   fieldErrors: {
     required: 'This can’t be blank',
     tooLong: 'Use {{maxLength, number}} characters or fewer',
@@ -65,6 +66,7 @@ export const common = {
     invalidServiceHours: 'Enter 0 or more hours, such as 2 or 2.5',
     excessiveServiceHours: 'That is more hours than one scout could give at this activity',
     afterCompletionDate: 'The birth date can’t be after one of this scout’s sign-offs',
+    invalidEmails: 'Enter each address in full, such as ann@example.com',
     duplicateMemberId: 'Another scout already has this member ID',
   },
   scoutFilter: {

@@ -16,6 +16,7 @@ export const history = {
     records: { add: 'Added {{name}}', change: 'Changed {{name}}', remove: 'Deleted {{name}}' },
     completions: { add: '{{name}}', change: 'Redated {{name}}', remove: 'Reset {{name}}' },
     attendances: 'Attendance at {{name}}',
+    election: 'Election: {{name}}',
     archived: 'Archived {{name}}',
     unarchived: 'Restored {{name}}',
     rank: {

@@ -4,10 +4,12 @@ import { bulk } from './bulk';
 import { common } from './common';
 import { duplicates } from './duplicates';
 import { eligibility } from './eligibility';
+import { families } from './families';
 import { help } from './help';
 import { history } from './history';
 import { imports } from './imports';
 import { planning } from './planning';
+import { positions } from './positions';
 import { recordCheck } from './recordCheck';
 import { records } from './records';
 import { reports } from './reports';
@@ -26,10 +28,12 @@ export const en = {
   common,
   duplicates,
   eligibility,
+  families,
   help,
   history,
   imports,
   planning,
+  positions,
   recordCheck,
   records,
   reports,

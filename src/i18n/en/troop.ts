@@ -2,6 +2,7 @@ export const troop = {
   title: 'Troop',
   emptyMessage:
     'Add your first scout, or bring the whole troop in from Scoutbook or another leader’s phone.',
+  actions: { plan: 'Plan' },
   totals: { scouts: 'Scouts', ranks: 'Ranks earned', badges: 'Badges earned' },
   charts: {
     rank: { title: 'Scouts by rank', caption: 'Tap a bar to see who' },

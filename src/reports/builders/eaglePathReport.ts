@@ -4,6 +4,7 @@ import type { CalendarDate } from '@/domain/dates';
 import { getEighteenthBirthday, listDeadlines } from '@/domain/planning/eagleDeadlines';
 import { listMilestones, type Milestone } from '@/domain/planning/eagleMilestones';
 import type { ScoutRecords } from '@/domain/records/troop';
+import { listFamilyEmails } from '@/domain/scouts/families';
 import { getFullName } from '@/domain/scouts/names';
 import { formatCurrentRank } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
@@ -57,6 +58,7 @@ export function buildEaglePathReport(records: ScoutRecords, context: RuleContext
       formatCurrentRank(currentRank),
       formatEighteenthBirthday(records.scout.birthDate, today),
     ),
+    recipients: listFamilyEmails(records.scout),
     subject: t('planning.eagle.subject', { name, date: formatDate(today) }),
     sections: [
       {

@@ -1,4 +1,5 @@
 import type { RuleContext } from '@/domain/advancement/ruleContext';
+import { listSharedEmails, type Family } from '@/domain/scouts/families';
 import type { Roster } from '@/domain/scouts/roster';
 import { formatDate } from '@/formatting/dates';
 import { formatFirstNames, formatScoutNames } from '@/formatting/scouts';
@@ -13,6 +14,7 @@ export function buildGroupEmailReport(scouts: Roster, context: RuleContext): Rep
   return {
     title: t('reports.groupEmail.reportTitle'),
     subtitle: formatScoutNames(scouts),
+    recipients: listSharedEmails(scouts),
     subject: t('reports.individual.subject', {
       name: formatFirstNames(scouts),
       date: formatDate(context.today),
@@ -22,4 +24,13 @@ export function buildGroupEmailReport(scouts: Roster, context: RuleContext): Rep
     ),
     printedParts: reports,
   };
+}
+
+export function buildFamilyReport({ scouts, emails }: Family, context: RuleContext): Report {
+  const [records] = scouts;
+  const report =
+    records && scouts.length === 1
+      ? buildIndividualReport(records, context)
+      : buildGroupEmailReport(scouts, context);
+  return { ...report, recipients: emails };
 }

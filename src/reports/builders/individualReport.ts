@@ -5,6 +5,7 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
 import { findRequirementHint } from '@/domain/eligibility/requirementHints';
 import type { ScoutRecords } from '@/domain/records/troop';
+import { listFamilyEmails } from '@/domain/scouts/families';
 import { getFullName } from '@/domain/scouts/names';
 import { formatBadgeStartDetail } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
@@ -106,6 +107,7 @@ export function buildIndividualReport(records: ScoutRecords, context: RuleContex
   return {
     title: name,
     subtitle: joinDetails(formatRankAndPatrol(records), formatAge(records.scout.birthDate, today)),
+    recipients: listFamilyEmails(records.scout),
     subject: t('reports.individual.subject', { name, date: formatDate(today) }),
     sections: [
       ...buildNextRankSections(records, context),

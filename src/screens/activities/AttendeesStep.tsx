@@ -2,35 +2,27 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { SaveButton } from '@/components/forms/SaveButton';
-import { StepScreen, type StepHeader } from '@/components/layout/StepScreen';
-import { ScoutPicker } from '@/components/scouts/ScoutPicker';
+import { Screen } from '@/components/layout/Screen';
 import { Callout } from '@/components/ui/Callout';
+import { TextButton } from '@/components/ui/TextButton';
 import { useToday } from '@/context/contexts';
 import { planActivitySave } from '@/domain/activities/activityChanges';
-import type { ActivityFormValues } from '@/domain/activities/activityForm';
 import { getFullRoster } from '@/domain/scouts/roster';
+import { formatAmounts } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
 import { formatGroupDateError } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { useCommit } from '@/hooks/useCommit';
 import { useTroop } from '@/hooks/useTroop';
-import type { SelectionStore } from '@/store/selectionStore';
+import { AttendeePicker, type AttendeePickerProps } from './AttendeePicker';
 
-interface AttendeesStepProps {
-  header: StepHeader;
-  activityId: string | undefined;
-  values: ActivityFormValues;
-  selection: SelectionStore;
+interface AttendeesStepProps extends Omit<AttendeePickerProps, 'roster'> {
+  onEditFields: () => void;
   onSaved: () => void;
 }
 
-export function AttendeesStep({
-  header,
-  activityId,
-  values,
-  selection,
-  onSaved,
-}: AttendeesStepProps) {
+export function AttendeesStep({ onEditFields, onSaved, ...pickerProps }: AttendeesStepProps) {
+  const { activityId, values, selection, amountsByScoutId } = pickerProps;
   const { t } = useTranslation();
   const today = useToday();
   const troop = useTroop();
@@ -50,35 +42,34 @@ export function AttendeesStep({
     today,
     roster.filter(({ scout }) => attendeeIds.has(scout.id)),
   );
+  const isValid = attendeeIds.size > 0 && dateErrorMessage === undefined;
 
-  async function saveActivity() {
+  async function saveActivity(onCommitted: () => void) {
+    const entry = { activityId, values, attendeeIds, amountsByScoutId };
     const plan = await commitPlan(
-      (latestTroop, context) =>
-        planActivitySave(latestTroop, { activityId, values, attendeeIds }, context),
+      (latestTroop, context) => planActivitySave(latestTroop, entry, context),
       () => t('common.saved', { name: values.name }),
     );
-    if (plan) onSaved();
+    if (plan) onCommitted();
   }
 
   return (
-    <StepScreen
-      header={{ ...header, subtitle: values.name }}
+    <Screen
+      title={values.name}
+      subtitle={joinDetails(formatDate(values.occurredOn), ...formatAmounts(values))}
+      actions={<TextButton label={t('activities.form.details')} onPress={onEditFields} />}
       footer={
         <>
           {dateErrorMessage ? <Callout tone="danger" title={dateErrorMessage} /> : null}
           <SaveButton
             isBusy={isSaving}
-            isDisabled={attendeeIds.size === 0 || dateErrorMessage !== undefined}
-            onPress={saveActivity}
+            isDisabled={!isValid}
+            onPress={() => saveActivity(onSaved)}
           />
         </>
       }
     >
-      <ScoutPicker
-        roster={roster}
-        selection={selection}
-        prompt={joinDetails(formatDate(values.occurredOn), t('activities.form.prompt'))}
-      />
-    </StepScreen>
+      <AttendeePicker {...pickerProps} roster={roster} />
+    </Screen>
   );
 }

@@ -1,10 +1,12 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mails from 'lucide-react-native/icons/mails';
 import Medal from 'lucide-react-native/icons/medal';
 import Route from 'lucide-react-native/icons/route';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserStar from 'lucide-react-native/icons/user-star';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
@@ -26,6 +28,7 @@ const MENU_SECTIONS = [
       { routeName: 'GroupReport', icon: UsersRound, textKey: 'reports.group' },
       { routeName: 'CommitteeReport', icon: CalendarRange, textKey: 'reports.committee' },
       { routeName: 'GroupEmail', icon: Mails, textKey: 'reports.groupEmail' },
+      { routeName: 'FamilyEmail', icon: House, textKey: 'families' },
     ],
   },
   {
@@ -33,6 +36,7 @@ const MENU_SECTIONS = [
     entries: [
       { routeName: 'TroopEaglePath', icon: Route, textKey: 'planning.eagle' },
       { routeName: 'MeetingPlan', icon: ListChecks, textKey: 'planning.meeting' },
+      { routeName: 'Positions', icon: UserStar, textKey: 'positions' },
       { routeName: 'BoardsOfReview', icon: ClipboardCheck, textKey: 'planning.boards' },
       { routeName: 'CourtOfHonor', icon: Medal, textKey: 'planning.court' },
     ],

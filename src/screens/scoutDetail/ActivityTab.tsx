@@ -21,9 +21,10 @@ import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActivityById } from '@/hooks/useTroop';
 import { listActivityTabRows, type ActivityPanelRow, type ActivityTabRow } from './activityRows';
 import { ListSectionHeader } from './ListSectionHeader';
+import { MeetingAttendancePanel } from './MeetingAttendancePanel';
 import type { ScoutTabProps } from './tabProps';
 
-export function ActivityTab({ records, listRef }: ScoutTabProps) {
+export function ActivityTab({ records, listRef, onShowSheet }: ScoutTabProps) {
   const { t } = useTranslation();
   const activities = listAttendedActivities(records, useActivityById());
   const totals = getActivityTotals(activities);
@@ -40,10 +41,10 @@ export function ActivityTab({ records, listRef }: ScoutTabProps) {
         <ListSectionHeader title={row.title} />
       ) : (
         <PanelRow>
-          <RowContent row={row} scoutId={scoutId} />
+          <RowContent row={row} scoutId={scoutId} onShowSheet={onShowSheet} />
         </PanelRow>
       ),
-    [scoutId],
+    [scoutId, onShowSheet],
   );
 
   return (
@@ -54,6 +55,7 @@ export function ActivityTab({ records, listRef }: ScoutTabProps) {
       header={
         <Stack>
           <StatGrid stats={stats} />
+          <MeetingAttendancePanel records={records} />
           <HistoryLink scoutId={scoutId} />
         </Stack>
       }
@@ -61,7 +63,12 @@ export function ActivityTab({ records, listRef }: ScoutTabProps) {
   );
 }
 
-function RowContent({ row, scoutId }: { row: ActivityPanelRow; scoutId: string }): ReactElement {
+interface RowContentProps extends Pick<ScoutTabProps, 'onShowSheet'> {
+  row: ActivityPanelRow;
+  scoutId: string;
+}
+
+function RowContent({ row, scoutId, onShowSheet }: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
   switch (row.type) {
@@ -93,7 +100,7 @@ function RowContent({ row, scoutId }: { row: ActivityPanelRow; scoutId: string }
       return (
         <ActivityRow
           activity={row.activity}
-          onPress={() => navigation.navigate('ActivityForm', { activityId: row.activity.id })}
+          onPress={() => onShowSheet({ type: 'attendance', activityId: row.activity.id })}
         />
       );
     case 'badge':

@@ -9,7 +9,11 @@ import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import { SPACING } from '@/theme';
 
-export function ScoutProfileSection({ scout: { joinDate, memberId, notes } }: { scout: Scout }) {
+export function ScoutProfileSection({
+  scout: { joinDate, memberId, familyEmails, notes },
+}: {
+  scout: Scout;
+}) {
   const { t } = useTranslation();
   const membership = joinDetails(
     joinDate && t('scoutDetail.joined', { date: formatDate(joinDate) }),
@@ -20,11 +24,16 @@ export function ScoutProfileSection({ scout: { joinDate, memberId, notes } }: { 
       <AppText variant="caption" tone="secondary">
         {t('scoutDetail.handbookNotice')}
       </AppText>
-      {membership || notes ? (
+      {membership || familyEmails || notes ? (
         <Section title={t('scoutDetail.about')}>
           <Panel>
             <PanelCell>
               {membership ? <AppText tone="secondary">{membership}</AppText> : null}
+              {familyEmails ? (
+                <AppText selectable tone="secondary">
+                  {familyEmails}
+                </AppText>
+              ) : null}
               {notes ? <AppText selectable>{notes}</AppText> : null}
             </PanelCell>
           </Panel>

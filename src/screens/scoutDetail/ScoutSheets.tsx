@@ -4,10 +4,13 @@ import { CompletionSheet } from '@/components/scouts/CompletionSheet';
 import { useTroopStore } from '@/context/contexts';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import { AttendanceSheet } from './AttendanceSheet';
 import { RankBackfillSheet } from './RankBackfillSheet';
 
 export type ScoutSheet =
-  { type: 'completion'; item: AdvancementItem } | { type: 'backfill'; rank: Rank };
+  | { type: 'completion'; item: AdvancementItem }
+  | { type: 'backfill'; rank: Rank }
+  | { type: 'attendance'; activityId: string };
 
 export interface ScoutSheetsHandle {
   showSheet: (sheet: ScoutSheet) => void;
@@ -37,5 +40,7 @@ export const ScoutSheets = memo(function ScoutSheets({ scoutId, ref }: ScoutShee
       return <CompletionSheet key={sheet.item.id} {...sheetProps} item={sheet.item} />;
     case 'backfill':
       return <RankBackfillSheet {...sheetProps} rank={sheet.rank} />;
+    case 'attendance':
+      return <AttendanceSheet {...sheetProps} activityId={sheet.activityId} />;
   }
 });

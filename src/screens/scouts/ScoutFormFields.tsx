@@ -6,14 +6,14 @@ import { Field } from '@/components/forms/Field';
 import { FormDateField, FormTextField } from '@/components/forms/FormFields';
 import { RadioChips } from '@/components/forms/RadioChips';
 import { Callout } from '@/components/ui/Callout';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Stack } from '@/components/ui/Stack';
 import { useToday } from '@/context/contexts';
 import { addMonths } from '@/domain/dates';
 import { getFullName } from '@/domain/scouts/names';
 import { findScoutByName, listPatrols, type Roster } from '@/domain/scouts/roster';
 import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
-import { createSearchIndex, createSearchMatcher } from '@/domain/search';
+import { useActiveRoster } from '@/hooks/useTroop';
+import { PatrolSuggestions } from './PatrolSuggestions';
 
 const TYPICAL_JOINING_AGE_MONTHS = 11 * 12;
 const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;
@@ -28,7 +28,8 @@ export const ScoutFormFields = memo(function ScoutFormFields({
   control,
   otherScouts,
   isNewScout,
-}: FieldGroupProps & { isNewScout: boolean }) {
+  autoFocus,
+}: FieldGroupProps & { isNewScout: boolean; autoFocus: boolean }) {
   const { t } = useTranslation();
   const today = useToday();
   return (
@@ -38,6 +39,7 @@ export const ScoutFormFields = memo(function ScoutFormFields({
         name="firstName"
         label={t('scouts.form.firstName')}
         hint={isNewScout ? t('scouts.form.firstNameHint') : undefined}
+        autoFocus={autoFocus}
         {...NAME_INPUT_PROPS}
       />
       <FormTextField
@@ -47,7 +49,7 @@ export const ScoutFormFields = memo(function ScoutFormFields({
         {...NAME_INPUT_PROPS}
       />
       <DuplicateNameWarning control={control} otherScouts={otherScouts} />
-      <PatrolField control={control} otherScouts={otherScouts} />
+      <PatrolField control={control} />
       <FormDateField
         control={control}
         name="birthDate"
@@ -70,6 +72,15 @@ export const ScoutFormFields = memo(function ScoutFormFields({
         hint={t('scouts.form.memberIdHint')}
         inputMode="numeric"
       />
+      <FormTextField
+        control={control}
+        name="familyEmails"
+        label={t('scouts.form.familyEmails')}
+        hint={t('scouts.form.familyEmailsHint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <FormTextField control={control} name="notes" label={t('scouts.form.notes')} multiline />
     </>
   );
@@ -89,13 +100,10 @@ function DuplicateNameWarning({ control, otherScouts }: FieldGroupProps) {
   );
 }
 
-function PatrolField({ control, otherScouts }: FieldGroupProps) {
+function PatrolField({ control }: Pick<FieldGroupProps, 'control'>) {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'patrol' }).field;
-  const matchesValue = createSearchMatcher(value);
-  const suggestions = listPatrols(otherScouts).filter(
-    (patrol) => patrol !== value && matchesValue(createSearchIndex(patrol)),
-  );
+  const patrols = listPatrols(useActiveRoster());
   return (
     <Stack gap="small">
       <FormTextField
@@ -104,13 +112,7 @@ function PatrolField({ control, otherScouts }: FieldGroupProps) {
         label={t('scouts.form.patrol')}
         {...NAME_INPUT_PROPS}
       />
-      {suggestions.length > 0 && (
-        <ChipGroup isScrollable>
-          {suggestions.map((patrol) => (
-            <Chip key={patrol} label={patrol} onPress={() => onChange(patrol)} />
-          ))}
-        </ChipGroup>
-      )}
+      <PatrolSuggestions patrols={patrols} value={value} onChange={onChange} />
     </Stack>
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useToday } from '@/context/contexts';
 import { getFullName } from '@/domain/scouts/names';
 import { getFullRoster } from '@/domain/scouts/roster';
@@ -14,6 +16,7 @@ import {
   type ScoutFormValues,
 } from '@/domain/scouts/scoutForm';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useCommit } from '@/hooks/useCommit';
 import { useScoutRecords, useTroop } from '@/hooks/useTroop';
@@ -21,11 +24,32 @@ import type { RouteProps } from '@/navigation/routes';
 import { ScoutFormFields } from './ScoutFormFields';
 import { ScoutRemovalActions } from './ScoutRemovalActions';
 
-/** Edits the scout with `scoutId`, or adds a scout when the route has no parameters. */
+/** The values that "Save and add another" passes to the next form. */
+type RetainedValues = Pick<ScoutFormValues, 'patrol' | 'joinDate'>;
+
+/** Edits the scout with `scoutId`, or adds scouts when the route has no parameters. */
 export function ScoutFormScreen({ route }: RouteProps<'ScoutForm'>) {
+  const [addedScouts, setAddedScouts] = useState<RetainedValues[]>([]);
+  return (
+    <ScoutForm
+      key={addedScouts.length}
+      scoutId={route.params?.scoutId}
+      retainedValues={addedScouts.at(-1)}
+      onAddAnother={(values) => setAddedScouts([...addedScouts, values])}
+    />
+  );
+}
+
+interface ScoutFormProps {
+  scoutId: string | undefined;
+  retainedValues: RetainedValues | undefined;
+  onAddAnother: (values: RetainedValues) => void;
+}
+
+function ScoutForm({ scoutId, retainedValues, onAddAnother }: ScoutFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const scoutId = route.params?.scoutId;
+  const { showToast } = useFeedback();
   const editedRecords = useScoutRecords(scoutId);
   const scout = editedRecords?.scout;
   const roster = getFullRoster(useTroop());
@@ -33,10 +57,13 @@ export function ScoutFormScreen({ route }: RouteProps<'ScoutForm'>) {
   const [otherScouts] = useState(() => roster.filter((records) => records.scout.id !== scoutId));
   const { control, handleSubmit, isDirty } = useSchemaForm(
     createScoutFormSchema(useToday(), otherScouts, editedRecords),
-    getScoutFormDefaults(scout),
+    getScoutFormDefaults(scout ?? retainedValues),
   );
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const { disableGuard, closeScreen } = useDiscardGuard(isDirty);
+
+  const createScout = (values: ScoutFormValues) =>
+    commitPlan((troop, context) => planScoutCreation(troop, values, context));
 
   async function saveScout(values: ScoutFormValues) {
     if (scoutId) {
@@ -48,8 +75,14 @@ export function ScoutFormScreen({ route }: RouteProps<'ScoutForm'>) {
         closeScreen();
       return;
     }
-    const plan = await commitPlan((troop, context) => planScoutCreation(troop, values, context));
+    const plan = await createScout(values);
     if (plan) showCreatedScout(plan.scoutId);
+  }
+
+  async function saveAndAddAnother(values: ScoutFormValues) {
+    if (!(await createScout(values))) return;
+    showToast({ message: t('common.saved', { name: getFullName(values) }) });
+    onAddAnother({ patrol: values.patrol, joinDate: values.joinDate });
   }
 
   function showCreatedScout(createdScoutId: string) {
@@ -68,10 +101,26 @@ export function ScoutFormScreen({ route }: RouteProps<'ScoutForm'>) {
     <Screen
       title={scoutId ? t('scouts.form.editTitle') : t('scouts.add')}
       subtitle={scout && getFullName(scout)}
-      footer={<SaveButton isBusy={isSaving} onPress={handleSubmit(saveScout)} />}
+      footer={
+        <ButtonRow>
+          {!scoutId && (
+            <Button
+              label={t('scouts.form.saveAndAddAnother')}
+              isDisabled={isSaving}
+              onPress={handleSubmit(saveAndAddAnother)}
+            />
+          )}
+          <SaveButton isBusy={isSaving} onPress={handleSubmit(saveScout)} />
+        </ButtonRow>
+      }
     >
       <ScrollBody>
-        <ScoutFormFields control={control} otherScouts={otherScouts} isNewScout={!scoutId} />
+        <ScoutFormFields
+          control={control}
+          otherScouts={otherScouts}
+          isNewScout={!scoutId}
+          autoFocus={retainedValues !== undefined}
+        />
         {scout && (
           <ScoutRemovalActions scout={scout} handleSubmit={handleSubmit} onRemoved={closeScreen} />
         )}

@@ -9,6 +9,7 @@ import { Panel } from '@/components/ui/Panel';
 import { getActiveRoster, getArchivedRoster } from '@/domain/scouts/roster';
 import { useNavigateToScout, useTabNavigation } from '@/hooks/useTabNavigation';
 import { useTroop } from '@/hooks/useTroop';
+import { RosterActions } from './RosterActions';
 import { SwipeableScoutRow } from './SwipeableScoutRow';
 import { useDeleteScout } from './useDeleteScout';
 
@@ -18,22 +19,26 @@ export function ScoutListScreen() {
   const troop = useTroop();
   const navigateToScout = useNavigateToScout();
   const deleteScout = useDeleteScout();
+  const roster = getActiveRoster(troop);
   const archivedCount = getArchivedRoster(troop).length;
   return (
     <Screen
       title={t('scouts.title')}
       isTabRoot
       actions={
-        <IconButton
-          label={t('scouts.add')}
-          icon={Plus}
-          isTinted
-          onPress={() => navigation.navigate('ScoutForm')}
-        />
+        <>
+          {roster.length > 0 && <RosterActions />}
+          <IconButton
+            label={t('scouts.add')}
+            icon={Plus}
+            isTinted
+            onPress={() => navigation.navigate('ScoutForm')}
+          />
+        </>
       }
     >
       <RosterList
-        roster={getActiveRoster(troop)}
+        roster={roster}
         renderRow={(records) => (
           <SwipeableScoutRow records={records} onPress={navigateToScout} onDelete={deleteScout} />
         )}

@@ -4,10 +4,11 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { BrandMark } from '@/components/ui/Brand';
 import { GROUP_DIMENSIONS } from '@/domain/scouts/scoutGroups';
 import { useActiveRoster, useSettings } from '@/hooks/useTroop';
+import { TroopActions } from './TroopActions';
 import { TroopChart } from './TroopChart';
 import { TroopEmptyState } from './TroopEmptyState';
 import { TroopNotices } from './TroopNotices';
-import { TroopSummary } from './TroopSummary';
+import { TroopTotals } from './TroopTotals';
 
 export function TroopOverviewScreen() {
   const { t } = useTranslation();
@@ -22,11 +23,12 @@ export function TroopOverviewScreen() {
   return (
     <Screen title={title} isTabRoot titleIcon={<BrandMark size={26} />}>
       <ScrollBody>
-        <TroopSummary roster={roster} />
+        <TroopActions />
         <TroopNotices roster={roster} />
         {GROUP_DIMENSIONS.map((dimension) => (
           <TroopChart key={dimension} roster={roster} dimension={dimension} />
         ))}
+        <TroopTotals roster={roster} />
       </ScrollBody>
     </Screen>
   );

@@ -15,8 +15,8 @@ import { getFullName } from '@/domain/scouts/names';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useScoutRecords } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
+import { useScoutFormCommit } from '../activities/useScoutFormCommit';
 import { PositionField } from './PositionField';
-import { useScoutFormCommit } from './useScoutFormCommit';
 
 /** Edits the term with `termId`, or adds a term when it is absent. */
 export function PositionFormScreen({ route }: RouteProps<'PositionForm'>) {

@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { findPosition, getRank, POSITIONS, type Position } from '@/catalogue';
+import { findPosition, getRank, type Position } from '@/catalogue';
 import { Field } from '@/components/forms/Field';
-import { RadioChips } from '@/components/forms/RadioChips';
-import { Sheet } from '@/components/overlays/Sheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
 import type { PositionFormValues } from '@/domain/activities/positionTerms';
 import { formatFieldError } from '@/formatting/fieldErrors';
 import { formatList } from '@/formatting/text';
-
-const OPTIONS = POSITIONS.map(({ id, title }) => ({ value: id, label: title }));
+import { PositionSheet } from './PositionSheet';
 
 export function PositionField({ control }: { control: Control<PositionFormValues> }) {
   const { t } = useTranslation();
@@ -30,11 +27,6 @@ export function PositionField({ control }: { control: Control<PositionFormValues
       : t('activities.position.countsForNone');
   }
 
-  function selectPosition(positionId: string) {
-    onChange(positionId);
-    setIsSheetOpen(false);
-  }
-
   return (
     <Field label={label} errorMessage={formatFieldError(fieldState.error?.message)}>
       <Panel>
@@ -46,9 +38,11 @@ export function PositionField({ control }: { control: Control<PositionFormValues
         />
       </Panel>
       {isSheetOpen && (
-        <Sheet title={t('activities.position.choose')} onClose={() => setIsSheetOpen(false)}>
-          <RadioChips label={label} options={OPTIONS} value={value} onChange={selectPosition} />
-        </Sheet>
+        <PositionSheet
+          selectedId={value}
+          onSelect={({ id }) => onChange(id)}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Field>
   );

@@ -1,0 +1,42 @@
+import Tent from 'lucide-react-native/icons/tent';
+import { useTranslation } from 'react-i18next';
+import { PanelList } from '@/components/layout/PanelList';
+import { ActivityRow } from '@/components/scouts/ActivityRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { countAttendeesByActivityId, listActivities } from '@/domain/activities/attendance';
+import { groupBy } from '@/domain/arrays';
+import { getFullRoster } from '@/domain/scouts/roster';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useTroop } from '@/hooks/useTroop';
+
+/** The troop's activities by year, latest first. */
+export function ActivityList({ includesMeetings }: { includesMeetings: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const troop = useTroop();
+  const attendeeCounts = countAttendeesByActivityId(getFullRoster(troop));
+  const activities = listActivities(troop.activityById)
+    .filter(({ isMeeting }) => includesMeetings || !isMeeting)
+    .reverse();
+  const activitiesByYear = groupBy(activities, ({ occurredOn }) => occurredOn.slice(0, 4));
+  return (
+    <PanelList
+      sections={[...activitiesByYear].map(([year, data]) => ({ key: year, title: year, data }))}
+      getRowKey={({ id }) => id}
+      renderRow={(activity) => (
+        <ActivityRow
+          activity={activity}
+          attendeeCount={attendeeCounts.get(activity.id) ?? 0}
+          onPress={() => navigation.navigate('ActivityForm', { activityId: activity.id })}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon={Tent}
+          title={includesMeetings ? t('activities.emptyTitle') : t('activities.noOutingsTitle')}
+          message={t('activities.emptyMessage')}
+        />
+      }
+    />
+  );
+}

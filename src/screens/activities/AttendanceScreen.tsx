@@ -1,0 +1,55 @@
+import Plus from 'lucide-react-native/icons/plus';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { useToday } from '@/context/contexts';
+import { findMeetingOn } from '@/domain/activities/meetingAttendance';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useActivityById } from '@/hooks/useTroop';
+import { ActivityList } from './ActivityList';
+import { ScoutAttendanceList } from './ScoutAttendanceList';
+
+const TAB_NAMES = ['all', 'outings', 'scouts'] as const;
+
+export function AttendanceScreen() {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('all');
+  const meeting = findMeetingOn(useActivityById(), useToday());
+  const meetingParams = meeting ? { activityId: meeting.id } : { isMeeting: true };
+  return (
+    <Screen
+      title={t('activities.title')}
+      footer={
+        <ButtonRow>
+          <Button
+            icon={Plus}
+            label={t('activities.add')}
+            onPress={() => navigation.navigate('ActivityForm')}
+          />
+          <Button
+            variant="primary"
+            icon={UserCheck}
+            label={t('activities.meetings.today')}
+            onPress={() => navigation.navigate('ActivityForm', meetingParams)}
+          />
+        </ButtonRow>
+      }
+    >
+      <UnderlineTabs
+        tabs={TAB_NAMES.map((value) => ({ value, label: t(`activities.tabs.${value}`) }))}
+        value={tabName}
+        onChange={setTabName}
+      />
+      {tabName === 'scouts' ? (
+        <ScoutAttendanceList />
+      ) : (
+        <ActivityList key={tabName} includesMeetings={tabName === 'all'} />
+      )}
+    </Screen>
+  );
+}

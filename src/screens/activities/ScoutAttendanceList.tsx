@@ -1,0 +1,61 @@
+import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { MeetingCountsRow } from '@/components/scouts/MeetingCountsRow';
+import { RosterList } from '@/components/scouts/RosterList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import {
+  getMeetingAttendance,
+  listMeetingDates,
+  type MeetingCounts,
+} from '@/domain/activities/meetingAttendance';
+import type { ScoutRecords } from '@/domain/records/troop';
+import { getFullName } from '@/domain/scouts/names';
+import { formatMeetingCounts } from '@/formatting/activities';
+import { useRuleContext } from '@/hooks/useRuleContext';
+import { useNavigateToScout } from '@/hooks/useTabNavigation';
+import { useActiveRoster, useActivityById } from '@/hooks/useTroop';
+
+const renderRow = (records: ScoutRecords) => <ScoutAttendanceRow records={records} />;
+
+export function ScoutAttendanceList() {
+  const { t } = useTranslation();
+  const roster = useActiveRoster();
+  const hasMeetings = listMeetingDates(useActivityById()).length > 0;
+  if (hasMeetings) return <RosterList roster={roster} renderRow={renderRow} />;
+  return (
+    <ScrollBody>
+      <EmptyState
+        icon={Users}
+        title={t('activities.meetings.emptyTitle')}
+        message={t('activities.meetings.emptyMessage')}
+      />
+    </ScrollBody>
+  );
+}
+
+const ScoutAttendanceRow = memo(function ScoutAttendanceRow({
+  records,
+}: {
+  records: ScoutRecords;
+}) {
+  const { t } = useTranslation();
+  const navigateToScout = useNavigateToScout();
+  const { recent, sinceRank } = getMeetingAttendance(records, useRuleContext());
+  const formatLine = (period: string, counts: MeetingCounts) =>
+    `${period}: ${formatMeetingCounts(counts)}`;
+  const lines = [formatLine(t('activities.meetings.recent'), recent)];
+  if (sinceRank) {
+    const period = t('activities.meetings.sinceRank', { rank: sinceRank.rank.title });
+    lines.push(formatLine(period, sinceRank));
+  }
+  return (
+    <MeetingCountsRow
+      title={getFullName(records.scout)}
+      detail={lines.join('\n')}
+      counts={recent}
+      onPress={() => navigateToScout(records.scout.id)}
+    />
+  );
+});

@@ -1,0 +1,71 @@
+import UserStar from 'lucide-react-native/icons/user-star';
+import Vote from 'lucide-react-native/icons/vote';
+import { useTranslation } from 'react-i18next';
+import { PanelList } from '@/components/layout/PanelList';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Tile } from '@/components/ui/Tile';
+import { listPositionSlots, type PositionSlot } from '@/domain/activities/elections';
+import { getFullName, getInitials } from '@/domain/scouts/names';
+import { formatTermDates } from '@/formatting/activities';
+import { joinDetails } from '@/formatting/text';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useActiveRoster } from '@/hooks/useTroop';
+import { formatSlotTitle } from './formatSlotTitle';
+
+export function PositionsScreen() {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const slots = listPositionSlots(useActiveRoster());
+  const filledSlots = slots.filter(({ holder }) => holder);
+  const sections = [
+    { key: 'filled', title: t('positions.serving'), data: filledSlots },
+    { key: 'vacant', title: t('positions.vacant'), data: slots.filter(({ holder }) => !holder) },
+  ];
+
+  function renderRow(slot: PositionSlot) {
+    const title = formatSlotTitle(slot);
+    if (!slot.holder) return <MenuRow icon={UserStar} title={title} titleTone="secondary" />;
+    const { records, term } = slot.holder;
+    return (
+      <ListRow
+        title={title}
+        detail={joinDetails(getFullName(records.scout), formatTermDates(term))}
+        leading={<Tile text={getInitials(records.scout)} tone="accent" />}
+        onPress={() =>
+          navigation.navigate('PositionForm', { scoutId: term.scoutId, termId: term.id })
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('positions.title')}
+      footer={
+        <Button
+          variant="primary"
+          icon={Vote}
+          label={t('positions.election.title')}
+          onPress={() => navigation.navigate('Election')}
+        />
+      }
+    >
+      <PanelList
+        sections={filledSlots.length > 0 ? sections : []}
+        getRowKey={({ key }) => key}
+        renderRow={renderRow}
+        emptyState={
+          <EmptyState
+            icon={UserStar}
+            title={t('positions.emptyTitle')}
+            message={t('positions.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

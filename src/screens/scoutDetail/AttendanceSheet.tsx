@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { AttendanceAmountsSheet } from '@/components/scouts/AttendanceAmountsSheet';
+import { Button } from '@/components/ui/Button';
+import { planAttendanceAmounts } from '@/domain/activities/activityChanges';
+import { getAttendanceAmounts, type AttendanceAmounts } from '@/domain/activities/attendance';
+import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import { getFullName } from '@/domain/scouts/names';
+import { useCommit } from '@/hooks/useCommit';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useActivityById } from '@/hooks/useTroop';
+
+interface AttendanceSheetProps {
+  records: ScoutRecords;
+  activityId: string;
+  onClose: () => void;
+}
+
+/** Saves one scout's own nights and hours, and links to the activity that everyone shares. */
+export function AttendanceSheet({ records, activityId, onClose }: AttendanceSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const activity = useActivityById().get(activityId);
+  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  const { scout } = records;
+  if (!activity) return null;
+  const toastMessage = t('common.savedForScout', { item: activity.name, name: getFullName(scout) });
+
+  async function saveAmounts(amounts: AttendanceAmounts) {
+    const plan = await commitPlan(
+      (troop, { now }) =>
+        planAttendanceAmounts(getScoutRecords(troop, scout.id), activityId, amounts, now),
+      () => toastMessage,
+    );
+    if (plan) onClose();
+  }
+
+  function editActivity() {
+    onClose();
+    navigation.navigate('ActivityForm', { activityId });
+  }
+
+  return (
+    <AttendanceAmountsSheet
+      scout={scout}
+      activity={activity}
+      amounts={getAttendanceAmounts(records, activityId)}
+      submitLabel={t('common.save')}
+      isBusy={isSaving}
+      onSubmit={saveAmounts}
+      onClose={onClose}
+    >
+      <Button label={t('activities.amounts.editActivity')} onPress={editActivity} />
+    </AttendanceAmountsSheet>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { MeetingCountsRow } from '@/components/scouts/MeetingCountsRow';
+import { Panel } from '@/components/ui/Panel';
+import { getMeetingAttendance, listMeetingDates } from '@/domain/activities/meetingAttendance';
+import type { ScoutRecords } from '@/domain/records/troop';
+import { useRuleContext } from '@/hooks/useRuleContext';
+
+export function MeetingAttendancePanel({ records }: { records: ScoutRecords }) {
+  const { t } = useTranslation();
+  const ruleContext = useRuleContext();
+  if (listMeetingDates(ruleContext.activityById).length === 0) return null;
+  const { recent, sinceRank } = getMeetingAttendance(records, ruleContext);
+  return (
+    <Panel>
+      <MeetingCountsRow title={t('activities.meetings.recent')} counts={recent} />
+      {sinceRank && (
+        <MeetingCountsRow
+          title={t('activities.meetings.sinceRank', { rank: sinceRank.rank.title })}
+          counts={sinceRank}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,73 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/forms/FormFields';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Stack } from '@/components/ui/Stack';
+import { findPatrol, patrolFormSchema } from '@/domain/scouts/patrolChanges';
+import { getActiveRoster, listPatrols, type Roster } from '@/domain/scouts/roster';
+import { planScoutUpdates } from '@/domain/scouts/scoutChanges';
+import { formatScoutNames } from '@/formatting/scouts';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useCommit } from '@/hooks/useCommit';
+import { useTroop } from '@/hooks/useTroop';
+import { PatrolSuggestions } from './PatrolSuggestions';
+
+export function MoveScoutsStep({ scouts, onMoved }: { scouts: Roster; onMoved: () => void }) {
+  const { t } = useTranslation();
+  const troop = useTroop();
+  const { control, handleSubmit } = useSchemaForm(patrolFormSchema, { patrol: '' });
+  const { value, onChange } = useController({ control, name: 'patrol' }).field;
+  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  const count = scouts.length;
+
+  async function moveScouts(patrol: string | null) {
+    const scoutIds = scouts.map(({ scout }) => scout.id);
+    const plan = await commitPlan(
+      (latestTroop, { now }) => planScoutUpdates(latestTroop, scoutIds, { patrol }, now),
+      () =>
+        patrol === null
+          ? t('scouts.selection.removedFromPatrol', { count })
+          : t('scouts.selection.moved', { count, patrol }),
+    );
+    if (plan) onMoved();
+  }
+
+  return (
+    <Screen
+      title={t('scouts.selection.move')}
+      footer={
+        <Button
+          variant="primary"
+          label={t('scouts.selection.moveConfirm', { count })}
+          isBusy={isSaving}
+          onPress={handleSubmit(({ patrol }) => moveScouts(findPatrol(troop, patrol) ?? patrol))}
+        />
+      }
+    >
+      <ScrollBody>
+        <Callout title={t('common.scoutCount', { count })} message={formatScoutNames(scouts)} />
+        <Stack gap="small">
+          <FormTextField
+            control={control}
+            name="patrol"
+            label={t('scouts.form.patrol')}
+            hint={t('scouts.selection.patrolHint')}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <PatrolSuggestions
+            patrols={listPatrols(getActiveRoster(troop))}
+            value={value}
+            onChange={onChange}
+          />
+        </Stack>
+        {scouts.some(({ scout }) => scout.patrol !== null) && (
+          <Button label={t('scouts.selection.removeFromPatrol')} onPress={() => moveScouts(null)} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UserStar from 'lucide-react-native/icons/user-star';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@/components/overlays/Sheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Panel } from '@/components/ui/Panel';
+import { Section } from '@/components/ui/Section';
+import { TextButton } from '@/components/ui/TextButton';
+import { filterByPatrol, listPatrols } from '@/domain/scouts/roster';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useActiveRoster } from '@/hooks/useTroop';
+
+/** The header buttons of the Scouts list that act on several scouts. */
+export const RosterActions = memo(function RosterActions() {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <TextButton
+        label={t('scouts.selection.action')}
+        accessibilityLabel={t('scouts.selection.title')}
+        onPress={() => navigation.navigate('SelectScouts')}
+      />
+      <IconButton
+        label={t('scouts.patrols.menuTitle')}
+        icon={Ellipsis}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <RosterMenuSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+});
+
+function RosterMenuSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const roster = useActiveRoster();
+  const patrols = listPatrols(roster);
+  return (
+    <Sheet title={t('scouts.patrols.menuTitle')} onClose={onClose}>
+      <Panel>
+        <MenuRow
+          icon={UserStar}
+          iconTone="accent"
+          title={t('positions.title')}
+          detail={t('positions.description')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('Positions');
+          }}
+        />
+      </Panel>
+      {patrols.length > 0 && (
+        <Section title={t('scouts.patrols.rename')}>
+          <Panel>
+            {patrols.map((patrol) => (
+              <MenuRow
+                key={patrol}
+                icon={Pencil}
+                title={patrol}
+                detail={t('common.scoutCount', { count: filterByPatrol(roster, patrol).length })}
+                onPress={() => {
+                  onClose();
+                  navigation.navigate('PatrolForm', { patrol });
+                }}
+              />
+            ))}
+          </Panel>
+        </Section>
+      )}
+    </Sheet>
+  );
+}

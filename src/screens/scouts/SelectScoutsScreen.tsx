@@ -1,0 +1,56 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Screen } from '@/components/layout/Screen';
+import { ScoutPicker } from '@/components/scouts/ScoutPicker';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useActiveRoster } from '@/hooks/useTroop';
+import { createSelectionStore } from '@/store/selectionStore';
+import { MoveScoutsStep } from './MoveScoutsStep';
+import { useArchiveScouts } from './useArchiveScouts';
+
+/** Moves several scouts to a patrol, or archives them. */
+export function SelectScoutsScreen() {
+  const { t } = useTranslation();
+  const roster = useActiveRoster();
+  const [selection] = useState(() => createSelectionStore());
+  const [isMoving, setIsMoving] = useState(false);
+  const selectedIds = useStore(selection, (state) => state.selectedIds);
+  const scouts = roster.filter(({ scout }) => selectedIds.has(scout.id));
+  const { closeScreen } = useDiscardGuard(
+    scouts.length > 0,
+    isMoving ? () => setIsMoving(false) : undefined,
+  );
+  const { archiveScouts, isSaving } = useArchiveScouts(closeScreen);
+
+  if (isMoving) return <MoveScoutsStep scouts={scouts} onMoved={closeScreen} />;
+  return (
+    <Screen
+      title={t('scouts.selection.title')}
+      footer={
+        <ButtonRow>
+          <Button
+            icon={Archive}
+            label={t('scouts.selection.archive')}
+            isDisabled={scouts.length === 0}
+            isBusy={isSaving}
+            onPress={() => archiveScouts(scouts)}
+          />
+          <Button
+            variant="primary"
+            icon={ArrowRightLeft}
+            label={t('scouts.selection.move')}
+            isDisabled={scouts.length === 0}
+            onPress={() => setIsMoving(true)}
+          />
+        </ButtonRow>
+      }
+    >
+      <ScoutPicker roster={roster} selection={selection} />
+    </Screen>
+  );
+}

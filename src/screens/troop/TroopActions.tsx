@@ -1,0 +1,56 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Stack';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+
+const SECONDARY_ACTIONS = [
+  {
+    routeName: 'Attendance',
+    icon: UserCheck,
+    labelKey: 'activities.title',
+    titleKey: 'activities.title',
+  },
+  {
+    routeName: 'MeetingPlan',
+    icon: Calendar,
+    labelKey: 'troop.actions.plan',
+    titleKey: 'planning.meeting.title',
+  },
+] as const;
+
+export const TroopActions = memo(function TroopActions() {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  return (
+    <Stack gap="small">
+      <Button
+        variant="primary"
+        icon={ListChecks}
+        label={t('bulk.groupTitle')}
+        onPress={() => navigation.navigate('GroupAdvancement')}
+      />
+      <Stack direction="row" gap="small" style={styles.actions}>
+        {SECONDARY_ACTIONS.map(({ routeName, icon, labelKey, titleKey }) => (
+          <Button
+            key={routeName}
+            icon={icon}
+            label={t(labelKey)}
+            accessibilityLabel={t(titleKey)}
+            onPress={() => navigation.navigate(routeName)}
+            style={styles.action}
+          />
+        ))}
+      </Stack>
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1 },
+});
