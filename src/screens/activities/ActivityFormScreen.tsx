@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -11,10 +12,11 @@ import {
   getActivityFormDefaults,
 } from '@/domain/activities/activityForm';
 import { listAttendeeIds } from '@/domain/activities/attendance';
+import type { CalendarDate } from '@/domain/dates';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useTroop } from '@/hooks/useTroop';
-import type { RouteProps } from '@/navigation/routes';
+import type { FlowParamList, RouteProps } from '@/navigation/routes';
 import { createSelectionStore } from '@/store/selectionStore';
 import { ActivityFormFields } from './ActivityFormFields';
 import { AttendeesStep } from './AttendeesStep';
@@ -26,6 +28,7 @@ import { DeleteActivityButton } from './DeleteActivityButton';
  */
 export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const troop = useTroop();
   const { activityId, attendeeIds, isMeeting } = route.params ?? {};
@@ -47,10 +50,19 @@ export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
   const [amountsByScoutId, setAmountsByScoutId] = useState<AmountsByScoutId>(new Map());
   const isSelectionEdited = useStore(selection, (state) => state !== selection.getInitialState());
   const showFields = () => setValidatedValues(undefined);
-  const { closeScreen } = useDiscardGuard(
+  const { disableGuard, closeScreen } = useDiscardGuard(
     isDirty || isSelectionEdited || amountsByScoutId.size > 0,
     validatedValues && validatedValues !== initialValues ? showFields : undefined,
   );
+
+  function openGroupAdvancement(date: CalendarDate) {
+    const params: FlowParamList['GroupAdvancement'] = {
+      scoutIds: [...selection.getState().selectedIds],
+      date,
+    };
+    disableGuard();
+    navigation.dispatch(StackActions.replace('GroupAdvancement', params));
+  }
 
   if (validatedValues)
     return (
@@ -62,6 +74,7 @@ export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
         onAmountsChange={setAmountsByScoutId}
         onEditFields={showFields}
         onSaved={closeScreen}
+        onSavedForAdvancement={() => openGroupAdvancement(validatedValues.occurredOn)}
       />
     );
   return (

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Callout } from '@/components/ui/Callout';
 import { TextButton } from '@/components/ui/TextButton';
 import { useToday } from '@/context/contexts';
@@ -19,9 +21,16 @@ import { AttendeePicker, type AttendeePickerProps } from './AttendeePicker';
 interface AttendeesStepProps extends Omit<AttendeePickerProps, 'roster'> {
   onEditFields: () => void;
   onSaved: () => void;
+  /** Replaces `onSaved` when the user goes on to record completions for the attendees. */
+  onSavedForAdvancement: () => void;
 }
 
-export function AttendeesStep({ onEditFields, onSaved, ...pickerProps }: AttendeesStepProps) {
+export function AttendeesStep({
+  onEditFields,
+  onSaved,
+  onSavedForAdvancement,
+  ...pickerProps
+}: AttendeesStepProps) {
   const { activityId, values, selection, amountsByScoutId } = pickerProps;
   const { t } = useTranslation();
   const today = useToday();
@@ -61,11 +70,18 @@ export function AttendeesStep({ onEditFields, onSaved, ...pickerProps }: Attende
       footer={
         <>
           {dateErrorMessage ? <Callout tone="danger" title={dateErrorMessage} /> : null}
-          <SaveButton
-            isBusy={isSaving}
-            isDisabled={!isValid}
-            onPress={() => saveActivity(onSaved)}
-          />
+          <ButtonRow>
+            <Button
+              label={t('activities.form.saveAndComplete')}
+              isDisabled={!isValid || isSaving}
+              onPress={() => saveActivity(onSavedForAdvancement)}
+            />
+            <SaveButton
+              isBusy={isSaving}
+              isDisabled={!isValid}
+              onPress={() => saveActivity(onSaved)}
+            />
+          </ButtonRow>
         </>
       }
     >
