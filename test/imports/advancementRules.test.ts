@@ -103,7 +103,7 @@ describe('badges', () => {
 
   test('a badge that is stored as earned is not started', async () => {
     const troop = buildTroop([
-      buildScout({ memberId: '900000001', badges: { art: '2025-01-01' } }),
+      buildScout({ firstName: 'Tavi', memberId: '900000001', badges: { art: '2025-01-01' } }),
     ]);
 
     const { changes } = await importText(
@@ -116,6 +116,15 @@ describe('badges', () => {
 });
 
 describe('flags', () => {
+  test('a file without an Approved column awaits no approval', async () => {
+    const { preview, changes } = await importText(
+      'Name,Advancement Type,Advancement,Date Completed\nTavi,Merit Badge,Art,3/4/2024',
+    );
+
+    expect(preview.unapprovedRows).toEqual([]);
+    expect(changes.badgesEarned).toHaveLength(1);
+  });
+
   test('Awarded presents a rank or badge on its awarded date, or else its own date', async () => {
     const { awardSteps } = await importRows(
       'Rank,Scout,3/4/2024,1,1,4/5/2024',
@@ -142,9 +151,10 @@ describe('flags', () => {
     async (includesUnapprovedRows, addedRecordCount) => {
       const csv = buildAdvancementCsv('Rank,Scout,3/4/2024,False');
 
-      const { totals } = await importText(csv, undefined, { includesUnapprovedRows });
+      const { preview, changes } = await importText(csv, undefined, { includesUnapprovedRows });
 
-      expect(totals).toMatchObject({ unapprovedRowCount: 1, addedRecordCount });
+      expect(preview.unapprovedRows).toHaveLength(1);
+      expect(changes.requirementCompletions).toHaveLength(addedRecordCount);
     },
   );
 });
@@ -157,12 +167,12 @@ describe('excluded rows', () => {
     'Awards,Totin Chip',
     'Adventure,Camper',
     'Mile Swim Award Requirements,1',
-  ])('"%s" is ignored', async (cells) => {
-    const { totals, skippedRows } = await importText(
+  ])('"%s" is counted as untracked', async (cells) => {
+    const { preview, skippedRows } = await importText(
       buildAdvancementCsv('Rank,Scout', `${cells},3/4/2024,1`),
     );
 
-    expect(totals.addedRecordCount).toBe(0);
+    expect(preview.file.untrackedRowCount).toBe(1);
     expect(skippedRows).toEqual([]);
   });
 
@@ -176,6 +186,7 @@ describe('excluded rows', () => {
     ['Life Scout Rank Requirement,9z,3/4/2024', 'unknownRequirement', 'Life 9z'],
     ['Rank,Tenderfot,3/4/2024', 'unknownRank', 'Tenderfot'],
     [',Chess,3/4/2024', 'unknownType', 'Chess'],
+    ['Merit Bagde,Chess,3/4/2024', 'unknownType', 'Merit Bagde'],
     ['Merit Badge,Chess,1/10/2027', 'futureDate', '1/10/2027'],
     ['Merit Badge,Chess,2/29/2025', 'invalidDate', '2/29/2025'],
     ['Merit Badge,"Chess,3/4/2024', 'malformedRow', ''],
@@ -189,7 +200,9 @@ describe('excluded rows', () => {
   });
 
   test('a row dated before the stored birth date is skipped', async () => {
-    const troop = buildTroop([buildScout({ memberId: '900000001', birthDate: '2013-04-09' })]);
+    const troop = buildTroop([
+      buildScout({ firstName: 'Tavi', memberId: '900000001', birthDate: '2013-04-09' }),
+    ]);
 
     const { changes, skippedRows } = await importText(
       buildAdvancementCsv('Merit Badge,Art,3/4/2004,1'),

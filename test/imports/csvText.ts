@@ -1,11 +1,26 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parse } from 'papaparse';
 
 export const ADVANCEMENT_HEADER =
   'BSA Member ID,First Name,Last Name,Advancement Type,Advancement,Date Completed,Approved,Awarded,Awarded Date';
 
+const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');
+
+export function readFixtureBytes(name: string): Buffer {
+  return readFileSync(path.join(FIXTURE_DIRECTORY, name));
+}
+
 export function readFixture(name: string): string {
-  return readFileSync(path.join(__dirname, 'fixtures', name), 'utf8');
+  return readFixtureBytes(name).toString();
+}
+
+export function listCsvFixtures(): string[] {
+  return readdirSync(FIXTURE_DIRECTORY).filter((name) => name.endsWith('.csv'));
+}
+
+export function parseRows(text: string): string[][] {
+  return parse<string[]>(text, { delimiter: ',', skipEmptyLines: true }).data;
 }
 
 export function joinLines(...lines: string[]): string {

@@ -1,33 +1,54 @@
-import { randomUUID } from 'node:crypto';
-import { getImportTotals } from '@/domain/imports/importTotals';
-import { parseImportFile } from '@/domain/imports/parseImportFile';
-import { planImport } from '@/domain/imports/planImport';
+import { listUnreadColumns } from '@/domain/imports/columns/layout';
 import {
   DEFAULT_IMPORT_OPTIONS,
   previewImport,
   type ImportOptions,
 } from '@/domain/imports/previewImport';
+import { readImportFile } from '@/domain/imports/readTable';
+import { createCsvTables } from '@/domain/imports/tables/csvTable';
+import type { ImportFile } from '@/domain/imports/types';
+import { planReconciliation } from '@/domain/reconciliation/planReconciliation';
 import { excludeDeleted } from '@/domain/records/edits';
 import { applyChanges, EMPTY_TROOP, type ScoutRecords, type Troop } from '@/domain/records/troop';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { NOW, TODAY } from '../builders';
+import { readFixture } from './csvText';
 
-/** Runs every stage of an import, and returns the resulting troop with the intermediate results. */
-export async function importText(
-  text: string,
+/** Imports `file` with the review's defaults, and returns the resulting troop with the intermediate results. */
+export function importFile(
+  file: ImportFile,
   troop = EMPTY_TROOP,
   options: Partial<ImportOptions> = {},
 ) {
-  const file = await parseImportFile(text, TODAY);
-  const preview = previewImport(troop, file, { ...DEFAULT_IMPORT_OPTIONS, ...options });
-  const { changes } = planImport(preview, 'troop.csv', { now: NOW, createId: randomUUID });
+  const request = {
+    file,
+    fileName: 'troop.csv',
+    options: { ...DEFAULT_IMPORT_OPTIONS, ...options },
+  };
+  const preview = previewImport(troop, request, { now: NOW, today: TODAY });
+  const { changes } = planReconciliation(preview.comparison);
   return {
     preview,
-    totals: getImportTotals(preview),
+    differences: preview.comparison.listedDifferences,
     skippedRows: preview.skippedRows,
+    unreadHeadings: listUnreadColumns(file.layout).map(({ heading }) => heading),
     changes,
     troop: applyChanges(troop, changes),
   };
+}
+
+export async function importText(text: string, troop?: Troop, options?: Partial<ImportOptions>) {
+  return importFile(await readImportFile(createCsvTables(text), TODAY), troop, options);
+}
+
+export function importFixture(name: string, troop?: Troop, options?: Partial<ImportOptions>) {
+  return importText(readFixture(name), troop, options);
+}
+
+export function getScoutByFirstName(troop: Troop, firstName: string): ScoutRecords {
+  const records = getFullRoster(troop).find(({ scout }) => scout.firstName === firstName);
+  if (!records) throw new Error(`troop has no scout with firstName "${firstName}".`);
+  return records;
 }
 
 export function getOnlyScout(troop: Troop): ScoutRecords {

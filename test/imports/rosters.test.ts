@@ -1,6 +1,6 @@
 import { buildScout, buildTroop } from '../builders';
 import { joinLines } from './csvText';
-import { getOnlyScout, importText, listScouts } from './importText';
+import { getOnlyScout, importFixture, importText, listScouts } from './importText';
 
 const importLines = (...lines: string[]) => importText(joinLines(...lines));
 
@@ -44,18 +44,95 @@ test.each([
   [',Quillon', 'missingName'],
   [`Remy,${'a'.repeat(81)}`, 'tooLong'],
   ['TAVI,quillon', 'duplicateScout'],
-  ['Remy,,3/4/2014,3/4/2013', 'beforeBirthDate'],
-  ['Remy,,,,9.00E+08', 'roundedMemberId'],
 ])('"%s" is skipped as %s', async (line, reason) => {
-  const { totals, skippedRows } = await importLines(
-    'First,Last,Born,Joined,Member ID',
-    'Tavi,Quillon',
-    '',
-    line,
-  );
+  const { troop, skippedRows } = await importLines('First,Last', 'Tavi,Quillon', '', line);
 
   expect(skippedRows).toMatchObject([{ rowNumber: 4, reason }]);
-  expect(totals.newScoutCount).toBe(1);
+  expect(listScouts(troop)).toHaveLength(1);
+});
+
+test.each([
+  ['3/4/2014,3/4/2013', 'beforeBirthDate', 2],
+  [',,9.00E+08', 'roundedMemberId', 3],
+  [`,,${'½'.repeat(27)}`, 'invalidMemberId', 3],
+  [',,,robin at home', 'invalidEmail', 4],
+  [`,,,,${'a'.repeat(81)}`, 'tooLong', 5],
+])(
+  'the cell in "%s" is left blank as %s, and its row is kept',
+  async (cells, reason, columnIndex) => {
+    const { troop, skippedRows } = await importLines(
+      'First,Born,Joined,Member ID,Email,Patrol',
+      `Remy,${cells}`,
+    );
+
+    expect(skippedRows).toMatchObject([{ rowNumber: 2, reason, columnIndex }]);
+    expect(listScouts(troop)).toMatchObject([
+      { joinDate: null, memberId: null, familyEmails: null, patrol: null },
+    ]);
+  },
+);
+
+test.each([
+  ['Octavian Quillon', 'Octavian', 'Quillon', null],
+  ['Quillon, Octavian J.', 'Octavian', 'Quillon', null],
+  ['Octavian J. Quillon', 'Octavian', 'Quillon', null],
+  ['Octavian (Tavi) Quillon', 'Octavian', 'Quillon', 'Tavi'],
+  ['Eli van der Moor', 'Eli', 'van der Moor', null],
+  ['Fern, Mary Jo', 'Mary Jo', 'Fern', null],
+  ['Theo Thistlewood, Jr.', 'Theo', 'Thistlewood Jr.', null],
+  ['Thistlewood, Jr., Theo', 'Theo', 'Thistlewood Jr.', null],
+  ['Sam A.', 'Sam', 'A.', null],
+  ['Maya', 'Maya', null, null],
+])('the full name "%s" is split', async (name, firstName, lastName, nickname) => {
+  const { troop } = await importLines('Scout Name', `"${name}"`);
+
+  expect(listScouts(troop)).toMatchObject([{ firstName, lastName, nickname }]);
+});
+
+describe('blocks under title rows', () => {
+  test('give patrols, and the adult and the footer are listed but left out', async () => {
+    const { troop, preview } = await importFixture('patrol_blocks.csv');
+
+    expect(listScouts(troop)).toMatchObject([
+      { firstName: 'Remy', patrol: 'Falcon' },
+      { firstName: 'Octavian', patrol: 'Otter' },
+    ]);
+    expect(preview.matches.filter(({ isIncluded }) => !isIncluded)).toMatchObject([
+      { imported: { rowNumber: 7, exclusionReason: 'adult' } },
+      { imported: { rowNumber: 8, exclusionReason: 'notName' } },
+    ]);
+  });
+
+  test.each([
+    ['Patrol: Otter', 'Otter'],
+    ['--- OTTER PATROL (6) ---', 'OTTER'],
+    ['Flaming Arrows', 'Flaming Arrows'],
+    ['New scouts', null],
+  ])('"%s" gives the patrol %s', async (title, patrol) => {
+    const { troop } = await importLines('First,Last', title, 'Remy,Oakhollow');
+
+    expect(listScouts(troop)).toMatchObject([{ patrol }]);
+  });
+
+  test('may each repeat the header', async () => {
+    const { troop } = await importLines(
+      'Otter Patrol',
+      'First,Last',
+      'Ida,Adler',
+      '',
+      'Heron Patrol',
+      'First,Last',
+      'Remy,Oakhollow',
+    );
+
+    expect(listScouts(troop)).toMatchObject([{ patrol: 'Otter' }, { patrol: 'Heron' }]);
+  });
+
+  test('leave out parents who have no birth date', async () => {
+    const { troop } = await importLines('Name', 'Remy Oakhollow', 'Parents:', 'Ash Oakhollow');
+
+    expect(listScouts(troop)).toMatchObject([{ firstName: 'Remy' }]);
+  });
 });
 
 describe('member ids', () => {
@@ -77,7 +154,10 @@ describe('member ids', () => {
 
 describe('dates', () => {
   const importBirthDates = (...dates: string[]) =>
-    importLines('First Name,Birth Date', ...dates.map((date, index) => `Scout ${index},"${date}"`));
+    importLines(
+      'First Name,Birth Date',
+      ...dates.map((date, index) => `${'Remy'.repeat(index + 1)},"${date}"`),
+    );
 
   test.each([
     '04/09/2013',
@@ -100,19 +180,32 @@ describe('dates', () => {
     '"%s" is invalid',
     async (value) => {
       expect((await importBirthDates(value)).skippedRows).toEqual([
-        { rowNumber: 2, reason: 'invalidDate', value },
+        { rowNumber: 2, reason: 'invalidDate', value, columnIndex: 1 },
       ]);
     },
   );
 
-  test('a file whose dates can only be day first is rejected', async () => {
-    await expect(importBirthDates('09/04/2013', '14/03/2014')).rejects.toMatchObject({
-      code: 'dayFirstDates',
-      value: '14/03/2014',
-    });
+  test('a file whose dates can only be day first is read day first', async () => {
+    const { troop, preview } = await importFixture('day_first.csv');
+
+    expect(listScouts(troop).map(({ birthDate }) => birthDate)).toEqual([
+      '2014-04-09',
+      '2012-11-22',
+      '2013-03-14',
+    ]);
+    expect(preview.file.dateOrder).toBe('dayFirst');
   });
 
-  test('a day-first date in a month-first file skips only its row', async () => {
+  test.each([
+    ['14.03.2014', '2013-04-09'],
+    ['03.14.2014', '2013-09-04'],
+  ])('beside %s, 09.04.2013 is %s', async (otherDate, birthDate) => {
+    const { troop } = await importBirthDates('09.04.2013', otherDate);
+
+    expect(listScouts(troop)[0]).toMatchObject({ birthDate });
+  });
+
+  test('a day-first date in a month-first file skips only its cell', async () => {
     const { skippedRows } = await importBirthDates('03/20/2013', '14/03/2014');
 
     expect(skippedRows).toMatchObject([{ rowNumber: 3, reason: 'invalidDate' }]);

@@ -3,19 +3,16 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { deriveScoutId } from '@/domain/records/ids';
 import { getScoutRecords } from '@/domain/records/troop';
 import { mapIdsToDate } from '../builders';
-import { readFixture } from './csvText';
 import {
   getBadgeDates,
   getOnlyScout,
   getRequirementDates,
-  importText,
+  importFixture,
   listScouts,
 } from './importText';
 
-const importFixture = (name: string) => importText(readFixture(name));
-
 test('a truncated record costs no other row', async () => {
-  const { troop, totals, skippedRows } = await importFixture('truncated_record.csv');
+  const { troop, preview, skippedRows } = await importFixture('truncated_record.csv');
 
   const records = getScoutRecords(troop, deriveScoutId('900000001'));
   expect(getRankProgress(records).awards).toMatchObject([
@@ -27,7 +24,7 @@ test('a truncated record costs no other row', async () => {
     signs_signals_and_codes: '2025-07-19',
   });
   expect(getScoutRecords(troop, deriveScoutId('90000002')).badgesEarned).toEqual([]);
-  expect(totals).toMatchObject({ newScoutCount: 2, unapprovedRowCount: 1 });
+  expect(preview.unapprovedRows).toHaveLength(1);
   expect(skippedRows).toEqual([]);
 });
 
@@ -69,7 +66,7 @@ test('a legacy export is read', async () => {
 
   expect(getBadgeDates(getOnlyScout(troop))).toEqual({ signs_signals_and_codes: '2023-07-09' });
   expect(getRequirementDates(getOnlyScout(troop))).toEqual({ 'scout.2b': '2023-03-04' });
-  expect(preview.scouts[0]?.unapprovedRows).toMatchObject([{ item: { ids: ['chess'] } }]);
+  expect(preview.unapprovedRows).toMatchObject([{ entry: { item: { id: 'chess' } } }]);
 });
 
 test('summer camp results are read', async () => {

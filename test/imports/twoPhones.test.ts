@@ -19,6 +19,10 @@ async function importAndEdit(planEdit: (records: ScoutRecords) => WritePlan): Pr
 test.each([
   ['Scoutbook export', createScoutbookAdvancementCsv(3, TODAY)],
   ['typed roster', readFixture('manual_roster.csv')],
+  ['scouts file', readFixture('scoutbook_scouts.csv')],
+  ['logs', readFixture('scoutbook_logs.csv')],
+  ['leadership file', readFixture('scoutbook_leadership.csv')],
+  ['badges in progress', readFixture('badges_in_progress.csv')],
 ])('two phones that import the same %s and share have no duplicates', async (_format, text) => {
   const sender = await importText(text);
   const receiver = await importText(text);

@@ -1,5 +1,6 @@
 import { createCompletionCsv } from '@/domain/advancement/completionCsv';
-import { parseImportFile } from '@/domain/imports/parseImportFile';
+import { readImportFile } from '@/domain/imports/readTable';
+import { createCsvTables } from '@/domain/imports/tables/csvTable';
 import { parseRecords } from '@/domain/records/parseRecords';
 import { applyChanges, countRecords, EMPTY_TROOP } from '@/domain/records/troop';
 import { createSampleTroop } from '../../dev/sample/sampleTroop';
@@ -39,18 +40,16 @@ describe('a Scoutbook export', () => {
   test('adds nothing the second time', async () => {
     const firstImport = await importText(advancementCsv);
 
-    const { changes, totals } = await importText(advancementCsv, firstImport.troop);
+    const { changes, differences } = await importText(advancementCsv, firstImport.troop);
 
     expect(countRecords(changes)).toBe(0);
-    expect(totals.existingRecordCount).toBe(firstImport.totals.addedRecordCount);
+    expect(differences).toEqual([]);
   });
 
   test('writes the previewed number of valid records', async () => {
-    const { changes, totals } = await importText(advancementCsv);
+    const { changes, differences } = await importText(advancementCsv);
 
-    expect(countRecords(parseRecords(changes))).toBe(
-      totals.newScoutCount + totals.addedRecordCount,
-    );
+    expect(countRecords(parseRecords(changes))).toBe(differences.length);
   });
 
   test('stops being parsed when the progress callback rejects', async () => {
@@ -58,7 +57,9 @@ describe('a Scoutbook export', () => {
       fraction > 0 ? Promise.reject(new Error('Aborted.')) : Promise.resolve(),
     );
 
-    await expect(parseImportFile(advancementCsv, TODAY, onProgress)).rejects.toThrow('Aborted.');
+    await expect(
+      readImportFile(createCsvTables(advancementCsv), TODAY, onProgress),
+    ).rejects.toThrow('Aborted.');
     expect(onProgress).toHaveBeenCalledTimes(2);
   });
 });
@@ -95,9 +96,8 @@ describe('the CSV export', () => {
     const records = buildScout({ badges: { art: '2024-03-04' } });
     const csv = createCompletionCsv(buildTroop([records])).replace('Maya', 'May');
 
-    expect((await importText(csv, buildTroop([records]))).totals).toMatchObject({
-      matchedScoutCount: 1,
-      hasChanges: false,
-    });
+    const { preview } = await importText(csv, buildTroop([records]));
+
+    expect(preview.matches).toMatchObject([{ target: records.scout, basis: 'id' }]);
   });
 });

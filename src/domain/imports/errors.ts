@@ -1,12 +1,16 @@
 export type FileErrorCode =
   | 'tooLarge'
-  | 'workbook'
+  | 'workbookTooLarge'
+  | 'damagedWorkbook'
+  | 'otherWorkbook'
+  | 'photo'
+  | 'pdf'
+  | 'document'
+  | 'archive'
   | 'unreadable'
   | 'notUtf8'
   | 'empty'
-  | 'unknownFormat'
-  | 'missingColumn'
-  | 'dayFirstDates'
+  | 'truncated'
   | 'embeddedRecord';
 
 /** Rejects the whole file. `value` is the text that the user's message quotes. */
@@ -21,25 +25,35 @@ export class ImportFileError extends Error {
 
 export type SkipReason =
   | 'malformedRow'
+  | 'embeddedRows'
   | 'missingName'
+  | 'missingDate'
   | 'tooLong'
+  | 'invalidMemberId'
   | 'roundedMemberId'
+  | 'sharedMemberId'
+  | 'invalidEmail'
+  | 'invalidAmount'
   | 'duplicateScout'
-  | 'ambiguousName'
   | 'invalidDate'
   | 'futureDate'
   | 'beforeBirthDate'
+  | 'endBeforeStart'
   | 'unknownType'
+  | 'unknownStatus'
   | 'unknownRank'
   | 'unknownRequirement'
-  | 'unknownBadge';
+  | 'unknownBadge'
+  | 'unknownLogType'
+  | 'unknownPosition';
 
-/** Skips the row that is being read. `value` is the text that the user's message quotes. */
-export class ImportRowError extends Error {
+/**
+ * The result of parsing an unusable cell. It is returned instead of thrown, so that it can be cached
+ * and costs no stack trace. `value` is the text that the user's message quotes.
+ */
+export class Rejection {
   constructor(
     readonly reason: SkipReason,
     readonly value = '',
-  ) {
-    super(`The row was skipped with reason "${reason}".`);
-  }
+  ) {}
 }

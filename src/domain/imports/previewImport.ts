@@ -1,95 +1,87 @@
+import { compareRecords } from '../reconciliation/compareRecords';
+import type { Clock, Comparison } from '../reconciliation/types';
 import type { Troop } from '../records/troop';
-import { getFullName } from '../scouts/names';
-import { compareRecords, type RecordComparison } from './compareRecords';
-import { matchScouts, type ScoutMatch } from './matchScouts';
-import {
-  fillBlankFields,
-  listAmbiguousRows,
-  listFillableFields,
-  type OptionalField,
-} from './profiles';
-import { resolveRecords, type RecordDrafts } from './resolveRecords';
-import type { ImportedRow, ImportFile, ScoutProfile, SkippedRow } from './types';
+import { matchScouts, type ScoutDecision, type ScoutMatch } from './matching/matchScouts';
+import { resolveScouts } from './matching/resolveScouts';
+import { listMissingAwards, type MissingAwards } from './missingAwards';
+import { createImportedRecords, type ResolvedScout } from './records/importSource';
+import type { CompletionEntry, FileOrigin, ImportFile, ScoutProfile, SkippedRow } from './types';
 
+/** The user's answers about a file. Those about single records belong to the review. */
 export interface ImportOptions {
   includesUnapprovedRows: boolean;
-  restoredScoutIds: readonly string[];
+  /** Keyed by `ImportedScout.rowNumber`. */
+  scoutDecisions: ReadonlyMap<number, ScoutDecision>;
+  /** Applies only to a file whose layout does not show its origin. */
+  origin: FileOrigin | null;
 }
 
 export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
   includesUnapprovedRows: false,
-  restoredScoutIds: [],
+  scoutDecisions: new Map(),
+  origin: null,
 };
 
-export interface ScoutPreview extends ScoutMatch, RecordComparison {
-  drafts: RecordDrafts;
-  status: 'new' | 'matched' | 'restored';
-  /** The scout's profile after the import. */
-  profile: ScoutProfile;
-  /** The blank fields of the stored scout that the file fills. */
-  filledFields: readonly OptionalField[];
-  unapprovedRows: readonly ImportedRow[];
-  skippedRows: readonly SkippedRow[];
-}
-
 export interface ImportPreview {
-  /** The troop that the file was compared with. The preview is valid for no other. */
-  troop: Troop;
-  scouts: readonly ScoutPreview[];
-  /** Scouts of the file that are deleted in `troop`. Only the restored ones are in `scouts`. */
-  deletedScouts: readonly { id: string; name: string }[];
+  file: ImportFile;
+  matches: readonly ScoutMatch[];
+  /** The ids in `comparison` of the included and answered `matches`. */
+  scoutIdByRowNumber: ReadonlyMap<number, string>;
+  comparison: Comparison;
   /** In row order. */
   skippedRows: readonly SkippedRow[];
+  unapprovedRows: readonly { profile: ScoutProfile; entry: CompletionEntry }[];
+  missingAwards: readonly MissingAwards[];
+  /** True when only the user can say whether Scoutbook already has the file's awards. */
+  hasOriginQuestion: boolean;
 }
 
-function previewScout({ imported, stored }: ScoutMatch, options: ImportOptions): ScoutPreview {
-  const profile = stored ? fillBlankFields(stored.scout, imported.profile) : imported.profile;
-  const includedRows: ImportedRow[] = [];
-  const unapprovedRows: ImportedRow[] = [];
-  const skippedRows: SkippedRow[] = [];
-  for (const row of imported.rows) {
-    if (profile.birthDate !== null && row.date < profile.birthDate) {
-      skippedRows.push({ rowNumber: row.rowNumber, reason: 'beforeBirthDate', value: row.date });
-      continue;
-    }
-    if (!row.isApproved) unapprovedRows.push(row);
-    if (row.isApproved || options.includesUnapprovedRows) includedRows.push(row);
-  }
-
-  const drafts = resolveRecords(includedRows);
-  const storedStatus = stored?.scout.deleted ? 'restored' : 'matched';
-  return {
-    imported,
-    stored,
-    status: stored ? storedStatus : 'new',
-    profile,
-    filledFields: stored ? listFillableFields(stored.scout, imported.profile) : [],
-    unapprovedRows,
-    skippedRows,
-    drafts: { ...drafts, badgeStarts: compareRecords(drafts, stored).additions.badgeStarts },
-    ...compareRecords(drafts, stored),
-  };
+export interface ImportRequest {
+  file: ImportFile;
+  fileName: string;
+  options: ImportOptions;
 }
 
-/** Computes what importing `file` into `troop` would change. */
+function excludeUnapprovedEntries(scout: ResolvedScout): ResolvedScout {
+  const completions = scout.imported.completions.filter(({ isApproved }) => isApproved);
+  return { ...scout, imported: { ...scout.imported, completions } };
+}
+
+function hasAwards({ imported }: ResolvedScout): boolean {
+  return imported.completions.some(({ item }) => ['rank', 'badge', 'palm'].includes(item.type));
+}
+
+export function listUnansweredMatches({ matches }: ImportPreview): ScoutMatch[] {
+  return matches.filter(({ isIncluded, target }) => isIncluded && target === null);
+}
+
+/** Matches the scouts of a file with those of `troop`, and compares their records for the review. */
 export function previewImport(
   troop: Troop,
-  file: ImportFile,
-  options = DEFAULT_IMPORT_OPTIONS,
+  { file, fileName, options }: ImportRequest,
+  clock: Clock,
 ): ImportPreview {
-  const { matches, ambiguousScouts } = matchScouts(troop, file.scouts);
-  const scouts = matches
-    .filter(
-      ({ stored }) => !stored?.scout.deleted || options.restoredScoutIds.includes(stored.scout.id),
-    )
-    .map((match) => previewScout(match, options));
-  const deletedScouts = matches.flatMap(({ imported, stored }) =>
-    stored?.scout.deleted ? { id: stored.scout.id, name: getFullName(imported.profile) } : [],
-  );
-  const skippedRows = [
-    ...file.skippedRows,
-    ...ambiguousScouts.flatMap(listAmbiguousRows),
-    ...scouts.flatMap((scout) => scout.skippedRows),
-  ].sort((first, second) => first.rowNumber - second.rowNumber);
-  return { troop, scouts, deletedScouts, skippedRows };
+  const { columns, origin: detectedOrigin } = file.layout;
+  const origin = detectedOrigin ?? options.origin;
+  const matches = matchScouts(troop, file, options.scoutDecisions);
+  const memberIdIndex = columns.find(({ role }) => role === 'memberId')?.index;
+  const { scouts, scoutIdByRowNumber, skippedRows } = resolveScouts(troop, matches, memberIdIndex);
+  const includedScouts = options.includesUnapprovedRows
+    ? scouts
+    : scouts.map(excludeUnapprovedEntries);
+  const records = createImportedRecords(troop, includedScouts, origin, clock);
+  return {
+    file,
+    matches,
+    scoutIdByRowNumber,
+    comparison: compareRecords(troop, { type: 'import', name: fileName, records }, clock),
+    skippedRows: [...file.skippedRows, ...skippedRows].sort(
+      (first, second) => first.rowNumber - second.rowNumber,
+    ),
+    unapprovedRows: scouts.flatMap(({ imported: { profile, completions } }) =>
+      completions.filter(({ isApproved }) => !isApproved).map((entry) => ({ profile, entry })),
+    ),
+    missingAwards: origin === 'scoutbook' ? listMissingAwards(scouts) : [],
+    hasOriginQuestion: detectedOrigin === null && includedScouts.some(hasAwards),
+  };
 }

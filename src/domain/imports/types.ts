@@ -1,37 +1,78 @@
+import type { RankCode } from '@/catalogue';
 import type { CalendarDate } from '../dates';
-import type { Scout } from '../records/types';
+import type { Activity, BadgeStart, PositionTerm, Scout } from '../records/types';
+import type { Layout } from './columns/layout';
 import type { SkipReason } from './errors';
-
-export type ImportFormat = 'advancement' | 'rosterReport' | 'typedRoster' | 'completionCsv';
+import type { DateOrder } from './parsing/dateFormats';
 
 export type ScoutProfile = Pick<
   Scout,
-  'firstName' | 'lastName' | 'birthDate' | 'joinDate' | 'patrol' | 'memberId'
+  | 'firstName'
+  | 'lastName'
+  | 'nickname'
+  | 'birthDate'
+  | 'joinDate'
+  | 'patrol'
+  | 'memberId'
+  | 'familyEmails'
 >;
 
 export interface ImportedItem {
-  type: 'rank' | 'requirement' | 'badge' | 'badgeRequirement';
-  /** Rank codes, requirement ids or badge ids. A requirement that was later split has several. */
-  ids: readonly string[];
+  type: 'rank' | 'requirement' | 'badge' | 'badgeRequirement' | 'palm';
+  /** A rank code, a requirement id, a badge id or the ordinal of a Palm. */
+  id: string;
+  /** The number of a badge requirement, as the file writes it. */
+  number?: string;
+  /** The year that follows a badge's name, as in "Chess (2026)". */
+  versionYear?: number;
 }
 
-/** A dated row of a file. */
-export interface ImportedRow {
+interface DatedEntry {
   rowNumber: number;
-  item: ImportedItem;
   date: CalendarDate;
+}
+
+export interface CompletionEntry extends DatedEntry {
+  item: ImportedItem;
+  versionYear: number | null;
   isApproved: boolean;
+  approverName: string | null;
   /** Null unless the row has the Awarded flag. */
   presentedOn: CalendarDate | null;
 }
 
-export interface ImportedScout {
-  /** The first row that names the scout. */
+/** `date` is the day of the import when the file gives none. */
+export interface BadgeStartEntry
+  extends DatedEntry, Pick<BadgeStart, 'badgeId' | 'counselorName' | 'notes'> {
+  versionYear: number | null;
+}
+
+export type AttendanceEntry = DatedEntry &
+  Pick<Activity, 'name' | 'isOutdoor' | 'isConservation' | 'nightCount' | 'serviceHours'>;
+
+/** `date` is the start of the term. */
+export type TermEntry = DatedEntry & Pick<PositionTerm, 'positionId' | 'endedOn'>;
+
+/** What the rows of a file say about one scout. */
+export interface ScoutEntries {
+  /** A rank that the scout holds since an unknown date. */
+  currentRankCode: RankCode | null;
+  completions: CompletionEntry[];
+  badgeStarts: BadgeStartEntry[];
+  attendances: AttendanceEntry[];
+  terms: TermEntry[];
+}
+
+/** Why a name is left out unless the user includes it. */
+export type ExclusionReason = 'adult' | 'notName' | 'ambiguousName';
+
+export interface ImportedScout extends ScoutEntries {
+  /** The first row that names the scout. It identifies the scout within the file. */
   rowNumber: number;
   /** Set only by the app's own CSV export. */
   scoutId: string | null;
   profile: ScoutProfile;
-  rows: ImportedRow[];
+  exclusionReason: ExclusionReason | null;
 }
 
 export interface SkippedRow {
@@ -40,13 +81,24 @@ export interface SkippedRow {
   reason: SkipReason;
   /** The text that caused the skip, or an empty string. */
   value: string;
+  /** Set when only this cell was skipped, and the rest of the row was read. */
+  columnIndex?: number;
 }
 
-/** The contents of a file, independent of the stored troop. */
+/** Who wrote a file. Only Scoutbook's own export proves that an award was reported. */
+export type FileOrigin = 'scoutbook' | 'camp' | 'spreadsheet';
+
+/** The contents of a table, independent of the stored troop. */
 export interface ImportFile {
-  format: ImportFormat;
+  layout: Layout;
+  /** Null when no date of the file depends on the order of day and month. */
+  dateOrder: DateOrder | null;
+  hasRowPerScout: boolean;
+  /** One item for each distinct combination of name, birth date and ids. */
   scouts: readonly ImportedScout[];
   skippedRows: readonly SkippedRow[];
+  /** Dated rows of other programs, of other awards and of mere membership. */
+  untrackedRowCount: number;
 }
 
 /**

@@ -111,7 +111,9 @@ export const restoreImportedItem: Rule = ({ pair, fieldName }, context) => {
   if (context.source.type !== 'import' || fieldName !== 'deleted' || !local || !fileDate)
     return null;
   const rankCode = findRankCode(pair);
+  // Only Scoutbook's own export has report steps, and it proves them.
   const isDeliberateReset =
+    getFieldValue(incoming, 'step') !== 'report' &&
     getProvenance(local) === 'entered' &&
     getResetDate(local) > fileDate &&
     !(rankCode && findRankAward(getRankProgress(getSourceRecords(context)), rankCode));

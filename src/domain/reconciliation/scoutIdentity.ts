@@ -46,18 +46,21 @@ const FULL_NAME_BY_SHORT_FORM = new Map(
   }),
 );
 
-const toNameKey = (name: string) => normalizeText(name).replace(/[ .,'-]/g, '');
+/** Ignores case, accents, spaces and punctuation. */
+export function getNameKey(name: string): string {
+  return normalizeText(name).replace(/[ .,'‘`\u2010-\u2015-]/g, '');
+}
 
 const getIdentityKeys = memoizeByReference(
   ({ firstName, lastName, nickname, memberId }: ScoutIdentity) => {
-    const givenNames = (nickname ? [firstName, nickname] : [firstName]).map(toNameKey);
+    const givenNames = (nickname ? [firstName, nickname] : [firstName]).map(getNameKey);
     return {
       memberId: normalizeMemberId(memberId ?? ''),
-      fullNames: givenNames.map((givenName) => givenName + toNameKey(lastName ?? '')),
+      fullNames: givenNames.map((givenName) => givenName + getNameKey(lastName ?? '')),
       stems: givenNames.map((name) =>
         (FULL_NAME_BY_SHORT_FORM.get(name) ?? name).slice(0, NAME_STEM_LENGTH),
       ),
-      familyName: toNameKey(normalizeText(lastName ?? '').replace(NAME_SUFFIX_PATTERN, '')),
+      familyName: getNameKey(normalizeText(lastName ?? '').replace(NAME_SUFFIX_PATTERN, '')),
     };
   },
 );

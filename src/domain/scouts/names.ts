@@ -8,6 +8,15 @@ export function getFullName({ firstName, lastName }: ScoutName): string {
   return lastName ? `${firstName} ${lastName}` : firstName;
 }
 
+/** Returns a name such as Octavian “Tavi” Quillon. Official papers use `getFullName`. */
+export function getDisplayName({
+  firstName,
+  lastName,
+  nickname,
+}: ScoutName & Pick<Scout, 'nickname'>): string {
+  return getFullName({ firstName: nickname ? `${firstName} “${nickname}”` : firstName, lastName });
+}
+
 export function getInitials({ firstName, lastName }: ScoutName): string {
   return [firstName, lastName ?? '']
     .map((name) => Array.from(name)[0] ?? '')

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { StatusPanel } from '@/components/ui/StatusPanel';
 import type { ImportFileError } from '@/domain/imports/errors';
-import { MAX_FILE_MEGABYTES } from '@/domain/imports/fileChecks';
+import { formatFileError } from './formatters';
 
 interface FileErrorStepProps {
   /** Absent when even the file's name could not be read. */
@@ -17,16 +17,10 @@ interface FileErrorStepProps {
 
 export function FileErrorStep({ fileName, error, onChooseAnotherFile }: FileErrorStepProps) {
   const { t } = useTranslation();
-  const { code, value } = error;
   return (
     <Screen title={t('imports.title')}>
       <ScrollBody>
-        <StatusPanel
-          icon={FileX}
-          tone="danger"
-          title={t(`imports.errors.${code}.title`)}
-          message={t(`imports.errors.${code}.message`, { value, maxMegabytes: MAX_FILE_MEGABYTES })}
-        >
+        <StatusPanel icon={FileX} tone="danger" {...formatFileError(error)}>
           <Button
             variant="primary"
             label={t('imports.chooseAnotherFile')}

@@ -1,9 +1,10 @@
 import type { ComponentType } from 'react';
 import { SnapshotFileMerge } from '../sharing/SnapshotFileMerge';
-import { CsvImport } from './CsvImport';
 import { FileErrorStep } from './FileErrorStep';
 import { ProgressStep } from './ProgressStep';
+import { TableImport } from './TableImport';
 import { useFileSelection } from './useFileSelection';
+import { WorkbookImport } from './WorkbookImport';
 
 interface FileFlowProps {
   openedFileUri?: string;
@@ -36,12 +37,21 @@ export function FileFlow({ openedFileUri, InitialStep }: FileFlowProps) {
           onChooseAnotherFile={chooseFile}
         />
       );
-    case 'csv':
+    case 'workbook':
       return (
-        <CsvImport
+        <WorkbookImport
           key={selection.key}
           fileName={selection.fileName}
-          file={selection.file}
+          sheets={selection.sheets}
+          onChooseAnotherFile={chooseFile}
+        />
+      );
+    case 'table':
+      return (
+        <TableImport
+          key={selection.key}
+          fileName={selection.fileName}
+          initialFile={selection.file}
           onChooseAnotherFile={chooseFile}
         />
       );

@@ -1,20 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/ui/Callout';
-import type { ImportFormat } from '@/domain/imports/types';
+import type { ImportPreview } from '@/domain/imports/previewImport';
+import { getFullRoster } from '@/domain/scouts/roster';
+import { useTroop } from '@/hooks/useTroop';
 
-interface MissingBirthDatesNoticeProps {
-  format: ImportFormat;
-  scoutCount: number;
-}
-
-export function MissingBirthDatesNotice({ format, scoutCount }: MissingBirthDatesNoticeProps) {
+/** Counts the scouts of an imported file who still have no birth date. */
+export function MissingBirthDatesNotice({
+  preview: { file, comparison },
+}: {
+  preview: ImportPreview;
+}) {
   const { t } = useTranslation();
-  if (scoutCount === 0) return null;
-  const messageKey = format === 'rosterReport' ? 'rosterReportMessage' : 'message';
+  const count = getFullRoster(useTroop()).filter(
+    ({ scout }) => scout.birthDate === null && comparison.groupByScoutId.has(scout.id),
+  ).length;
+  if (count === 0) return null;
+  const messageKey = file.layout.isRosterReport ? 'rosterReportMessage' : 'message';
   return (
     <Callout
       tone="warning"
-      title={t('imports.missingBirthDates.title', { count: scoutCount })}
+      title={t('imports.missingBirthDates.title', { count })}
       message={t(`imports.missingBirthDates.${messageKey}`)}
     />
   );

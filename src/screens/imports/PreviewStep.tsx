@@ -1,60 +1,94 @@
-import FileDown from 'lucide-react-native/icons/file-down';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
-import { getImportTotals } from '@/domain/imports/importTotals';
-import type { PreviewProps } from './previewProps';
+import { listUnansweredMatches } from '@/domain/imports/previewImport';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { layoutStyles } from '@/theme';
+import { ChangesTab } from './ChangesTab';
+import { ColumnsTab } from './ColumnsTab';
+import { EditStep, type EditSubject } from './EditStep';
+import { ImportButton } from './ImportButton';
+import { getPriorityTab, TAB_NAMES } from './previewTabs';
 import { ScoutsTab } from './ScoutsTab';
-import { SkippedRowsTab } from './SkippedRowsTab';
-import { SummaryTab } from './SummaryTab';
-import { UnapprovedRowsTab } from './UnapprovedRowsTab';
+import { SkippedTab } from './SkippedTab';
+import type { TableImportState } from './useTableImport';
 
-const TAB_NAMES = ['summary', 'scouts', 'unapproved', 'skipped'] as const;
-
-interface PreviewStepProps extends PreviewProps {
-  onImport: () => unknown;
+interface PreviewStepProps {
+  fileName: string;
+  state: TableImportState;
   onChooseAnotherFile: () => void;
+  onChooseAnotherSheet?: () => void;
 }
 
-export function PreviewStep({ onImport, onChooseAnotherFile, ...previewProps }: PreviewStepProps) {
+export function PreviewStep({
+  fileName,
+  state,
+  onChooseAnotherFile,
+  onChooseAnotherSheet,
+}: PreviewStepProps) {
   const { t } = useTranslation();
-  const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('summary');
-  const { preview } = previewProps;
-  const { hasChanges, unapprovedRowCount } = getImportTotals(preview);
-  const hasContentByTabName = {
-    summary: true,
-    scouts: preview.scouts.length > 0,
-    unapproved: unapprovedRowCount > 0,
-    skipped: preview.skippedRows.length > 0,
-  };
-  const tabs = TAB_NAMES.filter((name) => hasContentByTabName[name]).map((name) => ({
-    value: name,
-    label: t(`imports.tabs.${name}`),
-  }));
-  const importAction = { icon: FileDown, label: t('imports.confirm'), onPress: onImport };
-  const chooseFileAction = {
-    icon: FolderOpen,
-    label: t('imports.chooseAnotherFile'),
-    onPress: onChooseAnotherFile,
-  };
+  const { preview, options, review } = state;
+  const [tabName, setTabName] = useState(() => getPriorityTab(preview));
+  const [editSubject, setEditSubject] = useState<EditSubject | null>(null);
+  const closeEditStep = () => setEditSubject(null);
+  useDiscardGuard(state.hasAnswers, editSubject ? closeEditStep : undefined);
+
+  const questionCount =
+    listUnansweredMatches(preview).length + Number(preview.hasOriginQuestion && !options.origin);
+  const isEmpty = questionCount + review.comparison.listedDifferences.length === 0;
+  const chooseAction = onChooseAnotherSheet
+    ? { icon: Table, label: t('imports.sheets.chooseAnother'), onPress: onChooseAnotherSheet }
+    : { icon: FolderOpen, label: t('imports.chooseAnotherFile'), onPress: onChooseAnotherFile };
+
+  function renderFooter() {
+    if (isEmpty) return <Button {...chooseAction} isBusy={state.isReading} />;
+    if (questionCount === 0) return <ImportButton state={state} />;
+    return (
+      <Button
+        label={t('imports.unanswered', { count: questionCount })}
+        onPress={() => setTabName(getPriorityTab(preview))}
+      />
+    );
+  }
 
   return (
-    <Screen
-      title={t('imports.title')}
-      actions={hasChanges && <IconButton {...chooseFileAction} />}
-      footer={<Button variant="primary" {...(hasChanges ? importAction : chooseFileAction)} />}
-    >
-      {tabs.length > 1 && <UnderlineTabs tabs={tabs} value={tabName} onChange={setTabName} />}
-      {tabName === 'summary' && (
-        <SummaryTab {...previewProps} onShowSkippedRows={() => setTabName('skipped')} />
-      )}
-      {tabName === 'scouts' && <ScoutsTab scouts={preview.scouts} />}
-      {tabName === 'unapproved' && <UnapprovedRowsTab {...previewProps} />}
-      {tabName === 'skipped' && <SkippedRowsTab rows={preview.skippedRows} />}
-    </Screen>
+    <>
+      {/* The tabs stay mounted during an edit, so that their list keeps its position. */}
+      <View style={editSubject ? styles.hidden : layoutStyles.fill}>
+        <Screen
+          title={t('imports.title')}
+          subtitle={fileName}
+          actions={!isEmpty && <IconButton {...chooseAction} />}
+          footer={renderFooter()}
+        >
+          <UnderlineTabs
+            tabs={TAB_NAMES.map((name) => ({ value: name, label: t(`imports.tabs.${name}`) }))}
+            value={tabName}
+            onChange={setTabName}
+          />
+          {tabName === 'changes' && <ChangesTab state={state} onShowTab={setTabName} />}
+          {tabName === 'scouts' && (
+            <ScoutsTab state={state} onEdit={(match) => setEditSubject({ type: 'scout', match })} />
+          )}
+          {tabName === 'columns' && (
+            <ColumnsTab
+              file={preview.file}
+              onChange={state.updateLayout}
+              onEdit={(column) => setEditSubject({ type: 'column', column })}
+            />
+          )}
+          {tabName === 'skipped' && <SkippedTab state={state} />}
+        </Screen>
+      </View>
+      {editSubject && <EditStep subject={editSubject} state={state} onClose={closeEditStep} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Table from 'lucide-react-native/icons/table';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ResultActions } from '@/components/history/ResultActions';
 import { Screen } from '@/components/layout/Screen';
@@ -10,30 +12,42 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { StatusPanel } from '@/components/ui/StatusPanel';
-import type { ImportTotals } from '@/domain/imports/importTotals';
-import type { ImportFormat } from '@/domain/imports/types';
-import { listAdditionRows } from './formatters';
+import { groupBy } from '@/domain/arrays';
+import type { ImportPreview } from '@/domain/imports/previewImport';
+import { listAcceptedDifferences } from '@/domain/reconciliation/planReconciliation';
+import type { Difference } from '@/domain/reconciliation/types';
+import { formatNumber } from '@/formatting/text';
+import type { ReviewResult } from '@/store/commitReview';
 import { MissingBirthDatesNotice } from './MissingBirthDatesNotice';
 
 interface SuccessStepProps {
   fileName: string;
-  format: ImportFormat;
-  totals: ImportTotals;
-  entryId: number | null;
+  preview: ImportPreview;
+  result: ReviewResult;
   onUndone: () => void;
   onChooseAnotherFile: () => void;
+  onChooseAnotherSheet?: () => void;
+}
+
+function getCountName({ pair, fieldName, operation }: Difference) {
+  if (fieldName === 'deleted') return pair.collectionName;
+  return operation === 'add' ? 'filledFields' : 'changedFields';
 }
 
 export function SuccessStep({
   fileName,
-  format,
-  totals,
-  entryId,
+  preview,
+  result: { comparison, choices, entryId },
   onUndone,
   onChooseAnotherFile,
+  onChooseAnotherSheet,
 }: SuccessStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const differencesByCountName = useMemo(
+    () => groupBy(listAcceptedDifferences(comparison, choices), getCountName),
+    [comparison, choices],
+  );
   return (
     <Screen
       title={t('imports.title')}
@@ -47,18 +61,36 @@ export function SuccessStep({
           title={t('imports.success.title')}
           message={t('imports.success.message', { fileName })}
         >
+          {onChooseAnotherSheet && (
+            <Button
+              icon={Table}
+              label={t('imports.sheets.importAnother')}
+              onPress={onChooseAnotherSheet}
+            />
+          )}
           <Button
             icon={FolderOpen}
             label={t('imports.success.importAnotherFile')}
             onPress={onChooseAnotherFile}
           />
         </StatusPanel>
-        <MissingBirthDatesNotice format={format} scoutCount={totals.missingBirthDateCount} />
+        <MissingBirthDatesNotice preview={preview} />
         <Section title={t('imports.success.additionsTitle')}>
           <Panel>
-            {listAdditionRows(totals).map((row) => (
-              <ListRow key={row.title} {...row} />
-            ))}
+            {Array.from(differencesByCountName, ([name, { length }]) => {
+              const title = t(`imports.success.counts.${name}`);
+              const value = formatNumber(length);
+              return (
+                <ListRow
+                  key={name}
+                  accessible
+                  role="group"
+                  aria-label={`${title}: ${value}`}
+                  title={title}
+                  value={value}
+                />
+              );
+            })}
           </Panel>
         </Section>
       </ScrollBody>

@@ -4,15 +4,19 @@ import type { WriteOptions } from '@/database/troopRepository';
 import type { CalendarDate } from '@/domain/dates';
 import { ImportFileError } from '@/domain/imports/errors';
 import { isSnapshotText } from '@/domain/imports/fileChecks';
-import { parseImportFile } from '@/domain/imports/parseImportFile';
+import { readImportFile } from '@/domain/imports/readTable';
+import { createCsvTables } from '@/domain/imports/tables/csvTable';
+import type { Table } from '@/domain/imports/tables/table';
+import { readWorkbook, type WorkbookSheet } from '@/domain/imports/tables/workbook';
 import type { ImportFile } from '@/domain/imports/types';
 import type { PickedFile } from '@/services/files';
-import { readFileText } from './importTasks';
 import { createProgressCallback } from './progressCallback';
+import { readFileContent } from './readFileContent';
 import { useCancelableTask } from './useCancelableTask';
 
 type FileSelection =
-  | { type: 'csv'; fileName: string; file: ImportFile }
+  | { type: 'table'; fileName: string; file: ImportFile }
+  | { type: 'workbook'; fileName: string; sheets: readonly WorkbookSheet[] }
   | { type: 'snapshot'; text: string }
   | { type: 'rejected'; fileName?: string; error: ImportFileError };
 
@@ -22,12 +26,23 @@ async function loadSelection(
   { signal, onProgress }: Required<WriteOptions>,
 ): Promise<FileSelection> {
   const fileName = pickedFile.name;
-  const reportProgress = createProgressCallback(signal, onProgress);
+  const loadTable = async (tables: readonly Table[]): Promise<FileSelection> => ({
+    type: 'table',
+    fileName,
+    file: await readImportFile(tables, today, createProgressCallback(signal, onProgress)),
+  });
   try {
     onProgress(0);
-    const text = await readFileText(pickedFile, signal);
-    if (isSnapshotText(text)) return { type: 'snapshot', text };
-    return { type: 'csv', fileName, file: await parseImportFile(text, today, reportProgress) };
+    const content = await readFileContent(pickedFile, signal);
+    if (typeof content === 'string') {
+      return isSnapshotText(content)
+        ? { type: 'snapshot', text: content }
+        : await loadTable(createCsvTables(content));
+    }
+    const sheets = await readWorkbook(content);
+    return sheets.length > 1
+      ? { type: 'workbook', fileName, sheets }
+      : await loadTable(sheets.map(({ table }) => table));
   } catch (error) {
     if (error instanceof ImportFileError) return { type: 'rejected', fileName, error };
     throw error;

@@ -1,29 +1,39 @@
-import { findRequirement, MERIT_BADGES, RANKS, type Rank } from '@/catalogue';
+import { findBadge, findRequirement, MERIT_BADGES, RANKS, type Rank } from '@/catalogue';
+import { FIELD_SCHEMAS } from '../../records/fieldSchemas';
 import { normalizeText } from '../../text';
-import { ImportRowError } from '../errors';
+import { Rejection } from '../errors';
 import type { ImportedItem } from '../types';
-import { memoizeByText, normalizeCell } from './cells';
+import { memoizeByText, normalizeCell, type CellParser } from './cells';
 
-/**
- * Resolves an Advancement cell. It returns null for an item of another program, and throws
- * `ImportRowError` for a name that the catalogue lacks.
- */
-type ItemResolver = (advancement: string) => ImportedItem | null;
+/** Returns null for an item that the app does not track, such as a Cub Scout rank. */
+export type ItemResolver = CellParser<ImportedItem>;
 
-/** Single requirements until 2025. */
-const SPLIT_REQUIREMENT_IDS = ['scout.6', 'star.6'];
+/** Single requirements until 2025, when each became parts a and b. */
+export const SPLIT_REQUIREMENT_IDS = ['scout.6', 'star.6'];
 
-/** The ranks of Cub Scouts, Venturing and Sea Scouts, and Eagle Palms. */
-const OTHER_RANK_PATTERN =
-  /\b(cub|lion|tiger|wolf|bear|bobcat|webelos|arrow of light|venturing|discovery|pathfinder|summit|sea scout|apprentice|ordinary|able|quartermaster|palm|award)\b/i;
+/** No item has a longer name. The limit also bounds the cost of the patterns below. */
+const MAX_ITEM_LENGTH = 120;
 
-export function isOtherProgramRank(name: string): boolean {
-  return OTHER_RANK_PATTERN.test(name);
+/** The ranks of Cub Scouts, Venturing and Sea Scouts, and awards that are not ranks or badges. */
+const UNTRACKED_PATTERN =
+  /\b(cub|lion|tiger|wolf|bear|bobcat|webelos|arrow of light|venturing|discovery|pathfinder|summit|sea scout|apprentice|ordinary|able|quartermaster|palm|(award|adventure|academic)s?)\b/i;
+
+const PALM_PATTERN = /^eagle palm\D*([1-9]\d?)\b/i;
+
+export function isUntrackedName(name: string): boolean {
+  return UNTRACKED_PATTERN.test(name);
 }
+
+const toItemText = (cell: string) =>
+  normalizeCell(cell).normalize('NFKC').slice(0, MAX_ITEM_LENGTH);
 
 /** Reduces a badge or rank name to its letters, without notes, suffixes or a plural ending. */
 function getNameKey(name: string): string {
   return normalizeText(name)
+    .replace(/\b1st/, 'first')
+    .replace(/\b2nd/, 'second')
+    .replace(/\bcit\b/, 'citizenship')
+    .replace(/\b(e|emergency)\W+prep\b/, 'emergency preparedness')
     .replace(/\(.*?\)|\b(merit badge|mb|rank|discontinued|version|and|the|in)\b/g, '')
     .replace(/[^a-z]/g, '')
     .replace(/(.)(s|scout)$/, '$1');
@@ -33,64 +43,105 @@ const rankByNameKey = new Map(RANKS.map((rank) => [getNameKey(rank.title), rank]
 
 const badgeIdByNameKey = new Map(
   MERIT_BADGES.flatMap(({ id, name, formerName }) =>
-    [name, formerName ?? name].map((alias) => [getNameKey(alias), id] as const),
+    (formerName ? [name, formerName] : [name]).map((alias) => [getNameKey(alias), id] as const),
   ),
 );
 
-function resolveRank(name: string): Rank | null {
+export function resolveRank(name: string): Rank | null | Rejection {
   const rank = rankByNameKey.get(getNameKey(name));
-  if (!rank && !isOtherProgramRank(name)) throw new ImportRowError('unknownRank', name);
-  return rank ?? null;
+  return rank ?? (isUntrackedName(name) ? null : new Rejection('unknownRank', name));
 }
 
-function resolveRankItem(name: string): ImportedItem | null {
+function resolvePalm(name: string): ImportedItem | null {
+  const id = PALM_PATTERN.exec(name)?.[1];
+  return id ? { type: 'palm', id } : null;
+}
+
+/** Resolves a rank or, given a `number`, one of its requirements. */
+function resolveRankItem(name: string, number?: string): ReturnType<ItemResolver> {
   const rank = resolveRank(name);
-  return rank && { type: 'rank', ids: [rank.code] };
-}
-
-function resolveRequirementItem(rankName: string, number: string): ImportedItem | null {
-  const rank = resolveRank(rankName);
+  if (rank instanceof Rejection) return rank;
+  if (number === undefined) return rank ? { type: 'rank', id: rank.code } : resolvePalm(name);
   if (!rank) return null;
   const id = `${rank.code}.${normalizeText(number).replace(/^0+|\.0+$|[ #.()]/g, '')}`;
-  if (SPLIT_REQUIREMENT_IDS.includes(id)) return { type: 'requirement', ids: [`${id}a`, `${id}b`] };
-  if (findRequirement(id)) return { type: 'requirement', ids: [id] };
-  throw new ImportRowError('unknownRequirement', `${rank.title} ${number}`);
+  return findRequirement(id) || SPLIT_REQUIREMENT_IDS.includes(id)
+    ? { type: 'requirement', id }
+    : new Rejection('unknownRequirement', `${rank.title} ${number}`);
 }
 
-function resolveBadgeItem(type: 'badge' | 'badgeRequirement', name: string): ImportedItem {
+function resolveBadge(name: string): ImportedItem | Rejection {
   const id = badgeIdByNameKey.get(getNameKey(name));
-  if (!id) throw new ImportRowError('unknownBadge', name.replace(/ MB\s*$/, ''));
-  return { type, ids: [id] };
+  if (!id) return new Rejection('unknownBadge', name.replace(/ MB\s*$/, ''));
+  const year = /\((20\d\d)\b/.exec(name)?.[1];
+  return year ? { type: 'badge', id, versionYear: Number(year) } : { type: 'badge', id };
 }
 
-/** Splits "Camping #1a" into the name and the requirement number. */
-function splitRequirementName(advancement: string): [name: string, number: string] {
-  const text = normalizeCell(advancement);
-  const [, name = text, number = ''] = /^(.*?)#(.*)$/.exec(text) ?? /^(\D*)(.*)$/.exec(text) ?? [];
-  return [name, number];
+function toBadgeRequirement(
+  badge: ImportedItem | Rejection,
+  number = '',
+): ImportedItem | Rejection {
+  return badge instanceof Rejection ? badge : { ...badge, type: 'badgeRequirement', number };
 }
 
-/** Returns null for an Advancement Type that the app does not track, such as an award. */
-export function createItemResolver(advancementType: string): ItemResolver | null {
-  const type = normalizeCell(advancementType)
-    .normalize('NFKC')
-    .replace(/s?\.?$/i, '');
-  if (/^rank$/i.test(type)) return memoizeByText(resolveRankItem);
+/** Splits "Camping #1a" or "Camping 1a". A year or a date in the name is no requirement number. */
+function splitRequirementName(text: string): { name: string; number?: string } {
+  const [, name = text, number] =
+    /^(.*?)#(.*)$/.exec(text) ??
+    /^(.[^\d(]*?)(?:\breq\w*\.? ?)?(\d\d?(?![\d/]).*)$/i.exec(text) ??
+    [];
+  return { name, number: number?.trim() };
+}
+
+/** Resolves the name of a rank, a badge, a Palm or a requirement, for a row that gives no type. */
+export const resolveItemName: ItemResolver = (cell) => {
+  const text = toItemText(cell);
+  const { name, number } = splitRequirementName(text);
+  if (rankByNameKey.has(getNameKey(name))) return resolveRankItem(name, number);
+  if (isUntrackedName(name)) return resolvePalm(text);
+  return number === undefined ? resolveBadge(name) : toBadgeRequirement(resolveBadge(name), number);
+};
+
+function findTypeResolver(type: string): ItemResolver | null {
+  if (/^rank$/i.test(type)) return (text) => resolveRankItem(text);
   if (/^((merit ?)?badge|mb)$/i.test(type)) {
-    return memoizeByText((name) => resolveBadgeItem('badge', name));
+    return (text) => (text.includes('#') ? resolveItemName(text) : resolveBadge(text));
+  }
+  if (/^((rank )?requirement|(merit badge|badge|mb) requirement)$/i.test(type)) {
+    return (text) => {
+      const { name, number = '' } = splitRequirementName(text);
+      return /^r/i.test(type)
+        ? resolveRankItem(name, number)
+        : toBadgeRequirement(resolveBadge(name), number);
+    };
   }
 
-  // The 2026 export names the badge or rank in the type; the other forms name it before a "#".
-  const badgeName = /^(.*?) ?merit badge requirement$/i.exec(type)?.[1];
-  if (badgeName !== undefined) {
-    const resolveName = memoizeByText((name) => resolveBadgeItem('badgeRequirement', name));
-    return (advancement) => resolveName(badgeName || splitRequirementName(advancement)[0]);
+  // The 2026 export names the badge or rank in the type, and gives only the number as the item.
+  const [, ownerName] = /^(.+) requirement$/i.exec(type) ?? [];
+  if (ownerName === undefined) return null;
+  if (/ merit badge$/i.test(ownerName)) {
+    const badge = resolveBadge(ownerName.replace(/ merit badge$/i, ''));
+    return (number) => toBadgeRequirement(badge, number);
   }
-  if (/^(rank )?requirement$/i.test(type)) {
-    return memoizeByText((name) => resolveRequirementItem(...splitRequirementName(name)));
+  const isRank = / rank$/i.test(ownerName) || rankByNameKey.has(getNameKey(ownerName));
+  return isRank ? (number) => resolveRankItem(ownerName, number) : null;
+}
+
+/** Returns the resolver for the items of one Advancement Type. */
+export function createItemResolver(typeCell: string): ItemResolver {
+  const type = toItemText(typeCell);
+  const resolveText = findTypeResolver(type.replace(/s?\.?$/i, ''));
+  if (resolveText) return memoizeByText((cell) => resolveText(toItemText(cell)));
+  if (isUntrackedName(type)) return /requirement/i.test(type) ? () => null : resolvePalm;
+  return (cell) => new Rejection('unknownType', type || cell);
+}
+
+/** Resolves a row of the app's own CSV export. */
+export function resolveItemId(type: string, id: string, name: string): ImportedItem | Rejection {
+  if (type !== 'requirement' && type !== 'badge') return new Rejection('unknownType', type);
+  const isInCatalogue = (type === 'badge' ? findBadge(id) : findRequirement(id)) !== undefined;
+  // The export names an item from a newer catalogue by its id. Such an item is kept, as in a merge.
+  if (isInCatalogue || (name.trim() === id && FIELD_SCHEMAS.itemId.safeParse(id).success)) {
+    return { type, id };
   }
-  const rankName = /^(.+) requirement$/i.exec(type)?.[1];
-  if (rankName === undefined || isOtherProgramRank(rankName)) return null;
-  const isRank = / rank$/i.test(rankName) || rankByNameKey.has(getNameKey(rankName));
-  return isRank ? memoizeByText((number) => resolveRequirementItem(rankName, number)) : null;
+  return new Rejection(type === 'badge' ? 'unknownBadge' : 'unknownRequirement', id || name);
 }

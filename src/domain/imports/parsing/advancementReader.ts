@@ -1,62 +1,134 @@
-import { ImportFileError, ImportRowError } from '../errors';
-import { createItemResolver, isOtherProgramRank } from './advancementItems';
-import { memoizeByText, readFlag, readMemberId } from './cells';
-import { getCell } from './columns';
+import { MAX_NOTES_LENGTH } from '../../records/fieldSchemas';
+import { normalizeText } from '../../text';
+import { Rejection } from '../errors';
+import type { TableRow } from '../tables/table';
+import type { BadgeStartEntry, CompletionEntry, ImportedItem, ImportedScout } from '../types';
+import { createItemResolver, resolveItemId, resolveItemName } from './advancementItems';
 import {
-  memoizeScoutReader,
-  readNameProfile,
-  type ReaderContext,
-  type RowReader,
-} from './rowReader';
+  createTextParser,
+  isPartialText,
+  memoizeByText,
+  parseFlag,
+  parseStatus,
+  parseText,
+  parseYear,
+} from './cells';
+import { getCell, type EntryReader, type RowContext } from './RowContext';
 
-/** A member id at the start of a line in a cell: the record that followed a truncated one. */
-const EMBEDDED_RECORD_PATTERN = /\n"?\d{6,}("|,|$)/;
+const parseRequirementList = createTextParser(
+  (text) =>
+    /^(no?|false|0|no requirements complete.*)$/i.test(text) ? null : text.replace(/ ?[,;]$/, ''),
+  MAX_NOTES_LENGTH / 2,
+);
 
-function hasEmbeddedRecord(cell: string): boolean {
-  return cell.includes('\n') && EMBEDDED_RECORD_PATTERN.test(cell);
+function createItemReader({ indexes }: RowContext) {
+  const getItemResolver = memoizeByText(createItemResolver);
+  const resolveName = memoizeByText(resolveItemName);
+  const normalizeId = memoizeByText(normalizeText);
+  return (row: TableRow) => {
+    const type = getCell(row, indexes.itemType);
+    const name = getCell(row, indexes.item);
+    if (indexes.itemId !== undefined) {
+      return resolveItemId(normalizeId(type), normalizeId(getCell(row, indexes.itemId)), name);
+    }
+    const number = getCell(row, indexes.requirementNumber).trim();
+    const resolveItem = indexes.itemType === undefined ? resolveName : getItemResolver(type);
+    return resolveItem(number ? `${name} #${number}` : name);
+  };
 }
 
-/** Reads Scoutbook's 2026 and legacy advancement exports, and summer camp results. */
-export function createAdvancementReader(context: ReaderContext): RowReader {
-  const { columns, dateReader, registerScout } = context;
-  const getItemResolver = memoizeByText(createItemResolver);
-  const isOtherRank = memoizeByText(isOtherProgramRank);
-  const isFlagSet = memoizeByText(readFlag);
-  const readScout = memoizeScoutReader(
-    [columns.memberId, columns.firstName, columns.lastName],
-    (cells, rowNumber) =>
-      registerScout(rowNumber, {
-        ...readNameProfile(getCell(cells, columns.firstName), getCell(cells, columns.lastName)),
-        memberId: readMemberId(getCell(cells, columns.memberId)),
-      }),
+/** Reads rows that each name one rank, badge or requirement, as Scoutbook and camps write them. */
+export function createAdvancementReader(context: RowContext): EntryReader | null {
+  const { indexes, parseDate } = context;
+  if (indexes.item === undefined && indexes.itemId === undefined) return null;
+  const readItem = createItemReader(context);
+  const parseCachedFlag = memoizeByText(parseFlag);
+  const parseCachedYear = memoizeByText(parseYear);
+  const parseCachedText = memoizeByText(parseText);
+  const approverIndexes = context.listIndexes('approver');
+  const listColumns = context.columns.filter(
+    ({ role }) => role === 'badgeNotes' || role === 'partial',
   );
+  const hasStartColumns = context.listIndexes('counselor', 'badgeNotes', 'startDate').length > 0;
+  // Scoutbook lists every open requirement as a row without a date.
+  const ignoresUndatedRows = indexes.itemType !== undefined && indexes.status === undefined;
 
-  return ({ cells, isMalformed }, rowNumber) => {
-    const advancement = getCell(cells, columns.advancement);
-    const type = getCell(cells, columns.advancementType);
-    const resolveItem = getItemResolver(type);
-    if (resolveItem ? hasEmbeddedRecord(advancement) : cells.some(hasEmbeddedRecord)) {
-      throw new ImportFileError('embeddedRecord', String(rowNumber));
+  const readVersionYear = (row: TableRow, item: ImportedItem) =>
+    item.versionYear ?? parseCachedYear(getCell(row, indexes.version));
+
+  function readCompletion(row: TableRow, item: ImportedItem): CompletionEntry | null {
+    const date = context.readRequired(row, indexes.date, parseDate, 'missingDate');
+    if (date === null) return null;
+    // The last signature is the final approval: Scoutbook has the counselor's before the leader's.
+    let approverName: string | null = null;
+    for (const index of approverIndexes) {
+      approverName = context.readOptional(row, index, parseCachedText) ?? approverName;
     }
-    const isUntrackedType = !resolveItem && type.trim() !== '';
-    if (isUntrackedType) return;
-    if (isMalformed) throw new ImportRowError('malformedRow');
+    const isAwarded = parseCachedFlag(getCell(row, indexes.awarded ?? indexes.awardedDate));
+    return {
+      rowNumber: row.rowNumber,
+      date,
+      item,
+      versionYear: readVersionYear(row, item),
+      isApproved: indexes.approved === undefined || parseCachedFlag(getCell(row, indexes.approved)),
+      approverName,
+      presentedOn: isAwarded
+        ? (context.readOptional(row, indexes.awardedDate, parseDate) ?? date)
+        : null,
+    };
+  }
 
-    const dateCell = getCell(cells, columns.completedDate);
-    if (dateReader.isBlank(dateCell)) {
-      // A scout who has completed nothing yet is still a member of the troop.
-      if (resolveItem && !isOtherRank(advancement)) readScout(cells, rowNumber);
-      return;
-    }
-    if (!resolveItem) throw new ImportRowError('unknownType', advancement);
-    const item = resolveItem(advancement);
-    const date = item && dateReader.readDate(dateCell);
-    if (!item || !date) return;
+  /** Only its heading can tell whether a list is of what is done or of what is left. */
+  function readNotes(row: TableRow): string | null {
+    const lines = listColumns.flatMap(({ index, heading }) => {
+      const list = context.readOptional(row, index, parseRequirementList);
+      if (list === null || /^(yes|y|x|true)$/i.test(list)) return [];
+      return heading ? `${heading}: ${list}` : list;
+    });
+    return lines.join('\n') || null;
+  }
 
-    const isApproved = isFlagSet(getCell(cells, columns.approved));
-    const presentedOn = isFlagSet(getCell(cells, columns.awarded))
-      ? (dateReader.findDate(getCell(cells, columns.awardedDate)) ?? date)
-      : null;
-    readScout(cells, rowNumber).rows.push({ rowNumber, item, date, isApproved, presentedOn });
+  /** Returns null when the row does not say whether its item is complete. */
+  function readStatus(row: TableRow, item: ImportedItem) {
+    const isMarkedPartial =
+      (item.type === 'badge' && isPartialText(getCell(row, indexes.item))) ||
+      (indexes.partial !== undefined &&
+        parseRequirementList(getCell(row, indexes.partial)) !== null);
+    if (isMarkedPartial) return 'partial';
+    return indexes.status === undefined ? null : parseStatus(getCell(row, indexes.status));
+  }
+
+  function readBadgeStart(row: TableRow, item: ImportedItem): BadgeStartEntry {
+    return {
+      rowNumber: row.rowNumber,
+      date:
+        context.readOptional(row, indexes.startDate, parseDate) ??
+        context.readOptional(row, indexes.date, parseDate) ??
+        context.today,
+      badgeId: item.id,
+      versionYear: readVersionYear(row, item),
+      counselorName: context.readOptional(row, indexes.counselor, parseCachedText),
+      notes: readNotes(row),
+    };
+  }
+
+  function addEntry(row: TableRow, scout: ImportedScout, item: ImportedItem, isUndated: boolean) {
+    const status = readStatus(row, item) ?? (isUndated && hasStartColumns ? 'partial' : 'complete');
+    if (status instanceof Rejection) context.reportSkip(row, status);
+    else if (status === 'complete') {
+      const completion = readCompletion(row, item);
+      if (completion) scout.completions.push(completion);
+    } else if (item.type === 'badge') scout.badgeStarts.push(readBadgeStart(row, item));
+  }
+
+  return (row, scout) => {
+    const dateCell = getCell(row, indexes.date);
+    const isUndated = dateCell === '' || parseDate(dateCell) === null;
+    if (isUndated && (ignoresUndatedRows || getCell(row, indexes.item).trim() === '')) return;
+
+    const item = readItem(row);
+    if (item === null) context.untrackedRowCount += 1;
+    else if (item instanceof Rejection) context.reportSkip(row, item);
+    else addEntry(row, scout, item, isUndated);
   };
 }

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { addDays, type CalendarDate } from '../../dates';
 
+export type DateOrder = 'monthFirst' | 'dayFirst';
+
 /** The date that a text denotes in each field order, or null where that date does not exist. */
-export interface DateCandidates {
-  monthFirst: CalendarDate | null;
-  dayFirst: CalendarDate | null;
-}
+export type DateCandidates = Record<DateOrder, CalendarDate | null>;
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
@@ -22,7 +21,7 @@ const TIME_PATTERN = /(,? |t)\d{1,2}:\d\d.*$/;
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)\b/;
 
-const NUMERIC_PATTERN = /^(\d\d?) ?([/.-]) ?(\d\d?) ?[/.-] ?(\d\d|\d{4})$/;
+const NUMERIC_PATTERN = /^(\d\d?) ?[/.-] ?(\d\d?) ?[/.-] ?(\d\d|\d{4})$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[/.-](\d\d?)[/.-](\d\d?)$/;
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 const MONTH_NAME_FIRST_PATTERN = /^([a-z]{3,})\W+(\d\d?)\W+(\d\d|\d{4})$/;
@@ -37,16 +36,17 @@ export function parseDateCandidates(text: string): DateCandidates {
     .replace(WEEKDAY_PATTERN, '')
     .replace(ORDINAL_PATTERN, '$1');
 
-  const [, first, separator, second, year] = NUMERIC_PATTERN.exec(dateText) ?? [];
+  const [, first, second, year] = NUMERIC_PATTERN.exec(dateText) ?? [];
   if (year === undefined) {
     const date = parseUnambiguousDate(dateText);
     return { monthFirst: date, dayFirst: date };
   }
-  const monthFirst = createDate(year, first, second);
-  const dayFirst = createDate(year, second, first);
-  // Dots are the usual separator where the day comes first, so neither order can be assumed.
-  const isAmbiguous = separator === '.' && monthFirst && dayFirst && monthFirst !== dayFirst;
-  return isAmbiguous ? { monthFirst: null, dayFirst: null } : { monthFirst, dayFirst };
+  return { monthFirst: createDate(year, first, second), dayFirst: createDate(year, second, first) };
+}
+
+export function isDateText(text: string): boolean {
+  const { monthFirst, dayFirst } = parseDateCandidates(text);
+  return (monthFirst ?? dayFirst) !== null;
 }
 
 function parseUnambiguousDate(text: string): CalendarDate | null {

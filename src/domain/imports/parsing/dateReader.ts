@@ -1,52 +1,47 @@
 import { validateEntryDate, type CalendarDate } from '../../dates';
-import { ImportFileError, ImportRowError } from '../errors';
-import { isPlaceholder, memoizeByText, normalizeCell } from './cells';
-import { parseDateCandidates } from './dateFormats';
+import { Rejection } from '../errors';
+import { createTextParser, memoizeByText } from './cells';
+import { parseDateCandidates, type DateOrder } from './dateFormats';
 
-interface ParsedDate {
-  date: CalendarDate | null;
-  error: ImportRowError | null;
-}
+/** Parses the dates of one table, and collects the evidence for their order. A null `order` means unknown. */
+export function createDateReader(today: CalendarDate, order: DateOrder | null) {
+  /** Counts of distinct texts. Those of an order are valid in that order only. */
+  const counts = { monthFirst: 0, dayFirst: 0, ambiguous: 0, undecided: 0 };
 
-const BLANK_DATE: ParsedDate = { date: null, error: null };
-
-/** Reads the dates of one file month first, and tracks the evidence that they are day first. */
-export function createDateReader(today: CalendarDate) {
-  const dayFirstTexts: string[] = [];
-  let monthFirstCount = 0;
-
-  const parseCell = memoizeByText((cell): ParsedDate => {
-    const text = normalizeCell(cell);
-    if (isPlaceholder(text)) return BLANK_DATE;
-    const { monthFirst, dayFirst } = parseDateCandidates(text);
-    if (dayFirst && !monthFirst) dayFirstTexts.push(text);
-    if (monthFirst && !dayFirst) monthFirstCount += 1;
-    const reason = monthFirst ? validateEntryDate(monthFirst, today, null) : 'invalidDate';
-    return reason
-      ? { date: null, error: new ImportRowError(reason, text) }
-      : { date: monthFirst, error: null };
-  });
+  function chooseDate(text: string): CalendarDate | null {
+    const candidates = parseDateCandidates(text.normalize('NFKC'));
+    const { monthFirst, dayFirst } = candidates;
+    if (monthFirst === dayFirst) return monthFirst;
+    if (!monthFirst || !dayFirst) {
+      counts[monthFirst ? 'monthFirst' : 'dayFirst'] += 1;
+      return candidates[order ?? 'monthFirst'];
+    }
+    counts.ambiguous += 1;
+    if (order) return candidates[order];
+    // Dots are the usual separator where the day comes first, so neither order can be assumed.
+    if (!/^\d+ ?\./.test(text)) return monthFirst;
+    counts.undecided += 1;
+    return null;
+  }
 
   return {
-    isBlank: (cell: string): boolean => parseCell(cell) === BLANK_DATE,
+    parseDate: memoizeByText(
+      createTextParser((text) => {
+        const date = chooseDate(text);
+        const reason = date ? validateEntryDate(date, today, null) : 'invalidDate';
+        return reason ? new Rejection(reason, text) : date;
+      }),
+    ),
 
-    /** Returns null for a blank cell, and throws `ImportRowError` for an invalid or future date. */
-    readDate: (cell: string): CalendarDate | null => {
-      const { date, error } = parseCell(cell);
-      if (error) throw error;
-      return date;
+    /** After the last row, returns the order in which the table must be read again, if any. */
+    findCorrectedOrder(): DateOrder | null {
+      if (order) return null;
+      if (counts.dayFirst > counts.monthFirst) return 'dayFirst';
+      return counts.undecided > 0 && counts.monthFirst > 0 ? 'monthFirst' : null;
     },
 
-    /** Returns null where `readDate` throws. */
-    findDate: (cell: string): CalendarDate | null => parseCell(cell).date,
-
-    /** Call after the last row. A day-first date among month-first dates only skips its row. */
-    assertMonthFirst: (): void => {
-      if (dayFirstTexts.length > monthFirstCount) {
-        throw new ImportFileError('dayFirstDates', dayFirstTexts[0]);
-      }
-    },
+    /** Returns null when no date depended on the order. */
+    getAppliedOrder: (): DateOrder | null =>
+      counts.monthFirst + counts.dayFirst + counts.ambiguous > 0 ? (order ?? 'monthFirst') : null,
   };
 }
-
-export type DateReader = ReturnType<typeof createDateReader>;

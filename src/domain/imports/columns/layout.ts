@@ -1,0 +1,161 @@
+import { MAX_NAME_LENGTH } from '../../records/fieldSchemas';
+import { ImportFileError } from '../errors';
+import { isPlaceholder, normalizeCell } from '../parsing/cells';
+import { isDateText, type DateOrder } from '../parsing/dateFormats';
+import type { Table, TableRow } from '../tables/table';
+import type { FileOrigin } from '../types';
+import { detectRoles, findHeadingRole } from './headings';
+import { isColumnRead, isNameRole, type Column } from './roles';
+
+/** How a table is read. The user can change `columns` and `dateOrder`. */
+export interface Layout {
+  table: Table;
+  /** 0 when the table has no header row. */
+  headerRowNumber: number;
+  /** The header belongs to the youth section of a Scoutbook Roster Report. */
+  isRosterReport: boolean;
+  /** Omits an untitled row counter, and the columns without a role that are known to be empty. */
+  columns: readonly Column[];
+  /** Null when the layout fits both an older Scoutbook export and a camp's file. */
+  origin: FileOrigin | null;
+  /** Null infers the order from the dates. */
+  dateOrder: DateOrder | null;
+}
+
+/** The header and the example values are among this many leading rows. */
+const SAMPLE_ROW_COUNT = 400;
+const SAMPLE_VALUE_COUNT = 12;
+const MAX_HEADER_SCORE = 4;
+
+const SECTION_TITLE_PATTERN = /^\s*(adult|youth|den chief) members\s*$/i;
+
+/** Returns the title when `cells` starts a section of a Roster Report. */
+export function findSectionTitle(cells: readonly string[]): string | undefined {
+  return cells.find((cell) => SECTION_TITLE_PATTERN.test(cell));
+}
+
+export function hasNameColumn({ columns }: Layout): boolean {
+  return columns.some(({ role }) => isNameRole(role));
+}
+
+export function listUnreadColumns({ columns }: Layout): Column[] {
+  return columns.filter((column) => !isColumnRead(column, columns));
+}
+
+const toSampleText = (cell = '') => normalizeCell(cell.slice(0, 2 * MAX_NAME_LENGTH));
+const countFilledCells = ({ cells }: TableRow) => cells.filter((cell) => cell.trim()).length;
+
+function listLeadingRows(table: Table): TableRow[] {
+  const rows: TableRow[] = [];
+  for (const batch of table.generateBatches()) {
+    if (rows.push(...batch.rows.slice(0, SAMPLE_ROW_COUNT)) >= SAMPLE_ROW_COUNT) break;
+  }
+  return rows.slice(0, SAMPLE_ROW_COUNT);
+}
+
+/** A name heading counts most. A row with a date is data, whatever words it has. */
+function scoreHeader(cells: readonly string[]): number {
+  const texts = cells.map(toSampleText);
+  const roles = texts.map(findHeadingRole).filter((role) => role !== null);
+  const fieldCount = roles.filter((role) => typeof role === 'string').length;
+  const isData = texts.some(isDateText) && !texts.some((text) => /name|^first$/i.test(text));
+  // After a name, and without another field, "Scout" is that scout's rank.
+  const hasOnlyRank =
+    fieldCount === 1 &&
+    texts
+      .filter((text) => /\w\w\w/.test(text))
+      .slice(1)
+      .some((text) => /^scout$/i.test(text));
+  if (fieldCount === 0 || isData || hasOnlyRank) return 0;
+  return Math.min(roles.length, 2) + (roles.some(isNameRole) ? 2 : 0);
+}
+
+/** Returns the first row with the best score, outside a report's adult and den chief sections. */
+function findHeader(table: Table) {
+  const rows = listLeadingRows(table);
+  let header = { table, rows, score: 0, rowNumber: 0, isRosterReport: false };
+  let sectionTitle: string | undefined;
+  for (const { cells, rowNumber } of rows) {
+    sectionTitle = findSectionTitle(cells) ?? sectionTitle;
+    const isRosterReport = sectionTitle !== undefined;
+    const score = /youth/i.test(sectionTitle ?? 'youth') ? scoreHeader(cells) : 0;
+    if (score > header.score) header = { table, rows, score, rowNumber, isRosterReport };
+    if (score === MAX_HEADER_SCORE) break;
+  }
+  return header;
+}
+
+/** Without a known heading, the first full row is a header when it has words above numbers. */
+function guessHeaderRowNumber(rows: readonly TableRow[]): number {
+  const maxCellCount = Math.max(...rows.map(countFilledCells));
+  const index = rows.findIndex((row) => countFilledCells(row) === maxCellCount);
+  const hasDigits = (row?: TableRow) => row?.cells.some((cell) => /\d/.test(cell));
+  return !hasDigits(rows[index]) && hasDigits(rows[index + 1]) ? index + 1 : 0;
+}
+
+/** Prefers the table with the best header, and then the one whose delimiter gives the most cells. */
+function chooseTable(tables: readonly Table[]) {
+  const headers = [];
+  for (const table of tables) {
+    const header = findHeader(table);
+    if (header.score === MAX_HEADER_SCORE) return header;
+    const cellCount = header.rows.reduce((count, row) => count + countFilledCells(row), 0);
+    headers.push({ ...header, cellCount });
+  }
+  if (!headers[0]?.cellCount) throw new ImportFileError('empty');
+  return headers.reduce((best, header) =>
+    (header.score - best.score || header.cellCount - best.cellCount) > 0 ? header : best,
+  );
+}
+
+function listSampleValues(rows: readonly TableRow[], index: number): string[] {
+  const values: string[] = [];
+  for (const { cells } of rows) {
+    const text = cells[index] && toSampleText(cells[index]);
+    if (text && !isPlaceholder(text) && values.push(text) === SAMPLE_VALUE_COUNT) break;
+  }
+  return values;
+}
+
+/** Scoutbook says who approved each row; a camp says which unit each scout is from. */
+function detectOrigin(columns: readonly Column[]): FileOrigin | null {
+  const hasHeading = (pattern: RegExp) => columns.some(({ heading }) => pattern.test(heading));
+  if (!hasHeading(/^advancement.?type$/i)) return 'spreadsheet';
+  const hasApprovals = hasHeading(/^leader.?approved.?by$/i);
+  if (hasApprovals === hasHeading(/^unit/i)) return null;
+  return hasApprovals ? 'scoutbook' : 'camp';
+}
+
+/** Chooses among `tables`, which are readings of one file. Throws `ImportFileError` when it is empty. */
+export function detectLayout(tables: readonly Table[]): Layout {
+  const { table, rows, rowNumber, isRosterReport } = chooseTable(tables);
+  const headerRowNumber = rowNumber || guessHeaderRowNumber(rows);
+  const headings = rows[headerRowNumber - 1]?.cells ?? [];
+  const laterRows = rows.slice(headerRowNumber).filter((row) => !row.isMalformed);
+  const endIndex = isRosterReport ? laterRows.findIndex((row) => findSectionTitle(row.cells)) : -1;
+  const dataRows = endIndex < 0 ? laterRows : laterRows.slice(0, endIndex);
+
+  const columnCount = Math.max(headings.length, ...dataRows.map(({ cells }) => cells.length));
+  const samples = Array.from({ length: columnCount }, (_, index) => ({
+    heading: toSampleText(headings[index]),
+    values: listSampleValues(dataRows, index),
+  }));
+  const roles = detectRoles(samples);
+  const columns = samples.map(({ heading, values: [example = ''] }, index) => ({
+    index,
+    heading,
+    example,
+    role: roles[index] ?? null,
+  }));
+  const hasUnseenRows = rows.length === SAMPLE_ROW_COUNT;
+  return {
+    table,
+    headerRowNumber,
+    isRosterReport,
+    columns: columns.filter(({ heading, example, role }) =>
+      heading ? role !== null || example || hasUnseenRows : example && example !== '1',
+    ),
+    origin: detectOrigin(columns),
+    dateOrder: null,
+  };
+}

@@ -1,0 +1,70 @@
+import type { CalendarDate } from '../../dates';
+import { MAX_NAME_LENGTH } from '../../records/fieldSchemas';
+import { isColumnRead, type Column, type FieldRole } from '../columns/roles';
+import { Rejection, type SkipReason } from '../errors';
+import type { TableRow } from '../tables/table';
+import type { ImportedScout, SkippedRow } from '../types';
+import { normalizeCell, type CellParser } from './cells';
+
+/** Adds what `row` says to the entries of `scout`. */
+export type EntryReader = (row: TableRow, scout: ImportedScout) => void;
+
+/** Returns an empty string when the table lacks the column or the row is short. */
+export function getCell(row: TableRow, index: number | undefined): string {
+  return index === undefined ? '' : (row.cells[index] ?? '');
+}
+
+/** Gives the readers of one table its columns, and records what they skip. */
+export class RowContext {
+  /** The columns that are read. */
+  readonly columns: readonly Column[];
+  /** The index of the first column of each role. */
+  readonly indexes: Partial<Record<FieldRole, number>> = {};
+  /** True for a roster, and false for a table with a row for each item, activity or term. */
+  readonly hasRowPerScout: boolean;
+  readonly skippedRows: SkippedRow[] = [];
+  untrackedRowCount = 0;
+
+  constructor(
+    columns: readonly Column[],
+    readonly today: CalendarDate,
+    readonly parseDate: CellParser<CalendarDate>,
+  ) {
+    this.columns = columns.filter((column) => isColumnRead(column, columns));
+    for (const { role, index } of this.columns) {
+      if (typeof role === 'string') this.indexes[role] ??= index;
+    }
+    this.hasRowPerScout = this.listIndexes('item', 'date', 'position').length === 0;
+  }
+
+  listIndexes(...roles: FieldRole[]): number[] {
+    return this.columns
+      .filter((column) => roles.some((role) => role === column.role))
+      .map(({ index }) => index);
+  }
+
+  /** Reports the cell at `columnIndex`, or else the whole row. Returns null, the value of a skipped cell. */
+  reportSkip({ rowNumber }: TableRow, { reason, value }: Rejection, columnIndex?: number): null {
+    const text = value && normalizeCell(value.slice(0, MAX_NAME_LENGTH));
+    this.skippedRows.push({ rowNumber, reason, value: text, columnIndex });
+    return null;
+  }
+
+  /** An invalid cell is reported and read as blank, so it never costs its row. */
+  readOptional<Value>(row: TableRow, index: number | undefined, parse: CellParser<Value>) {
+    if (index === undefined) return null;
+    const value = parse(row.cells[index] ?? '');
+    return value instanceof Rejection ? this.reportSkip(row, value, index) : value;
+  }
+
+  /** Reports the row, and returns null, when the cell is blank or invalid. */
+  readRequired<Value>(
+    row: TableRow,
+    index: number | undefined,
+    parse: CellParser<Value>,
+    blankReason: SkipReason,
+  ) {
+    const value = parse(getCell(row, index)) ?? new Rejection(blankReason);
+    return value instanceof Rejection ? this.reportSkip(row, value) : value;
+  }
+}

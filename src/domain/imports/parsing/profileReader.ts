@@ -1,0 +1,61 @@
+import { MAX_EMAIL_LIST_LENGTH } from '../../records/fieldSchemas';
+import { normalizeText } from '../../text';
+import { Rejection } from '../errors';
+import type { TableRow } from '../tables/table';
+import type { ScoutProfile } from '../types';
+import { parseEmails, parseMemberId, parseName, parsePatrol, parseText } from './cells';
+import { splitFullName, type PersonName } from './personNames';
+import { getCell, type RowContext } from './RowContext';
+
+/** Returns null when the row has no name. A part's own column takes precedence over the full name. */
+export function readPersonName(
+  row: TableRow,
+  { indexes }: RowContext,
+): PersonName | null | Rejection {
+  const fullName = parseName(getCell(row, indexes.fullName));
+  const firstName = parseName(getCell(row, indexes.firstName));
+  const lastName = parseName(getCell(row, indexes.lastName));
+  if (fullName instanceof Rejection) return fullName;
+  if (firstName instanceof Rejection) return firstName;
+  if (lastName instanceof Rejection) return lastName;
+
+  const parts = fullName === null ? null : splitFullName(fullName);
+  // Beside a first name, a "Name" of one word is the last name.
+  if (firstName)
+    return { firstName, lastName: lastName ?? parts?.lastName ?? fullName, nickname: null };
+  if (parts) return { ...parts, lastName: lastName ?? parts.lastName };
+  return lastName === null ? null : new Rejection('missingName', lastName);
+}
+
+function readFamilyEmails(row: TableRow, context: RowContext): string | null {
+  let emails: string[] = [];
+  for (const index of context.listIndexes('familyEmail')) {
+    const union = [
+      ...new Set([...emails, ...(context.readOptional(row, index, parseEmails) ?? [])]),
+    ];
+    if (union.join(', ').length <= MAX_EMAIL_LIST_LENGTH) emails = union;
+    else context.reportSkip(row, new Rejection('tooLong', getCell(row, index)), index);
+  }
+  return emails.join(', ') || null;
+}
+
+export function readProfile(row: TableRow, name: PersonName, context: RowContext): ScoutProfile {
+  const { indexes, parseDate } = context;
+  const nickname = context.readOptional(row, indexes.nickname, parseText) ?? name.nickname;
+  const birthDate = context.readOptional(row, indexes.birthDate, parseDate);
+  const parseJoinDate = (cell: string) => {
+    const date = parseDate(cell);
+    const isTooEarly = typeof date === 'string' && birthDate !== null && date < birthDate;
+    return isTooEarly ? new Rejection('beforeBirthDate', cell) : date;
+  };
+  return {
+    ...name,
+    // Scoutbook repeats the first name for a scout without a nickname.
+    nickname: normalizeText(nickname ?? '') === normalizeText(name.firstName) ? null : nickname,
+    birthDate,
+    joinDate: context.readOptional(row, indexes.joinDate, parseJoinDate),
+    patrol: context.readOptional(row, indexes.patrol, parsePatrol),
+    memberId: context.readOptional(row, indexes.memberId, parseMemberId),
+    familyEmails: readFamilyEmails(row, context),
+  };
+}

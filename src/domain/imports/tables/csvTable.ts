@@ -1,0 +1,98 @@
+import { parse } from 'papaparse';
+import type { RowBatch, Table, TableRow } from './table';
+
+/** Papa Parse guesses from cell counts, which title rows and report sections make uneven. */
+const DELIMITERS = [',', ';', '\t', '|'];
+
+/** A malformed row wastes the rest of its batch, so batches restart at this length and double. */
+const MIN_BATCH_LENGTH = 128;
+/** Twice the longest cell that a spreadsheet holds. A longer quoted cell counts as unclosed. */
+const MAX_BATCH_LENGTH = 65_536;
+
+/** LF also ends a CRLF line: Papa Parse drops CR after a quote, and other cells are trimmed. */
+const NEWLINE = '\n';
+
+const BYTE_ORDER_MARK = '\uFEFF';
+
+const SCOUTBOOK_RECORD_PATTERN = /^"(\d{4,})?"[,;\t]/;
+const NEXT_SCOUTBOOK_RECORD_PATTERN = /\n(?:"\d{4,}"|""|\d{6,})[,;\t]/;
+
+/** Converts a file whose lines end in CR alone. Any other text is returned without a copy. */
+function normalizeLineEndings(text: string): string {
+  return /\r\n?|\n/.exec(text)?.[0] === '\r' ? text.replace(/\r\n?/g, NEWLINE) : text;
+}
+
+/** Returns the whole lines of `text` that cover `minLength` characters from `offset`. */
+function sliceLines(text: string, offset: number, minLength: number): string {
+  return text.slice(offset, text.indexOf(NEWLINE, offset + minLength) + 1 || text.length);
+}
+
+/** A truncated Scoutbook record can span lines: it ends where a member id starts a line. */
+function sliceMalformedRow(text: string): string {
+  const terminator = SCOUTBOOK_RECORD_PATTERN.test(text) ? NEXT_SCOUTBOOK_RECORD_PATTERN : /\n/;
+  const length = text.search(terminator);
+  return length < 0 ? text : text.slice(0, length);
+}
+
+/** Parses the rows before the first quoting error. */
+function parseValidRows(text: string, delimiter: string, firstRowNumber: number) {
+  const result = { rows: [] as TableRow[], parsedLength: 0, hasStrayQuote: false };
+  parse<string[]>(text, {
+    delimiter,
+    newline: NEWLINE,
+    step({ data, errors, meta: { cursor } }, parser) {
+      if (errors.length > 0 || cursor === result.parsedLength) {
+        result.hasStrayQuote = errors[0]?.code === 'InvalidQuotes';
+        parser.abort();
+        return;
+      }
+      result.rows.push({
+        rowNumber: firstRowNumber + result.rows.length,
+        cells: data,
+        isMalformed: false,
+        isMultiline: (text.indexOf(NEWLINE, result.parsedLength) + 1 || cursor) < cursor,
+      });
+      result.parsedLength = cursor;
+    },
+  });
+  return result;
+}
+
+/** A malformed row forms a batch of its own, so an unclosed quote never consumes the rows after it. */
+function* generateCsvBatches(text: string, delimiter: string): Generator<RowBatch> {
+  let rowNumber = 1;
+  let batchLength = MIN_BATCH_LENGTH;
+  for (let offset = 0; offset < text.length;) {
+    // Papa Parse would drop the mark without counting it in `meta.cursor`.
+    while (text[offset] === BYTE_ORDER_MARK) offset += 1;
+    const startFraction = offset / text.length;
+    const batchText = sliceLines(text, offset, batchLength);
+    const isLongestBatch =
+      batchLength === MAX_BATCH_LENGTH || offset + batchText.length === text.length;
+    const { rows, parsedLength, hasStrayQuote } = parseValidRows(batchText, delimiter, rowNumber);
+    offset += parsedLength;
+    batchLength = Math.min(batchLength * 2, MAX_BATCH_LENGTH);
+
+    if (rows.length === 0) {
+      const rowText = sliceMalformedRow(batchText);
+      // A longer batch may hold the closing quote, or the end of the malformed row.
+      if (!isLongestBatch && (!hasStrayQuote || rowText === batchText)) continue;
+      const [cells = []] = parse<string[]>(rowText, { delimiter, newline: NEWLINE }).data;
+      rows.push({ rowNumber, cells, isMalformed: true, isMultiline: rowText.includes(NEWLINE) });
+      offset += Math.min(rowText.length + NEWLINE.length, batchText.length);
+      batchLength = MIN_BATCH_LENGTH;
+    }
+    rowNumber += rows.length;
+    yield { rows, startFraction };
+  }
+}
+
+/** Returns `fileText` as one table for each supported delimiter, the most common first. */
+export function createCsvTables(fileText: string): Table[] {
+  const text = normalizeLineEndings(fileText);
+  return DELIMITERS.map((delimiter) => ({
+    delimiter,
+    tail: text.slice(-MAX_BATCH_LENGTH),
+    generateBatches: () => generateCsvBatches(text, delimiter),
+  }));
+}

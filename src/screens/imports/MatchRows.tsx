@@ -1,0 +1,131 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CheckboxRow } from '@/components/forms/Checkbox';
+import { ChoiceCards } from '@/components/forms/ChoiceCards';
+import { findScoutOmission } from '@/components/review/reviewRows';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextButton } from '@/components/ui/TextButton';
+import { useToday } from '@/context/contexts';
+import { NEW_SCOUT, type ScoutMatch } from '@/domain/imports/matching/matchScouts';
+import { getDisplayName } from '@/domain/scouts/names';
+import { joinDetails } from '@/formatting/text';
+import { createStyleHook, layoutStyles, SPACING } from '@/theme';
+import {
+  formatCandidateDetail,
+  formatEntryCounts,
+  formatEntryNames,
+  formatMatchBasis,
+  formatProfileDetail,
+} from './matchFormatters';
+import type { TableImportState } from './useTableImport';
+
+interface MatchRowProps {
+  match: ScoutMatch;
+  state: TableImportState;
+  onEdit: () => void;
+}
+
+export function MatchQuestionRow({ match, state, onEdit }: MatchRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const today = useToday();
+  const { imported, target, isIncluded } = match;
+  const name = getDisplayName(imported.profile);
+  const targetScout = target === NEW_SCOUT ? null : target;
+  const scouts = [...new Set(match.candidates.concat(targetScout ?? []))];
+  return (
+    <>
+      <ChoiceCards
+        title={name}
+        message={joinDetails(
+          !isIncluded && t('imports.scouts.omitted'),
+          formatProfileDetail(imported.profile),
+          imported.profile.memberId &&
+            t('imports.scouts.memberId', { id: imported.profile.memberId }),
+          formatEntryNames(imported),
+        )}
+        options={[
+          ...scouts.map((scout) => ({
+            value: scout.id,
+            overline: formatCandidateDetail(scout, today),
+            title: getDisplayName(scout),
+            detail: scout.memberId
+              ? t('imports.scouts.memberId', { id: scout.memberId })
+              : undefined,
+          })),
+          {
+            value: NEW_SCOUT,
+            overline: t('imports.scouts.someoneElse'),
+            title: t('review.newScout'),
+          },
+        ]}
+        value={isIncluded && target ? (targetScout?.id ?? NEW_SCOUT) : null}
+        onChange={(targetId) => state.decideScout(imported, { targetId, isIncluded: true })}
+      />
+      <View style={styles.otherChoices}>
+        <TextButton
+          label={t('imports.scouts.otherChoices')}
+          accessibilityLabel={t('imports.scouts.edit', { name })}
+          onPress={onEdit}
+        />
+      </View>
+    </>
+  );
+}
+
+export function MatchRow({
+  match,
+  state: { preview, review, decideScout },
+  onEdit,
+}: MatchRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { imported } = match;
+  const name = getDisplayName(imported.profile);
+  const scoutId = preview.scoutIdByRowNumber.get(imported.rowNumber) ?? null;
+  // The review also decides whether a scout comes in: a deleted scout stays out by default.
+  const omission = findScoutOmission(scoutId, review.comparison, review.choices);
+
+  function toggleScout() {
+    if (!omission) {
+      decideScout(imported, { isIncluded: !match.isIncluded });
+      return;
+    }
+    review.setChoice(
+      review.comparison.listedDifferences.filter(({ pair }) => pair.scoutId === scoutId),
+      null,
+    );
+    review.setChoice([omission], 'incoming');
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={layoutStyles.fill}>
+        <CheckboxRow
+          title={name}
+          detail={joinDetails(formatMatchBasis(match), formatEntryCounts(imported))}
+          isChecked={match.isIncluded && !omission}
+          isHighlighted={false}
+          onPress={toggleScout}
+        />
+      </View>
+      <IconButton
+        label={t('imports.scouts.edit', { name })}
+        icon={ChevronRight}
+        tone="secondary"
+        onPress={onEdit}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.surface },
+  otherChoices: {
+    alignItems: 'flex-end',
+    marginTop: -SPACING.row,
+    paddingHorizontal: SPACING.row,
+    backgroundColor: palette.surface,
+  },
+}));
