@@ -24,6 +24,20 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
   return toCalendarDate(dayjs(date).add(monthCount, 'month').toDate());
 }
 
+/** Returns the last date from which `monthCount` calendar months end by `dueDate`. */
+export function getLatestStartDate(dueDate: CalendarDate, monthCount: number): CalendarDate {
+  const due = dayjs(dueDate);
+  const start = due.subtract(monthCount, 'month');
+  return toCalendarDate((due.date() === due.daysInMonth() ? start.endOf('month') : start).toDate());
+}
+
+/** Splits the time from `start` to `end` into whole calendar months and the remaining days. */
+export function measureDuration(start: CalendarDate, end: CalendarDate) {
+  const roundedMonthCount = Math.round(dayjs(end).diff(start, 'month', true));
+  const monthCount = roundedMonthCount - Number(addMonths(start, roundedMonthCount) > end);
+  return { monthCount, dayCount: countDaysBetween(addMonths(start, monthCount), end) };
+}
+
 /** The result is negative when `end` is before `start`. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
   return dayjs(end).diff(start, 'day');

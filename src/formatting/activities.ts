@@ -4,9 +4,10 @@ import {
   type AttendanceAmounts,
 } from '@/domain/activities/attendance';
 import type { MeetingCounts } from '@/domain/activities/meetingAttendance';
+import { addDays, getLaterDate, type CalendarDate } from '@/domain/dates';
 import type { Activity, BadgeStart, PositionTerm } from '@/domain/records/types';
 import { t } from '@/i18n';
-import { formatDate } from './dates';
+import { formatDate, formatDuration } from './dates';
 import { joinDetails } from './text';
 
 export function formatActivityDetail({
@@ -45,6 +46,18 @@ export function formatTermDates({ startedOn, endedOn }: PositionTerm): string {
   return endedOn
     ? t('common.dateRange', { start, end: formatDate(endedOn) })
     : t('common.since', { date: start });
+}
+
+/** A term includes its end date. An ongoing term counts the days before `today`. */
+export function formatTimeServed(
+  { startedOn, endedOn }: Pick<PositionTerm, 'startedOn' | 'endedOn'>,
+  today: CalendarDate,
+): string {
+  const duration = formatDuration(
+    startedOn,
+    endedOn ? addDays(endedOn, 1) : getLaterDate(startedOn, today),
+  );
+  return t('eligibility.position.served', { duration });
 }
 
 export function formatBadgeStartDetail({ counselorName, notes }: BadgeStart): string {

@@ -9,6 +9,7 @@ import {
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import type { RankAward } from '@/domain/advancement/rankProgress';
 import { groupBy } from '@/domain/arrays';
+import type { RequirementCompletion } from '@/domain/records/types';
 import { t } from '@/i18n';
 import { formatDate } from './dates';
 import { joinDetails } from './text';
@@ -19,6 +20,17 @@ export function formatCurrentRank(rank: Rank | null): string {
 
 export function formatRankDate({ awardedOn, dateStatus }: RankAward): string {
   return dateStatus === 'unknown' ? t('eligibility.dateUnknown') : formatDate(awardedOn);
+}
+
+export function formatEarnedOn({ awardedOn, dateStatus }: RankAward): string {
+  return dateStatus === 'unknown'
+    ? t('scoutDetail.ranks.earnedUndated')
+    : t('scoutDetail.ranks.earnedOn', { date: formatDate(awardedOn) });
+}
+
+/** An implied date is only an upper bound, so it is not shown. */
+export function formatCompletionDate({ completedOn, provenance }: RequirementCompletion): string {
+  return provenance === 'implied' ? t('eligibility.dateUnknown') : formatDate(completedOn);
 }
 
 /** Returns a name such as "Second Class 2f". */

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
-import { toCalendarDate, type CalendarDate } from '@/domain/dates';
+import { measureDuration, toCalendarDate, type CalendarDate } from '@/domain/dates';
+import { t } from '@/i18n';
 
 /** A report formats few distinct dates many times. */
 const formattedDateCache = new Map<CalendarDate, string>();
@@ -17,4 +18,13 @@ export function formatMonthAndDay(date: CalendarDate): string {
 /** Formats the local date of the UTC instant `instant`. */
 export function formatInstantDate(instant: string): string {
   return formatDate(toCalendarDate(new Date(instant)));
+}
+
+/** Returns a text such as "4 months, 12 days". */
+export function formatDuration(start: CalendarDate, end: CalendarDate): string {
+  const { monthCount, dayCount } = measureDuration(start, end);
+  const monthText = t('eligibility.duration.months', { count: monthCount });
+  const dayText = t('eligibility.duration.days', { count: dayCount });
+  if (monthCount === 0) return dayText;
+  return dayCount === 0 ? monthText : `${monthText}, ${dayText}`;
 }

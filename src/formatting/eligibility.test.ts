@@ -1,4 +1,5 @@
 import { findPreviousRank, getRequirement } from '@/catalogue';
+import { planBackfillRemoval } from '@/domain/advancement/rankBackfill';
 import { findRequirementHint } from '@/domain/eligibility/requirementHints';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Activity } from '@/domain/records/types';
@@ -8,7 +9,8 @@ import {
   buildActivity,
   buildRuleContext,
 } from '@test/activityBuilders';
-import { buildScout, mapIdsToDate } from '@test/builders';
+import { applyPlan, buildScout, mapIdsToDate, NOW, TODAY } from '@test/builders';
+import { formatTimeServed } from './activities';
 import { formatHint } from './eligibility';
 
 function getHintText(records: ScoutRecords, requirementId: string, activities: Activity[] = []) {
@@ -26,6 +28,30 @@ test.each([
   ['2026-09-09', 'Eligible since Jan 9, 2027 · ready to sign off'],
 ])('First Class on %s gives the tenure hint "%s"', (date, expectedText) => {
   expect(getHintText(buildScout({ ranks: { first_class: date } }), 'star.1')).toBe(expectedText);
+});
+
+test('a rank whose date is unknown starts no clock', () => {
+  const records = buildScout({ backfilledRanks: { star: '2026-01-01' } });
+
+  expect(getHintText(applyPlan(records, planBackfillRemoval(records, 'star', NOW)), 'star.1')).toBe(
+    'Add the date of First Class to count this',
+  );
+});
+
+test('time that counts from a contradictory rank date is not ready', () => {
+  const records = buildScout({
+    backfilledRanks: { second_class: '2026-01-01', first_class: '2020-12-01' },
+  });
+
+  expect(getHintText(records, 'star.1')).toBe('Check the date of First Class first');
+});
+
+test.each([
+  ['2026-03-01', '2026-08-31', '6 months served'],
+  ['2026-11-08', null, '2 months, 1 day served'],
+  ['2026-12-31', null, '9 days served'],
+])('a term from %s to %s shows "%s"', (startedOn, endedOn, expectedText) => {
+  expect(formatTimeServed({ startedOn, endedOn }, TODAY)).toBe(expectedText);
 });
 
 test('the badge hint has both counts', () => {
@@ -61,7 +87,7 @@ describe('for a scout who joined on 2026-01-01 and earned the previous rank on 2
       'star.4',
       [
         { occurredOn: '2026-02-28', serviceHours: 9 },
-        { occurredOn: '2026-03-01', serviceHours: 4 },
+        { occurredOn: '2026-03-02', serviceHours: 4 },
       ],
       '4 of 6 hours',
     ],
@@ -92,8 +118,26 @@ describe('for a scout who joined on 2026-01-01 and earned the previous rank on 2
     [
       'Second Class excludes the Tenderfoot hour',
       'second_class.8e',
-      [{ serviceHours: 2.1 }],
+      [{ occurredOn: '2026-02-01', serviceHours: 2.1 }],
       '1.1 of 2 hours',
+    ],
+    [
+      'an earned Second Class uses no later hours',
+      'first_class.9d',
+      [{ occurredOn: '2026-10-03', serviceHours: 4 }],
+      '4 hours logged · ready to sign off',
+    ],
+    [
+      'an earned Tenderfoot uses no later hours',
+      'second_class.8e',
+      [{ serviceHours: 2 }],
+      '2 hours logged · ready to sign off',
+    ],
+    [
+      'the hours of the day of Star do not count again for Life',
+      'life.4',
+      [{ occurredOn: '2026-03-01', serviceHours: 6 }],
+      '0 of 6 hours · 0 of 3 conservation',
     ],
     [
       'First Class excludes whole earlier projects',
@@ -109,7 +153,7 @@ describe('for a scout who joined on 2026-01-01 and earned the previous rank on 2
       'an activity before joining is ignored',
       'tenderfoot.1b',
       [{ occurredOn: '2025-12-31', nightCount: 2 }],
-      '0 of 1 night',
+      '0 of 1 night · 1 activity before the join date not counted',
     ],
     [
       'an indoor night is not an overnight activity',
@@ -122,7 +166,7 @@ describe('for a scout who joined on 2026-01-01 and earned the previous rank on 2
       findPreviousRank(getRequirement(requirementId).rankCode)?.code ?? 'scout';
     const records = buildScout({
       joinDate: '2026-01-01',
-      ranks: { [previousRankCode]: '2026-03-01' },
+      backfilledRanks: { [previousRankCode]: '2026-03-01' },
     });
 
     expect(getHintText(records, requirementId, activityFields.map(buildActivity))).toBe(

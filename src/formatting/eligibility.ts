@@ -18,7 +18,7 @@ export function formatCounters(counters: readonly Counter[]): string {
   return joinDetails(...texts);
 }
 
-function formatUnmetPositionTime(positionTime: PositionTime): string {
+export function formatUnmetPositionTime(positionTime: PositionTime): string {
   switch (positionTime.status) {
     case 'sufficient':
       return t('eligibility.position.eligibleOn', { date: formatDate(positionTime.eligibleOn) });
@@ -36,7 +36,13 @@ function formatHintProgress(hint: RequirementHint): string {
         date: formatDate(hint.eligibleOn),
       });
     case 'counters':
-      return formatCounters(hint.counters);
+      return joinDetails(
+        formatCounters(hint.counters),
+        hint.excludedCount > 0 && t('eligibility.beforeJoinDate', { count: hint.excludedCount }),
+      );
+    case 'unknownRankDate':
+    case 'invalidRankDate':
+      return t(`eligibility.${hint.type}`, { rank: hint.rank.title });
     case 'position':
       return joinDetails(
         hint.positionTime.position.title,

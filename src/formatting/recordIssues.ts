@@ -6,7 +6,7 @@ import { formatItemName } from './advancement';
 import { formatDate } from './dates';
 import { formatCounters } from './eligibility';
 
-export function formatIssueSubject(subject: IssueSubject): string {
+function formatIssueSubject(subject: IssueSubject): string {
   if (subject.type === 'profile') return t(`scouts.form.${subject.id}`);
   return subject.type === 'rank' ? getRank(subject.id).title : formatItemName(subject);
 }

@@ -3,6 +3,7 @@ import { getAge, validateEntryDate, type CalendarDate } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
+import { getShortNameByScoutId } from '@/domain/scouts/shortNames';
 import { t } from '@/i18n';
 import { formatCurrentRank } from './advancement';
 import { formatFieldError } from './fieldErrors';
@@ -11,9 +12,11 @@ import { formatList, joinDetails } from './text';
 const MAX_LISTED_NAME_COUNT = 6;
 const MAX_LISTED_FIRST_NAME_COUNT = 3;
 
-export function formatFirstNames(scouts: Roster): string {
+/** A first name that two scouts of `roster` share is followed by an initial or the last name. */
+export function formatFirstNames(scouts: Roster, roster = scouts): string {
+  const nameByScoutId = getShortNameByScoutId(roster);
   return formatList(
-    scouts.map(({ scout }) => scout.firstName),
+    scouts.map(({ scout }) => nameByScoutId.get(scout.id) ?? getFullName(scout)),
     MAX_LISTED_FIRST_NAME_COUNT,
   );
 }

@@ -24,6 +24,7 @@ export type TabParamList = {
   EaglePath: { scoutId: string };
   TroopEaglePath: undefined;
   BoardsOfReview: undefined;
+  RecordCheck: undefined;
   MeetingPlan: undefined;
   CourtOfHonor: undefined;
   Attendance: undefined;

@@ -18,6 +18,7 @@ import { BoardsOfReviewScreen } from '@/screens/planning/BoardsOfReviewScreen';
 import { CourtOfHonorScreen } from '@/screens/planning/CourtOfHonorScreen';
 import { EaglePathScreen } from '@/screens/planning/EaglePathScreen';
 import { MeetingPlanScreen } from '@/screens/planning/MeetingPlanScreen';
+import { RecordCheckScreen } from '@/screens/planning/RecordCheckScreen';
 import { TroopEaglePathScreen } from '@/screens/planning/TroopEaglePathScreen';
 import { ElectionScreen } from '@/screens/positions/ElectionScreen';
 import { PositionFormScreen } from '@/screens/positions/PositionFormScreen';
@@ -66,6 +67,7 @@ export const TAB_SCREENS = {
   EaglePath: EaglePathScreen,
   TroopEaglePath: TroopEaglePathScreen,
   BoardsOfReview: BoardsOfReviewScreen,
+  RecordCheck: RecordCheckScreen,
   MeetingPlan: MeetingPlanScreen,
   CourtOfHonor: CourtOfHonorScreen,
   Attendance: AttendanceScreen,

@@ -134,6 +134,50 @@ describe('evidence', () => {
   });
 });
 
+describe('a rank that a file gave only by its date', () => {
+  const removeTenderfoot = (phone: SimulatedPhone) =>
+    phone.commitPlan(planBackfillRemoval(phone.getRecords(MAYA), 'tenderfoot', phone.now));
+
+  test.each(['2025-10-07', '2026-12-01'])(
+    'keeps the corrected date %s when the file is imported again',
+    async (date) => {
+      const { first } = createPhones();
+      await importRows(first, 'Rank,Tenderfoot,10/7/2026');
+      first.backfillRank(MAYA, 'tenderfoot', date);
+
+      await importRows(first, 'Rank,Tenderfoot,10/7/2026');
+
+      expect(first.getRankDates(MAYA).tenderfoot).toBe(date);
+    },
+  );
+
+  test('is removed with its board of review, also on a phone that received it', async () => {
+    const { first, second } = createPhones();
+    await importRows(second, 'Rank,Tenderfoot,10/7/2026');
+    first.mergeFrom(second);
+    removeTenderfoot(second);
+
+    first.mergeFrom(second);
+
+    expect(
+      getCompletionDate(first.getRecords(MAYA), { type: 'requirement', id: 'tenderfoot.11' }),
+    ).toBeNull();
+  });
+
+  test('is removed without removing another phone’s exact records', async () => {
+    const { first, second } = createPhones();
+    first.commitChanges(
+      flattenRecords([buildScout({ id: MAYA, ranks: { tenderfoot: '2025-07-22' } })]),
+    );
+    await importRows(second, 'Rank,Tenderfoot,10/7/2026');
+    removeTenderfoot(second);
+
+    first.mergeFrom(second);
+
+    expect(first.getRankDates(MAYA).tenderfoot).toBe('2025-07-22');
+  });
+});
+
 describe('an item that was reset here', () => {
   test('a corrected file restores a removed rank', async () => {
     const { first } = createPhones();

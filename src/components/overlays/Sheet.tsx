@@ -8,7 +8,7 @@ import {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
+import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,6 +28,8 @@ interface SheetProps {
   title: string;
   /** A line of context above `title`. */
   overline?: string;
+  /** Replaces the row with `title` and the Close button. */
+  heading?: ReactNode;
   /** Called when the user dismisses the sheet. The parent then unmounts it. */
   onClose: () => void;
 }
@@ -36,7 +38,13 @@ interface SheetProps {
  * A bottom sheet that is open for as long as it is mounted. `children` render in a portal outside
  * the navigator, so they cannot call navigation hooks.
  */
-export function Sheet({ title, overline, onClose, children }: PropsWithChildren<SheetProps>) {
+export function Sheet({
+  title,
+  overline,
+  heading,
+  onClose,
+  children,
+}: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -88,19 +96,21 @@ export function Sheet({ title, overline, onClose, children }: PropsWithChildren<
           gap="screen"
           style={[layoutStyles.contentColumn, { paddingBottom: insets.bottom + SPACING.section }]}
         >
-          <Stack direction="row" gap="tiny" style={styles.heading}>
-            <Stack gap="tiny" style={styles.titles}>
-              {overline ? (
-                <AppText variant="caption" tone="secondary">
-                  {overline}
+          {heading ?? (
+            <Stack direction="row" gap="tiny" style={styles.heading}>
+              <Stack gap="tiny" style={styles.titles}>
+                {overline ? (
+                  <AppText variant="caption" tone="secondary">
+                    {overline}
+                  </AppText>
+                ) : null}
+                <AppText role="heading" variant="title">
+                  {title}
                 </AppText>
-              ) : null}
-              <AppText role="heading" variant="title">
-                {title}
-              </AppText>
+              </Stack>
+              <IconButton label={t('common.close')} icon={X} tone="secondary" onPress={onClose} />
             </Stack>
-            <IconButton label={t('common.close')} icon={X} tone="secondary" onPress={onClose} />
-          </Stack>
+          )}
           <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
         </Stack>
       </BottomSheetScrollView>

@@ -29,7 +29,7 @@ const RING_PATHS = Array.from({ length: RING_COUNT }, (_, ringIndex) => createRi
 export const ContourLines = memo(function ContourLines({
   placement,
 }: {
-  placement: 'center' | 'corner';
+  placement: 'center' | 'top' | 'corner';
 }) {
   const palette = usePalette();
   return (
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
     width: CANVAS_SIZE,
     height: CANVAS_SIZE,
   },
+  top: { position: 'absolute', top: -228, alignSelf: 'center', width: 560, height: 560 },
   corner: { position: 'absolute', top: -220, right: -190, width: 480, height: 480 },
 });

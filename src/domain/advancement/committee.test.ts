@@ -19,10 +19,10 @@ test('a range includes its first and last day', () => {
   ]);
 });
 
-test('a hidden completion is omitted', () => {
+test('a hidden completion is counted and not listed', () => {
   expect(
     listAdvancementInRange([buildScout({ requirements: { 'star.2': '2026-03-10' } })], MARCH),
-  ).toEqual([]);
+  ).toMatchObject([{ requirements: [], hiddenCount: 1 }]);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { REQUIREMENTS, type Requirement } from '@/catalogue';
 import { toCalendarDate, type CalendarDate } from '../dates';
+import { isExactProvenance } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
 import type { Scout } from '../records/types';
 import type { Roster } from '../scouts/roster';
@@ -25,26 +26,33 @@ export function getPresetRange(preset: RangePreset, today: CalendarDate): DateRa
 
 export interface ScoutAdvancement {
   scout: Scout;
+  /** Without ranks whose date is unknown. */
   ranks: RankAward[];
   badges: BadgeAward[];
-  /** In handbook order, without hidden completions. */
+  /** In handbook order, without hidden or backfilled completions. */
   requirements: { requirement: Requirement; completedOn: CalendarDate }[];
+  hiddenCount: number;
 }
 
 function getScoutAdvancement(records: ScoutRecords, { start, end }: DateRange): ScoutAdvancement {
   const isInRange = (date: CalendarDate) => date >= start && date <= end;
   const progress = getRankProgress(records);
   const requirements: ScoutAdvancement['requirements'] = [];
+  let hiddenCount = 0;
   for (const requirement of REQUIREMENTS) {
-    if (isRankHidden(progress, requirement.rankCode)) break;
-    const completedOn = progress.completionByRequirementId.get(requirement.id)?.completedOn;
-    if (completedOn && isInRange(completedOn)) requirements.push({ requirement, completedOn });
+    const row = progress.completionByRequirementId.get(requirement.id);
+    if (!row || !isInRange(row.completedOn) || !isExactProvenance(row.provenance)) continue;
+    if (isRankHidden(progress, requirement.rankCode)) hiddenCount += 1;
+    else requirements.push({ requirement, completedOn: row.completedOn });
   }
   return {
     scout: records.scout,
-    ranks: progress.awards.filter(({ awardedOn }) => isInRange(awardedOn)),
+    ranks: progress.awards.filter(
+      ({ awardedOn, dateStatus }) => dateStatus !== 'unknown' && isInRange(awardedOn),
+    ),
     badges: getBadgeProgress(records).awards.filter(({ earnedOn }) => isInRange(earnedOn)),
     requirements,
+    hiddenCount,
   };
 }
 
@@ -52,5 +60,8 @@ function getScoutAdvancement(records: ScoutRecords, { start, end }: DateRange): 
 export function listAdvancementInRange(roster: Roster, range: DateRange): ScoutAdvancement[] {
   return roster
     .map((records) => getScoutAdvancement(records, range))
-    .filter(({ badges, requirements }) => badges.length + requirements.length > 0);
+    .filter(
+      ({ ranks, badges, requirements, hiddenCount }) =>
+        ranks.length + badges.length + requirements.length + hiddenCount > 0,
+    );
 }

@@ -3,11 +3,13 @@ import {
   getRankRequirements,
   getRequirement,
   type Rank,
+  type RankCode,
   type Requirement,
 } from '@/catalogue';
 import { ENTERED, getCompletionDate, type AdvancementItem } from '../advancement/completions';
-import { getRankProgress } from '../advancement/rankProgress';
-import { groupBy } from '../arrays';
+import { planRankBackfill } from '../advancement/rankBackfill';
+import { findRankDate, getRankProgress } from '../advancement/rankProgress';
+import { groupBy, indexById } from '../arrays';
 import { getLaterDate, type CalendarDate } from '../dates';
 import { createRecord } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
@@ -107,4 +109,22 @@ export function listCompletionWarnings(
       listRankDateWarnings(records, rank, requirements, date),
     ),
   ];
+}
+
+/** Returns the date that `rankCode` has after a backfill on `date`, and the record checks that it fails. */
+export function previewBackfill(records: ScoutRecords, rankCode: RankCode, date: CalendarDate) {
+  // The plan is never stored, so any valid instant serves as its time.
+  const plan = planRankBackfill(records, rankCode, date, records.scout.createdAt);
+  const rowById = indexById([
+    ...records.requirementCompletions,
+    ...(plan.changes.requirementCompletions ?? []),
+  ]);
+  const resultingRecords = { ...records, requirementCompletions: [...rowById.values()] };
+  const subjects = listDatedRanks(resultingRecords)
+    .filter(({ rank }) => rank.code === rankCode)
+    .map(({ subject }) => subject);
+  return {
+    rankDate: findRankDate(getRankProgress(resultingRecords), rankCode),
+    issues: listResultingIssues(records, resultingRecords, subjects),
+  };
 }

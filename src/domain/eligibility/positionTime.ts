@@ -7,7 +7,7 @@ import { findPreviousRankDate } from './tenure';
 export type PositionTime = { position: Position } & (
   | /** The months are served on `eligibleOn`, which is in the future for an ongoing term. */
     { status: 'sufficient'; eligibleOn: CalendarDate }
-  | { status: 'interrupted'; missingDayCount: number }
+  | { status: 'interrupted'; firstUnservedDate: CalendarDate; missingDayCount: number }
   | { status: 'notQualifying' }
 );
 
@@ -34,8 +34,27 @@ function measureTerms(
   return {
     status: 'interrupted',
     position,
+    firstUnservedDate,
     missingDayCount: countDaysBetween(firstUnservedDate, eligibleOn),
   };
+}
+
+/** Returns null when none of `heldPositions` lasts until `rankDate`. */
+export function measurePositionTime(
+  heldPositions: readonly HeldPosition[],
+  { rankCode, targets }: Requirement,
+  rankDate: CalendarDate,
+): PositionTime | null {
+  const positionsInRank = heldPositions.filter(
+    ({ term }) => term.endedOn === null || term.endedOn >= rankDate,
+  );
+  const [first, ...others] = positionsInRank.filter(({ position }) =>
+    position.qualifyingRankCodes.includes(rankCode),
+  );
+  if (first) return measureTerms([first, ...others], rankDate, targets.monthCount);
+
+  const latest = positionsInRank.at(-1);
+  return latest ? { status: 'notQualifying', position: latest.position } : null;
 }
 
 /**
@@ -44,19 +63,13 @@ function measureTerms(
  */
 export function findPositionTime(
   records: ScoutRecords,
-  { rankCode, targets }: Requirement,
+  requirement: Requirement,
   cutoffDate?: CalendarDate,
 ): PositionTime | null {
-  const rankDate = findPreviousRankDate(records, rankCode);
+  const rankDate = findPreviousRankDate(records, requirement.rankCode);
   if (rankDate === null) return null;
-  const heldPositions = listHeldPositions(records)
-    .filter(({ term }) => term.endedOn === null || term.endedOn >= rankDate)
-    .filter(({ term }) => cutoffDate === undefined || term.startedOn <= cutoffDate);
-  const [first, ...others] = heldPositions.filter(({ position }) =>
-    position.qualifyingRankCodes.includes(rankCode),
+  const heldPositions = listHeldPositions(records).filter(
+    ({ term }) => cutoffDate === undefined || term.startedOn <= cutoffDate,
   );
-  if (first) return measureTerms([first, ...others], rankDate, targets.monthCount);
-
-  const latest = heldPositions.at(-1);
-  return latest ? { status: 'notQualifying', position: latest.position } : null;
+  return measurePositionTime(heldPositions, requirement, rankDate);
 }

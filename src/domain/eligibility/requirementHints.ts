@@ -1,27 +1,53 @@
-import type { Requirement } from '@/catalogue';
+import { getRank, type Rank, type Requirement } from '@/catalogue';
 import { listAttendedActivities } from '../activities/attendance';
 import { getBadgeProgress } from '../advancement/badgeProgress';
+import { getRankProgress } from '../advancement/rankProgress';
 import type { RuleContext } from '../advancement/ruleContext';
 import type { CalendarDate } from '../dates';
 import type { ScoutRecords } from '../records/troop';
-import { getActivityCounters, getServiceCounters } from './activityCounts';
+import { excludeBeforeJoining, getActivityCounters } from './activityCounts';
 import { getBadgeCounters } from './badgeCounts';
 import { areCountersMet, type Counter } from './counters';
 import { findPositionTime, type PositionTime } from './positionTime';
-import { findTenureDate } from './tenure';
+import { isRankDateIssue, listCompletionIssues } from './recordChecks/recordIssues';
+import { getServiceCounters } from './serviceHours';
+import { findTenureDate, getTenureMonthCount } from './tenure';
 
 export type RequirementHint = { isMet: boolean } & (
   | { type: 'tenure'; eligibleOn: CalendarDate }
-  | { type: 'counters'; counters: Counter[] }
+  /** `excludedCount` counts the activities that precede the join date. */
+  | { type: 'counters'; counters: Counter[]; excludedCount: number }
   | { type: 'position'; positionTime: PositionTime }
+  /** The requirement counts from the date of `rank`, which is unknown or fails a record check. */
+  | { type: 'unknownRankDate' | 'invalidRankDate'; rank: Rank }
 );
 
-function createCounterHint(counters: Counter[]): RequirementHint {
-  return { type: 'counters', counters, isMet: areCountersMet(counters) };
+const KINDS_COUNTED_FROM_RANK_DATE: readonly Requirement['kind'][] = [
+  'tenure',
+  'position',
+  'service',
+];
+
+function createCounterHint(counters: Counter[], excludedCount = 0): RequirementHint {
+  return { type: 'counters', counters, excludedCount, isMet: areCountersMet(counters) };
 }
 
-/** Returns null when `requirement` is not measurable, or the scout has no records that measure it. */
-export function findRequirementHint(
+function findRankDateHint(
+  records: ScoutRecords,
+  { rankCode, kind }: Requirement,
+): RequirementHint | null {
+  if (!KINDS_COUNTED_FROM_RANK_DATE.includes(kind) || getTenureMonthCount(rankCode) === 0)
+    return null;
+  const previousAward = getRankProgress(records).awards[getRank(rankCode).order - 2];
+  if (!previousAward) return null;
+  const { rank, dateStatus } = previousAward;
+  if (dateStatus === 'unknown') return { type: 'unknownRankDate', rank, isMet: false };
+  return listCompletionIssues(records).some((issue) => isRankDateIssue(issue, rank))
+    ? { type: 'invalidRankDate', rank, isMet: false }
+    : null;
+}
+
+function measureRequirement(
   records: ScoutRecords,
   requirement: Requirement,
   { today, activityById }: RuleContext,
@@ -36,10 +62,14 @@ export function findRequirementHint(
     case 'activities':
     case 'service': {
       const activities = listAttendedActivities(records, activityById);
-      const getCounters = requirement.kind === 'service' ? getServiceCounters : getActivityCounters;
-      return activities.length > 0
-        ? createCounterHint(getCounters(records, activities, requirement))
-        : null;
+      if (activities.length === 0) return null;
+      if (requirement.kind === 'service')
+        return createCounterHint(getServiceCounters(records, activities, requirement));
+      const countedActivities = excludeBeforeJoining(activities, records.scout);
+      return createCounterHint(
+        getActivityCounters(countedActivities, requirement),
+        activities.length - countedActivities.length,
+      );
     }
     case 'position': {
       const positionTime = findPositionTime(records, requirement);
@@ -49,4 +79,15 @@ export function findRequirementHint(
     default:
       return null;
   }
+}
+
+/** Returns null when `requirement` is not measurable, or the scout has no records that measure it. */
+export function findRequirementHint(
+  records: ScoutRecords,
+  requirement: Requirement,
+  context: RuleContext,
+): RequirementHint | null {
+  return (
+    findRankDateHint(records, requirement) ?? measureRequirement(records, requirement, context)
+  );
 }

@@ -2,31 +2,27 @@ import { addDays, type CalendarDate } from '../dates';
 import type { ScoutRecords } from '../records/troop';
 import type { Roster } from '../scouts/roster';
 import { compareStrings } from '../text';
-import { listDeadlines, type Deadline } from './eagleDeadlines';
-import { isEagleDeadlineMissed } from './eagleMilestones';
+import { getEagleSchedule, type Deadline } from './eagleSchedule';
 
 const AT_RISK_DAY_COUNT = 90;
-
-/** No rank takes longer than this, so a later next deadline can always be met. */
-const MAX_RANK_DAY_COUNT = 185;
 
 export interface ScoutDeadline {
   records: ScoutRecords;
   deadline: Deadline;
   isAtRisk: boolean;
-  /** True when Eagle can no longer be finished by the 18th birthday. It implies `isAtRisk`. */
+  /** True when Eagle can no longer be finished before the 18th birthday. It implies `isAtRisk`. */
   isMissed: boolean;
 }
 
 /** Returns each scout's earliest deadline, ascending by date. Scouts without one are omitted. */
 export function listNextDeadlines(roster: Roster, today: CalendarDate): ScoutDeadline[] {
   const atRiskCutoffDate = addDays(today, AT_RISK_DAY_COUNT);
-  const missedCutoffDate = addDays(today, MAX_RANK_DAY_COUNT);
   return roster
     .flatMap((records) => {
-      const [deadline] = listDeadlines(records);
+      const { deadlines, missReason } = getEagleSchedule(records, today);
+      const [deadline] = deadlines;
       if (!deadline) return [];
-      const isMissed = deadline.date <= missedCutoffDate && isEagleDeadlineMissed(records, today);
+      const isMissed = missReason !== null;
       return {
         records,
         deadline,

@@ -13,7 +13,9 @@ function getLastRecordDate(records: ScoutRecords, { activityById }: RuleContext)
   const { joinDate, createdAt } = records.scout;
   const dates = [
     ...(joinDate ? [joinDate] : []),
-    ...excludeDeleted(records.requirementCompletions).map((row) => row.completedOn),
+    ...excludeDeleted(records.requirementCompletions)
+      .filter((row) => row.provenance !== 'implied')
+      .map((row) => row.completedOn),
     ...excludeDeleted(records.badgesEarned).map((row) => row.earnedOn),
     ...excludeDeleted([...records.badgeStarts, ...records.positionTerms]).map(
       (row) => row.startedOn,

@@ -55,9 +55,9 @@ describe('review candidates', () => {
         requirements: completeAllButLast('tenderfoot', incompleteCount, '2026-06-01'),
       });
 
-      expect(listReviewCandidates([records]).map(({ pendingReview }) => pendingReview)).toEqual(
-        expectedReviews,
-      );
+      expect(
+        listReviewCandidates([records], TODAY).map(({ pendingReview }) => pendingReview),
+      ).toEqual(expectedReviews);
     },
   );
 
@@ -67,7 +67,7 @@ describe('review candidates', () => {
       requirements: completeAllButLast('star', 1, '2026-12-01'),
     });
 
-    expect(listReviewCandidates([records])).toMatchObject([{ readyOn: '2027-02-28' }]);
+    expect(listReviewCandidates([records], TODAY)).toMatchObject([{ readyOn: '2027-02-28' }]);
     expect(groupReviewCandidates([records], TODAY).boardCandidates).toEqual([]);
   });
 });

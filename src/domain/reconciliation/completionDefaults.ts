@@ -60,15 +60,41 @@ function hasUnseenRankEvidence(pair: RecordPair, liveSide: Side, context: Defaul
   );
 }
 
+/**
+ * True when `pair` is a rank's last requirement that was removed with the rank's estimates, and
+ * `liveSide` has better evidence for one of the removed records.
+ */
+function isRemovedWithEstimates(
+  pair: RecordPair,
+  liveSide: Side,
+  { group }: DefaultContext,
+): boolean {
+  const rankCode = findRankCode(pair);
+  const lastId = rankCode && getRankRequirements(rankCode).at(-1)?.id;
+  if (!lastId || getFieldValue(pair.incoming, 'requirementId') !== lastId) return false;
+  const removals = group.members.flatMap((member) => {
+    const removed = member[getOtherSide(liveSide)];
+    return removed?.deleted && findRankCode(member) === rankCode
+      ? [{ removed, live: member[liveSide] }]
+      : [];
+  });
+  return (
+    removals.some(({ removed }) => !hasExactDate(removed)) &&
+    removals.some(
+      ({ removed, live }) => live && !live.deleted && compareProvenances(live, removed) > 0,
+    )
+  );
+}
+
 /** A reset says nothing about better evidence than it removed, or about a later completion. */
 export const ignoreUnrelatedReset: Rule = ({ pair, fieldName }, context) => {
   const { collectionName, local, incoming } = pair;
   if (!local || fieldName !== 'deleted' || !getCollection(collectionName).dateField) return null;
   const liveSide = local.deleted ? 'incoming' : 'local';
   const [tombstone, liveRow] = local.deleted ? [local, incoming] : [incoming, local];
-  const isWeakerReset =
-    !hasExactDate(tombstone) &&
-    (compareProvenances(liveRow, tombstone) > 0 || hasUnseenRankEvidence(pair, liveSide, context));
+  const isWeakerReset = hasExactDate(tombstone)
+    ? isRemovedWithEstimates(pair, liveSide, context)
+    : compareProvenances(liveRow, tombstone) > 0 || hasUnseenRankEvidence(pair, liveSide, context);
   if (isWeakerReset) return { defaultChoice: liveSide, reason: 'inexactReset' };
   const isEarlierReset = getResetDate(tombstone) < String(getRecordDate(collectionName, liveRow));
   return isEarlierReset ? { defaultChoice: liveSide, reason: 'earlierReset' } : null;

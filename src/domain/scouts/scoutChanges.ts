@@ -1,10 +1,16 @@
-import { planRankBackfill } from '../advancement/rankBackfill';
+import { planBackfillRemoval, planRankBackfill } from '../advancement/rankBackfill';
+import { planStartingRank } from '../advancement/startingRank';
 import { createRecord, createTombstones, reviseRecord } from '../records/edits';
 import { deriveScoutId } from '../records/ids';
-import { createScoutRecords, getScoutRecords, type Troop } from '../records/troop';
+import {
+  createScoutRecords,
+  getScoutRecords,
+  type ScoutRecords,
+  type Troop,
+} from '../records/troop';
 import type { Scout, WriteContext, WritePlan } from '../records/types';
 import type { ProfileFieldName } from './profileFields';
-import type { ScoutFormValues } from './scoutForm';
+import { getStartingRankValues, type ScoutFormValues } from './scoutForm';
 
 export const BLANK_SCOUT_FIELDS = {
   lastName: null,
@@ -76,6 +82,39 @@ export function planScoutUpdate(
   now: string,
 ): WritePlan {
   return planScoutUpdates(troop, [scoutId], fields, now);
+}
+
+function planStartingRankChange(
+  records: ScoutRecords,
+  { earnedRankCode, earnedRankDate }: ScoutFormValues,
+  now: string,
+): WritePlan | null {
+  const stored = getStartingRankValues(records);
+  if (earnedRankCode === stored.earnedRankCode && earnedRankDate === stored.earnedRankDate)
+    return null;
+  if (earnedRankCode === null)
+    return stored.earnedRankCode && planBackfillRemoval(records, 'scout', now);
+  return earnedRankDate === null
+    ? null
+    : planStartingRank(records, earnedRankCode, earnedRankDate, now);
+}
+
+/** Saves the Scout Form of a stored scout. The starting rank is written only when it changed. */
+export function planScoutEdit(
+  troop: Troop,
+  scoutId: string,
+  values: ScoutFormValues,
+  now: string,
+  otherFields: ProfileChanges = {},
+): WritePlan {
+  const { changes } = planScoutUpdate(
+    troop,
+    scoutId,
+    { ...getProfileFields(values), ...otherFields },
+    now,
+  );
+  const rankPlan = planStartingRankChange(getScoutRecords(troop, scoutId), values, now);
+  return { ...rankPlan, changes: { ...changes, ...rankPlan?.changes } };
 }
 
 /** Tombstones the scout row alone; the scout's other records are filtered on read. */

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { rankCodeSchema } from '@/catalogue';
+import { findBackfillDate } from '../advancement/rankBackfill';
+import { findStartingRank } from '../advancement/startingRank';
 import { validateEntryDate, type CalendarDate } from '../dates';
 import {
   createOptionalTextSchema,
@@ -7,7 +9,7 @@ import {
   type FieldErrorCode,
 } from '../formFields';
 import { excludeDeleted } from '../records/edits';
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records/fieldSchemas';
+import { isExactProvenance, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
 import type { Scout } from '../records/types';
 import { familyEmailsSchema } from './families';
@@ -16,10 +18,20 @@ import type { Roster } from './roster';
 
 function isMovedPastCompletion(birthDate: CalendarDate, records: ScoutRecords): boolean {
   const dates = [
-    ...excludeDeleted(records.requirementCompletions).map((row) => row.completedOn),
+    ...excludeDeleted(records.requirementCompletions)
+      .filter((row) => isExactProvenance(row.provenance))
+      .map((row) => row.completedOn),
     ...excludeDeleted(records.badgesEarned).map((row) => row.earnedOn),
   ];
   return birthDate !== records.scout.birthDate && dates.some((date) => date < birthDate);
+}
+
+export function getStartingRankValues(records: ScoutRecords | undefined) {
+  const rank = records && findStartingRank(records);
+  return {
+    earnedRankCode: rank?.code ?? null,
+    earnedRankDate: rank ? findBackfillDate(records, rank.code) : null,
+  };
 }
 
 /** `otherScouts` excludes the scout being edited. Each issue's message is a `FieldErrorCode`. */
@@ -52,10 +64,11 @@ export function createScoutFormSchema(
       }
       if (joinDate) reportError('joinDate', validateEntryDate(joinDate, today, birthDate));
       if (earnedRankCode) {
-        reportError(
-          'earnedRankDate',
-          earnedRankDate ? validateEntryDate(earnedRankDate, today, birthDate) : 'required',
-        );
+        // A stored starting rank may have no date.
+        const isStoredRank = earnedRankCode === getStartingRankValues(editedRecords).earnedRankCode;
+        if (earnedRankDate)
+          reportError('earnedRankDate', validateEntryDate(earnedRankDate, today, birthDate));
+        else if (!isStoredRank) reportError('earnedRankDate', 'required');
       }
       if (memberId && otherScouts.some(({ scout }) => scout.memberId === memberId)) {
         reportError('memberId', 'duplicateMemberId');

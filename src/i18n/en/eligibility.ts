@@ -3,7 +3,18 @@ export const eligibility = {
   dateUnknown: 'Date unknown',
   eligibleOn: 'Eligible {{date}}',
   eligibleSince: 'Eligible since {{date}}',
+  unknownRankDate: 'Add the date of {{rank}} to count this',
+  invalidRankDate: 'Check the date of {{rank}} first',
+  beforeJoinDate_one: '{{count}} activity before the join date not counted',
+  beforeJoinDate_other: '{{count}} activities before the join date not counted',
+  duration: {
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+  },
   position: {
+    served: '{{duration}} served',
     eligibleOn: 'eligible {{date}}',
     interrupted_one: 'ended with {{count}} day to go',
     interrupted_other: 'ended with {{count}} days to go',

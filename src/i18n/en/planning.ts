@@ -16,6 +16,9 @@ export const planning = {
       rank: '{{rank}} board of review by {{date}}',
       eagleRequirements: 'Eagle requirements by {{date}}',
       badgeStart: 'Start {{badge}} by {{date}}',
+      positionStart: 'Start a position by {{date}}',
+      noPosition: 'No position recorded; one is needed from {{date}}',
+      undatedRank: '{{rank}} has no date; it was due by {{date}}',
     },
     status: {
       daysAway_zero: 'That is today.',
@@ -26,8 +29,12 @@ export const planning = {
       ageRule: 'Everything but the Eagle board of review is due before the 18th birthday.',
       boardRule: 'The board may follow the 18th birthday by up to 24 months.',
       missedTitle: 'Time has run out',
-      missedMessage:
-        'The earliest possible finish is after the 18th birthday. Only the council can grant an extension.',
+      noPositionRule: 'If the scout holds or held a position, add it on the Activity tab.',
+      undatedRankRule: 'Add the rank’s date to see whether there is still time.',
+      lateFinish:
+        'The earliest possible finish is {{date}}, and everything is due before the 18th birthday. Only the council can grant an extension.',
+      lateCompletion:
+        'An Eagle requirement is dated on or after the 18th birthday. Correct the date if it is wrong. Only the council can grant an extension.',
       noBirthDateTitle: 'No deadline without a birth date',
       noBirthDateMessage: 'Add a birth date to see the latest date for each rank.',
       eagleTitle: 'Eagle Scout',
@@ -40,6 +47,10 @@ export const planning = {
     eagleRequirements: 'Eagle requirements',
     earliest: 'Earliest {{date}}',
     latest: 'by {{date}}',
+    position: 'Position of responsibility for {{rank}}',
+    noPosition: 'None recorded',
+    noPositionInRank: 'None since the last rank',
+    earliestFinish: 'earliest {{date}}',
     timedBadges: 'Required badges that take months',
     startBy: 'start by {{date}}',
     weekCount: '{{count}} weeks',
@@ -79,6 +90,8 @@ export const planning = {
     ready: 'Ready for a board of review',
     readyForConference: 'Ready for a Scoutmaster conference',
     readyLater: 'Waiting on time in rank',
+    flagged: 'Check the record first',
+    canBeSigned: '{{items}} can be signed',
     noneReady: 'No one is ready for a board yet.',
     pendingReview: {
       conference: 'Conference for {{rank}}',

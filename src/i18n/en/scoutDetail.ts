@@ -14,7 +14,11 @@ export const scoutDetail = {
   ranks: {
     incompleteCount: '{{count}} left',
     earnedOn: 'Earned {{date}}',
+    earnedUndated: 'Earned, date unknown',
     locked: 'After {{rank}}',
+    hiddenCount_one: '{{count}} sign-off saved',
+    hiddenCount_other: '{{count}} sign-offs saved',
+    addBackfillDate: 'Add the date of {{rank}}',
     backfill: 'Rank already earned',
     changeBackfillDate: 'Change or remove rank',
   },
@@ -44,17 +48,34 @@ export const scoutDetail = {
       'Resetting {{item}} changes the current rank to {{rank}}. Other sign-offs are kept, and show again once this one is complete.',
     rankDropConfirm: 'Reset',
   },
+  rankEarned: {
+    monthsAfter_one: '{{count}} month after {{rank}}',
+    monthsAfter_other: '{{count}} months after {{rank}}',
+    pendingAward: 'Added to the awards to report and present.',
+    next: 'See what’s next',
+    email: 'Tell the family',
+  },
   backfill: {
-    title: '{{rank}} already earned',
-    changeTitle: 'Change the date of {{rank}}',
+    addRank: {
+      title: '{{rank}} already earned',
+      message:
+        'Completes every open requirement through {{rank}} on this date. Sign-offs already here keep their dates.',
+    },
+    addDate: {
+      title: 'Add the date of {{rank}}',
+      message: '{{rank}} is earned, but nobody has said when. No other rank changes.',
+    },
+    changeDate: {
+      title: 'Change the date of {{rank}}',
+      message:
+        'Moves {{rank}} and the requirements filled in with it. Other sign-offs and ranks keep their dates.',
+    },
     date: 'Date earned',
-    message:
-      'Completes every open requirement through {{rank}} on this date. Sign-offs already here keep their dates.',
-    changeMessage:
-      'Moves the requirements that were filled in with this rank. Sign-offs entered one by one keep their dates.',
+    presented: 'Mark as already presented',
+    presentedHint: 'Untick to list it among the awards to present',
     laterTitle: '{{rank}} will be dated {{date}}',
     laterMessage:
-      'A rank takes the date of its latest sign-off. Change that sign-off to use an earlier date.',
+      'A rank takes the date of its latest sign-off. Change that sign-off to use another date.',
     done: '{{rank}} rank saved for {{name}}',
     remove: '{{rank}} was not earned',
     removeTitle: 'Remove the {{rank}} rank?',

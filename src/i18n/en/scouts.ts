@@ -73,7 +73,10 @@ export const scouts = {
     familyEmailsHint: 'Addresses this scout’s emails. Separate several with a space or comma.',
     notes: 'Notes',
     earnedRank: 'Rank already earned',
-    earnedRankHint: 'Completes every requirement through that rank.',
+    earnedRankHint: 'Completes every requirement through that rank, and marks it as presented.',
+    startingRank: 'Starting rank',
+    startingRankHint:
+      'The rank entered as already earned. Changing it completes every requirement through the new rank, and keeps sign-offs entered one by one.',
     duplicateTitle: 'There is already a scout named {{name}}',
     duplicateMessage: 'You can still save if this is someone else.',
   },

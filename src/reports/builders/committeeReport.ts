@@ -15,11 +15,23 @@ import { addGroupTitle, type Report, type ReportSection } from '../report';
 import { buildReviewSections } from './boardReport';
 import { buildAtRiskSection } from './troopEagleReport';
 
-function buildScoutSection({ scout, badges, requirements }: ScoutAdvancement): ReportSection {
+function buildScoutSection({
+  scout,
+  badges,
+  requirements,
+  hiddenCount,
+}: ScoutAdvancement): ReportSection {
   const badgeDetail = t('scoutDetail.completion.meritBadge');
+  const hiddenRow = {
+    label: t('reports.committee.hiddenCount', { count: hiddenCount }),
+    detail: t('reports.committee.hiddenDetail'),
+    scoutId: scout.id,
+  };
   return {
     title: getFullName(scout),
-    caption: t('reports.committee.completionCount', { count: requirements.length + badges.length }),
+    caption: t('reports.committee.completionCount', {
+      count: requirements.length + badges.length + hiddenCount,
+    }),
     rows: [
       ...requirements.map(({ requirement, completedOn }) => ({
         label: formatRequirementName(requirement),
@@ -33,6 +45,7 @@ function buildScoutSection({ scout, badges, requirements }: ScoutAdvancement): R
         value: formatDate(earnedOn),
         scoutId: scout.id,
       })),
+      ...(hiddenCount > 0 ? [hiddenRow] : []),
     ],
   };
 }
@@ -44,8 +57,15 @@ function buildCurrentStatusSections(roster: Roster, today: CalendarDate): Report
   ]);
 }
 
-/** Archived scouts are included, so that the report of a past range does not change. */
-export function buildCommitteeReport(troop: Troop, range: DateRange, today: CalendarDate): Report {
+/**
+ * Archived scouts are included, so that the report of a past range does not change. With
+ * `statusDate`, the report ends with the boards of review and deadlines as of that date.
+ */
+export function buildCommitteeReport(
+  troop: Troop,
+  range: DateRange,
+  statusDate?: CalendarDate,
+): Report {
   const advancements = listAdvancementInRange(getFullRoster(troop), range);
   const rankRows = advancements.flatMap(({ scout, ranks }) =>
     ranks.map(({ rank, awardedOn }) => ({
@@ -66,7 +86,7 @@ export function buildCommitteeReport(troop: Troop, range: DateRange, today: Cale
     })),
   );
   const requirementCount = advancements.reduce(
-    (count, { requirements }) => count + requirements.length,
+    (count, { requirements, hiddenCount }) => count + requirements.length + hiddenCount,
     0,
   );
   const rangeText = t('common.dateRange', {
@@ -95,8 +115,8 @@ export function buildCommitteeReport(troop: Troop, range: DateRange, today: Cale
     sections: [
       { title: t('reports.committee.ranks'), rows: rankRows },
       { title: t('reports.committee.badges'), rows: badgeRows },
-      ...(scoutSections.length > 0 ? scoutSections : [emptySection]),
-      ...buildCurrentStatusSections(getActiveRoster(troop), today),
+      ...(advancements.length > 0 ? scoutSections : [emptySection]),
+      ...(statusDate ? buildCurrentStatusSections(getActiveRoster(troop), statusDate) : []),
     ],
   };
 }

@@ -1,6 +1,5 @@
 import { EAGLE_SLOTS, getBadge } from '@/catalogue';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
-import { getUnearnedStartByBadgeId } from '@/domain/advancement/badgeStarts';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
 import {
   EAGLE_ELECTIVE_COUNT,
@@ -8,7 +7,8 @@ import {
   splitEagleAwards,
 } from '@/domain/eligibility/badgeCounts';
 import { getCampingCounter } from '@/domain/eligibility/campingNights';
-import { listDeadlines, TIMED_BADGES } from '@/domain/planning/eagleDeadlines';
+import { getEagleSchedule } from '@/domain/planning/eagleSchedule';
+import type { BadgeTask } from '@/domain/planning/timedTasks';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { formatDate } from '@/formatting/dates';
 import { formatCounters } from '@/formatting/eligibility';
@@ -32,29 +32,33 @@ function formatCampingNights(records: ScoutRecords, { activityById }: RuleContex
     : formatCounters([counter]);
 }
 
+function formatBadgeTask({
+  dayCount,
+  isStarted,
+  earliestFinishDate,
+  latestStartDate,
+}: BadgeTask): string {
+  return joinDetails(
+    formatDuration(dayCount),
+    latestStartDate && t('planning.eagle.startBy', { date: formatDate(latestStartDate) }),
+    isStarted && t('activities.badgeStart.mark'),
+    isStarted && t('planning.eagle.earliestFinish', { date: formatDate(earliestFinishDate) }),
+  );
+}
+
 export function buildTimedBadgeSection(records: ScoutRecords, context: RuleContext): ReportSection {
-  const { awardByBadgeId } = getBadgeProgress(records);
-  const entries = [
-    ...TIMED_BADGES.map(({ badge, dayCount }) => ({ badge, duration: formatDuration(dayCount) })),
-    { badge: getBadge('camping'), duration: formatCampingNights(records, context) },
-  ];
-  const rows = entries
-    .filter(({ badge }) => !awardByBadgeId.has(badge.id))
-    .map(({ badge, duration }): ReportRow => {
-      const deadline = listDeadlines(records).find(
-        (candidate) => candidate.type === 'badgeStart' && candidate.badge === badge,
-      );
-      return {
-        label: badge.name,
-        detail: joinDetails(
-          duration,
-          deadline && t('planning.eagle.startBy', { date: formatDate(deadline.date) }),
-          getUnearnedStartByBadgeId(records).has(badge.id) && t('activities.badgeStart.mark'),
-        ),
-        badgeId: badge.id,
-        status: 'required',
-      };
-    });
+  const entries = getEagleSchedule(records, context.today).badgeTasks.map((task) => ({
+    badge: task.badge,
+    detail: formatBadgeTask(task),
+  }));
+  if (!getBadgeProgress(records).awardByBadgeId.has('camping'))
+    entries.push({ badge: getBadge('camping'), detail: formatCampingNights(records, context) });
+  const rows = entries.map(({ badge, detail }): ReportRow => ({
+    label: badge.name,
+    detail,
+    badgeId: badge.id,
+    status: 'required',
+  }));
   return { title: t('planning.eagle.timedBadges'), rows };
 }
 

@@ -38,9 +38,10 @@ function buildScoutRow(
 ): ReportRow {
   const { scout } = records;
   const award = getRankProgress(records).awards.at(-1);
-  const rankText = award
-    ? t('reports.group.rankSince', { rank: award.rank.title, date: formatDate(award.awardedOn) })
-    : formatCurrentRank(null);
+  const rankText =
+    award && award.dateStatus !== 'unknown'
+      ? t('reports.group.rankSince', { rank: award.rank.title, date: formatDate(award.awardedOn) })
+      : formatCurrentRank(award?.rank ?? null);
   const earnedOn = badgeId && getCompletionDate(records, { type: 'badge', id: badgeId });
   return {
     label: getFullName(scout),

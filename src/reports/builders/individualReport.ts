@@ -8,6 +8,7 @@ import type { ScoutRecords } from '@/domain/records/troop';
 import { listFamilyEmails } from '@/domain/scouts/families';
 import { getFullName } from '@/domain/scouts/names';
 import { formatBadgeStartDetail } from '@/formatting/activities';
+import { formatCompletionDate, formatRankDate } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
 import { formatHint } from '@/formatting/eligibility';
 import { formatAge, formatRankAndPatrol } from '@/formatting/scouts';
@@ -41,7 +42,7 @@ function buildNextRankSections(records: ScoutRecords, context: RuleContext): Rep
       rows: getRankRequirements(nextRank.code).flatMap(({ id, number, label }) => {
         const completion = completionByRequirementId.get(id);
         return completion
-          ? [{ marker: number, label, value: formatDate(completion.completedOn) }]
+          ? [{ marker: number, label, value: formatCompletionDate(completion) }]
           : [];
       }),
     },
@@ -92,10 +93,10 @@ function buildEarnedRanksSection(records: ScoutRecords): ReportSection {
   return {
     title: t('reports.individual.earnedRanks'),
     columnCount: 3,
-    rows: getRankProgress(records).awards.map(({ rank, awardedOn }) => ({
-      label: rank.title,
-      value: formatDate(awardedOn),
-      rankCode: rank.code,
+    rows: getRankProgress(records).awards.map((award) => ({
+      label: award.rank.title,
+      value: formatRankDate(award),
+      rankCode: award.rank.code,
       status: 'earned',
     })),
   };

@@ -21,7 +21,8 @@ import { buildMeetingReport } from '@/reports/builders/meetingReport';
 export function MeetingPlanScreen() {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
-  const filter = useRosterFilter(useActiveRoster());
+  const roster = useActiveRoster();
+  const filter = useRosterFilter(roster);
   const topics = useMemo(() => listMeetingTopics(filter.matchingScouts), [filter.matchingScouts]);
 
   function renderSkillRow({ requirement, scouts }: IncompleteSkill) {
@@ -32,7 +33,7 @@ export function MeetingPlanScreen() {
     return (
       <ListRow
         title={requirement.label}
-        detail={`${summary}\n${formatFirstNames(scouts)}`}
+        detail={`${summary}\n${formatFirstNames(scouts, roster)}`}
         leading={<Tile text={formatNumber(scouts.length)} tone="accent" />}
         onPress={() =>
           navigation.navigate('GroupAdvancement', {

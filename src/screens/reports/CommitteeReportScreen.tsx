@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { RadioChips } from '@/components/forms/RadioChips';
+import { SwitchRow } from '@/components/forms/SwitchRow';
 import { Screen } from '@/components/layout/Screen';
 import { ReportActions } from '@/components/reports/ReportActions';
 import { ReportList } from '@/components/reports/ReportList';
@@ -19,19 +20,18 @@ export function CommitteeReportScreen() {
   const { t } = useTranslation();
   const troop = useTroop();
   const today = useToday();
-  const [preset, setPreset] = useState<RangePreset | undefined>('thisMonth');
-  const [range, setRange] = useState(() => getPresetRange('thisMonth', today));
+  // A preset is kept by name, so that its dates follow the calendar while the screen stays open.
+  const [selection, setSelection] = useState<RangePreset | DateRange>('thisMonth');
+  const [isStatusIncluded, setIsStatusIncluded] = useState(false);
+  const { start, end } =
+    typeof selection === 'string' ? getPresetRange(selection, today) : selection;
+  const statusDate = isStatusIncluded ? today : undefined;
 
   const title = t('reports.committee.title');
   const report = useMemo(
-    () => (range.start <= range.end ? buildCommitteeReport(troop, range, today) : null),
-    [troop, range, today],
+    () => (start <= end ? buildCommitteeReport(troop, { start, end }, statusDate) : null),
+    [troop, start, end, statusDate],
   );
-
-  function selectRange(nextRange: DateRange, nextPreset?: RangePreset) {
-    setRange(nextRange);
-    setPreset(nextPreset);
-  }
 
   return (
     <Screen title={title} actions={report && <ReportActions buildReport={() => report} />}>
@@ -45,20 +45,26 @@ export function CommitteeReportScreen() {
                 value,
                 label: t(`reports.committee.presets.${value}`),
               }))}
-              value={preset}
-              onChange={(value) => selectRange(getPresetRange(value, today), value)}
+              value={typeof selection === 'string' ? selection : undefined}
+              onChange={(preset) => setSelection(preset)}
               isScrollable
             />
             <DateField
               label={t('reports.committee.start')}
-              value={range.start}
-              onChange={(start) => selectRange({ ...range, start })}
+              value={start}
+              onChange={(date) => setSelection({ start: date, end })}
               errorMessage={report ? undefined : t('reports.committee.startAfterEnd')}
             />
             <DateField
               label={t('reports.committee.end')}
-              value={range.end}
-              onChange={(end) => selectRange({ ...range, end })}
+              value={end}
+              onChange={(date) => setSelection({ start, end: date })}
+            />
+            <SwitchRow
+              title={t('reports.committee.includeStatus')}
+              detail={t('reports.committee.includeStatusHint')}
+              isOn={isStatusIncluded}
+              onChange={setIsStatusIncluded}
             />
           </>
         }

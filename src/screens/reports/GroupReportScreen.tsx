@@ -32,7 +32,7 @@ export function GroupReportScreen() {
     return (
       <ListRow
         title={formatFilter(filter)}
-        detail={formatFirstNames(scouts)}
+        detail={formatFirstNames(scouts, roster)}
         value={t('common.scoutCount', { count: scouts.length })}
         leading={filter.dimension === 'badge' && <BadgeMedallion badgeId={filter.value} />}
         onPress={() => navigation.navigate('FilteredScoutList', { filter })}

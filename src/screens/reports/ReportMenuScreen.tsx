@@ -5,6 +5,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mails from 'lucide-react-native/icons/mails';
 import Medal from 'lucide-react-native/icons/medal';
 import Route from 'lucide-react-native/icons/route';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserStar from 'lucide-react-native/icons/user-star';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -38,6 +39,7 @@ const MENU_SECTIONS = [
       { routeName: 'MeetingPlan', icon: ListChecks, textKey: 'planning.meeting' },
       { routeName: 'Positions', icon: UserStar, textKey: 'positions' },
       { routeName: 'BoardsOfReview', icon: ClipboardCheck, textKey: 'planning.boards' },
+      { routeName: 'RecordCheck', icon: ShieldCheck, textKey: 'recordCheck' },
       { routeName: 'CourtOfHonor', icon: Medal, textKey: 'planning.court' },
     ],
   },

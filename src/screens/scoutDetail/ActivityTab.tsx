@@ -12,9 +12,10 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel, PanelRow } from '@/components/ui/Panel';
 import { Stack } from '@/components/ui/Stack';
 import { StatGrid } from '@/components/ui/StatGrid';
+import { useToday } from '@/context/contexts';
 import { getActivityTotals } from '@/domain/activities/activityTotals';
 import { listAttendedActivities } from '@/domain/activities/attendance';
-import { formatTermDates } from '@/formatting/activities';
+import { formatTermDates, formatTimeServed } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
 import { formatNumber, joinDetails } from '@/formatting/text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
@@ -71,6 +72,7 @@ interface RowContentProps extends Pick<ScoutTabProps, 'onShowSheet'> {
 function RowContent({ row, scoutId, onShowSheet }: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
+  const today = useToday();
   switch (row.type) {
     case 'position':
       return (
@@ -78,7 +80,7 @@ function RowContent({ row, scoutId, onShowSheet }: RowContentProps): ReactElemen
           icon={UserStar}
           iconTone={row.term.endedOn ? 'secondary' : 'accent'}
           title={row.title}
-          detail={formatTermDates(row.term)}
+          detail={joinDetails(formatTermDates(row.term), formatTimeServed(row.term, today))}
           onPress={() => navigation.navigate('PositionForm', { scoutId, termId: row.term.id })}
         />
       );

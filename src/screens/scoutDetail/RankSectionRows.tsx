@@ -5,9 +5,8 @@ import { RequirementCheckboxRow } from '@/components/scouts/RequirementCheckboxR
 import { ListRow } from '@/components/ui/ListRow';
 import { PanelRow } from '@/components/ui/Panel';
 import { Chevron } from '@/components/ui/RowMarks';
-import { formatDate } from '@/formatting/dates';
 import { SPACING, usePalette } from '@/theme';
-import type { RankHeaderDescriptor, RequirementDescriptor } from './rankRows';
+import type { BackfillDescriptor, RankHeaderDescriptor, RequirementDescriptor } from './rankRows';
 
 interface RowProps<Descriptor> {
   row: Descriptor;
@@ -15,6 +14,7 @@ interface RowProps<Descriptor> {
 }
 
 export function RankHeaderRow({ row, onPress }: RowProps<RankHeaderDescriptor>) {
+  const { t } = useTranslation();
   const palette = usePalette();
   const isExpanded = row.state === 'expanded';
   const contentProps = { title: row.rank.title, value: row.statusText };
@@ -25,6 +25,11 @@ export function RankHeaderRow({ row, onPress }: RowProps<RankHeaderDescriptor>) 
           {...contentProps}
           accessible
           titleTone="secondary"
+          detail={
+            row.hiddenCount
+              ? t('scoutDetail.ranks.hiddenCount', { count: row.hiddenCount })
+              : undefined
+          }
           trailing={<Lock size={16} color={palette.secondaryText} />}
         />
       ) : (
@@ -44,22 +49,22 @@ export function RequirementRow({ row, onPress }: RowProps<RequirementDescriptor>
     <PanelRow>
       <RequirementCheckboxRow
         requirement={row.requirement}
-        isChecked={row.completedOn !== undefined}
+        isChecked={row.dateText !== undefined}
         detail={row.hintText}
         detailTone={row.isHintMet ? 'accent' : 'secondary'}
-        value={row.completedOn && formatDate(row.completedOn)}
+        value={row.dateText}
         onPress={onPress}
       />
     </PanelRow>
   );
 }
 
-export function BackfillRow({ row, onPress }: RowProps<{ isEarned: boolean }>) {
+export function BackfillRow({ row, onPress }: RowProps<BackfillDescriptor>) {
   const { t } = useTranslation();
   return (
     <PanelRow>
       <ListRow
-        title={t(`scoutDetail.ranks.${row.isEarned ? 'changeBackfillDate' : 'backfill'}`)}
+        title={t(`scoutDetail.ranks.${row.action}`, { rank: row.rank.title })}
         titleTone="accent"
         onPress={onPress}
       />

@@ -2,12 +2,15 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RowListHandle } from '@/components/layout/RowList';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { ActivityTab } from './ActivityTab';
 import { BadgesTab } from './BadgesTab';
+import { RankEarnedSheet } from './RankEarnedSheet';
 import { RanksTab } from './RanksTab';
 import { ScoutSheets, type ScoutSheet, type ScoutSheetsHandle } from './ScoutSheets';
+import { useEarnedRank } from './useEarnedRank';
 
 const TAB_NAMES = ['ranks', 'badges', 'activity'] as const;
 const TAB_BY_NAME = { ranks: RanksTab, badges: BadgesTab, activity: ActivityTab };
@@ -20,6 +23,7 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
   const listRef = useRef<RowListHandle>(null);
   const sheetsRef = useRef<ScoutSheetsHandle>(null);
   const scoutId = records.scout.id;
+  const { earnedRank, clearEarnedRank } = useEarnedRank(scoutId);
 
   const showSheet = useCallback((sheet: ScoutSheet) => sheetsRef.current?.showSheet(sheet), []);
   const showBadgePicker = useCallback(() => {
@@ -36,12 +40,15 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
     <>
       <UnderlineTabs tabs={tabs} value={tabName} onChange={setTabName} />
       <Tab
+        // A change of rank reorders the list, so it starts again at the top.
+        key={getRankProgress(records).awards.length}
         records={records}
         listRef={listRef}
         onShowSheet={showSheet}
         onAddBadge={showBadgePicker}
       />
       <ScoutSheets ref={sheetsRef} scoutId={scoutId} />
+      {earnedRank && <RankEarnedSheet {...earnedRank} onClose={clearEarnedRank} />}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { memo, useImperativeHandle, useState, type Ref } from 'react';
 import type { Rank } from '@/catalogue';
 import { CompletionSheet } from '@/components/scouts/CompletionSheet';
+import { RankBackfillSheet } from '@/components/scouts/RankBackfillSheet';
 import { useTroopStore } from '@/context/contexts';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { AttendanceSheet } from './AttendanceSheet';
-import { RankBackfillSheet } from './RankBackfillSheet';
 
 export type ScoutSheet =
   | { type: 'completion'; item: AdvancementItem }

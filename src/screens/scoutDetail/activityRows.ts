@@ -22,7 +22,7 @@ export type ActivityPanelRow =
 export type ActivityTabRow =
   ActivityPanelRow | { type: 'sectionHeader'; key: string; title: string };
 
-/** Activities, ranks and badges together, latest first. */
+/** Activities, dated ranks and badges together, latest first. */
 function listTimelineRows(records: ScoutRecords, activities: readonly Activity[]): TimelineRow[] {
   return [
     ...activities.map((activity): TimelineRow => ({
@@ -37,12 +37,14 @@ function listTimelineRows(records: ScoutRecords, activities: readonly Activity[]
       date: earnedOn,
       badge,
     })),
-    ...getRankProgress(records).awards.map(({ rank, awardedOn }): TimelineRow => ({
-      type: 'rank',
-      key: rank.code,
-      date: awardedOn,
-      rank,
-    })),
+    ...getRankProgress(records)
+      .awards.filter(({ dateStatus }) => dateStatus !== 'unknown')
+      .map(({ rank, awardedOn }): TimelineRow => ({
+        type: 'rank',
+        key: rank.code,
+        date: awardedOn,
+        rank,
+      })),
   ]
     .sort((first, second) => compareStrings(first.date, second.date))
     .reverse();

@@ -6,14 +6,18 @@ import {
   type RankCode,
   type Requirement,
 } from '@/catalogue';
-import { findBackfillDate } from '@/domain/advancement/rankBackfill';
-import { findRankAward, getRankProgress, isRankHidden } from '@/domain/advancement/rankProgress';
+import { hasBackfill } from '@/domain/advancement/rankBackfill';
+import {
+  findRankAward,
+  getRankProgress,
+  isRankHidden,
+  listRankCompletions,
+} from '@/domain/advancement/rankProgress';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
-import type { CalendarDate } from '@/domain/dates';
 import { findRequirementHint } from '@/domain/eligibility/requirementHints';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Scout } from '@/domain/records/types';
-import { formatDate } from '@/formatting/dates';
+import { formatCompletionDate, formatEarnedOn } from '@/formatting/advancement';
 import { formatHint } from '@/formatting/eligibility';
 import { t } from '@/i18n';
 
@@ -23,6 +27,8 @@ export interface RankHeaderDescriptor {
   rank: Rank;
   state: 'locked' | 'collapsed' | 'expanded';
   statusText: string;
+  /** The number of saved completions of a locked rank. */
+  hiddenCount?: number;
   isFirst: boolean;
 }
 
@@ -31,15 +37,23 @@ export interface RequirementDescriptor {
   /** The requirement's id. */
   key: string;
   requirement: Requirement;
-  completedOn: CalendarDate | undefined;
+  /** Undefined for an incomplete requirement. */
+  dateText: string | undefined;
   hintText: string | undefined;
   isHintMet: boolean;
+}
+
+export interface BackfillDescriptor {
+  type: 'backfill';
+  key: string;
+  rank: Rank;
+  action: 'backfill' | 'addBackfillDate' | 'changeBackfillDate';
 }
 
 export type RanksTabRow =
   | RankHeaderDescriptor
   | RequirementDescriptor
-  | { type: 'backfill'; key: string; rank: Rank; isEarned: boolean }
+  | BackfillDescriptor
   | { type: 'eaglePath'; key: string; scoutId: string }
   | { type: 'profile'; key: string; scout: Scout };
 
@@ -50,13 +64,14 @@ function describeRankHeader(
   records: ScoutRecords,
   rank: Rank,
   isExpandedByRankCode: IsExpandedByRankCode,
-): Pick<RankHeaderDescriptor, 'state' | 'statusText'> {
+): Pick<RankHeaderDescriptor, 'state' | 'statusText' | 'hiddenCount'> {
   const progress = getRankProgress(records);
   const previousRank = findPreviousRank(rank.code);
   if (previousRank && isRankHidden(progress, rank.code))
     return {
       state: 'locked',
       statusText: t('scoutDetail.ranks.locked', { rank: previousRank.title }),
+      hiddenCount: listRankCompletions(progress, rank.code).length,
     };
 
   const award = findRankAward(progress, rank.code);
@@ -64,32 +79,39 @@ function describeRankHeader(
   return {
     state: isExpanded ? 'expanded' : 'collapsed',
     statusText: award
-      ? t('scoutDetail.ranks.earnedOn', { date: formatDate(award.awardedOn) })
+      ? formatEarnedOn(award)
       : t('scoutDetail.ranks.incompleteCount', { count: progress.incompleteRequirements.length }),
   };
 }
 
-function listRankContents(
+function listRequirementRows(
   records: ScoutRecords,
   rank: Rank,
   ruleContext: RuleContext,
 ): RanksTabRow[] {
   const progress = getRankProgress(records);
-  const rows = getRankRequirements(rank.code).map((requirement): RanksTabRow => {
-    const completedOn = progress.completionByRequirementId.get(requirement.id)?.completedOn;
-    const hint = completedOn ? null : findRequirementHint(records, requirement, ruleContext);
+  return getRankRequirements(rank.code).map((requirement): RanksTabRow => {
+    const completion = progress.completionByRequirementId.get(requirement.id);
+    const hint = completion ? null : findRequirementHint(records, requirement, ruleContext);
     return {
       type: 'requirement',
       key: requirement.id,
       requirement,
-      completedOn,
+      dateText: completion && formatCompletionDate(completion),
       hintText: formatHint(hint),
       isHintMet: hint?.isMet ?? false,
     };
   });
-  const isEarned = rank !== progress.nextRank;
-  if (isEarned && findBackfillDate(records, rank.code) === null) return rows;
-  return [...rows, { type: 'backfill', key: `${rank.code}.backfill`, rank, isEarned }];
+}
+
+/** The offer to add an unknown date also shows while the rank is collapsed. */
+function listBackfillRows(records: ScoutRecords, rank: Rank, isExpanded: boolean): RanksTabRow[] {
+  const award = findRankAward(getRankProgress(records), rank.code);
+  const row = { type: 'backfill', key: `${rank.code}.backfill`, rank } as const;
+  if (award?.dateStatus === 'unknown') return [{ ...row, action: 'addBackfillDate' }];
+  if (!isExpanded) return [];
+  if (!award) return [{ ...row, action: 'backfill' }];
+  return hasBackfill(records, rank.code) ? [{ ...row, action: 'changeBackfillDate' }] : [];
 }
 
 /** Returns the rows of the Ranks tab: the next rank, then earned ranks, then locked ranks. */
@@ -106,7 +128,8 @@ export function listRanksTabRows(
       const header = describeRankHeader(records, rank, isExpandedByRankCode);
       return [
         { type: 'rankHeader', key: rank.code, rank, isFirst: index === 0, ...header },
-        ...(header.state === 'expanded' ? listRankContents(records, rank, ruleContext) : []),
+        ...(header.state === 'expanded' ? listRequirementRows(records, rank, ruleContext) : []),
+        ...listBackfillRows(records, rank, header.state === 'expanded'),
       ];
     },
   );

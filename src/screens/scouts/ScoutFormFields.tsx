@@ -1,19 +1,18 @@
 import { memo } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RANKS } from '@/catalogue';
-import { Field } from '@/components/forms/Field';
 import { FormDateField, FormTextField } from '@/components/forms/FormFields';
-import { RadioChips } from '@/components/forms/RadioChips';
 import { Callout } from '@/components/ui/Callout';
 import { Stack } from '@/components/ui/Stack';
 import { useToday } from '@/context/contexts';
 import { addMonths } from '@/domain/dates';
+import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { findScoutByName, listPatrols, type Roster } from '@/domain/scouts/roster';
 import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { PatrolSuggestions } from './PatrolSuggestions';
+import { StartingRankFields } from './StartingRankFields';
 
 const TYPICAL_JOINING_AGE_MONTHS = 11 * 12;
 const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;
@@ -27,9 +26,9 @@ interface FieldGroupProps {
 export const ScoutFormFields = memo(function ScoutFormFields({
   control,
   otherScouts,
-  isNewScout,
+  editedRecords,
   autoFocus,
-}: FieldGroupProps & { isNewScout: boolean; autoFocus: boolean }) {
+}: FieldGroupProps & { editedRecords: ScoutRecords | undefined; autoFocus: boolean }) {
   const { t } = useTranslation();
   const today = useToday();
   return (
@@ -38,7 +37,7 @@ export const ScoutFormFields = memo(function ScoutFormFields({
         control={control}
         name="firstName"
         label={t('scouts.form.firstName')}
-        hint={isNewScout ? t('scouts.form.firstNameHint') : undefined}
+        hint={editedRecords ? undefined : t('scouts.form.firstNameHint')}
         autoFocus={autoFocus}
         {...NAME_INPUT_PROPS}
       />
@@ -64,7 +63,7 @@ export const ScoutFormFields = memo(function ScoutFormFields({
         label={t('scouts.form.joinDate')}
         isOptional
       />
-      {isNewScout && <EarnedRankFields control={control} />}
+      <StartingRankFields control={control} records={editedRecords} />
       <FormTextField
         control={control}
         name="memberId"
@@ -114,29 +113,5 @@ function PatrolField({ control }: Pick<FieldGroupProps, 'control'>) {
       />
       <PatrolSuggestions patrols={patrols} value={value} onChange={onChange} />
     </Stack>
-  );
-}
-
-function EarnedRankFields({ control }: Pick<FieldGroupProps, 'control'>) {
-  const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'earnedRankCode' }).field;
-  const label = t('scouts.form.earnedRank');
-  const options = [
-    { value: null, label: t('common.none') },
-    ...RANKS.map((rank) => ({ value: rank.code, label: rank.title })),
-  ];
-  return (
-    <>
-      <Field label={label} hint={t('scouts.form.earnedRankHint')}>
-        <RadioChips label={label} options={options} value={value} onChange={onChange} />
-      </Field>
-      {value !== null && (
-        <FormDateField
-          control={control}
-          name="earnedRankDate"
-          label={t('scoutDetail.backfill.date')}
-        />
-      )}
-    </>
   );
 }

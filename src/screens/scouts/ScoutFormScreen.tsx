@@ -9,10 +9,11 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useToday } from '@/context/contexts';
 import { getFullName } from '@/domain/scouts/names';
 import { getFullRoster } from '@/domain/scouts/roster';
-import { getProfileFields, planScoutCreation, planScoutUpdate } from '@/domain/scouts/scoutChanges';
+import { planScoutCreation, planScoutEdit } from '@/domain/scouts/scoutChanges';
 import {
   createScoutFormSchema,
   getScoutFormDefaults,
+  getStartingRankValues,
   type ScoutFormValues,
 } from '@/domain/scouts/scoutForm';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
@@ -57,7 +58,7 @@ function ScoutForm({ scoutId, retainedValues, onAddAnother }: ScoutFormProps) {
   const [otherScouts] = useState(() => roster.filter((records) => records.scout.id !== scoutId));
   const { control, handleSubmit, isDirty } = useSchemaForm(
     createScoutFormSchema(useToday(), otherScouts, editedRecords),
-    getScoutFormDefaults(scout ?? retainedValues),
+    { ...getScoutFormDefaults(scout ?? retainedValues), ...getStartingRankValues(editedRecords) },
   );
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const { disableGuard, closeScreen } = useDiscardGuard(isDirty);
@@ -67,11 +68,7 @@ function ScoutForm({ scoutId, retainedValues, onAddAnother }: ScoutFormProps) {
 
   async function saveScout(values: ScoutFormValues) {
     if (scoutId) {
-      if (
-        await commitPlan((troop, { now }) =>
-          planScoutUpdate(troop, scoutId, getProfileFields(values), now),
-        )
-      )
+      if (await commitPlan((troop, { now }) => planScoutEdit(troop, scoutId, values, now)))
         closeScreen();
       return;
     }
@@ -118,7 +115,7 @@ function ScoutForm({ scoutId, retainedValues, onAddAnother }: ScoutFormProps) {
         <ScoutFormFields
           control={control}
           otherScouts={otherScouts}
-          isNewScout={!scoutId}
+          editedRecords={editedRecords}
           autoFocus={retainedValues !== undefined}
         />
         {scout && (

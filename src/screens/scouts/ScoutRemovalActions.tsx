@@ -7,7 +7,7 @@ import { Panel } from '@/components/ui/Panel';
 import { useToday } from '@/context/contexts';
 import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
-import { getProfileFields, planScoutUpdate } from '@/domain/scouts/scoutChanges';
+import { planScoutEdit } from '@/domain/scouts/scoutChanges';
 import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
 import { useCommit } from '@/hooks/useCommit';
 import { useCloseScoutScreens } from './useCloseScoutScreens';
@@ -30,8 +30,7 @@ export function ScoutRemovalActions({ scout, handleSubmit, onRemoved }: ScoutRem
 
   async function archiveScout(values: ScoutFormValues) {
     const plan = await commitPlan(
-      (troop, { now }) =>
-        planScoutUpdate(troop, scout.id, { ...getProfileFields(values), archivedOn: today }, now),
+      (troop, { now }) => planScoutEdit(troop, scout.id, values, now, { archivedOn: today }),
       () => t('scouts.archive.done', { name: getFullName(scout) }),
     );
     if (!plan) return;

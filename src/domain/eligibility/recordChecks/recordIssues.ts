@@ -1,4 +1,4 @@
-import { CATALOGUE_DATE, findRequirement, getRequirement } from '@/catalogue';
+import { CATALOGUE_DATE, findRequirement, getRequirement, type Rank } from '@/catalogue';
 import { getBadgeProgress } from '../../advancement/badgeProgress';
 import { getRankProgress, isRankHidden } from '../../advancement/rankProgress';
 import { getAge, type CalendarDate } from '../../dates';
@@ -98,6 +98,10 @@ export function mergeJoinDateIssues(issues: readonly RecordIssue[]): RecordIssue
       joinDate,
     },
   ];
+}
+
+export function isRankDateIssue(issue: RecordIssue, rank: Rank | null): boolean {
+  return (issue.type === 'rankOrder' || issue.type === 'rankTooSoon') && issue.rank === rank;
 }
 
 export function findSubjectRankCode(subject: IssueSubject) {

@@ -1,0 +1,126 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Rank } from '@/catalogue';
+import { useToday } from '@/context/contexts';
+import {
+  findBackfillDate,
+  getPresentationDefault,
+  planBackfillRemoval,
+  planRankBackfill,
+} from '@/domain/advancement/rankBackfill';
+import { findRankAward, getRankProgress } from '@/domain/advancement/rankProgress';
+import { validateEntryDate } from '@/domain/dates';
+import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import type { WritePlan } from '@/domain/records/types';
+import { getFullName } from '@/domain/scouts/names';
+import { formatFieldError } from '@/formatting/fieldErrors';
+import { useFeedback } from '@/hooks/ui/useFeedback';
+import { useCommit } from '@/hooks/useCommit';
+import { CheckboxRow } from '../forms/Checkbox';
+import { DateField } from '../forms/DateField';
+import { SaveButton } from '../forms/SaveButton';
+import { Sheet } from '../overlays/Sheet';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Panel';
+import { Stack } from '../ui/Stack';
+import { BackfillWarnings } from './BackfillWarnings';
+
+interface RankBackfillSheetProps {
+  /** The records as of the sheet's opening. */
+  records: ScoutRecords;
+  rank: Rank;
+  onClose: () => void;
+}
+
+/** Backfills an unearned `rank`, or dates or removes the backfill of an earned one. */
+export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetProps) {
+  const { t } = useTranslation('translation', { keyPrefix: 'scoutDetail.backfill' });
+  const { showDialog } = useFeedback();
+  const today = useToday();
+  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  const award = findRankAward(getRankProgress(records), rank.code);
+  const isUndated = award?.dateStatus === 'unknown';
+  const [date, setDate] = useState(
+    isUndated ? null : (findBackfillDate(records, rank.code) ?? today),
+  );
+  const [isPresented, setIsPresented] = useState(getPresentationDefault(records, rank.code));
+
+  const { scout } = records;
+  const earnedMode = isUndated ? 'addDate' : 'changeDate';
+  const mode = award ? earnedMode : 'addRank';
+  const dateError = date === null ? null : validateEntryDate(date, today, scout.birthDate);
+  const textValues = { name: getFullName(scout), rank: rank.title };
+
+  async function commitAndClose(
+    createPlan: (latestRecords: ScoutRecords, now: string) => WritePlan,
+    toastMessage: string,
+  ) {
+    const plan = await commitPlan(
+      (troop, { now }) => createPlan(getScoutRecords(troop, scout.id), now),
+      () => toastMessage,
+    );
+    if (plan) onClose();
+  }
+
+  async function saveBackfill() {
+    if (date === null) return;
+    const options = { isPresented: isPresented ?? true };
+    await commitAndClose(
+      (latestRecords, now) => planRankBackfill(latestRecords, rank.code, date, now, options),
+      t('done', textValues),
+    );
+  }
+
+  async function removeBackfill() {
+    const isConfirmed = await showDialog({
+      title: t('removeTitle', textValues),
+      message: t('removeMessage', textValues),
+      confirmLabel: t('removeConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await commitAndClose(
+      (latestRecords, now) => planBackfillRemoval(latestRecords, rank.code, now),
+      t('removed', textValues),
+    );
+  }
+
+  return (
+    <Sheet overline={textValues.name} title={t(`${mode}.title`, textValues)} onClose={onClose}>
+      <AppText tone="secondary">{t(`${mode}.message`, textValues)}</AppText>
+      <DateField
+        label={t('date')}
+        value={date}
+        suggestedDate={award?.awardedOn}
+        onChange={setDate}
+        errorMessage={formatFieldError(dateError)}
+      />
+      {date !== null && !dateError && (
+        <BackfillWarnings records={records} rank={rank} date={date} />
+      )}
+      {isPresented !== null && (
+        <Panel>
+          <CheckboxRow
+            title={t('presented')}
+            detail={t('presentedHint')}
+            isChecked={isPresented}
+            isHighlighted={false}
+            onPress={() => setIsPresented(!isPresented)}
+          />
+        </Panel>
+      )}
+      <Stack gap="small">
+        <SaveButton
+          isBusy={isSaving}
+          isDisabled={date === null || dateError !== null}
+          onPress={saveBackfill}
+        />
+        {award && (
+          <Button icon={RotateCcw} label={t('remove', textValues)} onPress={removeBackfill} />
+        )}
+      </Stack>
+    </Sheet>
+  );
+}

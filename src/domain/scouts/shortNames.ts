@@ -1,0 +1,29 @@
+import { groupBy } from '../arrays';
+import { memoizeByReference } from '../memoize';
+import type { Scout } from '../records/types';
+import { normalizeText } from '../text';
+import { getFullName } from './names';
+import type { Roster } from './roster';
+
+/** From shortest to longest. */
+const NAME_FORMATS: readonly ((scout: Scout) => string)[] = [
+  ({ firstName }) => firstName,
+  ({ firstName, lastName }) =>
+    lastName ? `${firstName} ${Array.from(lastName)[0] ?? ''}.` : firstName,
+  getFullName,
+  (scout) => (scout.patrol ? `${getFullName(scout)} (${scout.patrol})` : getFullName(scout)),
+];
+
+/** Maps each scout's id to the shortest name that no other scout of `roster` has. */
+export const getShortNameByScoutId = memoizeByReference(
+  (roster: Roster): ReadonlyMap<string, string> => {
+    const nameByScoutId = new Map<string, string>();
+    let ambiguousScouts = roster.map(({ scout }) => scout);
+    for (const formatName of NAME_FORMATS) {
+      for (const scout of ambiguousScouts) nameByScoutId.set(scout.id, formatName(scout));
+      const groups = groupBy(ambiguousScouts, (scout) => normalizeText(formatName(scout)));
+      ambiguousScouts = [...groups.values()].filter((group) => group.length > 1).flat();
+    }
+    return nameByScoutId;
+  },
+);

@@ -1,0 +1,120 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getRank } from '@/catalogue';
+import { PanelList } from '@/components/layout/PanelList';
+import { Screen } from '@/components/layout/Screen';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { CompletionSheet } from '@/components/scouts/CompletionSheet';
+import { RankBackfillSheet } from '@/components/scouts/RankBackfillSheet';
+import { Callout } from '@/components/ui/Callout';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Tile } from '@/components/ui/Tile';
+import { useToday } from '@/context/contexts';
+import { listScoutsWithIssues } from '@/domain/eligibility/recordChecks/recordIssues';
+import type { IssueSubject, RecordIssue } from '@/domain/eligibility/recordChecks/types';
+import type { ScoutRecords } from '@/domain/records/troop';
+import { getFullName, getInitials } from '@/domain/scouts/names';
+import { formatRecordIssue } from '@/formatting/recordIssues';
+import { formatRankAndPatrol } from '@/formatting/scouts';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useActiveRoster } from '@/hooks/useTroop';
+import { buildRecordCheckReport } from '@/reports/builders/recordCheckReport';
+
+/** A row without `issue` names the scout. */
+interface RecordCheckRow {
+  records: ScoutRecords;
+  issue?: RecordIssue;
+}
+
+export function RecordCheckScreen() {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const roster = useActiveRoster();
+  const today = useToday();
+  const [selection, setSelection] = useState<{ records: ScoutRecords; subject: IssueSubject }>();
+  const sections = useMemo(
+    () =>
+      listScoutsWithIssues(roster, today).map(({ records, issues }) => ({
+        key: records.scout.id,
+        issueCount: issues.length,
+        data: [{ records }, ...issues.map((issue) => ({ records, issue }))],
+      })),
+    [roster, today],
+  );
+  const count = sections.reduce((sum, { issueCount }) => sum + issueCount, 0);
+  const closeSheet = () => setSelection(undefined);
+
+  function renderRow({ records, issue }: RecordCheckRow) {
+    const { scout } = records;
+    if (!issue)
+      return (
+        <ListRow
+          title={getFullName(scout)}
+          detail={formatRankAndPatrol(records)}
+          leading={<Tile text={getInitials(scout)} />}
+          onPress={() => navigation.navigate('ScoutDetail', { scoutId: scout.id })}
+        />
+      );
+    const openSubject = () =>
+      issue.subject.type === 'profile'
+        ? navigation.navigate('ScoutForm', { scoutId: scout.id })
+        : setSelection({ records, subject: issue.subject });
+    return (
+      <MenuRow
+        icon={TriangleAlert}
+        iconTone="warning"
+        title={formatRecordIssue(issue)}
+        titleVariant="body"
+        onPress={openSubject}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('recordCheck.title')}
+      actions={
+        count > 0 && <ReportActions buildReport={() => buildRecordCheckReport(roster, today)} />
+      }
+    >
+      <PanelList<RecordCheckRow>
+        sections={sections}
+        getRowKey={(_row, index) => String(index)}
+        renderRow={renderRow}
+        header={
+          count > 0 && (
+            <Callout
+              title={t('recordCheck.issueCount', { count })}
+              message={t('recordCheck.hint')}
+            />
+          )
+        }
+        emptyState={
+          <EmptyState
+            icon={ShieldCheck}
+            title={t('recordCheck.emptyTitle')}
+            message={t('recordCheck.emptyMessage')}
+          />
+        }
+      />
+      {selection?.subject.type === 'rank' && (
+        <RankBackfillSheet
+          records={selection.records}
+          rank={getRank(selection.subject.id)}
+          onClose={closeSheet}
+        />
+      )}
+      {(selection?.subject.type === 'requirement' || selection?.subject.type === 'badge') && (
+        <CompletionSheet
+          records={selection.records}
+          item={selection.subject}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

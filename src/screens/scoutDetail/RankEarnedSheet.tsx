@@ -1,0 +1,91 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@/components/overlays/Sheet';
+import { RankTrack } from '@/components/scouts/RankTrack';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ContourLines } from '@/components/ui/ContourLines';
+import { Stack } from '@/components/ui/Stack';
+import { findRankPresentation } from '@/domain/advancement/rankBackfill';
+import { getRankProgress } from '@/domain/advancement/rankProgress';
+import { useReportActions } from '@/hooks/useReportActions';
+import { useRuleContext } from '@/hooks/useRuleContext';
+import { useUndo } from '@/hooks/useUndo';
+import { buildRankEarnedReport, formatAwardTiming } from '@/reports/builders/rankEarnedReport';
+import { RankEmblem } from './RankEmblem';
+import type { EarnedRank } from './useEarnedRank';
+
+export function RankEarnedSheet({
+  records,
+  award,
+  entryId,
+  onClose,
+}: EarnedRank & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const ruleContext = useRuleContext();
+  const { undoEntry, isUndoing } = useUndo();
+  const { emailReport, isBusy } = useReportActions(() =>
+    buildRankEarnedReport(records, award, ruleContext),
+  );
+  const progress = getRankProgress(records);
+  const { rank } = award;
+  const title = t('scoutDetail.completion.rankEarned', {
+    name: records.scout.firstName,
+    rank: rank.title,
+  });
+
+  async function undoCompletion() {
+    if ((await undoEntry(entryId)) !== null) onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      heading={
+        <>
+          <ContourLines placement="top" />
+          <RankEmblem rankCode={rank.code} />
+          <Stack gap="tiny">
+            <AppText role="heading" variant="screenTitle" align="center">
+              {title}
+            </AppText>
+            <AppText tone="secondary" align="center">
+              {formatAwardTiming(records, award)}
+            </AppText>
+          </Stack>
+        </>
+      }
+    >
+      <RankTrack progress={progress} />
+      {!findRankPresentation(records, rank.code) && (
+        <AppText variant="caption" tone="secondary" align="center">
+          {t('scoutDetail.rankEarned.pendingAward')}
+        </AppText>
+      )}
+      <Stack gap="small">
+        <Button
+          variant="primary"
+          label={progress.nextRank ? t('scoutDetail.rankEarned.next') : t('common.done')}
+          onPress={onClose}
+        />
+        <ButtonRow>
+          <Button
+            icon={Mail}
+            label={t('scoutDetail.rankEarned.email')}
+            isBusy={isBusy}
+            onPress={emailReport}
+          />
+          <Button
+            icon={Undo2}
+            label={t('common.undo')}
+            isBusy={isUndoing}
+            onPress={undoCompletion}
+          />
+        </ButtonRow>
+      </Stack>
+    </Sheet>
+  );
+}
