@@ -9,8 +9,9 @@ import { ENTERED } from '@/domain/advancement/completions';
 import { addDays, type CalendarDate } from '@/domain/dates';
 import { upsertItemRecord } from '@/domain/records/edits';
 import { createScoutRecords } from '@/domain/records/troop';
-import type { AwardStep, BadgeEarned, RequirementCompletion, Scout } from '@/domain/records/types';
+import type { BadgeEarned, RequirementCompletion, Scout } from '@/domain/records/types';
 import type { Random } from './random';
+import { createSampleAwardSteps } from './sampleAwardSteps';
 
 const TYPICAL_DAY_COUNT_BY_RANK: Record<RankCode, number> = {
   scout: 100,
@@ -25,7 +26,6 @@ const ELECTIVE_IDS =
   'leatherwork kayaking archery fingerprinting wood_carving chess canoeing rifle_shooting astronomy basketry climbing geocaching photography robotics weather fishing programming game_design search_and_rescue art'.split(
     ' ',
   );
-const DAYS_SINCE_PRESENTATION = 75;
 
 /** Returns the day, counted from the previous rank, on which `requirement` is completed. */
 function getCompletionDay({ kind }: Requirement, rankDayCount: number, random: Random): number {
@@ -48,36 +48,12 @@ function removeRandomItem(items: string[], random: Random): string[] {
 export function createSampleAdvancement(scout: Scout, today: CalendarDate, random: Random) {
   const records = createScoutRecords(scout);
   const now = scout.updatedAt;
-  const presentedOn = addDays(today, -DAYS_SINCE_PRESENTATION);
   const requiredIds = EAGLE_SLOTS.flatMap(
     ({ badges }) => badges[random.getInteger(0, badges.length - 1)]?.id ?? [],
   );
   const electiveIds = [...ELECTIVE_IDS];
   const requirementCompletions: RequirementCompletion[] = [];
   const badgesEarned: BadgeEarned[] = [];
-  const awardSteps: AwardStep[] = [];
-
-  function addPresentation(
-    awardType: AwardStep['awardType'],
-    awardId: string,
-    earnedOn: CalendarDate,
-  ) {
-    if (earnedOn <= presentedOn)
-      awardSteps.push(
-        upsertItemRecord(
-          'awardSteps',
-          records,
-          {
-            awardType,
-            awardId,
-            step: 'presentation',
-            completedOn: presentedOn,
-            provenance: 'entered',
-          },
-          now,
-        ),
-      );
-  }
 
   const durationFactor = random.getInteger(75, 190) / 100;
   let startDate = scout.joinDate ?? today;
@@ -110,11 +86,13 @@ export function createSampleAdvancement(scout: Scout, today: CalendarDate, rando
           now,
         ),
       );
-      addPresentation('badge', badgeId, earnedOn);
     }
 
     startDate = addDays(startDate, rankDayCount);
-    addPresentation('rank', rank.code, startDate);
   }
+  const awardSteps = createSampleAwardSteps(
+    { ...records, requirementCompletions, badgesEarned },
+    today,
+  );
   return { requirementCompletions, badgesEarned, awardSteps };
 }

@@ -34,7 +34,8 @@ const formatFlag = (date: string) => (date ? 'True' : 'False');
 const formatSignature = (date: string) => [date && LEADER_NAME, date];
 
 function findPresentationDate({ awardSteps }: ScoutRecords, awardId: string) {
-  return awardSteps.find((row) => row.awardId === awardId)?.completedOn;
+  return awardSteps.find((row) => row.awardId === awardId && row.step === 'presentation')
+    ?.completedOn;
 }
 
 function listRankRows(records: ScoutRecords, { code, title }: Rank): ExportRow[] {

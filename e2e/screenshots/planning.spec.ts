@@ -21,25 +21,12 @@ test('path to Eagle without a birth date', async ({ app }) => {
   await captureScreen(app, 'eagle-no-birth-date');
 });
 
-test('meeting, boards and court of honor', async ({ app }) => {
+test('meeting and boards', async ({ app }) => {
   await app.pressButton('Plan a meeting');
   await captureScreen(app, 'meeting');
   await app.openTab('Reports');
   await app.pressButton(/^Boards of review/);
   await captureScreen(app, 'boards');
-  await app.pressButton('Back');
-  await app.pressButton(/^Court of honor/);
-  await app.selectScreenTab('By item');
-  await captureScreen(app, 'court-items');
-  await app.selectScreenTab('By scout');
-  await app
-    .getCheckbox(/Merit badge/)
-    .first()
-    .click();
-  await captureScreen(app, 'court-scouts');
-  await app.pressButton('Select all');
-  await app.pressButton(/^Mark \d+ presented/);
-  await captureScreen(app, 'court-empty');
 });
 
 test('activities', async ({ app }) => {

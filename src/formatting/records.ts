@@ -1,10 +1,10 @@
 import { findBadge, findPosition, findRequirement, getRank, RANKS } from '@/catalogue';
 import { groupBy } from '@/domain/arrays';
+import type { AwardItem } from '@/domain/awards/awards';
 import type { CollectionName, RecordOf, TroopRecord } from '@/domain/records/collections';
 import { getFieldValue, getProvenance } from '@/domain/records/fields';
 import { FIELD_SCHEMAS } from '@/domain/records/fieldSchemas';
 import type { Troop } from '@/domain/records/troop';
-import type { AwardStep } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { t } from '@/i18n';
 import { formatRequirementName } from './advancement';
@@ -23,7 +23,7 @@ export interface NamedRow {
 const formatBadgeName = (badgeId: string) => findBadge(badgeId)?.name ?? badgeId;
 const formatPositionName = (positionId: string) => findPosition(positionId)?.title ?? positionId;
 
-function formatAwardName({ awardType, awardId }: AwardStep): string {
+export function formatAwardName({ awardType, awardId }: AwardItem): string {
   if (awardType === 'badge') return formatBadgeName(awardId);
   if (awardType === 'palm') return t('records.names.palm', { ordinal: awardId });
   return RANKS.find(({ code }) => code === awardId)?.title ?? awardId;

@@ -1,6 +1,7 @@
 import type { CompositeNavigationProp, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { AdvancementItem } from '@/domain/advancement/completions';
+import type { StepName } from '@/domain/awards/awardSteps';
 import type { CalendarDate } from '@/domain/dates';
 import type { IdPair } from '@/domain/reconciliation/duplicateSources';
 import type { RootCollectionName } from '@/domain/records/collections';
@@ -26,7 +27,8 @@ export type TabParamList = {
   BoardsOfReview: undefined;
   RecordCheck: undefined;
   MeetingPlan: undefined;
-  CourtOfHonor: undefined;
+  Awards: { step?: StepName } | undefined;
+  EagleWorksheet: { scoutId: string };
   Attendance: undefined;
   Positions: undefined;
   Settings: undefined;
@@ -60,6 +62,8 @@ export type FlowParamList = {
   BadgeStartForm: { scoutId: string; badgeId: string };
   NameSetting: { settingName: 'troopName' | 'userName' };
   RestoreBackup: undefined;
+  AdvancementRecord: { scoutId: string };
+  AdvancementRecords: { scoutIds: readonly string[] } | undefined;
   ImportFile: { openedFileUri: string } | undefined;
   ShareBack: { scoutIds: readonly string[] };
   Duplicates: undefined;

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { ActivityFormScreen } from '@/screens/activities/ActivityFormScreen';
 import { AttendanceScreen } from '@/screens/activities/AttendanceScreen';
 import { BadgeStartFormScreen } from '@/screens/activities/BadgeStartFormScreen';
+import { AwardsScreen } from '@/screens/awards/AwardsScreen';
 import { BadgeCatalogueScreen } from '@/screens/badges/BadgeCatalogueScreen';
 import { BadgeHoldersScreen } from '@/screens/badges/BadgeHoldersScreen';
 import { BadgePickerScreen } from '@/screens/badges/BadgePickerScreen';
@@ -14,8 +15,10 @@ import { MergeDuplicatesScreen } from '@/screens/duplicates/MergeDuplicatesScree
 import { FamilyEmailScreen } from '@/screens/families/FamilyEmailScreen';
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
 import { ImportFileScreen } from '@/screens/imports/ImportFileScreen';
+import { AdvancementRecordScreen } from '@/screens/papers/AdvancementRecordScreen';
+import { AdvancementRecordsScreen } from '@/screens/papers/AdvancementRecordsScreen';
+import { EagleWorksheetScreen } from '@/screens/papers/EagleWorksheetScreen';
 import { BoardsOfReviewScreen } from '@/screens/planning/BoardsOfReviewScreen';
-import { CourtOfHonorScreen } from '@/screens/planning/CourtOfHonorScreen';
 import { EaglePathScreen } from '@/screens/planning/EaglePathScreen';
 import { MeetingPlanScreen } from '@/screens/planning/MeetingPlanScreen';
 import { RecordCheckScreen } from '@/screens/planning/RecordCheckScreen';
@@ -69,7 +72,8 @@ export const TAB_SCREENS = {
   BoardsOfReview: BoardsOfReviewScreen,
   RecordCheck: RecordCheckScreen,
   MeetingPlan: MeetingPlanScreen,
-  CourtOfHonor: CourtOfHonorScreen,
+  Awards: AwardsScreen,
+  EagleWorksheet: EagleWorksheetScreen,
   Attendance: AttendanceScreen,
   Positions: PositionsScreen,
   Settings: SettingsScreen,
@@ -96,6 +100,8 @@ export const FLOW_SCREENS = {
   BadgeStartForm: BadgeStartFormScreen,
   RestoreBackup: RestoreBackupScreen,
   NameSetting: NameSettingScreen,
+  AdvancementRecord: AdvancementRecordScreen,
+  AdvancementRecords: AdvancementRecordsScreen,
   ImportFile: ImportFileScreen,
   ShareBack: ShareBackScreen,
   Duplicates: DuplicatesScreen,

@@ -1,4 +1,5 @@
 import type { Rank } from '@/catalogue';
+import { createStepTombstones } from '../awards/resetSteps';
 import type { CalendarDate } from '../dates';
 import { createTombstones, upsertItemRecord } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
@@ -61,13 +62,17 @@ export function findCompletion(records: ScoutRecords, item: AdvancementItem) {
 }
 
 export function planReset(records: ScoutRecords, item: AdvancementItem, now: string): WritePlan {
+  const awardSteps = createStepTombstones(records, item, now);
   if (item.type === 'badge') {
     const rows = records.badgesEarned.filter((row) => row.badgeId === item.id);
-    return { changes: { badgesEarned: createTombstones('badgesEarned', rows, now) } };
+    return { changes: { badgesEarned: createTombstones('badgesEarned', rows, now), awardSteps } };
   }
   const rows = records.requirementCompletions.filter((row) => row.requirementId === item.id);
   return {
-    changes: { requirementCompletions: createTombstones('requirementCompletions', rows, now) },
+    changes: {
+      requirementCompletions: createTombstones('requirementCompletions', rows, now),
+      awardSteps,
+    },
   };
 }
 

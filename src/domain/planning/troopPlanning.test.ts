@@ -3,7 +3,6 @@ import { addAttendances, buildActivity, buildRuleContext } from '@test/activityB
 import { buildScout, mapIdsToDate, TODAY } from '@test/builders';
 import { listInactiveScouts } from './inactiveScouts';
 import { listMeetingTopics } from './meetingPlan';
-import { countAwardQuantities, listPendingAwards } from './pendingAwards';
 import { groupReviewCandidates, listReviewCandidates } from './reviewCandidates';
 
 function completeAllButLast(rankCode: RankCode, incompleteCount: number, date: string) {
@@ -89,17 +88,5 @@ describe('inactive scouts', () => {
     const records = addAttendances(buildScout({ joinDate: '2025-01-01' }), activities);
 
     expect(listInactiveScouts([records], buildRuleContext(activities))).toEqual([]);
-  });
-});
-
-test('award quantities sum over scouts', () => {
-  const roster = [
-    buildScout({ ranks: { scout: '2026-01-01' }, badges: { art: '2026-01-01' } }),
-    buildScout({ badges: { art: '2026-02-01' } }),
-  ];
-
-  expect(countAwardQuantities(roster.flatMap(listPendingAwards))).toMatchObject({
-    ranks: [{ rank: { code: 'scout' }, quantity: 1 }],
-    badges: [{ badge: { id: 'art' }, quantity: 2 }],
   });
 });

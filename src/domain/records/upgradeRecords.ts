@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { getRankRequirements, RANKS } from '@/catalogue';
-import { groupBy } from '../arrays';
+import { findRequirement, getRankRequirements, RANKS } from '@/catalogue';
+import { groupBy, indexById } from '../arrays';
 import { getLaterDate } from '../dates';
 import type { CollectionName } from './collections';
+import { getRecordKey } from './fields';
 import { isExactProvenance, MAX_NAME_LENGTH, type Provenance } from './fieldSchemas';
+import { deriveItemRecordId } from './ids';
 import { NO_VERSION, setFieldVersions, toVersion } from './versions';
 
 // In format 1, `updatedAt` also carried the evidence for a record: an import used the Unix epoch,
@@ -71,6 +73,21 @@ function classifyBackfills(completions: readonly Format1Row[]): Map<Format1Row, 
   return provenanceByRow;
 }
 
+/** Maps "scoutId:awardId" to the date of each badge, and to the latest date within each rank. */
+function indexEarnedDates(badges: readonly Format1Row[], completions: readonly Format1Row[]) {
+  const dateByKey = new Map<string, string>();
+  for (const row of [...badges, ...completions]) {
+    if (row.deleted) continue;
+    const awardId = row.badgeId ?? findRequirement(String(row.requirementId))?.rankCode;
+    const key = [row.scoutId, awardId].join(':');
+    dateByKey.set(
+      key,
+      getLaterDate(dateByKey.get(key) ?? '', row.completedOn ?? String(row.earnedOn)),
+    );
+  }
+  return dateByKey;
+}
+
 /**
  * Converts the records of a format 1 database or snapshot to the current format, without validating
  * the result. `importedAt` becomes the `updatedAt` of imported records, which have no versions.
@@ -105,6 +122,35 @@ export function upgradeRecords(
     );
   }
 
+  /** Format 1 had no other step, so an award that it stored as presented is also reported. */
+  function upgradePresentations(rows: readonly Format1Row[]) {
+    const earnedDates = indexEarnedDates(
+      listRows('badgesEarned'),
+      listRows('requirementCompletions'),
+    );
+    const presentations = rows.map((row) =>
+      upgradeRow('awardSteps', row, {
+        step: 'presentation',
+        completedOn: row.presentedOn,
+        provenance: getRowProvenance(row),
+      }),
+    );
+    const reports = rows
+      .filter((row) => !row.deleted)
+      .map((row) => {
+        const report = upgradeRow('awardSteps', row, {
+          step: 'report',
+          completedOn: earnedDates.get([row.scoutId, row.awardId].join(':')) ?? row.presentedOn,
+          provenance: 'implied',
+        });
+        return {
+          ...report,
+          id: deriveItemRecordId(String(row.scoutId), getRecordKey('awardSteps', report)),
+        };
+      });
+    return [...presentations, ...indexById(reports).values()];
+  }
+
   return {
     scouts: listRows('scouts').map((row) =>
       upgradeRow('scouts', row, {
@@ -127,13 +173,7 @@ export function upgradeRecords(
     badgeStarts: listRows('badgeStarts').map((row) =>
       upgradeRow('badgeStarts', row, { editionYear: null }),
     ),
-    awardSteps: listRows('presentations').map((row) =>
-      upgradeRow('awardSteps', row, {
-        step: 'presentation',
-        completedOn: row.presentedOn,
-        provenance: getRowProvenance(row),
-      }),
-    ),
+    awardSteps: upgradePresentations(listRows('presentations')),
     attendances: listRows('attendances').map((row) =>
       upgradeRow('attendances', row, { nightCount: null, serviceHours: null }),
     ),

@@ -1,4 +1,5 @@
 import { activities } from './activities';
+import { awards } from './awards';
 import { badges } from './badges';
 import { bulk } from './bulk';
 import { common } from './common';
@@ -8,6 +9,7 @@ import { families } from './families';
 import { help } from './help';
 import { history } from './history';
 import { imports } from './imports';
+import { papers } from './papers';
 import { planning } from './planning';
 import { positions } from './positions';
 import { recordCheck } from './recordCheck';
@@ -23,6 +25,7 @@ import { troop } from './troop';
 
 export const en = {
   activities,
+  awards,
   badges,
   bulk,
   common,
@@ -32,6 +35,7 @@ export const en = {
   help,
   history,
   imports,
+  papers,
   planning,
   positions,
   recordCheck,

@@ -5,6 +5,7 @@ import { ReportList } from '@/components/reports/ReportList';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { buildBoardReport } from '@/reports/builders/boardReport';
+import { BoardRecordsButton } from './BoardRecordsButton';
 
 export function BoardsOfReviewScreen() {
   const roster = useActiveRoster();
@@ -12,7 +13,7 @@ export function BoardsOfReviewScreen() {
   const report = useMemo(() => buildBoardReport(roster, ruleContext), [roster, ruleContext]);
   return (
     <Screen title={report.title} actions={<ReportActions buildReport={() => report} />}>
-      <ReportList report={report} />
+      <ReportList report={report} header={<BoardRecordsButton roster={roster} />} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileBadge from 'lucide-react-native/icons/file-badge';
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mails from 'lucide-react-native/icons/mails';
@@ -40,7 +41,8 @@ const MENU_SECTIONS = [
       { routeName: 'Positions', icon: UserStar, textKey: 'positions' },
       { routeName: 'BoardsOfReview', icon: ClipboardCheck, textKey: 'planning.boards' },
       { routeName: 'RecordCheck', icon: ShieldCheck, textKey: 'recordCheck' },
-      { routeName: 'CourtOfHonor', icon: Medal, textKey: 'planning.court' },
+      { routeName: 'Awards', icon: Medal, textKey: 'awards' },
+      { routeName: 'AdvancementRecords', icon: FileBadge, textKey: 'papers.records' },
     ],
   },
 ] as const;

@@ -1,10 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { RowList } from '@/components/layout/RowList';
 import { useRuleContext } from '@/hooks/useRuleContext';
-import { EaglePathLink } from './EaglePathLink';
 import { listRanksTabRows, type IsExpandedByRankCode, type RanksTabRow } from './rankRows';
 import { BackfillRow, RankHeaderRow, RequirementRow } from './RankSectionRows';
 import { ScoutProfileSection } from './ScoutProfileSection';
+import { ScoutReportLinks } from './ScoutReportLinks';
 import { MIN_SUMMARY_HEIGHT, ScoutSummary } from './ScoutSummary';
 import type { ScoutTabProps } from './tabProps';
 
@@ -37,7 +37,7 @@ export function RanksTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTab
             />
           );
         case 'eaglePath':
-          return <EaglePathLink scoutId={row.scoutId} />;
+          return <ScoutReportLinks scoutId={row.scoutId} />;
         case 'profile':
           return <ScoutProfileSection scout={row.scout} />;
       }

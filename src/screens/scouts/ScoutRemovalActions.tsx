@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
 import type { UseFormHandleSubmit } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AdvancementRecordLink } from '@/components/reports/PaperLinks';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { useToday } from '@/context/contexts';
@@ -9,7 +10,9 @@ import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { planScoutEdit } from '@/domain/scouts/scoutChanges';
 import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
+import { formatArchiveHint } from '@/formatting/awards';
 import { useCommit } from '@/hooks/useCommit';
+import { useScoutRecords } from '@/hooks/useTroop';
 import { useCloseScoutScreens } from './useCloseScoutScreens';
 import { useDeleteScout } from './useDeleteScout';
 
@@ -27,6 +30,7 @@ export function ScoutRemovalActions({ scout, handleSubmit, onRemoved }: ScoutRem
   const today = useToday();
   const deleteScout = useDeleteScout();
   const { commitPlan } = useCommit({ isSingleUse: true });
+  const records = useScoutRecords(scout.id);
 
   async function archiveScout(values: ScoutFormValues) {
     const plan = await commitPlan(
@@ -44,11 +48,12 @@ export function ScoutRemovalActions({ scout, handleSubmit, onRemoved }: ScoutRem
 
   return (
     <Panel>
+      <AdvancementRecordLink scoutId={scout.id} detail={t('papers.record.transferHint')} />
       {scout.archivedOn === null && (
         <MenuRow
           icon={Archive}
           title={t('scouts.archive.action')}
-          detail={t('scouts.archive.hint')}
+          detail={formatArchiveHint(t('scouts.archive.hint'), records ? [records] : [])}
           trailing={null}
           onPress={handleSubmit(archiveScout)}
         />

@@ -1,6 +1,7 @@
 import { useToday } from '@/context/contexts';
 import type { Roster } from '@/domain/scouts/roster';
 import { planScoutUpdates } from '@/domain/scouts/scoutChanges';
+import { formatArchiveHint } from '@/formatting/awards';
 import { formatScoutNames } from '@/formatting/scouts';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useCommit } from '@/hooks/useCommit';
@@ -18,7 +19,10 @@ export function useArchiveScouts(onArchived: () => void) {
     const count = scouts.length;
     const isConfirmed = await showDialog({
       title: t('scouts.selection.archiveTitle', { count }),
-      message: t('scouts.selection.archiveMessage', { names: formatScoutNames(scouts) }),
+      message: formatArchiveHint(
+        t('scouts.selection.archiveMessage', { names: formatScoutNames(scouts) }),
+        scouts,
+      ),
       confirmLabel: t('scouts.selection.archiveConfirm', { count }),
     });
     if (!isConfirmed) return;

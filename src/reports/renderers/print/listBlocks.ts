@@ -18,6 +18,8 @@ import { addHeadings, layOutHeading } from './sectionHeading';
 import { estimateMaxWidth, estimateTextHeight, estimateTextWidth } from './textMetrics';
 
 const SLIPS_PER_ROW = 3;
+/** A longer section takes several slips, so that none is taller than a page. */
+const MAX_SLIP_ROW_COUNT = 20;
 
 export function getColumnWidth(width: number, columnCount: number): number {
   return (width - COLUMN_GAP * (columnCount - 1)) / columnCount;
@@ -89,7 +91,10 @@ export function createListBlock(section: ReportSection, width: number): Block {
 /** Returns one block for each row of slips. */
 export function createSlipBlocks(sections: readonly ReportSection[], width: number): Block[] {
   const contentWidth = getColumnWidth(width, SLIPS_PER_ROW) - 2 * BOX_PADDING;
-  const slips = sections.map(({ title, caption, rows }) => {
+  const slipSections = sections.flatMap((section) =>
+    splitIntoChunks(section.rows, MAX_SLIP_ROW_COUNT).map((rows) => ({ ...section, rows })),
+  );
+  const slips = slipSections.map(({ title, caption, rows }) => {
     const heading = layOutHeading(title, caption, contentWidth);
     const { heights, htmlRows } = layOutRows(rows, contentWidth);
     return {

@@ -1,12 +1,13 @@
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AdvancementRecordLink, EagleWorksheetLink } from '@/components/reports/PaperLinks';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { SPACING } from '@/theme';
 
-export function EaglePathLink({ scoutId }: { scoutId: string }) {
+export function ScoutReportLinks({ scoutId }: { scoutId: string }) {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
   return (
@@ -18,6 +19,8 @@ export function EaglePathLink({ scoutId }: { scoutId: string }) {
         detail={t('planning.eagle.scoutDescription')}
         onPress={() => navigation.navigate('EaglePath', { scoutId })}
       />
+      <AdvancementRecordLink scoutId={scoutId} />
+      <EagleWorksheetLink scoutId={scoutId} />
     </Panel>
   );
 }

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { SelectableRow } from '@/components/forms/SelectionRows';
+import type { ListRowProps } from '@/components/ui/ListRow';
+import type { Award } from '@/domain/awards/awards';
+import { formatAwardDate, formatAwardTitle, formatRecipientName } from '@/formatting/awards';
+import { joinDetails } from '@/formatting/text';
+import type { SelectionStore } from '@/store/selectionStore';
+
+interface AwardRowProps extends ListRowProps {
+  award: Award;
+  selection: SelectionStore;
+}
+
+/** The checkbox of one award. Its label names the scout, the award and the date, whichever the row shows. */
+export function AwardRow({ award, detail, ...rowProps }: AwardRowProps) {
+  const { t } = useTranslation();
+  const fullDetail = joinDetails(
+    detail,
+    award.records.scout.archivedOn && t('scouts.archive.label'),
+  );
+  const labelParts = [
+    formatRecipientName(award),
+    formatAwardTitle(award),
+    formatAwardDate(award),
+    fullDetail,
+  ];
+  return (
+    <SelectableRow
+      {...rowProps}
+      rowId={award.key}
+      detail={fullDetail}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+    />
+  );
+}

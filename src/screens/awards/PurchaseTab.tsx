@@ -1,0 +1,75 @@
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SelectionSummary } from '@/components/forms/SelectionRows';
+import { PanelList } from '@/components/layout/PanelList';
+import { Callout } from '@/components/ui/Callout';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Tile } from '@/components/ui/Tile';
+import { groupByItem, type AwardGroup } from '@/domain/awards/awardGroups';
+import { AWARD_TYPES, filterByType } from '@/domain/awards/awards';
+import { formatInsigniaName } from '@/formatting/awards';
+import { formatScoutNames } from '@/formatting/scouts';
+import { formatNumber } from '@/formatting/text';
+import { getKey, GroupCheckboxRow, MIN_HEADER_HEIGHT, type AwardTabProps } from './AwardList';
+
+export function PurchaseTab({ awards, selection }: AwardTabProps) {
+  const { t } = useTranslation();
+  const sections = useMemo(
+    () =>
+      AWARD_TYPES.map((awardType) => {
+        const typeAwards = filterByType(awards, awardType);
+        return {
+          key: awardType,
+          title: t(`awards.types.${awardType}`),
+          caption: t('awards.purchase.quantity', { count: typeAwards.length }),
+          data: groupByItem(typeAwards),
+        };
+      }),
+    [awards, t],
+  );
+  const renderRow = useCallback(
+    (group: AwardGroup) => {
+      const title = formatInsigniaName(group.firstAward);
+      const names = formatScoutNames(group.awards.map(({ records }) => records));
+      const count = group.awards.length;
+      return (
+        <GroupCheckboxRow
+          awards={group.awards}
+          selection={selection}
+          title={title}
+          detail={names}
+          aria-label={[title, t('awards.purchase.quantity', { count }), names].join(', ')}
+          trailing={<Tile text={formatNumber(count)} tone="accent" />}
+        />
+      );
+    },
+    [selection, t],
+  );
+  return (
+    <PanelList
+      sections={sections}
+      getRowKey={getKey}
+      renderRow={renderRow}
+      minHeaderHeight={MIN_HEADER_HEIGHT}
+      header={
+        awards.length > 0 && (
+          <>
+            <Callout
+              title={t('awards.purchase.noticeTitle')}
+              message={t('awards.purchase.noticeMessage')}
+            />
+            <SelectionSummary listedIds={awards.map(getKey)} selection={selection} />
+          </>
+        )
+      }
+      emptyState={
+        <EmptyState
+          icon={ShoppingBag}
+          title={t('awards.purchase.emptyTitle')}
+          message={t('awards.purchase.emptyMessage')}
+        />
+      }
+    />
+  );
+}

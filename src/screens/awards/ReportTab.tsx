@@ -1,0 +1,105 @@
+import Send from 'lucide-react-native/icons/send';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Callout } from '@/components/ui/Callout';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { TextButton } from '@/components/ui/TextButton';
+import { groupByItemAndDate, type AwardGroup } from '@/domain/awards/awardGroups';
+import type { Award } from '@/domain/awards/awards';
+import {
+  formatAwardDate,
+  formatAwardTitle,
+  formatOutdatedReport,
+  formatRecipientName,
+} from '@/formatting/awards';
+import { joinDetails } from '@/formatting/text';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import type { SelectionStore } from '@/store/selectionStore';
+import { createStyleHook, layoutStyles, SPACING } from '@/theme';
+import { AwardList, type AwardTabProps } from './AwardList';
+import { AwardRow } from './AwardRow';
+import { GroupHeading } from './GroupHeading';
+
+function renderHeading({ firstAward }: AwardGroup) {
+  return (
+    <GroupHeading title={formatAwardTitle(firstAward)} caption={formatAwardDate(firstAward)} />
+  );
+}
+
+function renderAward(award: Award, selection: SelectionStore) {
+  return <RecipientRow award={award} selection={selection} />;
+}
+
+export function ReportTab({ awards, selection }: AwardTabProps) {
+  const { t } = useTranslation();
+  return (
+    <AwardList
+      awards={awards}
+      selection={selection}
+      groups={useMemo(() => groupByItemAndDate(awards), [awards])}
+      renderHeading={renderHeading}
+      renderAward={renderAward}
+      header={
+        awards.length > 0 && (
+          <Callout
+            title={t('awards.report.noticeTitle')}
+            message={t('awards.report.noticeMessage')}
+          />
+        )
+      }
+      emptyState={
+        <EmptyState
+          icon={Send}
+          title={t('awards.report.emptyTitle')}
+          message={t('awards.report.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+function RecipientRow({ award, selection }: { award: Award; selection: SelectionStore }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useTabNavigation();
+  const isSelected = useStore(selection, ({ selectedIds }) => selectedIds.has(award.key));
+  const { id: scoutId, memberId } = award.records.scout;
+  const name = formatRecipientName(award);
+  const outdatedText = formatOutdatedReport(award);
+  const row = (
+    <AwardRow
+      award={award}
+      selection={selection}
+      title={name}
+      detail={joinDetails(
+        memberId ? t('awards.report.memberId', { memberId }) : t('awards.report.noMemberId'),
+        outdatedText,
+      )}
+      detailTone={memberId && !outdatedText ? 'secondary' : 'warning'}
+    />
+  );
+  if (memberId) return row;
+  // The button is beside the checkbox, because a screen reader cannot reach one inside it.
+  return (
+    <View style={[styles.row, isSelected && styles.selectedRow]}>
+      <View style={layoutStyles.fill}>{row}</View>
+      <TextButton
+        label={t('awards.report.addMemberId')}
+        accessibilityLabel={t('awards.report.addMemberIdLabel', { name })}
+        onPress={() => navigation.navigate('ScoutForm', { scoutId })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACING.row,
+    backgroundColor: palette.surface,
+  },
+  selectedRow: { backgroundColor: palette.accentSurface },
+}));

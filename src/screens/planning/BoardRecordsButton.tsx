@@ -1,0 +1,22 @@
+import FileBadge from 'lucide-react-native/icons/file-badge';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { useToday } from '@/context/contexts';
+import { groupReviewCandidates } from '@/domain/planning/reviewCandidates';
+import type { Roster } from '@/domain/scouts/roster';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+
+/** Opens the advancement records with the scouts who are ready for a board selected. */
+export function BoardRecordsButton({ roster }: { roster: Roster }) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const today = useToday();
+
+  function openRecords() {
+    const { boardCandidates } = groupReviewCandidates(roster, today);
+    const scoutIds = boardCandidates.map(({ records }) => records.scout.id);
+    navigation.navigate('AdvancementRecords', { scoutIds });
+  }
+
+  return <Button icon={FileBadge} label={t('papers.records.forBoard')} onPress={openRecords} />;
+}
