@@ -29,6 +29,7 @@ export function createTestServices(connection: SqlConnection) {
     playConfirmHaptic: jest.fn(),
     setNativeTheme: jest.fn(),
     interceptBackButton: () => () => undefined,
+    openUrl: createAsyncMock<string>(),
     DatePicker: jest.fn(TestDatePicker),
     files: {
       shareFile: createAsyncMock<OutgoingFile>(),

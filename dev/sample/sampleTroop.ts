@@ -3,6 +3,7 @@ import type { Changes } from '@/domain/records/types';
 import { createRandom } from './random';
 import { createSampleActivities } from './sampleActivities';
 import { createSampleAdvancement } from './sampleAdvancement';
+import { addSamplePartials } from './samplePartials';
 import { createSampleScout } from './sampleScout';
 
 const MAX_MEMBERSHIP_DAY_COUNT = 2300;
@@ -18,11 +19,12 @@ export function createSampleTroop(scoutCount: number, today: CalendarDate, seed 
     return createSampleScout(index, random.getInteger(20, maxDayCount), today, random);
   });
   const advancements = scouts.map((scout) => createSampleAdvancement(scout, today, random));
-  return {
+  const troop = {
     scouts,
     ...createSampleActivities(scouts, today, random),
     requirementCompletions: advancements.flatMap((records) => records.requirementCompletions),
     badgesEarned: advancements.flatMap((records) => records.badgesEarned),
     awardSteps: advancements.flatMap((records) => records.awardSteps),
   };
+  return addSamplePartials(troop, today);
 }

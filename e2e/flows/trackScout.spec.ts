@@ -43,7 +43,7 @@ test('a badge chosen in the catalogue picker appears on the grid with its date',
   await app.searchFor('hiking');
   await app.pressButton(/^Hiking/);
   await app.chooseDate('Earned on', '2026-08-02');
-  await app.pressButton('Save');
+  await app.pressButton('Save as earned');
 
   await expect(app.getButton('Hiking, Aug 2, 2026')).toBeVisible();
 });

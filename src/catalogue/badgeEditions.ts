@@ -57,11 +57,14 @@ export interface BadgeEdition extends Omit<BadgeFile, 'requirements'> {
   requirementById: ReadonlyMap<string, BadgeRequirement>;
 }
 
-/** Returns `nodes` and their descendants, each parent before its children. */
+/** Lists each parent before its children. A node that fails `isIncluded` is omitted with its subtree. */
 export function flattenTree<Node extends { children: readonly Node[] }>(
   nodes: readonly Node[],
+  isIncluded: (node: Node) => boolean = () => true,
 ): Node[] {
-  return nodes.flatMap((node) => [node, ...flattenTree(node.children)]);
+  return nodes
+    .filter(isIncluded)
+    .flatMap((node) => [node, ...flattenTree(node.children, isIncluded)]);
 }
 
 function getEntryId(entry: FileEntry): string {
@@ -142,4 +145,10 @@ export function findRequirementByNumber(
   return listCandidatePaths(typedNumber).flatMap((path) =>
     requirements.filter((requirement) => requirement.path === path),
   )[0];
+}
+
+/** Returns the parents of the requirement with `requirementId`, outermost first. */
+export function listAncestors(edition: BadgeEdition, requirementId: string): BadgeRequirement[] {
+  const path = edition.requirementById.get(requirementId)?.path ?? '';
+  return flattenTree(edition.requirements, (node) => path.startsWith(`${node.path}.`));
 }

@@ -11,7 +11,7 @@ import type { WriteSummary } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { t } from '@/i18n';
 import { formatOperationCounts } from './differences';
-import { formatFieldName, formatRecordName, formatRecordNames } from './records';
+import { formatBadgeName, formatFieldName, formatRecordName, formatRecordNames } from './records';
 import { formatList, joinDetails } from './text';
 
 type RecordsSummary = Extract<WriteSummary, { type: 'records' }>;
@@ -53,6 +53,10 @@ function formatRecordsTitle(
     return t('history.titles.attendances', {
       name: formatList(activities.map(({ name }) => name)),
     });
+  }
+  if (collectionName === 'badgeStarts') {
+    const names = rows.map((row) => formatBadgeName(String(getFieldValue(row, 'badgeId'))));
+    return t(`history.titles.badgeStarts.${operation}`, { name: formatList(names) });
   }
   const name = formatRowNames(summary, troop, subject);
   if (collectionName === 'positionTerms' && rows.length > 1)

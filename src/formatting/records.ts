@@ -6,8 +6,10 @@ import { getFieldValue, getProvenance } from '@/domain/records/fields';
 import { FIELD_SCHEMAS } from '@/domain/records/fieldSchemas';
 import type { Troop } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
+import { compareStrings } from '@/domain/text';
 import { t } from '@/i18n';
 import { formatRequirementName } from './advancement';
+import { formatCompletionNumber } from './badges';
 import { formatDate } from './dates';
 import { formatList, formatNumber, joinDetails } from './text';
 
@@ -20,7 +22,7 @@ export interface NamedRow {
   row: TroopRecord;
 }
 
-const formatBadgeName = (badgeId: string) => findBadge(badgeId)?.name ?? badgeId;
+export const formatBadgeName = (badgeId: string) => findBadge(badgeId)?.name ?? badgeId;
 const formatPositionName = (positionId: string) => findPosition(positionId)?.title ?? positionId;
 
 export function formatAwardName({ awardType, awardId }: AwardItem): string {
@@ -39,8 +41,8 @@ const NAME_FORMATTERS: {
     return requirement ? formatRequirementName(requirement) : requirementId;
   },
   badgesEarned: ({ badgeId }) => formatBadgeName(badgeId),
-  badgeRequirementCompletions: ({ badgeId }) =>
-    t('records.names.badgeRequirement', { name: formatBadgeName(badgeId) }),
+  badgeRequirementCompletions: ({ badgeId, requirementId }) =>
+    `${formatBadgeName(badgeId)} ${formatCompletionNumber(badgeId, requirementId)}`,
   badgeStarts: ({ badgeId }) => t('records.names.badgeStart', { name: formatBadgeName(badgeId) }),
   awardSteps: (row) => t(`records.names.awardStep.${row.step}`, { name: formatAwardName(row) }),
   attendances: ({ activityId }, activityById) =>
@@ -57,6 +59,27 @@ export function formatRecordName<Name extends CollectionName>(
 }
 
 const MAX_LISTED_NAME_COUNT = 4;
+
+const isBadgeRequirement = ({ collectionName }: NamedRow) =>
+  collectionName === 'badgeRequirementCompletions';
+
+/** Returns names such as "Camping 2" and "9b", in numeric order, with each badge named once. */
+function listBadgeRequirementNames(rows: readonly NamedRow[]): string[] {
+  const rowsByBadgeId = groupBy(rows.filter(isBadgeRequirement), ({ row }) =>
+    String(getFieldValue(row, 'badgeId')),
+  );
+  return [...rowsByBadgeId].flatMap(([badgeId, group]) =>
+    group
+      .map(({ row }) =>
+        formatCompletionNumber(badgeId, String(getFieldValue(row, 'requirementId'))),
+      )
+      .sort(
+        (first, second) =>
+          parseInt(first, 10) - parseInt(second, 10) || compareStrings(first, second),
+      )
+      .map((number, index) => (index === 0 ? `${formatBadgeName(badgeId)} ${number}` : number)),
+  );
+}
 
 /** Returns a list such as "Second Class 2f, 2g, Chess and 3 more", which names each rank once. */
 export function formatRecordNames(rows: readonly NamedRow[], activityById: ActivityById): string {
@@ -78,9 +101,12 @@ export function formatRecordNames(rows: readonly NamedRow[], activityById: Activ
       ),
   );
   const otherNames = rows
-    .filter((row) => !findRowRequirement(row))
+    .filter((row) => !findRowRequirement(row) && !isBadgeRequirement(row))
     .map(({ collectionName, row }) => formatRecordName(collectionName, row, activityById));
-  return formatList([...requirementNames, ...new Set(otherNames)], MAX_LISTED_NAME_COUNT);
+  return formatList(
+    [...requirementNames, ...new Set(otherNames), ...listBadgeRequirementNames(rows)],
+    MAX_LISTED_NAME_COUNT,
+  );
 }
 
 /** Returns undefined for `deleted` and for a record's own date, which need no label. */

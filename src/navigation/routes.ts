@@ -16,7 +16,7 @@ export type TabParamList = {
   ArchivedScouts: undefined;
   ScoutDetail: { scoutId: string };
   BadgeCatalogue: undefined;
-  BadgeHolders: { badgeId: string };
+  BadgeDetail: { badgeId: string };
   ReportMenu: undefined;
   ReportScoutList: undefined;
   IndividualReport: { scoutId: string };
@@ -48,6 +48,10 @@ export type TabParamList = {
 export type FlowParamList = {
   ScoutForm: { scoutId: string } | undefined;
   BadgePicker: { scoutId: string };
+  ScoutBadge: { scoutId: string; badgeId: string; initialFilter?: 'unmet' | 'all' };
+  BadgeClass: { badgeId: string };
+  /** Without `badgeId` it opens on a rank. `scoutIds` limits the badge's chart to one class. */
+  RequirementChart: { badgeId?: string; scoutIds?: string[]; date?: CalendarDate } | undefined;
   BulkBadge: { badgeId: string };
   GroupAdvancement:
     { requirementId?: string; scoutIds?: readonly string[]; date?: CalendarDate } | undefined;

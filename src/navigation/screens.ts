@@ -4,11 +4,14 @@ import { AttendanceScreen } from '@/screens/activities/AttendanceScreen';
 import { BadgeStartFormScreen } from '@/screens/activities/BadgeStartFormScreen';
 import { AwardsScreen } from '@/screens/awards/AwardsScreen';
 import { BadgeCatalogueScreen } from '@/screens/badges/BadgeCatalogueScreen';
-import { BadgeHoldersScreen } from '@/screens/badges/BadgeHoldersScreen';
+import { BadgeClassScreen } from '@/screens/badges/BadgeClassScreen';
+import { BadgeDetailScreen } from '@/screens/badges/BadgeDetailScreen';
 import { BadgePickerScreen } from '@/screens/badges/BadgePickerScreen';
+import { ScoutBadgeScreen } from '@/screens/badges/ScoutBadgeScreen';
 import { BulkBadgeScreen } from '@/screens/bulk/BulkBadgeScreen';
 import { GroupAdvancementScreen } from '@/screens/bulk/GroupAdvancementScreen';
 import { HiddenCompletionsScreen } from '@/screens/bulk/HiddenCompletionsScreen';
+import { RequirementChartScreen } from '@/screens/chart/RequirementChartScreen';
 import { DuplicatePickerScreen } from '@/screens/duplicates/DuplicatePickerScreen';
 import { DuplicatesScreen } from '@/screens/duplicates/DuplicatesScreen';
 import { MergeDuplicatesScreen } from '@/screens/duplicates/MergeDuplicatesScreen';
@@ -61,7 +64,7 @@ export const TAB_SCREENS = {
   ArchivedScouts: ArchivedScoutsScreen,
   ScoutDetail: ScoutDetailScreen,
   BadgeCatalogue: BadgeCatalogueScreen,
-  BadgeHolders: BadgeHoldersScreen,
+  BadgeDetail: BadgeDetailScreen,
   ReportMenu: ReportMenuScreen,
   ReportScoutList: ReportScoutListScreen,
   IndividualReport: IndividualReportScreen,
@@ -87,6 +90,9 @@ export const TAB_SCREENS = {
 export const FLOW_SCREENS = {
   ScoutForm: ScoutFormScreen,
   BadgePicker: BadgePickerScreen,
+  ScoutBadge: ScoutBadgeScreen,
+  BadgeClass: BadgeClassScreen,
+  RequirementChart: RequirementChartScreen,
   BulkBadge: BulkBadgeScreen,
   GroupAdvancement: GroupAdvancementScreen,
   HiddenCompletions: HiddenCompletionsScreen,

@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { Appearance, BackHandler } from 'react-native';
+import { Appearance, BackHandler, Linking } from 'react-native';
 import { openExpoConnection } from '@/database/expoConnection';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFiles } from './files';
@@ -29,6 +29,7 @@ export function createDeviceServices(): Services {
       });
       return () => subscription.remove();
     },
+    openUrl: (url) => Linking.openURL(url),
     DatePicker: DeviceDatePicker,
     files: deviceFiles,
     mail: deviceMail,

@@ -19,6 +19,8 @@ export interface Services {
   setNativeTheme: (preference: ThemePreference) => void;
   /** Intercepts Android's back button until the returned function is called. */
   interceptBackButton: (onPress: () => void) => () => void;
+  /** Opens `url` in the phone's browser. */
+  openUrl: (url: string) => Promise<unknown>;
   DatePicker: ComponentType<DatePickerProps>;
   files: FileService;
   mail: MailService;

@@ -135,7 +135,7 @@ describe('badges in progress', () => {
     await pressButton(/^Hiking,/);
     await pressButton('Mark as started');
     await fillField('Counselor', 'Dana');
-    await fillField('What remains', 'The 20-mile hike');
+    await fillField('Notes', 'The 20-mile hike');
     await pressButton('Save');
     return app;
   }
@@ -158,7 +158,7 @@ describe('badges in progress', () => {
   test('earning the badge removes the mark', async () => {
     await startHiking();
     await pressButton(/^Hiking,/);
-    await pressButton('Save');
+    await pressButton('Save as earned');
 
     expect(getButton('Hiking, Jan 9, 2027')).toBeOnTheScreen();
   });

@@ -125,7 +125,7 @@ describe('badges', () => {
       await openScoutDetail();
       await selectScreenTab('Badges');
       await pressButton('Hiking, complete?');
-      await pressButton('Save');
+      await pressButton('Save as earned');
     });
 
     test('makes it green with its date', () => {
@@ -164,7 +164,7 @@ describe('badges', () => {
     await pressButton('Add badge');
     await fillField('Search 143 badges', 'game');
     await pressButton('Game Design');
-    await pressButton('Save');
+    await pressButton('Save as earned');
 
     expect(getBadgeStatusText('Game Design', 'Jan 9, 2027')).toHaveStyle({
       color: PALETTES.light.success,

@@ -1,8 +1,10 @@
 import Award from 'lucide-react-native/icons/award';
 import { StyleSheet, View } from 'react-native';
+import type { MeritBadge } from '@/catalogue';
 import type { BadgeStatus } from '@/domain/advancement/badgeProgress';
 import { SIZES, useToneColors, type Tone } from '@/theme';
 import { ICON_BY_BADGE_ID } from './badgeIcons';
+import { ProgressRing } from './ProgressRing';
 
 export const TONE_BY_BADGE_STATUS: Record<BadgeStatus, Tone> = {
   earned: 'success',
@@ -11,27 +13,41 @@ export const TONE_BY_BADGE_STATUS: Record<BadgeStatus, Tone> = {
   elective: 'secondary',
 };
 
+export function getCategoryTone({ required }: MeritBadge): Tone {
+  return required ? 'info' : 'accent';
+}
+
 const LARGE_DIAMETER = 52;
 
 interface BadgeMedallionProps {
   badgeId: string;
   tone?: Tone;
   isLarge?: boolean;
+  /** From 0 to 1. When set, the border is a progress ring. */
+  fraction?: number;
 }
 
-export function BadgeMedallion({ badgeId, tone = 'accent', isLarge = false }: BadgeMedallionProps) {
+export function BadgeMedallion({
+  badgeId,
+  tone = 'accent',
+  isLarge = false,
+  fraction,
+}: BadgeMedallionProps) {
   const { foreground, surface } = useToneColors(tone);
   const Icon = ICON_BY_BADGE_ID[badgeId] ?? Award;
   const diameter = isLarge ? LARGE_DIAMETER : SIZES.tile;
+  const hasRing = fraction !== undefined;
   return (
     <View
       aria-hidden
       style={[
         styles.medallion,
         { width: diameter, height: diameter, borderColor: foreground, backgroundColor: surface },
+        hasRing && styles.borderless,
       ]}
     >
-      {isLarge && <View style={[styles.innerRing, { borderColor: foreground }]} />}
+      {hasRing && <ProgressRing diameter={diameter} fraction={fraction} color={foreground} />}
+      {isLarge && !hasRing && <View style={[styles.innerRing, { borderColor: foreground }]} />}
       <Icon size={diameter * 0.46} strokeWidth={1.8} color={foreground} />
     </View>
   );
@@ -44,6 +60,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: LARGE_DIAMETER,
   },
+  borderless: { borderWidth: 0 },
   innerRing: {
     position: 'absolute',
     inset: 3,

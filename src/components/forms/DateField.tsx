@@ -21,6 +21,7 @@ export interface DateFieldProps extends FieldProps {
   onClear?: () => void;
   /** The picker's initial date while `value` is null. Defaults to today. */
   suggestedDate?: CalendarDate;
+  isInitiallyOpen?: boolean;
 }
 
 export function DateField({
@@ -28,6 +29,7 @@ export function DateField({
   onChange,
   onClear,
   suggestedDate,
+  isInitiallyOpen = false,
   ...fieldProps
 }: DateFieldProps) {
   const { t } = useTranslation();
@@ -35,7 +37,7 @@ export function DateField({
   const fieldStyles = useFieldStyles();
   const palette = usePalette();
   const today = useToday();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const scrollToView = useContext(ScrollToViewContext);
   const pickerRef = useRef<View>(null);
 

@@ -9,7 +9,7 @@ interface RadioChipsProps<Value> {
   isScrollable?: boolean;
 }
 
-export function RadioChips<Value extends string | null>({
+export function RadioChips<Value extends string | number | null>({
   label,
   options,
   value,

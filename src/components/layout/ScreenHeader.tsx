@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COMPACT_FONT_SCALE, layoutStyles, SPACING } from '@/theme';
+import { COMPACT_FONT_SCALE, layoutStyles, SPACING, usePalette } from '@/theme';
+import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -11,6 +13,8 @@ export interface ScreenHeaderProps {
   title: string;
   /** Names the record that the screen is about, such as a scout or a file. */
   subtitle?: string;
+  /** Makes the titles a button that chooses another record. */
+  subtitleAction?: { label: string; onPress: () => void };
   /** The first screen of a tab has a larger title and no back button. */
   isTabRoot?: boolean;
   titleIcon?: ReactNode;
@@ -20,12 +24,34 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  subtitleAction,
   isTabRoot = false,
   titleIcon,
   actions,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const palette = usePalette();
+  const titleText = (
+    <AppText
+      role="heading"
+      variant={isTabRoot ? 'screenTitle' : 'title'}
+      numberOfLines={2}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      {title}
+    </AppText>
+  );
+  const subtitleText = subtitle ? (
+    <AppText
+      variant="caption"
+      tone={subtitleAction ? 'accent' : 'secondary'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      {subtitle}
+    </AppText>
+  ) : null;
   return (
     <View style={[layoutStyles.contentColumn, styles.header]}>
       {!isTabRoot && (
@@ -38,26 +64,25 @@ export function ScreenHeader({
         </View>
       )}
       {titleIcon}
-      <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant={isTabRoot ? 'screenTitle' : 'title'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      {subtitleAction ? (
+        <AppPressable
+          role="button"
+          aria-label={[title, subtitle, subtitleAction.label].join(', ')}
+          onPress={subtitleAction.onPress}
+          style={({ pressed }) => [styles.titles, pressed && layoutStyles.pressed]}
         >
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText
-            variant="caption"
-            tone="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+          {titleText}
+          <View style={styles.subtitleRow}>
+            {subtitleText}
+            <ChevronDown size={15} color={palette.accent} />
+          </View>
+        </AppPressable>
+      ) : (
+        <View style={styles.titles}>
+          {titleText}
+          {subtitleText}
+        </View>
+      )}
       <View style={styles.actions}>{actions}</View>
     </View>
   );
@@ -67,5 +92,6 @@ const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   backButton: { marginLeft: -SPACING.screen, marginRight: -SPACING.small },
   titles: { flex: 1, paddingVertical: SPACING.tiny },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

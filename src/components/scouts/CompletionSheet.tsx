@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRequirement } from '@/catalogue';
 import { useToday } from '@/context/contexts';
-import { getUnearnedStartByBadgeId } from '@/domain/advancement/badgeStarts';
 import {
   findCompletion,
   getCompletionDate,
@@ -20,11 +18,14 @@ import { formatFieldError } from '@/formatting/fieldErrors';
 import { formatWarnings } from '@/formatting/recordIssues';
 import { formatProvenance } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
+import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { useCompletionActions } from '@/hooks/useCompletionActions';
 import { BadgeNotices } from '../badges/BadgeNotices';
+import { BadgeProgressActions, type BadgeRouteName } from '../badges/BadgeProgressActions';
 import { DateField } from '../forms/DateField';
 import { SaveButton } from '../forms/SaveButton';
 import { Sheet } from '../overlays/Sheet';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Stack } from '../ui/Stack';
@@ -32,6 +33,8 @@ import { Stack } from '../ui/Stack';
 interface CompletionSheetProps {
   records: ScoutRecords;
   item: AdvancementItem;
+  /** False omits the buttons that open a badge's requirements and start record. */
+  hasProgressActions?: boolean;
   onClose: () => void;
   /** Called after `onClose` when the user saved or reset. */
   onCommitted?: () => void;
@@ -40,6 +43,7 @@ interface CompletionSheetProps {
 export function CompletionSheet({
   records: latestRecords,
   item,
+  hasProgressActions = true,
   onClose,
   onCommitted,
 }: CompletionSheetProps) {
@@ -55,13 +59,15 @@ export function CompletionSheet({
   const { scout } = records;
   const itemName = formatItemName(item);
   const isBadge = item.type === 'badge';
-  const isStarted = getUnearnedStartByBadgeId(records).has(item.id);
+  // On a small screen the details follow the buttons, so that Save stays in view.
+  const isCompact = useIsCompactLayout();
+  const details = !isBadge && <AppText tone="secondary">{getRequirement(item.id).details}</AppText>;
   const dateError = validateEntryDate(date, today, scout.birthDate);
   const warnings = dateError ? [] : listCompletionWarnings(records, [item], date);
 
-  function openBadgeStartForm() {
+  function openBadgeScreen(routeName: BadgeRouteName) {
     onClose();
-    navigation.navigate('BadgeStartForm', { scoutId: scout.id, badgeId: item.id });
+    navigation.navigate(routeName, { scoutId: scout.id, badgeId: item.id });
   }
 
   return (
@@ -74,6 +80,7 @@ export function CompletionSheet({
       onClose={onClose}
     >
       {isBadge && <BadgeNotices records={records} badgeId={item.id} />}
+      {!isCompact && details}
       <DateField
         label={t(`scoutDetail.completion.dateLabel.${item.type}`)}
         hint={completion && date === savedDate ? formatProvenance(completion) : undefined}
@@ -98,14 +105,11 @@ export function CompletionSheet({
             onCommitted?.();
           }}
         />
-        {savedDate === null && isBadge && (
-          <Button
-            icon={CircleDashed}
-            label={isStarted ? t('activities.badgeStart.edit') : t('activities.badgeStart.start')}
-            onPress={openBadgeStartForm}
-          />
+        {isBadge && hasProgressActions && (
+          <BadgeProgressActions records={records} badgeId={item.id} onNavigate={openBadgeScreen} />
         )}
       </Stack>
+      {isCompact && details}
     </Sheet>
   );
 }
@@ -124,14 +128,18 @@ function CompletionButtons({ records, item, date, onCommitted }: CompletionButto
     item,
     onCommitted,
   );
+  const isCompleted = getCompletionDate(records, item) !== null;
   return (
     <>
       <SaveButton
+        label={
+          item.type === 'badge' && !isCompleted ? t('badges.scoutBadge.saveEarned') : undefined
+        }
         isBusy={isSaving}
         isDisabled={!date}
         onPress={() => date && saveCompletion(date)}
       />
-      {getCompletionDate(records, item) !== null && (
+      {isCompleted && (
         <Button
           icon={RotateCcw}
           label={t('scoutDetail.completion.reset')}

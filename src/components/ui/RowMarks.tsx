@@ -8,10 +8,10 @@ export function Chevron({ direction }: { direction: 'up' | 'right' | 'down' }) {
   return <View style={[styles.chevron, styles[direction]]} />;
 }
 
-/** For an accent background. */
-export function CheckMark() {
+/** It is for an accent background, unless `isAccent` gives the mark itself that color. */
+export function CheckMark({ isAccent = false }: { isAccent?: boolean }) {
   const styles = useStyles();
-  return <View style={styles.checkMark} />;
+  return <View style={[styles.checkMark, isAccent && styles.accentMark]} />;
 }
 
 const useStyles = createStyleHook((palette) => ({
@@ -26,6 +26,7 @@ const useStyles = createStyleHook((palette) => ({
   up: { top: 2, transform: 'rotate(-45deg)' },
   right: { right: 2, transform: 'rotate(45deg)' },
   down: { bottom: 2, transform: 'rotate(135deg)' },
+  accentMark: { borderColor: palette.accent },
   checkMark: {
     width: 12,
     height: 7,

@@ -13,7 +13,8 @@ import { memoizeByReference } from '../memoize';
 import type { RecordOf } from '../records/collections';
 import { excludeDeleted } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
-import type { BadgeStart } from '../records/types';
+import type { BadgeStart, Scout } from '../records/types';
+import type { Roster } from '../scouts/roster';
 import { compareStrings } from '../text';
 import { computeEditionProgress, type EditionProgress } from './requirementProgress';
 
@@ -21,6 +22,7 @@ export type BadgeRequirementCompletion = RecordOf<'badgeRequirementCompletions'>
 
 /** A scout's work on one badge: a start record, requirement completions, or both. */
 export interface BadgeAttempt {
+  scout: Scout;
   badge: MeritBadge;
   start: BadgeStart | undefined;
   /** Without a start record, the date of the earliest completion. */
@@ -52,6 +54,7 @@ export const getAttemptByBadgeId = memoizeByReference(
       const startedOn = start?.startedOn ?? completions.map((row) => row.completedOn).sort()[0];
       if (!badge || !startedOn) continue;
       attemptByBadgeId.set(badgeId, {
+        scout: records.scout,
         badge,
         start,
         startedOn,
@@ -65,16 +68,25 @@ export const getAttemptByBadgeId = memoizeByReference(
   },
 );
 
+const compareByBadge = (first: BadgeAttempt, second: BadgeAttempt) =>
+  compareStrings(first.badge.name, second.badge.name);
+
 /** Returns the attempts at badges that are not earned, ordered by badge name. */
 export const listPartials = memoizeByReference((records: ScoutRecords): readonly BadgeAttempt[] =>
   [...getAttemptByBadgeId(records).values()]
     .filter(({ badge }) => !getBadgeProgress(records).awardByBadgeId.has(badge.id))
-    .sort((first, second) => compareStrings(first.badge.name, second.badge.name)),
+    .sort(compareByBadge),
 );
 
 export function findPartial(records: ScoutRecords, badgeId: string): BadgeAttempt | undefined {
   return listPartials(records).find(({ badge }) => badge.id === badgeId);
 }
+
+/** The keys are ordered by badge name, and each badge's partials as in `roster`. */
+export const getPartialsByBadge = memoizeByReference(
+  (roster: Roster): ReadonlyMap<MeritBadge, readonly BadgeAttempt[]> =>
+    groupBy(roster.flatMap(listPartials).sort(compareByBadge), ({ badge }) => badge),
+);
 
 const computeAttemptProgress = memoizeByReference(
   ({ badge, editionYear, completionByRequirementId }: BadgeAttempt) =>

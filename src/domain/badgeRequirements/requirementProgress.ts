@@ -1,4 +1,4 @@
-import type { BadgeEdition, BadgeRequirement } from '@/catalogue';
+import { flattenTree, type BadgeEdition, type BadgeRequirement } from '@/catalogue';
 
 export type CompletedIds = Pick<ReadonlySet<string>, 'has'>;
 
@@ -51,6 +51,16 @@ export function computeEditionProgress(
   completedIds: CompletedIds,
 ): EditionProgress {
   return { edition, ...evaluateGroup(edition.requirements, null, completedIds) };
+}
+
+export function getMetIds({ children }: EditionProgress): ReadonlySet<string> {
+  const metNodes = flattenTree(children).filter(({ isMet }) => isMet);
+  return new Set(metNodes.map(({ requirement }) => requirement.id));
+}
+
+/** Returns every requirement that still counts, each parent before its children. */
+export function listUnmetRequirements({ children }: EditionProgress): RequirementProgress[] {
+  return flattenTree(children, ({ isMet }) => !isMet);
 }
 
 /**

@@ -99,7 +99,7 @@ export const activities = {
     started: 'Started {{date}}',
     counselorName: 'Counselor',
     counselorDetail: 'Counselor: {{name}}',
-    notes: 'What remains',
+    notes: 'Notes',
     delete: 'Mark as not started',
     saved: '{{badge}} is in progress for {{name}}',
     deleted: '{{badge}} is no longer in progress for {{name}}',

@@ -15,6 +15,11 @@ export const history = {
   titles: {
     records: { add: 'Added {{name}}', change: 'Changed {{name}}', remove: 'Deleted {{name}}' },
     completions: { add: '{{name}}', change: 'Redated {{name}}', remove: 'Reset {{name}}' },
+    badgeStarts: {
+      add: 'Started {{name}}',
+      change: 'Changed {{name}}',
+      remove: 'Marked {{name}} as not started',
+    },
     attendances: 'Attendance at {{name}}',
     election: 'Election: {{name}}',
     archived: 'Archived {{name}}',

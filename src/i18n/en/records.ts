@@ -1,7 +1,6 @@
 export const records = {
   names: {
     badgeStart: '{{name}} in progress',
-    badgeRequirement: '{{name}} requirement',
     attendance: 'Attended {{name}}',
     palm: 'Eagle Palm {{ordinal}}',
     awardStep: {

@@ -1,21 +1,21 @@
-import { findBadge, getRankRequirements } from '@/catalogue';
+import { getRankRequirements } from '@/catalogue';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
-import { getUnearnedStartByBadgeId } from '@/domain/advancement/badgeStarts';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
+import { listPartials } from '@/domain/badgeRequirements/attempts';
 import { findRequirementHint } from '@/domain/eligibility/requirementHints';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { listFamilyEmails } from '@/domain/scouts/families';
 import { getFullName } from '@/domain/scouts/names';
-import { formatBadgeStartDetail } from '@/formatting/activities';
 import { formatCompletionDate, formatRankDate } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
 import { formatHint } from '@/formatting/eligibility';
 import { formatAge, formatRankAndPatrol } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
-import type { Report, ReportRow, ReportSection } from '../report';
+import type { Report, ReportSection } from '../report';
 import { buildEarnedBadgeRow, buildUnfilledSlotRow } from './badgeRows';
+import { buildPartialRows } from './partialRows';
 
 function buildNextRankSections(records: ScoutRecords, context: RuleContext): ReportSection[] {
   const { nextRank, incompleteRequirements, completionByRequirementId } = getRankProgress(records);
@@ -47,26 +47,6 @@ function buildNextRankSections(records: ScoutRecords, context: RuleContext): Rep
       }),
     },
   ];
-}
-
-function buildStartedBadgesSection(records: ScoutRecords): ReportSection {
-  const rows = [...getUnearnedStartByBadgeId(records).values()].flatMap((start): ReportRow[] => {
-    const badge = findBadge(start.badgeId);
-    if (!badge) return [];
-    const detail = joinDetails(
-      t('activities.badgeStart.started', { date: formatDate(start.startedOn) }),
-      formatBadgeStartDetail(start),
-    );
-    return [
-      {
-        label: badge.name,
-        detail,
-        badgeId: badge.id,
-        status: badge.required ? 'required' : 'pending',
-      },
-    ];
-  });
-  return { title: t('activities.badgeStart.sectionTitle'), rows };
 }
 
 function buildBadgeSections(records: ScoutRecords): ReportSection[] {
@@ -112,7 +92,10 @@ export function buildIndividualReport(records: ScoutRecords, context: RuleContex
     subject: t('reports.individual.subject', { name, date: formatDate(today) }),
     sections: [
       ...buildNextRankSections(records, context),
-      buildStartedBadgesSection(records),
+      {
+        title: t('activities.badgeStart.sectionTitle'),
+        rows: listPartials(records).flatMap(buildPartialRows),
+      },
       ...buildBadgeSections(records),
       buildEarnedRanksSection(records),
     ],

@@ -1,7 +1,9 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getBadge } from '@/catalogue';
+import { getBadge, hasBadgeRequirements } from '@/catalogue';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
+import { EditionChoice } from '@/components/badges/EditionChoice';
 import { FormDateField, FormTextField } from '@/components/forms/FormFields';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
@@ -9,32 +11,40 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { TitleBanner } from '@/components/layout/TitleBanner';
 import { Button } from '@/components/ui/Button';
 import { useToday } from '@/context/contexts';
+import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
 import {
   createBadgeStartFormSchema,
-  getUnearnedStartByBadgeId,
   planBadgeStart,
   planBadgeStartDeletion,
 } from '@/domain/advancement/badgeStarts';
+import { getAttemptByBadgeId } from '@/domain/badgeRequirements/attempts';
 import { getFullName } from '@/domain/scouts/names';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useScoutRecords } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
 import { useScoutFormCommit } from './useScoutFormCommit';
 
 export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
-  const { t } = useTranslation('translation', { keyPrefix: 'activities.badgeStart' });
+  const { t } = useTranslation();
   const today = useToday();
+  const { showDialog } = useFeedback();
   const { scoutId, badgeId } = route.params;
   const records = useScoutRecords(scoutId);
-  const start = records && getUnearnedStartByBadgeId(records).get(badgeId);
+  const attempt = records && getAttemptByBadgeId(records).get(badgeId);
+  const start = attempt?.start;
+  const isEarned = records !== undefined && getBadgeProgress(records).awardByBadgeId.has(badgeId);
   const { control, handleSubmit, isDirty } = useSchemaForm(
     createBadgeStartFormSchema(today, records?.scout.birthDate ?? null),
     {
-      startedOn: start?.startedOn ?? today,
+      startedOn: attempt?.startedOn ?? today,
+      editionYear: start?.editionYear ?? null,
       counselorName: start?.counselorName ?? '',
       notes: start?.notes ?? '',
     },
   );
+  const startedOn = useWatch({ control, name: 'startedOn' });
+  const editionField = useController({ control, name: 'editionYear' }).field;
   const { commitAndClose, isSaving } = useScoutFormCommit(scoutId, isDirty);
 
   const badge = getBadge(badgeId).name;
@@ -42,33 +52,71 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
   const saveStart = handleSubmit((values) =>
     commitAndClose(
       (latestRecords, { now }) => planBadgeStart(latestRecords, badgeId, values, now),
-      t('saved', { badge, name }),
+      isEarned
+        ? t('common.savedForScout', { item: badge, name })
+        : t('activities.badgeStart.saved', { badge, name }),
     ),
   );
-  const deleteStart = () =>
-    commitAndClose(
+
+  async function deleteStart() {
+    const count = attempt?.completionByRequirementId.size ?? 0;
+    const isConfirmed =
+      count === 0 ||
+      (await showDialog({
+        title: t('badges.scoutBadge.deleteTitle', { badge }),
+        message: t('badges.scoutBadge.deleteMessage', { count }),
+        confirmLabel: t('badges.scoutBadge.deleteConfirm'),
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    await commitAndClose(
       (latestRecords, { now }) => planBadgeStartDeletion(latestRecords, badgeId, now),
-      t('deleted', { badge, name }),
+      t('activities.badgeStart.deleted', { badge, name }),
     );
+  }
 
   return (
     <Screen
-      title={t('title')}
+      title={t('activities.badgeStart.title')}
       subtitle={name}
       footer={<SaveButton isBusy={isSaving} onPress={saveStart} />}
     >
       <ScrollBody>
         <TitleBanner title={badge} leading={<BadgeMedallion badgeId={badgeId} isLarge />} />
-        <FormDateField control={control} name="startedOn" label={t('startedOn')} />
+        <FormDateField
+          control={control}
+          name="startedOn"
+          label={t('activities.badgeStart.startedOn')}
+        />
+        {hasBadgeRequirements(badgeId) && (
+          <EditionChoice
+            badgeId={badgeId}
+            attempt={attempt}
+            startedOn={startedOn}
+            value={editionField.value}
+            onChange={editionField.onChange}
+          />
+        )}
         <FormTextField
           control={control}
           name="counselorName"
-          label={t('counselorName')}
+          label={t('activities.badgeStart.counselorName')}
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <FormTextField control={control} name="notes" label={t('notes')} multiline />
-        {start && <Button icon={RotateCcw} label={t('delete')} onPress={deleteStart} />}
+        <FormTextField
+          control={control}
+          name="notes"
+          label={t('activities.badgeStart.notes')}
+          multiline
+        />
+        {attempt && !isEarned && (
+          <Button
+            icon={RotateCcw}
+            label={t('activities.badgeStart.delete')}
+            onPress={deleteStart}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -1,22 +1,32 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { getHoldersByBadgeId } from '@/domain/scouts/scoutGroups';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
-import { BadgeList } from './BadgeList';
+import { BadgeList, CATEGORIES } from './BadgeList';
+import { PartialList } from './PartialList';
+import { useBadgeTabs } from './useBadgeTabs';
 
 export function BadgeCatalogueScreen() {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
   const holdersByBadgeId = getHoldersByBadgeId(useActiveRoster());
+  const tabProps = useBadgeTabs([...CATEGORIES, 'partial']);
   return (
     <Screen title={t('badges.title')} isTabRoot>
-      <BadgeList
-        getAppearance={({ id }) => ({
-          value: t('common.scoutCount', { count: holdersByBadgeId.get(id)?.length ?? 0 }),
-        })}
-        onSelect={({ id }) => navigation.navigate('BadgeHolders', { badgeId: id })}
-      />
+      <UnderlineTabs {...tabProps} />
+      {tabProps.value === 'partial' ? (
+        <PartialList />
+      ) : (
+        <BadgeList
+          selectedCategory={tabProps.value}
+          getAppearance={({ id }) => ({
+            value: t('common.scoutCount', { count: holdersByBadgeId.get(id)?.length ?? 0 }),
+          })}
+          onSelect={({ id }) => navigation.navigate('BadgeDetail', { badgeId: id })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,30 +1,26 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MeritBadge } from '@/catalogue';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { SearchField } from '@/components/forms/SearchField';
 import { PanelList } from '@/components/layout/PanelList';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
-import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { ACTIVE_BADGES, searchBadges } from '@/domain/advancement/badgeSearch';
 import { SIZES, SPACING, type Tone } from '@/theme';
 import { formatBadgeDetail } from './formatBadgeDetail';
+import { NoMatchingBadges } from './NoMatchingBadges';
 
-const CATEGORIES = ['required', 'elective'] as const;
-type Category = (typeof CATEGORIES)[number];
+export const CATEGORIES = ['required', 'elective'] as const;
 
 interface BadgeListProps {
+  selectedCategory: (typeof CATEGORIES)[number];
   getAppearance: (badge: MeritBadge) => { value?: string; tone?: Tone };
   onSelect: (badge: MeritBadge) => void;
 }
 
 /** The searchable catalogue. A search covers both categories, with the selected one first. */
-export function BadgeList({ getAppearance, onSelect }: BadgeListProps) {
+export function BadgeList({ selectedCategory, getAppearance, onSelect }: BadgeListProps) {
   const { t } = useTranslation();
-  const [selectedCategory, setSelectedCategory] = useState<Category>('required');
   const [query, setQuery] = useState('');
 
   const isSearching = query.trim() !== '';
@@ -52,35 +48,20 @@ export function BadgeList({ getAppearance, onSelect }: BadgeListProps) {
   }
 
   return (
-    <>
-      <UnderlineTabs
-        tabs={CATEGORIES.map((value) => ({ value, label: t(`badges.${value}`) }))}
-        value={selectedCategory}
-        onChange={setSelectedCategory}
-      />
-      <PanelList
-        key={selectedCategory}
-        sections={sections}
-        getRowKey={(badge) => badge.id}
-        renderRow={renderBadgeRow}
-        minHeaderHeight={2 * SIZES.button + SPACING.screen}
-        header={
-          <SearchField
-            label={t('badges.search', { count: ACTIVE_BADGES.length })}
-            query={query}
-            onChange={setQuery}
-          />
-        }
-        emptyState={
-          <EmptyState
-            icon={SearchX}
-            title={t('badges.noMatchTitle')}
-            message={t('badges.noMatchMessage')}
-          >
-            <Button label={t('badges.showAll')} onPress={() => setQuery('')} />
-          </EmptyState>
-        }
-      />
-    </>
+    <PanelList
+      key={selectedCategory}
+      sections={sections}
+      getRowKey={(badge) => badge.id}
+      renderRow={renderBadgeRow}
+      minHeaderHeight={2 * SIZES.button + SPACING.screen}
+      header={
+        <SearchField
+          label={t('badges.search', { count: ACTIVE_BADGES.length })}
+          query={query}
+          onChange={setQuery}
+        />
+      }
+      emptyState={<NoMatchingBadges onClear={() => setQuery('')} />}
+    />
   );
 }

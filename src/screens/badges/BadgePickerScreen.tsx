@@ -6,32 +6,43 @@ import { TONE_BY_BADGE_STATUS } from '@/components/badges/BadgeMedallion';
 import { Screen } from '@/components/layout/Screen';
 import { CompletionSheet } from '@/components/scouts/CompletionSheet';
 import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { getBadgeProgress, getBadgeStatus } from '@/domain/advancement/badgeProgress';
+import { findPartial } from '@/domain/badgeRequirements/attempts';
 import { getFullName } from '@/domain/scouts/names';
 import { formatDate } from '@/formatting/dates';
 import { useScoutRecords } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
-import { BadgeList } from './BadgeList';
+import { BadgeList, CATEGORIES } from './BadgeList';
+import { useBadgeTabs } from './useBadgeTabs';
 
 export function BadgePickerScreen({ route }: RouteProps<'BadgePicker'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useScoutRecords(route.params.scoutId);
   const [selectedBadge, setSelectedBadge] = useState<MeritBadge | null>(null);
+  const tabProps = useBadgeTabs(CATEGORIES);
   if (!records) return <MissingScoutScreen title={t('scoutDetail.addBadge')} />;
   const progress = getBadgeProgress(records);
 
-  function getAppearance(badge: MeritBadge) {
+  const getAppearance = (badge: MeritBadge) => {
     const award = progress.awardByBadgeId.get(badge.id);
     return {
       tone: TONE_BY_BADGE_STATUS[getBadgeStatus(progress, badge)],
-      value: award && formatDate(award.earnedOn),
+      value: award
+        ? formatDate(award.earnedOn)
+        : findPartial(records, badge.id) && t('badges.partial'),
     };
-  }
+  };
 
   return (
     <Screen title={t('scoutDetail.addBadge')} subtitle={getFullName(records.scout)}>
-      <BadgeList getAppearance={getAppearance} onSelect={setSelectedBadge} />
+      <UnderlineTabs {...tabProps} />
+      <BadgeList
+        selectedCategory={tabProps.value}
+        getAppearance={getAppearance}
+        onSelect={setSelectedBadge}
+      />
       {selectedBadge && (
         <CompletionSheet
           key={selectedBadge.id}

@@ -18,6 +18,8 @@ export const BadgeCell = memo(function BadgeCell({
   status,
   earnedOn,
   isStarted,
+  fraction,
+  progressText,
   onPress,
 }: BadgeCellProps) {
   const { t } = useTranslation();
@@ -30,11 +32,11 @@ export const BadgeCell = memo(function BadgeCell({
   return (
     <AppPressable
       role="button"
-      aria-label={[badge.name, statusText, startedText].filter(Boolean).join(', ')}
+      aria-label={[badge.name, statusText, startedText, progressText].filter(Boolean).join(', ')}
       onPress={() => onPress({ type: 'badge', id: badge.id })}
       style={({ pressed }) => [styles.cell, pressed && styles.pressedCell]}
     >
-      <BadgeMedallion badgeId={badge.id} tone={tone} isLarge />
+      <BadgeMedallion badgeId={badge.id} tone={tone} fraction={fraction} isLarge />
       <View style={styles.texts}>
         <AppText variant="smallLabel" align="center">
           {badge.name}

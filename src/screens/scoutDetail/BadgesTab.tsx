@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RowList } from '@/components/layout/RowList';
@@ -9,7 +9,7 @@ import type { AdvancementItem } from '@/domain/advancement/completions';
 import { useGridColumnCount } from '@/hooks/ui/useLayout';
 import { SIZES } from '@/theme';
 import { BadgeCell } from './BadgeCell';
-import { listBadgesTabRows, type BadgesTabRow } from './badgeRows';
+import { findAddedElective, listBadgesTabRows, type BadgesTabRow } from './badgeRows';
 import { GroupTitleRow, ListSectionHeader } from './ListSectionHeader';
 import type { ScoutTabProps } from './tabProps';
 
@@ -17,7 +17,18 @@ const MIN_HEIGHT_BY_ROW_TYPE = { sectionHeader: 50, groupTitle: 31, cells: 119 }
 
 export function BadgesTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTabProps) {
   const { t } = useTranslation();
-  const columnCount = useGridColumnCount();
+  const rows = listBadgesTabRows(records, useGridColumnCount());
+
+  const previousRecordsRef = useRef(records);
+  useEffect(() => {
+    const addedBadge = findAddedElective(previousRecordsRef.current, records);
+    previousRecordsRef.current = records;
+    const addedRow = rows.find(
+      (row) => row.type === 'cells' && row.cells.some(({ badge }) => badge === addedBadge),
+    );
+    if (addedRow) listRef.current?.scrollToRow(addedRow.key);
+  }, [listRef, records, rows]);
+
   const showCompletionSheet = useCallback(
     (item: AdvancementItem) => onShowSheet({ type: 'completion', item }),
     [onShowSheet],
@@ -46,7 +57,7 @@ export function BadgesTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTa
   return (
     <RowList
       ref={listRef}
-      rows={listBadgesTabRows(records, columnCount)}
+      rows={rows}
       renderRow={renderRow}
       minHeaderHeight={2 * SIZES.button}
       getMinRowHeight={({ type }) => MIN_HEIGHT_BY_ROW_TYPE[type]}

@@ -4,10 +4,11 @@ import {
   getBadgeStatus,
   type BadgeStatus,
 } from '@/domain/advancement/badgeProgress';
-import { getUnearnedStartByBadgeId } from '@/domain/advancement/badgeStarts';
 import { splitIntoChunks } from '@/domain/arrays';
+import { findPartial, getAttemptProgress, listPartials } from '@/domain/badgeRequirements/attempts';
 import type { CalendarDate } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
+import { formatMetCount } from '@/formatting/badges';
 import { t } from '@/i18n';
 
 const ALTERNATIVE_SLOTS = EAGLE_SLOTS.filter((slot) => slot.badges.length > 1);
@@ -18,6 +19,9 @@ export interface BadgeCellDescriptor {
   status: BadgeStatus;
   earnedOn: CalendarDate | undefined;
   isStarted: boolean;
+  /** The extent of the progress ring, and its spoken equivalent. */
+  fraction: number | undefined;
+  progressText: string | undefined;
 }
 
 export type BadgesTabRow =
@@ -28,7 +32,7 @@ export type BadgesTabRow =
 /** Returns the rows of the Badges tab, a grid that is `columnCount` badges wide. */
 export function listBadgesTabRows(records: ScoutRecords, columnCount: number): BadgesTabRow[] {
   const progress = getBadgeProgress(records);
-  const isStarted = (badge: MeritBadge) => getUnearnedStartByBadgeId(records).has(badge.id);
+  const isStarted = (badge: MeritBadge) => findPartial(records, badge.id) !== undefined;
   const earnedElectives = progress.awards
     .map(({ badge }) => badge)
     .filter((badge) => !badge.required);
@@ -36,12 +40,18 @@ export function listBadgesTabRows(records: ScoutRecords, columnCount: number): B
     (badge) => getBadgeStatus(progress, badge) === 'elective',
   );
 
-  const describeCell = (badge: MeritBadge): BadgeCellDescriptor => ({
-    badge,
-    status: getBadgeStatus(progress, badge),
-    earnedOn: progress.awardByBadgeId.get(badge.id)?.earnedOn,
-    isStarted: isStarted(badge),
-  });
+  function describeCell(badge: MeritBadge): BadgeCellDescriptor {
+    const partial = findPartial(records, badge.id);
+    const partialProgress = partial && getAttemptProgress(partial);
+    return {
+      badge,
+      status: getBadgeStatus(progress, badge),
+      earnedOn: progress.awardByBadgeId.get(badge.id)?.earnedOn,
+      isStarted: partial !== undefined,
+      fraction: partialProgress?.fraction,
+      progressText: partialProgress?.metCount ? formatMetCount(partialProgress) : undefined,
+    };
+  }
 
   function listGroupRows(
     key: string,
@@ -89,4 +99,17 @@ export function listBadgesTabRows(records: ScoutRecords, columnCount: number): B
       unearnedElectives.filter((badge) => badge.active && !isStarted(badge)),
     ),
   ];
+}
+
+/** Returns an elective that was earned or started since `previous`, and so has moved up the grid. */
+export function findAddedElective(
+  previous: ScoutRecords,
+  records: ScoutRecords,
+): MeritBadge | undefined {
+  const startedPartials = listPartials(records).filter(
+    ({ badge }) => !findPartial(previous, badge.id),
+  );
+  return [...getBadgeProgress(records).awards, ...startedPartials]
+    .map(({ badge }) => badge)
+    .find(({ id, required }) => !required && !getBadgeProgress(previous).awardByBadgeId.has(id));
 }

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { RefObject } from 'react';
 import type { RowListHandle } from '@/components/layout/RowList';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { ScoutSheet } from './ScoutSheets';
@@ -6,7 +6,7 @@ import type { ScoutSheet } from './ScoutSheets';
 /** The props of each tab of Scout Detail. The functions keep their identity between renders. */
 export interface ScoutTabProps {
   records: ScoutRecords;
-  listRef: Ref<RowListHandle>;
+  listRef: RefObject<RowListHandle | null>;
   onShowSheet: (sheet: ScoutSheet) => void;
   onAddBadge: () => void;
 }

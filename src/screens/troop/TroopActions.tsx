@@ -1,4 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { memo } from 'react';
@@ -20,6 +21,12 @@ const SECONDARY_ACTIONS = [
     icon: Calendar,
     labelKey: 'troop.actions.plan',
     titleKey: 'planning.meeting.title',
+  },
+  {
+    routeName: 'RequirementChart',
+    icon: Grid3x3,
+    labelKey: 'badges.chart.title',
+    titleKey: 'badges.chart.title',
   },
 ] as const;
 

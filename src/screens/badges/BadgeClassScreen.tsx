@@ -1,0 +1,120 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
+import { getBadge } from '@/catalogue';
+import { FooterDate } from '@/components/forms/FooterDate';
+import { FormTextField } from '@/components/forms/FormFields';
+import { Screen } from '@/components/layout/Screen';
+import { ScoutPicker } from '@/components/scouts/ScoutPicker';
+import { Button } from '@/components/ui/Button';
+import { useToday } from '@/context/contexts';
+import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
+import { badgeClassFormSchema, planBadgeClass } from '@/domain/advancement/badgeStarts';
+import { findPartial } from '@/domain/badgeRequirements/attempts';
+import type { CalendarDate } from '@/domain/dates';
+import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import { formatStartDate } from '@/formatting/badges';
+import { formatDate } from '@/formatting/dates';
+import { formatGroupDateError, formatScoutRank } from '@/formatting/scouts';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useCommit } from '@/hooks/useCommit';
+import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
+import type { RouteProps } from '@/navigation/routes';
+import { createSelectionStore } from '@/store/selectionStore';
+
+function formatScoutStatus(records: ScoutRecords, badgeId: string): string {
+  const award = getBadgeProgress(records).awardByBadgeId.get(badgeId);
+  if (award) return t('badges.status.earned', { date: formatDate(award.earnedOn) });
+  const partial = findPartial(records, badgeId);
+  return partial ? formatStartDate(partial) : formatScoutRank(records);
+}
+
+/** Starts one badge for the chosen scouts, then replaces itself with their chart. */
+export function BadgeClassScreen({ route }: RouteProps<'BadgeClass'>) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const roster = useActiveRoster();
+  const { badgeId } = route.params;
+  const badgeName = getBadge(badgeId).name;
+  const isHolder = useCallback(
+    (records: ScoutRecords) => getBadgeProgress(records).awardByBadgeId.has(badgeId),
+    [badgeId],
+  );
+  const formatDetail = useCallback(
+    (records: ScoutRecords) => formatScoutStatus(records, badgeId),
+    [badgeId],
+  );
+
+  const [selection] = useState(() => createSelectionStore());
+  const { selectedIds } = useStore(selection);
+  const scouts = roster.filter(
+    (records) => selectedIds.has(records.scout.id) && !isHolder(records),
+  );
+  const [startedOn, setStartedOn] = useState(today);
+  const formatDateError = (date: CalendarDate) => formatGroupDateError(date, today, scouts);
+  const { control, handleSubmit, isDirty } = useSchemaForm(badgeClassFormSchema, {
+    counselorName: '',
+  });
+  const { disableGuard } = useDiscardGuard(isDirty || scouts.length > 0);
+  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+
+  const startClass = handleSubmit(async ({ counselorName }) => {
+    const scoutIds = scouts.map(({ scout }) => scout.id);
+    const plan = await commitPlan(
+      (troop, { now }) => {
+        const latestScouts = scoutIds.map((scoutId) => getScoutRecords(troop, scoutId));
+        return planBadgeClass(latestScouts, badgeId, { startedOn, counselorName }, now);
+      },
+      () => t('badges.badgeClass.started', { badge: badgeName, count: scoutIds.length }),
+    );
+    if (!plan) return;
+    disableGuard();
+    navigation.dispatch(
+      StackActions.replace('RequirementChart', { badgeId, scoutIds, date: startedOn }),
+    );
+  });
+
+  return (
+    <Screen
+      title={t('badges.badgeClass.title')}
+      subtitle={badgeName}
+      footer={
+        <>
+          <FooterDate
+            title={t('activities.badgeStart.startedOn')}
+            value={startedOn}
+            formatError={formatDateError}
+            onChange={setStartedOn}
+          />
+          <Button
+            variant="primary"
+            icon={Grid3x3}
+            label={t('badges.badgeClass.start')}
+            isBusy={isSaving}
+            isDisabled={scouts.length === 0 || formatDateError(startedOn) !== undefined}
+            onPress={startClass}
+          />
+        </>
+      }
+    >
+      <ScoutPicker
+        roster={roster}
+        selection={selection}
+        formatDetail={formatDetail}
+        isScoutDisabled={isHolder}
+        header={
+          <FormTextField
+            control={control}
+            name="counselorName"
+            label={t('activities.badgeStart.counselorName')}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { getBadge } from '@/catalogue';
+import { BadgeMedallion, getCategoryTone } from '@/components/badges/BadgeMedallion';
+import { TitleBanner } from '@/components/layout/TitleBanner';
+import { AppText } from '@/components/ui/AppText';
+import type { EditionProgress } from '@/domain/badgeRequirements/requirementProgress';
+import type { CalendarDate } from '@/domain/dates';
+import type { BadgeStart } from '@/domain/records/types';
+import { formatEditionName, formatMetCount } from '@/formatting/badges';
+import { formatDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/text';
+
+interface ScoutBadgeBannerProps {
+  progress: EditionProgress;
+  start: BadgeStart | undefined;
+  earnedOn: CalendarDate | null;
+}
+
+export function ScoutBadgeBanner({ progress, start, earnedOn }: ScoutBadgeBannerProps) {
+  const { t } = useTranslation();
+  const badge = getBadge(progress.edition.badgeId);
+  const lines = [
+    joinDetails(
+      earnedOn
+        ? t('badges.status.earned', { date: formatDate(earnedOn) })
+        : formatMetCount(progress),
+      formatEditionName(progress.edition.year),
+    ),
+    start?.counselorName &&
+      t('activities.badgeStart.counselorDetail', { name: start.counselorName }),
+  ];
+  return (
+    <TitleBanner
+      title={badge.name}
+      subtitle={lines.filter(Boolean).join('\n')}
+      leading={
+        <BadgeMedallion
+          badgeId={badge.id}
+          tone={earnedOn ? 'success' : getCategoryTone(badge)}
+          fraction={earnedOn ? undefined : progress.fraction}
+          isLarge
+        />
+      }
+    >
+      {start?.notes ? <AppText tone="secondary">{start.notes}</AppText> : null}
+    </TitleBanner>
+  );
+}
