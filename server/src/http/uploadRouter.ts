@@ -12,8 +12,8 @@ import { validateEnvelope } from '../uploads/snapshotEnvelope.js';
 import { readBody } from './readBody.js';
 import { parseUploadHeaders, type UploadHeaders } from './uploadHeaders.js';
 
-/** Bounds the parser's memory, and leaves database connections free for other requests. */
-const MAX_CONCURRENT_VALIDATIONS = 2;
+/** Validation is CPU-bound, so running more at once would only add their memory. */
+const MAX_CONCURRENT_VALIDATIONS = 1;
 
 const gzip = promisify(zlib.gzip);
 
@@ -67,14 +67,14 @@ export function createUploadRouter(dependencies: Dependencies, memoryBudget: Mem
         return;
       }
 
-      await limitConcurrency(async () => {
-        const gzipChunks = await getGzipChunks(headers, bytes, reserveBytes);
-        const counts = await validateEnvelope(gzipChunks, settings.MAX_SNAPSHOT_BYTES);
-        // A sender that has disconnected would never learn the code, and could not cancel it.
-        if (request.socket.destroyed) return;
-        const share = await shares.createShare({ gzipChunks, counts, token: headers.token });
-        response.status(201).json(share);
-      });
+      const gzipChunks = await getGzipChunks(headers, bytes, reserveBytes);
+      const counts = await limitConcurrency(() =>
+        validateEnvelope(gzipChunks, settings.MAX_SNAPSHOT_BYTES),
+      );
+      // A sender that has disconnected would never learn the code, and could not cancel it.
+      if (request.socket.destroyed) return;
+      const share = await shares.createShare({ gzipChunks, counts, token: headers.token });
+      response.status(201).json(share);
     }),
   );
 }
