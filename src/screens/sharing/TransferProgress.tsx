@@ -25,7 +25,7 @@ export function TransferProgress({ direction, fraction, onCancel }: TransferProg
             <AppText variant="label" align="center">
               {title}
             </AppText>
-            <AppText aria-hidden variant="title" align="center">
+            <AppText aria-hidden variant="display" align="center">
               {t('transfer.percent', { percent: Math.floor(fraction * 100) })}
             </AppText>
             <ProgressBar label={title} fraction={fraction} />

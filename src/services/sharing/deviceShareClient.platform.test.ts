@@ -1,4 +1,4 @@
-import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
 import axios, { CanceledError, type AxiosAdapter } from 'axios';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NOW } from '@test/builders';
@@ -33,10 +33,10 @@ axios.defaults.adapter = sendRequest;
 const getLastRequest = () => sendRequest.mock.lastCall?.[0];
 
 /** Both native modules report `isConnected: false` for the types `none` and `unknown`. */
-function setNetworkType(type: 'wifi' | 'none' | 'unknown') {
+function setNetworkType(type: NetInfoStateType) {
   jest
     .mocked(NetInfo.refresh)
-    .mockResolvedValue({ type, isConnected: type === 'wifi' } as NetInfoState);
+    .mockResolvedValue({ type, isConnected: type === NetInfoStateType.wifi } as NetInfoState);
 }
 
 async function uploadSnapshot(client = createDeviceShareClient(RELAY_URL)) {
@@ -69,7 +69,7 @@ function emitDownloadProgress(responseText: string, snapshotLength: number) {
   });
 }
 
-beforeEach(() => setNetworkType('wifi'));
+beforeEach(() => setNetworkType(NetInfoStateType.wifi));
 
 test('an upload has no Content-Encoding, which Android would remove from a binary body', async () => {
   await uploadSnapshot();
@@ -79,14 +79,14 @@ test('an upload has no Content-Encoding, which Android would remove from a binar
 });
 
 test('no request is sent when NetInfo reports no connection', async () => {
-  setNetworkType('none');
+  setNetworkType(NetInfoStateType.none);
 
   expect(await uploadSnapshot()).toEqual({ failure: 'offline' });
   expect(sendRequest).not.toHaveBeenCalled();
 });
 
 test('the request is sent when the connection state is unknown', async () => {
-  setNetworkType('unknown');
+  setNetworkType(NetInfoStateType.unknown);
 
   expect((await uploadSnapshot()).failure).toBeNull();
 });

@@ -46,12 +46,10 @@ export function readSnapshot(response: AxiosResponse<unknown>): unknown {
  * count of loaded bytes. The text received so far is compared with the announced size instead.
  */
 export function getDownloadFraction({ progress, event }: AxiosProgressEvent): number {
-  if (progress !== undefined) return progress;
   const request = (event as { target?: XMLHttpRequest | null }).target;
   const expectedLength = Number(request?.getResponseHeader('Snapshot-Length'));
-  return request && expectedLength > 0
-    ? Math.min(1, request.responseText.length / expectedLength)
-    : 0;
+  if (!request || !expectedLength) return progress ?? 0;
+  return Math.min(1, request.responseText.length / expectedLength);
 }
 
 /** Falls back to this phone's clock when a proxy has removed the Date header. */
