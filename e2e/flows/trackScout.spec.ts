@@ -9,9 +9,11 @@ test('a scout who completes all 18 Scout requirements has 27 left for Tenderfoot
   for (const number of '1a 1b 1c 1d 1e 1f 2a 2b 2c 2d 3a 3b 4a 4b 5 6a 6b 7'.split(' ')) {
     await app.getCheckbox(new RegExp(`^Scout ${number},`)).click();
     await app.pressButton('Save');
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(app.getButton('Save')).toBeHidden();
   }
-  await expect(app.getText('Maya earned Scout')).toBeVisible();
+  await expect(app.getHeading('Maya earned Scout')).toBeVisible();
+  await app.pressButton('See what’s next');
+  await expect(page.getByRole('group', { name: 'Current rank: Scout' })).toBeInViewport();
 
   await page.reload();
   await app.openScout('Maya');
@@ -19,6 +21,22 @@ test('a scout who completes all 18 Scout requirements has 27 left for Tenderfoot
 
   await expect(app.getHeading('Left to do for Tenderfoot')).toBeVisible();
   await expect(app.getText('27 left')).toBeVisible();
+});
+
+test('a dropped rank returns the list to the top', async ({ app, page }) => {
+  await app.open();
+  await app.pressButton('Add scout');
+  await app.fillField('First name', 'Maya');
+  await page.getByRole('radio', { name: 'Eagle' }).click();
+  await app.chooseDate('Date earned', '2026-12-05');
+  await app.pressButton('Save');
+  await app.pressButton(/^Eagle, Earned/);
+  await app.scrollBy(500);
+  await app.getCheckbox(/^Eagle 7,/).click();
+  await app.pressButton('Reset to incomplete');
+  await app.pressButton('Reset');
+
+  await expect(page.getByRole('group', { name: 'Current rank: Life' })).toBeInViewport();
 });
 
 test('swiping a row deletes the scout after confirmation', async ({ app }) => {

@@ -1,6 +1,7 @@
 import { REQUIREMENTS } from '@/catalogue';
 import { getCompletionDate } from '@/domain/advancement/completions';
 import { planBackfillRemoval } from '@/domain/advancement/rankBackfill';
+import { getRankProgress, listRankCompletions } from '@/domain/advancement/rankProgress';
 import { deriveScoutId } from '@/domain/records/ids';
 import { flattenRecords } from '@/domain/records/troop';
 import { buildScout, mapIdsToDate } from '../builders';
@@ -147,7 +148,8 @@ describe('a rank that a file gave only by its date', () => {
 
       await importRows(first, 'Rank,Tenderfoot,10/7/2026');
 
-      expect(first.getRankDates(MAYA).tenderfoot).toBe(date);
+      const rows = listRankCompletions(getRankProgress(first.getRecords(MAYA)), 'tenderfoot');
+      expect(new Set(rows.map((row) => row.completedOn))).toEqual(new Set([date]));
     },
   );
 

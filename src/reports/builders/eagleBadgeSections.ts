@@ -1,12 +1,13 @@
 import { EAGLE_SLOTS, getBadge } from '@/catalogue';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
+import { excludeBeforeJoining } from '@/domain/eligibility/activityCounts';
 import {
   EAGLE_ELECTIVE_COUNT,
   getPalmProgress,
   splitEagleAwards,
 } from '@/domain/eligibility/badgeCounts';
-import { getCampingCounter } from '@/domain/eligibility/campingNights';
+import { getCampingCounter, listCampouts } from '@/domain/eligibility/campingNights';
 import { getEagleSchedule } from '@/domain/planning/eagleSchedule';
 import type { BadgeTask } from '@/domain/planning/timedTasks';
 import type { ScoutRecords } from '@/domain/records/troop';
@@ -27,9 +28,14 @@ function formatDuration(dayCount: number): string {
 
 function formatCampingNights(records: ScoutRecords, { activityById }: RuleContext): string {
   const counter = getCampingCounter(records, activityById);
-  return counter.actual === 0
-    ? t('activities.nightCount', { count: counter.target })
-    : formatCounters([counter]);
+  const campouts = listCampouts(records, activityById);
+  const excludedCount = campouts.length - excludeBeforeJoining(campouts, records.scout).length;
+  return joinDetails(
+    counter.actual === 0
+      ? t('activities.nightCount', { count: counter.target })
+      : formatCounters([counter]),
+    excludedCount > 0 && t('eligibility.beforeJoinDate', { count: excludedCount }),
+  );
 }
 
 function formatBadgeTask({

@@ -1,11 +1,11 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Sheet } from '@/components/overlays/Sheet';
 import { RankTrack } from '@/components/scouts/RankTrack';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ContourLines } from '@/components/ui/ContourLines';
 import { Stack } from '@/components/ui/Stack';
 import { findRankPresentation } from '@/domain/advancement/rankBackfill';
@@ -71,21 +71,25 @@ export function RankEarnedSheet({
           label={progress.nextRank ? t('scoutDetail.rankEarned.next') : t('common.done')}
           onPress={onClose}
         />
-        <ButtonRow>
+        <Stack direction="row" gap="small" style={styles.actions}>
           <Button
             icon={Mail}
             label={t('scoutDetail.rankEarned.email')}
             isBusy={isBusy}
             onPress={emailReport}
+            style={styles.action}
           />
           <Button
             icon={Undo2}
             label={t('common.undo')}
             isBusy={isUndoing}
             onPress={undoCompletion}
+            style={styles.action}
           />
-        </ButtonRow>
+        </Stack>
       </Stack>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexWrap: 'wrap' }, action: { flexGrow: 1 } });

@@ -1,0 +1,69 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+test('record check', async ({ app }) => {
+  await app.open({ sample: '40' });
+  await app.openTab('Reports');
+  await app.pressButton(/^Record check/);
+  await captureScreen(app, 'record-check');
+  await app
+    .getButton(/ is dated /)
+    .first()
+    .click();
+  await captureScreen(app, 'record-check-sheet');
+});
+
+test('a group sign-off across ranks, and the earned rank', async ({ app, page }) => {
+  await app.open();
+  await app.addScout('Ben');
+  await app.openTab('Troop');
+  await app.pressButton('Group advancement');
+  await app.pressButton(/^Scout,/);
+  await app.getCheckbox(/^Scout 1a,/).waitFor();
+  for (const checkbox of await app.getCheckbox(/^Scout [1-6]/).all()) await checkbox.click();
+  await page.getByRole('radio', { name: 'Second Class' }).click();
+  await app.getCheckbox(/^Second Class 1b,/).click();
+  await captureScreen(app, 'group-several-ranks');
+  await app.pressButton('Next: choose scouts');
+  await app.pressButton('Select all');
+  await app.pressButton('Next: choose the date');
+  await captureScreen(app, 'group-several-ranks-confirm');
+  await app.pressButton('Confirm');
+  await app.openTab('Scouts');
+  await app.scrollBy(1200);
+  await app.getCheckbox(/^Scout 7,/).click();
+  await app.pressButton('Save');
+  await captureScreen(app, 'rank-earned');
+  await app.pressButton('See what’s next');
+  await app.pressButton(/^Tenderfoot, \d+ left/);
+  await captureScreen(app, 'detail-locked-count');
+  await app.openTab('Reports');
+  await app.pressButton(/^Record check/);
+  await captureScreen(app, 'record-check-empty');
+  await app.pressButton('Back');
+  await app.pressButton(/^Committee report/);
+  await page.getByRole('switch', { name: 'Looking ahead' }).click();
+  await captureScreen(app, 'committee-looking-ahead');
+});
+
+test('ranks without a date', async ({ app, page }) => {
+  await app.open();
+  await app.pressButton('Add scout');
+  await app.fillField('First name', 'Priya');
+  await app.chooseDate('Birth date', '2009-08-20');
+  await page.getByRole('radio', { name: 'Life' }).click();
+  await app.chooseDate('Date earned', '2026-12-05');
+  await app.pressButton('Save');
+  await app.pressButton('Eagle, 7 left');
+  await captureScreen(app, 'detail-undated-ranks');
+  await app.pressButton('Add the date of Star');
+  await app.chooseDate('Date earned', '2026-10-01');
+  await captureScreen(app, 'backfill-add-date');
+  await app.pressButton('Save');
+  await app.pressButton(/^Path to Eagle/);
+  await captureScreen(app, 'eagle-no-position');
+  await app.pressButton('Back');
+  await app.pressButton('Edit');
+  await app.getText('Check this date').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'form-starting-rank');
+});
