@@ -4,6 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '@/components/ui/AppPressable';
@@ -20,22 +21,38 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  return (
+    <TabButtons selectedIndex={state.index} navigation={navigation} bottomInset={insets.bottom} />
+  );
+}
+
+interface TabButtonsProps extends Pick<BottomTabBarProps, 'navigation'> {
+  selectedIndex: number;
+  bottomInset: number;
+}
+
+/** Memoized, because the navigator's state also changes whenever a tab pushes a screen. */
+const TabButtons = memo(function TabButtons({
+  selectedIndex,
+  navigation,
+  bottomInset,
+}: TabButtonsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
 
   function selectTab(name: string) {
     // A focused stack listens for tabPress and pops to its first screen.
-    const target = state.routes.find((route) => route.name === name)?.key;
+    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigation.navigate(name);
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
       <View role="tablist" testID="tab-bar" style={styles.tabList}>
         {TABS.map(({ name, Icon }, index) => {
-          const isSelected = state.routes[state.index]?.name === name;
+          const isSelected = index === selectedIndex;
           const label = t(`common.tabs.${name}`);
           return (
             <AppPressable
@@ -70,7 +87,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook((palette) => ({
   bar: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.header },

@@ -2,10 +2,9 @@ import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } fro
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
-import { PanelRow } from '../ui/Panel';
 import { SectionHeader } from '../ui/Section';
 import { Stack } from '../ui/Stack';
-import { RowList, type RowListHandle } from './RowList';
+import { RowList, type RowDescriptor, type RowListHandle } from './RowList';
 
 const TITLE_HEIGHT = 30;
 
@@ -38,29 +37,50 @@ interface PanelListProps<Row> {
   ref?: Ref<RowListHandle>;
 }
 
-/** One row. The first row of a section also has the section's headings. */
-interface PanelItem<Row> extends Omit<PanelSection<Row>, 'data'> {
-  row: Row;
-  position: 'listStart' | 'sectionStart' | 'following';
+interface HeadingItem extends Omit<PanelSection<never>, 'data'> {
+  type: 'heading';
+  isFirst: boolean;
 }
+
+type PanelItem<Row> = HeadingItem | (RowDescriptor & { type: 'row'; row: Row });
 
 export const getPanelRowKey = (sectionKey: string, rowKey: string) => `${sectionKey}:${rowKey}`;
 
 function listPanelItems<Row>(
   sections: PanelListProps<Row>['sections'],
   getRowKey: PanelListProps<Row>['getRowKey'],
+  isHeaderAttached: boolean,
 ): PanelItem<Row>[] {
   return sections
     .filter(({ data }) => data.length > 0)
-    .flatMap(({ key: sectionKey, data, groupTitle, title, caption }, sectionIndex) =>
-      data.map((row, index): PanelItem<Row> => {
-        const key = getPanelRowKey(sectionKey, getRowKey(row, index));
-        if (index > 0) return { key, row, position: 'following' };
-        const position = sectionIndex === 0 ? 'listStart' : 'sectionStart';
-        return { key, row, position, groupTitle, title, caption };
-      }),
-    );
+    .flatMap(({ key, data, groupTitle, title, caption }, sectionIndex): PanelItem<Row>[] => {
+      const isFirst = sectionIndex === 0;
+      const rowItems = data.map((row, index): PanelItem<Row> => ({
+        type: 'row',
+        key: getPanelRowKey(key, getRowKey(row, index)),
+        panelPosition: index > 0 || (isFirst && isHeaderAttached) ? 'following' : 'first',
+        row,
+      }));
+      if (isFirst && !groupTitle && !title) return rowItems;
+      return [{ type: 'heading', key, groupTitle, title, caption, isFirst }, ...rowItems];
+    });
 }
+
+function renderHeading({ groupTitle, title, caption, isFirst }: HeadingItem) {
+  return (
+    <Stack style={!isFirst && styles.followingBlock}>
+      {groupTitle ? (
+        <AppText role="heading" variant="title" tone="accent">
+          {groupTitle}
+        </AppText>
+      ) : null}
+      {title ? <SectionHeader title={title} caption={caption} /> : null}
+    </Stack>
+  );
+}
+
+const getMinHeadingHeight = ({ title, isFirst }: HeadingItem) =>
+  (title ? TITLE_HEIGHT : 0) + (isFirst ? 0 : SPACING.section);
 
 /** A virtualized list of ruled panels that fills the body of a screen. */
 export function PanelList<Row>({
@@ -73,37 +93,20 @@ export function PanelList<Row>({
   footer,
   ...listProps
 }: PanelListProps<Row>) {
-  const items = useMemo(() => listPanelItems(sections, getRowKey), [sections, getRowKey]);
+  const items = useMemo(
+    () => listPanelItems(sections, getRowKey, isHeaderAttached),
+    [sections, getRowKey, isHeaderAttached],
+  );
   const renderItem = useCallback(
-    ({ row, position, groupTitle, title, caption }: PanelItem<Row>) => (
-      <>
-        {position !== 'following' && (
-          <Stack style={position === 'sectionStart' && styles.followingBlock}>
-            {groupTitle ? (
-              <AppText role="heading" variant="title" tone="accent">
-                {groupTitle}
-              </AppText>
-            ) : null}
-            {title ? <SectionHeader title={title} caption={caption} /> : null}
-          </Stack>
-        )}
-        <PanelRow isFirst={position !== 'following' && !isHeaderAttached}>
-          {renderRow(row)}
-        </PanelRow>
-      </>
-    ),
-    [renderRow, isHeaderAttached],
+    (item: PanelItem<Row>) => (item.type === 'row' ? renderRow(item.row) : renderHeading(item)),
+    [renderRow],
   );
   return (
     <RowList
       {...listProps}
       rows={items}
       renderRow={renderItem}
-      getMinRowHeight={({ title, position }) =>
-        minRowHeight +
-        (title ? TITLE_HEIGHT : 0) +
-        (position === 'sectionStart' ? SPACING.section : 0)
-      }
+      getMinRowHeight={(item) => (item.type === 'row' ? minRowHeight : getMinHeadingHeight(item))}
       header={header ? <Stack style={!isHeaderAttached && styles.header}>{header}</Stack> : null}
       footer={footer ? <Stack style={styles.followingBlock}>{footer}</Stack> : null}
     />

@@ -8,11 +8,19 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View, type ListRenderItem } from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type CellRendererProps,
+  type ListRenderItem,
+} from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { layoutStyles, SIZES, SPACING } from '@/theme';
 import { TOAST_CLEARANCE } from '../overlays/Toast';
 import { Deferred } from '../ui/Deferred';
+import { usePanelRowStyle } from '../ui/Panel';
 import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 
 /** The least height that a screen's header and its tab bar or footer take from the window. */
@@ -23,6 +31,8 @@ const SCROLL_RETRY_DELAY_MS = 80;
 export interface RowDescriptor {
   /** Unique within the list. */
   key: string;
+  /** Draws a panel's rules on the list's own cell, which saves a `PanelRow` view in each row. */
+  panelPosition?: 'first' | 'following';
 }
 
 export interface RowListHandle {
@@ -78,9 +88,8 @@ export function RowList<Row extends RowDescriptor>({
   );
   const [isAtTop, setIsAtTop] = useState(true);
   const availableHeight = useWindowDimensions().height - MIN_BAR_HEIGHT - minHeaderHeight;
-  const firstDeferredIndex = isAtTop
-    ? countVisibleRows(rows, getMinRowHeight, availableHeight)
-    : Infinity;
+  const visibleRowCount = countVisibleRows(rows, getMinRowHeight, availableHeight);
+  const firstDeferredIndex = isAtTop ? visibleRowCount : Infinity;
 
   function scrollToRow(key: string | undefined) {
     const list = listRef.current;
@@ -112,6 +121,7 @@ export function RowList<Row extends RowDescriptor>({
       }}
       data={rows}
       renderItem={renderItem}
+      CellRendererComponent={Cell}
       ListHeaderComponent={
         header && (
           <View ref={contentRef}>
@@ -123,7 +133,7 @@ export function RowList<Row extends RowDescriptor>({
       ListEmptyComponent={emptyState}
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={Math.max(Math.ceil(availableHeight / SIZES.row), 1)}
+      initialNumToRender={Math.max(visibleRowCount, Math.ceil(availableHeight / SIZES.row), 1)}
       windowSize={5}
       onScrollToIndexFailed={({ index, averageItemLength }) => {
         // A row has no position until it is mounted, and scrolling toward it mounts it.
@@ -131,6 +141,15 @@ export function RowList<Row extends RowDescriptor>({
         setTimeout(() => scrollToRow(rows[index]?.key), SCROLL_RETRY_DELAY_MS);
       }}
     />
+  );
+}
+
+function Cell({ item, onLayout, onFocusCapture, children }: CellRendererProps<RowDescriptor>) {
+  const panelStyle = usePanelRowStyle(item.panelPosition === 'first');
+  return (
+    <View {...{ onLayout, onFocusCapture }} style={item.panelPosition && panelStyle}>
+      {children}
+    </View>
   );
 }
 

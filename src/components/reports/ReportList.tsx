@@ -8,16 +8,26 @@ import { ListRow } from '../ui/ListRow';
 import { StatGrid } from '../ui/StatGrid';
 import { Tile } from '../ui/Tile';
 
+const MIN_TOTALS_HEIGHT = 88;
+
 interface ReportListProps {
   report: Report;
   header?: ReactNode;
+  /** A lower bound of the height of `header`. */
+  minHeaderHeight?: number;
   footer?: ReactNode;
   /** Defaults to opening Scout Detail. */
   onSelectScout?: (scoutId: string) => void;
 }
 
 /** Shows the totals and sections of `report` as the body of a screen. */
-export function ReportList({ report, header, footer, onSelectScout }: ReportListProps) {
+export function ReportList({
+  report,
+  header,
+  minHeaderHeight = 0,
+  footer,
+  onSelectScout,
+}: ReportListProps) {
   const navigateToScout = useNavigateToScout();
   const sections = useMemo(
     () =>
@@ -31,6 +41,7 @@ export function ReportList({ report, header, footer, onSelectScout }: ReportList
   return (
     <PanelList
       footer={footer}
+      minHeaderHeight={minHeaderHeight + (report.totals ? MIN_TOTALS_HEIGHT : 0)}
       sections={sections}
       getRowKey={(_row, index) => String(index)}
       renderRow={(row) => (

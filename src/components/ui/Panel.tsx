@@ -19,8 +19,12 @@ export function PanelRow({
   style,
   ...viewProps
 }: ViewProps & { isFirst?: boolean }) {
+  return <View {...viewProps} style={[usePanelRowStyle(isFirst), style]} />;
+}
+
+export function usePanelRowStyle(isFirst: boolean) {
   const styles = useStyles();
-  return <View {...viewProps} style={[styles.panel, !isFirst && styles.followingRow, style]} />;
+  return [styles.panel, !isFirst && styles.followingRow];
 }
 
 const useStyles = createStyleHook((palette) => ({

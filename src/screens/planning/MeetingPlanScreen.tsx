@@ -81,6 +81,7 @@ export function MeetingPlanScreen() {
           data: skills,
         }))}
         getRowKey={({ requirement }) => requirement.id}
+        minRowHeight={76}
         renderRow={renderSkillRow}
         emptyState={renderEmptyState()}
       />

@@ -37,6 +37,7 @@ export function CommitteeReportScreen() {
     <Screen title={title} actions={report && <ReportActions buildReport={() => report} />}>
       <ReportList
         report={report ?? { title, sections: [] }}
+        minHeaderHeight={220}
         header={
           <>
             <RadioChips

@@ -26,6 +26,7 @@ export function IndividualReportScreen({ route }: RouteProps<'IndividualReport'>
     >
       <ReportList
         report={report}
+        minHeaderHeight={100}
         header={
           <TitleBanner title={report.title} subtitle={report.subtitle}>
             <RankTrack progress={getRankProgress(records)} />

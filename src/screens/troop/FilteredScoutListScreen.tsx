@@ -45,6 +45,7 @@ export function FilteredScoutListScreen({ route }: RouteProps<'FilteredScoutList
       }
     >
       <PanelList
+        minHeaderHeight={60}
         header={
           <ChipGroup>
             {filters.map((filter) => (
