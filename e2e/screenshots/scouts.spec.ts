@@ -56,6 +56,8 @@ test('scout detail', async ({ app }) => {
   await app.open({ sample: '40' });
   await app.openScout('Zoë Castellan');
   await captureScreen(app, 'detail-ranks');
+  await app.scrollBy(300);
+  await captureScreen(app, 'detail-scrolled');
   await app.getCheckbox(/board of review/).click();
   await captureScreen(app, 'sheet-requirement');
   await app.chooseDate('Completed on', '2099-01-01');

@@ -6,9 +6,10 @@ const MAX_IDLE_STATEMENT_COUNT = 24;
 export async function openExpoConnection(databaseName: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(databaseName);
   // UUID keys scatter a bulk write over the whole index. Larger pages need fewer file operations
-  // for it, and a 32 MB cache holds it until the commit.
+  // for it, and a 32 MB cache holds it until the commit. Truncating the journal costs less than
+  // deleting it and creating it again for each write.
   await database.execAsync(
-    'PRAGMA page_size = 32768; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY',
+    'PRAGMA page_size = 32768; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY; PRAGMA journal_mode = TRUNCATE',
   );
 
   // A statement that stays prepared costs one native call instead of three. It has a single cursor,

@@ -33,6 +33,7 @@ interface PanelListProps<Row> {
   isHeaderAttached?: boolean;
   footer?: ReactNode;
   emptyState?: ReactElement;
+  isSearchable?: boolean;
   /** `scrollToRow` takes the result of `getPanelRowKey`. */
   ref?: Ref<RowListHandle>;
 }

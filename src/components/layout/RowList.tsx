@@ -52,6 +52,8 @@ interface RowListProps<Row> {
   getMinRowHeight?: (row: Row) => number;
   footer?: ReactElement | null;
   emptyState?: ReactElement;
+  /** Keeps fewer rows mounted while the list is at the top, because each keystroke replaces them. */
+  isSearchable?: boolean;
   ref?: Ref<RowListHandle>;
 }
 
@@ -80,6 +82,7 @@ export function RowList<Row extends RowDescriptor>({
   getMinRowHeight = () => SIZES.row,
   footer,
   emptyState,
+  isSearchable = false,
   ref,
 }: RowListProps<Row>) {
   const listRef = useRef<FlatList<Row>>(null);
@@ -134,7 +137,7 @@ export function RowList<Row extends RowDescriptor>({
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={Math.max(visibleRowCount, Math.ceil(availableHeight / SIZES.row), 1)}
-      windowSize={5}
+      windowSize={isSearchable && isAtTop ? 3.5 : 5}
       onScrollToIndexFailed={({ index, averageItemLength }) => {
         // A row has no position until it is mounted, and scrolling toward it mounts it.
         listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });

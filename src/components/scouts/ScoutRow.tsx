@@ -1,16 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName, getInitials } from '@/domain/scouts/names';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { useIsStackedLayout } from '@/hooks/ui/useLayout';
+import { createStyleHook, SIZES, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
-import { Stack } from '../ui/Stack';
-import { Tile } from '../ui/Tile';
 import { RankTrack } from './RankTrack';
 
 interface ScoutRowProps extends AccessibilityProps {
@@ -27,6 +26,7 @@ export const ScoutRow = memo(function ScoutRow({
   ...accessibilityProps
 }: ScoutRowProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isStacked = useIsStackedLayout();
   const { scout } = records;
   const progress = getRankProgress(records);
@@ -40,15 +40,24 @@ export const ScoutRow = memo(function ScoutRow({
       title={name}
       detail={detailText}
       value={isStacked ? badgeCountText : undefined}
-      leading={<Tile text={getInitials(scout)} />}
+      leading={
+        <AppText
+          variant="smallLabel"
+          tone="secondary"
+          allowFontScaling={false}
+          style={styles.initials}
+        >
+          {getInitials(scout)}
+        </AppText>
+      }
       trailing={
         !isStacked && (
-          <Stack gap="tiny" style={styles.summary}>
+          <View style={styles.summary}>
             <RankTrack progress={progress} isSmall />
             <AppText variant="caption" tone="secondary">
               {badgeCountText}
             </AppText>
-          </Stack>
+          </View>
         )
       }
       onPress={() => onPress(scout.id)}
@@ -56,4 +65,16 @@ export const ScoutRow = memo(function ScoutRow({
   );
 });
 
-const styles = StyleSheet.create({ summary: { alignItems: 'flex-end' } });
+const useStyles = createStyleHook((palette) => ({
+  // The look of a Tile in one view.
+  initials: {
+    width: SIZES.tile,
+    flexShrink: 0,
+    lineHeight: SIZES.tile - 2,
+    textAlign: 'center',
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.insetSurface,
+  },
+  summary: { alignItems: 'flex-end', gap: SPACING.tiny },
+}));

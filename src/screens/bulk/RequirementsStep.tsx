@@ -2,14 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getRank, getRankRequirements, RANKS, type RankCode, type Requirement } from '@/catalogue';
 import { RadioChips } from '@/components/forms/RadioChips';
-import { ScrollBody } from '@/components/layout/ScrollBody';
+import { PanelList } from '@/components/layout/PanelList';
 import { StepScreen } from '@/components/layout/StepScreen';
 import { RequirementCheckboxRow } from '@/components/scouts/RequirementCheckboxRow';
 import { Button } from '@/components/ui/Button';
-import { Panel } from '@/components/ui/Panel';
-import { Section } from '@/components/ui/Section';
 import { formatRequirementNames } from '@/formatting/advancement';
-import { SPACING } from '@/theme';
+import { SIZES, SPACING } from '@/theme';
 import type { RankStepProps } from './RankStep';
 
 interface RequirementsStepProps extends RankStepProps {
@@ -49,24 +47,30 @@ export function RequirementsStep({
           onChange={onSelectRank}
         />
       </View>
-      <ScrollBody key={rankCode}>
-        <Section title={getRank(rankCode).title} caption={t('bulk.chooseRequirements')}>
-          <Panel>
-            {getRankRequirements(rankCode).map((requirement) => {
-              const isSelected = selectedRequirements.includes(requirement);
-              return (
-                <RequirementCheckboxRow
-                  key={requirement.id}
-                  requirement={requirement}
-                  isChecked={isSelected}
-                  isHighlighted={isSelected}
-                  onPress={() => onToggle(requirement)}
-                />
-              );
-            })}
-          </Panel>
-        </Section>
-      </ScrollBody>
+      <PanelList
+        key={rankCode}
+        minHeaderHeight={SIZES.touchTarget}
+        sections={[
+          {
+            key: rankCode,
+            title: getRank(rankCode).title,
+            caption: t('bulk.chooseRequirements'),
+            data: getRankRequirements(rankCode),
+          },
+        ]}
+        getRowKey={({ id }) => id}
+        renderRow={(requirement) => {
+          const isSelected = selectedRequirements.includes(requirement);
+          return (
+            <RequirementCheckboxRow
+              requirement={requirement}
+              isChecked={isSelected}
+              isHighlighted={isSelected}
+              onPress={() => onToggle(requirement)}
+            />
+          );
+        }}
+      />
     </StepScreen>
   );
 }

@@ -46,16 +46,14 @@ export function RankHeaderRow({ row, onPress }: RowProps<RankHeaderDescriptor>) 
 
 export function RequirementRow({ row, onPress }: RowProps<RequirementDescriptor>) {
   return (
-    <PanelRow>
-      <RequirementCheckboxRow
-        requirement={row.requirement}
-        isChecked={row.dateText !== undefined}
-        detail={row.hintText}
-        detailTone={row.isHintMet ? 'accent' : 'secondary'}
-        value={row.dateText}
-        onPress={onPress}
-      />
-    </PanelRow>
+    <RequirementCheckboxRow
+      requirement={row.requirement}
+      isChecked={row.dateText !== undefined}
+      detail={row.hintText}
+      detailTone={row.isHintMet ? 'accent' : 'secondary'}
+      value={row.dateText}
+      onPress={onPress}
+    />
   );
 }
 

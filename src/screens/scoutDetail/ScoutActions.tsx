@@ -1,6 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
-import Mail from 'lucide-react-native/icons/mail';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,20 +26,13 @@ export const ScoutActions = memo(function ScoutActions({ scoutId, onAddBadge }: 
   );
   return (
     <Stack direction="row" gap="small" style={styles.actions}>
+      <Button label={t('scoutDetail.addBadge')} onPress={onAddBadge} style={styles.action} />
       <Button
-        icon={Plus}
-        label={t('scoutDetail.addBadge')}
-        onPress={onAddBadge}
-        style={styles.action}
-      />
-      <Button
-        icon={FileText}
         label={t('scoutDetail.report')}
         onPress={() => navigation.navigate('IndividualReport', { scoutId })}
         style={styles.action}
       />
       <Button
-        icon={Mail}
         label={t('reports.email')}
         isBusy={isBusy}
         onPress={emailReport}
@@ -54,5 +44,5 @@ export const ScoutActions = memo(function ScoutActions({ scoutId, onAddBadge }: 
 
 const styles = StyleSheet.create({
   actions: { flexWrap: 'wrap' },
-  action: { flexGrow: 1, gap: 5, paddingHorizontal: 5 },
+  action: { flexGrow: 1, paddingHorizontal: 5 },
 });

@@ -9,6 +9,7 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { formatAge } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
+import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { createStyleHook, SPACING } from '@/theme';
 import { ArchiveNotice } from './ArchiveNotice';
 import { formatNextRank } from './formatNextRank';
@@ -28,6 +29,8 @@ export function ScoutSummary({ records, onAddBadge }: ScoutSummaryProps) {
   const today = useToday();
   const { scout } = records;
   const progress = getRankProgress(records);
+  // The screen header has the requirement count too.
+  const nextRankText = useIsCompactLayout() ? progress.nextRank?.title : formatNextRank(progress);
   const profileText = joinDetails(
     formatAge(scout.birthDate, today),
     scout.patrol && t('scoutDetail.patrol', { patrol: scout.patrol }),
@@ -45,7 +48,7 @@ export function ScoutSummary({ records, onAddBadge }: ScoutSummaryProps) {
         />
         <RankSummary
           label={t('scoutDetail.nextRank')}
-          value={formatNextRank(progress) ?? t('scoutDetail.allRanksEarned')}
+          value={nextRankText ?? t('scoutDetail.allRanksEarned')}
           isNextRank
         />
       </View>

@@ -36,6 +36,7 @@ export interface RequirementDescriptor {
   type: 'requirement';
   /** The requirement's id. */
   key: string;
+  panelPosition: 'following';
   requirement: Requirement;
   /** Undefined for an incomplete requirement. */
   dateText: string | undefined;
@@ -96,6 +97,7 @@ function listRequirementRows(
     return {
       type: 'requirement',
       key: requirement.id,
+      panelPosition: 'following',
       requirement,
       dateText: completion && formatCompletionDate(completion),
       hintText: formatHint(hint),

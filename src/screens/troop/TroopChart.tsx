@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { NoBadges } from '@/components/badges/NoBadges';
 import { Section } from '@/components/ui/Section';
 import { useToday } from '@/context/contexts';
@@ -38,6 +40,16 @@ export function TroopChart({ roster, dimension }: { roster: Roster; dimension: G
       onPress: () => navigation.navigate('FilteredScoutList', { filter }),
     }),
   );
+  return <MemoizedChartSection dimension={dimension} bars={bars} />;
+}
+
+interface ChartSectionProps {
+  dimension: GroupDimension;
+  bars: readonly ChartBar[];
+}
+
+function ChartSection({ dimension, bars }: ChartSectionProps) {
+  const { t } = useTranslation();
   const fitsVerticalBars = useChartWidth() / bars.length >= SIZES.touchTarget;
   const Chart = dimension === 'age' && fitsVerticalBars ? VerticalBarChart : HorizontalBarChart;
 
@@ -50,3 +62,14 @@ export function TroopChart({ roster, dimension }: { roster: Roster; dimension: G
     </Section>
   );
 }
+
+/** A label has the bar's group and its value, which determine the rest of the bar. */
+const listLabels = ({ dimension, bars }: ChartSectionProps) => [
+  dimension,
+  ...bars.map((bar) => bar.accessibilityLabel),
+];
+
+/** Most writes change no bar. */
+const MemoizedChartSection = memo(ChartSection, (previous, next) =>
+  shallow(listLabels(previous), listLabels(next)),
+);

@@ -1,0 +1,25 @@
+import { expect, test } from '../support/fixtures';
+
+test.beforeEach(({ app }) => app.open({ sample: '40' }));
+
+test('Scout Detail keeps the name and the three tabs in view when scrolled', async ({
+  app,
+  page,
+}) => {
+  await app.openScout('Rowan Blackwood');
+  await app.getCheckbox(/^First Class 4a,/).scrollIntoViewIfNeeded();
+
+  await expect(app.getButton('Report')).not.toBeInViewport();
+  await expect(app.getHeading('Rowan Blackwood')).toBeInViewport();
+  for (const name of ['Ranks', 'Badges', 'Activity'])
+    await expect(page.getByRole('tab', { name, exact: true }).first()).toBeInViewport();
+});
+
+test('scrolling the scout list reaches its last scout', async ({ app }) => {
+  await app.openTab('Scouts');
+
+  await expect(async () => {
+    await app.scrollBy(1500);
+    await expect(app.getButton(/^Eli Young,/)).toBeInViewport({ timeout: 300 });
+  }).toPass();
+});
