@@ -66,9 +66,13 @@ export function addSamplePartials(troop: Changes, today: CalendarDate): Changes 
       .filter((_scout, index) => index % template.interval === 0)
       .map((scout, index) => createPartial(scout, template, index, startedOn));
   });
+  const earnedKeys = new Set(badgesEarned.map(({ scoutId, badgeId }) => `${scoutId}:${badgeId}`));
+  const unearnedStarts = badgeStarts.filter(
+    ({ scoutId, badgeId }) => !earnedKeys.has(`${scoutId}:${badgeId}`),
+  );
   return {
     ...troop,
-    badgeStarts: [...badgeStarts, ...partials.map(({ start }) => start)],
+    badgeStarts: [...unearnedStarts, ...partials.map(({ start }) => start)],
     badgeRequirementCompletions: partials.flatMap(({ completions }) => completions),
   };
 }

@@ -3,8 +3,11 @@ import dayjs from 'dayjs';
 /** A local `YYYY-MM-DD` date. It never passes through UTC, and compares as a string. */
 export type CalendarDate = string;
 
+const padDigits = (value: number, digitCount: number) => String(value).padStart(digitCount, '0');
+
+/** Avoids `dayjs.format`, which costs more than the date arithmetic that precedes it. */
 export function toCalendarDate(instant: Date): CalendarDate {
-  return dayjs(instant).format('YYYY-MM-DD');
+  return `${padDigits(instant.getFullYear(), 4)}-${padDigits(instant.getMonth() + 1, 2)}-${padDigits(instant.getDate(), 2)}`;
 }
 
 /**
@@ -26,9 +29,11 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
 
 /** Returns the last date from which `monthCount` calendar months end by `dueDate`. */
 export function getLatestStartDate(dueDate: CalendarDate, monthCount: number): CalendarDate {
-  const due = dayjs(dueDate);
-  const start = due.subtract(monthCount, 'month');
-  return toCalendarDate((due.date() === due.daysInMonth() ? start.endOf('month') : start).toDate());
+  const nextDate = addDays(dueDate, 1);
+  const isLastDayOfMonth = nextDate.endsWith('-01');
+  return isLastDayOfMonth
+    ? addDays(addMonths(nextDate, -monthCount), -1)
+    : addMonths(dueDate, -monthCount);
 }
 
 /** Splits the time from `start` to `end` into whole calendar months and the remaining days. */
@@ -49,7 +54,9 @@ export function getLaterDate(first: CalendarDate, second: CalendarDate): Calenda
 
 /** Returns whole years, or null when `birthDate` is null. */
 export function getAge(birthDate: CalendarDate | null, today: CalendarDate): number | null {
-  return birthDate === null ? null : dayjs(today).diff(birthDate, 'year');
+  if (birthDate === null) return null;
+  const yearCount = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  return Math.max(0, yearCount - Number(addMonths(birthDate, yearCount * 12) > today));
 }
 
 export type EntryDateError = 'futureDate' | 'beforeBirthDate';

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRequirement } from '@/catalogue';
 import { DateField } from '@/components/forms/DateField';
@@ -16,9 +16,11 @@ import {
   planBulkCompletion,
 } from '@/domain/advancement/bulkCompletions';
 import type { AdvancementItem } from '@/domain/advancement/completions';
+import type { CalendarDate } from '@/domain/dates';
 import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
+import type { Roster } from '@/domain/scouts/roster';
 import { formatItemName } from '@/formatting/advancement';
 import { formatWarnings } from '@/formatting/recordIssues';
 import { formatGroupDateError, formatScoutNames } from '@/formatting/scouts';
@@ -38,6 +40,19 @@ function renderItemRow(item: AdvancementItem) {
   return <ListRow title={formatItemName(item)} detail={label} />;
 }
 
+function formatWarningsByScout(
+  scouts: Roster,
+  items: readonly AdvancementItem[],
+  date: CalendarDate,
+) {
+  return new Map(
+    scouts.map((records) => [
+      records,
+      formatWarnings(listCompletionWarnings(records, listIncompleteItems(records, items), date)),
+    ]),
+  );
+}
+
 export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarget }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -47,17 +62,20 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
   const [scouts] = useState(() =>
     roster.filter(({ scout }) => flow.selection.getState().selectedIds.has(scout.id)),
   );
+  const { items } = target;
 
-  const counts = countBulkCompletions(scouts, target.items);
+  const counts = countBulkCompletions(scouts, items);
   const hiddenScouts = scouts.filter((records) => findRevealingRank(records, target));
   const dateErrorMessage = formatGroupDateError(flow.date, today, scouts);
-  const listWarnings = (records: ScoutRecords) =>
-    listCompletionWarnings(records, listIncompleteItems(records, target.items), flow.date);
-  const warnedScouts = scouts.filter((records) => listWarnings(records).length > 0);
+  const warningTextByScout = useMemo(
+    () => formatWarningsByScout(scouts, items, flow.date),
+    [scouts, items, flow.date],
+  );
+  const warnedScouts = scouts.filter((records) => warningTextByScout.get(records));
 
   function renderScoutRow(records: ScoutRecords) {
     const title = getFullName(records.scout);
-    const warningText = formatWarnings(listWarnings(records));
+    const warningText = warningTextByScout.get(records);
     if (warningText) return <ListRow title={title} detail={warningText} detailTone="warning" />;
     return (
       <ListRow
@@ -73,7 +91,7 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
     const plan = await commitPlan(
       (troop, { now }) => {
         const latestScouts = scouts.map(({ scout }) => getScoutRecords(troop, scout.id));
-        return planBulkCompletion(latestScouts, target.items, flow.date, now);
+        return planBulkCompletion(latestScouts, items, flow.date, now);
       },
       ({ addedCount, skippedCount }) => t('bulk.result', { addedCount, skippedCount }),
     );
@@ -128,7 +146,7 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
           </>
         }
         sections={[
-          { key: 'items', title: t('bulk.selectedItems'), data: target.items },
+          { key: 'items', title: t('bulk.selectedItems'), data: items },
           { key: 'scouts', title: t('bulk.selectedScouts'), data: scouts },
         ]}
         getRowKey={(row) => ('scout' in row ? row.scout.id : row.id)}
