@@ -52,6 +52,7 @@ describe('group advancement', () => {
     await pressButton('Second Class, 1 left');
     await pressCheckbox(/^Second Class 1a,/);
     await pressButton('Save');
+    await pressButton('See what’s next');
 
     expect(getCheckbox(/^First Class 1b,.*Oct 20, 2026$/)).toBeChecked();
   });
