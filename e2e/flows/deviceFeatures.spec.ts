@@ -17,6 +17,21 @@ test('a file opened over a form is imported, and the form keeps its text', async
   await expect(page.getByRole('textbox', { name: 'First name' })).toHaveValue('Luis');
 });
 
+test('a file opened over a sheet closes the sheet', async ({ app, page }) => {
+  await app.open();
+  await dropFile(app, 'roster.csv', 'First Name,Last Name\nMaya,Okafor');
+  await app.pressButton('Import');
+  await app.pressButton('Done');
+  await app.openTab('Settings');
+  await app.pressButton(/^Back up/);
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await dropFile(app, 'roster.csv', 'First Name,Last Name\nLuis,Vega');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await app.pressButton('Import');
+});
+
 test.describe('on a short screen, an opened date picker scrolls into view', () => {
   test.use({ viewport: { width: 320, height: 280 } });
 

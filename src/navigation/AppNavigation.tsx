@@ -44,8 +44,8 @@ export function AppNavigation({ openedFileUri, onOpenedFileShown }: AppNavigatio
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     if (!isReady || !openedFileUri) return;
-    // An open dialog refers to the screen that is about to be covered.
-    feedbackStore.getState().closeDialog(false);
+    // Sheets and dialogs render above the navigator, so they would cover the new screen.
+    feedbackStore.getState().closeOverlays();
     // A push keeps the current form or import, with its unsaved state, below the new screen.
     navigationRef.dispatch(StackActions.push('ImportFile', { openedFileUri }));
     onOpenedFileShown();

@@ -17,14 +17,16 @@ export interface DialogContent {
 export interface FeedbackState {
   toast: ToastContent | null;
   dialog: (DialogContent & { resolve: (isConfirmed: boolean) => void }) | null;
-  openSheetCount: number;
+  openSheets: readonly { onClose: () => void }[];
   showToast: (toast: ToastContent) => void;
   hideToast: () => void;
   /** Resolves to true when the user confirms. */
   showDialog: (dialog: DialogContent) => Promise<boolean>;
   closeDialog: (isConfirmed: boolean) => void;
-  /** Counts a sheet as open until the returned function is called. */
-  registerSheet: () => () => void;
+  /** Lists a sheet as open until the returned function is called. */
+  registerSheet: (onClose: () => void) => () => void;
+  /** Cancels the open dialog and closes every open sheet. */
+  closeOverlays: () => void;
 }
 
 export type FeedbackStore = StoreApi<FeedbackState>;
@@ -33,7 +35,7 @@ export function createFeedbackStore(): FeedbackStore {
   return createStore<FeedbackState>((set, get) => ({
     toast: null,
     dialog: null,
-    openSheetCount: 0,
+    openSheets: [],
     showToast: (toast) => set({ toast }),
     hideToast: () => set({ toast: null }),
     showDialog(dialog) {
@@ -44,9 +46,14 @@ export function createFeedbackStore(): FeedbackStore {
       get().dialog?.resolve(isConfirmed);
       set({ dialog: null });
     },
-    registerSheet() {
-      set({ openSheetCount: get().openSheetCount + 1 });
-      return () => set({ openSheetCount: get().openSheetCount - 1 });
+    registerSheet(onClose) {
+      const sheet = { onClose };
+      set({ openSheets: [...get().openSheets, sheet] });
+      return () => set({ openSheets: get().openSheets.filter((other) => other !== sheet) });
+    },
+    closeOverlays() {
+      get().closeDialog(false);
+      for (const sheet of get().openSheets) sheet.onClose();
     },
   }));
 }

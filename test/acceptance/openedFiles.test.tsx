@@ -82,6 +82,17 @@ test('an opened file cancels an open dialog', async () => {
   expect(services.files.deleteCachedFiles).not.toHaveBeenCalled();
 });
 
+test('an opened file closes an open sheet', async () => {
+  const { services } = await renderApp({ scouts: [buildScout({ firstName: 'Luis' })] });
+  await openSettingsRow('Back up');
+  expect(getButton('Save to a folder')).toBeOnTheScreen();
+
+  await openFromAnotherApp(services);
+
+  expect(queryButton('Save to a folder')).toBeNull();
+  expect(getButton('Import')).toBeOnTheScreen();
+});
+
 test.each([
   ['accepted', {}],
   ['refused unread', { byteCount: 150_000_000 }],

@@ -29,7 +29,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
 // These two subscribe separately, because rendering BottomSheetModalProvider renders every sheet.
 
 function ScreenLayer({ children }: PropsWithChildren) {
-  const isCovered = useStore(useFeedbackStore(), (state) => state.openSheetCount > 0);
+  const isCovered = useStore(useFeedbackStore(), (state) => state.openSheets.length > 0);
   return (
     <View aria-hidden={isCovered} collapsable={false} style={layoutStyles.fill}>
       {children}

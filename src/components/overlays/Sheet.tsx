@@ -8,7 +8,14 @@ import {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -64,7 +71,8 @@ export function Sheet({
     // Without this, a sheet that unmounts before its opening animation stays on screen.
     return () => modal?.dismiss();
   }, []);
-  useEffect(() => feedbackStore.getState().registerSheet(), [feedbackStore]);
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => feedbackStore.getState().registerSheet(() => closeSheet()), [feedbackStore]);
 
   function handleDismiss() {
     // After an unmount, onDismiss fires when the animation ends; another sheet may be open by then.
