@@ -2,7 +2,12 @@ import { File, Paths } from 'expo-file-system';
 import { composeAsync } from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { deviceMail, MAX_INTENT_TEXT_LENGTH } from './mail';
+import { applyChanges, EMPTY_TROOP } from '@/domain/records/troop';
+import { buildCommitteeReport } from '@/reports/builders/committeeReport';
+import { renderReportText } from '@/reports/renderers/renderReportText';
+import { TODAY } from '@test/builders';
+import { createSampleTroop } from '../../dev/sample/sampleTroop';
+import { deviceMail } from './mail';
 
 jest.mock('expo-mail-composer');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -18,11 +23,13 @@ test('the body is HTML on iOS and plain text on Android', async () => {
   );
 });
 
-describe('a long report', () => {
+describe('a year’s committee report for 40 scouts', () => {
+  const troop = applyChanges(EMPTY_TROOP, createSampleTroop(40, TODAY));
+  const report = buildCommitteeReport(troop, { start: '2026-01-10', end: TODAY }, TODAY);
   const longDraft = {
     ...draft,
     subject: 'Troop 9/10 · Committee report',
-    text: 'x'.repeat(MAX_INTENT_TEXT_LENGTH + 1),
+    text: renderReportText(report, { troopName: 'Troop 9/10', date: TODAY, footer: '' }),
   };
 
   if (Platform.OS === 'ios') {

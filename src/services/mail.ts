@@ -19,7 +19,7 @@ export interface MailService {
 }
 
 /** Android passes the body in an intent, and intents share a 1 MB transaction buffer. */
-export const MAX_INTENT_TEXT_LENGTH = 50_000;
+const MAX_INTENT_TEXT_LENGTH = 50_000;
 
 function exceedsIntentLimit({ text }: MailDraft): boolean {
   return Platform.OS === 'android' && text.length > MAX_INTENT_TEXT_LENGTH;
