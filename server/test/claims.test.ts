@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { deleteExpiredData } from '../src/cleanup.js';
 import { countRows } from './support/databaseContents.js';
 import { test } from './support/fixtures.js';
 import type { RelayClient } from './support/RelayClient.js';
@@ -63,6 +64,24 @@ test('ends a claim when the code expires', async ({ relay, clock }) => {
   clock.advanceMinutes(10);
 
   expect(parseErrorResponse(await receiver.downloadShare(code)).state).toBe('expired');
+});
+
+test('accepts a confirmation after the expiry', async ({ relay, clock, dependencies }) => {
+  const { sender, receiver, code } = await claimShare(relay);
+  clock.advanceMinutes(11);
+  await deleteExpiredData(dependencies);
+
+  await receiver.confirmShare(code).expect(204);
+
+  expect(parseErrorResponse(await sender.previewShare(code)).state).toBe('received');
+});
+
+test('refuses a confirmation after a cancellation', async ({ relay }) => {
+  const { sender, receiver, code } = await claimShare(relay);
+
+  await sender.cancelShare(code).expect(204);
+
+  expect(parseErrorResponse(await receiver.confirmShare(code)).state).toBe('cancelled');
 });
 
 test('ends a claim when the sender cancels', async ({ relay }) => {

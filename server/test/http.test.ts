@@ -47,7 +47,7 @@ describe('CORS', () => {
     const response = await relay.http.options('/shares').set('Origin', ORIGIN).expect(204);
 
     expect(response.get('Access-Control-Allow-Headers')).toBe(
-      'Content-Type,Content-Encoding,share-token,upload-part-index,upload-complete',
+      'Content-Type,Content-Encoding,share-token,upload-part-index,upload-part-is-last',
     );
   });
 });

@@ -48,7 +48,7 @@ test('counts all parts as one upload', async ({ startInstance }) => {
 });
 
 test.for([false, true])(
-  'answers 409 after a gap, with Upload-Complete %s',
+  'answers 409 after a gap, with Upload-Part-Is-Last %s',
   async (isLast, { relay }) => {
     const sender = relay.createTokenClient();
     await sender.uploadPart(0, firstPart);

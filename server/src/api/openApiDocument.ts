@@ -106,7 +106,8 @@ const ROUTES: RouteConfig[] = [
     path: '/shares/{code}',
     operationId: 'cancelShare',
     summary: 'Close a share and delete its snapshot',
-    description: 'With the token that claimed the share, confirms receipt. Otherwise cancels it.',
+    description:
+      'With the token that claimed the share, confirms receipt, also after the expiry. Otherwise cancels it.',
     request: lookupRequest,
     responses: { 204: { description: 'The share is closed.' }, ...lookupErrorResponses },
   },

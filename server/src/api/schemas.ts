@@ -30,7 +30,7 @@ export const partHeadersSchema = z.object({
     .string()
     .regex(/^\d{1,6}$/)
     .meta({ description: 'Makes the body a part of a multipart upload. Starts at 0.' }),
-  'upload-complete': z.enum(['true', 'false']).meta({ description: 'True for the last part.' }),
+  'upload-part-is-last': z.enum(['true', 'false']).meta({ description: 'True for the last part.' }),
 });
 
 export const createdShareSchema = z

@@ -22,7 +22,7 @@ export function parseUploadHeaders(request: Request): UploadHeaders {
       bodyType: 'part',
       token: headers['share-token'],
       index: Number(headers['upload-part-index']),
-      isLast: headers['upload-complete'] === 'true',
+      isLast: headers['upload-part-is-last'] === 'true',
     };
   }
 

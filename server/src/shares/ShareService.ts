@@ -18,7 +18,7 @@ import {
   type OpenShare,
   type Share,
 } from './shareRepository.js';
-import { decryptChunks, encryptSnapshot } from './snapshotCipher.js';
+import { decryptChunks, encryptChunk } from './snapshotCipher.js';
 
 const MAX_CODE_ATTEMPTS = 5;
 
@@ -34,12 +34,12 @@ export interface ShareCredentials {
   token: string | undefined;
 }
 
-function createNotOpenError(state: ClosedShareState | undefined): ApiError {
+function createNotOpenError(state?: ClosedShareState): ApiError {
   if (!state) return new ApiError('share_not_found', 'No share has this code.');
   return new ApiError('share_closed', `The share's state is "${state}".`, { state });
 }
 
-/** An unknown code throws a 404 `ApiError`, and a closed share a 410. */
+/** An unknown code throws a 404 `ApiError`, and a share that had to be open a 410. */
 export class ShareService {
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -59,7 +59,7 @@ export class ShareService {
       const isInserted = await database.runTransaction(async (transaction) => {
         if (!(await insertShare(transaction, session, { ...counts, byteCount }))) return false;
         for (const [chunkIndex, chunk] of gzipChunks.entries()) {
-          const encryptedBytes = encryptSnapshot(chunk, settings.SHARE_SECRET, code);
+          const encryptedBytes = encryptChunk(chunk, settings.SHARE_SECRET, code);
           await insertChunk(transaction, { codeHash, chunkIndex, encryptedBytes });
         }
         return true;
@@ -69,29 +69,24 @@ export class ShareService {
     throw new Error(`No unused share code was generated in ${MAX_CODE_ATTEMPTS} attempts`);
   }
 
-  /** Applies the failed-lookup limits, unless the token is the share's sender's or receiver's. */
-  async lookUpShare(
+  async lookUpOpenShare(
     credentials: ShareCredentials,
     address: string | undefined,
   ): Promise<OpenShare> {
-    const { clock, database } = this.dependencies;
-    const share = await database.runTransaction((transaction) =>
-      findShare(transaction, this.hashCode(credentials.code), clock.getNow()),
-    );
-    if (!share || !this.getRole(share, credentials)) {
-      await admitLookup(this.dependencies, { address, isCodeUnknown: !share });
-    }
+    const share = await this.lookUpShare(credentials, address);
     if (share?.state !== 'open') throw createNotOpenError(share?.state);
     return share;
   }
 
   /**
    * Returns the gzipped snapshot to one receiver. With a token, the receiver can repeat the call
-   * until the share closes; without one, the share closes now.
+   * until the share closes; without one, the share closes now. Call `lookUpOpenShare` first, which
+   * applies the failed-lookup limits.
    */
   claimShare(credentials: ShareCredentials): Promise<Buffer[]> {
     const { SHARE_SECRET } = this.dependencies.settings;
-    return this.updateOpenShare(credentials.code, async (transaction, share) => {
+    return this.updateShare(credentials.code, async (transaction, share) => {
+      if (share.state !== 'open') return createNotOpenError(share.state);
       const role = this.getRole(share, credentials);
       if (role === 'sender') return new ApiError('own_share', "Share-Token is the sender's.");
       if (share.receiverTokenHash && role !== 'receiver') return createNotOpenError('received');
@@ -106,27 +101,47 @@ export class ShareService {
     });
   }
 
-  /** Confirms receipt when the token is the receiver's, and otherwise cancels the share. */
-  closeShare(credentials: ShareCredentials): Promise<void> {
-    return this.updateOpenShare(credentials.code, (transaction, share) => {
+  /**
+   * Confirms receipt when the token is the receiver's, and otherwise cancels the share. An expired
+   * share accepts a confirmation, because a download can end after the expiry.
+   */
+  async closeShare(credentials: ShareCredentials, address: string | undefined): Promise<void> {
+    await this.lookUpShare(credentials, address);
+    await this.updateShare(credentials.code, async (transaction, share) => {
       const isReceiver = this.getRole(share, credentials) === 'receiver';
-      return this.closeSession(transaction, share, isReceiver ? 'received' : 'cancelled');
+      if (share.state === 'open' || (share.state === 'expired' && isReceiver)) {
+        return this.closeSession(transaction, share, isReceiver ? 'received' : 'cancelled');
+      }
+      return createNotOpenError(share.state);
     });
   }
 
+  /** Applies the failed-lookup limits, unless the token is the share's sender's or receiver's. */
+  private async lookUpShare(
+    credentials: ShareCredentials,
+    address: string | undefined,
+  ): Promise<Share | undefined> {
+    const { clock, database } = this.dependencies;
+    const share = await database.runTransaction((transaction) =>
+      findShare(transaction, this.hashCode(credentials.code), clock.getNow()),
+    );
+    if (!share || !this.getRole(share, credentials)) {
+      await admitLookup(this.dependencies, { address, isCodeUnknown: !share });
+    }
+    return share;
+  }
+
   /** `update` returns its `ApiError`, because a thrown one would count as a database failure. */
-  private async updateOpenShare<T>(
+  private async updateShare<T>(
     code: string,
-    update: (transaction: Transaction, share: OpenShare) => Promise<T | ApiError>,
+    update: (transaction: Transaction, share: Share) => Promise<T | ApiError>,
   ): Promise<T> {
     const { clock, database } = this.dependencies;
     const codeHash = this.hashCode(code);
     const result = await database.runTransaction(async (transaction) => {
       await lockShare(transaction, codeHash);
       const share = await findShare(transaction, codeHash, clock.getNow());
-      return share?.state === 'open'
-        ? update(transaction, share)
-        : createNotOpenError(share?.state);
+      return share ? update(transaction, share) : createNotOpenError();
     });
     if (result instanceof ApiError) throw result;
     return result;

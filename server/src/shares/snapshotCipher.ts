@@ -9,7 +9,7 @@ const AUTH_TAG_BYTES = 16;
  * Returns the IV, ciphertext and authentication tag. The key derives from `secret` and `credential`,
  * which is a share's code or an upload's token.
  */
-export function encryptSnapshot(plaintext: Buffer, secret: string, credential: string): Buffer {
+export function encryptChunk(plaintext: Buffer, secret: string, credential: string): Buffer {
   const iv = randomBytes(IV_BYTES);
   const cipher = createCipheriv(
     ALGORITHM,
@@ -20,7 +20,7 @@ export function encryptSnapshot(plaintext: Buffer, secret: string, credential: s
 }
 
 /** Throws when `encrypted` was altered, or was encrypted with another secret or credential. */
-export function decryptSnapshot(encrypted: Buffer, secret: string, credential: string): Buffer {
+export function decryptChunk(encrypted: Buffer, secret: string, credential: string): Buffer {
   const iv = encrypted.subarray(0, IV_BYTES);
   const ciphertext = encrypted.subarray(IV_BYTES, -AUTH_TAG_BYTES);
   const decipher = createDecipheriv(
@@ -39,7 +39,6 @@ export async function decryptChunks(
   credential: string,
 ): Promise<Buffer[]> {
   const chunks: Buffer[] = [];
-  for await (const chunk of encryptedChunks)
-    chunks.push(decryptSnapshot(chunk, secret, credential));
+  for await (const chunk of encryptedChunks) chunks.push(decryptChunk(chunk, secret, credential));
   return chunks;
 }

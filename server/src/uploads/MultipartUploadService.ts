@@ -4,7 +4,7 @@ import type { Dependencies } from '../dependencies.js';
 import { computeKeyedHash } from '../keyedHash.js';
 import { assertStorageAvailable } from '../rateLimits/assertStorageAvailable.js';
 import type { ReserveBytes } from '../rateLimits/MemoryBudget.js';
-import { decryptChunks, encryptSnapshot } from '../shares/snapshotCipher.js';
+import { decryptChunks, encryptChunk } from '../shares/snapshotCipher.js';
 import { deleteUpload, findUpload, insertPart, readParts } from './uploadRepository.js';
 
 /** Makes the limits on bytes bound the number of rows too. */
@@ -49,7 +49,7 @@ export class MultipartUploadService {
       throw createTooLargeError(settings.MAX_SNAPSHOT_BYTES);
     }
     await assertStorageAvailable(this.dependencies, part.bytes.length);
-    const encryptedBytes = encryptSnapshot(part.bytes, settings.SHARE_SECRET, part.token);
+    const encryptedBytes = encryptChunk(part.bytes, settings.SHARE_SECRET, part.token);
     await database.runTransaction((transaction) => insertPart(transaction, upload, encryptedBytes));
   }
 

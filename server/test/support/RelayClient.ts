@@ -47,7 +47,7 @@ export class RelayClient {
     return this.http
       .post('/shares')
       .type('application/octet-stream')
-      .set({ 'Upload-Part-Index': String(index), 'Upload-Complete': String(isLast) })
+      .set({ 'Upload-Part-Index': String(index), 'Upload-Part-Is-Last': String(isLast) })
       .send(bytes);
   }
 

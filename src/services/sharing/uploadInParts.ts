@@ -39,7 +39,7 @@ export async function uploadInParts(
       headers: {
         'Content-Type': 'application/octet-stream',
         'Upload-Part-Index': String(partIndex),
-        'Upload-Complete': String(isLast),
+        'Upload-Part-Is-Last': String(isLast),
       },
       // Once sent, the last part is not aborted: cancelling its share takes the code in its response.
       signal: isLast && !signal?.aborted ? undefined : signal,
