@@ -13,6 +13,7 @@ export function createBrowserShareClient(baseUrl: string): ShareClient {
     tokenStorage: {
       readText: () => localStorage.getItem(TOKEN_STORAGE_KEY) ?? '',
       writeText: (text) => localStorage.setItem(TOKEN_STORAGE_KEY, text),
+      deleteText: () => localStorage.removeItem(TOKEN_STORAGE_KEY),
     },
   });
 }

@@ -10,6 +10,9 @@ export function createMemoryTokenStorage(): TokenStorage {
     writeText(text) {
       storedText = text;
     },
+    deleteText() {
+      storedText = '';
+    },
   };
 }
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildScout } from '../builders';
-import { fillField, getButton, pressButton, selectScreenTab } from '../interactions';
+import { buildScout, NOW } from '../builders';
+import { advanceTimers, fillField, getButton, pressButton, selectScreenTab } from '../interactions';
 import { renderApp } from '../renderApp';
+import { getResultValue } from '../sharing/getResultValue';
 import { buildSnapshot } from '../sharing/recordBuilders';
 import {
   enterShareCode,
@@ -75,6 +76,47 @@ describe('a download in progress', () => {
 
     expect(screen.getByText('Merge complete')).toBeOnTheScreen();
   });
+});
+
+describe('a share that the relay reports as expired', () => {
+  async function expireShare(ageMinutes: number) {
+    const { shareClient, getNow } = (await renderApp({ scouts: [buildScout()] })).services;
+    await openSettingsRow('Share data');
+    await pressButton('Get a code');
+    getNow.mockReturnValue(new Date(Date.parse(NOW) + ageMinutes * 60_000));
+    const previewShare = jest.spyOn(shareClient, 'previewShare');
+    previewShare.mockResolvedValue({ failure: 'expired' });
+    await advanceTimers(2000);
+    return previewShare;
+  }
+
+  test('becomes received when a running download is confirmed', async () => {
+    const previewShare = await expireShare(10);
+    expect(screen.getByText('This code expired')).toBeOnTheScreen();
+
+    previewShare.mockResolvedValue({ failure: 'received' });
+    await advanceTimers(10_000);
+
+    expect(screen.getByText('The other phone received it')).toBeOnTheScreen();
+  });
+
+  test.each([1, 15])('is not polled again at the age of %i min', async (ageMinutes) => {
+    const previewShare = await expireShare(ageMinutes);
+
+    await advanceTimers(10_000);
+
+    expect(previewShare).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('Delete all data deletes the share tokens', async () => {
+  const { shareClient } = (await renderApp()).services;
+  const { code } = getResultValue(await shareClient.createShare(buildSnapshot([]), {}));
+
+  await openSettingsRow('Delete all data');
+  await pressButton('Delete everything');
+
+  expect(shareClient.isOwnCode(code)).toBe(false);
 });
 
 test('a phone refuses its own code', async () => {

@@ -67,6 +67,10 @@ export class FakeShareClient implements ShareClient {
     return this.shareByCode.get(parseShareCode(code) ?? '')?.isOwn ?? false;
   }
 
+  deleteTokens() {
+    for (const share of this.shareByCode.values()) share.isOwn = false;
+  }
+
   private handleTransfer<Value>(
     options: TransferOptions | undefined,
     sendRequest: () => Promise<ShareResult<Value>>,

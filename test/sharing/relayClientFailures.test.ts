@@ -83,7 +83,9 @@ test('a phone that cannot store its token still shares', async () => {
   const throwError = () => {
     throw new Error('ENOSPC');
   };
-  const client = createClient({ tokenStorage: { readText: throwError, writeText: throwError } });
+  const client = createClient({
+    tokenStorage: { readText: throwError, writeText: throwError, deleteText: throwError },
+  });
 
   await client.createShare(snapshot);
 
@@ -176,6 +178,18 @@ describe('a complete download', () => {
 
     expect(result).toEqual({ failure: null, value: snapshot });
     expect(getRequestMethods().slice(0, 3)).toEqual(['GET', 'DELETE', 'DELETE']);
+  });
+
+  test('is aborted when it is cancelled during a confirmation that fails', async () => {
+    const controller = new AbortController();
+    handleRequest.mockImplementation((request) => {
+      controller.abort();
+      request.socket.destroy();
+    });
+
+    const result = await createClient().downloadShare(CODE, { signal: controller.signal });
+
+    expect(result).toEqual({ failure: 'aborted' });
   });
 
   test.each([

@@ -7,7 +7,7 @@ import { useFeedback } from '@/hooks/ui/useFeedback';
 
 export function DeleteAllDataRow() {
   const { t } = useTranslation();
-  const { files, playConfirmHaptic } = useServices();
+  const { files, shareClient, playConfirmHaptic } = useServices();
   const troopStore = useTroopStore();
   const { showDialog, showToast } = useFeedback();
   const { runAction } = useAsyncAction();
@@ -22,6 +22,7 @@ export function DeleteAllDataRow() {
     if (!isConfirmed) return;
     await troopStore.getState().deleteAllData();
     files.deleteCachedFiles();
+    shareClient?.deleteTokens();
     playConfirmHaptic();
     showToast({ message: t('settings.deleteAll.done') });
   }

@@ -11,10 +11,11 @@ const entrySchema = z.object({
 
 type ShareTokenEntry = z.infer<typeof entrySchema>;
 
-/** Either function may throw. */
+/** Each function may throw. */
 export interface TokenStorage {
   readText: () => string;
   writeText: (text: string) => void;
+  deleteText: () => void;
 }
 
 const normalizeCode = (code: string) => parseShareCode(code) ?? code;
@@ -38,6 +39,11 @@ export class ShareTokenStore {
       // A phone with full storage can still share, using the entries in memory.
     }
     return entry;
+  }
+
+  deleteEntries(): void {
+    this.entries = [];
+    this.storage.deleteText();
   }
 
   private getEntries(): ShareTokenEntry[] {

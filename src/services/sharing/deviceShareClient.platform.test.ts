@@ -5,7 +5,12 @@ import { NOW } from '@test/builders';
 import { buildSnapshot } from '@test/sharing/recordBuilders';
 import { createDeviceShareClient, createReleaseShareClient } from './deviceShareClient';
 
-const mockTokenFile = { textSync: jest.fn<string, []>(), write: jest.fn<undefined, [string]>() };
+const mockTokenFile = {
+  exists: true,
+  delete: jest.fn(),
+  textSync: jest.fn<string, []>(),
+  write: jest.fn<undefined, [string]>(),
+};
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -110,6 +115,16 @@ test('a phone recognizes its own code after a restart', async () => {
   mockTokenFile.textSync.mockReturnValueOnce(mockTokenFile.write.mock.lastCall?.[0] ?? '');
 
   expect(createDeviceShareClient(RELAY_URL).isOwnCode(CODE)).toBe(true);
+});
+
+test('deleteTokens clears the token file and the entries in memory', async () => {
+  const client = createDeviceShareClient(RELAY_URL);
+  await uploadSnapshot(client);
+
+  client.deleteTokens();
+
+  expect(mockTokenFile.delete).toHaveBeenCalledTimes(1);
+  expect(client.isOwnCode(CODE)).toBe(false);
 });
 
 describe('a download', () => {

@@ -2,6 +2,7 @@ import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { deleteIfPresent } from '../fileCache';
 import { createRelayClient } from './relayClient';
 import type { ShareClient } from './shareClient';
 
@@ -15,7 +16,7 @@ async function runWithScreenAwake<Result>(transfer: () => Promise<Result>): Prom
   try {
     return await transfer();
   } finally {
-    await deactivateKeepAwake(tag).catch(() => undefined);
+    void deactivateKeepAwake(tag).catch(() => undefined);
   }
 }
 
@@ -30,6 +31,7 @@ export function createDeviceShareClient(baseUrl: string): ShareClient {
     tokenStorage: {
       readText: () => getTokenFile().textSync(),
       writeText: (text) => getTokenFile().write(text),
+      deleteText: () => deleteIfPresent(getTokenFile()),
     },
   });
   return {

@@ -109,11 +109,15 @@ export function createRelayClient({
       const { failure } = await closeShare(code, token);
       // The sender has been told that the cancellation succeeded, so the snapshot is discarded.
       if (failure === 'cancelled') return { failure };
-      if (isRetryable(failure)) void retryConfirmation(code, token);
+      if (!isRetryable(failure)) return result;
+      // After an abort the snapshot is discarded, so a retry would confirm a false receipt.
+      if (signal?.aborted) return { failure: 'aborted' };
+      void retryConfirmation(code, token);
       return result;
     },
 
     cancelShare: (code) => closeShare(code, tokens.findEntry(code)?.token),
     isOwnCode: (code) => tokens.findEntry(code)?.role === 'sender',
+    deleteTokens: () => tokens.deleteEntries(),
   };
 }

@@ -47,6 +47,8 @@ export interface ShareClient {
   cancelShare: (code: string) => Promise<ShareResult<null>>;
   /** True when this phone created the share. Sends no request. */
   isOwnCode: (code: string) => boolean;
+  /** Deletes the codes and tokens that this phone has stored. Sends no request. */
+  deleteTokens: () => void;
 }
 
 export const CLOSED_SHARE_STATES = [
