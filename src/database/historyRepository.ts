@@ -1,6 +1,5 @@
 import { asc, eq, gt, lt, not, sql } from 'drizzle-orm';
-import type { HistoryEntry, Reversal } from '@/domain/history/types';
-import type { Changes } from '@/domain/records/types';
+import type { HistoryEntry, Reversal, WriteSet } from '@/domain/history/types';
 import type { Database } from './database';
 import { history } from './schema';
 
@@ -28,17 +27,12 @@ export async function readReversal(database: Database, entryId: number): Promise
   return row.reversal;
 }
 
-/** Returns the rows that each write after `entryId` replaced, oldest write first. */
-export async function readLaterReplacedRows(
-  database: Database,
-  entryId: number,
-): Promise<Changes[]> {
+export async function readLaterWriteSets(database: Database, entryId: number): Promise<WriteSet[]> {
   const rows = await database
-    .select({ json: sql<string>`${history.reversal} -> 'replacedRows'` })
+    .select({ json: sql<string>`json_remove(${history.reversal}, '$.replacedRows', '$.scoutIds')` })
     .from(history)
-    .where(gt(history.id, entryId))
-    .orderBy(asc(history.id));
-  return rows.map(({ json }) => JSON.parse(json) as Changes);
+    .where(gt(history.id, entryId));
+  return rows.map(({ json }) => JSON.parse(json) as WriteSet);
 }
 
 export async function upsertHistoryRow(database: Database, row: HistoryRow): Promise<void> {

@@ -3,7 +3,7 @@ import type { SqlConnection } from '@/database/connection';
 import {
   markHistoryExported,
   pruneHistory,
-  readLaterReplacedRows,
+  readLaterWriteSets,
   readReversal,
   type HistoryRow,
 } from '@/database/historyRepository';
@@ -127,13 +127,8 @@ export async function loadTroopStore(
           const entry = history.find(({ id }) => id === entryId);
           if (!entry) return null;
           const reversal = await readReversal(database, entryId);
-          const laterReplacedRows = await readLaterReplacedRows(database, entryId);
-          const plan = planUndo(
-            troop,
-            settings,
-            { entry, reversal, laterReplacedRows },
-            getInstant(),
-          );
+          const laterWriteSets = await readLaterWriteSets(database, entryId);
+          const plan = planUndo(troop, settings, { entry, reversal, laterWriteSets }, getInstant());
           const updatedEntry = { ...entry, status: plan.status };
           const state = await writePlan(plan, {
             ...updatedEntry,

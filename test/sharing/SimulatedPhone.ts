@@ -12,7 +12,7 @@ import {
   createDuplicateScoutSource,
 } from '@/domain/reconciliation/duplicateSources';
 import { planReconciliation } from '@/domain/reconciliation/planReconciliation';
-import type { Choice, Difference, RecordSource } from '@/domain/reconciliation/types';
+import type { Choice, Comparison, Difference, RecordSource } from '@/domain/reconciliation/types';
 import { excludeDeleted } from '@/domain/records/edits';
 import { applyWritePlan, EMPTY_TROOP, getScoutRecords } from '@/domain/records/troop';
 import { DEFAULT_SETTINGS, type Changes, type Scout, type WritePlan } from '@/domain/records/types';
@@ -32,6 +32,15 @@ export const acceptDefaults: Reviewer = ({ defaultChoice }) => (defaultChoice ? 
 export const acceptIncoming: Reviewer = () => 'incoming';
 export const refuseRemovals: Reviewer = ({ operation }) =>
   operation === 'remove' ? 'local' : null;
+
+function collectChoices(differences: readonly Difference[], reviewer: Reviewer) {
+  const choices = new Map<string, Choice>();
+  for (const difference of differences) {
+    const choice = reviewer(difference);
+    if (choice) choices.set(difference.key, choice);
+  }
+  return choices;
+}
 
 /** A phone without a database or screens. It runs the app's planners on its own clock. */
 export class SimulatedPhone {
@@ -67,13 +76,11 @@ export class SimulatedPhone {
   undoEntry(index = this.history.length - 1) {
     const entry = this.history[index];
     if (!entry) throw new Error(`history has no index ${index}.`);
-    const laterReplacedRows = this.history
-      .slice(index + 1)
-      .map(({ reversal }) => reversal.replacedRows);
+    const laterWriteSets = this.history.slice(index + 1).map(({ reversal }) => reversal);
     const plan = planUndo(
       this.troop,
       DEFAULT_SETTINGS,
-      { entry, reversal: entry.reversal, laterReplacedRows },
+      { entry, reversal: entry.reversal, laterWriteSets },
       this.now,
     );
     this.troop = applyWritePlan(this.troop, plan);
@@ -174,12 +181,16 @@ export class SimulatedPhone {
 
   /** Returns the rows that were written. */
   mergeSource(source: RecordSource, reviewer = acceptDefaults): Changes {
-    const choices = new Map<string, Choice>();
-    for (const difference of this.compareSource(source).listedDifferences) {
-      const choice = reviewer(difference);
-      if (choice) choices.set(difference.key, choice);
-    }
-    return this.commitPlan(planReconciliation(this.compareSource(source, choices), choices));
+    const firstComparison = this.compareSource(source);
+    // Refusing a merge of duplicates changes the other differences, so it is answered first.
+    const pairingChoices = collectChoices(
+      firstComparison.listedDifferences.filter(({ reason }) => reason === 'mergedDuplicate'),
+      reviewer,
+    );
+    const comparison =
+      pairingChoices.size > 0 ? this.compareSource(source, pairingChoices) : firstComparison;
+    const choices = [...collectChoices(comparison.listedDifferences, reviewer), ...pairingChoices];
+    return this.commitPlan(planReconciliation(comparison, new Map(choices)));
   }
 
   mergeSnapshot(snapshot: Snapshot, reviewer?: Reviewer): Changes {

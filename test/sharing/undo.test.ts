@@ -16,16 +16,21 @@ function createPhones() {
 }
 
 /** Returns the index of the History entry. */
-function assignCookingToAll(phone: SimulatedPhone): number {
+function assignCookingToAll(phone: SimulatedPhone, date = TODAY): number {
   phone.commitPlan(
     planBulkCompletion(
       getFullRoster(phone.troop),
       [{ type: 'badge', id: 'cooking' }],
-      TODAY,
+      date,
       phone.now,
     ),
   );
   return phone.history.length - 1;
+}
+
+function redateEntry(phone: SimulatedPhone, index: number, date: string): void {
+  for (const entry of phone.history.slice(index, index + 1))
+    phone.commitPlan(planRedate(phone.troop, { entry, reversal: entry.reversal }, date, phone.now));
 }
 
 const listCookingDates = (phone: SimulatedPhone) =>
@@ -63,6 +68,18 @@ describe('after a snapshot', () => {
     otherPhone.mergeFrom(phone);
 
     expect([MAYA, LUIS].map((id) => otherPhone.listBadgeIds(id))).toEqual([[], ['cooking']]);
+  });
+
+  test('undoing a change of an estimated date restores it on the other phone too', () => {
+    const { phone, otherPhone } = createPhones();
+    phone.backfillRank(MAYA, 'scout', '2025-07-22');
+    phone.completeItem(MAYA, { type: 'requirement', id: 'scout.1a' });
+    otherPhone.mergeFrom(phone);
+
+    phone.undoEntry();
+    otherPhone.mergeFrom(phone);
+
+    expect(otherPhone.getRankDates(MAYA)).toEqual({ scout: '2025-07-22' });
   });
 
   test('undoing a received share deletes nothing from the sender', () => {
@@ -107,12 +124,22 @@ describe('a record that was changed again', () => {
   test('keeps its own date when the group is redated', () => {
     const { phone, entryIndex } = createPhoneWithCorrection();
 
-    for (const { reversal } of phone.history.slice(entryIndex, entryIndex + 1)) {
-      phone.commitPlan(planRedate(phone.troop, reversal, '2026-12-01', phone.now));
-    }
+    redateEntry(phone, entryIndex, '2026-12-01');
 
     expect(listCookingDates(phone)).toEqual(['2026-05-01', '2026-12-01']);
   });
+});
+
+test('redating a group sign-off leaves a scout who was signed off anew with another group', () => {
+  const { phone } = createPhones();
+  const entryIndex = assignCookingToAll(phone, '2026-11-01');
+  phone.resetBadge(MAYA, 'cooking');
+  assignCookingToAll(phone);
+
+  redateEntry(phone, entryIndex, '2026-11-02');
+  redateEntry(phone, entryIndex, '2026-11-03');
+
+  expect(listCookingDates(phone)).toEqual([TODAY, '2026-11-03']);
 });
 
 test('undoing a merge keeps a received scout who has gained a record since', () => {
@@ -122,4 +149,55 @@ test('undoing a merge keeps a received scout who has gained a record since', () 
   otherPhone.undoEntry(0);
 
   expect(otherPhone.listScoutIds()).toEqual([MAYA]);
+});
+
+describe.each([false, true])('two edits of one profile, with isExported %p', (isExported) => {
+  function createEditedPhone() {
+    const { phone } = createPhones();
+    phone.editScout(MAYA, { notes: 'Asthma' });
+    phone.editScout(MAYA, { notes: null });
+    phone.editScout(MAYA, { patrol: 'Otter' });
+    if (isExported) phone.exportSnapshot();
+    return phone;
+  }
+
+  test('undoing the earlier one keeps the later one', () => {
+    const phone = createEditedPhone();
+
+    phone.undoEntry(phone.history.length - 2);
+
+    expect(phone.getRecords(MAYA).scout).toMatchObject({ notes: 'Asthma', patrol: 'Otter' });
+  });
+
+  test('both can be undone, oldest first', () => {
+    const phone = createEditedPhone();
+
+    phone.undoEntry(phone.history.length - 2);
+    phone.undoEntry();
+
+    expect(phone.getRecords(MAYA).scout).toMatchObject({ notes: 'Asthma', patrol: null });
+  });
+});
+
+test('undoing a completion skips it when it was reset and entered again with the same date', () => {
+  const { phone } = createPhones();
+  const entryIndex = assignCookingToAll(phone);
+  phone.resetBadge(MAYA, 'cooking');
+  phone.completeBadge(MAYA, 'cooking');
+
+  phone.undoEntry(entryIndex);
+
+  expect(listCookingDates(phone)).toEqual([TODAY, undefined]);
+});
+
+test('undoing a merge does not bring back an edit that was undone before it', () => {
+  const { phone, otherPhone } = createPhones();
+  phone.editScout(MAYA, { patrol: 'Otter' });
+  otherPhone.editScout(MAYA, { birthDate: '2013-02-03' });
+  phone.mergeFrom(otherPhone);
+
+  phone.undoEntry(phone.history.length - 2);
+  phone.undoEntry();
+
+  expect(phone.getRecords(MAYA).scout).toMatchObject({ patrol: null, birthDate: null });
 });

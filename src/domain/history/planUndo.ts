@@ -1,4 +1,5 @@
-import { groupBy, indexById } from '../arrays';
+import { groupBy } from '../arrays';
+import { compareProvenances } from '../reconciliation/fieldOrder';
 import {
   COLLECTION_NAMES,
   getCollection,
@@ -6,29 +7,18 @@ import {
   type TroopRecord,
 } from '../records/collections';
 import { reviseRecord } from '../records/edits';
-import {
-  getFieldValue,
-  getProvenance,
-  listChangedFields,
-  listFieldGroup,
-  type FieldValue,
-} from '../records/fields';
-import {
-  createRecordSet,
-  flattenRecords,
-  listRows,
-  selectStoredRecords,
-  type Troop,
-} from '../records/troop';
-import type { Changes, Settings, WritePlan } from '../records/types';
-import type { HistoryEntry, Reversal } from './types';
+import { getFieldValue, getProvenance, listFieldGroup } from '../records/fields';
+import { createRecordSet, selectStoredRecords, type Troop } from '../records/troop';
+import type { Settings, WritePlan } from '../records/types';
+import { copyField } from '../records/versions';
+import { listSkippedRows } from './skippedRows';
+import type { HistoryEntry, Reversal, WriteSet } from './types';
 import { listWrittenRows, type WrittenRow } from './writtenRows';
 
 export interface UndoRequest {
   entry: HistoryEntry;
   reversal: Reversal;
-  /** The rows that each later write replaced, oldest write first. */
-  laterReplacedRows: readonly Changes[];
+  laterWriteSets: readonly WriteSet[];
 }
 
 export interface UndoPlan extends WritePlan {
@@ -39,89 +29,36 @@ export interface UndoPlan extends WritePlan {
   remainingReversal: Reversal;
 }
 
-const REFERENCE_FIELDS = ['scoutId', 'activityId', 'mergedIntoId'];
-
-function listAllRows(changes: Changes): TroopRecord[] {
-  return COLLECTION_NAMES.flatMap((name) => listRows(changes, name));
-}
-
 function toRecordSet(
   rows: readonly WrittenRow[],
   getRow: (row: WrittenRow) => TroopRecord | undefined,
 ) {
   const rowsByCollection = groupBy(rows, (row) => row.collectionName);
   return createRecordSet((name) =>
-    (rowsByCollection.get(name) ?? []).flatMap((row) => getRow(row) ?? []),
+    (rowsByCollection.get(name) ?? []).map(getRow).filter((row) => row !== undefined),
   );
 }
 
-/** A record of a scout who was since merged into another has moved, so it counts as changed. */
-function listChangedRows(
-  troop: Troop,
-  rows: readonly WrittenRow[],
-  laterReplacedRows: readonly Changes[],
-): WrittenRow[] {
-  // The first later write to replace a row holds the state in which this write left it.
-  const writtenStateById = indexById([...laterReplacedRows].reverse().flatMap(listAllRows));
-  return rows.filter(({ collectionName, current }) => {
-    const writtenState = writtenStateById.get(current.id) ?? current;
-    const owner = troop.recordsByScoutId.get(String(getFieldValue(current, 'scoutId')));
-    return (
-      Boolean(owner?.scout.mergedIntoId) ||
-      listChangedFields(collectionName, writtenState, current).length > 0
-    );
-  });
-}
+const getCreatedRow = ({ previous, current }: WrittenRow) => (previous ? undefined : current);
 
-/** A scout or activity that the write created stays whole while a live record that stays refers to it. */
-function addReferencedRows(
-  troop: Troop,
-  rows: readonly WrittenRow[],
-  skippedRows: readonly WrittenRow[],
-): readonly WrittenRow[] {
-  const createdRootIds = new Set<FieldValue>(
-    rows
-      .filter((row) => !row.previous && !isScoutCollection(row.collectionName))
-      .map(({ current }) => current.id),
-  );
-  if (createdRootIds.size === 0) return skippedRows;
-
-  const skippedRecords = new Set(skippedRows.map(({ current }) => current));
-  const writtenRecords = new Set(rows.map(({ current }) => current));
-  const retainedIds = new Set<FieldValue>(skippedRows.map(({ current }) => current.id));
-  for (const row of listAllRows(
-    flattenRecords([...troop.recordsByScoutId.values()], troop.activityById.values()),
-  )) {
-    if (writtenRecords.has(row) && !skippedRecords.has(row)) continue;
-    for (const fieldName of row.deleted ? ['mergedIntoId'] : REFERENCE_FIELDS)
-      retainedIds.add(getFieldValue(row, fieldName));
-  }
-  const isRetained = (id: FieldValue) => createdRootIds.has(id) && retainedIds.has(id);
-  const expandedRows = rows.filter(
-    ({ current }) =>
-      skippedRecords.has(current) ||
-      isRetained(current.id) ||
-      isRetained(getFieldValue(current, 'scoutId')) ||
-      (isRetained(getFieldValue(current, 'activityId')) &&
-        !createdRootIds.has(getFieldValue(current, 'scoutId'))),
-  );
-  return expandedRows.length === skippedRows.length
-    ? skippedRows
-    : addReferencedRows(troop, rows, expandedRows);
+/** Returns `previous` with the current state of each field that the write did not change. */
+function restoreFields({ collectionName, previous, current, fieldNames }: WrittenRow) {
+  if (!previous) return undefined;
+  return getCollection(collectionName)
+    .versionedFields.filter((fieldName) => !fieldNames.includes(fieldName))
+    .reduce((row, fieldName) => copyField(collectionName, row, current, fieldName), previous);
 }
 
 /** Writes no tombstone, because another phone may hold real records under the same ids. */
 function planExactReversal(troop: Troop, rows: readonly WrittenRow[]): WritePlan {
-  const createdRows = toRecordSet(rows, ({ previous, current }) =>
-    previous ? undefined : current,
-  );
+  const createdRows = toRecordSet(rows, getCreatedRow);
   // A removed scout can own tombstones that later writes created.
   const ownedRows = selectStoredRecords(
     troop,
     createdRows.scouts.map(({ id }) => id),
   );
   return {
-    changes: toRecordSet(rows, ({ previous }) => previous),
+    changes: toRecordSet(rows, restoreFields),
     removals: createRecordSet((name) => [
       ...new Set([...createdRows[name], ...(isScoutCollection(name) ? ownedRows[name] : [])]),
     ]),
@@ -130,20 +67,25 @@ function planExactReversal(troop: Troop, rows: readonly WrittenRow[]): WritePlan
 
 /** Returns an edit that reverses the write on every phone that has received it. */
 function createReversingEdit(
-  { collectionName, previous, current }: WrittenRow,
+  { collectionName, previous, current, fieldNames }: WrittenRow,
   now: string,
 ): TroopRecord {
   if (!previous || previous.deleted)
     return reviseRecord(collectionName, current, { deleted: true }, now);
-  const { versionedFields, dateField } = getCollection(collectionName);
   const fields = Object.fromEntries(
-    versionedFields
+    fieldNames
       .flatMap((fieldName) => listFieldGroup(collectionName, fieldName))
       .map((name) => [name, getFieldValue(previous, name)]),
   );
-  // As `imported`, the previous date would lose to the entered date that it replaces.
-  if (dateField && !current.deleted && getProvenance(previous) === 'imported')
-    fields.provenance = 'entered';
+  // With weaker evidence, the previous date would lose to the one that it replaces. An implied date
+  // stays implied, because nobody gave it.
+  const isDateRestored = 'provenance' in fields && !current.deleted;
+  if (
+    isDateRestored &&
+    fields.provenance !== 'implied' &&
+    compareProvenances(current, previous) > 0
+  )
+    fields.provenance = getProvenance(current);
   return reviseRecord(collectionName, current, fields, now);
 }
 
@@ -160,6 +102,22 @@ function reverseSettings(
   );
 }
 
+function createRemainingReversal({ scoutIds }: Reversal, rows: readonly WrittenRow[]): Reversal {
+  const createdRows = toRecordSet(rows, getCreatedRow);
+  return {
+    scoutIds: rows.length > 0 ? scoutIds : [],
+    replacedRows: toRecordSet(rows, ({ previous }) => previous),
+    changedFieldsById: Object.fromEntries(
+      rows.filter((row) => row.previous).map((row) => [row.current.id, row.fieldNames]),
+    ),
+    createdIds: Object.fromEntries(
+      COLLECTION_NAMES.map((name) => [name, createdRows[name].map(({ id }) => id)]),
+    ),
+    addedDeclinedKeys: [],
+    settings: null,
+  };
+}
+
 /**
  * Reverses a write. This phone's own change, once exported, is reversed by new edits. Any other write
  * is reversed exactly: a merge or an import has no authority to delete records on other phones.
@@ -167,15 +125,11 @@ function reverseSettings(
 export function planUndo(
   troop: Troop,
   settings: Settings,
-  { entry, reversal, laterReplacedRows }: UndoRequest,
+  { entry, reversal, laterWriteSets }: UndoRequest,
   now: string,
 ): UndoPlan {
   const rows = listWrittenRows(troop, reversal);
-  const skippedRows = addReferencedRows(
-    troop,
-    rows,
-    listChangedRows(troop, rows, laterReplacedRows),
-  );
+  const skippedRows = listSkippedRows(troop, rows, laterWriteSets);
   const skippedRowSet = new Set(skippedRows);
   const reversedRows = rows.filter((row) => !skippedRowSet.has(row));
   if (reversedRows.length === 0 && skippedRows.length > 0) {
@@ -184,9 +138,6 @@ export function planUndo(
 
   const isOwnChange =
     entry.summary.type !== 'reconciliation' || entry.summary.sourceType === 'duplicate';
-  const skippedCreations = toRecordSet(skippedRows, ({ previous, current }) =>
-    previous ? undefined : current,
-  );
   return {
     ...(isOwnChange && entry.isExported
       ? { changes: toRecordSet(reversedRows, (row) => createReversingEdit(row, now)) }
@@ -195,14 +146,6 @@ export function planUndo(
     removedDeclinedKeys: reversal.addedDeclinedKeys,
     skippedRows,
     status: skippedRows.length > 0 ? 'partlyUndone' : 'undone',
-    remainingReversal: {
-      scoutIds: reversal.scoutIds,
-      replacedRows: toRecordSet(skippedRows, ({ previous }) => previous),
-      createdIds: Object.fromEntries(
-        COLLECTION_NAMES.map((name) => [name, skippedCreations[name].map(({ id }) => id)]),
-      ),
-      addedDeclinedKeys: [],
-      settings: null,
-    },
+    remainingReversal: createRemainingReversal(reversal, skippedRows),
   };
 }

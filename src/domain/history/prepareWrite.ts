@@ -6,7 +6,7 @@ import {
   type CollectionName,
   type TroopRecord,
 } from '../records/collections';
-import { getRecordKey, listChangedFields } from '../records/fields';
+import { getRecordKey, listChangedFieldGroups, listChangedFields } from '../records/fields';
 import { parseRecords } from '../records/parseRecords';
 import {
   countRecords,
@@ -99,6 +99,17 @@ function finalizeChanges(
   return sourceType === 'share' || sourceType === 'backup' ? changes : parseRecords(changes);
 }
 
+/** Lists what undo must restore. A merge also renews versions and tombstones, which needs no reversal. */
+function listReplacedRows(rowChanges: RowChanges, collectionName: CollectionName) {
+  return (rowChanges.get(collectionName) ?? []).flatMap(({ previous, row }) => {
+    if (!previous) return [];
+    const fieldNames = listChangedFieldGroups(collectionName, previous, row).filter(
+      (fieldName) => fieldName === 'deleted' || !row.deleted,
+    );
+    return fieldNames.length > 0 ? { previous, fieldNames } : [];
+  });
+}
+
 /** Returns the rows that `plan` really changes, attributed to the user, with their History entry. */
 export function prepareWrite(troop: Troop, settings: Settings, plan: WritePlan): PreparedWrite {
   const scoutIds = listScoutIds(plan.changes);
@@ -119,12 +130,16 @@ export function prepareWrite(troop: Troop, settings: Settings, plan: WritePlan):
   const attendeeIds = (visibleChanges.get('activities') ?? []).flatMap(({ previous }) =>
     previous ? listAttendeeIds(troop, previous.id) : [],
   );
+  const replacedRowsByName = new Map(
+    COLLECTION_NAMES.map((name) => [name, listReplacedRows(rowChanges, name)]),
+  );
   const reversal: Reversal = {
     scoutIds,
-    replacedRows: createRecordSet((name) =>
-      (rowChanges.get(name) ?? [])
-        .map(({ previous }) => previous)
-        .filter((row) => row !== undefined),
+    replacedRows: createRecordSet(
+      (name) => replacedRowsByName.get(name)?.map(({ previous }) => previous) ?? [],
+    ),
+    changedFieldsById: Object.fromEntries(
+      [...replacedRowsByName.values()].flat().map((row) => [row.previous.id, row.fieldNames]),
     ),
     createdIds: Object.fromEntries(
       Array.from(rowChanges, ([name, group]) => [

@@ -4,6 +4,7 @@ import { reviseRecord } from '../records/edits';
 import { getFieldValue, getProvenance, getRecordDate } from '../records/fields';
 import { createRecordSet, type Troop } from '../records/troop';
 import type { WritePlan } from '../records/types';
+import { getFieldVersion } from '../records/versions';
 import { getFullRoster, type Roster } from '../scouts/roster';
 import type { HistoryEntry, Reversal } from './types';
 import { listWrittenRows, type WrittenRow } from './writtenRows';
@@ -25,36 +26,47 @@ export function canRedate({ summary, status }: HistoryEntry): boolean {
   );
 }
 
-/** Returns the completions of a group write, except those that were since reset or corrected singly. */
-function listRedatableRows(troop: Troop, reversal: Reversal): WrittenRow[] {
-  return listWrittenRows(troop, reversal).filter(
-    ({ collectionName, current }) =>
-      isCompletionCollection(collectionName) && isGroupCompletion(current),
-  );
+/** A group sign-off in History. */
+export interface GroupWrite {
+  entry: HistoryEntry;
+  reversal: Reversal;
 }
 
-export interface GroupCompletion {
-  reversal: Reversal;
+/** Returns the write's completions, except those that were since reset, corrected singly or signed off anew. */
+function listRedatableRows(troop: Troop, { entry, reversal }: GroupWrite): WrittenRow[] {
+  const { summary, createdAt } = entry;
+  const writtenRows = summary.type === 'records' ? summary.rows : [];
+  return listWrittenRows(troop, reversal).filter(({ collectionName, current }) => {
+    if (!isCompletionCollection(collectionName) || !isGroupCompletion(current)) return false;
+    const date = getRecordDate(collectionName, current);
+    return (
+      getFieldVersion(current, 'deleted') <= createdAt ||
+      writtenRows.some((row) => getRecordDate(collectionName, row) === date)
+    );
+  });
+}
+
+export interface GroupCompletion extends GroupWrite {
   scouts: Roster;
   date: CalendarDate;
 }
 
 /** Returns null when none of the write's completions can still be redated. */
-export function findGroupCompletion(troop: Troop, reversal: Reversal): GroupCompletion | null {
-  const rows = listRedatableRows(troop, reversal);
+export function findGroupCompletion(troop: Troop, write: GroupWrite): GroupCompletion | null {
+  const rows = listRedatableRows(troop, write);
   const scoutIds = new Set(rows.map(({ current }) => getFieldValue(current, 'scoutId')));
   const scouts = getFullRoster(troop).filter(({ scout }) => scoutIds.has(scout.id));
   const date = rows[0] && getRecordDate(rows[0].collectionName, rows[0].current);
-  return date && scouts.length > 0 ? { reversal, scouts, date } : null;
+  return date && scouts.length > 0 ? { ...write, scouts, date } : null;
 }
 
 export function planRedate(
   troop: Troop,
-  reversal: Reversal,
+  write: GroupWrite,
   date: CalendarDate,
   now: string,
 ): WritePlan {
-  const rows = listRedatableRows(troop, reversal);
+  const rows = listRedatableRows(troop, write);
   return {
     changes: createRecordSet((name) =>
       rows

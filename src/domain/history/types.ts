@@ -22,12 +22,18 @@ export interface HistoryEntry {
   status: 'applied' | 'partlyUndone' | 'undone';
 }
 
+/** The records and fields that the part of a write that is not yet undone has changed. */
+export interface WriteSet {
+  createdIds: Partial<Record<CollectionName, readonly string[]>>;
+  /** The changed versioned fields of each replaced row. */
+  changedFieldsById: Record<string, readonly string[]>;
+}
+
 /** What is needed to reverse the part of a write that is not yet undone. */
-export interface Reversal {
+export interface Reversal extends WriteSet {
   /** The scouts that own the rows below. */
   scoutIds: readonly string[];
   replacedRows: Changes;
-  createdIds: Partial<Record<CollectionName, readonly string[]>>;
   addedDeclinedKeys: readonly string[];
   settings: { previous: Settings; written: Partial<Settings> } | null;
 }

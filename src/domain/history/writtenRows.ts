@@ -1,5 +1,10 @@
 import { indexById } from '../arrays';
-import { COLLECTION_NAMES, type CollectionName, type TroopRecord } from '../records/collections';
+import {
+  COLLECTION_NAMES,
+  getCollection,
+  type CollectionName,
+  type TroopRecord,
+} from '../records/collections';
 import { listRows, selectStoredRecords, type Troop } from '../records/troop';
 import type { Reversal } from './types';
 
@@ -8,12 +13,14 @@ export interface WrittenRow {
   /** Undefined when the write created the record. */
   previous: TroopRecord | undefined;
   current: TroopRecord;
+  /** The versioned fields that the write changed: all of them when it created, deleted or restored the record. */
+  fieldNames: readonly string[];
 }
 
 /** Returns the records of a write that are still stored. */
 export function listWrittenRows(
   troop: Troop,
-  { scoutIds, replacedRows, createdIds }: Reversal,
+  { scoutIds, replacedRows, createdIds, changedFieldsById }: Reversal,
 ): WrittenRow[] {
   const storedRecords = selectStoredRecords(troop, scoutIds);
   return COLLECTION_NAMES.flatMap((collectionName) => {
@@ -21,6 +28,14 @@ export function listWrittenRows(
     const createdIdSet = new Set(createdIds[collectionName]);
     return listRows(storedRecords, collectionName)
       .filter(({ id }) => previousById.has(id) || createdIdSet.has(id))
-      .map((current) => ({ collectionName, previous: previousById.get(current.id), current }));
+      .map((current) => {
+        const previous = previousById.get(current.id);
+        const changedFields = previous && changedFieldsById[current.id];
+        const fieldNames =
+          changedFields?.includes('deleted') === false
+            ? changedFields
+            : getCollection(collectionName).versionedFields;
+        return { collectionName, previous, current, fieldNames };
+      });
   });
 }

@@ -37,6 +37,19 @@ export function listChangedFields(
   );
 }
 
+/** Returns the versioned fields that differ in their value or in a dependent field. */
+export function listChangedFieldGroups(
+  collectionName: CollectionName,
+  first: VersionedRecord,
+  second: VersionedRecord,
+): string[] {
+  return getCollection(collectionName).versionedFields.filter((fieldName) =>
+    listFieldGroup(collectionName, fieldName).some(
+      (name) => getFieldValue(first, name) !== getFieldValue(second, name),
+    ),
+  );
+}
+
 /**
  * Identifies `row` within one collection of one scout. Matching by this key equals matching by
  * derived id, and an incorrect id cannot give a scout two records of one item.

@@ -62,7 +62,8 @@ export function HistoryScreen({ route }: RouteProps<'History'>) {
 
   const startRedate = (entry: HistoryEntry, title: string) =>
     runAction(async () => {
-      const group = findGroupCompletion(troop, await troopStore.getState().readReversal(entry.id));
+      const reversal = await troopStore.getState().readReversal(entry.id);
+      const group = findGroupCompletion(troop, { entry, reversal });
       if (group) setRedate({ title, group });
       else
         await showDialog({

@@ -15,11 +15,8 @@ interface RedateSheetProps {
   onClose: () => void;
 }
 
-export function RedateSheet({
-  title,
-  group: { reversal, scouts, date: savedDate },
-  onClose,
-}: RedateSheetProps) {
+export function RedateSheet({ title, group, onClose }: RedateSheetProps) {
+  const { scouts, date: savedDate } = group;
   const { t } = useTranslation();
   const today = useToday();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
@@ -28,7 +25,7 @@ export function RedateSheet({
 
   async function saveDate() {
     const plan = await commitPlan(
-      (troop, { now }) => planRedate(troop, reversal, date, now),
+      (troop, { now }) => planRedate(troop, group, date, now),
       date === savedDate ? undefined : () => t('history.redate.done', { count: scouts.length }),
     );
     if (plan) onClose();

@@ -1,0 +1,81 @@
+import { COLLECTION_NAMES, isScoutCollection, type TroopRecord } from '../records/collections';
+import { getFieldValue, type FieldValue } from '../records/fields';
+import { flattenRecords, type Troop } from '../records/troop';
+import type { WriteSet } from './types';
+import type { WrittenRow } from './writtenRows';
+
+const REFERENCE_FIELDS = ['scoutId', 'activityId', 'mergedIntoId'];
+
+/** Creating a record counts as a change of `deleted`. */
+function indexChangedFields(writeSets: readonly WriteSet[]): Map<string, readonly string[]> {
+  const fieldNamesById = new Map<string, readonly string[]>();
+  for (const { createdIds, changedFieldsById } of writeSets) {
+    for (const id of Object.values(createdIds).flat()) fieldNamesById.set(id, ['deleted']);
+    for (const [id, fieldNames] of Object.entries(changedFieldsById))
+      fieldNamesById.set(id, fieldNames.concat(fieldNamesById.get(id) ?? []));
+  }
+  return fieldNamesById;
+}
+
+/** True when the scout or the activity of `row` was merged into another, which now has a copy of `row`. */
+function hasMoved({ recordsByScoutId, activityById }: Troop, row: TroopRecord): boolean {
+  return Boolean(
+    recordsByScoutId.get(String(getFieldValue(row, 'scoutId')))?.scout.mergedIntoId ??
+    activityById.get(String(getFieldValue(row, 'activityId')))?.mergedIntoId,
+  );
+}
+
+/** A scout or activity that the write created stays whole while a live record that stays refers to it. */
+function addReferencedRows(
+  troop: Troop,
+  rows: readonly WrittenRow[],
+  skippedRows: readonly WrittenRow[],
+): readonly WrittenRow[] {
+  const createdRootIds = new Set<FieldValue>(
+    rows
+      .filter((row) => !row.previous && !isScoutCollection(row.collectionName))
+      .map(({ current }) => current.id),
+  );
+  if (createdRootIds.size === 0) return skippedRows;
+
+  const skippedRecords = new Set(skippedRows.map(({ current }) => current));
+  const writtenRecords = new Set(rows.map(({ current }) => current));
+  const retainedIds = new Set<FieldValue>(skippedRows.map(({ current }) => current.id));
+  const stored = flattenRecords([...troop.recordsByScoutId.values()], troop.activityById.values());
+  for (const name of COLLECTION_NAMES) {
+    for (const row of stored[name]) {
+      if (writtenRecords.has(row) && !skippedRecords.has(row)) continue;
+      for (const fieldName of row.deleted ? ['mergedIntoId'] : REFERENCE_FIELDS)
+        retainedIds.add(getFieldValue(row, fieldName));
+    }
+  }
+  const isRetained = (id: FieldValue) => createdRootIds.has(id) && retainedIds.has(id);
+  const expandedRows = rows.filter(
+    ({ current }) =>
+      skippedRecords.has(current) ||
+      isRetained(current.id) ||
+      isRetained(getFieldValue(current, 'scoutId')) ||
+      (isRetained(getFieldValue(current, 'activityId')) &&
+        !createdRootIds.has(getFieldValue(current, 'scoutId'))),
+  );
+  return expandedRows.length === skippedRows.length
+    ? skippedRows
+    : addReferencedRows(troop, rows, expandedRows);
+}
+
+/** Returns those of a write's `rows` that undoing it must leave, because a later write depends on them. */
+export function listSkippedRows(
+  troop: Troop,
+  rows: readonly WrittenRow[],
+  laterWriteSets: readonly WriteSet[],
+): readonly WrittenRow[] {
+  const laterFieldsById = indexChangedFields(laterWriteSets);
+  const changedRows = rows.filter(
+    ({ current, fieldNames }) =>
+      laterFieldsById
+        .get(current.id)
+        ?.some((fieldName) => fieldName === 'deleted' || fieldNames.includes(fieldName)) === true ||
+      hasMoved(troop, current),
+  );
+  return addReferencedRows(troop, rows, changedRows);
+}
