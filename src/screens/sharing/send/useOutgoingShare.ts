@@ -14,7 +14,7 @@ import { useTransfer } from '../useTransfer';
 import { useSharePolling, type OutgoingShare } from './useSharePolling';
 
 /** Tracks one share from upload until it closes. Closing the screen cancels an upload or a share. */
-export function useOutgoingShare(readSnapshot: () => Promise<Snapshot>) {
+export function useOutgoingShare(readSnapshot: () => Promise<Snapshot>, onCancelled: () => void) {
   const { shareClient, getNow, playConfirmHaptic } = useServices();
   const { showDialog, showToast } = useFeedback();
   const { runAction, isBusy } = useAsyncAction();
@@ -54,6 +54,7 @@ export function useOutgoingShare(readSnapshot: () => Promise<Snapshot>) {
       showToast({ message: t('sharing.openShare.alreadyReceived') });
     } else if (failure === null || isClosedShareState(failure)) {
       setShare(null);
+      onCancelled();
       showToast({ message: t('sharing.openShare.cancelled') });
     } else {
       await showDialog({

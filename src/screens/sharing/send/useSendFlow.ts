@@ -24,7 +24,7 @@ export function useSendFlow(receivedScoutIds?: readonly string[]) {
     scopeType === 'troop'
       ? { type: 'troop' }
       : { type: 'scouts', scoutIds: selection.getState().selectedIds, includesNotes };
-  const outgoingShare = useOutgoingShare(() => readSnapshot(getScope()));
+  const outgoingShare = useOutgoingShare(() => readSnapshot(getScope()), resetScope);
 
   /** The next share may be for another family, so it must not inherit this one's scouts. */
   function resetScope() {
