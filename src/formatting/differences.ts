@@ -1,7 +1,6 @@
-import { countAttendeesByActivityId } from '@/domain/activities/attendance';
 import { indexById } from '@/domain/arrays';
 import { memoizeByReference } from '@/domain/memoize';
-import { findRankEffect } from '@/domain/reconciliation/rankEffects';
+import { findEarnedRank, findRankEffect } from '@/domain/reconciliation/rankEffects';
 import type {
   Choice,
   Choices,
@@ -14,11 +13,11 @@ import { getCollection } from '@/domain/records/collections';
 import { getFieldValue } from '@/domain/records/fields';
 import { listRows } from '@/domain/records/troop';
 import { WRITE_OPERATIONS, type WriteOperation } from '@/domain/records/types';
-import { getFieldVersion } from '@/domain/records/versions';
+import { getFieldVersion, NO_VERSION } from '@/domain/records/versions';
 import { getFullName } from '@/domain/scouts/names';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { t } from '@/i18n';
-import { formatInstantDate } from './dates';
+import { formatDate, formatInstantDate } from './dates';
 import {
   formatFieldName,
   formatFieldValue,
@@ -35,7 +34,6 @@ const getLookups = memoizeByReference(({ troop, source }: Comparison) => ({
     ...(source.records.scouts ?? []),
     ...getFullRoster(troop).map(({ scout }) => scout),
   ]),
-  attendeeCountById: countAttendeesByActivityId(getFullRoster(troop)),
 }));
 
 /** A null `scoutId` stands for the troop's activities. */
@@ -67,12 +65,16 @@ export function formatSubject(
   { pair: { collectionName, local, incoming }, fieldName }: Difference,
   comparison: Comparison,
 ): string {
-  const name = formatRecordName(
-    collectionName,
-    local ?? incoming,
-    getLookups(comparison).activityById,
+  const { activityById } = getLookups(comparison);
+  const row = local ?? incoming;
+  const name = formatRecordName(collectionName, row, activityById);
+  // Meetings share one name, so only the date tells them apart.
+  const activity = activityById.get(String(getFieldValue(row, 'activityId') ?? row.id));
+  return joinDetails(
+    collectionName !== 'scouts' && name,
+    activity && fieldName !== 'occurredOn' && formatDate(activity.occurredOn),
+    formatFieldName(fieldName),
   );
-  return joinDetails(collectionName !== 'scouts' && name, formatFieldName(fieldName));
 }
 
 export function formatDifferenceTitle(difference: Difference, comparison: Comparison): string {
@@ -114,10 +116,19 @@ export function formatChoice(
   };
 }
 
-function formatReason(
-  { pair: { collectionName, local, incoming }, reason, winner }: Difference,
-  comparison: Comparison,
-): string {
+/** Empty unless both sides were edited: an imported value has no version, and may be the more recent. */
+function formatNewerSide({ pair: { local, incoming }, fieldName, winner }: Difference): string {
+  const versions = new Set(
+    [local ?? incoming, incoming].map((row) => getFieldVersion(row, fieldName)),
+  );
+  return versions.size === 2 && !versions.has(NO_VERSION)
+    ? t(`review.reasons.version.${winner}`)
+    : '';
+}
+
+function formatReason(difference: Difference, comparison: Comparison): string {
+  const { reason, pair } = difference;
+  const { collectionName, local, incoming } = pair;
   switch (reason) {
     case 'mergedDuplicate': {
       const canonical = listRows(comparison.source.records, collectionName).find(
@@ -140,7 +151,7 @@ function formatReason(
           })
         : '';
     case 'version':
-      return t(`review.reasons.version.${winner}`);
+      return formatNewerSide(difference);
     case 'onlyInSource':
     case 'filledField':
     case 'duplicate':
@@ -155,11 +166,10 @@ function formatRankEffect(
   comparison: Comparison,
   choices: Choices,
 ): string {
-  const effect = findRankEffect([difference], comparison, choices);
+  const effect = findRankEffect(difference, comparison, choices);
   const scout = getLookups(comparison).scoutById.get(difference.pair.scoutId ?? '');
   if (!effect || !scout) return '';
-  const key = effect.localDate && effect.incomingDate ? 'date' : 'award';
-  return t(`review.rankEffects.${key}`, { name: scout.firstName, rank: effect.rank.title });
+  return t(`review.rankEffects.${effect.type}`, { name: scout.firstName, rank: effect.rank.title });
 }
 
 /** Says whom and which rank the choice affects, and why the default is what it is. */
@@ -168,7 +178,7 @@ export function formatExplanation(
   comparison: Comparison,
   choices: Choices,
 ): string {
-  const count = getLookups(comparison).attendeeCountById.get(difference.pair.key);
+  const count = difference.pair.attendees?.scoutIds.length;
   return [
     count && t('review.attendeeCount', { count }),
     formatRankEffect(difference, comparison, choices),
@@ -188,18 +198,18 @@ export function formatAdditions(
   const rows = differences
     .filter(({ pair }) => pair.collectionName !== 'scouts')
     .map(({ pair }) => ({ collectionName: pair.collectionName, row: pair.incoming }));
-  const effect = findRankEffect(differences, comparison, choices);
+  const earnedRank = findEarnedRank(differences, comparison, choices);
   if (profileDifferences.some(({ fieldName }) => fieldName === 'deleted')) {
     return joinDetails(
       t('review.newScout'),
-      effect?.rank.title,
+      earnedRank?.title,
       rows.length > 0 && t('review.recordCount', { count: rows.length }),
     );
   }
   return joinDetails(
     ...profileDifferences.map(({ fieldName }) => formatFieldName(fieldName)),
     formatRecordNames(rows, getLookups(comparison).activityById),
-    effect && t('review.rankEffects.earned', { rank: effect.rank.title }),
+    earnedRank && t('review.rankEffects.earned', { rank: earnedRank.title }),
   );
 }
 

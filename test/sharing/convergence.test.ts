@@ -9,26 +9,18 @@ import {
   createHistoryArbitrary,
   createPhones,
   INITIAL_SCOUT_IDS,
+  listAdjacentPairs,
   runHistory,
   shareUntilStable,
 } from './randomHistory';
 import { listSharedRecords } from './recordBuilders';
 import { SimulatedPhone } from './SimulatedPhone';
 
-fc.configureGlobal({
-  seed: Number(process.env.PROPERTY_SEED ?? 214),
-  numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 40),
-});
-
 const anyHistory = createHistoryArbitrary();
 const createHistoryWithout = (...excludedNames: EditName[]) =>
   createHistoryArbitrary(
     (Object.keys(EDITS) as EditName[]).filter((name) => !excludedNames.includes(name)),
   );
-
-function listAdjacentPairs(phones: readonly SimulatedPhone[]) {
-  return phones.map((receiver, index) => ({ receiver, sender: phones.at(index - 1) ?? receiver }));
-}
 
 test('four phones converge', () => {
   fc.assert(
@@ -75,7 +67,7 @@ test('with default choices, no exact date is replaced by an inexact one', () => 
   );
 });
 
-test('a default prefers an inexact date to an exact one only to keep an imported rank date', () => {
+test('a default prefers an inexact date to an exact one only to keep an exact rank date', () => {
   fc.assert(
     fc.property(anyHistory, (history) => {
       for (const { sender, receiver } of listAdjacentPairs(runHistory(history))) {

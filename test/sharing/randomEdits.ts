@@ -65,7 +65,10 @@ export const EDITS = {
   addScout: ({ phone, newId }) => phone.addScout(newId),
   editPatrol: ({ phone, scoutId, pickItem }) =>
     phone.editScout(scoutId, { patrol: pickItem(['Otter', 'Raven', null]) }),
-  editNotes: ({ phone, scoutId, newId }) => phone.editScout(scoutId, { notes: `Note ${newId}` }),
+  editNotes({ phone, scoutId, newId, pickItem }) {
+    const longerNotes = `${phone.getRecords(scoutId).scout.notes ?? ''}\n${newId}`.trim();
+    phone.editScout(scoutId, { notes: pickItem([newId, longerNotes, null]) });
+  },
   archiveScout: ({ phone, scoutId, pickItem }) =>
     phone.editScout(scoutId, { archivedOn: pickItem([...DATES, null]) }),
   deleteScout: ({ phone, scoutId }) => phone.deleteScout(scoutId),
@@ -113,7 +116,7 @@ export const EDITS = {
     if (firstId && secondId) phone.mergeDuplicateActivities(firstId, secondId);
   },
   undoEntry({ phone, pickItem }) {
-    phone.undoEntry(pickItem(phone.history.slice(-3)).id);
+    phone.undoEntry(pickItem(phone.history.slice(-5)).id);
   },
   shareTroop: ({ phone, otherPhone }) => otherPhone.mergeFrom(phone),
   shareScout: ({ phone, otherPhone, scoutId }) =>

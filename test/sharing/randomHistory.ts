@@ -4,6 +4,11 @@ import { countRecords } from '@/domain/records/troop';
 import { EDITS, type EditName } from './randomEdits';
 import { SimulatedPhone } from './SimulatedPhone';
 
+fc.configureGlobal({
+  seed: Number(process.env.PROPERTY_SEED ?? 214),
+  numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 40),
+});
+
 const HOUR_MS = 3_600_000;
 const CLOCK_OFFSETS_MS = [0, -2 * HOUR_MS, 3 * HOUR_MS, 500];
 const STEP_DURATION_MS = 60_000;
@@ -68,6 +73,10 @@ export function runHistory(history: History, phones = createPhones()): Simulated
     });
   });
   return phones;
+}
+
+export function listAdjacentPairs(phones: readonly SimulatedPhone[]) {
+  return phones.map((receiver, index) => ({ receiver, sender: phones.at(index - 1) ?? receiver }));
 }
 
 /** Shares around the ring of `phones` until a whole round writes nothing. */

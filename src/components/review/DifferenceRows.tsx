@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { findRootOmission, isAccepted } from '@/domain/reconciliation/planReconciliation';
 import { getChoice } from '@/domain/reconciliation/resolveRecord';
 import type { Choice, Difference } from '@/domain/reconciliation/types';
 import { getCollection } from '@/domain/records/collections';
@@ -19,7 +20,7 @@ import { createStyleHook, layoutStyles } from '@/theme';
 import { CheckboxRow } from '../forms/Checkbox';
 import { ChoiceCards } from '../forms/ChoiceCards';
 import { IconButton } from '../ui/IconButton';
-import { findScoutOmission, type AdditionGroup } from './reviewRows';
+import type { AdditionGroup } from './reviewRows';
 
 interface DifferenceRowProps {
   difference: Difference;
@@ -32,7 +33,7 @@ export function QuestionRow({
 }: DifferenceRowProps) {
   const { t } = useTranslation();
   const values: Choice[] =
-    difference.reason === 'divergentNotes' ? ['local', 'incoming', 'both'] : ['local', 'incoming'];
+    difference.defaultChoice === 'both' ? ['local', 'incoming', 'both'] : ['local', 'incoming'];
   return (
     <ChoiceCards
       title={formatDifferenceTitle(difference, comparison)}
@@ -55,8 +56,8 @@ export function AdditionRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { pair, fieldName } = difference;
-  const omission = findScoutOmission(pair.scoutId, comparison, choices);
-  const isChecked = !omission && getChoice(difference, choices) === 'incoming';
+  const omission = findRootOmission(difference, comparison, choices);
+  const isChecked = isAccepted(difference, comparison, choices);
   const hasValue =
     fieldName !== 'deleted' || getCollection(pair.collectionName).dateField !== undefined;
   const value = hasValue ? formatChoice(difference, 'incoming') : undefined;
@@ -83,18 +84,17 @@ interface AdditionGroupRowProps {
 }
 
 export function AdditionGroupRow({
-  group: { scoutId, title, differences },
+  group: { title, differences },
   review: { comparison, choices, setChoice },
   isExpanded,
   onToggle,
 }: AdditionGroupRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const acceptedDifferences = differences.filter(
-    (difference) => getChoice(difference, choices) === 'incoming',
+  const acceptedDifferences = differences.filter((difference) =>
+    isAccepted(difference, comparison, choices),
   );
-  const isChecked =
-    acceptedDifferences.length > 0 && !findScoutOmission(scoutId, comparison, choices);
+  const isChecked = acceptedDifferences.length > 0;
   return (
     <View style={styles.group}>
       <View style={layoutStyles.fill}>

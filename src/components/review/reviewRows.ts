@@ -1,7 +1,6 @@
 import { groupBy } from '@/domain/arrays';
 import { memoizeByReference } from '@/domain/memoize';
-import { countOperations } from '@/domain/reconciliation/planReconciliation';
-import { getChoice } from '@/domain/reconciliation/resolveRecord';
+import { countOperations, findOmission } from '@/domain/reconciliation/planReconciliation';
 import type { Choices, Comparison, Difference } from '@/domain/reconciliation/types';
 import { compareStrings } from '@/domain/text';
 import { formatOwnerName } from '@/formatting/differences';
@@ -23,8 +22,9 @@ const DECLINED_KEY = 'declined';
 
 function getCategory({ operation, defaultChoice, reason }: Difference) {
   if (reason === 'declined') return 'declined';
-  if (defaultChoice === null) return 'unanswered';
-  return operation === 'add' && defaultChoice === 'incoming' ? 'addition' : 'answered';
+  // A merge of duplicates is listed first, because its answer changes the rows below it.
+  if (defaultChoice === null || reason === 'mergedDuplicate') return 'priority';
+  return operation === 'add' && defaultChoice === 'incoming' ? 'addition' : 'question';
 }
 
 const toQuestionRow = (difference: Difference): ReviewRow => ({
@@ -37,8 +37,8 @@ export const categorizeDifferences = memoizeByReference((comparison: Comparison)
   const differencesByCategory = groupBy(comparison.listedDifferences, getCategory);
   const additions = differencesByCategory.get('addition') ?? [];
   const questions = [
-    ...(differencesByCategory.get('unanswered') ?? []),
-    ...(differencesByCategory.get('answered') ?? []),
+    ...(differencesByCategory.get('priority') ?? []),
+    ...(differencesByCategory.get('question') ?? []),
   ];
   return {
     questions,
@@ -58,22 +58,6 @@ export const categorizeDifferences = memoizeByReference((comparison: Comparison)
   };
 });
 
-/** Returns the difference that currently keeps the scout, and so all the scout's records, off this phone. */
-export function findScoutOmission(
-  scoutId: string | null,
-  comparison: Comparison,
-  choices: Choices,
-): Difference | undefined {
-  return comparison.groupByScoutId
-    .get(scoutId ?? '')
-    ?.root.differences.find(
-      (difference) =>
-        difference.fieldName === 'deleted' &&
-        difference.operation !== 'remove' &&
-        getChoice(difference, choices) === 'local',
-    );
-}
-
 export function listReviewRows(
   comparison: Comparison,
   choices: Choices,
@@ -81,7 +65,7 @@ export function listReviewRows(
 ) {
   const { questionRows, declinedRows, additionGroups } = categorizeDifferences(comparison);
   const additionRows = additionGroups.flatMap((group): ReviewRow[] => {
-    const omission = findScoutOmission(group.scoutId, comparison, choices);
+    const omission = findOmission(group.scoutId, comparison, choices);
     if (omission && !group.differences.includes(omission)) return [];
     const isExpanded = expandedKeys.has(group.key);
     const memberRows = (isExpanded ? group.differences : []).map((difference): ReviewRow => ({

@@ -1,8 +1,9 @@
 import { getCollection, type CollectionName, type TroopRecord } from '../records/collections';
 import { getFieldValue } from '../records/fields';
+import { getNotes } from '../records/noteLines';
 import { copyField } from '../records/versions';
-import { compareField, compareProvenances, hasExactDate, overrideField } from './fieldOrder';
-import { haveDivergentNotes, joinNotes } from './notes';
+import { compareProvenances, hasExactDate, overrideField, sortByField } from './fieldOrder';
+import { getJoinedNotes, joinNotes } from './notes';
 
 /**
  * Of two duplicates, returns the one whose value of `fieldName` loses the least: a live record, a
@@ -35,15 +36,15 @@ export function combineRows(
 ): TroopRecord {
   const { versionedFields, dateField } = getCollection(collectionName);
   return versionedFields.reduce((row, fieldName) => {
-    if (fieldName === 'notes' && haveDivergentNotes(row, second))
-      return joinNotes(collectionName, row, second);
     if (fieldName === dateField && first.deleted !== second.deleted) {
       return copyField(collectionName, row, first.deleted ? second : first, fieldName);
     }
-    const [winner, loser] =
-      compareField(collectionName, first, second, fieldName) >= 0
-        ? [first, second]
-        : [second, first];
+    const [winner, loser] = sortByField(collectionName, first, second, fieldName);
+    if (fieldName === 'notes') {
+      return getJoinedNotes(collectionName, first, second) === getNotes(winner)
+        ? copyField(collectionName, row, winner, fieldName)
+        : joinNotes(collectionName, row, second);
+    }
     return findPreferredDuplicate(collectionName, first, second, fieldName) === loser
       ? overrideField(collectionName, row, { fieldName, chosen: loser, refused: winner })
       : copyField(collectionName, row, winner, fieldName);

@@ -1,14 +1,11 @@
-import { groupBy } from '../arrays';
 import { getCollection } from '../records/collections';
-import { excludeDeleted } from '../records/edits';
 import { getFieldValue, listChangedFields } from '../records/fields';
 import type { Troop } from '../records/troop';
 import type { VersionedRecord, WriteOperation } from '../records/types';
 import { getFieldVersion, NO_VERSION } from '../records/versions';
-import { getFullRoster } from '../scouts/roster';
 import { decideDefault } from './defaults';
 import { compareField } from './fieldOrder';
-import { getDifferenceKey, pairRecords } from './pairRecords';
+import { getDifferenceKey, isRefusedTombstone, pairRecords } from './pairRecords';
 import {
   type Choices,
   type Clock,
@@ -82,12 +79,13 @@ function compareGroup(context: DefaultContext): RecordGroup<ComparedRecord> {
   };
 }
 
-/** True when the record is live on this phone, or the source has it and this phone never deleted it. */
-function isReviewable({ pair: { local, incoming }, differences }: ComparedRecord): boolean {
-  if (!local) return !incoming.deleted;
+/** True when the record is live on this phone, or becomes so by default. */
+function isReviewable({ pair: { local }, differences }: ComparedRecord): boolean {
   return (
-    !local.deleted ||
-    differences.some(({ fieldName, operation }) => fieldName === 'deleted' && operation === 'add')
+    local?.deleted === false ||
+    differences.some(
+      ({ fieldName, defaultChoice }) => fieldName === 'deleted' && defaultChoice === 'incoming',
+    )
   );
 }
 
@@ -103,11 +101,18 @@ function isListed(
   return source.type !== 'share' || isDeletedScout;
 }
 
-/** The fields of a record that stays deleted are not worth a question; only its restoration is. */
+/** A record that stays off this phone is one question. Its fields and members follow the answer. */
 function listOwnDifferences(record: ComparedRecord): readonly Difference[] {
   return isReviewable(record)
     ? record.differences
     : record.differences.filter(({ fieldName }) => fieldName === 'deleted');
+}
+
+function listCombinedKeys({ activityPairs, scoutGroups }: ReturnType<typeof pairRecords>) {
+  return activityPairs
+    .concat(scoutGroups.flatMap(({ root, members }) => [root, ...members]))
+    .filter(({ isCombined }) => isCombined)
+    .map(({ key }) => key);
 }
 
 /**
@@ -120,36 +125,30 @@ export function compareRecords(
   clock: Clock,
   choices: Choices = new Map(),
 ): Comparison {
-  const { activityPairs, scoutGroups } = pairRecords(troop, source.records, choices);
-  const attendancesByActivityId = groupBy(
-    getFullRoster(troop).flatMap((records) => excludeDeleted(records.attendances)),
-    (row) => row.activityId,
+  const pairing = pairRecords(troop, source.records, choices);
+  const separatedKeys = new Set<string>();
+  const roots = [...(source.records.scouts ?? []), ...(source.records.activities ?? [])];
+  if (roots.some((row) => row.mergedIntoId !== null && isRefusedTombstone(row, choices))) {
+    for (const key of listCombinedKeys(pairRecords(troop, source.records, new Map())))
+      separatedKeys.add(key);
+    for (const key of listCombinedKeys(pairing)) separatedKeys.delete(key);
+  }
+  const compareRootGroup = (group: RecordGroup<RecordPair>) =>
+    compareGroup({ troop, source, clock, group, separatedKeys });
+  const activityGroups = pairing.activityPairs.map((root) =>
+    compareRootGroup({ root, members: [] }),
   );
-  const pairedAttendances = new Set(
-    scoutGroups.flatMap(({ members }) =>
-      members.filter((pair) => pair.collectionName === 'attendances').map((pair) => pair.stored),
-    ),
-  );
-  const activityGroups = activityPairs.map((root) => {
-    const rows = attendancesByActivityId.get(root.key) ?? [];
-    const attendance = {
-      // The attendees of a merged duplicate move to this activity.
-      hasAttendees: rows.length > 0 || root.local !== root.stored,
-      isCompleteInSource: rows.every((row) => pairedAttendances.has(row)),
-    };
-    return compareGroup({ troop, source, clock, group: { root, members: [] }, attendance });
-  });
   const groupByScoutId = new Map(
-    scoutGroups.map((group) => [group.root.key, compareGroup({ troop, source, clock, group })]),
+    pairing.scoutGroups.map((group) => [group.root.key, compareRootGroup(group)]),
   );
 
-  const deletedActivityIds = new Set<unknown>(
+  const omittedActivityIds = new Set<unknown>(
     activityGroups.filter(({ root }) => !isReviewable(root)).map(({ root }) => root.pair.key),
   );
   const listedDifferences: Difference[] = [];
   for (const { root, members } of [...groupByScoutId.values(), ...activityGroups]) {
     for (const record of isReviewable(root) ? [root, ...members] : [root]) {
-      if (deletedActivityIds.has(getFieldValue(record.pair.incoming, 'activityId'))) continue;
+      if (omittedActivityIds.has(getFieldValue(record.pair.incoming, 'activityId'))) continue;
       for (const difference of listOwnDifferences(record)) {
         if (isListed(difference, source)) listedDifferences.push(difference);
       }

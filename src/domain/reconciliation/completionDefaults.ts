@@ -96,18 +96,27 @@ export const ignoreUnrelatedReset: Rule = ({ pair, fieldName }, context) => {
     ? isRemovedWithEstimates(pair, liveSide, context)
     : compareProvenances(liveRow, tombstone) > 0 || hasUnseenRankEvidence(pair, liveSide, context);
   if (isWeakerReset) return { defaultChoice: liveSide, reason: 'inexactReset' };
-  const isEarlierReset = getResetDate(tombstone) < String(getRecordDate(collectionName, liveRow));
+  const liveDate = String(getRecordDate(collectionName, liveRow));
+  const isEarlierReset =
+    getResetDate(tombstone) < liveDate && liveDate !== getRecordDate(collectionName, tombstone);
   return isEarlierReset ? { defaultChoice: liveSide, reason: 'earlierReset' } : null;
 };
 
-/** Returns the date by which a file says that `rankCode`, or else a rank above it, was earned. */
-function findImportedRankDate(
-  progress: RankProgress,
-  rankCode: RankCode,
-): CalendarDate | undefined {
+/** A reset does not take away a rank that the resetting phone never knew to be earned. */
+export const keepAwardedRank: Rule = ({ pair, fieldName }, context) => {
+  if (!pair.local || fieldName !== 'deleted') return null;
+  const liveSide = pair.local.deleted ? 'incoming' : 'local';
+  return hasUnseenRankEvidence(pair, liveSide, context)
+    ? { defaultChoice: liveSide, reason: 'awardedRank' }
+    : null;
+};
+
+/** Returns each exact date on which `rankCode` or a rank above it was earned. */
+function listExactRankDates(progress: RankProgress, rankCode: RankCode): CalendarDate[] {
   return listLastRequirementIds(progress, rankCode)
-    .map((id) => progress.completionByRequirementId.get(id))
-    .find((row) => row?.provenance === 'imported')?.completedOn;
+    .flatMap((id) => progress.completionByRequirementId.get(id) ?? [])
+    .filter(hasExactDate)
+    .map(({ completedOn }) => completedOn);
 }
 
 export const keepRankOrder: Rule = ({ pair, fieldName, winner }, context) => {
@@ -116,12 +125,12 @@ export const keepRankOrder: Rule = ({ pair, fieldName, winner }, context) => {
   const otherRow = pair[getOtherSide(winner)];
   if (!rankCode || fieldName === 'deleted' || !winningRow || !otherRow) return null;
   const progress = getRankProgress(getMergedRecords(context));
-  // Only an imported rank date is evidence enough to prefer an inexact date to a stronger one.
+  // Only an exact rank date is evidence enough to prefer an inexact date to a stronger one.
   const isOtherWeaker = !hasExactDate(otherRow) && compareProvenances(winningRow, otherRow) > 0;
   const higherRankDate = isOtherWeaker
     ? undefined
     : progress.awards[getRank(rankCode).order]?.awardedOn;
-  const maxDates = [higherRankDate, findImportedRankDate(progress, rankCode)];
+  const maxDates = [higherRankDate, ...listExactRankDates(progress, rankCode)];
   const isTooLate = (row: TroopRecord) =>
     maxDates.some(
       (maxDate) => maxDate !== undefined && String(getFieldValue(row, fieldName)) > maxDate,

@@ -1,10 +1,16 @@
 import { getCollection, isCompletionCollection, type TroopRecord } from '../records/collections';
 import { getFieldValue, getRecordDate } from '../records/fields';
+import { getNotes } from '../records/noteLines';
 import { getFieldVersion, NO_VERSION } from '../records/versions';
 import { findPreferredDuplicate } from './combineRows';
-import { ignoreUnrelatedReset, keepRankOrder, restoreImportedItem } from './completionDefaults';
+import {
+  ignoreUnrelatedReset,
+  keepAwardedRank,
+  keepRankOrder,
+  restoreImportedItem,
+} from './completionDefaults';
 import { compareProvenances, isFutureVersion } from './fieldOrder';
-import { haveDivergentNotes } from './notes';
+import { getJoinedNotes } from './notes';
 import type { Decision, DefaultContext, RecordSource, Rule, UndecidedDifference } from './types';
 
 /** Identifies the incoming version of a difference. A file's records have no lasting version, only a value. */
@@ -22,6 +28,11 @@ const acceptMergedDuplicate: Rule = ({ pair, winner }) =>
   getFieldValue(pair.incoming, 'mergedIntoId') === null
     ? null
     : { defaultChoice: winner, reason: 'mergedDuplicate' };
+
+const refuseCopyOfDuplicate: Rule = ({ pair }, { separatedKeys }) =>
+  separatedKeys.size > 0 && separatedKeys.has(pair.key)
+    ? { defaultChoice: 'local', reason: 'separatedDuplicate' }
+    : null;
 
 const refuseFutureDate: Rule = ({ pair: { collectionName, incoming } }, { clock }) => {
   if (incoming.deleted || !isCompletionCollection(collectionName)) return null;
@@ -47,25 +58,27 @@ const distrustFutureVersion: Rule = (
 const acceptAddition: Rule = ({ operation }) =>
   operation === 'add' ? { defaultChoice: 'incoming', reason: 'onlyInSource' } : null;
 
-const askAboutCascadingDeletion: Rule = ({ pair, operation, winner }, { attendance }) => {
-  const isCascading = pair.collectionName === 'scouts' || attendance?.hasAttendees === true;
+const askAboutCascadingDeletion: Rule = ({ pair, operation, winner }) => {
+  const isCascading = pair.collectionName === 'scouts' || Boolean(pair.attendees?.scoutIds.length);
   return operation === 'remove' && winner === 'incoming' && isCascading
     ? { defaultChoice: null, reason: 'cascadingDeletion' }
     : null;
 };
 
-const keepSharedActivity: Rule = ({ fieldName }, { attendance, source }) =>
-  attendance &&
-  !attendance.isCompleteInSource &&
-  fieldName !== 'deleted' &&
-  source.type !== 'duplicate'
+const keepSharedActivity: Rule = ({ pair, fieldName }) =>
+  pair.attendees?.areAllInSource === false && fieldName !== 'deleted'
     ? { defaultChoice: 'local', reason: 'missingAttendees' }
     : null;
 
-const keepBothNotes: Rule = ({ pair: { local, incoming }, fieldName }) =>
-  fieldName === 'notes' && local && haveDivergentNotes(local, incoming)
-    ? { defaultChoice: 'both', reason: 'divergentNotes' }
-    : null;
+const keepUnseenNoteLines: Rule = ({ pair, fieldName, winner }) => {
+  const { collectionName, local, incoming } = pair;
+  if (fieldName !== 'notes' || !local) return null;
+  const notes = getJoinedNotes(collectionName, local, incoming);
+  if (notes !== getNotes(local) && notes !== getNotes(incoming))
+    return { defaultChoice: 'both', reason: 'divergentNotes' };
+  const side = notes === getNotes(local) ? 'local' : 'incoming';
+  return { defaultChoice: side, reason: side === winner ? 'version' : 'divergentNotes' };
+};
 
 const keepFilledField: Rule = ({ pair, fieldName }, { source }) =>
   source.type === 'import' &&
@@ -107,14 +120,16 @@ function takeWinner({
 /** The first rule that applies decides. */
 const RULES: readonly Rule[] = [
   acceptMergedDuplicate,
+  refuseCopyOfDuplicate,
   refuseFutureDate,
   refuseDeclinedVersion,
   distrustFutureVersion,
   acceptAddition,
   askAboutCascadingDeletion,
   ignoreUnrelatedReset,
+  keepAwardedRank,
   keepSharedActivity,
-  keepBothNotes,
+  keepUnseenNoteLines,
   keepRankOrder,
   restoreImportedItem,
   keepFilledField,

@@ -2,6 +2,7 @@ import { memoizeByReference } from '../memoize';
 import { getCollection, type CollectionName, type TroopRecord } from '../records/collections';
 import { getFieldValue, getProvenance, listFieldGroup, type FieldValue } from '../records/fields';
 import { isExactProvenance, PROVENANCES } from '../records/fieldSchemas';
+import { addLineTombstones } from '../records/noteLines';
 import { addMilliseconds, copyField, getFieldVersion, getNextVersion } from '../records/versions';
 import { compareStrings } from '../text';
 import type { Clock } from './types';
@@ -52,6 +53,18 @@ export function compareField(
   return 0;
 }
 
+/** Returns the row that wins `fieldName`, and then the other. */
+export function sortByField(
+  collectionName: CollectionName,
+  first: TroopRecord,
+  second: TroopRecord,
+  fieldName: string,
+): [winner: TroopRecord, loser: TroopRecord] {
+  return compareField(collectionName, first, second, fieldName) >= 0
+    ? [first, second]
+    : [second, first];
+}
+
 /** Returns the later of two versions of `fieldName`, or `first.updatedAt` when neither has one. */
 export function getLatestVersion(
   first: TroopRecord,
@@ -81,13 +94,9 @@ export function overrideField(
   { fieldName, chosen, refused, now }: Override,
 ): TroopRecord {
   const latestVersion = getLatestVersion(chosen, refused, fieldName);
-  const row = copyField(
-    collectionName,
-    target,
-    chosen,
-    fieldName,
-    getNextVersion(latestVersion, now ?? latestVersion),
-  );
+  const version = getNextVersion(latestVersion, now ?? latestVersion);
+  const row = copyField(collectionName, target, chosen, fieldName, version);
+  if (fieldName === 'notes') return addLineTombstones(row, [refused], version);
   if (fieldName !== getCollection(collectionName).dateField) return row;
   const strongerRow = compareProvenances(chosen, refused) > 0 ? chosen : refused;
   const evidence = {

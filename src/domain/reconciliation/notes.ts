@@ -1,33 +1,39 @@
 import type { CollectionName, TroopRecord } from '../records/collections';
-import { getFieldValue } from '../records/fields';
 import { MAX_STORED_NOTES_LENGTH } from '../records/fieldSchemas';
-import { addMilliseconds, copyField } from '../records/versions';
-import { compareField, getLatestVersion } from './fieldOrder';
+import {
+  addLineTombstones,
+  getNotes,
+  isLineRemovedAfter,
+  listNoteLines,
+} from '../records/noteLines';
+import { addMilliseconds, copyField, getFieldVersion } from '../records/versions';
+import { getLatestVersion, sortByField } from './fieldOrder';
 
-const getNotes = (row: TroopRecord) => String(getFieldValue(row, 'notes') ?? '');
-
-function listMissingLines(source: TroopRecord, target: TroopRecord): string[] {
-  return getNotes(source)
-    .split('\n')
-    .filter((line) => !getNotes(target).includes(line));
+/** Returns the newer note, followed by each line of the older one that its author never saw. */
+export function getJoinedNotes(
+  collectionName: CollectionName,
+  first: TroopRecord,
+  second: TroopRecord,
+): string {
+  const [newer, older] = sortByField(collectionName, first, second, 'notes');
+  const unseenLines = listNoteLines(older).filter(
+    (line) =>
+      !getNotes(newer).includes(line) &&
+      !isLineRemovedAfter(newer, line, getFieldVersion(older, 'notes')),
+  );
+  if (unseenLines.length === 0) return getNotes(newer);
+  if (getNotes(newer) && getNotes(older).includes(getNotes(newer))) return getNotes(older);
+  return [getNotes(newer), ...unseenLines].join('\n').trim().slice(0, MAX_STORED_NOTES_LENGTH);
 }
 
-/** True when each row's notes have a line that the other's lack. */
-export function haveDivergentNotes(first: TroopRecord, second: TroopRecord): boolean {
-  return listMissingLines(first, second).length > 0 && listMissingLines(second, first).length > 0;
-}
-
-/** Returns `target` with the newer of the two notes, followed by the other's remaining lines. */
+/** Returns `target` with the joined notes, as an edit that wins over both. */
 export function joinNotes(
   collectionName: CollectionName,
   target: TroopRecord,
   other: TroopRecord,
 ): TroopRecord {
-  const [newer, older] =
-    compareField(collectionName, target, other, 'notes') > 0 ? [target, other] : [other, target];
-  const addedText = `\n${listMissingLines(older, newer).join('\n')}`;
-  const joined = { notes: (getNotes(newer) + addedText).slice(0, MAX_STORED_NOTES_LENGTH) };
-  // The version grows with the text, so a join of three notes wins over another phone's join of two.
-  const version = addMilliseconds(getLatestVersion(newer, older, 'notes'), addedText.length);
-  return copyField(collectionName, target, { ...target, ...joined }, 'notes', version);
+  const joined = { notes: getJoinedNotes(collectionName, target, other) };
+  const version = addMilliseconds(getLatestVersion(target, other, 'notes'), 1);
+  const row = copyField(collectionName, target, { ...target, ...joined }, 'notes', version);
+  return addLineTombstones(row, [target, other], version);
 }

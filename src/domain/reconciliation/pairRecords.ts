@@ -8,9 +8,10 @@ import {
   type ScoutCollectionName,
   type TroopRecord,
 } from '../records/collections';
+import { excludeDeleted } from '../records/edits';
 import { getRecordKey } from '../records/fields';
 import { flattenRecords, type Troop } from '../records/troop';
-import type { Changes, ScoutOwnedRecord } from '../records/types';
+import type { Changes, RecordSet, ScoutOwnedRecord } from '../records/types';
 import { combineRows } from './combineRows';
 import { compareField } from './fieldOrder';
 import { UNASSIGNED_ID, type Choices, type RecordGroup, type RecordPair } from './types';
@@ -25,6 +26,10 @@ type Aliases = ReadonlyMap<string, string>;
 
 export function getDifferenceKey(pairKey: string, fieldName: string): string {
   return `${pairKey}:${fieldName}`;
+}
+
+export function isRefusedTombstone({ id, deleted }: RootRecord, choices: Choices): boolean {
+  return deleted && choices.get(getDifferenceKey(id, 'deleted')) === 'local';
 }
 
 /** Unlike a hash, XOR gives one id whether a record moves from scout C to A directly or through B. */
@@ -56,7 +61,7 @@ function findAliases(
   const winnerById = indexById<RootRecord>(stored[name] ?? []);
   for (const row of incoming[name] ?? []) {
     const storedRow = winnerById.get(row.id);
-    const isRefused = row.deleted && choices.get(getDifferenceKey(row.id, 'deleted')) === 'local';
+    const isRefused = isRefusedTombstone(row, choices);
     if (!storedRow || (!isRefused && compareField(name, row, storedRow, 'deleted') > 0))
       winnerById.set(row.id, row);
   }
@@ -130,13 +135,55 @@ function pairRows(
   });
   return Array.from(incomingByKey, ([key, incoming]) => {
     const stored = storedByKey.get(key);
+    const local = localByKey.get(key) ?? stored;
     return {
       collectionName,
       key: ownerId ? `${ownerId}:${key}` : key,
       scoutId: collectionName === 'scouts' ? key : ownerId,
       stored,
-      local: localByKey.get(key) ?? stored,
+      local,
       incoming,
+      isCombined: local !== stored,
+    };
+  });
+}
+
+const collectIds = (rows: readonly RootRecord[]) => new Set(rows.map(({ id }) => id));
+
+/**
+ * Adds the attendees to each pair of activities. A source that lacks some of them has no say in how
+ * two duplicates combine here: `local` is the duplicate that the most scouts attended.
+ */
+function addAttendees(
+  pairs: readonly RecordPair[],
+  stored: RecordSet,
+  incomingScouts: readonly RootRecord[],
+  aliases: Record<RootCollectionName, Aliases>,
+): RecordPair[] {
+  const liveScoutIds = collectIds(excludeDeleted(stored.scouts));
+  const incomingScoutIds = collectIds(incomingScouts);
+  const attendancesByActivityId = groupBy(
+    stored.attendances.filter((row) => !row.deleted && liveScoutIds.has(row.scoutId)),
+    (row) => row.activityId,
+  );
+  const listAttendances = ({ id }: TroopRecord) => attendancesByActivityId.get(id) ?? [];
+  const duplicatesById = groupBy(
+    excludeDeleted(stored.activities),
+    ({ id }) => aliases.activities.get(id) ?? id,
+  );
+  return pairs.map((pair) => {
+    const duplicates = (duplicatesById.get(pair.key) ?? [pair.incoming]).sort(
+      (first, second) => listAttendances(second).length - listAttendances(first).length,
+    );
+    const scoutIds = duplicates
+      .flatMap(listAttendances)
+      .map(({ scoutId }) => aliases.scouts.get(scoutId) ?? scoutId);
+    const areAllInSource = scoutIds.every((id) => incomingScoutIds.has(id));
+    const mostAttended = pair.isCombined && !areAllInSource ? duplicates[0] : undefined;
+    return {
+      ...pair,
+      local: mostAttended ? { ...mostAttended, id: pair.key } : pair.local,
+      attendees: { scoutIds: [...new Set(scoutIds)], areAllInSource },
     };
   });
 }
@@ -185,5 +232,11 @@ export function pairRecords(troop: Troop, incomingRecords: Changes, choices: Cho
       }),
     ),
   }));
-  return { activityPairs: pairRootRows('activities'), scoutGroups };
+  const activityPairs = addAttendees(
+    pairRootRows('activities'),
+    storedRecords,
+    incoming.listRootRows('scouts'),
+    aliases,
+  );
+  return { activityPairs, scoutGroups };
 }

@@ -1,6 +1,7 @@
 import { groupBy } from '../arrays';
+import { memoizeByReference } from '../memoize';
 import { isScoutCollection, type TroopRecord } from '../records/collections';
-import { getFieldValue, getRecordKey } from '../records/fields';
+import { getFieldValue, getRecordKey, type FieldValue } from '../records/fields';
 import { deriveItemRecordId } from '../records/ids';
 import { createRecordSet, listRows } from '../records/troop';
 import type { WriteOperation, WritePlan } from '../records/types';
@@ -25,18 +26,63 @@ export function listUnansweredDifferences(
   );
 }
 
-/** Returns the listed differences that change this phone's records. */
-export function listAcceptedDifferences(comparison: Comparison, choices: Choices): Difference[] {
-  const omittedScoutIds = new Set<string | null>();
-  for (const [scoutId, { root }] of comparison.groupByScoutId) {
-    if (!acceptsMembers(root, resolveRecord(root, comparison, choices)))
-      omittedScoutIds.add(scoutId);
-  }
-  return comparison.listedDifferences.filter(
-    (difference) =>
-      (getChoice(difference, choices) ?? 'local') !== 'local' &&
-      !omittedScoutIds.has(difference.pair.scoutId),
+const getRootByKey = memoizeByReference(
+  ({ activityGroups, groupByScoutId }: Comparison) =>
+    new Map<unknown, ComparedRecord>(
+      [...activityGroups, ...groupByScoutId.values()].map(({ root }) => [root.pair.key, root]),
+    ),
+);
+
+/** Returns the difference that keeps the scout or activity `rootId`, and so its records, off this phone. */
+export function findOmission(
+  rootId: FieldValue,
+  comparison: Comparison,
+  choices: Choices,
+): Difference | undefined {
+  return getRootByKey(comparison)
+    .get(rootId)
+    ?.differences.find(
+      (difference) =>
+        difference.fieldName === 'deleted' &&
+        difference.operation !== 'remove' &&
+        getChoice(difference, choices) === 'local',
+    );
+}
+
+/** Returns the omission of the scout or the activity that `difference` belongs to. */
+export function findRootOmission(
+  { pair }: Difference,
+  comparison: Comparison,
+  choices: Choices,
+): Difference | undefined {
+  return (
+    findOmission(pair.scoutId, comparison, choices) ??
+    findOmission(getFieldValue(pair.incoming, 'activityId'), comparison, choices)
   );
+}
+
+/** True when `difference` changes this phone's records. */
+export function isAccepted(
+  difference: Difference,
+  comparison: Comparison,
+  choices: Choices,
+): boolean {
+  return (
+    (getChoice(difference, choices) ?? 'local') !== 'local' &&
+    !findRootOmission(difference, comparison, choices)
+  );
+}
+
+export function listAcceptedDifferences(comparison: Comparison, choices: Choices): Difference[] {
+  return comparison.listedDifferences.filter((difference) =>
+    isAccepted(difference, comparison, choices),
+  );
+}
+
+/** A difference in an activity affects each of its attendees. */
+export function countAffectedScouts(differences: readonly Difference[]): number {
+  return new Set(differences.flatMap(({ pair }) => pair.scoutId ?? pair.attendees?.scoutIds ?? []))
+    .size;
 }
 
 export function countOperations(
@@ -95,12 +141,32 @@ function excludeDanglingReferences(
   return resolvedPairs.filter(({ row }) => hasValidReference(row));
 }
 
+/** True for a refusal that the next merge of the same records would not repeat by default. */
+function isDecline(difference: Difference, choices: Choices): boolean {
+  const { defaultChoice, reason } = difference;
+  return (
+    (defaultChoice !== 'local' || reason === 'separatedDuplicate') &&
+    getChoice(difference, choices) === 'local'
+  );
+}
+
+/** The records of a declined scout or activity are not declined singly, so one choice accepts them all later. */
+function listDeclineKeys(comparison: Comparison, choices: Choices): string[] {
+  return comparison.listedDifferences
+    .filter(
+      (difference) =>
+        isDecline(difference, choices) &&
+        (findRootOmission(difference, comparison, choices) ?? difference) === difference,
+    )
+    .map((difference) => getDeclineKey(difference, comparison.source));
+}
+
 /** Plans the write for `comparison`. An unanswered difference keeps this phone's value. */
 export function planReconciliation(
   comparison: Comparison,
   choices: Choices = new Map(),
 ): WritePlan {
-  const { source, activityGroups, groupByScoutId, listedDifferences } = comparison;
+  const { source, activityGroups, groupByScoutId } = comparison;
   const resolvedPairs = [...activityGroups, ...groupByScoutId.values()].flatMap((group) =>
     resolveGroup(group, comparison, choices),
   );
@@ -115,12 +181,7 @@ export function planReconciliation(
         .concat(listRows(source.fixedChanges ?? {}, name)),
     ),
     settings: source.settings,
-    addedDeclinedKeys: listedDifferences
-      .filter(
-        (difference) =>
-          difference.defaultChoice !== 'local' && getChoice(difference, choices) === 'local',
-      )
-      .map((difference) => getDeclineKey(difference, source)),
+    addedDeclinedKeys: listDeclineKeys(comparison, choices),
     summary: {
       type: 'reconciliation',
       sourceType: source.type,

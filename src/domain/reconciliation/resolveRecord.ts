@@ -79,10 +79,8 @@ function applyChoice(
   if (choice === 'local' && isLocalRefusal) return row;
 
   const isOverruled = choice !== defaultChoice;
-  const isSnapshot = source.type === 'share' || source.type === 'backup';
-  const isEdit =
-    choice !== winner ||
-    (isOverruled && operation !== 'add' && (!isSnapshot || reason === 'futureVersion'));
+  // An overruled default becomes an edit, so that the same default on another phone does not undo it.
+  const isEdit = choice !== winner || (isOverruled && operation !== 'add');
   const incoming = restampFutureVersions(pair, pair.incoming, clock);
   if (!isEdit)
     return choice === 'local' ? row : copyField(collectionName, row, incoming, fieldName);
@@ -97,6 +95,19 @@ function applyChoice(
   });
 }
 
+/** A tombstone that the user confirms takes the refused date, so that it counts as the reset of that date. */
+function keepTombstone(
+  tombstone: TroopRecord,
+  existence: Difference,
+  comparison: Comparison,
+): TroopRecord {
+  if (existence.defaultChoice === 'local') return tombstone;
+  const { collectionName, incoming } = existence.pair;
+  const { dateField } = getCollection(collectionName);
+  const row = applyChoice(tombstone, existence, 'local', comparison);
+  return dateField && row !== tombstone ? copyField(collectionName, row, incoming, dateField) : row;
+}
+
 /** Returns the record that results from `choices`, or undefined when this phone does not take it. */
 export function resolveRecord(
   { pair, differences }: ComparedRecord,
@@ -106,7 +117,8 @@ export function resolveRecord(
   const { collectionName, local } = pair;
   const existence = differences.find(({ fieldName }) => fieldName === 'deleted');
   const isRefused = existence !== undefined && getChoice(existence, choices) !== 'incoming';
-  if (isRefused && (!local || local.deleted)) return local;
+  if (isRefused && !local) return undefined;
+  if (isRefused && local?.deleted) return keepTombstone(local, existence, comparison);
 
   const incoming = restampFutureVersions(pair, pair.incoming, comparison.clock);
   if (!local) return incoming;

@@ -46,17 +46,23 @@ export interface RecordPair {
   /** `stored`, combined with the rows of any stored duplicate that the source has merged into it. */
   local: TroopRecord | undefined;
   incoming: TroopRecord;
+  /** True when `local` includes a row of such a duplicate. */
+  isCombined: boolean;
+  /** For an activity: its attendees on this phone, and whether the source has each of those scouts. */
+  attendees?: { scoutIds: readonly string[]; areAllInSource: boolean };
 }
 
 /** The rule that decided a default. */
 export type Reason =
   | 'mergedDuplicate'
+  | 'separatedDuplicate'
   | 'futureDate'
   | 'futureVersion'
   | 'declined'
   | 'onlyInSource'
   | 'cascadingDeletion'
   | 'inexactReset'
+  | 'awardedRank'
   | 'earlierReset'
   | 'missingAttendees'
   | 'divergentNotes'
@@ -112,8 +118,8 @@ export interface DefaultContext {
   clock: Clock;
   /** The group that has the difference. */
   group: RecordGroup<RecordPair>;
-  /** For an activity: whether it has attendees on this phone, and whether the source has all of them. */
-  attendance?: { hasAttendees: boolean; isCompleteInSource: boolean };
+  /** The keys of the pairs into which the source merged a duplicate that the user keeps separate. */
+  separatedKeys: ReadonlySet<string>;
 }
 
 /** Returns null when the rule does not apply. */

@@ -9,7 +9,7 @@ export const versionedRecordSchema = z.object({
   /** The latest field version, or the time of creation when no field has a version. */
   updatedAt: instant,
   deleted: z.boolean(),
-  /** The versions that `updatedAt` does not imply; see `getFieldVersion`. */
+  /** The versions that `updatedAt` does not imply (`getFieldVersion`), and those of removed note lines. */
   fieldVersions: z.record(z.string(), instant.nullable()).nullable(),
 });
 

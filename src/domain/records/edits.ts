@@ -4,8 +4,9 @@ import {
   type RecordOf,
   type ScoutCollectionName,
 } from './collections';
-import { getFieldValue, getRecordKey, listFieldGroup } from './fields';
+import { getRecordKey, listChangedFieldGroups } from './fields';
 import { deriveItemRecordId } from './ids';
+import { addLineTombstones } from './noteLines';
 import type { ScoutRecords } from './troop';
 import type { VersionedRecord } from './types';
 import { getFieldVersion, getNextVersion, NO_VERSION, setFieldVersions } from './versions';
@@ -46,21 +47,18 @@ export function reviseRecord<Row extends VersionedRecord>(
   fields: Partial<NoInfer<Row>> | Pick<VersionedRecord, 'deleted'>,
   now: string,
 ): Row {
-  const { versionedFields, dateField } = getCollection(collectionName);
+  const { dateField } = getCollection(collectionName);
   const row = { ...previous, ...fields };
-  const isRestored = previous.deleted && !row.deleted;
-  const changedFields = versionedFields.filter(
-    (fieldName) =>
-      (isRestored && fieldName === dateField) ||
-      listFieldGroup(collectionName, fieldName).some(
-        (name) => getFieldValue(row, name) !== getFieldValue(previous, name),
-      ),
-  );
+  const changedFields = listChangedFieldGroups(collectionName, previous, row);
   if (changedFields.length === 0) return previous;
-  return setFieldVersions(collectionName, row, (fieldName) => {
+  if (dateField && previous.deleted && !row.deleted) changedFields.push(dateField);
+  const result = setFieldVersions(collectionName, row, (fieldName) => {
     const version = getFieldVersion(previous, fieldName);
     return changedFields.includes(fieldName) ? getNextVersion(version, now) : version;
   });
+  return changedFields.includes('notes')
+    ? addLineTombstones(result, [previous], getFieldVersion(result, 'notes'))
+    : result;
 }
 
 export function excludeDeleted<Row extends VersionedRecord>(rows: readonly Row[]): Row[] {

@@ -1,5 +1,6 @@
 import { getCollection, type CollectionName } from './collections';
 import { getFieldValue, listFieldGroup } from './fields';
+import { listLineTombstones } from './noteLines';
 import type { VersionedRecord } from './types';
 
 // A version is the UTC instant of a field's last change, and compares as a string.
@@ -49,7 +50,8 @@ export function setFieldVersions<Row extends VersionedRecord>(
     NO_VERSION,
   );
   const updatedAt = latestVersion || row.updatedAt;
-  let fieldVersions: VersionedRecord['fieldVersions'] = null;
+  const lineTombstones = listLineTombstones(row);
+  let fieldVersions = lineTombstones.length > 0 ? Object.fromEntries(lineTombstones) : null;
   for (const { fieldName, version } of entries) {
     if (version === getImpliedVersion(row, fieldName, updatedAt)) continue;
     fieldVersions ??= {};
@@ -69,7 +71,9 @@ export function copyField<Row extends VersionedRecord>(
   const values = Object.fromEntries(
     listFieldGroup(collectionName, fieldName).map((name) => [name, getFieldValue(source, name)]),
   );
-  return setFieldVersions(collectionName, { ...target, ...values }, (name) =>
+  // The tombstones of removed lines belong to the notes.
+  const { fieldVersions } = fieldName === 'notes' ? source : target;
+  return setFieldVersions(collectionName, { ...target, ...values, fieldVersions }, (name) =>
     name === fieldName ? version : getFieldVersion(target, name),
   );
 }
@@ -81,7 +85,8 @@ export function omitFields<Row extends VersionedRecord>(
   fieldNames: readonly string[],
 ): Row {
   const blankValues = Object.fromEntries(fieldNames.map((name) => [name, null]));
-  return setFieldVersions(collectionName, { ...row, ...blankValues }, (name) =>
+  const fieldVersions = fieldNames.includes('notes') ? null : row.fieldVersions;
+  return setFieldVersions(collectionName, { ...row, ...blankValues, fieldVersions }, (name) =>
     fieldNames.includes(name) ? NO_VERSION : getFieldVersion(row, name),
   );
 }

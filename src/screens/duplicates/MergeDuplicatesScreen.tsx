@@ -11,11 +11,12 @@ import {
   createDuplicateScoutSource,
   sortIdPair,
 } from '@/domain/reconciliation/duplicateSources';
-import type { Choices, Comparison } from '@/domain/reconciliation/types';
+import { planReconciliation } from '@/domain/reconciliation/planReconciliation';
+import type { Choices } from '@/domain/reconciliation/types';
+import type { Troop } from '@/domain/records/troop';
 import { useClock } from '@/hooks/useClock';
 import { useCommit } from '@/hooks/useCommit';
 import type { RouteProps } from '@/navigation/routes';
-import { planReviewedWrite } from '@/store/commitReview';
 import { CANDIDATE_ROW_BY_COLLECTION } from './CandidateRows';
 
 const SOURCE_FACTORY_BY_COLLECTION = {
@@ -30,22 +31,22 @@ export function MergeDuplicatesScreen({ route }: RouteProps<'MergeDuplicates'>) 
   const troopStore = useTroopStore();
   const readClock = useClock();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
-  const [initialComparison] = useState(() => {
-    const { troop } = troopStore.getState();
+
+  function compareDuplicates(troop: Troop) {
     const clock = readClock();
-    return compareRecords(
-      troop,
-      SOURCE_FACTORY_BY_COLLECTION[collectionName](troop, ids, clock.now),
-      clock,
-    );
-  });
+    const source = SOURCE_FACTORY_BY_COLLECTION[collectionName](troop, ids, clock.now);
+    return compareRecords(troop, source, clock);
+  }
+
+  const [initialComparison] = useState(() => compareDuplicates(troopStore.getState().troop));
   const { troop, source } = initialComparison;
   const [canonicalId, duplicateId] = sortIdPair(ids);
   const CandidateRow = CANDIDATE_ROW_BY_COLLECTION[collectionName];
 
-  async function mergeDuplicates(comparison: Comparison, choices: Choices) {
+  async function mergeDuplicates(choices: Choices) {
     const plan = await commitPlan(
-      (latestTroop) => planReviewedWrite(latestTroop, comparison, choices),
+      // The duplicate may have gained records in another tab during the review.
+      (latestTroop) => planReconciliation(compareDuplicates(latestTroop), choices),
       () => t('duplicates.done', { name: source.name }),
     );
     if (plan) navigation.navigate('Duplicates', undefined, { pop: true });
@@ -66,7 +67,7 @@ export function MergeDuplicatesScreen({ route }: RouteProps<'MergeDuplicates'>) 
           <Callout message={t('duplicates.notice')} />
         </>
       }
-      onCommit={mergeDuplicates}
+      onCommit={(_comparison, choices) => mergeDuplicates(choices)}
     />
   );
 }

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CheckboxRow } from '@/components/forms/Checkbox';
 import { ChoiceCards } from '@/components/forms/ChoiceCards';
-import { findScoutOmission } from '@/components/review/reviewRows';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
 import { useToday } from '@/context/contexts';
 import { NEW_SCOUT, type ScoutMatch } from '@/domain/imports/matching/matchScouts';
+import { findOmission } from '@/domain/reconciliation/planReconciliation';
 import { getDisplayName } from '@/domain/scouts/names';
 import { joinDetails } from '@/formatting/text';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
@@ -85,7 +85,7 @@ export function MatchRow({
   const name = getDisplayName(imported.profile);
   const scoutId = preview.scoutIdByRowNumber.get(imported.rowNumber) ?? null;
   // The review also decides whether a scout comes in: a deleted scout stays out by default.
-  const omission = findScoutOmission(scoutId, review.comparison, review.choices);
+  const omission = findOmission(scoutId, review.comparison, review.choices);
 
   function toggleScout() {
     if (!omission) {

@@ -12,6 +12,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { groupBy } from '@/domain/arrays';
 import {
+  countAffectedScouts,
   countOperations,
   listAcceptedDifferences,
 } from '@/domain/reconciliation/planReconciliation';
@@ -38,16 +39,17 @@ export function ResultStep({
   const navigation = useNavigation();
   const troop = useTroop();
   const { source, listedDifferences } = comparison;
-  const rows = useMemo(
-    () =>
-      Array.from(
-        groupBy(listAcceptedDifferences(comparison, choices), ({ pair }) => pair.scoutId),
+  const { rows, scoutCount } = useMemo(() => {
+    const acceptedDifferences = listAcceptedDifferences(comparison, choices);
+    return {
+      rows: Array.from(
+        groupBy(acceptedDifferences, ({ pair }) => pair.scoutId),
         ([scoutId, differences]) => ({ scoutId, differences }),
       ),
-    [comparison, choices],
-  );
+      scoutCount: countAffectedScouts(acceptedDifferences),
+    };
+  }, [comparison, choices]);
   const isUnchanged = listedDifferences.length === 0;
-  const scoutCount = rows.filter(({ scoutId }) => scoutId !== null).length;
   const heading = isUnchanged ? t('sharing.result.unchangedTitle') : t('sharing.result.title');
   useAnnouncement(heading);
 
