@@ -13,7 +13,11 @@ export interface ReviewResult {
 }
 
 /** Plans a reviewed comparison, after comparing again if `troop` has changed since. */
-function planReviewedWrite(troop: Troop, comparison: Comparison, choices: Choices): WritePlan {
+export function planReviewedWrite(
+  troop: Troop,
+  comparison: Comparison,
+  choices: Choices,
+): WritePlan {
   const { source, clock } = comparison;
   return planReconciliation(
     troop === comparison.troop ? comparison : compareRecords(troop, source, clock, choices),

@@ -201,3 +201,14 @@ test('undoing a merge does not bring back an edit that was undone before it', ()
 
   expect(phone.getRecords(MAYA).scout).toMatchObject({ patrol: null, birthDate: null });
 });
+
+test('undoing a merge offers again the value that the user refused in it', () => {
+  const { phone, otherPhone } = createPhones();
+  otherPhone.editScout(MAYA, { firstName: 'Maia' });
+  phone.mergeFrom(otherPhone, () => 'local');
+
+  phone.undoEntry();
+  phone.mergeFrom(otherPhone);
+
+  expect(phone.getRecords(MAYA).scout.firstName).toBe('Maia');
+});

@@ -7,7 +7,12 @@ import {
   type TroopRecord,
 } from '../records/collections';
 import { reviseRecord } from '../records/edits';
-import { getFieldValue, getProvenance, listFieldGroup } from '../records/fields';
+import {
+  getFieldValue,
+  getProvenance,
+  listChangedFieldGroups,
+  listFieldGroup,
+} from '../records/fields';
 import { createRecordSet, selectStoredRecords, type Troop } from '../records/troop';
 import type { Settings, WritePlan } from '../records/types';
 import { copyField } from '../records/versions';
@@ -41,11 +46,11 @@ function toRecordSet(
 
 const getCreatedRow = ({ previous, current }: WrittenRow) => (previous ? undefined : current);
 
-/** Returns `previous` with the current state of each field that the write did not change. */
+/** Returns `previous`, versions included, with each field that another write has changed since. */
 function restoreFields({ collectionName, previous, current, fieldNames }: WrittenRow) {
   if (!previous) return undefined;
-  return getCollection(collectionName)
-    .versionedFields.filter((fieldName) => !fieldNames.includes(fieldName))
+  return listChangedFieldGroups(collectionName, previous, current)
+    .filter((fieldName) => !fieldNames.includes(fieldName))
     .reduce((row, fieldName) => copyField(collectionName, row, current, fieldName), previous);
 }
 
@@ -132,7 +137,7 @@ export function planUndo(
   const skippedRows = listSkippedRows(troop, rows, laterWriteSets);
   const skippedRowSet = new Set(skippedRows);
   const reversedRows = rows.filter((row) => !skippedRowSet.has(row));
-  if (reversedRows.length === 0 && skippedRows.length > 0) {
+  if (skippedRows.length > 0 && reversedRows.every(({ fieldNames }) => fieldNames.length === 0)) {
     return { changes: {}, skippedRows, status: entry.status, remainingReversal: reversal };
   }
 

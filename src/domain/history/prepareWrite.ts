@@ -29,7 +29,7 @@ type RowChanges = ReadonlyMap<CollectionName, readonly RowChange[]>;
 export interface PreparedWrite {
   /** The rows to store. */
   changes: Changes;
-  /** Null when the write changes nothing that a user can see. */
+  /** Null when the write changes nothing that a user can see, and refuses nothing in a review. */
   description: (Pick<HistoryEntry, 'summary' | 'scoutIds'> & { reversal: Reversal }) | null;
 }
 
@@ -99,15 +99,19 @@ function finalizeChanges(
   return sourceType === 'share' || sourceType === 'backup' ? changes : parseRecords(changes);
 }
 
-/** Lists what undo must restore. A merge also renews versions and tombstones, which needs no reversal. */
-function listReplacedRows(rowChanges: RowChanges, collectionName: CollectionName) {
-  return (rowChanges.get(collectionName) ?? []).flatMap(({ previous, row }) => {
-    if (!previous) return [];
-    const fieldNames = listChangedFieldGroups(collectionName, previous, row).filter(
-      (fieldName) => fieldName === 'deleted' || !row.deleted,
-    );
-    return fieldNames.length > 0 ? { previous, fieldNames } : [];
-  });
+/** Omits a row in which only versions, or the hidden fields of a tombstone, changed. */
+function indexChangedFields(rowChanges: RowChanges): Reversal['changedFieldsById'] {
+  const changedFieldsById: Reversal['changedFieldsById'] = {};
+  for (const [collectionName, changes] of rowChanges) {
+    for (const { previous, row } of changes) {
+      if (!previous) continue;
+      const fieldNames = listChangedFieldGroups(collectionName, previous, row).filter(
+        (fieldName) => fieldName === 'deleted' || !row.deleted,
+      );
+      if (fieldNames.length > 0) changedFieldsById[row.id] = fieldNames;
+    }
+  }
+  return changedFieldsById;
 }
 
 /** Returns the rows that `plan` really changes, attributed to the user, with their History entry. */
@@ -125,22 +129,20 @@ export function prepareWrite(troop: Troop, settings: Settings, plan: WritePlan):
     (visibleChanges.get(name) ?? []).map(({ row }) => row),
   );
   const summary = plan.summary ?? summarizeRowChanges(visibleChanges);
-  if (!summary || countRecords(visibleRecords) === 0) return { changes, description: null };
+  const hasEffect = countRecords(visibleRecords) > 0 || Boolean(plan.addedDeclinedKeys?.length);
+  if (!summary || !hasEffect) return { changes, description: null };
 
   const attendeeIds = (visibleChanges.get('activities') ?? []).flatMap(({ previous }) =>
     previous ? listAttendeeIds(troop, previous.id) : [],
   );
-  const replacedRowsByName = new Map(
-    COLLECTION_NAMES.map((name) => [name, listReplacedRows(rowChanges, name)]),
-  );
   const reversal: Reversal = {
     scoutIds,
-    replacedRows: createRecordSet(
-      (name) => replacedRowsByName.get(name)?.map(({ previous }) => previous) ?? [],
+    replacedRows: createRecordSet((name) =>
+      (rowChanges.get(name) ?? [])
+        .map(({ previous }) => previous)
+        .filter((row) => row !== undefined),
     ),
-    changedFieldsById: Object.fromEntries(
-      [...replacedRowsByName.values()].flat().map((row) => [row.previous.id, row.fieldNames]),
-    ),
+    changedFieldsById: indexChangedFields(rowChanges),
     createdIds: Object.fromEntries(
       Array.from(rowChanges, ([name, group]) => [
         name,

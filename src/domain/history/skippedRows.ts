@@ -7,7 +7,7 @@ import type { WrittenRow } from './writtenRows';
 const REFERENCE_FIELDS = ['scoutId', 'activityId', 'mergedIntoId'];
 
 /** Creating a record counts as a change of `deleted`. */
-function indexChangedFields(writeSets: readonly WriteSet[]): Map<string, readonly string[]> {
+function mergeWriteSets(writeSets: readonly WriteSet[]): Map<string, readonly string[]> {
   const fieldNamesById = new Map<string, readonly string[]>();
   for (const { createdIds, changedFieldsById } of writeSets) {
     for (const id of Object.values(createdIds).flat()) fieldNamesById.set(id, ['deleted']);
@@ -69,13 +69,11 @@ export function listSkippedRows(
   rows: readonly WrittenRow[],
   laterWriteSets: readonly WriteSet[],
 ): readonly WrittenRow[] {
-  const laterFieldsById = indexChangedFields(laterWriteSets);
-  const changedRows = rows.filter(
-    ({ current, fieldNames }) =>
-      laterFieldsById
-        .get(current.id)
-        ?.some((fieldName) => fieldName === 'deleted' || fieldNames.includes(fieldName)) === true ||
-      hasMoved(troop, current),
-  );
+  const laterFieldsById = mergeWriteSets(laterWriteSets);
+  const changedRows = rows.filter(({ current, fieldNames }) => {
+    const laterFields = laterFieldsById.get(current.id) ?? [];
+    const isChanged = laterFields.some((name) => name === 'deleted' || fieldNames.includes(name));
+    return fieldNames.length > 0 && (isChanged || hasMoved(troop, current));
+  });
   return addReferencedRows(troop, rows, changedRows);
 }

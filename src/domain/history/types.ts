@@ -25,7 +25,7 @@ export interface HistoryEntry {
 /** The records and fields that the part of a write that is not yet undone has changed. */
 export interface WriteSet {
   createdIds: Partial<Record<CollectionName, readonly string[]>>;
-  /** The changed versioned fields of each replaced row. */
+  /** The versioned fields whose values changed, for each replaced row that has any. */
   changedFieldsById: Record<string, readonly string[]>;
 }
 

@@ -30,11 +30,11 @@ export function listWrittenRows(
       .filter(({ id }) => previousById.has(id) || createdIdSet.has(id))
       .map((current) => {
         const previous = previousById.get(current.id);
-        const changedFields = previous && changedFieldsById[current.id];
+        const changedFields = changedFieldsById[current.id] ?? [];
         const fieldNames =
-          changedFields?.includes('deleted') === false
-            ? changedFields
-            : getCollection(collectionName).versionedFields;
+          !previous || changedFields.includes('deleted')
+            ? getCollection(collectionName).versionedFields
+            : changedFields;
         return { collectionName, previous, current, fieldNames };
       });
   });

@@ -11,12 +11,11 @@ import {
   createDuplicateScoutSource,
   sortIdPair,
 } from '@/domain/reconciliation/duplicateSources';
-import { planReconciliation } from '@/domain/reconciliation/planReconciliation';
-import type { Choices } from '@/domain/reconciliation/types';
-import type { Troop } from '@/domain/records/troop';
+import type { Choices, Comparison } from '@/domain/reconciliation/types';
 import { useClock } from '@/hooks/useClock';
 import { useCommit } from '@/hooks/useCommit';
 import type { RouteProps } from '@/navigation/routes';
+import { planReviewedWrite } from '@/store/commitReview';
 import { CANDIDATE_ROW_BY_COLLECTION } from './CandidateRows';
 
 const SOURCE_FACTORY_BY_COLLECTION = {
@@ -31,22 +30,22 @@ export function MergeDuplicatesScreen({ route }: RouteProps<'MergeDuplicates'>) 
   const troopStore = useTroopStore();
   const readClock = useClock();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
-
-  function compareDuplicates(troop: Troop) {
+  const [initialComparison] = useState(() => {
+    const { troop } = troopStore.getState();
     const clock = readClock();
-    const source = SOURCE_FACTORY_BY_COLLECTION[collectionName](troop, ids, clock.now);
-    return compareRecords(troop, source, clock);
-  }
-
-  const [initialComparison] = useState(() => compareDuplicates(troopStore.getState().troop));
+    return compareRecords(
+      troop,
+      SOURCE_FACTORY_BY_COLLECTION[collectionName](troop, ids, clock.now),
+      clock,
+    );
+  });
   const { troop, source } = initialComparison;
   const [canonicalId, duplicateId] = sortIdPair(ids);
   const CandidateRow = CANDIDATE_ROW_BY_COLLECTION[collectionName];
 
-  async function mergeDuplicates(choices: Choices) {
+  async function mergeDuplicates(comparison: Comparison, choices: Choices) {
     const plan = await commitPlan(
-      // The duplicate may have gained records in another tab during the review.
-      (latestTroop) => planReconciliation(compareDuplicates(latestTroop), choices),
+      (latestTroop) => planReviewedWrite(latestTroop, comparison, choices),
       () => t('duplicates.done', { name: source.name }),
     );
     if (plan) navigation.navigate('Duplicates', undefined, { pop: true });
@@ -67,7 +66,7 @@ export function MergeDuplicatesScreen({ route }: RouteProps<'MergeDuplicates'>) 
           <Callout message={t('duplicates.notice')} />
         </>
       }
-      onCommit={(_comparison, choices) => mergeDuplicates(choices)}
+      onCommit={mergeDuplicates}
     />
   );
 }

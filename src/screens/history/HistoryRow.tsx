@@ -64,9 +64,12 @@ export function HistoryRow({ entry, troop, subject, onRedate }: HistoryRowProps)
   const detail = formatEntryDetail(entry, troop);
 
   async function confirmUndo() {
+    const scoutCount = entry.scoutIds.length;
+    const lines = [title, detail];
+    if (scoutCount > 1) lines.push(t('history.undo.scoutCount', { count: scoutCount }));
     const isConfirmed = await showDialog({
       title: t('history.undo.confirmTitle'),
-      message: t('history.undo.confirmMessage', { description: `${title}\n${detail}` }),
+      message: t('history.undo.confirmMessage', { description: lines.join('\n') }),
       confirmLabel: t('common.undo'),
     });
     if (isConfirmed) await undoEntry(entry.id);
