@@ -6,14 +6,20 @@ import { getFullRoster } from '@/domain/scouts/roster';
 import { buildScout, NOW, TODAY } from '../builders';
 import { getButton, openTab, pressButton, pressCheckbox } from '../interactions';
 import { renderApp } from '../renderApp';
-import { buildActivity, buildPositionTerm } from '../sharing/recordBuilders';
+import { buildActivity, buildId, buildPositionTerm } from '../sharing/recordBuilders';
 import { openSettingsRow } from '../sharing/sharingInteractions';
 import { readStoredTroop } from '../testStore';
 
 const profile = { lastName: 'Fern', birthDate: '2013-02-03' };
-const nick = buildScout({ ...profile, firstName: 'Nick', badges: { cooking: TODAY } });
+const nick = buildScout({
+  ...profile,
+  id: buildId(2),
+  firstName: 'Nick',
+  badges: { cooking: TODAY },
+});
 const nicholas = buildScout({
   ...profile,
+  id: buildId(1),
   firstName: 'Nicholas',
   badges: { art: TODAY, hiking: TODAY },
 });

@@ -115,7 +115,7 @@ test('each removed record is named', async () => {
     'Cooking',
     'Hiking in progress',
     'Cooking presented',
-    'Attended Pine Lake campout',
+    'Attended Pine Lake campout · Jan 9, 2027',
     'Scribe',
   ]) {
     expect(screen.getByText(`Maya · ${expectedName}`)).toBeOnTheScreen();

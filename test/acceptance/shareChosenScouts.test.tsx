@@ -52,6 +52,17 @@ test('a code for a second family does not include the first family’s scout', a
   expect((await downloadDisplayedShare(services)).scouts).toMatchObject([{ firstName: 'Luis' }]);
 });
 
+test('a code after a cancelled one does not include the first family’s scout', async () => {
+  const services = await chooseMaya();
+  await pressButton('Get a code');
+  await pressButton('Cancel share');
+
+  await pressCheckbox(/^Luis/);
+  await pressButton('Get a code');
+
+  expect((await downloadDisplayedShare(services)).scouts).toMatchObject([{ firstName: 'Luis' }]);
+});
+
 test('a file for a second family does not include the first family’s scout', async () => {
   const services = await chooseMaya();
   await pressButton('Send a file');

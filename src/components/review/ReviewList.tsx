@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { WRITE_OPERATIONS } from '@/domain/records/types';
@@ -31,13 +31,16 @@ export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
   const palette = usePalette();
   const [expansionStore] = useState(() => createSelectionStore());
   const { selectedIds: expandedKeys, setSelected: setExpanded } = useStore(expansionStore);
-  const { comparison, choices } = review;
+  const { comparison } = review;
   const { questions, counts, hasFutureAdditions } = categorizeDifferences(comparison);
-  const { questionRows, additionRows, declinedRows } = listReviewRows(
-    comparison,
-    choices,
-    expandedKeys,
-  );
+  const sections = useMemo(() => {
+    const { questionRows, additionRows, declinedRows } = listReviewRows(comparison, expandedKeys);
+    return [
+      { key: 'questions', data: questionRows },
+      { key: 'additions', title: t('review.sections.additions'), data: additionRows },
+      { key: 'declined', data: declinedRows },
+    ];
+  }, [comparison, expandedKeys, t]);
   const operations = WRITE_OPERATIONS.filter(
     (operation) => operation !== 'remove' || counts.remove > 0,
   );
@@ -91,11 +94,7 @@ export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
           {questions.length > 0 && <ChooseForAll questions={questions} review={review} />}
         </>
       }
-      sections={[
-        { key: 'questions', data: questionRows },
-        { key: 'additions', title: t('review.sections.additions'), data: additionRows },
-        { key: 'declined', data: declinedRows },
-      ]}
+      sections={sections}
       getRowKey={getRowKey}
       renderRow={renderRow}
     />

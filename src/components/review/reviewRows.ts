@@ -1,7 +1,7 @@
 import { groupBy } from '@/domain/arrays';
 import { memoizeByReference } from '@/domain/memoize';
-import { countOperations, findOmission } from '@/domain/reconciliation/planReconciliation';
-import type { Choices, Comparison, Difference } from '@/domain/reconciliation/types';
+import { countOperations } from '@/domain/reconciliation/planReconciliation';
+import type { Comparison, Difference } from '@/domain/reconciliation/types';
 import { compareStrings } from '@/domain/text';
 import { formatOwnerName } from '@/formatting/differences';
 
@@ -58,15 +58,9 @@ export const categorizeDifferences = memoizeByReference((comparison: Comparison)
   };
 });
 
-export function listReviewRows(
-  comparison: Comparison,
-  choices: Choices,
-  expandedKeys: ReadonlySet<string>,
-) {
+export function listReviewRows(comparison: Comparison, expandedKeys: ReadonlySet<string>) {
   const { questionRows, declinedRows, additionGroups } = categorizeDifferences(comparison);
   const additionRows = additionGroups.flatMap((group): ReviewRow[] => {
-    const omission = findOmission(group.scoutId, comparison, choices);
-    if (omission && !group.differences.includes(omission)) return [];
     const isExpanded = expandedKeys.has(group.key);
     const memberRows = (isExpanded ? group.differences : []).map((difference): ReviewRow => ({
       type: 'addition',

@@ -3,10 +3,12 @@ import { getFieldValue, listChangedFields } from '../records/fields';
 import type { Troop } from '../records/troop';
 import type { VersionedRecord, WriteOperation } from '../records/types';
 import { getFieldVersion, NO_VERSION } from '../records/versions';
+import { isRefusedTombstone } from './canonicalView';
 import { decideDefault } from './defaults';
 import { compareField } from './fieldOrder';
-import { getDifferenceKey, isRefusedTombstone, pairRecords } from './pairRecords';
+import { pairRecords } from './pairRecords';
 import {
+  getDifferenceKey,
   type Choices,
   type Clock,
   type ComparedRecord,

@@ -11,7 +11,7 @@ import {
 import type { PositionTerm, ScoutOwnedRecord, WritePlan } from '../records/types';
 import { getFullName } from '../scouts/names';
 import { getFullRoster } from '../scouts/roster';
-import { reassignRecord } from './pairRecords';
+import { reassignRecord } from './canonicalView';
 import { UNASSIGNED_ID, type RecordSource } from './types';
 
 // Of two duplicates, the one with the lower id is canonical, so that two phones choose alike.

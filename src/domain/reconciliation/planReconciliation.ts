@@ -17,13 +17,12 @@ import {
   type RecordGroup,
 } from './types';
 
-export function listUnansweredDifferences(
-  { listedDifferences }: Comparison,
-  choices: Choices,
-): Difference[] {
-  return listedDifferences.filter(
-    ({ key, defaultChoice }) => defaultChoice === null && !choices.has(key),
-  );
+const listDifferencesWithoutDefault = memoizeByReference(({ listedDifferences }: Comparison) =>
+  listedDifferences.filter(({ defaultChoice }) => defaultChoice === null),
+);
+
+export function listUnansweredDifferences(comparison: Comparison, choices: Choices): Difference[] {
+  return listDifferencesWithoutDefault(comparison).filter(({ key }) => !choices.has(key));
 }
 
 const getRootByKey = memoizeByReference(

@@ -87,6 +87,10 @@ export interface Difference {
   reason: Reason;
 }
 
+export function getDifferenceKey(pairKey: string, fieldName: string): string {
+  return `${pairKey}:${fieldName}`;
+}
+
 export interface ComparedRecord {
   pair: RecordPair;
   differences: readonly Difference[];

@@ -7,7 +7,7 @@ import {
 } from '../records/collections';
 import { getRecordKey } from '../records/fields';
 import { InvalidRecordError, parseRecords, parseRows } from '../records/parseRecords';
-import { flattenRecords, type Troop } from '../records/troop';
+import type { Troop } from '../records/troop';
 import type { RecordSet, ScoutOwnedRecord } from '../records/types';
 import { format1RowSchema, upgradeRecords } from '../records/upgradeRecords';
 import {
@@ -98,19 +98,20 @@ function assertMergedIntoIds(
 
 /** Throws `SnapshotError` when a record of `snapshot` has the id of a different record of `troop`. */
 export function assertCompatibleIds(troop: Troop, snapshot: Snapshot): void {
-  const storedRecords = flattenRecords([...troop.recordsByScoutId.values()]);
+  const storedScouts = [...troop.recordsByScoutId.values()];
+  if (storedScouts.length === 0) return;
   for (const name of SCOUT_COLLECTION_NAMES) {
-    const storedRowById = indexById<ScoutOwnedRecord>(storedRecords[name]);
-    const isCompatible = (row: ScoutOwnedRecord) => {
-      const storedRow = storedRowById.get(row.id);
+    const incomingRowById = indexById<ScoutOwnedRecord>(snapshot[name]);
+    const isCompatible = (storedRow: ScoutOwnedRecord) => {
+      const row = incomingRowById.get(storedRow.id);
       return (
-        !storedRow ||
+        !row ||
         (storedRow.scoutId === row.scoutId &&
           getRecordKey(name, storedRow) === getRecordKey(name, row))
       );
     };
     assertIntegrity(
-      snapshot[name].every(isCompatible),
+      storedScouts.every((records) => records[name].every(isCompatible)),
       `An id in ${name} belongs to a different stored record.`,
     );
   }
