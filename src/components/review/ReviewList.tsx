@@ -82,12 +82,14 @@ export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
       header={
         <>
           {header}
-          <StatGrid
-            stats={operations.map((operation) => ({
-              label: t(`review.counts.${operation}`),
-              value: formatNumber(counts[operation]),
-            }))}
-          />
+          {comparison.listedDifferences.length > 0 && (
+            <StatGrid
+              stats={operations.map((operation) => ({
+                label: t(`review.counts.${operation}`),
+                value: formatNumber(counts[operation]),
+              }))}
+            />
+          )}
           {hasFutureAdditions && (
             <Callout tone="warning" message={t('review.reasons.futureVersion')} />
           )}

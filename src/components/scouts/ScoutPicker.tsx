@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/context/contexts';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
 import { formatAge, formatScoutNames, formatScoutRank } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
@@ -69,7 +69,7 @@ export function ScoutPicker({
       const row = (
         <SelectableRow
           rowId={scout.id}
-          title={getFullName(scout)}
+          title={getDisplayName(scout)}
           detail={joinDetails(
             scout.patrol,
             !renderAccessory &&

@@ -46,7 +46,9 @@ export function filterByPatrol(roster: Roster, patrol: string | null): Roster {
   return roster.filter(({ scout }) => getScoutPatrolKey(scout) === patrolKey);
 }
 
-const getSearchIndex = memoizeByReference((scout: Scout) => createSearchIndex(getFullName(scout)));
+const getSearchIndex = memoizeByReference((scout: Scout) =>
+  createSearchIndex(`${getFullName(scout)} ${scout.nickname ?? ''}`),
+);
 
 export function searchRoster(roster: Roster, query: string): Roster {
   if (query === '') return roster;

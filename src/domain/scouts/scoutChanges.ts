@@ -33,9 +33,28 @@ export function createScout(
 }
 
 export function getProfileFields(values: ScoutFormValues) {
-  const { firstName, lastName, birthDate, joinDate, patrol, memberId, familyEmails, notes } =
-    values;
-  return { firstName, lastName, birthDate, joinDate, patrol, memberId, familyEmails, notes };
+  const {
+    firstName,
+    lastName,
+    nickname,
+    birthDate,
+    joinDate,
+    patrol,
+    memberId,
+    familyEmails,
+    notes,
+  } = values;
+  return {
+    firstName,
+    lastName,
+    nickname,
+    birthDate,
+    joinDate,
+    patrol,
+    memberId,
+    familyEmails,
+    notes,
+  };
 }
 
 /** Derives the id from `memberId`, unless a stored scout or tombstone already has that id. */

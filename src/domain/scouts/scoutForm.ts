@@ -44,6 +44,7 @@ export function createScoutFormSchema(
     .object({
       firstName: createRequiredTextSchema(MAX_NAME_LENGTH),
       lastName: createOptionalTextSchema(MAX_NAME_LENGTH),
+      nickname: createOptionalTextSchema(MAX_NAME_LENGTH),
       birthDate: z.iso.date().nullable(),
       joinDate: z.iso.date().nullable(),
       patrol: createOptionalTextSchema(MAX_NAME_LENGTH, removePatrolSuffix),
@@ -84,6 +85,7 @@ export function getScoutFormDefaults(scout: Partial<Scout> | undefined): ScoutFo
   return {
     firstName: scout?.firstName ?? '',
     lastName: scout?.lastName ?? '',
+    nickname: scout?.nickname ?? '',
     birthDate: scout?.birthDate ?? null,
     joinDate: scout?.joinDate ?? null,
     patrol: scout?.patrol ?? '',

@@ -63,6 +63,7 @@ export const scouts = {
     firstName: 'First name',
     firstNameHint: 'The only field you must fill in.',
     lastName: 'Last name',
+    nickname: 'Nickname',
     birthDate: 'Birth date',
     birthDateHint: 'Used for age and the Eagle deadline.',
     joinDate: 'Join date',

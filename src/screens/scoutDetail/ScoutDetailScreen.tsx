@@ -3,7 +3,7 @@ import { Screen } from '@/components/layout/Screen';
 import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { TextButton } from '@/components/ui/TextButton';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useScoutRecords } from '@/hooks/useTroop';
 import type { RouteProps } from '@/navigation/routes';
@@ -20,7 +20,7 @@ export function ScoutDetailScreen({ route }: RouteProps<'ScoutDetail'>) {
   const progress = getRankProgress(records);
   return (
     <Screen
-      title={getFullName(records.scout)}
+      title={getDisplayName(records.scout)}
       subtitle={formatNextRank(progress) ?? progress.currentRank?.title}
       actions={
         <TextButton

@@ -48,6 +48,12 @@ export const ScoutFormFields = memo(function ScoutFormFields({
         {...NAME_INPUT_PROPS}
       />
       <DuplicateNameWarning control={control} otherScouts={otherScouts} />
+      <FormTextField
+        control={control}
+        name="nickname"
+        label={t('scouts.form.nickname')}
+        {...NAME_INPUT_PROPS}
+      />
       <PatrolField control={control} />
       <FormDateField
         control={control}

@@ -6,6 +6,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 
 /** A malformed row wastes the rest of its batch, so batches restart at this length and double. */
 const MIN_BATCH_LENGTH = 128;
+/** Batches grow beyond this length only to complete a row. */
+const USUAL_BATCH_LENGTH = 16_384;
 /** Twice the longest cell that a spreadsheet holds. A longer quoted cell counts as unclosed. */
 const MAX_BATCH_LENGTH = 65_536;
 
@@ -36,26 +38,29 @@ function sliceMalformedRow(text: string): string {
 
 /** Parses the rows before the first quoting error. */
 function parseValidRows(text: string, delimiter: string, firstRowNumber: number) {
-  const result = { rows: [] as TableRow[], parsedLength: 0, hasStrayQuote: false };
-  parse<string[]>(text, {
-    delimiter,
-    newline: NEWLINE,
-    step({ data, errors, meta: { cursor } }, parser) {
-      if (errors.length > 0 || cursor === result.parsedLength) {
-        result.hasStrayQuote = errors[0]?.code === 'InvalidQuotes';
-        parser.abort();
-        return;
-      }
-      result.rows.push({
-        rowNumber: firstRowNumber + result.rows.length,
-        cells: data,
-        isMalformed: false,
-        isMultiline: (text.indexOf(NEWLINE, result.parsedLength) + 1 || cursor) < cursor,
-      });
-      result.parsedLength = cursor;
-    },
+  const {
+    data,
+    errors: [error],
+  } = parse<string[]>(text, { delimiter, newline: NEWLINE });
+  const lines = text.split(NEWLINE);
+  const hasRowPerLine = !error && data.length === lines.length;
+  const rowCount = error?.row ?? data.length - Number(text.endsWith(NEWLINE));
+  let parsedLineCount = 0;
+  const rows = data.slice(0, rowCount).map((cells, index): TableRow => {
+    const lineCount = hasRowPerLine ? 1 : cells.join('').split(NEWLINE).length;
+    parsedLineCount += lineCount;
+    return {
+      rowNumber: firstRowNumber + index,
+      cells,
+      isMalformed: false,
+      isMultiline: lineCount > 1,
+    };
   });
-  return result;
+  return {
+    rows,
+    parsedLength: text.length - lines.slice(parsedLineCount).join(NEWLINE).length,
+    hasStrayQuote: error?.code === 'InvalidQuotes',
+  };
 }
 
 /** A malformed row forms a batch of its own, so an unclosed quote never consumes the rows after it. */
@@ -71,7 +76,10 @@ function* generateCsvBatches(text: string, delimiter: string): Generator<RowBatc
       batchLength === MAX_BATCH_LENGTH || offset + batchText.length === text.length;
     const { rows, parsedLength, hasStrayQuote } = parseValidRows(batchText, delimiter, rowNumber);
     offset += parsedLength;
-    batchLength = Math.min(batchLength * 2, MAX_BATCH_LENGTH);
+    batchLength = Math.min(
+      batchLength * 2,
+      rows.length > 0 ? USUAL_BATCH_LENGTH : MAX_BATCH_LENGTH,
+    );
 
     if (rows.length === 0) {
       const rowText = sliceMalformedRow(batchText);
