@@ -8,10 +8,13 @@ const LAST_NAMES =
     ' ',
   );
 const PATROLS = ['Otter', 'Wolf', 'Raven', 'Falcon'];
+const NICKNAME_BY_FIRST_NAME: Partial<Record<string, string>> = { Mateo: 'Teo', Silas: 'Si' };
 
 export function getSampleProfile(index: number) {
+  const firstName = FIRST_NAMES[index % FIRST_NAMES.length] ?? '';
   return {
-    firstName: FIRST_NAMES[index % FIRST_NAMES.length] ?? '',
+    firstName,
+    nickname: NICKNAME_BY_FIRST_NAME[firstName] ?? null,
     lastName: LAST_NAMES[index % LAST_NAMES.length] ?? '',
     patrol: PATROLS[index % PATROLS.length] ?? '',
   };

@@ -2,6 +2,7 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { getAge, validateEntryDate, type CalendarDate } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
+import { removePatrolSuffix } from '@/domain/scouts/profileFields';
 import type { Roster } from '@/domain/scouts/roster';
 import { getShortNameByScoutId } from '@/domain/scouts/shortNames';
 import { t } from '@/i18n';
@@ -48,6 +49,11 @@ export function formatScoutRank(records: ScoutRecords): string {
 
 export function formatRankAndPatrol(records: ScoutRecords): string {
   return joinDetails(formatScoutRank(records), records.scout.patrol);
+}
+
+/** A patrol stored by 1.0.0 can already end in the word "Patrol". */
+export function formatPatrol(patrol: string): string {
+  return t('scoutDetail.patrol', { patrol: removePatrolSuffix(patrol) });
 }
 
 export function formatAge(birthDate: CalendarDate | null, today: CalendarDate): string {

@@ -126,6 +126,13 @@ test('a column that is named like a badge but has no dates is not read', async (
   expect((await importLines('Name,Camping', 'Remy,12')).unreadHeadings).toEqual(['Camping']);
 });
 
+test('a roster’s total of nights is no activity', async () => {
+  expect((await importLines('Name,Nights,Date', 'Remy,22,1/5/2027')).unreadHeadings).toEqual([
+    'Nights',
+    'Date',
+  ]);
+});
+
 describe('a row for each item', () => {
   test('earns a complete badge and starts a partial one', async () => {
     const { troop } = await importFixture('badge_list.csv');

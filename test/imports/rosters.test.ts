@@ -114,6 +114,16 @@ describe('blocks under title rows', () => {
     expect(listScouts(troop)).toMatchObject([{ patrol }]);
   });
 
+  test.each([
+    ['Otter', 'notName'],
+    ['Dues are late', 'notName'],
+    ['Pell,Ardwick,Scoutmaster', 'adult'],
+  ])('list "%s" unticked as %s', async (line, exclusionReason) => {
+    const { preview } = await importLines('First,Last,Role', line);
+
+    expect(preview.matches).toMatchObject([{ isIncluded: false, imported: { exclusionReason } }]);
+  });
+
   test('may each repeat the header', async () => {
     const { troop } = await importLines(
       'Otter Patrol',

@@ -28,7 +28,7 @@ export const imports = {
     },
     partials: {
       title: 'Badges in progress',
-      detail: 'Reports, then Merit Badge In-Progress Report, as CSV. It has counselors.',
+      detail: 'The Merit Badge In-Progress Report as CSV, if your Reports page has it.',
     },
     summerCamp: {
       title: 'Summer camp results',
@@ -173,7 +173,7 @@ export const imports = {
     editTitle: 'What does it hold?',
     unnamed: 'Column {{number}}',
     notRead: 'Not read',
-    needsRole: 'Not read: needs a {{role}} column',
+    needsRole: 'Not read without “{{role}}”',
     itemDate: '{{name}} date',
     search: 'Search fields, ranks and badges',
     noMatch: { title: 'Nothing matches', message: 'Check the spelling, or clear the search.' },

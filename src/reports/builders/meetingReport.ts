@@ -3,6 +3,7 @@ import type { Activity } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { formatRequirementName } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
+import { formatPatrol } from '@/formatting/scouts';
 import { formatList, formatNumber, joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { Report } from '../report';
@@ -17,7 +18,7 @@ export function buildMeetingReport(
     title: t('planning.meeting.reportTitle'),
     subtitle:
       joinDetails(
-        patrol && t('scoutDetail.patrol', { patrol }),
+        patrol && formatPatrol(patrol),
         activity &&
           t('activities.filter.description', {
             name: activity.name,

@@ -56,14 +56,14 @@ export interface Column {
 const REPEATABLE_ROLES: readonly ColumnRole[] = ['familyEmail', 'approver'];
 
 const ITEM_ROLES = ['item'] as const;
-const LOG_ROLES = ['logType', 'nightCount', 'serviceHours'] as const;
+const ACTIVITY_ROLES = ['activityName', 'logType'] as const;
 
 /** A role is read only when the table also has one of these. Messages name the first. */
 const PREREQUISITES_BY_ROLE: Partial<Record<FieldRole, readonly FieldRole[]>> = {
   currentRankDate: ['currentRank'],
   item: ['date', 'status', 'partial', 'counselor', 'badgeNotes', 'startDate'],
   itemId: ['itemType'],
-  date: ['item', 'itemId', 'activityName', ...LOG_ROLES],
+  date: ['item', 'itemId', ...ACTIVITY_ROLES],
   itemType: ['item', 'itemId'],
   requirementNumber: ITEM_ROLES,
   status: ITEM_ROLES,
@@ -77,8 +77,8 @@ const PREREQUISITES_BY_ROLE: Partial<Record<FieldRole, readonly FieldRole[]>> = 
   badgeNotes: ITEM_ROLES,
   activityName: ['date'],
   logType: ['date'],
-  nightCount: ['date'],
-  serviceHours: ['date'],
+  nightCount: ACTIVITY_ROLES,
+  serviceHours: ACTIVITY_ROLES,
   position: ['startDate'],
   startDate: ['position', 'item'],
   endDate: ['position'],

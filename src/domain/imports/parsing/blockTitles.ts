@@ -15,9 +15,16 @@ const ADULT_TITLE_PATTERN =
 const YOUTH_TITLE_PATTERN =
   /^(youth( members)?|(new |older |other )?scouts|unassigned|no patrol)$/i;
 const PATROL_TITLE_PATTERN = /^(?:patrol ?[:–-] ?(.+)|(?!.*\b(?:by|roster)\b)(\D+) patrol)$/i;
-/** Common patrol names, in the plural, which no scout has as a first name. */
-const PLURAL_PATROL_PATTERN =
-  /^(\w+ )?(wolves|foxes|bison|(arrow|badger|bear|beaver|bobcat|cobra|dragon|eagle|falcon|hawk|heron|knight|lion|otter|owl|panther|raccoon|raven|scorpion|shark|spartan|tiger|viking|viper|wolverine)s)$/i;
+/** Common patrol names. */
+const PATROL_NAME_PATTERN =
+  /^(wolf|fox|bison|(\w+ )?(wolves|foxes)|(\w+ (?=\w+s$))?(arrow|badger|bear|beaver|bobcat|cobra|dragon|eagle|falcon|hawk|heron|knight|lion|otter|owl|panther|raccoon|raven|scorpion|shark|spartan|tiger|viking|viper|wolverine)s?)$/i;
+const ADULT_CELL_PATTERN =
+  /^\s*(adults?( leaders?)?|scouter|asm|((assistant|asst\.?) )?scoutmaster|committee( \w+)?)\s*$/i;
+
+/** True when a cell, such as a position or a patrol, says that its row is about an adult. */
+export function hasAdultCell({ cells }: TableRow): boolean {
+  return cells.some((cell) => ADULT_CELL_PATTERN.test(cell));
+}
 
 /** Returns the text of a row that has exactly one filled cell. */
 function findOnlyText({ cells }: TableRow): string | undefined {
@@ -33,6 +40,12 @@ export function parseBlockTitle(row: TableRow): Block | null {
   if (ADULT_TITLE_PATTERN.test(title)) return { patrol: null, hasAdults: true };
   if (YOUTH_TITLE_PATTERN.test(title)) return DEFAULT_BLOCK;
   const [, labeledName, name = labeledName] = PATROL_TITLE_PATTERN.exec(title) ?? [];
-  const patrol = PLURAL_PATROL_PATTERN.test(title) ? title : name;
+  const patrol = PATROL_NAME_PATTERN.test(title) && /s$/i.test(title) ? title : name;
   return patrol ? { patrol, hasAdults: false } : null;
+}
+
+/** True for a lone cell that may be a title or a name: "Raven", or several words in a first name column. */
+export function isPossibleTitle(row: TableRow, hasLastNameColumn: boolean): boolean {
+  const text = findOnlyText(row) ?? '';
+  return PATROL_NAME_PATTERN.test(text) || (hasLastNameColumn && text.includes(' '));
 }

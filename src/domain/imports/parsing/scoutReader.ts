@@ -7,7 +7,7 @@ import { FIELD_ROLES_BY_GROUP, isNameRole } from '../columns/roles';
 import { Rejection } from '../errors';
 import type { TableRow } from '../tables/table';
 import type { ExclusionReason, ImportedScout, ScoutProfile } from '../types';
-import { DEFAULT_BLOCK, parseBlockTitle } from './blockTitles';
+import { DEFAULT_BLOCK, hasAdultCell, isPossibleTitle, parseBlockTitle } from './blockTitles';
 import { normalizeCell } from './cells';
 import { isPlausibleName } from './personNames';
 import { readPersonName, readProfile } from './profileReader';
@@ -43,10 +43,13 @@ export function createScoutReader(context: RowContext, isRosterReport: boolean) 
     return true;
   }
 
-  function findExclusionReason(profile: ScoutProfile): ExclusionReason | null {
+  function findExclusionReason(row: TableRow, profile: ScoutProfile): ExclusionReason | null {
     const { birthDate, memberId } = profile;
     if (!birthDate && !memberId && !isPlausibleName(getFullName(profile))) return 'notName';
-    const isAdult = birthDate ? birthDate <= maxAdultBirthDate : block.hasAdults;
+    if (isPossibleTitle(row, indexes.lastName !== undefined)) return 'notName';
+    const isAdult = birthDate
+      ? birthDate <= maxAdultBirthDate
+      : block.hasAdults || (hasRowPerScout && hasAdultCell(row));
     return isAdult ? 'adult' : null;
   }
 
@@ -62,7 +65,7 @@ export function createScoutReader(context: RowContext, isRosterReport: boolean) 
       rowNumber: row.rowNumber,
       scoutId,
       profile: { ...profile, patrol: profile.patrol ?? block.patrol },
-      exclusionReason: scoutId ? null : findExclusionReason(profile),
+      exclusionReason: scoutId ? null : findExclusionReason(row, profile),
       currentRankCode: null,
       completions: [],
       badgeStarts: [],
