@@ -159,6 +159,14 @@ describe('within one file', () => {
     expect(getBadgeDates(getOnlyScout(troop))).toEqual({ art: '2024-03-04', chess: '2024-05-06' });
   });
 
+  test('two spellings of a last name under one member id are one scout', async () => {
+    const { troop } = await importText(
+      `${BADGE_CSV}900000001,Tavi,Quilon,Merit Badge,Chess,5/6/2024,1`,
+    );
+
+    expect(getOnlyScout(troop).badgesEarned).toHaveLength(2);
+  });
+
   test('a row that fits two scouts is left out', async () => {
     const { preview } = await importRoster(createTroop(), [
       'Zoë,Marchbanks',

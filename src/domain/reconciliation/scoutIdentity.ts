@@ -48,7 +48,7 @@ const FULL_NAME_BY_SHORT_FORM = new Map(
 
 /** Ignores case, accents, spaces and punctuation. */
 export function getNameKey(name: string): string {
-  return normalizeText(name).replace(/[ .,'‘`\u2010-\u2015-]/g, '');
+  return normalizeText(name.normalize('NFKC')).replace(/[ .,'‘`\u2010-\u2015-]/g, '');
 }
 
 const getIdentityKeys = memoizeByReference(

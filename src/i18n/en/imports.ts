@@ -130,7 +130,7 @@ export const imports = {
     sections: {
       questions: 'Is this the same scout?',
       doubtful: 'Check these',
-      deleted: 'Deleted here: tick to restore',
+      deleted: 'Deleted on this phone',
       new: 'New',
       matched: 'Matched',
     },
@@ -144,6 +144,7 @@ export const imports = {
     storedTitle: 'A scout on this phone',
     omitted: 'Left out',
     deleted: 'Deleted',
+    restoreHint: 'Check the box to restore',
     birthDate: 'Born {{date}}',
     memberId: 'ID {{id}}',
     partial: 'part of {{name}}',

@@ -28,8 +28,11 @@ export function formatProfileDetail({ patrol, birthDate }: ScoutProfile): string
 }
 
 export function formatMatchBasis({ imported, target, basis }: ScoutMatch): string {
-  if (target && target !== NEW_SCOUT)
-    return t(`imports.scouts.bases.${basis}`, { name: getFullName(target) });
+  if (target && target !== NEW_SCOUT) {
+    return target.deleted
+      ? t('imports.scouts.restoreHint')
+      : t(`imports.scouts.bases.${basis}`, { name: getFullName(target) });
+  }
   return joinDetails(
     imported.exclusionReason && t(`imports.scouts.exclusions.${imported.exclusionReason}`),
     formatProfileDetail(imported.profile),

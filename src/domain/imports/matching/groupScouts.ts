@@ -31,6 +31,8 @@ export function mergeImportedScouts(target: ImportedScout, source: ImportedScout
   };
 }
 
+const NAME_FIELDS = ['firstName', 'lastName'] as const;
+
 const getFullNameKey = ({ profile }: ImportedScout) => getNameKey(getFullName(profile));
 
 /** A member id identifies a scout better than a birth date, and that better than a name alone. */
@@ -58,10 +60,12 @@ export function groupScouts(
       ({ profile }) => profile.memberId && profile.memberId !== scout.profile.memberId,
     );
 
-  /** Scoutbook writes the nickname as the first name in some of a scout's rows. */
+  /** Some of a scout's rows can have a nickname as the first name, or another spelling of the last. */
   const isAlias = (scout: ImportedScout, other: ImportedScout) =>
     !hasRowPerScout &&
-    getNameKey(scout.profile.lastName ?? '') === getNameKey(other.profile.lastName ?? '') &&
+    NAME_FIELDS.some(
+      (name) => getNameKey(scout.profile[name] ?? '') === getNameKey(other.profile[name] ?? ''),
+    ) &&
     scout.profile.birthDate === other.profile.birthDate &&
     !hasDoubtfulId(scout) &&
     !hasDoubtfulId(other);
