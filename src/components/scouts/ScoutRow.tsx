@@ -4,7 +4,7 @@ import { View, type AccessibilityProps } from 'react-native';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { getFullName, getInitials } from '@/domain/scouts/names';
+import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { useIsStackedLayout } from '@/hooks/ui/useLayout';
 import { createStyleHook, SIZES, SPACING } from '@/theme';
@@ -30,7 +30,7 @@ export const ScoutRow = memo(function ScoutRow({
   const isStacked = useIsStackedLayout();
   const { scout } = records;
   const progress = getRankProgress(records);
-  const name = getFullName(scout);
+  const name = getDisplayName(scout);
   const detailText = detail ?? formatRankAndPatrol(records);
   const badgeCountText = t('common.badgeCount', { count: getBadgeProgress(records).awards.length });
   return (

@@ -7,7 +7,7 @@ import { ContourLines } from '@/components/ui/ContourLines';
 import { useToday } from '@/context/contexts';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { formatAge } from '@/formatting/scouts';
+import { formatAge, formatPatrol } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { createStyleHook, SPACING } from '@/theme';
@@ -33,7 +33,7 @@ export function ScoutSummary({ records, onAddBadge }: ScoutSummaryProps) {
   const nextRankText = useIsCompactLayout() ? progress.nextRank?.title : formatNextRank(progress);
   const profileText = joinDetails(
     formatAge(scout.birthDate, today),
-    scout.patrol && t('scoutDetail.patrol', { patrol: scout.patrol }),
+    scout.patrol && formatPatrol(scout.patrol),
   );
 
   return (
