@@ -6,6 +6,7 @@ import { createRecord } from '@/domain/records/edits';
 import { createScoutRecords } from '@/domain/records/troop';
 import type { Activity, Changes, PositionTerm, Scout } from '@/domain/records/types';
 import type { Random } from './random';
+import { createSampleMeetings } from './sampleMeetings';
 
 const DAYS_BETWEEN_ACTIVITIES = 35;
 const DAYS_BEFORE_FIRST_POSITION = 700;
@@ -64,13 +65,16 @@ export function createSampleActivities(
   const dates = ACTIVITY_TEMPLATES.map((_, index) =>
     addDays(today, -20 - index * DAYS_BETWEEN_ACTIVITIES),
   );
-  const { activities, attendances } = createSampleOutings(scouts, dates, today, random);
+  const outings = createSampleOutings(scouts, dates, today, random);
+  const meetings = createSampleMeetings(scouts, today, now);
+  const activities = [...outings.activities, ...meetings.activities];
+  const attendances = [...outings.attendances, ...meetings.attendances];
 
   const seniorScouts = listMembersOn(scouts, addDays(today, -DAYS_BEFORE_FIRST_POSITION));
   const positionTerms = seniorScouts.map((scout, index): PositionTerm => ({
     ...createRecord(random.createId(), {}, now),
     scoutId: scout.id,
-    positionId: POSITIONS[index % POSITIONS.length]?.id ?? '',
+    positionId: POSITIONS[index]?.id ?? 'instructor',
     startedOn: addDays(today, -random.getInteger(40, 200)),
     endedOn: null,
   }));

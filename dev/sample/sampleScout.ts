@@ -7,6 +7,12 @@ import { getSampleProfile } from './sampleProfile';
 
 const DAYS_PER_YEAR = 365;
 
+/** Of every ten scouts, two share a household and one has no address. */
+function getFamilyEmail(index: number): string | null {
+  if (index % 10 === 9) return null;
+  return `family${index % 10 === 5 ? index : index + 1}@example.com`;
+}
+
 export function createSampleScout(
   index: number,
   membershipDayCount: number,
@@ -23,6 +29,7 @@ export function createSampleScout(
       birthDate: index % 40 === 11 ? null : birthDate,
       joinDate,
       memberId,
+      familyEmails: getFamilyEmail(index),
     },
     `${joinDate}T18:00:00.000Z`,
   );

@@ -1,10 +1,8 @@
 import { EAGLE_SLOTS, MERIT_BADGES } from '@/catalogue';
-import { DEFAULT_SETTINGS } from '@/domain/records/types';
-import { createSnapshot } from '@/domain/sharing/createSnapshot';
 import { addPositionTerms } from '@test/activityBuilders';
-import { buildScout, buildTroop, mapIdsToDate, NOW } from '@test/builders';
-import { chooseBrowserFile } from '@test/imports/browserFileChooser';
+import { buildScout, mapIdsToDate } from '@test/builders';
 import type { AppPage } from './AppPage';
+import { openTroop } from './openTroop';
 
 const REQUIRED_IDS = EAGLE_SLOTS.flatMap(({ badges }) => badges[0]?.id ?? []);
 const ELECTIVE_IDS = MERIT_BADGES.filter(({ required, active }) => active && !required).map(
@@ -65,12 +63,5 @@ function buildNewScouts() {
 
 /** Opens the app with 111 pending awards, 38 of them Theodora Quillon's. */
 export async function openAwardsTroop(app: AppPage): Promise<void> {
-  const troop = buildTroop([buildEagleScout(), ...buildNewScouts()]);
-  const settings = { ...DEFAULT_SETTINGS, troopName: 'Troop 214' };
-  const backup = createSnapshot(troop, settings, { type: 'backup' }, NOW);
-  await app.open();
-  await app.pressButton('Import a file');
-  await chooseBrowserFile(app, 'backup.json', JSON.stringify(backup));
-  await app.pressButton('Merge');
-  await app.pressButton('Done');
+  await openTroop(app, [buildEagleScout(), ...buildNewScouts()]);
 }

@@ -11,13 +11,11 @@ import { formatDate, formatDuration } from './dates';
 import { joinDetails } from './text';
 
 export function formatActivityDetail({
-  isMeeting,
   isOutdoor,
   nightCount,
   serviceHours,
   isConservation,
 }: Activity): string {
-  if (isMeeting) return t('activities.meeting');
   return joinDetails(
     isOutdoor ? t('activities.outdoors') : t('activities.indoors'),
     nightCount > 0 && t('activities.nightCount', { count: nightCount }),

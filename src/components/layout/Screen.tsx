@@ -30,14 +30,19 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps) {
           {children}
           <Toast />
         </View>
-        {footer ? (
-          <View style={styles.footer}>
-            <Stack gap="small" style={layoutStyles.contentColumn}>
-              {footer}
-            </Stack>
-          </View>
-        ) : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export function ScreenFooter({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <Stack gap="small" style={layoutStyles.contentColumn}>
+        {children}
+      </Stack>
     </View>
   );
 }
@@ -50,5 +55,10 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.background,
   },
-  footer: { paddingVertical: SPACING.row, borderTopWidth: 1, borderColor: palette.border },
+  footer: {
+    paddingVertical: SPACING.row,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.header,
+  },
 }));

@@ -34,7 +34,7 @@ export function ActivityRow({ activity, attendeeCount, onPress }: ActivityRowPro
       icon={getActivityIcon(activity)}
       iconTone="accent"
       title={activity.name}
-      detail={`${summary}\n${formatActivityDetail(activity)}`}
+      detail={activity.isMeeting ? summary : `${summary}\n${formatActivityDetail(activity)}`}
       onPress={onPress}
     />
   );

@@ -10,25 +10,21 @@ import {
   type AdvancementItem,
 } from '@/domain/advancement/completions';
 import { validateEntryDate, type CalendarDate } from '@/domain/dates';
-import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { formatItemName } from '@/formatting/advancement';
-import { formatFieldError } from '@/formatting/fieldErrors';
-import { formatWarnings } from '@/formatting/recordIssues';
 import { formatProvenance } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { useCompletionActions } from '@/hooks/useCompletionActions';
 import { BadgeNotices } from '../badges/BadgeNotices';
 import { BadgeProgressActions, type BadgeRouteName } from '../badges/BadgeProgressActions';
-import { DateField } from '../forms/DateField';
 import { SaveButton } from '../forms/SaveButton';
 import { Sheet } from '../overlays/Sheet';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
 import { Stack } from '../ui/Stack';
+import { CompletionDateField } from './CompletionDateField';
 
 interface CompletionSheetProps {
   records: ScoutRecords;
@@ -63,7 +59,6 @@ export function CompletionSheet({
   const isCompact = useIsCompactLayout();
   const details = !isBadge && <AppText tone="secondary">{getRequirement(item.id).details}</AppText>;
   const dateError = validateEntryDate(date, today, scout.birthDate);
-  const warnings = dateError ? [] : listCompletionWarnings(records, [item], date);
 
   function openBadgeScreen(routeName: BadgeRouteName) {
     onClose();
@@ -81,20 +76,13 @@ export function CompletionSheet({
     >
       {isBadge && <BadgeNotices records={records} badgeId={item.id} />}
       {!isCompact && details}
-      <DateField
-        label={t(`scoutDetail.completion.dateLabel.${item.type}`)}
+      <CompletionDateField
+        records={records}
+        items={[item]}
+        date={date}
         hint={completion && date === savedDate ? formatProvenance(completion) : undefined}
-        value={date}
         onChange={setDate}
-        errorMessage={formatFieldError(dateError)}
       />
-      {warnings.length > 0 && (
-        <Callout
-          tone="warning"
-          title={t('eligibility.warnings.title')}
-          message={formatWarnings(warnings)}
-        />
-      )}
       <Stack gap="small">
         <CompletionButtons
           records={records}

@@ -54,6 +54,22 @@ export function planCompletion(
   return { changes: { requirementCompletions: [completion] } };
 }
 
+/** Like `planCompletion`, for several `items` in one write. */
+export function planCompletions(
+  records: ScoutRecords,
+  items: readonly AdvancementItem[],
+  date: CalendarDate,
+  now: string,
+): WritePlan {
+  const parts = items.map((item) => planCompletion(records, item, date, now).changes);
+  return {
+    changes: {
+      requirementCompletions: parts.flatMap((part) => part.requirementCompletions ?? []),
+      badgesEarned: parts.flatMap((part) => part.badgesEarned ?? []),
+    },
+  };
+}
+
 /** Returns the live record of `item`. */
 export function findCompletion(records: ScoutRecords, item: AdvancementItem) {
   return item.type === 'badge'

@@ -5,7 +5,6 @@ export const activities = {
   emptyTitle: 'No activities yet',
   noOutingsTitle: 'No outings yet',
   emptyMessage: 'Log a campout, hike or service project once, and it counts for everyone who came.',
-  meeting: 'Meeting',
   outdoors: 'Outdoors',
   indoors: 'Indoors',
   nightCount_one: '{{count}} night',

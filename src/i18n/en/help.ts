@@ -16,6 +16,14 @@ export const help = {
       title: 'Hidden sign-offs',
       body: 'Group advancement can sign off a requirement above a scout’s next rank. It is saved, but stays out of the scout’s page and reports until the rank before it is earned. Exports, backups and shares always include it.\n\nTo correct one, choose that requirement in Group advancement and tap the button above the list of scouts.',
     },
+    attendance: {
+      title: 'Attendance',
+      body: 'On the Troop tab, tap Attendance, then Today’s meeting or Log an activity. Meetings count toward no outing total. They give each scout’s attendance over the last six months and since the last rank.\n\nIf a scout left an outing early, tap the pencil on that scout’s row to change only their nights or hours. In any list of scouts, Who came shows just those who attended.',
+    },
+    familyEmails: {
+      title: 'Family emails',
+      body: 'A scout’s family email addresses are optional. They are stored with the scout on this phone, and are included in backups and in any share of that scout. To remove them, edit the scout and clear Family email.\n\nEmail each family, in Reports, opens one draft at a time. An address gets only the scouts who have that address. This phone remembers which drafts you opened or skipped, but can’t tell which you sent.',
+    },
     history: {
       title: 'Fixing a mistake',
       body: 'History, in Settings and on each scout’s Activity tab, keeps every change for 90 days. Undo any of them, or change the date of a group sign-off. History stays on this phone.\n\nIf a scout is listed twice, use Combine duplicates in Settings.',
@@ -30,7 +38,7 @@ export const help = {
     },
     privacy: {
       title: 'What leaves this phone',
-      body: 'Trailmark has no account, ads or analytics. It sends records only when you share, email, print, export or back up. Your phone’s own backup may also include them.\n\nA share code uploads the chosen scouts’ records, with birth dates and any notes you include, to the share server. The server stores them encrypted and deletes them once they are received, canceled or expired. This is not end-to-end encryption. Files that you send or back up are not encrypted.',
+      body: 'Trailmark has no account, ads or analytics. It sends records only when you share, email, print, export or back up. Your phone’s own backup may also include them.\n\nA share code uploads the chosen scouts’ records, with birth dates, family email addresses and any notes you include, to the share server. The server stores them encrypted and deletes them once they are received, canceled or expired. This is not end-to-end encryption. Files that you send or back up are not encrypted.',
     },
   },
   about: {

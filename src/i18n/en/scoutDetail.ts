@@ -37,7 +37,18 @@ export const scoutDetail = {
       elective: 'not earned',
     },
   },
+  toolbar: {
+    hideCompleted: 'Show what’s left',
+    showAll: 'Show all',
+    selectSeveral: 'Select several',
+    complete_zero: 'Sign off',
+    complete_other: 'Sign off {{count}}',
+    complete_one: 'Sign off {{count}}',
+    saved_one: '{{count}} sign-off saved for {{name}}',
+    saved_other: '{{count}} sign-offs saved for {{name}}',
+  },
   completion: {
+    lastDate: 'Last used: {{date}}',
     meritBadge: 'Merit badge',
     dateLabel: { requirement: 'Completed on', badge: 'Earned on' },
     reset: 'Reset to incomplete',

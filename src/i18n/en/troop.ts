@@ -3,6 +3,32 @@ export const troop = {
   emptyMessage:
     'Add your first scout, or bring the whole troop in from Scoutbook or another leader’s phone.',
   actions: { plan: 'Plan' },
+  notices: {
+    title: 'Needs you',
+    expand: 'Show {{count}} more',
+    collapse: 'Show fewer',
+    awards: {
+      report_one: '{{count}} award not yet in Scoutbook',
+      report_other: '{{count, number}} awards not yet in Scoutbook',
+      purchase_one: '{{count}} award to buy',
+      purchase_other: '{{count, number}} awards to buy',
+      presentation_one: '{{count}} award to present',
+      presentation_other: '{{count, number}} awards to present',
+    },
+    recordChecks_one: '{{count}} record to check',
+    recordChecks_other: '{{count, number}} records to check',
+    backup: 'No recent backup',
+    troopName: 'Name your troop',
+    troopNameDetail: 'It heads every report and email',
+  },
+  family: {
+    stepCount_one: '{{count}} step to {{rank}}',
+    stepCount_other: '{{count}} steps to {{rank}}',
+    allRanksEarned: 'Eagle Scout: every rank is earned',
+    closestBadge: '{{badge}} is closest · {{status}}',
+    lastReceived: 'Last received {{date}}',
+    neverReceived: 'Nothing received yet',
+  },
   totals: { scouts: 'Scouts', ranks: 'Ranks earned', badges: 'Badges earned' },
   charts: {
     rank: { title: 'Scouts by rank', caption: 'Tap a bar to see who' },

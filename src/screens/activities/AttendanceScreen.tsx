@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,12 +24,8 @@ export function AttendanceScreen() {
     <Screen
       title={t('activities.title')}
       footer={
-        <ButtonRow>
-          <Button
-            icon={Plus}
-            label={t('activities.add')}
-            onPress={() => navigation.navigate('ActivityForm')}
-          />
+        <ButtonRow isProportional>
+          <Button label={t('activities.add')} onPress={() => navigation.navigate('ActivityForm')} />
           <Button
             variant="primary"
             icon={UserCheck}

@@ -70,7 +70,7 @@ export function AttendeesStep({
       footer={
         <>
           {dateErrorMessage ? <Callout tone="danger" title={dateErrorMessage} /> : null}
-          <ButtonRow>
+          <ButtonRow isProportional>
             <Button
               label={t('activities.form.saveAndComplete')}
               isDisabled={!isValid || isSaving}

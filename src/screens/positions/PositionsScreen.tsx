@@ -8,9 +8,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Tile } from '@/components/ui/Tile';
+import { useToday } from '@/context/contexts';
 import { listPositionSlots, type PositionSlot } from '@/domain/activities/elections';
 import { getFullName, getInitials } from '@/domain/scouts/names';
-import { formatTermDates } from '@/formatting/activities';
+import { formatTermDates, formatTimeServed } from '@/formatting/activities';
 import { joinDetails } from '@/formatting/text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
@@ -19,6 +20,7 @@ import { formatSlotTitle } from './formatSlotTitle';
 export function PositionsScreen() {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
+  const today = useToday();
   const slots = listPositionSlots(useActiveRoster());
   const filledSlots = slots.filter(({ holder }) => holder);
   const sections = [
@@ -33,7 +35,10 @@ export function PositionsScreen() {
     return (
       <ListRow
         title={title}
-        detail={joinDetails(getFullName(records.scout), formatTermDates(term))}
+        detail={[
+          getFullName(records.scout),
+          joinDetails(formatTermDates(term), formatTimeServed(term, today)),
+        ].join('\n')}
         leading={<Tile text={getInitials(records.scout)} tone="accent" />}
         onPress={() =>
           navigation.navigate('PositionForm', { scoutId: term.scoutId, termId: term.id })

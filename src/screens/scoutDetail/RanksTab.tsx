@@ -3,6 +3,8 @@ import { RowList } from '@/components/layout/RowList';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { listRanksTabRows, type IsExpandedByRankCode, type RanksTabRow } from './rankRows';
 import { BackfillRow, RankHeaderRow, RequirementRow } from './RankSectionRows';
+import { RankToolbar } from './RankToolbar';
+import { RequirementSelection } from './RequirementSelection';
 import { ScoutProfileSection } from './ScoutProfileSection';
 import { ScoutReportLinks } from './ScoutReportLinks';
 import { MIN_SUMMARY_HEIGHT, ScoutSummary } from './ScoutSummary';
@@ -11,6 +13,8 @@ import type { ScoutTabProps } from './tabProps';
 export function RanksTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTabProps) {
   const ruleContext = useRuleContext();
   const [isExpandedByRankCode, setIsExpandedByRankCode] = useState<IsExpandedByRankCode>({});
+  const [areCompletedHidden, setAreCompletedHidden] = useState(false);
+  const [isSelecting, setIsSelecting] = useState(false);
 
   const renderRow = useCallback(
     (row: RanksTabRow): ReactElement => {
@@ -23,6 +27,14 @@ export function RanksTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTab
             }));
           return <RankHeaderRow row={row} onPress={toggleRank} />;
         }
+        case 'toolbar':
+          return (
+            <RankToolbar
+              areCompletedHidden={row.areCompletedHidden}
+              onToggleCompleted={() => setAreCompletedHidden(!row.areCompletedHidden)}
+              onSelectSeveral={() => setIsSelecting(true)}
+            />
+          );
         case 'requirement': {
           const item = { type: 'requirement', id: row.requirement.id } as const;
           return (
@@ -45,10 +57,12 @@ export function RanksTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTab
     [onShowSheet],
   );
 
+  if (isSelecting)
+    return <RequirementSelection records={records} onClose={() => setIsSelecting(false)} />;
   return (
     <RowList
       ref={listRef}
-      rows={listRanksTabRows(records, ruleContext, isExpandedByRankCode)}
+      rows={listRanksTabRows(records, ruleContext, isExpandedByRankCode, areCompletedHidden)}
       renderRow={renderRow}
       header={<ScoutSummary records={records} onAddBadge={onAddBadge} />}
       minHeaderHeight={MIN_SUMMARY_HEIGHT}

@@ -55,6 +55,7 @@ export type RanksTabRow =
   | RankHeaderDescriptor
   | RequirementDescriptor
   | BackfillDescriptor
+  | { type: 'toolbar'; key: string; areCompletedHidden: boolean }
   | { type: 'eaglePath'; key: string; scoutId: string }
   | { type: 'profile'; key: string; scout: Scout };
 
@@ -89,9 +90,15 @@ function listRequirementRows(
   records: ScoutRecords,
   rank: Rank,
   ruleContext: RuleContext,
+  areCompletedHidden: boolean,
 ): RanksTabRow[] {
   const progress = getRankProgress(records);
-  return getRankRequirements(rank.code).map((requirement): RanksTabRow => {
+  const isNextRank = rank === progress.nextRank;
+  const requirements =
+    isNextRank && areCompletedHidden
+      ? progress.incompleteRequirements
+      : getRankRequirements(rank.code);
+  const rows = requirements.map((requirement): RanksTabRow => {
     const completion = progress.completionByRequirementId.get(requirement.id);
     const hint = completion ? null : findRequirementHint(records, requirement, ruleContext);
     return {
@@ -104,6 +111,7 @@ function listRequirementRows(
       isHintMet: hint?.isMet ?? false,
     };
   });
+  return isNextRank ? [{ type: 'toolbar', key: 'toolbar', areCompletedHidden }, ...rows] : rows;
 }
 
 /** The offer to add an unknown date also shows while the rank is collapsed. */
@@ -121,6 +129,7 @@ export function listRanksTabRows(
   records: ScoutRecords,
   ruleContext: RuleContext,
   isExpandedByRankCode: IsExpandedByRankCode,
+  areCompletedHidden: boolean,
 ): RanksTabRow[] {
   const progress = getRankProgress(records);
   const lockedRanks = RANKS.filter((rank) => isRankHidden(progress, rank.code));
@@ -130,7 +139,9 @@ export function listRanksTabRows(
       const header = describeRankHeader(records, rank, isExpandedByRankCode);
       return [
         { type: 'rankHeader', key: rank.code, rank, isFirst: index === 0, ...header },
-        ...(header.state === 'expanded' ? listRequirementRows(records, rank, ruleContext) : []),
+        ...(header.state === 'expanded'
+          ? listRequirementRows(records, rank, ruleContext, areCompletedHidden)
+          : []),
         ...listBackfillRows(records, rank, header.state === 'expanded'),
       ];
     },

@@ -99,7 +99,7 @@ function ScoutForm({ scoutId, retainedValues, onAddAnother }: ScoutFormProps) {
       title={scoutId ? t('scouts.form.editTitle') : t('scouts.add')}
       subtitle={scout && getFullName(scout)}
       footer={
-        <ButtonRow>
+        <ButtonRow isProportional>
           {!scoutId && (
             <Button
               label={t('scouts.form.saveAndAddAnother')}

@@ -32,7 +32,7 @@ export function SelectScoutsScreen() {
     <Screen
       title={t('scouts.selection.title')}
       footer={
-        <ButtonRow>
+        <ButtonRow isProportional>
           <Button
             icon={Archive}
             label={t('scouts.selection.archive')}

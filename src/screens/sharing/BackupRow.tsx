@@ -12,9 +12,10 @@ import { formatInstantDate } from '@/formatting/dates';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useSettings } from '@/hooks/useTroop';
+import type { Tone } from '@/theme';
 import { useSnapshotExport } from './useSnapshotExport';
 
-export function BackupRow() {
+export function BackupRow({ title, iconTone }: { title?: string; iconTone?: Tone }) {
   const { t } = useTranslation();
   const { playConfirmHaptic } = useServices();
   const { commitPlan } = useTroopStore().getState();
@@ -43,7 +44,8 @@ export function BackupRow() {
     <>
       <MenuRow
         icon={DatabaseBackup}
-        title={t('sharing.backup.title')}
+        iconTone={iconTone}
+        title={title ?? t('sharing.backup.title')}
         detail={
           lastBackupAt
             ? t('sharing.backup.last', { date: formatInstantDate(lastBackupAt) })

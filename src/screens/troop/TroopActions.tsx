@@ -59,5 +59,5 @@ export const TroopActions = memo(function TroopActions() {
 
 const styles = StyleSheet.create({
   actions: { flexWrap: 'wrap' },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, gap: 5, paddingHorizontal: 5 },
 });

@@ -1,54 +1,64 @@
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
+import { TextButton } from '@/components/ui/TextButton';
 import { useToday } from '@/context/contexts';
-import { listAtRiskDeadlines } from '@/domain/planning/deadlineRisk';
-import { groupReviewCandidates } from '@/domain/planning/reviewCandidates';
-import type { Roster } from '@/domain/scouts/roster';
-import { formatFirstNames } from '@/formatting/scouts';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
-import { formatDeadline } from '@/reports/builders/eagleStatus';
+import { useSettings, useTroop } from '@/hooks/useTroop';
+import { SIZES, SPACING } from '@/theme';
+import { BackupRow } from '../sharing/BackupRow';
+import { listNotices } from './notices';
 
-export function TroopNotices({ roster }: { roster: Roster }) {
+const COLLAPSED_NOTICE_COUNT = 3;
+
+export function TroopNotices() {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
-  const today = useToday();
-  const readyScouts = groupReviewCandidates(roster, today).boardCandidates.map(
-    ({ records }) => records,
-  );
-  const atRiskDeadlines = listAtRiskDeadlines(roster, today);
-  if (readyScouts.length === 0 && atRiskDeadlines.length === 0) return null;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const notices = listNotices({ troop: useTroop(), settings: useSettings(), today: useToday() });
+  if (notices.length === 0) return null;
 
-  const nextDeadline = atRiskDeadlines.find(({ deadline }) => deadline.date >= today);
-  const atRiskDetail = nextDeadline
-    ? t('planning.notices.atRiskDetail', {
-        name: nextDeadline.records.scout.firstName,
-        deadline: formatDeadline(nextDeadline.deadline),
-      })
-    : formatFirstNames(atRiskDeadlines.map(({ records }) => records));
-
+  const overflowCount = notices.length - COLLAPSED_NOTICE_COUNT;
+  const visibleNotices = isExpanded ? notices : notices.slice(0, COLLAPSED_NOTICE_COUNT);
   return (
-    <Panel>
-      {readyScouts.length > 0 && (
-        <MenuRow
-          icon={ClipboardCheck}
-          iconTone="success"
-          title={t('planning.notices.boards', { count: readyScouts.length })}
-          detail={formatFirstNames(readyScouts)}
-          onPress={() => navigation.navigate('BoardsOfReview')}
-        />
-      )}
-      {atRiskDeadlines.length > 0 && (
-        <MenuRow
-          icon={Hourglass}
-          iconTone="warning"
-          title={t('planning.notices.atRisk', { count: atRiskDeadlines.length })}
-          detail={atRiskDetail}
-          onPress={() => navigation.navigate('TroopEaglePath')}
-        />
-      )}
-    </Panel>
+    <View>
+      <View style={styles.header}>
+        <AppText role="heading" variant="section">
+          {t('troop.notices.title')}
+        </AppText>
+        {overflowCount > 0 && (
+          <TextButton
+            label={
+              isExpanded
+                ? t('troop.notices.collapse')
+                : t('troop.notices.expand', { count: overflowCount })
+            }
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </View>
+      <Panel>
+        {visibleNotices.map(({ type, openScreen, ...rowProps }) =>
+          type === 'backup' ? (
+            <BackupRow key={type} title={rowProps.title} iconTone={rowProps.iconTone} />
+          ) : (
+            <MenuRow key={type} {...rowProps} onPress={() => openScreen?.(navigation)} />
+          ),
+        )}
+      </Panel>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -SPACING.row,
+  },
+});

@@ -4,11 +4,15 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { BrandMark } from '@/components/ui/Brand';
 import { GROUP_DIMENSIONS } from '@/domain/scouts/scoutGroups';
 import { useActiveRoster, useSettings } from '@/hooks/useTroop';
+import { FamilyCards } from './FamilyCards';
 import { TroopActions } from './TroopActions';
 import { TroopChart } from './TroopChart';
 import { TroopEmptyState } from './TroopEmptyState';
 import { TroopNotices } from './TroopNotices';
 import { TroopTotals } from './TroopTotals';
+
+/** A phone with this many active scouts or fewer starts with a card for each. */
+const MAX_FAMILY_SCOUT_COUNT = 3;
 
 export function TroopOverviewScreen() {
   const { t } = useTranslation();
@@ -23,8 +27,9 @@ export function TroopOverviewScreen() {
   return (
     <Screen title={title} isTabRoot titleIcon={<BrandMark size={26} />}>
       <ScrollBody>
+        {roster.length <= MAX_FAMILY_SCOUT_COUNT && <FamilyCards roster={roster} />}
         <TroopActions />
-        <TroopNotices roster={roster} />
+        <TroopNotices />
         {GROUP_DIMENSIONS.map((dimension) => (
           <TroopChart key={dimension} roster={roster} dimension={dimension} />
         ))}

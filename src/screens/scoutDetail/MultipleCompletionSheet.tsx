@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Requirement } from '@/catalogue';
+import { SaveButton } from '@/components/forms/SaveButton';
+import { Sheet } from '@/components/overlays/Sheet';
+import { CompletionDateField } from '@/components/scouts/CompletionDateField';
+import { useToday } from '@/context/contexts';
+import { planCompletions } from '@/domain/advancement/completions';
+import { validateEntryDate } from '@/domain/dates';
+import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import { getFullName } from '@/domain/scouts/names';
+import { formatRequirementNames } from '@/formatting/advancement';
+import { useCommit } from '@/hooks/useCommit';
+
+interface MultipleCompletionSheetProps {
+  records: ScoutRecords;
+  requirements: readonly Requirement[];
+  onClose: () => void;
+  onCommitted: () => void;
+}
+
+/** Completes several requirements of one scout on one date. */
+export function MultipleCompletionSheet({
+  records,
+  requirements,
+  onClose,
+  onCommitted,
+}: MultipleCompletionSheetProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [date, setDate] = useState(today);
+  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  const { scout } = records;
+  const name = getFullName(scout);
+  const items = requirements.map(({ id }) => ({ type: 'requirement' as const, id }));
+
+  async function saveCompletions() {
+    const plan = await commitPlan(
+      (troop, { now }) => planCompletions(getScoutRecords(troop, scout.id), items, date, now),
+      () => t('scoutDetail.toolbar.saved', { count: items.length, name }),
+    );
+    if (plan) onCommitted();
+  }
+
+  return (
+    <Sheet overline={name} title={formatRequirementNames(requirements)} onClose={onClose}>
+      <CompletionDateField records={records} items={items} date={date} onChange={setDate} />
+      <SaveButton
+        isBusy={isSaving}
+        isDisabled={validateEntryDate(date, today, scout.birthDate) !== null}
+        onPress={saveCompletions}
+      />
+    </Sheet>
+  );
+}

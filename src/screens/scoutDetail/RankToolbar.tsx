@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PanelRow } from '@/components/ui/Panel';
+import { TextButton } from '@/components/ui/TextButton';
+import { createStyleHook, SPACING } from '@/theme';
+
+interface RankToolbarProps {
+  areCompletedHidden: boolean;
+  onToggleCompleted: () => void;
+  onSelectSeveral: () => void;
+}
+
+/** The list controls below the header of the next rank. */
+export function RankToolbar({
+  areCompletedHidden,
+  onToggleCompleted,
+  onSelectSeveral,
+}: RankToolbarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <PanelRow>
+      <View style={styles.toolbar}>
+        <TextButton
+          label={t(`scoutDetail.toolbar.${areCompletedHidden ? 'showAll' : 'hideCompleted'}`)}
+          onPress={onToggleCompleted}
+        />
+        <TextButton label={t('scoutDetail.toolbar.selectSeveral')} onPress={onSelectSeveral} />
+      </View>
+    </PanelRow>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.row,
+    paddingHorizontal: SPACING.row,
+    backgroundColor: palette.insetSurface,
+  },
+}));

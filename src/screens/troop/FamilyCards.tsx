@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Stack } from '@/components/ui/Stack';
+import { TextButton } from '@/components/ui/TextButton';
+import type { Roster } from '@/domain/scouts/roster';
+import { formatInstantDate } from '@/formatting/dates';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useSettings } from '@/hooks/useTroop';
+import { SPACING } from '@/theme';
+import { ScoutCard } from './ScoutCard';
+
+export function FamilyCards({ roster }: { roster: Roster }) {
+  const { t } = useTranslation();
+  const navigation = useTabNavigation();
+  const { lastReceivedAt } = useSettings();
+  return (
+    <Stack>
+      {roster.map((records) => (
+        <ScoutCard key={records.scout.id} records={records} />
+      ))}
+      <View style={styles.footer}>
+        <AppText variant="caption" tone="secondary">
+          {lastReceivedAt
+            ? t('troop.family.lastReceived', { date: formatInstantDate(lastReceivedAt) })
+            : t('troop.family.neverReceived')}
+        </AppText>
+        <TextButton
+          label={t('sharing.enterCode')}
+          onPress={() => navigation.navigate('ShareData', { initialTab: 'receive' })}
+        />
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -SPACING.small,
+  },
+});
