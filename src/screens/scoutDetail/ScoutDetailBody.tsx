@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { startTransition, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RowListHandle } from '@/components/layout/RowList';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
@@ -27,7 +27,8 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
 
   const showSheet = useCallback((sheet: ScoutSheet) => sheetsRef.current?.showSheet(sheet), []);
   const showBadgePicker = useCallback(() => {
-    setTabName('badges');
+    // The picker covers this tab, so it need not wait for the grid.
+    startTransition(() => setTabName('badges'));
     navigation.navigate('BadgePicker', { scoutId });
   }, [navigation, scoutId]);
 
