@@ -3,9 +3,10 @@ import dayjs from 'dayjs';
 /** A local `YYYY-MM-DD` date. It never passes through UTC, and compares as a string. */
 export type CalendarDate = string;
 
+// The functions that run many times for each scout use `Date`, which is much faster than dayjs.
+
 const padDigits = (value: number, digitCount: number) => String(value).padStart(digitCount, '0');
 
-/** Avoids `dayjs.format`, which costs more than the date arithmetic that precedes it. */
 export function toCalendarDate(instant: Date): CalendarDate {
   return `${padDigits(instant.getFullYear(), 4)}-${padDigits(instant.getMonth() + 1, 2)}-${padDigits(instant.getDate(), 2)}`;
 }
@@ -15,16 +16,27 @@ export function toCalendarDate(instant: Date): CalendarDate {
  * the phone travels west, its midnight is the previous day there.
  */
 export function toLocalNoon(date: CalendarDate): Date {
-  return dayjs(date).hour(12).toDate();
+  return new Date(
+    Number(date.slice(0, 4)),
+    Number(date.slice(5, 7)) - 1,
+    Number(date.slice(8, 10)),
+    12,
+  );
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(dayjs(date).add(dayCount, 'day').toDate());
+  const instant = toLocalNoon(date);
+  instant.setDate(instant.getDate() + dayCount);
+  return toCalendarDate(instant);
 }
 
 /** Adds calendar months. A day that the resulting month lacks becomes its last day. */
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return toCalendarDate(dayjs(date).add(monthCount, 'month').toDate());
+  const instant = toLocalNoon(date);
+  const day = instant.getDate();
+  instant.setMonth(instant.getMonth() + monthCount);
+  if (instant.getDate() !== day) instant.setDate(0);
+  return toCalendarDate(instant);
 }
 
 /** Returns the last date from which `monthCount` calendar months end by `dueDate`. */

@@ -110,8 +110,7 @@ describe('requirements', () => {
 
   test('a backfilled rank can be removed with the ranks above it', async () => {
     await openScoutDetail({ backfilledRanks: { eagle: '2026-05-01' } });
-    await pressButton(/^Life, Earned/);
-    await pressButton('Change or remove rank');
+    await pressButton('Add the date of Life');
     await pressButton('Life was not earned');
     await pressButton('Remove');
 

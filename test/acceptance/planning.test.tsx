@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getRankRequirements } from '@/catalogue';
+import { addPositionTerms } from '../activityBuilders';
 import { buildScout, mapIdsToDate } from '../builders';
 import {
   getButton,
@@ -15,12 +16,15 @@ import {
 } from '../interactions';
 import { renderApp } from '../renderApp';
 
-const luis = buildScout({
-  firstName: 'Luis',
-  birthDate: '2009-09-14',
-  ranks: { star: '2026-08-18' },
-  badges: { hiking: '2026-01-01' },
-});
+const luis = addPositionTerms(
+  buildScout({
+    firstName: 'Luis',
+    birthDate: '2009-09-14',
+    backfilledRanks: { star: '2026-08-18' },
+    badges: { hiking: '2026-01-01' },
+  }),
+  [{ startedOn: '2026-08-18' }],
+);
 const ben = buildScout({
   firstName: 'Ben',
   ranks: { scout: '2026-01-01' },
@@ -99,9 +103,12 @@ test('the troop’s path to Eagle ascends by deadline, with no birth date last',
   ]);
 });
 
-test('the committee email ends with the review candidates and the scouts at risk', async () => {
+test('Looking ahead, off by default, adds the review candidates and the scouts at risk', async () => {
   const { services } = await renderApp({ scouts: [luis, ben] });
   await openReport('Committee report');
+  expect((await pressEmailButton(services)).text).not.toContain('Luis');
+
+  fireEvent(screen.getByRole('switch', { name: 'Looking ahead' }), 'valueChange', true);
 
   expect((await pressEmailButton(services)).text).toMatch(
     /a board of review\n- Ben .*\n\nShort of time for Eagle.*\n- Luis .*\n\nPrepared/,

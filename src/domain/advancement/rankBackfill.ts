@@ -1,6 +1,6 @@
 // A backfill records a rank that was earned elsewhere, where only the date of the rank is known.
 // Its dates are inexact, so they never replace exact dates on another phone.
-import { getRank, getRankRequirements, RANKS, type Rank, type RankCode } from '@/catalogue';
+import { getRank, getRankRequirements, RANKS, type RankCode } from '@/catalogue';
 import type { CalendarDate } from '../dates';
 import { createTombstones, reviseRecord, upsertItemRecord } from '../records/edits';
 import { isExactProvenance } from '../records/fieldSchemas';

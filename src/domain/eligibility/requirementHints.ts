@@ -87,7 +87,9 @@ export function findRequirementHint(
   requirement: Requirement,
   context: RuleContext,
 ): RequirementHint | null {
-  return (
-    findRankDateHint(records, requirement) ?? measureRequirement(records, requirement, context)
-  );
+  const rankDateHint = findRankDateHint(records, requirement);
+  if (rankDateHint?.type === 'unknownRankDate') return rankDateHint;
+  const hint = measureRequirement(records, requirement, context);
+  // A requirement is never reported as met from a date that fails a record check.
+  return hint?.isMet ? (rankDateHint ?? hint) : hint;
 }

@@ -8,7 +8,6 @@ import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { listHiddenCompletions, type HiddenCompletion } from '@/domain/advancement/bulkCompletions';
-import type { AdvancementItem } from '@/domain/advancement/completions';
 import { getFullName } from '@/domain/scouts/names';
 import { formatItemName } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
