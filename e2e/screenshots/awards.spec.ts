@@ -35,6 +35,13 @@ test('awards from Report to Done', async ({ app, page }) => {
   await captureScreen(app, 'awards-done-no-match');
 });
 
+test('awards of the sample troop', async ({ app, page }) => {
+  await app.open({ sample: '40' });
+  await openAwards(app);
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(app, 'awards-sample');
+});
+
 test('no awards', async ({ app }) => {
   await app.open();
   await app.addScout('Maya');

@@ -13,7 +13,13 @@ async function savePdf(app: AppPage, name: string, buttonName: string | RegExp =
 test('troop reports', async ({ app, page }) => {
   await app.open({ sample: '40' });
   await app.openTab('Reports');
-  for (const title of ['Group report', 'Path to Eagle', 'Plan a meeting', 'Boards of review']) {
+  for (const title of [
+    'Group report',
+    'Path to Eagle',
+    'Plan a meeting',
+    'Boards of review',
+    'Record check',
+  ]) {
     await app.pressButton(new RegExp(`^${title},`));
     await savePdf(app, title);
     await app.pressButton('Back');
@@ -25,6 +31,12 @@ test('troop reports', async ({ app, page }) => {
   await app.pressButton(/^Email a group/);
   for (const index of [0, 1, 2]) await page.getByRole('checkbox').nth(index).click();
   await savePdf(app, 'Individual reports');
+});
+
+test('wall chart', async ({ app }) => {
+  await app.open({ sample: '40' });
+  await app.pressButton('Chart');
+  await savePdf(app, 'Wall chart', 'Print the wall chart');
 });
 
 test('award papers', async ({ app }) => {

@@ -1,5 +1,6 @@
 import { EAGLE_SLOTS, MERIT_BADGES } from '@/catalogue';
 import { addPositionTerms } from '@test/activityBuilders';
+import { addBadgeRequirements, CAMP_DATE } from '@test/badgeBuilders';
 import { buildScout, mapIdsToDate } from '@test/builders';
 import type { AppPage } from './AppPage';
 import { openTroop } from './openTroop';
@@ -11,7 +12,7 @@ const ELECTIVE_IDS = MERIT_BADGES.filter(({ required, active }) => active && !re
 const FIRST_NAMES = ['Ada', 'Ben', 'Luis', 'Nia', 'Priya', 'Wren'];
 const LAST_NAMES = ['Abara', 'Delgado', 'Whitfield-Okonkwo'];
 
-/** Has 7 ranks, 30 badges and 1 Palm. */
+/** Has 7 ranks, 30 badges, 1 Palm and 1 partial. */
 function buildEagleScout() {
   const records = buildScout({
     firstName: 'Theodora',
@@ -30,7 +31,7 @@ function buildEagleScout() {
     },
     badges: mapIdsToDate([...REQUIRED_IDS, ...ELECTIVE_IDS.slice(0, 17)], '2022-12-20'),
   });
-  return addPositionTerms(records, [
+  return addPositionTerms(addBadgeRequirements(records, 'chess', '1 2', CAMP_DATE), [
     { positionId: 'scribe', startedOn: '2022-09-01', endedOn: '2023-03-20' },
     { positionId: 'patrol_leader', startedOn: '2023-03-21', endedOn: '2024-03-20' },
     {

@@ -59,6 +59,7 @@ function formatRecordsTitle(
     return t(`history.titles.badgeStarts.${operation}`, { name: formatList(names) });
   }
   const name = formatRowNames(summary, troop, subject);
+  if (collectionName === 'awardSteps') return t(`awards.historyTitles.${operation}`, { name });
   if (collectionName === 'positionTerms' && rows.length > 1)
     return t('history.titles.election', { name });
   if (changedFields.includes('archivedOn')) {

@@ -36,7 +36,7 @@ export interface ReportSection {
   rows: readonly ReportRow[];
   /** Replaces an empty `rows`. Without it, an empty section is omitted. */
   emptyText?: string;
-  /** On paper, the rows fill this many columns, each from top to bottom. Defaults to 1. */
+  /** On paper, the rows fill this many columns, each from top to bottom. Defaults to as many as fit. */
   columnCount?: number;
   /** Makes the section a table: the heading of the rows' `label`, then one for each of their `cells`. */
   tableHeadings?: readonly string[];

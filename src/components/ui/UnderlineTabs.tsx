@@ -1,11 +1,14 @@
 import { View } from 'react-native';
+import { formatNumber } from '@/formatting/text';
+import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { getTabAccessibilityProps } from './tabAccessibility';
 
 interface UnderlineTabsProps<Value> {
-  tabs: readonly { value: Value; label: string }[];
+  /** A nonzero `count` follows the label, on its own line in the compact layout. */
+  tabs: readonly { value: Value; label: string; count?: number }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -16,16 +19,18 @@ export function UnderlineTabs<Value extends string>({
   onChange,
 }: UnderlineTabsProps<Value>) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.bar}>
       <View role="tablist" style={[layoutStyles.contentColumn, styles.tabList]}>
         {tabs.map((tab, index) => {
           const isSelected = tab.value === value;
+          const texts = tab.count ? [tab.label, formatNumber(tab.count)] : [tab.label];
           return (
             <AppPressable
               key={tab.value}
               {...getTabAccessibilityProps(index, tabs.length)}
-              aria-label={tab.label}
+              aria-label={texts.join(' ')}
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
               style={({ pressed }) => [
@@ -36,10 +41,11 @@ export function UnderlineTabs<Value extends string>({
             >
               <AppText
                 variant="label"
+                align="center"
                 tone={isSelected ? 'default' : 'secondary'}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
-                {tab.label}
+                {texts.join(isCompact ? '\n' : ' ')}
               </AppText>
             </AppPressable>
           );

@@ -1,11 +1,12 @@
 import { getRankRequirements, MERIT_BADGES } from '@/catalogue';
 import { buildScout, buildTroop, mapIdsToDate, TODAY, type ScoutOptions } from '@test/builders';
-import { importText } from '@test/imports/importText';
+import { importFixture, importText } from '@test/imports/importText';
 import { buildId } from '@test/sharing/recordBuilders';
 import { SimulatedPhone } from '@test/sharing/SimulatedPhone';
+import { createScoutbookAdvancementCsv } from '../../../dev/sample/scoutbookExport';
 import { listAwards } from './awards';
 import { planStepCompletion, planStepReversal, STEP_NAMES, type StepName } from './awardSteps';
-import { filterByCutoff, getPendingAwards } from './pendingAwards';
+import { countPendingAwards, filterByCutoff, getPendingAwards } from './pendingAwards';
 
 const SCOUT_ID = buildId(1);
 const ALL_STEPS = [...STEP_NAMES];
@@ -152,6 +153,22 @@ describe('an award that completed every step', () => {
 
     phone.completeSteps('chess', ['report']);
     expect(phone.listPendingSteps('chess')).toEqual([]);
+  });
+});
+
+describe('after an import', () => {
+  test('of Scoutbook’s export, awards are left to present and none to report', async () => {
+    const { troop } = await importText(createScoutbookAdvancementCsv(12, TODAY));
+
+    expect(countPendingAwards(troop).presentation).toBeGreaterThan(0);
+    expect(countPendingAwards(troop).report).toBe(0);
+  });
+
+  test('of a camp file, every badge is left to report', async () => {
+    const { troop, changes } = await importFixture('summer_camp.csv');
+
+    expect(countPendingAwards(troop).report).toBeGreaterThan(0);
+    expect(countPendingAwards(troop).report).toBe(changes.badgesEarned?.length);
   });
 });
 

@@ -3,14 +3,13 @@ export const awards = {
   description: 'Report to Scoutbook, buy, and present at a court of honor',
   awardCount_one: '{{count}} award',
   awardCount_other: '{{count, number}} awards',
+  historyTitles: { add: '{{name}}', change: '{{name}}', remove: 'Put back: {{name}}' },
   numberedPalm: '{{name}} (no. {{palmNumber}})',
   types: { rank: 'Ranks', badge: 'Merit badges', palm: 'Eagle Palms' },
   unpresented_one: '{{count}} award not yet presented stays in Awards.',
   unpresented_other: '{{count, number}} awards not yet presented stay in Awards.',
   report: {
-    tab_zero: 'Report',
-    tab_other: 'Report {{count, number}}',
-    tab_one: 'Report {{count}}',
+    tab: 'Report',
     noticeTitle: 'Not yet in Scoutbook',
     noticeMessage:
       'Grouped as you enter them there. Your next Scoutbook import clears those it finds.',
@@ -31,9 +30,7 @@ export const awards = {
     emptyMessage: 'Ranks, merit badges and Palms appear here as scouts earn them.',
   },
   purchase: {
-    tab_zero: 'Buy',
-    tab_one: 'Buy {{count}}',
-    tab_other: 'Buy {{count, number}}',
+    tab: 'Buy',
     noticeTitle: 'For the Scout shop',
     noticeMessage: 'Already have it in the troop box? Mark it bought, or go straight to Present.',
     quantity: '{{count, number}} to buy',
@@ -49,9 +46,7 @@ export const awards = {
     emptyMessage: 'New awards appear here until they are bought or presented.',
   },
   presentation: {
-    tab_zero: 'Present',
-    tab_one: 'Present {{count}}',
-    tab_other: 'Present {{count, number}}',
+    tab: 'Present',
     cutoff: 'Earned on or before',
     laterCount_one: '{{count}} award earned later waits for the next ceremony.',
     laterCount_other: '{{count, number}} awards earned later wait for the next ceremony.',

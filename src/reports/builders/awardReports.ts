@@ -19,7 +19,7 @@ import type { Report, ReportRow, ReportSection } from '../report';
 
 const MIN_SHOPPING_COLUMN_COUNT = 3;
 /** A longer list gets more columns, so that it stays on one page. */
-const MAX_SHOPPING_COLUMN_LENGTH = 29;
+const MAX_SHOPPING_COLUMN_LENGTH = 24;
 
 function formatAwardCount(awards: readonly Award[]): string {
   return t('awards.awardCount', { count: awards.length });
@@ -71,6 +71,11 @@ function buildAdvancementReport(awards: readonly Award[]): Report {
 }
 
 function buildShoppingList(awards: readonly Award[]): Report {
+  const badgeItemCount = groupByItem(filterByType(awards, 'badge')).length;
+  const columnCount = Math.max(
+    MIN_SHOPPING_COLUMN_COUNT,
+    Math.ceil(badgeItemCount / MAX_SHOPPING_COLUMN_LENGTH),
+  );
   return {
     title: t('awards.shoppingList.title'),
     subtitle: formatAwardCount(awards),
@@ -83,10 +88,7 @@ function buildShoppingList(awards: readonly Award[]): Report {
       return {
         title: t(`awards.types.${awardType}`),
         caption: t('awards.purchase.quantity', { count: typeAwards.length }),
-        columnCount: Math.max(
-          MIN_SHOPPING_COLUMN_COUNT,
-          Math.ceil(rows.length / MAX_SHOPPING_COLUMN_LENGTH),
-        ),
+        columnCount,
         rows,
       };
     }),

@@ -1,4 +1,4 @@
-import { EAGLE_SLOTS } from '@/catalogue';
+import { EAGLE_SLOTS, MERIT_BADGES } from '@/catalogue';
 import { listAwards } from '@/domain/awards/awards';
 import { getEagleApplication } from '@/domain/planning/eagleApplication';
 import type { ScoutRecords } from '@/domain/records/troop';
@@ -8,15 +8,19 @@ import {
   buildActivity,
   buildRuleContext,
 } from '@test/activityBuilders';
-import { buildScout, TODAY } from '@test/builders';
+import { addBadgeRequirements } from '@test/badgeBuilders';
+import { buildScout, mapIdsToDate, TODAY } from '@test/builders';
+import { renderReportPages } from '../renderers/print/renderReportPages';
 import { renderReportText } from '../renderers/renderReportText';
 import type { Report } from '../report';
 import { buildAdvancementRecord } from './advancementRecord';
 import { AWARD_REPORT_BUILDERS } from './awardReports';
 import { buildEagleWorksheet } from './eagleWorksheet';
 
+const METADATA = { troopName: '', date: '', footer: 'Footer' };
+
 function renderText(report: Report): string {
-  return renderReportText(report, { troopName: '', date: '', footer: '' });
+  return renderReportText(report, METADATA);
 }
 
 describe('award papers', () => {
@@ -45,6 +49,26 @@ describe('award papers', () => {
       'Merit badges (3 to buy)\n- [1] Art\n- [2] Chess',
     );
   });
+
+  test.each([72, 96, 120, 143])(
+    'the shopping list of %i different badges has one page',
+    (count) => {
+      const badgeIds = MERIT_BADGES.filter(({ active }) => active)
+        .slice(0, count)
+        .map(({ id }) => id);
+      const records = buildScout({
+        ranks: { eagle: TODAY },
+        badges: mapIdsToDate(badgeIds, TODAY),
+      });
+
+      const html = renderReportPages(
+        AWARD_REPORT_BUILDERS.shoppingList(listAwards(records)),
+        METADATA,
+      );
+
+      expect(html.match(/Page \d of \d/g)).toEqual(['Page 1 of 1']);
+    },
+  );
 
   test('the ceremony script calls scouts and ranks in rising rank order', () => {
     const { sections } = AWARD_REPORT_BUILDERS.ceremonyScript(awards);
@@ -85,6 +109,12 @@ describe('advancement record', () => {
         expect.stringMatching(/^- \[1a\] .*: Jun 1, 2025$/),
       ]),
     );
+  });
+
+  test('says what a partial still needs', () => {
+    const text = renderRecord(addBadgeRequirements(buildScout(), 'camping', '1 2 3 4 5 6 7 8'));
+
+    expect(text).toContain('- Camping (Needs 9 and 10 of the 2027 edition): Started Jan 9, 2027');
   });
 
   test('gives hidden completions only as a count', () => {

@@ -74,7 +74,8 @@ export function AwardsScreen({ route }: RouteProps<'Awards'>) {
         tabs={[
           ...STEP_NAMES.map((value) => ({
             value,
-            label: t(`awards.${value}.tab`, { count: pendingCounts[value] }),
+            label: t(`awards.${value}.tab`),
+            count: pendingCounts[value],
           })),
           { value: 'done', label: t('awards.done.tab') },
         ]}

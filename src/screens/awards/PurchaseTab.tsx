@@ -8,10 +8,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Tile } from '@/components/ui/Tile';
 import { groupByItem, type AwardGroup } from '@/domain/awards/awardGroups';
 import { AWARD_TYPES, filterByType } from '@/domain/awards/awards';
-import { formatInsigniaName } from '@/formatting/awards';
-import { formatScoutNames } from '@/formatting/scouts';
-import { formatNumber } from '@/formatting/text';
+import { formatInsigniaName, formatRecipientName } from '@/formatting/awards';
+import { formatList, formatNumber } from '@/formatting/text';
 import { getKey, GroupCheckboxRow, MIN_HEADER_HEIGHT, type AwardTabProps } from './AwardList';
+
+const MAX_LISTED_NAME_COUNT = 3;
 
 export function PurchaseTab({ awards, selection }: AwardTabProps) {
   const { t } = useTranslation();
@@ -31,7 +32,7 @@ export function PurchaseTab({ awards, selection }: AwardTabProps) {
   const renderRow = useCallback(
     (group: AwardGroup) => {
       const title = formatInsigniaName(group.firstAward);
-      const names = formatScoutNames(group.awards.map(({ records }) => records));
+      const names = formatList(group.awards.map(formatRecipientName), MAX_LISTED_NAME_COUNT);
       const count = group.awards.length;
       return (
         <GroupCheckboxRow

@@ -17,6 +17,9 @@ import { createUnsplittableBlock, sumLengths, type Block } from './paginate';
 import { addHeadings, layOutHeading } from './sectionHeading';
 import { estimateMaxWidth, estimateTextHeight, estimateTextWidth } from './textMetrics';
 
+const MIN_COLUMN_LENGTH = 3;
+/** The share of a list's rows that may wrap when the list gets columns by default. */
+const MAX_WRAPPED_FRACTION = 0.2;
 const SLIPS_PER_ROW = 3;
 /** A longer section takes several slips, so that none is taller than a page. */
 const MAX_SLIP_ROW_COUNT = 20;
@@ -70,19 +73,32 @@ function layOutRows(rows: readonly ReportRow[], width: number) {
   return { heights: rows.map(estimateRowHeight), htmlRows: rows.map(renderRow) };
 }
 
+function getDefaultColumnCount(rows: readonly ReportRow[], width: number): number {
+  const rowWidths = rows.map(({ marker, label, detail, value }) =>
+    estimateTextWidth(joinDetails(marker, label, detail, value), FONTS.body),
+  );
+  const isSuitable = (columnCount: number) =>
+    rows.length >= MIN_COLUMN_LENGTH * columnCount &&
+    rowWidths.filter((rowWidth) => rowWidth > getColumnWidth(width, columnCount)).length <=
+      MAX_WRAPPED_FRACTION * rows.length;
+  return [3, 2].find(isSuitable) ?? 1;
+}
+
 export function createListBlock(section: ReportSection, width: number): Block {
-  const { rows, columnCount = 1 } = section;
+  const { rows, columnCount = getDefaultColumnCount(rows, width) } = section;
   const { heights, htmlRows } = layOutRows(rows, getColumnWidth(width, columnCount));
   const splitIntoColumns = <Item>(items: Item[]) =>
     splitIntoChunks(items, Math.ceil(items.length / columnCount));
   return addHeadings(section, width, {
     itemCount: rows.length,
-    minItemCount: 3 * columnCount,
+    minItemCount: MIN_COLUMN_LENGTH * columnCount,
     estimateHeight: (startIndex, endIndex) =>
       Math.max(...splitIntoColumns(heights.slice(startIndex, endIndex)).map(sumLengths)),
     renderHtml: (startIndex, endIndex) =>
       renderColumns(
-        splitIntoColumns(htmlRows.slice(startIndex, endIndex)).map((column) => column.join('')),
+        splitIntoColumns(htmlRows.slice(startIndex, endIndex)).map((column) =>
+          renderElement('div', 'list', ...column),
+        ),
         columnCount,
       ),
   });

@@ -59,6 +59,8 @@ section { padding-top:${BLOCK_GAP}px }
 .fixed { flex:none }
 .columns { display:flex; gap:${COLUMN_GAP}px }
 .columns > * { flex:1 }
+.list { position:relative }
+.columns > * + * > .list::before { content:''; position:absolute; top:3px; bottom:0; left:-${COLUMN_GAP / 2}px; border-left:1px solid #74897F }
 .row { display:flex; gap:${CELL_GAP}px; padding:2px 0; border-bottom:1px solid #DDE5E0 }
 .marker { flex:none; color:#11644C; font-weight:700 }
 .label { flex:1 }

@@ -35,9 +35,21 @@ test.each([1, 3])('a list in %i columns prints every row once, in order', (colum
   expect(pages.join('').match(/Row \d+/g)).toEqual(rows.map(({ label }) => label));
 });
 
+test.each([
+  ['Chess', 3],
+  ['Rowan Blackwood · Citizenship in the Nation', 2],
+  ['Show Scout spirit: duty to God and four more points of the Scout Law', 1],
+])('rows like "%s" get %i columns by default', (label, expectedCount) => {
+  const rows = buildRows(12).map(() => ({ label }));
+
+  const [page] = renderPages({ title: 'Maya', sections: [{ title: 'Rows', rows }] });
+
+  expect(page?.match(/class="list"/g)).toHaveLength(expectedCount);
+});
+
 test('each part starts a page, and every page has its title and number', () => {
   const printedParts = [
-    { title: 'Maya', sections: [{ title: 'Rows', rows: buildRows(50) }] },
+    { title: 'Maya', sections: [{ title: 'Rows', rows: buildRows(50), columnCount: 1 }] },
     { title: 'Eli', sections: [] },
   ];
 

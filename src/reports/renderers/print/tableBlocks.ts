@@ -22,6 +22,8 @@ interface TableColumn {
   heading: string;
   cells: readonly string[];
   minWidth: number;
+  /** The width of the widest text on one line. */
+  textWidth: number;
 }
 
 function createColumn(heading: string, cells: readonly string[]): TableColumn {
@@ -30,7 +32,12 @@ function createColumn(heading: string, cells: readonly string[]): TableColumn {
     estimateMaxWidth(heading.split(' '), FONTS.bold),
     estimateMaxWidth(cells, FONTS.body),
   );
-  return { heading, cells, minWidth: Math.min(textWidth, MAX_TEXT_WIDTH) + CELL_SPACING };
+  return {
+    heading,
+    cells,
+    textWidth,
+    minWidth: Math.min(textWidth, MAX_TEXT_WIDTH) + CELL_SPACING,
+  };
 }
 
 function sumMinWidths(columns: readonly TableColumn[]): number {
@@ -55,11 +62,14 @@ function groupColumns(columns: readonly TableColumn[], maxWidth: number): TableC
 }
 
 function createTableBody(columns: readonly TableColumn[], rowCount: number, width: number): Block {
-  const scale = width / sumMinWidths(columns);
+  const spareWidth = width - sumMinWidths(columns);
+  const totalTextWidth = sumLengths(columns.map(({ textWidth }) => textWidth));
+  const getWidth = ({ minWidth, textWidth }: TableColumn) =>
+    minWidth + (spareWidth * textWidth) / totalTextWidth;
 
   function layOutRow(tagName: string, font: Font, getText: (column: TableColumn) => string) {
     const heights = columns.map((column) =>
-      estimateTextHeight(getText(column), font, column.minWidth * scale - CELL_SPACING),
+      estimateTextHeight(getText(column), font, getWidth(column) - CELL_SPACING),
     );
     const cells = columns.map((column) =>
       renderText(tagName, column.minWidth <= MAX_CENTERED_WIDTH ? 'centered' : '', getText(column)),
@@ -75,7 +85,7 @@ function createTableBody(columns: readonly TableColumn[], rowCount: number, widt
     layOutRow('td', FONTS.body, ({ cells }) => cells[index] ?? ''),
   );
   const columnTags = columns.map(
-    ({ minWidth }) => `<col style="width:${((100 * minWidth * scale) / width).toFixed(2)}%">`,
+    (column) => `<col style="width:${((100 * getWidth(column)) / width).toFixed(2)}%">`,
   );
   const listRows = (startIndex: number, endIndex: number) => [
     headerRow,
