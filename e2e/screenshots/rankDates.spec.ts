@@ -19,8 +19,9 @@ test('a group sign-off across ranks, and the earned rank', async ({ app, page })
   await app.openTab('Troop');
   await app.pressButton('Group advancement');
   await app.pressButton(/^Scout,/);
-  await app.getCheckbox(/^Scout 1a,/).waitFor();
-  for (const checkbox of await app.getCheckbox(/^Scout [1-6]/).all()) await checkbox.click();
+  for (const number of '1a 1b 1c 1d 1e 1f 2a 2b 2c 2d 3a 3b 4a 4b 5 6a 6b'.split(' ')) {
+    await app.getCheckbox(new RegExp(`^Scout ${number},`)).click();
+  }
   await page.getByRole('radio', { name: 'Second Class' }).click();
   await app.getCheckbox(/^Second Class 1b,/).click();
   await captureScreen(app, 'group-several-ranks');
