@@ -12,7 +12,7 @@ import {
   createDuplicateScoutSource,
 } from '@/domain/reconciliation/duplicateSources';
 import { planReconciliation } from '@/domain/reconciliation/planReconciliation';
-import type { Choice, Comparison, Difference, RecordSource } from '@/domain/reconciliation/types';
+import type { Choice, Difference, RecordSource } from '@/domain/reconciliation/types';
 import { excludeDeleted } from '@/domain/records/edits';
 import { applyWritePlan, EMPTY_TROOP, getScoutRecords } from '@/domain/records/troop';
 import { DEFAULT_SETTINGS, type Changes, type Scout, type WritePlan } from '@/domain/records/types';

@@ -153,6 +153,17 @@ describe('a rank that a file gave only by its date', () => {
     },
   );
 
+  test('does not replace the older estimates of a rank date that a person entered', async () => {
+    const { first } = createPhones();
+    first.clockOffsetMs = -DAY_MS;
+    first.completeItem(MAYA, { type: 'requirement', id: 'scout.7' }, '2026-12-01');
+    first.backfillRank(MAYA, 'scout', '2026-12-01');
+
+    await importRows(first, 'Rank,Scout,10/7/2026');
+
+    expect(getScout1aDate(first)).toBe('2026-12-01');
+  });
+
   test('is removed with its board of review, also on a phone that received it', async () => {
     const { first, second } = createPhones();
     await importRows(second, 'Rank,Tenderfoot,10/7/2026');

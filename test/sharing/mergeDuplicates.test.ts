@@ -1,3 +1,4 @@
+import { countAffectedScouts, countOperations } from '@/domain/reconciliation/planReconciliation';
 import { reviseRecord } from '@/domain/records/edits';
 import { flattenRecords } from '@/domain/records/troop';
 import {
@@ -91,6 +92,27 @@ test('a phone that still has the duplicate moves its own records', () => {
   otherPhone.mergeFrom(phone);
 
   expect(otherPhone.listBadgeIds(LOW_ID)).toEqual(['cooking']);
+});
+
+test('a received merge of two duplicates counts as one change of one scout', () => {
+  const { phone, otherPhone } = createPhones();
+  phone.mergeDuplicateScouts(LOW_ID, HIGH_ID);
+  phone.completeBadge(LOW_ID, 'cooking');
+
+  const { listedDifferences } = otherPhone.compareSnapshot(phone.exportSnapshot());
+
+  expect(countOperations(listedDifferences)).toEqual({ add: 1, change: 1, remove: 0 });
+  expect(countAffectedScouts(listedDifferences)).toBe(1);
+});
+
+test('a received merge of two scouts with different names has no default', () => {
+  const { phone, otherPhone } = createPhones();
+  otherPhone.editScout(HIGH_ID, { firstName: 'Luis' });
+  phone.mergeDuplicateScouts(LOW_ID, HIGH_ID);
+
+  expect(otherPhone.compareSnapshot(phone.exportSnapshot()).listedDifferences).toContainEqual(
+    expect.objectContaining({ reason: 'mergedDuplicate', defaultChoice: null }),
+  );
 });
 
 test('a later edit of the duplicate does not revive it', () => {

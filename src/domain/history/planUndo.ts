@@ -1,11 +1,6 @@
 import { groupBy } from '../arrays';
 import { compareProvenances } from '../reconciliation/fieldOrder';
-import {
-  COLLECTION_NAMES,
-  getCollection,
-  isScoutCollection,
-  type TroopRecord,
-} from '../records/collections';
+import { COLLECTION_NAMES, isScoutCollection, type TroopRecord } from '../records/collections';
 import { reviseRecord } from '../records/edits';
 import {
   getFieldValue,

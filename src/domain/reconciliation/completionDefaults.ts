@@ -1,5 +1,10 @@
 import { findRequirement, getRank, getRankRequirements, type RankCode } from '@/catalogue';
-import { findRankAward, getRankProgress, type RankProgress } from '../advancement/rankProgress';
+import {
+  findFinalCompletion,
+  findRankAward,
+  getRankProgress,
+  type RankProgress,
+} from '../advancement/rankProgress';
 import { toCalendarDate, type CalendarDate } from '../dates';
 import { memoizeByReference } from '../memoize';
 import { getCollection, type TroopRecord } from '../records/collections';
@@ -94,7 +99,7 @@ export const ignoreUnrelatedReset: Rule = ({ pair, fieldName }, context) => {
   const [tombstone, liveRow] = local.deleted ? [local, incoming] : [incoming, local];
   const isWeakerReset = hasExactDate(tombstone)
     ? isRemovedWithEstimates(pair, liveSide, context)
-    : compareProvenances(liveRow, tombstone) > 0 || hasUnseenRankEvidence(pair, liveSide, context);
+    : compareProvenances(liveRow, tombstone) > 0;
   if (isWeakerReset) return { defaultChoice: liveSide, reason: 'inexactReset' };
   const liveDate = String(getRecordDate(collectionName, liveRow));
   const isEarlierReset =
@@ -137,6 +142,20 @@ export const keepRankOrder: Rule = ({ pair, fieldName, winner }, context) => {
     );
   return isTooLate(winningRow) && !isTooLate(otherRow)
     ? { defaultChoice: getOtherSide(winner), reason: 'rankOrder' }
+    : null;
+};
+
+/** Of two estimates, the one that a person's rank date gave wins over a newer one from a file. */
+export const keepCorrectedEstimate: Rule = ({ pair, fieldName, winner }, context) => {
+  const rankCode = findRankCode(pair);
+  const otherRow = pair[getOtherSide(winner)];
+  if (!rankCode || fieldName === 'deleted' || !otherRow) return null;
+  if ([pair.local, pair.incoming].some((row) => row && getProvenance(row) !== 'estimated'))
+    return null;
+  const lastRow = findFinalCompletion(getRankProgress(getMergedRecords(context)), rankCode);
+  return lastRow?.provenance === 'entered' &&
+    lastRow.completedOn === getFieldValue(otherRow, fieldName)
+    ? { defaultChoice: getOtherSide(winner), reason: 'provenance' }
     : null;
 };
 

@@ -6,11 +6,13 @@ import { findPreferredDuplicate } from './combineRows';
 import {
   ignoreUnrelatedReset,
   keepAwardedRank,
+  keepCorrectedEstimate,
   keepRankOrder,
   restoreImportedItem,
 } from './completionDefaults';
 import { compareProvenances, isFutureVersion } from './fieldOrder';
 import { getJoinedNotes } from './notes';
+import { compareIdentities } from './scoutIdentity';
 import type { Decision, DefaultContext, RecordSource, Rule, UndecidedDifference } from './types';
 
 /** Identifies the incoming version of a difference. A file's records have no lasting version, only a value. */
@@ -24,10 +26,19 @@ export function getDeclineKey(
   return `${key}:${date}:${version || String(getFieldValue(incoming, fieldName))}`;
 }
 
-const acceptMergedDuplicate: Rule = ({ pair, winner }) =>
-  getFieldValue(pair.incoming, 'mergedIntoId') === null
-    ? null
-    : { defaultChoice: winner, reason: 'mergedDuplicate' };
+const acceptMergedDuplicate: Rule = ({ pair, winner }, { troop }) => {
+  const mergedIntoId = getFieldValue(pair.incoming, 'mergedIntoId');
+  if (mergedIntoId === null) return null;
+  const [duplicate, canonical] = [pair.key, String(mergedIntoId)].map(
+    (id) => troop.recordsByScoutId.get(id)?.scout,
+  );
+  const isDoubtful =
+    winner === 'incoming' &&
+    duplicate &&
+    canonical &&
+    compareIdentities(duplicate, canonical) === 'different';
+  return { defaultChoice: isDoubtful ? null : winner, reason: 'mergedDuplicate' };
+};
 
 const refuseCopyOfDuplicate: Rule = ({ pair }, { separatedKeys }) =>
   separatedKeys.size > 0 && separatedKeys.has(pair.key)
@@ -131,6 +142,7 @@ const RULES: readonly Rule[] = [
   keepSharedActivity,
   keepUnseenNoteLines,
   keepRankOrder,
+  keepCorrectedEstimate,
   restoreImportedItem,
   keepFilledField,
   combineDuplicates,

@@ -78,17 +78,26 @@ export function listAcceptedDifferences(comparison: Comparison, choices: Choices
   );
 }
 
-/** A difference in an activity affects each of its attendees. */
-export function countAffectedScouts(differences: readonly Difference[]): number {
-  return new Set(differences.flatMap(({ pair }) => pair.scoutId ?? pair.attendees?.scoutIds ?? []))
-    .size;
+/** A merge of duplicates belongs to the canonical scout. Returns null for an activity. */
+export function findOwnerId({ pair: { scoutId, incoming } }: Difference): string | null {
+  return scoutId && String(getFieldValue(incoming, 'mergedIntoId') ?? scoutId);
 }
 
+/** A difference in an activity affects each of its attendees. */
+export function countAffectedScouts(differences: readonly Difference[]): number {
+  const scoutIds = differences.flatMap(
+    (difference) => findOwnerId(difference) ?? difference.pair.attendees?.scoutIds ?? [],
+  );
+  return new Set(scoutIds).size;
+}
+
+/** A merge of duplicates loses nothing, so it counts as a change. */
 export function countOperations(
   differences: readonly Difference[],
 ): Record<WriteOperation, number> {
   const counts = { add: 0, change: 0, remove: 0 };
-  for (const { operation } of differences) counts[operation] += 1;
+  for (const { operation, reason } of differences)
+    counts[reason === 'mergedDuplicate' ? 'change' : operation] += 1;
   return counts;
 }
 

@@ -80,7 +80,8 @@ function applyChoice(
 
   const isOverruled = choice !== defaultChoice;
   // An overruled default becomes an edit, so that the same default on another phone does not undo it.
-  const isEdit = choice !== winner || (isOverruled && operation !== 'add');
+  const isEdit =
+    choice !== winner || (isOverruled && defaultChoice !== null && operation !== 'add');
   const incoming = restampFutureVersions(pair, pair.incoming, clock);
   if (!isEdit)
     return choice === 'local' ? row : copyField(collectionName, row, incoming, fieldName);

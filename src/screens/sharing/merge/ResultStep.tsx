@@ -14,6 +14,7 @@ import { groupBy } from '@/domain/arrays';
 import {
   countAffectedScouts,
   countOperations,
+  findOwnerId,
   listAcceptedDifferences,
 } from '@/domain/reconciliation/planReconciliation';
 import { listReceivedScoutIds } from '@/domain/sharing/snapshotSource';
@@ -42,10 +43,10 @@ export function ResultStep({
   const { rows, scoutCount } = useMemo(() => {
     const acceptedDifferences = listAcceptedDifferences(comparison, choices);
     return {
-      rows: Array.from(
-        groupBy(acceptedDifferences, ({ pair }) => pair.scoutId),
-        ([scoutId, differences]) => ({ scoutId, differences }),
-      ),
+      rows: Array.from(groupBy(acceptedDifferences, findOwnerId), ([scoutId, differences]) => ({
+        scoutId,
+        differences,
+      })),
       scoutCount: countAffectedScouts(acceptedDifferences),
     };
   }, [comparison, choices]);
