@@ -1,5 +1,6 @@
+import { findRequirement } from '@/catalogue';
 import { getBadgeProgress } from '../advancement/badgeProgress';
-import { findRankAward, getRankProgress, listRankCompletions } from '../advancement/rankProgress';
+import { findRankAward, getRankProgress } from '../advancement/rankProgress';
 import { groupBy } from '../arrays';
 import type { CalendarDate } from '../dates';
 import { getPalmProgress } from '../eligibility/badgeCounts';
@@ -29,12 +30,16 @@ export interface Award extends EarnedItem {
 }
 
 function listEarnedRanks(records: ScoutRecords): EarnedItem[] {
-  const progress = getRankProgress(records);
-  return progress.awards.map(({ rank, awardedOn, dateStatus }) => ({
+  const impliedRankCodes = new Set(
+    records.requirementCompletions
+      .filter(({ provenance, deleted }) => provenance === 'implied' && !deleted)
+      .map(({ requirementId }) => findRequirement(requirementId)?.rankCode),
+  );
+  return getRankProgress(records).awards.map(({ rank, awardedOn, dateStatus }) => ({
     awardType: 'rank',
     awardId: rank.code,
     earnedOn: dateStatus === 'unknown' ? null : awardedOn,
-    isImplied: listRankCompletions(progress, rank.code).some((row) => row.provenance === 'implied'),
+    isImplied: impliedRankCodes.has(rank.code),
   }));
 }
 
