@@ -53,7 +53,7 @@ test('a class and its chart', async ({ app, page }) => {
   await app.fillField('Counselor', 'Dana Wexley');
   await app.pressButton('Select all');
   await captureScreen(app, 'chart-class');
-  await app.pressButton('Start and open the chart');
+  await app.pressButton(/^Start a class/);
   await app.pressButton(/^Whole column, 1c,/);
   await captureScreen(app, 'chart-badge');
   await app.pressButton(/^1c /);
@@ -66,7 +66,6 @@ test('a class and its chart', async ({ app, page }) => {
   await app.pressButton(/Choose a rank or badge$/);
   await captureScreen(app, 'chart-subjects');
   await page.getByRole('radio', { name: 'Tenderfoot' }).click();
-  await page.getByRole('radio', { name: 'Otter' }).click();
   await app.pressButton(/^Whole column, 3b,/);
   await captureScreen(app, 'chart-rank');
   await app.pressButton('Print the wall chart');

@@ -9,7 +9,8 @@ import { formatAttemptStatus, formatCompletionNumber } from './badges';
 import { formatEntryTitle } from './history';
 
 test.each([
-  ['1 2', '2 of 10 done · Needs 3, 4, 5, 6, 7 and 3 more'],
+  ['1 2', 'Needs 3–10'],
+  ['2 5a 7', 'Needs 1, 3, 4, 5b–5e, 6 and 8–10'],
   ['1 2 3 4 5 6 7 8a 8b 8c 9c', 'Needs 8d, 9a, 9b and 10'],
   ['1 2 3 4 5 6 7 8 9 10', 'Ready for the counselor'],
 ])('Camping %s has the status "%s"', (numbers, expectedStatus) => {

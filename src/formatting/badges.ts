@@ -14,7 +14,7 @@ import { formatBadgeStartDetail } from './activities';
 import { formatDate } from './dates';
 import { formatList, joinDetails } from './text';
 
-const MAX_LISTED_NUMBER_COUNT = 5;
+const MAX_LISTED_NUMBER_COUNT = 8;
 
 export function formatEditionName(year: number): string {
   return t('badges.edition.name', { year });
@@ -37,18 +37,15 @@ export function formatAttemptDetail(attempt: BadgeAttempt): string {
   );
 }
 
-/** Says in one line what is left, such as "Needs 8d, 9a and 10". */
+/** Says in one line what is left, such as "Needs 3–7, 8d and 10". */
 export function formatAttemptStatus(attempt: BadgeAttempt): string {
   const progress = getAttemptProgress(attempt);
   if (!progress) return t('badges.partial');
   if (progress.isMet) return t('badges.status.ready');
   if (progress.fraction === 0)
     return t('badges.status.needsAll', { count: progress.requiredCount });
-  const numbers = listRemainingNumbers(progress);
-  return joinDetails(
-    numbers.length > MAX_LISTED_NUMBER_COUNT && formatMetCount(progress),
-    t('badges.status.needs', { numbers: formatList(numbers, MAX_LISTED_NUMBER_COUNT) }),
-  );
+  const numbers = formatList(listRemainingNumbers(progress), MAX_LISTED_NUMBER_COUNT);
+  return t('badges.status.needs', { numbers });
 }
 
 /** Returns "Any 2 of these", or undefined when `requirement` is not a choice. */

@@ -91,7 +91,7 @@ describe('the chart of a class', () => {
     ]);
     await pressButton('Run a class');
     await pressButton('Select all');
-    await pressButton('Start and open the chart');
+    await pressButton('Start a class of 2');
     return app;
   }
 

@@ -76,15 +76,27 @@ export function listRemainingRequirements(
     .flatMap((child) => [child, ...(child.fraction > 0 ? listRemainingRequirements(child) : [])]);
 }
 
-/** Returns the fewest numbers that name what is left, such as 8d, 9a, 9b and 10. */
+const MIN_RANGE_LENGTH = 3;
+
+function collapseToRange(numbers: readonly string[]): readonly string[] {
+  return numbers.length < MIN_RANGE_LENGTH ? numbers : [[numbers[0], numbers.at(-1)].join('–')];
+}
+
+/** Returns the fewest numbers and ranges that name what is left, such as 3–7, 8d and 10. */
 export function listRemainingNumbers(parent: EditionProgress | RequirementProgress): string[] {
-  return parent.children
-    .filter(({ isMet }) => !isMet)
-    .flatMap((child) =>
-      child.fraction > 0 && child.requirement.choiceCount === null
-        ? listRemainingNumbers(child)
-        : child.requirement.number,
-    );
+  const numbers: string[] = [];
+  let consecutiveNumbers: string[] = [];
+  for (const child of parent.children) {
+    const { isMet, fraction, requirement } = child;
+    if (!isMet && (fraction === 0 || requirement.choiceCount !== null)) {
+      consecutiveNumbers.push(requirement.number);
+      continue;
+    }
+    numbers.push(...collapseToRange(consecutiveNumbers));
+    consecutiveNumbers = [];
+    if (!isMet) numbers.push(...listRemainingNumbers(child));
+  }
+  return [...numbers, ...collapseToRange(consecutiveNumbers)];
 }
 
 /**

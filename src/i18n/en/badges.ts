@@ -30,6 +30,7 @@ export const badges = {
     remainingChoices: 'Any {{count}} of {{optionCount}} choices',
     remainingParts_one: '{{count}} part left',
     remainingParts_other: '{{count}} parts left',
+    unneeded: 'Not needed',
     nightCount: '{{actual}} of {{target}} logged nights count',
     renumbered: '{{number}} ({{earlierNumber}} in {{year}})',
   },
@@ -73,7 +74,9 @@ export const badges = {
   },
   badgeClass: {
     title: 'Run a class',
-    start: 'Start and open the chart',
+    start_zero: 'Start the class',
+    start_one: 'Start a class of {{count, number}}',
+    start_other: 'Start a class of {{count, number}}',
     started_one: '{{badge}} class started for {{count, number}} scout',
     started_other: '{{badge}} class started for {{count, number}} scouts',
   },

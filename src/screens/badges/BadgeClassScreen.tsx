@@ -53,7 +53,8 @@ export function BadgeClassScreen({ route }: RouteProps<'BadgeClass'>) {
   const scouts = roster.filter(
     (records) => selectedIds.has(records.scout.id) && !isHolder(records),
   );
-  const [startedOn, setStartedOn] = useState(today);
+  const [chosenDate, setChosenDate] = useState<CalendarDate>();
+  const startedOn = chosenDate ?? today;
   const formatDateError = (date: CalendarDate) => formatGroupDateError(date, today, scouts);
   const { control, handleSubmit, isDirty } = useSchemaForm(badgeClassFormSchema, {
     counselorName: '',
@@ -73,7 +74,7 @@ export function BadgeClassScreen({ route }: RouteProps<'BadgeClass'>) {
     if (!plan) return;
     disableGuard();
     navigation.dispatch(
-      StackActions.replace('RequirementChart', { badgeId, scoutIds, date: startedOn }),
+      StackActions.replace('RequirementChart', { badgeId, scoutIds, date: chosenDate }),
     );
   });
 
@@ -87,12 +88,12 @@ export function BadgeClassScreen({ route }: RouteProps<'BadgeClass'>) {
             title={t('activities.badgeStart.startedOn')}
             value={startedOn}
             formatError={formatDateError}
-            onChange={setStartedOn}
+            onChange={setChosenDate}
           />
           <Button
             variant="primary"
             icon={Grid3x3}
-            label={t('badges.badgeClass.start')}
+            label={t('badges.badgeClass.start', { count: scouts.length })}
             isBusy={isSaving}
             isDisabled={scouts.length === 0 || formatDateError(startedOn) !== undefined}
             onPress={startClass}

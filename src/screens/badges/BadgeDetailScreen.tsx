@@ -28,6 +28,7 @@ import { BadgeScoutsTab } from './BadgeScoutsTab';
 import { formatBadgeDetail } from './formatBadgeDetail';
 
 const TAB_NAMES = ['scouts', 'requirements'] as const;
+const MIN_HEADER_HEIGHT = 240;
 
 export function BadgeDetailScreen({ route }: RouteProps<'BadgeDetail'>) {
   const { t } = useTranslation();
@@ -91,6 +92,8 @@ export function BadgeDetailScreen({ route }: RouteProps<'BadgeDetail'>) {
     </View>
   );
 
+  const listProps = { header, minHeaderHeight: edition ? MIN_HEADER_HEIGHT : 0 };
+
   return (
     <Screen
       title={t('badges.detail.title')}
@@ -102,9 +105,9 @@ export function BadgeDetailScreen({ route }: RouteProps<'BadgeDetail'>) {
       }
     >
       {edition && tabName === 'requirements' ? (
-        <BadgeRequirementsTab edition={edition} onChangeYear={setEditionYear} header={header} />
+        <BadgeRequirementsTab edition={edition} onChangeYear={setEditionYear} {...listProps} />
       ) : (
-        <BadgeScoutsTab badgeId={badgeId} roster={roster} header={header} />
+        <BadgeScoutsTab badgeId={badgeId} roster={roster} {...listProps} />
       )}
     </Screen>
   );

@@ -21,15 +21,22 @@ interface BadgeRequirementsTabProps {
   edition: BadgeEdition;
   onChangeYear: (year: EditionYear) => void;
   header: ReactNode;
+  minHeaderHeight: number;
 }
 
-export function BadgeRequirementsTab({ edition, onChangeYear, header }: BadgeRequirementsTabProps) {
+export function BadgeRequirementsTab({
+  edition,
+  onChangeYear,
+  header,
+  minHeaderHeight,
+}: BadgeRequirementsTabProps) {
   const { t } = useTranslation();
   return (
     <PanelList
       sections={[{ key: 'requirements', data: flattenTree(edition.requirements) }]}
       getRowKey={getRowKey}
       renderRow={renderRow}
+      minHeaderHeight={minHeaderHeight}
       header={
         <>
           {header}

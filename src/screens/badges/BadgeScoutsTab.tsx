@@ -24,10 +24,11 @@ interface BadgeScoutsTabProps {
   badgeId: string;
   roster: Roster;
   header: ReactNode;
+  minHeaderHeight: number;
 }
 
 /** Lists the scouts who are working on the badge, then those who have earned it. */
-export function BadgeScoutsTab({ badgeId, roster, header }: BadgeScoutsTabProps) {
+export function BadgeScoutsTab({ badgeId, roster, header, minHeaderHeight }: BadgeScoutsTabProps) {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
   const workingScouts = roster.filter((records) => findPartial(records, badgeId));
@@ -61,6 +62,7 @@ export function BadgeScoutsTab({ badgeId, roster, header }: BadgeScoutsTabProps)
       sections={[buildSection('workingOn', workingScouts), buildSection('earnedBy', holders)]}
       getRowKey={({ scout }) => scout.id}
       renderRow={renderScoutRow}
+      minHeaderHeight={minHeaderHeight}
       header={
         <>
           {header}

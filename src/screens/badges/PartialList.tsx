@@ -9,6 +9,7 @@ import { memoizeByReference } from '@/domain/memoize';
 import { getFullName } from '@/domain/scouts/names';
 import { createSearchIndex, createSearchMatcher } from '@/domain/search';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { SIZES, SPACING } from '@/theme';
 import { NoMatchingBadges } from './NoMatchingBadges';
 import { PartialRow } from './PartialRow';
 
@@ -37,6 +38,7 @@ export function PartialList() {
       sections={sections}
       getRowKey={getRowKey}
       renderRow={renderRow}
+      minHeaderHeight={2 * SIZES.button + SPACING.screen}
       header={
         hasPartials && (
           <SearchField label={t('badges.partials.search')} query={query} onChange={setQuery} />

@@ -23,6 +23,7 @@ import { findRequirementCounter } from '@/domain/badgeRequirements/requirementCo
 import {
   computeEditionProgress,
   getMetIds,
+  listUnmetRequirements,
   type RequirementProgress,
 } from '@/domain/badgeRequirements/requirementProgress';
 import { validateEntryDate, type CalendarDate } from '@/domain/dates';
@@ -40,6 +41,7 @@ import { ScoutBadgeBanner } from './ScoutBadgeBanner';
 import { ScoutRequirementRow } from './ScoutRequirementRow';
 
 const FILTERS = ['unmet', 'all'] as const;
+const MIN_HEADER_HEIGHT = 160;
 
 const getRowKey = ({ requirement }: RequirementProgress) => requirement.id;
 
@@ -64,7 +66,7 @@ function ScoutBadge({
 
   const item = { type: 'badge', id: badgeId } as const;
   const earnedOn = getCompletionDate(records, item);
-  const [chosenDate, setDate] = useState<CalendarDate | null>(null);
+  const [chosenDate, setChosenDate] = useState<CalendarDate>();
   const date = chosenDate ?? earnedOn ?? today;
   const attempt = getAttemptByBadgeId(records).get(badgeId);
   const completions = new Map(attempt?.completionByRequirementId);
@@ -81,7 +83,10 @@ function ScoutBadge({
     (node) => !(node.isMet && hiddenIds?.has(getRowKey(node))),
   );
 
-  function formatDetail(requirement: BadgeRequirement) {
+  const neededIds = new Set(listUnmetRequirements(progress).map(getRowKey));
+
+  function formatDetail(requirement: BadgeRequirement, isMet: boolean) {
+    if (!isMet && !neededIds.has(requirement.id)) return t('badges.requirements.unneeded');
     const completion = completions.get(requirement.id);
     if (completion)
       return joinDetails(formatDate(completion.completedOn), formatProvenance(completion));
@@ -100,7 +105,7 @@ function ScoutBadge({
         edition={edition}
         requirement={requirement}
         isMet={isMet}
-        detail={formatDetail(requirement)}
+        detail={formatDetail(requirement, isMet)}
         value={requiredCount > 0 ? t('common.progressCount', counts) : undefined}
         date={date}
       />
@@ -138,6 +143,7 @@ function ScoutBadge({
         sections={[{ key: 'requirements', data: nodes }]}
         getRowKey={getRowKey}
         renderRow={renderRow}
+        minHeaderHeight={MIN_HEADER_HEIGHT}
         header={
           <>
             <ScoutBadgeBanner progress={progress} start={attempt?.start} earnedOn={earnedOn} />
@@ -177,7 +183,7 @@ function ScoutBadge({
           formatError={(value) =>
             formatFieldError(validateEntryDate(value, today, records.scout.birthDate))
           }
-          onChange={setDate}
+          onChange={setChosenDate}
           onClose={closeSheet}
         />
       )}

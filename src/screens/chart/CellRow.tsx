@@ -19,7 +19,10 @@ interface RowProps {
   columnWidth: number;
 }
 
-/** The cells of one scout that are within `columnRange`. */
+/**
+ * The cells of one scout that are within `columnRange`. The first cell is always mounted, so that a
+ * screen reader enters each row at its start.
+ */
 export const CellRow = memo(function CellRow({
   columnRange: { start, end },
   ...rowProps
@@ -29,15 +32,18 @@ export const CellRow = memo(function CellRow({
   const progressText = formatRowProgress(chart.getRow(rowProps.records));
   return (
     <View style={styles.row}>
-      {chart.columns.slice(start, end).map((column, offset) => (
-        <Cell
-          key={column.id}
-          {...rowProps}
-          column={column}
-          columnIndex={start + offset}
-          progressText={progressText}
-        />
-      ))}
+      {chart.columns.map(
+        (column, index) =>
+          (index === 0 || (index >= start && index < end)) && (
+            <Cell
+              key={column.id}
+              {...rowProps}
+              column={column}
+              columnIndex={index}
+              progressText={progressText}
+            />
+          ),
+      )}
     </View>
   );
 });
@@ -80,7 +86,7 @@ const Cell = memo(function Cell({
       onPress={handlePress}
       style={({ pressed }) => [
         styles.cell,
-        { width: columnWidth },
+        { left: columnIndex * columnWidth, width: columnWidth },
         styles[status],
         isSelected && styles.selected,
         pressed && styles.pressed,
@@ -93,8 +99,10 @@ const Cell = memo(function Cell({
 });
 
 const useStyles = createStyleHook((palette) => ({
-  row: { height: ROW_HEIGHT, flexDirection: 'row' },
+  row: { height: ROW_HEIGHT },
   cell: {
+    position: 'absolute',
+    height: ROW_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRightWidth: 1,

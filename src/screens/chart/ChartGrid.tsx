@@ -41,10 +41,8 @@ export const ChartGrid = memo(function ChartGrid({ context, scouts, filterKey }:
   }, [filterKey]);
 
   const mountedScouts = scouts.slice(rows.range.start, rows.range.end);
-  const horizontalExtent = {
-    width: chart.columns.length * columnWidth,
-    paddingLeft: columns.range.start * columnWidth,
-  };
+  const contentWidth = chart.columns.length * columnWidth;
+  const headerExtent = { width: contentWidth, paddingLeft: columns.range.start * columnWidth };
   const verticalExtent = {
     height: scouts.length * ROW_HEIGHT + TOAST_CLEARANCE,
     paddingTop: rows.range.start * ROW_HEIGHT,
@@ -58,7 +56,7 @@ export const ChartGrid = memo(function ChartGrid({ context, scouts, filterKey }:
           {...headerProps}
           showsHorizontalScrollIndicator={false}
         >
-          <View style={[styles.row, horizontalExtent]}>
+          <View style={[styles.row, headerExtent]}>
             {chart.columns.slice(columns.range.start, columns.range.end).map((column, offset) => (
               <ColumnHeader
                 key={column.id}
@@ -85,7 +83,7 @@ export const ChartGrid = memo(function ChartGrid({ context, scouts, filterKey }:
             ))}
           </View>
           <Animated.ScrollView {...HORIZONTAL_PROPS} {...bodyProps}>
-            <View style={horizontalExtent}>
+            <View style={{ width: contentWidth }}>
               {mountedScouts.map((records) => (
                 <CellRow
                   key={records.scout.id}

@@ -47,7 +47,7 @@ export function RequirementChartScreen({ route: { params } }: RouteProps<'Requir
   const filter = useRosterFilter(scouts);
   const filterName = joinDetails(filter.patrol, filter.activity?.name);
   const listedScouts = filter.matchingScouts;
-  const [date, setDate] = useState(params?.date ?? today);
+  const [chosenDate, setChosenDate] = useState(params?.date);
   const [sheet, setSheet] = useState<ChartSheet | null>(null);
   const closeSheet = () => setSheet(null);
   const { printReport } = useReportActions(() =>
@@ -101,8 +101,8 @@ export function RequirementChartScreen({ route: { params } }: RouteProps<'Requir
             context={context}
             scouts={scouts}
             listedScouts={listedScouts}
-            date={date}
-            onChangeDate={setDate}
+            date={chosenDate ?? today}
+            onChangeDate={setChosenDate}
           />
         )
       }
