@@ -21,9 +21,9 @@ describe('a rank chart', () => {
   const holder = buildScout({ ranks: { tenderfoot: '2026-03-01' } });
   const candidate = buildScout({ ranks: { scout: '2026-03-01' } });
   const newcomer = buildScout({ requirements: { 'tenderfoot.1a': '2026-12-01' } });
-  const roster = [holder, candidate, newcomer];
+  const roster = [holder, newcomer, candidate];
 
-  test('lists the holders of the rank last', () => {
+  test('lists those working on the rank first and its holders last', () => {
     expect(tenderfootChart.listScouts(roster)).toEqual([candidate, newcomer, holder]);
   });
 

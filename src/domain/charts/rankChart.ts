@@ -1,7 +1,7 @@
 import { getRankRequirements, type RankCode } from '@/catalogue';
 import { planBulkCompletion } from '../advancement/bulkCompletions';
 import type { AdvancementItem } from '../advancement/completions';
-import { findRankAward, getRankProgress, isRankHidden } from '../advancement/rankProgress';
+import { getRankProgress, isRankHidden } from '../advancement/rankProgress';
 import { listCompletionWarnings } from '../eligibility/completionWarnings';
 import { memoizeByReference } from '../memoize';
 import type { ScoutRecords } from '../records/troop';
@@ -9,11 +9,16 @@ import type { Chart, ChartColumn, ChartRow } from './types';
 
 const toItem = ({ id }: ChartColumn): AdvancementItem => ({ type: 'requirement', id });
 
-/** Every scout has a row; those who hold the rank come last. A hidden completion counts as completed. */
+/** Every scout has a row. A hidden completion counts as completed. */
 export function createRankChart(rankCode: RankCode): Chart {
   const columns = getRankRequirements(rankCode);
-  const holdsRank = (records: ScoutRecords) =>
-    findRankAward(getRankProgress(records), rankCode) !== undefined;
+
+  /** Scouts working on the rank come first, then those below it, then its holders. */
+  function getGroupIndex(records: ScoutRecords): number {
+    const progress = getRankProgress(records);
+    if (progress.nextRank?.code === rankCode) return 0;
+    return isRankHidden(progress, rankCode) ? 1 : 2;
+  }
 
   function buildRow(records: ScoutRecords): ChartRow {
     const progress = getRankProgress(records);
@@ -30,10 +35,7 @@ export function createRankChart(rankCode: RankCode): Chart {
   return {
     subject: { type: 'rank', rankCode },
     columns,
-    listScouts: (roster) => [
-      ...roster.filter((records) => !holdsRank(records)),
-      ...roster.filter(holdsRank),
-    ],
+    listScouts: (roster) => [...roster].sort((first, second) => getGroupIndex(first) - getGroupIndex(second)),
     getRow: memoizeByReference(buildRow),
     listWarnings: (selection, date) =>
       listCompletionWarnings(selection.records, selection.columns.map(toItem), date),

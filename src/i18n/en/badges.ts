@@ -27,6 +27,7 @@ export const badges = {
   },
   requirements: {
     choice: 'Any {{count}} of these',
+    remainingTitle: 'Left to do for {{badge}}',
     remainingChoices: 'Any {{count}} of {{optionCount}} choices',
     remainingParts_one: '{{count}} part left',
     remainingParts_other: '{{count}} parts left',

@@ -2,7 +2,6 @@ import { getRankRequirements } from '@/catalogue';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
-import { listPartials } from '@/domain/badgeRequirements/attempts';
 import { findRequirementHint } from '@/domain/eligibility/requirementHints';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { listFamilyEmails } from '@/domain/scouts/families';
@@ -15,7 +14,7 @@ import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { Report, ReportSection } from '../report';
 import { buildEarnedBadgeRow, buildUnfilledSlotRow } from './badgeRows';
-import { buildPartialRows } from './partialRows';
+import { buildPartialSections } from './partialSections';
 
 function buildNextRankSections(records: ScoutRecords, context: RuleContext): ReportSection[] {
   const { nextRank, incompleteRequirements, completionByRequirementId } = getRankProgress(records);
@@ -92,10 +91,7 @@ export function buildIndividualReport(records: ScoutRecords, context: RuleContex
     subject: t('reports.individual.subject', { name, date: formatDate(today) }),
     sections: [
       ...buildNextRankSections(records, context),
-      {
-        title: t('activities.badgeStart.sectionTitle'),
-        rows: listPartials(records).flatMap(buildPartialRows),
-      },
+      ...buildPartialSections(records),
       ...buildBadgeSections(records),
       buildEarnedRanksSection(records),
     ],

@@ -1,4 +1,5 @@
-import { getAttemptProgress, type BadgeAttempt } from '@/domain/badgeRequirements/attempts';
+import type { ScoutRecords } from '@/domain/records/troop';
+import { getAttemptProgress, listPartials, type BadgeAttempt } from '@/domain/badgeRequirements/attempts';
 import {
   listRemainingRequirements,
   listUnmetRequirements,
@@ -8,10 +9,12 @@ import {
 import { formatAttemptDetail, formatAttemptStatus, formatEditionName } from '@/formatting/badges';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
-import type { ReportRow } from '../report';
+import type { ReportRow, ReportSection } from '../report';
 
 /** With more left than this, a report gives the outline instead of every entry. */
 const MAX_FULL_ROW_COUNT = 15;
+
+const isPartlyMet = ({ fraction, isMet }: EditionProgress) => fraction > 0 && !isMet;
 
 function formatRemainingCount({
   requirement,
@@ -38,22 +41,31 @@ function buildRemainingRows(progress: EditionProgress): ReportRow[] {
   }));
 }
 
-/** Returns the badge's row, followed by what is left once any requirement is completed. */
-export function buildPartialRows(partial: BadgeAttempt): ReportRow[] {
-  const { badge, editionYear } = partial;
+function buildBadgeRow(partial: BadgeAttempt): ReportRow {
+  const { badge } = partial;
   const progress = getAttemptProgress(partial);
-  const badgeRow: ReportRow = {
+  return {
     label: badge.name,
     detail: formatAttemptDetail(partial),
+    value: progress && isPartlyMet(progress) ? formatMetCount(progress) : formatAttemptStatus(partial),
     badgeId: badge.id,
     status: badge.required ? 'required' : 'pending',
   };
-  if (!progress) return [badgeRow];
-  if (progress.fraction === 0 || progress.isMet)
-    return [{ ...badgeRow, value: formatAttemptStatus(partial) }];
-  const detail = joinDetails(formatEditionName(editionYear), badgeRow.detail);
-  const value = t('reports.individual.incompleteCount', {
-    count: progress.requiredCount - progress.metCount,
-  });
-  return [{ ...badgeRow, detail, value }, ...buildRemainingRows(progress)];
+}
+
+function buildRemainingSections(partial: BadgeAttempt): ReportSection[] {
+  const progress = getAttemptProgress(partial);
+  if (!progress || !isPartlyMet(progress)) return [];
+  const title = t('badges.requirements.remainingTitle', { badge: partial.badge.name });
+  const caption = formatEditionName(partial.editionYear);
+  return [{ title, caption, rows: buildRemainingRows(progress) }];
+}
+
+/** Returns the list of partials, then what is left of each that has some requirements completed. */
+export function buildPartialSections(records: ScoutRecords): ReportSection[] {
+  const partials = listPartials(records);
+  return [
+    { title: t('activities.badgeStart.sectionTitle'), rows: partials.map(buildBadgeRow) },
+    ...partials.flatMap(buildRemainingSections),
+  ];
 }
