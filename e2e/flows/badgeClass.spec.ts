@@ -4,7 +4,10 @@ import { expectTapCountWithin, startTapCounter } from '../support/tapCounter';
 
 test.beforeEach(({ app }) => app.open({ sample: '40' }));
 
-test('a patrol’s class and three requirements for all take at most 12 taps', async ({ app, page }) => {
+test('a patrol’s class and three requirements for all take at most 12 taps', async ({
+  app,
+  page,
+}) => {
   await startTapCounter(page);
   await app.openTab('Badges');
   await app.searchFor('welding');
@@ -14,7 +17,8 @@ test('a patrol’s class and three requirements for all take at most 12 taps', a
   await page.getByRole('radio', { name: 'Otter' }).click();
   await app.pressButton('Select all');
   await app.pressButton('Start a class of 10');
-  for (const number of ['1a', '1b', '2a']) await app.pressButton(new RegExp(`^Whole column, ${number},`));
+  for (const number of ['1a', '1b', '2a'])
+    await app.pressButton(new RegExp(`^Whole column, ${number},`));
   await app.pressButton('Save 30 sign-offs');
 
   await expect(app.getText('30 sign-offs saved')).toBeVisible();
@@ -26,11 +30,17 @@ test('a patrol’s class and three requirements for all take at most 12 taps', a
   await expect(app.getText('Started Welding')).toBeVisible();
 });
 
-test('the last cell of a chart has its name and number in view, and the chart prints', async ({ app, page }) => {
+test('the last cell of a chart has its name and number in view, and the chart prints', async ({
+  app,
+  page,
+}) => {
   await app.pressButton('Chart');
   await app.pressButton(/Choose a rank or badge$/);
   await page.getByRole('radio', { name: 'First Class' }).click();
-  await page.getByLabel(/^\S+ \S+, 1b,/).nth(2).hover();
+  await page
+    .getByLabel(/^\S+ \S+, 1b,/)
+    .nth(2)
+    .hover();
   await page.mouse.wheel(5000, 0);
   await app.scrollBy(5000);
 

@@ -38,7 +38,7 @@ describe('a rank chart', () => {
       getCellId(newcomer.scout.id, 2),
     ]);
 
-    const selections = listRowSelections(tenderfootChart, roster, cellIds);
+    const selections = listRowSelections(tenderfootChart, [candidate, newcomer], cellIds);
 
     const expectedFields = { completedOn: TODAY, source: 'group' };
     expect(

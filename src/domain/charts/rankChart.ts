@@ -7,17 +7,19 @@ import { memoizeByReference } from '../memoize';
 import type { ScoutRecords } from '../records/troop';
 import type { Chart, ChartColumn, ChartRow } from './types';
 
+/** In display order. */
+const SCOUT_GROUPS = ['working', 'below', 'holder'] as const;
+
 const toItem = ({ id }: ChartColumn): AdvancementItem => ({ type: 'requirement', id });
 
 /** Every scout has a row. A hidden completion counts as completed. */
 export function createRankChart(rankCode: RankCode): Chart {
   const columns = getRankRequirements(rankCode);
 
-  /** Scouts working on the rank come first, then those below it, then its holders. */
-  function getGroupIndex(records: ScoutRecords): number {
+  function getScoutGroup(records: ScoutRecords): (typeof SCOUT_GROUPS)[number] {
     const progress = getRankProgress(records);
-    if (progress.nextRank?.code === rankCode) return 0;
-    return isRankHidden(progress, rankCode) ? 1 : 2;
+    if (progress.nextRank?.code === rankCode) return 'working';
+    return isRankHidden(progress, rankCode) ? 'below' : 'holder';
   }
 
   function buildRow(records: ScoutRecords): ChartRow {
@@ -35,7 +37,10 @@ export function createRankChart(rankCode: RankCode): Chart {
   return {
     subject: { type: 'rank', rankCode },
     columns,
-    listScouts: (roster) => [...roster].sort((first, second) => getGroupIndex(first) - getGroupIndex(second)),
+    listScouts(roster) {
+      const scoutsByGroup = groupBy(roster, getScoutGroup);
+      return SCOUT_GROUPS.flatMap((group) => scoutsByGroup.get(group) ?? []);
+    },
     getRow: memoizeByReference(buildRow),
     listWarnings: (selection, date) =>
       listCompletionWarnings(selection.records, selection.columns.map(toItem), date),

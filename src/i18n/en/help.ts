@@ -12,9 +12,17 @@ export const help = {
     elective: { title: 'Gray', body: 'An elective that is not earned yet.' },
   },
   topics: {
+    badgeRequirements: {
+      title: 'Badge requirements',
+      body: 'Tap a scout’s badge, then Requirements, and check off what is done. The ring shows how far along it is. A badge is earned only when you say so.\n\nThe start date picks the 2026 or 2027 requirements. You can switch under Details, and nothing is erased.',
+    },
+    charts: {
+      title: 'Charts and classes',
+      body: 'On the Troop tab, tap Chart. Tap cells, or a number for the whole column, then save once. Tap the title for another rank or badge.\n\nTo teach a badge, open it in the Badges tab and tap Run a class.',
+    },
     hiddenCompletions: {
       title: 'Hidden sign-offs',
-      body: 'Group advancement can sign off a requirement above a scout’s next rank. It is saved, but stays out of the scout’s page and reports until the rank before it is earned. Exports, backups and shares always include it.\n\nTo correct one, choose that requirement in Group advancement and tap the button above the list of scouts.',
+      body: 'Group advancement and the chart can sign off a requirement above a scout’s next rank. It is saved, but stays out of the scout’s page and reports until the rank before it is earned. Exports, backups and shares always include it.\n\nTo correct one, choose that requirement in Group advancement and tap the button above the list of scouts.',
     },
     attendance: {
       title: 'Attendance',

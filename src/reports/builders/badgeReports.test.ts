@@ -9,7 +9,8 @@ function buildCampingSections(numbers: string) {
   return buildPartialSections(addBadgeRequirements(buildScout(), 'camping', numbers, CAMP_DATE));
 }
 
-const joinMarkers = (section?: ReportSection) => section?.rows.map(({ marker }) => marker).join(' ');
+const joinMarkers = (section?: ReportSection) =>
+  section?.rows.map(({ marker }) => marker).join(' ');
 
 test('a nearly finished partial lists each remaining entry below its parent', () => {
   const [, section] = buildCampingSections('1 2 3 4 5 6 7 8a 8b 8c 9a 9b(2) 9c 10');

@@ -1,12 +1,21 @@
-import type { ScoutRecords } from '@/domain/records/troop';
-import { getAttemptProgress, listPartials, type BadgeAttempt } from '@/domain/badgeRequirements/attempts';
+import {
+  getAttemptProgress,
+  listPartials,
+  type BadgeAttempt,
+} from '@/domain/badgeRequirements/attempts';
 import {
   listRemainingRequirements,
   listUnmetRequirements,
   type EditionProgress,
   type RequirementProgress,
 } from '@/domain/badgeRequirements/requirementProgress';
-import { formatAttemptDetail, formatAttemptStatus, formatEditionName } from '@/formatting/badges';
+import type { ScoutRecords } from '@/domain/records/troop';
+import {
+  formatAttemptDetail,
+  formatAttemptStatus,
+  formatEditionName,
+  formatMetCount,
+} from '@/formatting/badges';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { ReportRow, ReportSection } from '../report';
@@ -47,7 +56,8 @@ function buildBadgeRow(partial: BadgeAttempt): ReportRow {
   return {
     label: badge.name,
     detail: formatAttemptDetail(partial),
-    value: progress && isPartlyMet(progress) ? formatMetCount(progress) : formatAttemptStatus(partial),
+    value:
+      progress && isPartlyMet(progress) ? formatMetCount(progress) : formatAttemptStatus(partial),
     badgeId: badge.id,
     status: badge.required ? 'required' : 'pending',
   };

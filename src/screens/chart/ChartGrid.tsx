@@ -13,8 +13,8 @@ import { useVisibleRange } from './useVisibleRange';
 
 const NAME_WIDTH_FRACTION = 0.37;
 const MAX_NAME_WIDTH = 220;
-/** The least height that the screen's header, the column label, the numbers and the footer take. */
-const MIN_CHROME_HEIGHT = 300;
+/** The height of the screen's header, the filters, the column label, the numbers and the footer. */
+const CHROME_HEIGHT = 364;
 
 const HORIZONTAL_PROPS = { horizontal: true, bounces: false, scrollEventThrottle: 16 };
 
@@ -32,7 +32,7 @@ export const ChartGrid = memo(function ChartGrid({ context, scouts, filterKey }:
   const { chart } = context;
   const nameWidth = Math.min(MAX_NAME_WIDTH, Math.round(width * NAME_WIDTH_FRACTION));
   const columnWidth = getColumnWidth(chart.columns, Math.min(fontScale, COMPACT_FONT_SCALE));
-  const rows = useVisibleRange(ROW_HEIGHT, height - MIN_CHROME_HEIGHT);
+  const rows = useVisibleRange(ROW_HEIGHT, height - CHROME_HEIGHT);
   const columns = useVisibleRange(columnWidth, width - nameWidth);
   const { headerProps, bodyProps } = useLinkedScroll(columns.setScrollOffset);
   const verticalRef = useRef<ScrollView>(null);
