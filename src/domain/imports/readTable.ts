@@ -55,7 +55,7 @@ async function readScouts(
       return;
     }
     const scout = knownScout ?? scoutReader.readScout(row);
-    if (scout) for (const readEntries of entryReaders) readEntries(row, scout);
+    if (scout) entryReaders.forEach((readEntries) => readEntries(row, scout));
   }
 
   for (const { rows, startFraction } of table.generateBatches()) {

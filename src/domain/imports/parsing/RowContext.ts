@@ -52,8 +52,9 @@ export class RowContext {
 
   /** An invalid cell is reported and read as blank, so it never costs its row. */
   readOptional<Value>(row: TableRow, index: number | undefined, parse: CellParser<Value>) {
-    if (index === undefined) return null;
-    const value = parse(row.cells[index] ?? '');
+    const cell = index === undefined ? undefined : row.cells[index];
+    if (!cell) return null;
+    const value = parse(cell);
     return value instanceof Rejection ? this.reportSkip(row, value, index) : value;
   }
 

@@ -37,10 +37,7 @@ export function createScoutReader(context: RowContext, isRosterReport: boolean) 
 
   /** Most rows of an export are about the scout of the row above, and this is faster than a lookup. */
   function hasPreviousProfile({ cells }: TableRow): boolean {
-    for (const index of profileIndexes) {
-      if (cells[index] !== previous.cells[index]) return false;
-    }
-    return true;
+    return profileIndexes.every((index) => cells[index] === previous.cells[index]);
   }
 
   function findExclusionReason(row: TableRow, profile: ScoutProfile): ExclusionReason | null {

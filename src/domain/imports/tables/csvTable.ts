@@ -7,7 +7,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** A malformed row wastes the rest of its batch, so batches restart at this length and double. */
 const MIN_BATCH_LENGTH = 128;
 /** Batches grow beyond this length only to complete a row. */
-const USUAL_BATCH_LENGTH = 16_384;
+const USUAL_BATCH_LENGTH = 8_192;
 /** Twice the longest cell that a spreadsheet holds. A longer quoted cell counts as unclosed. */
 const MAX_BATCH_LENGTH = 65_536;
 
@@ -76,20 +76,22 @@ function* generateCsvBatches(text: string, delimiter: string): Generator<RowBatc
       batchLength === MAX_BATCH_LENGTH || offset + batchText.length === text.length;
     const { rows, parsedLength, hasStrayQuote } = parseValidRows(batchText, delimiter, rowNumber);
     offset += parsedLength;
-    batchLength = Math.min(
-      batchLength * 2,
-      rows.length > 0 ? USUAL_BATCH_LENGTH : MAX_BATCH_LENGTH,
-    );
 
     if (rows.length === 0) {
       const rowText = sliceMalformedRow(batchText);
       // A longer batch may hold the closing quote, or the end of the malformed row.
-      if (!isLongestBatch && (!hasStrayQuote || rowText === batchText)) continue;
+      if (!isLongestBatch && (!hasStrayQuote || rowText === batchText)) {
+        batchLength *= 2;
+        continue;
+      }
       const [cells = []] = parse<string[]>(rowText, { delimiter, newline: NEWLINE }).data;
       rows.push({ rowNumber, cells, isMalformed: true, isMultiline: rowText.includes(NEWLINE) });
       offset += Math.min(rowText.length + NEWLINE.length, batchText.length);
-      batchLength = MIN_BATCH_LENGTH;
     }
+    batchLength =
+      parsedLength < batchText.length
+        ? MIN_BATCH_LENGTH
+        : Math.min(batchLength * 2, USUAL_BATCH_LENGTH);
     rowNumber += rows.length;
     yield { rows, startFraction };
   }
