@@ -53,6 +53,9 @@ export function createAdvancementReader(context: RowContext): EntryReader | null
   // Scoutbook lists every open requirement as a row without a date.
   const ignoresUndatedRows = indexes.itemType !== undefined && indexes.status === undefined;
 
+  // Most dated rows of an export are the requirements that follow an earned badge, and are not needed.
+  let earnedBadge: { scout: ImportedScout; id: string } | undefined;
+
   const readVersionYear = (row: TableRow, item: ImportedItem) =>
     item.versionYear ?? parseCachedYear(getCell(row, indexes.version));
 
@@ -113,11 +116,18 @@ export function createAdvancementReader(context: RowContext): EntryReader | null
   }
 
   function addEntry(row: TableRow, scout: ImportedScout, item: ImportedItem, isUndated: boolean) {
+    if (
+      item.type === 'badgeRequirement' &&
+      earnedBadge?.scout === scout &&
+      earnedBadge.id === item.id
+    )
+      return;
     const status = readStatus(row, item) ?? (isUndated && hasStartColumns ? 'partial' : 'complete');
     if (status instanceof Rejection) context.reportSkip(row, status);
     else if (status === 'complete') {
       const completion = readCompletion(row, item);
       if (completion) scout.completions.push(completion);
+      if (completion?.isApproved && item.type === 'badge') earnedBadge = { scout, id: item.id };
     } else if (item.type === 'badge') scout.badgeStarts.push(readBadgeStart(row, item));
   }
 
