@@ -32,6 +32,10 @@ export const help = {
       title: 'Family emails',
       body: 'A scout’s family email addresses are optional. They are stored with the scout on this phone, and are included in backups and in any share of that scout. To remove them, edit the scout and clear Family email.\n\nEmail each family, in Reports, opens one draft at a time. An address gets only the scouts who have that address. This phone remembers which drafts you opened or skipped, but can’t tell which you sent.',
     },
+    awards: {
+      title: 'Awards',
+      body: 'Awards, in Reports, lists each rank, badge and Palm until you have reported it to Scoutbook, bought it and presented it. Skip any step you like; a presented award stays under Report until it is in Scoutbook.\n\nTo put a step back, tick the award under Done.',
+    },
     history: {
       title: 'Fixing a mistake',
       body: 'History, in Settings and on each scout’s Activity tab, keeps every change for 90 days. Undo any of them, or change the date of a group sign-off. History stays on this phone.\n\nIf a scout is listed twice, use Combine duplicates in Settings.',

@@ -14,7 +14,7 @@ const BADGE_EXAMPLES = [
   { status: 'elective', badgeId: 'chess' },
 ] as const;
 
-const TOPICS = ['hiddenCompletions', 'history', 'sharing', 'backups', 'privacy'] as const;
+const TOPICS = ['hiddenCompletions', 'awards', 'history', 'sharing', 'backups', 'privacy'] as const;
 
 export function HelpScreen() {
   const { t } = useTranslation();
