@@ -22,7 +22,7 @@ export const help = {
     },
     hiddenCompletions: {
       title: 'Hidden sign-offs',
-      body: 'Group advancement and the chart can sign off a requirement above a scout’s next rank. It is saved, but stays out of the scout’s page and reports until the rank before it is earned. Exports, backups and shares always include it.\n\nTo correct one, choose that requirement in Group advancement and tap the button above the list of scouts.',
+      body: 'Group advancement and the chart can sign off a requirement above a scout’s next rank. It is saved, but the scout’s page and the committee report show only a count until the rank before it is earned. Exports, backups and shares always include it.\n\nTo correct one, choose that requirement in Group advancement and tap the button below the list of scouts.',
     },
     attendance: {
       title: 'Attendance',
@@ -38,7 +38,7 @@ export const help = {
     },
     history: {
       title: 'Fixing a mistake',
-      body: 'History, in Settings and on each scout’s Activity tab, keeps every change for 90 days. Undo any of them, or change the date of a group sign-off. History stays on this phone.\n\nIf a scout is listed twice, use Combine duplicates in Settings.',
+      body: 'History, in Settings and on each scout’s Activity tab, keeps every change for 90 days. Undo any of them, or change the date of a group sign-off. History stays on this phone.\n\nRecord check, in Reports, finds dates and sign-offs that contradict each other. If a scout is listed twice, use Combine duplicates in Settings.',
     },
     sharing: {
       title: 'Sharing',
