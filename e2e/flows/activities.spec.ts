@@ -35,3 +35,24 @@ test('a campout logged for a patrol changes the hints of each member only', asyn
     await expect(app.getCheckbox(/^Tenderfoot 1b,/)).toHaveAccessibleName(expectedName);
   }
 });
+
+test('quick taps on a stepper all count', async ({ app }) => {
+  await app.open({ sample: '40' });
+  await app.pressButton('Attendance');
+  await app.pressButton(/^Pine Ridge campout/);
+  await app.pressButton('Next: choose scouts');
+  const amountsButton = app.getButton(/^Nights and hours for/).first();
+  await amountsButton.click();
+
+  await app.getButton('Increase Nights').click({ clickCount: 3 });
+  await app.pressButton('Done');
+
+  await expect(amountsButton).toHaveAccessibleName(/, 5 nights$/);
+});
+
+test('the first chart starts on the first screen of a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open({ sample: '40' });
+
+  await expect(app.getHeading('Scouts by rank')).toBeInViewport({ ratio: 1 });
+});

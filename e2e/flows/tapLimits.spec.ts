@@ -5,11 +5,18 @@ import { expect, test } from '../support/fixtures';
 import { openTroop } from '../support/openTroop';
 import { expectTapCountWithin, startTapCounter } from '../support/tapCounter';
 
+/** A press in the same instant as a programmatic scroll is dropped. */
+const SCROLL_SETTLE_MS = 150;
+
 // Each count starts on the Troop tab, where the app opens.
 
-test.describe('in the sample troop', () => {
+test.describe('in two patrols of ten', () => {
+  const scouts = Array.from({ length: 20 }, (_, index) =>
+    buildScout({ firstName: `Member${10 + index}`, patrol: index % 2 === 0 ? 'Otter' : 'Wolf' }),
+  );
+
   test.beforeEach(async ({ app, page }) => {
-    await app.open({ sample: '40' });
+    await openTroop(app, scouts);
     await startTapCounter(page);
   });
 
@@ -49,7 +56,12 @@ test.describe('in the sample troop', () => {
   test('moving 20 scouts to another patrol takes at most 26 taps', async ({ app, page }) => {
     await app.openTab('Scouts');
     await app.pressButton('Select scouts');
-    for (let index = 0; index < 20; index += 1) await page.getByRole('checkbox').nth(index).click();
+    for (const { scout } of scouts) {
+      const checkbox = app.getCheckbox(new RegExp(`^${scout.firstName},`));
+      await checkbox.scrollIntoViewIfNeeded();
+      await page.waitForTimeout(SCROLL_SETTLE_MS);
+      await checkbox.check();
+    }
     await app.pressButton('Move to a patrol');
     await app.fillField('Patrol', 'Heron');
     await app.pressButton('Move 20 scouts');

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterByAttendance } from '@/domain/activities/attendance';
 import { formatMonthAndDay } from '@/formatting/dates';
@@ -13,8 +13,10 @@ import { ActivityRow } from './ActivityRow';
 
 const INITIAL_ROW_COUNT = 5;
 
-/** Restricts `filter` to the attendees of one meeting or outing, or removes that restriction. */
-export function AttendanceFilterChip({ filter }: { filter: RosterFilter }) {
+type AttendanceFilter = Pick<RosterFilter, 'roster' | 'activities' | 'activity' | 'setActivityId'>;
+
+/** Restricts a list to the attendees of one meeting or outing, or removes that restriction. */
+export const AttendanceFilterChip = memo(function AttendanceFilterChip(filter: AttendanceFilter) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { activity } = filter;
@@ -38,9 +40,9 @@ export function AttendanceFilterChip({ filter }: { filter: RosterFilter }) {
       {isSheetOpen && <ActivitySheet filter={filter} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
-}
+});
 
-function ActivitySheet({ filter, onClose }: { filter: RosterFilter; onClose: () => void }) {
+function ActivitySheet({ filter, onClose }: { filter: AttendanceFilter; onClose: () => void }) {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 

@@ -16,11 +16,18 @@ interface RosterFilterProps {
 
 /** The attendance filter and the patrol filter, on one line. */
 export function RosterFilterChips({ filter }: RosterFilterProps) {
-  const { activities, patrols, patrol, setPatrol } = filter;
+  const { roster, activities, activity, setActivityId, patrols, patrol, setPatrol } = filter;
   if (activities.length === 0 && patrols.length === 0) return null;
   return (
     <ChipGroup isScrollable>
-      {activities.length > 0 && <AttendanceFilterChip filter={filter} />}
+      {activities.length > 0 && (
+        <AttendanceFilterChip
+          roster={roster}
+          activities={activities}
+          activity={activity}
+          setActivityId={setActivityId}
+        />
+      )}
       {patrols.length > 0 && (
         <PatrolChips patrols={patrols} patrol={patrol} setPatrol={setPatrol} />
       )}

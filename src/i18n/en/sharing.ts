@@ -6,7 +6,7 @@ export const sharing = {
   counts: {
     shareTitle: 'In this share',
     fileTitle: 'In this file',
-    caption: 'With birth dates',
+    caption: 'With birth dates and emails',
     scoutCount: 'Scouts',
     requirementCount: 'Requirements',
     badgeCount: 'Badges',
@@ -169,7 +169,7 @@ export const sharing = {
     last: 'Last backup {{date}}',
     sheetTitle: 'Back up this phone',
     advice:
-      'Keep the file somewhere private that outlasts this phone, such as your cloud drive. It holds birth dates and notes.',
+      'Keep the file somewhere private that outlasts this phone, such as your cloud drive. It holds birth dates, family emails and notes.',
     save: 'Save to a folder',
     share: 'Send with another app',
     shareNote:

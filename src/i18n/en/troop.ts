@@ -15,6 +15,10 @@ export const troop = {
       presentation_one: '{{count}} award to present',
       presentation_other: '{{count, number}} awards to present',
     },
+    awardDetails: {
+      purchase: '{{count, number}} to buy',
+      presentation: '{{count, number}} to present',
+    },
     recordChecks_one: '{{count}} record to check',
     recordChecks_other: '{{count, number}} records to check',
     backup: 'No recent backup',

@@ -1,4 +1,3 @@
-import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
@@ -28,7 +27,6 @@ export function AttendanceScreen() {
           <Button label={t('activities.add')} onPress={() => navigation.navigate('ActivityForm')} />
           <Button
             variant="primary"
-            icon={UserCheck}
             label={t('activities.meetings.today')}
             onPress={() => navigation.navigate('ActivityForm', meetingParams)}
           />

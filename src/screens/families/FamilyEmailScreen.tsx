@@ -16,6 +16,8 @@ import { FamilyEmailSummary } from './FamilyEmailSummary';
 import { FamilyRow, MissingEmailRow } from './FamilyRows';
 import { useFamilyEmails } from './useFamilyEmails';
 
+const MIN_HEADER_HEIGHT = 160;
+
 export function FamilyEmailScreen() {
   const { t } = useTranslation();
   const roster = useActiveRoster();
@@ -57,6 +59,7 @@ export function FamilyEmailScreen() {
     >
       <PanelList<Family | ScoutRecords>
         header={<FamilyEmailSummary statuses={families.map(getStatus)} />}
+        minHeaderHeight={MIN_HEADER_HEIGHT}
         sections={[
           { key: 'families', title: t('families.sectionTitle'), data: families },
           {

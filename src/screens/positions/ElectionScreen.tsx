@@ -22,6 +22,8 @@ import { ElectionRow } from './ElectionRow';
 import { PositionSheet } from './PositionSheet';
 import { SuccessorStep } from './SuccessorStep';
 
+const MIN_HEADER_HEIGHT = 150;
+
 export function ElectionScreen() {
   const { t } = useTranslation();
   // Captured at opening, so that the rows do not change while the saved screen closes.
@@ -58,6 +60,7 @@ export function ElectionScreen() {
           footer={<ElectionFooter assignments={assignments} date={date} onSaved={closeScreen} />}
         >
           <PanelList
+            minHeaderHeight={MIN_HEADER_HEIGHT}
             header={
               <DateField
                 label={t('positions.election.date')}

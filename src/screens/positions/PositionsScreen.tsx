@@ -17,6 +17,8 @@ import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { formatSlotTitle } from './formatSlotTitle';
 
+const MIN_FILLED_ROW_HEIGHT = 77;
+
 export function PositionsScreen() {
   const { t } = useTranslation();
   const navigation = useTabNavigation();
@@ -63,6 +65,7 @@ export function PositionsScreen() {
         sections={filledSlots.length > 0 ? sections : []}
         getRowKey={({ key }) => key}
         renderRow={renderRow}
+        minRowHeight={MIN_FILLED_ROW_HEIGHT}
         emptyState={
           <EmptyState
             icon={UserStar}

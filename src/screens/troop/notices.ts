@@ -75,15 +75,16 @@ function findBoardNotice({ troop, today }: NoticeContext): Notice | null {
 
 function findAwardNotice({ troop }: NoticeContext): Notice | null {
   const counts = countPendingAwards(troop);
-  const [title, ...details] = STEP_NAMES.filter((name) => counts[name] > 0).map((name) =>
-    t(`troop.notices.awards.${name}`, { count: counts[name] }),
-  );
-  if (!title) return null;
+  const firstStep = STEP_NAMES.find((name) => counts[name] > 0);
+  if (!firstStep) return null;
+  const details = (['purchase', 'presentation'] as const)
+    .filter((name) => name !== firstStep && counts[name] > 0)
+    .map((name) => t(`troop.notices.awardDetails.${name}`, { count: counts[name] }));
   return {
     type: 'awards',
     icon: counts.report > 0 ? Send : Medal,
     iconTone: 'info',
-    title,
+    title: t(`troop.notices.awards.${firstStep}`, { count: counts[firstStep] }),
     detail: joinDetails(...details),
     openScreen: (navigation) => navigation.navigate('Awards'),
   };
