@@ -2,6 +2,7 @@ import { getRankRequirements, type RankCode } from '@/catalogue';
 import { planBulkCompletion } from '../advancement/bulkCompletions';
 import type { AdvancementItem } from '../advancement/completions';
 import { getRankProgress, isRankHidden } from '../advancement/rankProgress';
+import { groupBy } from '../arrays';
 import { listCompletionWarnings } from '../eligibility/completionWarnings';
 import { memoizeByReference } from '../memoize';
 import type { ScoutRecords } from '../records/troop';
