@@ -44,6 +44,10 @@ export const help = {
       title: 'Sharing',
       body: 'In Settings, tap Share data. The sender picks the whole troop or some scouts and gets a code that works once, for 10 minutes. The other phone enters it and merges. It shows what is new or different, and you choose before anything changes.\n\nWith no signal, send a file by AirDrop, Quick Share or Bluetooth instead.',
     },
+    imports: {
+      title: 'Importing a file',
+      body: 'In Settings, tap Import a file and choose a Scoutbook export, camp results or your own spreadsheet. Columns shows what each column was read as; tap one to change it. Scouts shows who each name is, and asks when it isn’t sure.\n\nNothing is saved until you tap Import, and importing a file again adds nothing twice.',
+    },
     backups: {
       title: 'Backups',
       body: 'In Settings, tap Back up, then Save to a folder, and choose one that isn’t only on this phone. On a new phone, open that file in Trailmark, or use Import a file, to restore everything. The CSV export holds only sign-offs and badges.',

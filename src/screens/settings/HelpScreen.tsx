@@ -14,7 +14,15 @@ const BADGE_EXAMPLES = [
   { status: 'elective', badgeId: 'chess' },
 ] as const;
 
-const TOPICS = ['hiddenCompletions', 'awards', 'history', 'sharing', 'backups', 'privacy'] as const;
+const TOPICS = [
+  'hiddenCompletions',
+  'awards',
+  'history',
+  'sharing',
+  'imports',
+  'backups',
+  'privacy',
+] as const;
 
 export function HelpScreen() {
   const { t } = useTranslation();
