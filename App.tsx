@@ -1,5 +1,4 @@
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DoubleTapGuard } from '@/components/overlays/DoubleTapGuard';
@@ -9,7 +8,6 @@ import { StoreProviders } from '@/context/StoreProviders';
 import { ThemeProvider } from '@/context/ThemeProvider';
 import { useOpenedFile } from '@/hooks/useOpenedFile';
 import { useTroopLoader } from '@/hooks/useTroopLoader';
-import { i18n } from '@/i18n';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { FailureScreen, LoadingScreen } from '@/screens/startup/StartupScreens';
 import type { Services } from '@/services/services';
@@ -18,16 +16,14 @@ export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>
-          <ServicesContext value={services}>
-            {/* The stored theme preference is unknown until the database opens. */}
-            <ThemeProvider preference="system">
-              <DoubleTapGuard>
-                <AppContent />
-              </DoubleTapGuard>
-            </ThemeProvider>
-          </ServicesContext>
-        </I18nextProvider>
+        <ServicesContext value={services}>
+          {/* The stored theme preference is unknown until the database opens. */}
+          <ThemeProvider preference="system">
+            <DoubleTapGuard>
+              <AppContent />
+            </DoubleTapGuard>
+          </ThemeProvider>
+        </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

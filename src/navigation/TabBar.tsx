@@ -5,11 +5,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { getTabAccessibilityProps } from '@/components/ui/tabAccessibility';
+import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, usePalette } from '@/theme';
 
 const TABS = [
@@ -37,7 +37,6 @@ const TabButtons = memo(function TabButtons({
   navigation,
   bottomInset,
 }: TabButtonsProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
 

@@ -1,10 +1,10 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useTranslation } from 'react-i18next';
 import { hasBadgeRequirements } from '@/catalogue';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
 import { findPartial } from '@/domain/badgeRequirements/attempts';
 import type { ScoutRecords } from '@/domain/records/troop';
+import { t } from '@/i18n';
 import { Button } from '../ui/Button';
 
 export type BadgeRouteName = 'ScoutBadge' | 'BadgeStartForm';
@@ -17,7 +17,6 @@ interface BadgeProgressActionsProps {
 
 /** The buttons of the completion sheet that lead to a badge's requirements and start record. */
 export function BadgeProgressActions({ records, badgeId, onNavigate }: BadgeProgressActionsProps) {
-  const { t } = useTranslation();
   const isEarned = getBadgeProgress(records).awardByBadgeId.has(badgeId);
   const isStarted = findPartial(records, badgeId) !== undefined;
   const hasRequirements = hasBadgeRequirements(badgeId);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { EDITION_YEARS, getBadgeEdition, getEditionYear, type EditionYear } from '@/catalogue';
 import { getDefaultEditionYear, type BadgeAttempt } from '@/domain/badgeRequirements/attempts';
 import { previewEditionSwitch } from '@/domain/badgeRequirements/editionSwitch';
@@ -7,6 +6,7 @@ import type { CalendarDate } from '@/domain/dates';
 import { formatMetCount } from '@/formatting/badges';
 import { formatList } from '@/formatting/text';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { t } from '@/i18n';
 import { ChoiceCards } from '../forms/ChoiceCards';
 import { Callout } from '../ui/Callout';
 import { Panel } from '../ui/Panel';
@@ -29,7 +29,6 @@ export function EditionChoice({
   value,
   onChange,
 }: EditionChoiceProps) {
-  const { t } = useTranslation();
   const defaultYear = getDefaultEditionYear(startedOn);
   const selectedYear = getEditionYear(value ?? defaultYear);
   const completedIds = new Set(attempt?.completionByRequirementId.keys());
@@ -61,7 +60,6 @@ export function EditionChoice({
 }
 
 function SwitchNotice({ attempt, year }: { attempt: BadgeAttempt; year: EditionYear }) {
-  const { t } = useTranslation();
   const { sharedRequirements, unsharedRequirements } = previewEditionSwitch(attempt, year);
   const numbers = formatList(unsharedRequirements.map(({ number }) => number));
   const title = t('badges.edition.switchTitle', {

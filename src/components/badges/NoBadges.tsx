@@ -1,9 +1,8 @@
 import Award from 'lucide-react-native/icons/award';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import { EmptyState } from '../ui/EmptyState';
 
 export function NoBadges() {
-  const { t } = useTranslation();
   return (
     <EmptyState
       icon={Award}

@@ -1,9 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { ServicesContext, TodayContext } from '@/context/contexts';
-import { i18n } from '@/i18n';
 import { DeviceDatePicker } from '@/services/DeviceDatePicker';
 import { SPACING } from '@/theme';
 import { getButton, pressButton } from '@test/interactions';
@@ -23,20 +21,18 @@ const onChange = jest.fn();
 async function openEmptyField() {
   const services = createTestServices(await openTestConnection());
   render(
-    <I18nextProvider i18n={i18n}>
-      <ServicesContext value={{ ...services, DatePicker: DeviceDatePicker }}>
-        <TodayContext value="2027-01-09">
-          <ScrollBody>
-            <DateField
-              label="Birth date"
-              value={null}
-              suggestedDate="2016-01-09"
-              onChange={onChange}
-            />
-          </ScrollBody>
-        </TodayContext>
-      </ServicesContext>
-    </I18nextProvider>,
+    <ServicesContext value={{ ...services, DatePicker: DeviceDatePicker }}>
+      <TodayContext value="2027-01-09">
+        <ScrollBody>
+          <DateField
+            label="Birth date"
+            value={null}
+            suggestedDate="2016-01-09"
+            onChange={onChange}
+          />
+        </ScrollBody>
+      </TodayContext>
+    </ServicesContext>,
   );
   await pressButton(/^Birth date/);
 }

@@ -1,11 +1,11 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import { useContext, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useServices, useToday } from '@/context/contexts';
 import type { CalendarDate } from '@/domain/dates';
 import { formatDate } from '@/formatting/dates';
+import { t } from '@/i18n';
 import { layoutStyles, SPACING, usePalette } from '@/theme';
 import { ScrollToViewContext } from '../layout/useScrollToView';
 import { AppPressable } from '../ui/AppPressable';
@@ -32,7 +32,6 @@ export function DateField({
   isInitiallyOpen = false,
   ...fieldProps
 }: DateFieldProps) {
-  const { t } = useTranslation();
   const { DatePicker } = useServices();
   const fieldStyles = useFieldStyles();
   const palette = usePalette();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/dates';
 import { formatDate } from '@/formatting/dates';
+import { t } from '@/i18n';
 import { Sheet } from '../overlays/Sheet';
 import { Button } from '../ui/Button';
 import { DateField } from './DateField';
@@ -17,7 +17,6 @@ export interface DateSheetProps {
 
 /** Chooses a valid date for a screen that has no room for an inline picker. */
 export function DateSheet({ title, value, formatError, onChange, onClose }: DateSheetProps) {
-  const { t } = useTranslation();
   const [date, setDate] = useState(value);
   const errorMessage = formatError(date);
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/context/contexts';
 import { formatDate } from '@/formatting/dates';
+import { t } from '@/i18n';
 import { SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { TextButton } from '../ui/TextButton';
@@ -10,7 +10,6 @@ import { DateSheet, type DateSheetProps } from './DateSheet';
 
 /** One line above a screen's main button, with the date that the button saves. */
 export function FooterDate(sheetProps: Omit<DateSheetProps, 'onClose'>) {
-  const { t } = useTranslation();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { value, formatError } = sheetProps;

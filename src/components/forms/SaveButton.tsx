@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import { Button } from '../ui/Button';
 
 interface SaveButtonProps {
@@ -10,6 +10,5 @@ interface SaveButtonProps {
 }
 
 export function SaveButton({ label, ...props }: SaveButtonProps) {
-  const { t } = useTranslation();
   return <Button variant="primary" icon={Check} label={label ?? t('common.save')} {...props} />;
 }

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/i18n';
 import { SPACING, usePalette } from '@/theme';
 import { IconButton } from '../ui/IconButton';
 import { TextControl } from './TextControl';
@@ -13,7 +13,6 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, query, onChange }: SearchFieldProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   return (
     <TextControl

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
 import { createStyleHook, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
@@ -19,7 +19,6 @@ interface SelectionSummaryProps {
 }
 
 export function SelectionSummary({ listedIds, selection, formatSummary }: SelectionSummaryProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { selectedIds, setSelected } = useStore(selection);
   const areAllSelected = listedIds.every((id) => selectedIds.has(id));

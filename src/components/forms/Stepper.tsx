@@ -1,8 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/formatting/text';
+import { t } from '@/i18n';
 import { AcceptTapContext } from '../overlays/DoubleTapGuard';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -22,8 +22,6 @@ const acceptEveryTap = () => true;
 
 /** A panel row that changes a number between 0 and `maxValue` without a keyboard. */
 export function Stepper({ label, detail, value, step, maxValue, onChange }: StepperProps) {
-  const { t } = useTranslation();
-
   function changeValue(offset: number) {
     const nextValue = Math.min(maxValue, Math.max(0, Number((value + offset).toFixed(2))));
     AccessibilityInfo.announceForAccessibility(formatNumber(nextValue));

@@ -1,6 +1,6 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useTranslation } from 'react-i18next';
 import { useUndo } from '@/hooks/useUndo';
+import { t } from '@/i18n';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 
@@ -13,7 +13,6 @@ interface ResultActionsProps {
 
 /** The footer of a screen that reports a committed write. */
 export function ResultActions({ entryId, onUndone, onDone }: ResultActionsProps) {
-  const { t } = useTranslation();
   const { isUndoing, undoEntry } = useUndo();
 
   async function handleUndo(id: number) {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE, layoutStyles, SPACING, usePalette } from '@/theme';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
@@ -29,7 +29,6 @@ export function ScreenHeader({
   titleIcon,
   actions,
 }: ScreenHeaderProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const palette = usePalette();
   const titleText = (

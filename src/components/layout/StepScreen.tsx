@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Screen } from './Screen';
@@ -16,7 +16,6 @@ export function StepScreen({
   header: { title, subtitle, stepNumber, stepCount },
   ...screenProps
 }: PropsWithChildren<{ header: StepHeader; footer?: ReactNode }>) {
-  const { t } = useTranslation();
   return (
     <Screen
       {...screenProps}

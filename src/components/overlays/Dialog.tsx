@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBackButton } from '@/hooks/ui/useBackButton';
+import { t } from '@/i18n';
 import type { DialogContent } from '@/store/feedbackStore';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
@@ -17,7 +17,6 @@ interface DialogProps {
 
 /** An overlay rather than a `Modal`: iOS cannot present a share sheet while a modal is dismissing. */
 export function Dialog({ content, onClose }: DialogProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { title, message, confirmLabel, cancelLabel, isDestructive } = content;
   const cancelDialog = () => onClose(false);

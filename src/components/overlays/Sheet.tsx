@@ -16,12 +16,12 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedbackStore } from '@/context/contexts';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBackButton } from '@/hooks/ui/useBackButton';
+import { t } from '@/i18n';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
 import { ScrollToViewContext, useScrollToView } from '../layout/useScrollToView';
 import { AppPressable } from '../ui/AppPressable';
@@ -52,7 +52,6 @@ export function Sheet({
   onClose,
   children,
 }: PropsWithChildren<SheetProps>) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const feedbackStore = useFeedbackStore();

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import FileBadge from 'lucide-react-native/icons/file-badge';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import { useTranslation } from 'react-i18next';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { t } from '@/i18n';
 import { MenuRow } from '../ui/MenuRow';
 
 export function AdvancementRecordLink({ scoutId, detail }: { scoutId: string; detail?: string }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <MenuRow
@@ -20,7 +19,6 @@ export function AdvancementRecordLink({ scoutId, detail }: { scoutId: string; de
 }
 
 export function EagleWorksheetLink({ scoutId }: { scoutId: string }) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   return (
     <MenuRow

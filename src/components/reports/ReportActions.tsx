@@ -1,13 +1,12 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Printer from 'lucide-react-native/icons/printer';
-import { useTranslation } from 'react-i18next';
 import { useReportActions } from '@/hooks/useReportActions';
+import { t } from '@/i18n';
 import type { Report } from '@/reports/report';
 import { IconButton } from '../ui/IconButton';
 
 /** The Print and Email buttons in the header of a report screen. */
 export function ReportActions({ buildReport }: { buildReport: () => Report }) {
-  const { t } = useTranslation();
   const { emailReport, printReport } = useReportActions(buildReport);
   return (
     <>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Difference, Side } from '@/domain/reconciliation/types';
 import { formatSide } from '@/formatting/differences';
 import type { Review } from '@/hooks/useReview';
+import { t } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
 import { Sheet } from '../overlays/Sheet';
 import { AppText } from '../ui/AppText';
@@ -19,7 +19,6 @@ export function ChooseForAll({
   questions: readonly Difference[];
   review: Review;
 }) {
-  const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { source } = review.comparison;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { t } from '@/i18n';
 import { SIZES, usePalette } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -24,7 +24,6 @@ export function CommitActions({
   unansweredCount = 0,
   onCommit,
 }: CommitActionsProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const palette = usePalette();
 

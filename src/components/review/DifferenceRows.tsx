@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { findRootOmission, isAccepted } from '@/domain/reconciliation/planReconciliation';
 import { getChoice } from '@/domain/reconciliation/resolveRecord';
@@ -16,6 +15,7 @@ import {
 } from '@/formatting/differences';
 import { joinDetails } from '@/formatting/text';
 import type { Review } from '@/hooks/useReview';
+import { t } from '@/i18n';
 import { createStyleHook, layoutStyles } from '@/theme';
 import { CheckboxRow } from '../forms/Checkbox';
 import { ChoiceCards } from '../forms/ChoiceCards';
@@ -31,7 +31,6 @@ export function QuestionRow({
   difference,
   review: { comparison, choices, setChoice },
 }: DifferenceRowProps) {
-  const { t } = useTranslation();
   const values: Choice[] =
     difference.defaultChoice === 'both' ? ['local', 'incoming', 'both'] : ['local', 'incoming'];
   return (
@@ -53,7 +52,6 @@ export function AdditionRow({
   difference,
   review: { comparison, choices, setChoice },
 }: DifferenceRowProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { pair, fieldName } = difference;
   const omission = findRootOmission(difference, comparison, choices);
@@ -89,7 +87,6 @@ export function AdditionGroupRow({
   isExpanded,
   onToggle,
 }: AdditionGroupRowProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const acceptedDifferences = differences.filter((difference) =>
     isAccepted(difference, comparison, choices),

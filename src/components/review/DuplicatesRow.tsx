@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Merge from 'lucide-react-native/icons/merge';
-import { useTranslation } from 'react-i18next';
 import { listDuplicateSuggestions } from '@/domain/reconciliation/duplicateSuggestions';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { MenuRow } from '../ui/MenuRow';
 
 /** Links to the duplicate suggestions. With `isOptional`, it renders nothing while there are none. */
 export function DuplicatesRow({ isOptional = false }: { isOptional?: boolean }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const count = listDuplicateSuggestions(useTroop()).length;
   if (count === 0 && isOptional) return null;

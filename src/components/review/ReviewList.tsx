@@ -1,11 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { WRITE_OPERATIONS } from '@/domain/records/types';
 import { formatNumber } from '@/formatting/text';
 import type { Review } from '@/hooks/useReview';
+import { t } from '@/i18n';
 import { createSelectionStore } from '@/store/selectionStore';
 import { usePalette } from '@/theme';
 import { PanelList } from '../layout/PanelList';
@@ -27,7 +27,6 @@ const getRowKey = ({ key }: ReviewRow) => key;
 
 /** Lists the differences of any source with their choices. It fills the body of a screen. */
 export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const [expansionStore] = useState(() => createSelectionStore());
   const { selectedIds: expandedKeys, setSelected: setExpanded } = useStore(expansionStore);
@@ -40,7 +39,7 @@ export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
       { key: 'additions', title: t('review.sections.additions'), data: additionRows },
       { key: 'declined', data: declinedRows },
     ];
-  }, [comparison, expandedKeys, t]);
+  }, [comparison, expandedKeys]);
   const operations = WRITE_OPERATIONS.filter(
     (operation) => operation !== 'remove' || counts.remove > 0,
   );

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Choices, Comparison } from '@/domain/reconciliation/types';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useReview } from '@/hooks/useReview';
+import { t } from '@/i18n';
 import { Screen } from '../layout/Screen';
 import { EmptyState } from '../ui/EmptyState';
 import { CommitActions } from './CommitActions';
@@ -26,7 +26,6 @@ export function ReviewScreen({
   header,
   onCommit,
 }: ReviewScreenProps) {
-  const { t } = useTranslation();
   const review = useReview(comparison);
   useAnnouncement(t('review.title'));
   return (

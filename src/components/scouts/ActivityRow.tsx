@@ -3,11 +3,11 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Tent from 'lucide-react-native/icons/tent';
 import Trees from 'lucide-react-native/icons/trees';
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 import type { Activity } from '@/domain/records/types';
 import { formatActivityDetail } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import { MenuRow } from '../ui/MenuRow';
 
 function getActivityIcon({ isMeeting, isOutdoor, nightCount, serviceHours }: Activity) {
@@ -24,7 +24,6 @@ interface ActivityRowProps {
 }
 
 export function ActivityRow({ activity, attendeeCount, onPress }: ActivityRowProps) {
-  const { t } = useTranslation();
   const summary = joinDetails(
     formatDate(activity.occurredOn),
     attendeeCount !== undefined && t('common.scoutCount', { count: attendeeCount }),

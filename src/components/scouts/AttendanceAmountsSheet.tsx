@@ -1,5 +1,4 @@
 import { useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getMaxServiceHours, type ActivityFormValues } from '@/domain/activities/activityForm';
 import {
   applyAmounts,
@@ -11,6 +10,7 @@ import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { formatDate } from '@/formatting/dates';
 import { formatNumber, joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import { Stepper } from '../forms/Stepper';
 import { Sheet } from '../overlays/Sheet';
 import { AppText } from '../ui/AppText';
@@ -40,7 +40,6 @@ export function AttendanceAmountsSheet({
   onClose,
   children,
 }: AttendanceAmountsSheetProps) {
-  const { t } = useTranslation();
   const initialValues = applyAmounts(activity, amounts);
   const [nightCount, setNightCount] = useState(initialValues.nightCount);
   const [chosenServiceHours, setServiceHours] = useState(initialValues.serviceHours);

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { filterByAttendance } from '@/domain/activities/attendance';
 import { formatMonthAndDay } from '@/formatting/dates';
 import type { RosterFilter } from '@/hooks/useRosterFilter';
+import { t } from '@/i18n';
 import { Sheet } from '../overlays/Sheet';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -17,7 +17,6 @@ type AttendanceFilter = Pick<RosterFilter, 'roster' | 'activities' | 'activity' 
 
 /** Restricts a list to the attendees of one meeting or outing, or removes that restriction. */
 export const AttendanceFilterChip = memo(function AttendanceFilterChip(filter: AttendanceFilter) {
-  const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { activity } = filter;
   return (
@@ -43,7 +42,6 @@ export const AttendanceFilterChip = memo(function AttendanceFilterChip(filter: A
 });
 
 function ActivitySheet({ filter, onClose }: { filter: AttendanceFilter; onClose: () => void }) {
-  const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
   function selectActivity(activityId: string) {

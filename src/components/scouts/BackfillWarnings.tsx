@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { Rank } from '@/catalogue';
 import type { CalendarDate } from '@/domain/dates';
 import { previewBackfill } from '@/domain/eligibility/completionWarnings';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { formatDate } from '@/formatting/dates';
 import { formatWarnings } from '@/formatting/recordIssues';
+import { t } from '@/i18n';
 import { Callout } from '../ui/Callout';
 
 interface BackfillWarningsProps {
@@ -15,7 +15,6 @@ interface BackfillWarningsProps {
 
 /** Shows what the user should check before `rank` is backfilled on `date`. */
 export function BackfillWarnings({ records, rank, date }: BackfillWarningsProps) {
-  const { t } = useTranslation();
   const { rankDate, issues } = previewBackfill(records, rank.code, date);
   return (
     <>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday, useTroopStore } from '@/context/contexts';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { validateEntryDate, type CalendarDate } from '@/domain/dates';
@@ -9,6 +8,7 @@ import type { ScoutRecords } from '@/domain/records/troop';
 import { formatDate } from '@/formatting/dates';
 import { formatFieldError } from '@/formatting/fieldErrors';
 import { formatWarnings } from '@/formatting/recordIssues';
+import { t } from '@/i18n';
 import { DateField } from '../forms/DateField';
 import { Callout } from '../ui/Callout';
 import { Chip, ChipGroup } from '../ui/Chip';
@@ -30,7 +30,6 @@ export function CompletionDateField({
   hint,
   onChange,
 }: CompletionDateFieldProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const troopStore = useTroopStore();
   // Read once, so that neither a save nor a change of `date` resizes the sheet.

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getRequirement } from '@/catalogue';
 import { useToday } from '@/context/contexts';
 import {
@@ -17,6 +16,7 @@ import { formatProvenance } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { useCompletionActions } from '@/hooks/useCompletionActions';
+import { t } from '@/i18n';
 import { BadgeNotices } from '../badges/BadgeNotices';
 import { BadgeProgressActions, type BadgeRouteName } from '../badges/BadgeProgressActions';
 import { SaveButton } from '../forms/SaveButton';
@@ -43,7 +43,6 @@ export function CompletionSheet({
   onClose,
   onCommitted,
 }: CompletionSheetProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   // The records at opening, so that a save does not resize the sheet while it closes.
@@ -110,7 +109,6 @@ interface CompletionButtonsProps extends Pick<CompletionSheetProps, 'records' | 
 
 /** Holds the busy state of a save, which would otherwise render the whole sheet and delay the write. */
 function CompletionButtons({ records, item, date, onCommitted }: CompletionButtonsProps) {
-  const { t } = useTranslation();
   const { saveCompletion, resetCompletion, isSaving } = useCompletionActions(
     records,
     item,

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MeetingCounts } from '@/domain/activities/meetingAttendance';
 import { formatMeetingCounts } from '@/formatting/activities';
+import { t } from '@/i18n';
 import { AppText } from '../ui/AppText';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { ProgressTrack } from '../ui/ProgressBar';
@@ -12,7 +12,6 @@ export function MeetingCountsRow({
   counts,
   ...rowProps
 }: ListRowProps & { counts: MeetingCounts }) {
-  const { t } = useTranslation();
   const fraction = counts.meetingCount > 0 ? counts.attendedCount / counts.meetingCount : null;
   return (
     <ListRow

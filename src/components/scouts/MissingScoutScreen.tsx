@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { Button } from '../ui/Button';
@@ -8,7 +8,6 @@ import { EmptyState } from '../ui/EmptyState';
 
 /** Replaces a screen whose scout was deleted while the screen stayed in a tab's stack. */
 export function MissingScoutScreen({ title }: { title: string }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen title={title}>

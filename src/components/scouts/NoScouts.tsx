@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 export function AddScoutButton() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Button
@@ -20,7 +19,6 @@ export function AddScoutButton() {
 
 /** The empty state of any screen that needs at least one scout. */
 export function NoScouts() {
-  const { t } = useTranslation();
   return (
     <EmptyState
       icon={UsersRound}

@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Rank } from '@/catalogue';
 import { useToday } from '@/context/contexts';
 import {
@@ -17,6 +16,7 @@ import { getFullName } from '@/domain/scouts/names';
 import { formatFieldError } from '@/formatting/fieldErrors';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 import { CheckboxRow } from '../forms/Checkbox';
 import { DateField } from '../forms/DateField';
 import { SaveButton } from '../forms/SaveButton';
@@ -36,7 +36,6 @@ interface RankBackfillSheetProps {
 
 /** Backfills an unearned `rank`, or dates or removes the backfill of an earned one. */
 export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetProps) {
-  const { t } = useTranslation('translation', { keyPrefix: 'scoutDetail.backfill' });
   const { showDialog } = useFeedback();
   const today = useToday();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
@@ -69,29 +68,33 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
     const options = { isPresented: isPresented ?? true };
     await commitAndClose(
       (latestRecords, now) => planRankBackfill(latestRecords, rank.code, date, now, options),
-      t('done', textValues),
+      t('scoutDetail.backfill.done', textValues),
     );
   }
 
   async function removeBackfill() {
     const isConfirmed = await showDialog({
-      title: t('removeTitle', textValues),
-      message: t('removeMessage', textValues),
-      confirmLabel: t('removeConfirm'),
+      title: t('scoutDetail.backfill.removeTitle', textValues),
+      message: t('scoutDetail.backfill.removeMessage', textValues),
+      confirmLabel: t('scoutDetail.backfill.removeConfirm'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
     await commitAndClose(
       (latestRecords, now) => planBackfillRemoval(latestRecords, rank.code, now),
-      t('removed', textValues),
+      t('scoutDetail.backfill.removed', textValues),
     );
   }
 
   return (
-    <Sheet overline={textValues.name} title={t(`${mode}.title`, textValues)} onClose={onClose}>
-      <AppText tone="secondary">{t(`${mode}.message`, textValues)}</AppText>
+    <Sheet
+      overline={textValues.name}
+      title={t(`scoutDetail.backfill.${mode}.title`, textValues)}
+      onClose={onClose}
+    >
+      <AppText tone="secondary">{t(`scoutDetail.backfill.${mode}.message`, textValues)}</AppText>
       <DateField
-        label={t('date')}
+        label={t('scoutDetail.backfill.date')}
         value={date}
         suggestedDate={award?.awardedOn}
         onChange={setDate}
@@ -103,8 +106,8 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
       {isPresented !== null && (
         <Panel>
           <CheckboxRow
-            title={t('presented')}
-            detail={t('presentedHint')}
+            title={t('scoutDetail.backfill.presented')}
+            detail={t('scoutDetail.backfill.presentedHint')}
             isChecked={isPresented}
             isHighlighted={false}
             onPress={() => setIsPresented(!isPresented)}
@@ -118,7 +121,11 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
           onPress={saveBackfill}
         />
         {award && (
-          <Button icon={RotateCcw} label={t('remove', textValues)} onPress={removeBackfill} />
+          <Button
+            icon={RotateCcw}
+            label={t('scoutDetail.backfill.remove', textValues)}
+            onPress={removeBackfill}
+          />
         )}
       </Stack>
     </Sheet>

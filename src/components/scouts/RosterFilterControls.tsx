@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RosterFilter } from '@/hooks/useRosterFilter';
+import { t } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
 import { RadioChips } from '../forms/RadioChips';
 import { SearchField } from '../forms/SearchField';
@@ -41,7 +41,6 @@ const PatrolChips = memo(function PatrolChips({
   patrol,
   setPatrol,
 }: Pick<RosterFilter, 'patrols' | 'patrol' | 'setPatrol'>) {
-  const { t } = useTranslation();
   const options = [
     { value: null, label: t('common.all') },
     ...patrols.map((name) => ({ value: name, label: name })),
@@ -63,7 +62,6 @@ export function getFilterControlsHeight({ patrols }: RosterFilter): number {
 }
 
 export function RosterFilterControls({ filter }: RosterFilterProps) {
-  const { t } = useTranslation();
   return (
     <>
       <SearchField
@@ -77,7 +75,6 @@ export function RosterFilterControls({ filter }: RosterFilterProps) {
 }
 
 export function NoMatchingScouts({ filter }: RosterFilterProps) {
-  const { t } = useTranslation();
   if (filter.archivedMatches.length > 0) return null;
   return (
     <EmptyState

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Roster } from '@/domain/scouts/roster';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
+import { t } from '@/i18n';
 import { PanelList } from '../layout/PanelList';
 import { NoScouts } from './NoScouts';
 import {
@@ -19,7 +19,6 @@ interface RosterListProps {
 
 /** A scout list with search and patrol chips that fills the body of a screen. */
 export function RosterList({ roster, ...listProps }: RosterListProps) {
-  const { t } = useTranslation();
   const filter = useRosterFilter(roster);
   return (
     <PanelList

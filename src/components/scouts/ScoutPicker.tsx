@@ -1,5 +1,4 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/context/contexts';
 import type { ScoutRecords } from '@/domain/records/troop';
@@ -8,6 +7,7 @@ import type { Roster } from '@/domain/scouts/roster';
 import { formatAge, formatScoutNames, formatScoutRank } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
+import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
 import { layoutStyles, SIZES } from '@/theme';
 import { SelectableRow, SelectionSummary } from '../forms/SelectionRows';
@@ -51,7 +51,6 @@ export function ScoutPicker({
   header,
   footer,
 }: ScoutPickerProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const filter = useRosterFilter(roster);
   const { matchingScouts, archivedMatches } = filter;
@@ -91,7 +90,7 @@ export function ScoutPicker({
         </View>
       );
     },
-    [formatDetail, isScoutDisabled, renderAccessory, selection, t, today],
+    [formatDetail, isScoutDisabled, renderAccessory, selection, today],
   );
 
   return (

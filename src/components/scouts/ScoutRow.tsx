@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityProps } from 'react-native';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
@@ -7,6 +6,7 @@ import type { ScoutRecords } from '@/domain/records/troop';
 import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { useIsStackedLayout } from '@/hooks/ui/useLayout';
+import { t } from '@/i18n';
 import { createStyleHook, SIZES, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
@@ -25,7 +25,6 @@ export const ScoutRow = memo(function ScoutRow({
   onPress,
   ...accessibilityProps
 }: ScoutRowProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
   const { scout } = records;

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
+import { t } from '@/i18n';
 import { usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Stack } from './Stack';
@@ -18,7 +18,6 @@ export function BrandMark({ size }: { size: number }) {
 
 /** The mark above the two-tone wordmark. */
 export function BrandLogo() {
-  const { t } = useTranslation();
   return (
     <Stack accessible role="img" aria-label={t('common.appName')} style={styles.logo}>
       <BrandMark size={64} />

@@ -1,9 +1,9 @@
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/forms/Field';
 import { FormCheckbox, FormDateField, FormTextField } from '@/components/forms/FormFields';
 import { RadioChips } from '@/components/forms/RadioChips';
 import type { ActivityFormInput, ActivityFormValues } from '@/domain/activities/activityForm';
+import { t } from '@/i18n';
 
 const ACTIVITY_TYPES = ['outing', 'meeting'] as const;
 
@@ -12,7 +12,6 @@ interface FieldGroupProps {
 }
 
 export function ActivityFormFields({ control }: FieldGroupProps) {
-  const { t } = useTranslation();
   const { value: isMeeting, onChange } = useController({ control, name: 'isMeeting' }).field;
   const activityType = isMeeting ? 'meeting' : 'outing';
   const typeLabel = t('activities.form.type');
@@ -42,7 +41,6 @@ export function ActivityFormFields({ control }: FieldGroupProps) {
 }
 
 function OutingFields({ control }: FieldGroupProps) {
-  const { t } = useTranslation();
   return (
     <>
       <FormCheckbox

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -16,6 +15,7 @@ import type { CalendarDate } from '@/domain/dates';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { FlowParamList, RouteProps } from '@/navigation/routes';
 import { createSelectionStore } from '@/store/selectionStore';
 import { ActivityFormFields } from './ActivityFormFields';
@@ -27,7 +27,6 @@ import { DeleteActivityButton } from './DeleteActivityButton';
  * starts on its fields, and a meeting on its attendees.
  */
 export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const troop = useTroop();

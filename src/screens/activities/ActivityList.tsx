@@ -1,5 +1,4 @@
 import Tent from 'lucide-react-native/icons/tent';
-import { useTranslation } from 'react-i18next';
 import { PanelList } from '@/components/layout/PanelList';
 import { ActivityRow } from '@/components/scouts/ActivityRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,10 +7,10 @@ import { groupBy } from '@/domain/arrays';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 
 /** The troop's activities by year, latest first. */
 export function ActivityList({ includesMeetings }: { includesMeetings: boolean }) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const troop = useTroop();
   const attendeeCounts = countAttendeesByActivityId(getFullRoster(troop));

@@ -1,5 +1,4 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
@@ -11,6 +10,7 @@ import {
 import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { formatAmounts } from '@/formatting/activities';
+import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
 import { COMPACT_FONT_SCALE, createStyleHook, SIZES, SPACING, usePalette } from '@/theme';
 
@@ -30,7 +30,6 @@ export function AmountsButton({
   selection,
   onPress,
 }: AmountsButtonProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const isSelected = useStore(selection, (state) => state.selectedIds.has(scout.id));

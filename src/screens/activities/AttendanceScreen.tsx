@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -8,13 +7,13 @@ import { useToday } from '@/context/contexts';
 import { findMeetingOn } from '@/domain/activities/meetingAttendance';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActivityById } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { ActivityList } from './ActivityList';
 import { ScoutAttendanceList } from './ScoutAttendanceList';
 
 const TAB_NAMES = ['all', 'outings', 'scouts'] as const;
 
 export function AttendanceScreen() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('all');
   const meeting = findMeetingOn(useActivityById(), useToday());

@@ -1,5 +1,4 @@
 import { memo, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AttendanceAmountsSheet } from '@/components/scouts/AttendanceAmountsSheet';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import type { AmountsByScoutId } from '@/domain/activities/activityChanges';
@@ -7,6 +6,7 @@ import type { ActivityFormValues } from '@/domain/activities/activityForm';
 import { getAttendanceAmounts } from '@/domain/activities/attendance';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Roster } from '@/domain/scouts/roster';
+import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
 import { AmountsButton } from './AmountsButton';
 
@@ -30,7 +30,6 @@ export const AttendeePicker = memo(function AttendeePicker({
   amountsByScoutId,
   onAmountsChange,
 }: AttendeePickerProps) {
-  const { t } = useTranslation();
   const [editedRecords, setEditedRecords] = useState<ScoutRecords | null>(null);
   const getAmounts = useCallback(
     (records: ScoutRecords) =>

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
@@ -16,6 +15,7 @@ import { formatGroupDateError } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { useCommit } from '@/hooks/useCommit';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { AttendeePicker, type AttendeePickerProps } from './AttendeePicker';
 
 interface AttendeesStepProps extends Omit<AttendeePickerProps, 'roster'> {
@@ -32,7 +32,6 @@ export function AttendeesStep({
   ...pickerProps
 }: AttendeesStepProps) {
   const { activityId, values, selection, amountsByScoutId } = pickerProps;
-  const { t } = useTranslation();
   const today = useToday();
   const troop = useTroop();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });

@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { getBadge, hasBadgeRequirements } from '@/catalogue';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { EditionChoice } from '@/components/badges/EditionChoice';
@@ -22,11 +21,11 @@ import { getFullName } from '@/domain/scouts/names';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useScoutRecords } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { useScoutFormCommit } from './useScoutFormCommit';
 
 export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
-  const { t } = useTranslation();
   const today = useToday();
   const { showDialog } = useFeedback();
   const { scoutId, badgeId } = route.params;

@@ -1,10 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { planActivityDeletion } from '@/domain/activities/activityChanges';
 import type { Activity } from '@/domain/records/types';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 
 export function DeleteActivityButton({
   activity: { id, name },
@@ -13,7 +13,6 @@ export function DeleteActivityButton({
   activity: Activity;
   onDeleted: () => void;
 }) {
-  const { t } = useTranslation();
   const { showDialog } = useFeedback();
   const { commitPlan } = useCommit({ isSingleUse: true });
 

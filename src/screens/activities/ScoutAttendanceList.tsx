@@ -1,6 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { MeetingCountsRow } from '@/components/scouts/MeetingCountsRow';
 import { RosterList } from '@/components/scouts/RosterList';
@@ -16,11 +15,11 @@ import { formatMeetingCounts } from '@/formatting/activities';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useNavigateToScout } from '@/hooks/useTabNavigation';
 import { useActiveRoster, useActivityById } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 
 const renderRow = (records: ScoutRecords) => <ScoutAttendanceRow records={records} />;
 
 export function ScoutAttendanceList() {
-  const { t } = useTranslation();
   const roster = useActiveRoster();
   const hasMeetings = listMeetingDates(useActivityById()).length > 0;
   if (hasMeetings) return <RosterList roster={roster} renderRow={renderRow} />;
@@ -40,7 +39,6 @@ const ScoutAttendanceRow = memo(function ScoutAttendanceRow({
 }: {
   records: ScoutRecords;
 }) {
-  const { t } = useTranslation();
   const navigateToScout = useNavigateToScout();
   const { recent, sinceRank } = getMeetingAttendance(records, useRuleContext());
   const formatLine = (period: string, counts: MeetingCounts) =>

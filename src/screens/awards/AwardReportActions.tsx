@@ -5,7 +5,6 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/overlays/Sheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -13,6 +12,7 @@ import { Panel } from '@/components/ui/Panel';
 import type { Award } from '@/domain/awards/awards';
 import type { StepName } from '@/domain/awards/awardSteps';
 import { useReportActions } from '@/hooks/useReportActions';
+import { t } from '@/i18n';
 import { AWARD_REPORT_BUILDERS, type AwardReportName } from '@/reports/builders/awardReports';
 import type { AwardTabProps } from './AwardList';
 import { useSelectedAwards } from './useAwardSelection';
@@ -36,7 +36,6 @@ export function AwardReportActions({
   stepName,
   ...tabProps
 }: AwardTabProps & { stepName: StepName }) {
-  const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedAwards = useSelectedAwards(tabProps);
   const scope = selectedAwards.length > 0 ? 'selected' : 'all';
@@ -71,7 +70,6 @@ function PrintRow({
   reportName: AwardReportName;
   awards: readonly Award[];
 }) {
-  const { t } = useTranslation();
   const { printReport } = useReportActions(() => AWARD_REPORT_BUILDERS[reportName](awards));
   return (
     <MenuRow

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { SelectableRow } from '@/components/forms/SelectionRows';
 import type { ListRowProps } from '@/components/ui/ListRow';
 import type { Award } from '@/domain/awards/awards';
 import { formatAwardDate, formatAwardTitle, formatRecipientName } from '@/formatting/awards';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
 
 interface AwardRowProps extends ListRowProps {
@@ -13,7 +13,6 @@ interface AwardRowProps extends ListRowProps {
 
 /** The checkbox of one award. Its label names the scout, the award and the date, whichever the row shows. */
 export function AwardRow({ award, detail, ...rowProps }: AwardRowProps) {
-  const { t } = useTranslation();
   const fullDetail = joinDetails(
     detail,
     award.records.scout.archivedOn && t('scouts.archive.label'),

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useToday } from '@/context/contexts';
@@ -12,6 +11,7 @@ import {
 } from '@/domain/awards/pendingAwards';
 import type { CalendarDate } from '@/domain/dates';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { AwardReportActions } from './AwardReportActions';
 import { DoneTab } from './DoneTab';
@@ -28,7 +28,6 @@ interface AwardView {
 }
 
 export function AwardsScreen({ route }: RouteProps<'Awards'>) {
-  const { t } = useTranslation();
   const troop = useTroop();
   const today = useToday();
   const pendingCounts = countPendingAwards(troop);

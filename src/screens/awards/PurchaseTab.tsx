@@ -1,6 +1,5 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SelectionSummary } from '@/components/forms/SelectionRows';
 import { PanelList } from '@/components/layout/PanelList';
 import { Callout } from '@/components/ui/Callout';
@@ -10,12 +9,12 @@ import { groupByItem, type AwardGroup } from '@/domain/awards/awardGroups';
 import { AWARD_TYPES, filterByType } from '@/domain/awards/awards';
 import { formatInsigniaName, formatRecipientName } from '@/formatting/awards';
 import { formatList, formatNumber } from '@/formatting/text';
+import { t } from '@/i18n';
 import { getKey, GroupCheckboxRow, MIN_HEADER_HEIGHT, type AwardTabProps } from './AwardList';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
 export function PurchaseTab({ awards, selection }: AwardTabProps) {
-  const { t } = useTranslation();
   const sections = useMemo(
     () =>
       AWARD_TYPES.map((awardType) => {
@@ -27,7 +26,7 @@ export function PurchaseTab({ awards, selection }: AwardTabProps) {
           data: groupByItem(typeAwards),
         };
       }),
-    [awards, t],
+    [awards],
   );
   const renderRow = useCallback(
     (group: AwardGroup) => {
@@ -45,7 +44,7 @@ export function PurchaseTab({ awards, selection }: AwardTabProps) {
         />
       );
     },
-    [selection, t],
+    [selection],
   );
   return (
     <PanelList

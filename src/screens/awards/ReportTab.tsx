@@ -1,6 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Callout } from '@/components/ui/Callout';
@@ -16,6 +15,7 @@ import {
 } from '@/formatting/awards';
 import { joinDetails } from '@/formatting/text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
 import { AwardList, type AwardTabProps } from './AwardList';
@@ -33,7 +33,6 @@ function renderAward(award: Award, selection: SelectionStore) {
 }
 
 export function ReportTab({ awards, selection }: AwardTabProps) {
-  const { t } = useTranslation();
   return (
     <AwardList
       awards={awards}
@@ -61,7 +60,6 @@ export function ReportTab({ awards, selection }: AwardTabProps) {
 }
 
 function RecipientRow({ award, selection }: { award: Award; selection: SelectionStore }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useTabNavigation();
   const isSelected = useStore(selection, ({ selectedIds }) => selectedIds.has(award.key));

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useToday } from '@/context/contexts';
 import { planStepCompletion, planStepReversal, type StepName } from '@/domain/awards/awardSteps';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 import type { AwardTabProps } from './AwardList';
 import { useSelectedAwards } from './useAwardSelection';
 
@@ -20,7 +20,6 @@ interface StepButtonProps extends AwardTabProps {
 
 /** Completes or reverses one step of the selected awards. */
 export function StepButton({ stepName, operation, ...tabProps }: StepButtonProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const { commitPlan, isSaving } = useCommit();
   const awards = useSelectedAwards(tabProps);

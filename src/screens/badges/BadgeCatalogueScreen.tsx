@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { getHoldersByBadgeId } from '@/domain/scouts/scoutGroups';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { BadgeList, CATEGORIES } from './BadgeList';
 import { PartialList } from './PartialList';
 import { useBadgeTabs } from './useBadgeTabs';
 
 export function BadgeCatalogueScreen() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const holdersByBadgeId = getHoldersByBadgeId(useActiveRoster());
   const tabProps = useBadgeTabs([...CATEGORIES, 'partial']);

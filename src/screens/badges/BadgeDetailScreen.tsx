@@ -2,7 +2,6 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Printer from 'lucide-react-native/icons/printer';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getBadge, getBadgeEdition, hasBadgeRequirements } from '@/catalogue';
 import { BadgeMedallion, getCategoryTone } from '@/components/badges/BadgeMedallion';
@@ -20,6 +19,7 @@ import { joinDetails } from '@/formatting/text';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildWallChartReport } from '@/reports/builders/wallChartReport';
 import { SPACING } from '@/theme';
@@ -31,7 +31,6 @@ const TAB_NAMES = ['scouts', 'requirements'] as const;
 const MIN_HEADER_HEIGHT = 240;
 
 export function BadgeDetailScreen({ route }: RouteProps<'BadgeDetail'>) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const today = useToday();
   const roster = useActiveRoster();

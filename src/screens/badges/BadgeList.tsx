@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MeritBadge } from '@/catalogue';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { SearchField } from '@/components/forms/SearchField';
 import { PanelList } from '@/components/layout/PanelList';
 import { ListRow } from '@/components/ui/ListRow';
 import { ACTIVE_BADGES, searchBadges } from '@/domain/advancement/badgeSearch';
+import { t } from '@/i18n';
 import { SIZES, SPACING, type Tone } from '@/theme';
 import { formatBadgeDetail } from './formatBadgeDetail';
 import { NoMatchingBadges } from './NoMatchingBadges';
@@ -20,7 +20,6 @@ interface BadgeListProps {
 
 /** The searchable catalogue. A search covers both categories, with the selected one first. */
 export function BadgeList({ selectedCategory, getAppearance, onSelect }: BadgeListProps) {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
 
   const isSearching = query.trim() !== '';

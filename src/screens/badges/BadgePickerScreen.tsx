@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MeritBadge } from '@/catalogue';
 import { TONE_BY_BADGE_STATUS } from '@/components/badges/BadgeMedallion';
 import { Screen } from '@/components/layout/Screen';
@@ -12,12 +11,12 @@ import { findPartial } from '@/domain/badgeRequirements/attempts';
 import { getFullName } from '@/domain/scouts/names';
 import { formatDate } from '@/formatting/dates';
 import { useScoutRecords } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { BadgeList, CATEGORIES } from './BadgeList';
 import { useBadgeTabs } from './useBadgeTabs';
 
 export function BadgePickerScreen({ route }: RouteProps<'BadgePicker'>) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useScoutRecords(route.params.scoutId);
   const [selectedBadge, setSelectedBadge] = useState<MeritBadge | null>(null);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   EDITION_YEARS,
   flattenTree,
@@ -9,6 +8,7 @@ import {
 } from '@/catalogue';
 import { RadioChips } from '@/components/forms/RadioChips';
 import { PanelList } from '@/components/layout/PanelList';
+import { t } from '@/i18n';
 import { OfficialPageLink } from './OfficialPageLink';
 import { RequirementRow } from './RequirementRow';
 
@@ -30,7 +30,6 @@ export function BadgeRequirementsTab({
   header,
   minHeaderHeight,
 }: BadgeRequirementsTabProps) {
-  const { t } = useTranslation();
   return (
     <PanelList
       sections={[{ key: 'requirements', data: flattenTree(edition.requirements) }]}

@@ -1,7 +1,6 @@
 import Award from 'lucide-react-native/icons/award';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasBadgeRequirements } from '@/catalogue';
 import { PanelList } from '@/components/layout/PanelList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,6 +17,7 @@ import { getHoldersByBadgeId } from '@/domain/scouts/scoutGroups';
 import { formatDate } from '@/formatting/dates';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { t } from '@/i18n';
 import { PartialRow } from './PartialRow';
 
 interface BadgeScoutsTabProps {
@@ -29,7 +29,6 @@ interface BadgeScoutsTabProps {
 
 /** Lists the scouts who are working on the badge, then those who have earned it. */
 export function BadgeScoutsTab({ badgeId, roster, header, minHeaderHeight }: BadgeScoutsTabProps) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const workingScouts = roster.filter((records) => findPartial(records, badgeId));
   const holders = getHoldersByBadgeId(roster).get(badgeId) ?? [];

@@ -1,10 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { t } from '@/i18n';
 
 export function NoMatchingBadges({ onClear }: { onClear: () => void }) {
-  const { t } = useTranslation();
   return (
     <EmptyState
       icon={SearchX}

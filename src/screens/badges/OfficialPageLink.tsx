@@ -1,12 +1,11 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/context/contexts';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { t } from '@/i18n';
 
 export function OfficialPageLink({ url }: { url: string }) {
-  const { t } = useTranslation();
   const { openUrl } = useServices();
   const { runAction } = useAsyncAction();
   return (

@@ -1,6 +1,5 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SearchField } from '@/components/forms/SearchField';
 import { PanelList } from '@/components/layout/PanelList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,6 +8,7 @@ import { memoizeByReference } from '@/domain/memoize';
 import { getFullName } from '@/domain/scouts/names';
 import { createSearchIndex, createSearchMatcher } from '@/domain/search';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
 import { NoMatchingBadges } from './NoMatchingBadges';
 import { PartialRow } from './PartialRow';
@@ -21,7 +21,6 @@ const renderRow = (partial: BadgeAttempt) => <PartialRow partial={partial} />;
 
 /** The partials of the whole troop, by badge. */
 export function PartialList() {
-  const { t } = useTranslation();
   const partialsByBadge = getPartialsByBadge(useActiveRoster());
   const [query, setQuery] = useState('');
   const matchesQuery = createSearchMatcher(query);

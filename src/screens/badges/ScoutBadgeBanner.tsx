@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { getBadge } from '@/catalogue';
 import { BadgeMedallion, getCategoryTone } from '@/components/badges/BadgeMedallion';
 import { TitleBanner } from '@/components/layout/TitleBanner';
@@ -9,6 +8,7 @@ import type { BadgeStart } from '@/domain/records/types';
 import { formatEditionName, formatMetCount } from '@/formatting/badges';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 
 interface ScoutBadgeBannerProps {
   progress: EditionProgress;
@@ -17,7 +17,6 @@ interface ScoutBadgeBannerProps {
 }
 
 export function ScoutBadgeBanner({ progress, start, earnedOn }: ScoutBadgeBannerProps) {
-  const { t } = useTranslation();
   const badge = getBadge(progress.edition.badgeId);
   const lines = [
     joinDetails(

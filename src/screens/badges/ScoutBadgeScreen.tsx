@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { flattenTree, getBadge, getBadgeEdition, type BadgeRequirement } from '@/catalogue';
 import { DateSheet } from '@/components/forms/DateSheet';
@@ -35,6 +34,7 @@ import { formatProvenance } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useScoutRecords } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { FlowParamList, RouteProps } from '@/navigation/routes';
 import { OfficialPageLink } from './OfficialPageLink';
 import { ScoutBadgeBanner } from './ScoutBadgeBanner';
@@ -46,7 +46,6 @@ const MIN_HEADER_HEIGHT = 160;
 const getRowKey = ({ requirement }: RequirementProgress) => requirement.id;
 
 export function ScoutBadgeScreen({ route: { params } }: RouteProps<'ScoutBadge'>) {
-  const { t } = useTranslation();
   const records = useScoutRecords(params.scoutId);
   if (!records) return <MissingScoutScreen title={t('badges.detail.title')} />;
   return <ScoutBadge {...params} records={records} />;
@@ -58,7 +57,6 @@ function ScoutBadge({
   badgeId,
   initialFilter,
 }: FlowParamList['ScoutBadge'] & { records: ScoutRecords }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { today, activityById } = useRuleContext();
   const [sheetName, setSheetName] = useState<'date' | 'completion' | null>(null);

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getBadge, type BadgeEdition, type BadgeRequirement } from '@/catalogue';
 import { Checkbox } from '@/components/forms/Checkbox';
 import {
@@ -11,6 +10,7 @@ import { getScoutRecords } from '@/domain/records/troop';
 import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 import { RequirementRow } from './RequirementRow';
 
 interface ScoutRequirementRowProps {
@@ -33,7 +33,6 @@ export const ScoutRequirementRow = memo(function ScoutRequirementRow({
   date,
   ...rowProps
 }: ScoutRequirementRowProps) {
-  const { t } = useTranslation();
   const { commitPlan } = useCommit();
 
   function formatResult() {

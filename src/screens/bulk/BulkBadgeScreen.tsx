@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { createBadgeTarget } from './bulkTarget';
 import { ConfirmStep } from './ConfirmStep';
@@ -6,7 +6,6 @@ import { ScoutsStep } from './ScoutsStep';
 import { useBulkFlow } from './useBulkFlow';
 
 export function BulkBadgeScreen({ route }: RouteProps<'BulkBadge'>) {
-  const { t } = useTranslation();
   const flow = useBulkFlow({
     title: t('bulk.badgeTitle'),
     steps: ['scouts', 'confirm'],

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getRequirement } from '@/catalogue';
 import { DateField } from '@/components/forms/DateField';
 import { PanelList } from '@/components/layout/PanelList';
@@ -27,6 +26,7 @@ import { formatGroupDateError, formatScoutNames } from '@/formatting/scouts';
 import { formatNumber } from '@/formatting/text';
 import { useCommit } from '@/hooks/useCommit';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import {
   findRevealingRank,
   formatTargetStatus,
@@ -54,7 +54,6 @@ function formatWarningsByScout(
 }
 
 export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarget }) {
-  const { t } = useTranslation();
   const today = useToday();
   const roster = useActiveRoster();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { REQUIREMENTS, type RankCode } from '@/catalogue';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { createSelectionStore } from '@/store/selectionStore';
 import { createRequirementTarget } from './bulkTarget';
@@ -13,7 +13,6 @@ import { useBulkFlow } from './useBulkFlow';
 
 /** The route parameters are initial choices. With `requirementId`, the flow starts at the scouts step. */
 export function GroupAdvancementScreen({ route }: RouteProps<'GroupAdvancement'>) {
-  const { t } = useTranslation();
   const { requirementId, scoutIds, date } = route.params ?? {};
   const [rankCode, setRankCode] = useState<RankCode>('scout');
   const [requirementStore] = useState(() =>

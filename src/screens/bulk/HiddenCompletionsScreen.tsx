@@ -1,6 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
 import { CompletionSheet } from '@/components/scouts/CompletionSheet';
@@ -12,11 +11,11 @@ import { getFullName } from '@/domain/scouts/names';
 import { formatItemName } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 
 /** Scout Detail does not display hidden completions, so this screen is where one is corrected. */
 export function HiddenCompletionsScreen({ route }: RouteProps<'HiddenCompletions'>) {
-  const { t } = useTranslation();
   const completions = listHiddenCompletions(useActiveRoster(), route.params.items);
   const [selectedCompletion, setSelectedCompletion] = useState<HiddenCompletion | null>(null);
   return (

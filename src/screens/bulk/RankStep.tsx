@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { getRankRequirements, RANKS, type RankCode, type Requirement } from '@/catalogue';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { StepScreen } from '@/components/layout/StepScreen';
@@ -6,6 +5,7 @@ import { ICON_BY_RANK_CODE } from '@/components/scouts/rankIcons';
 import { Callout } from '@/components/ui/Callout';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
+import { t } from '@/i18n';
 import type { BulkFlow } from './useBulkFlow';
 
 export interface RankStepProps {
@@ -16,8 +16,6 @@ export interface RankStepProps {
 }
 
 export function RankStep({ flow, selectedRequirements, onSelectRank }: RankStepProps) {
-  const { t } = useTranslation();
-
   function formatSelectedCount(code: RankCode) {
     const count = selectedRequirements.filter(({ rankCode }) => rankCode === code).length;
     return count > 0 ? t('common.selection.selectedCount', { count }) : undefined;

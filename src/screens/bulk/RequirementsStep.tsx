@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getRank, getRankRequirements, RANKS, type RankCode, type Requirement } from '@/catalogue';
 import { RadioChips } from '@/components/forms/RadioChips';
@@ -7,6 +6,7 @@ import { StepScreen } from '@/components/layout/StepScreen';
 import { RequirementCheckboxRow } from '@/components/scouts/RequirementCheckboxRow';
 import { Button } from '@/components/ui/Button';
 import { formatRequirementNames } from '@/formatting/advancement';
+import { t } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
 import type { RankStepProps } from './RankStep';
 
@@ -24,7 +24,6 @@ export function RequirementsStep({
   onSelectRank,
   onToggle,
 }: RequirementsStepProps) {
-  const { t } = useTranslation();
   const subtitle = formatRequirementNames(selectedRequirements) || t('bulk.noRequirements');
   return (
     <StepScreen

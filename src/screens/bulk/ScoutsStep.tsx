@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { StepScreen } from '@/components/layout/StepScreen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { Button } from '@/components/ui/Button';
 import { listHiddenCompletions } from '@/domain/advancement/bulkCompletions';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { formatTargetStatus, holdsAllItems, type BulkTarget } from './bulkTarget';
 import type { BulkFlow } from './useBulkFlow';
 
 export function ScoutsStep({ flow, target }: { flow: BulkFlow; target: BulkTarget }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const roster = useActiveRoster();
   const canContinue = useStore(flow.selection, ({ selectedIds }) =>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -7,6 +6,7 @@ import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { formatChartSubject, formatColumnDetails } from '@/formatting/charts';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SPACING } from '@/theme';
 import type { GridContext } from './gridContext';
 
@@ -14,7 +14,6 @@ const HEIGHT = 72;
 
 /** Names the column tapped last. Its height is fixed, so that no tap moves the cells below it. */
 export function ActiveColumnLabel({ context: { chart, activeColumn } }: { context: GridContext }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const height = HEIGHT * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
   const column = useStore(activeColumn, ({ index }) => chart.columns[index]);

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { FooterDate } from '@/components/forms/FooterDate';
 import { AppText } from '@/components/ui/AppText';
@@ -16,6 +15,7 @@ import { joinDetails } from '@/formatting/text';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 import type { GridContext } from './gridContext';
 
 interface ChartFooterProps {
@@ -35,7 +35,6 @@ export function ChartFooter({
   date,
   onChangeDate,
 }: ChartFooterProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const { showDialog } = useFeedback();
   const { commitPlan, isSaving } = useCommit();

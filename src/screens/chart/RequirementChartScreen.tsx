@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Printer from 'lucide-react-native/icons/printer';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { createStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
@@ -23,6 +22,7 @@ import { joinDetails } from '@/formatting/text';
 import { useConfirmDiscard } from '@/hooks/ui/useDiscardGuard';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRosterFilter, type RosterFilter } from '@/hooks/useRosterFilter';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildWallChartReport } from '@/reports/builders/wallChartReport';
 import { createSelectionStore } from '@/store/selectionStore';
@@ -38,7 +38,6 @@ type ChartSheet =
   { type: 'subject' } | { type: 'completion'; records: ScoutRecords; requirementId: string };
 
 export function RequirementChartScreen({ route: { params } }: RouteProps<'RequirementChart'>) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const confirmDiscard = useConfirmDiscard();
@@ -145,7 +144,6 @@ export function RequirementChartScreen({ route: { params } }: RouteProps<'Requir
 }
 
 function EmptyChart({ subject, filter }: { subject: ChartSubject; filter: RosterFilter }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   if (filter.totalCount > 0) return <NoMatchingScouts filter={filter} />;
   if (subject.type === 'rank') return <NoScouts />;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { RANKS } from '@/catalogue';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { RadioChips } from '@/components/forms/RadioChips';
@@ -11,6 +10,7 @@ import { getSubjectKey, listBadgeOptions } from '@/domain/charts/chartSubjects';
 import type { ChartSubject } from '@/domain/charts/types';
 import type { Roster } from '@/domain/scouts/roster';
 import { formatChartSubject } from '@/formatting/charts';
+import { t } from '@/i18n';
 
 const RANK_OPTIONS = RANKS.map(({ code, title }) => ({ value: code, label: title }));
 
@@ -22,7 +22,6 @@ interface SubjectSheetProps {
 }
 
 export function SubjectSheet({ roster, value, onChange, onClose }: SubjectSheetProps) {
-  const { t } = useTranslation();
   const badgeOptions = listBadgeOptions(roster);
   return (
     <Sheet title={t('badges.chart.chooseSubject')} onClose={onClose}>

@@ -1,6 +1,5 @@
 import Tent from 'lucide-react-native/icons/tent';
 import UserStar from 'lucide-react-native/icons/user-star';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Tile } from '@/components/ui/Tile';
@@ -14,6 +13,7 @@ import { formatDate } from '@/formatting/dates';
 import { formatRecordName } from '@/formatting/records';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 
 interface CandidateRowProps {
   troop: Troop;
@@ -22,7 +22,6 @@ interface CandidateRowProps {
 }
 
 function ScoutCandidateRow({ troop, id, label }: CandidateRowProps) {
-  const { t } = useTranslation();
   const records = getScoutRecords(troop, id);
   const { scout, requirementCompletions, badgesEarned } = records;
   const { birthDate, memberId, archivedOn } = scout;
@@ -46,7 +45,6 @@ function ScoutCandidateRow({ troop, id, label }: CandidateRowProps) {
 }
 
 function ActivityCandidateRow({ troop, id, label }: CandidateRowProps) {
-  const { t } = useTranslation();
   const activity = getActivity(troop, id);
   const summary = joinDetails(
     formatDate(activity.occurredOn),

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { Button } from '@/components/ui/Button';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { createSelectionStore } from '@/store/selectionStore';
 
 export function DuplicatePickerScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const roster = getFullRoster(useTroop());
   const [selection] = useState(() => createSelectionStore());

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useTranslation } from 'react-i18next';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,10 +8,10 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { listDuplicateSuggestions } from '@/domain/reconciliation/duplicateSuggestions';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { SuggestionRows } from './SuggestionRows';
 
 export function DuplicatesScreen() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const troop = useTroop();
   return (

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReviewScreen } from '@/components/review/ReviewScreen';
 import { Callout } from '@/components/ui/Callout';
 import { Panel } from '@/components/ui/Panel';
@@ -14,6 +13,7 @@ import {
 import type { Choices, Comparison } from '@/domain/reconciliation/types';
 import { useClock } from '@/hooks/useClock';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { planReviewedWrite } from '@/store/commitReview';
 import { CANDIDATE_ROW_BY_COLLECTION } from './CandidateRows';
@@ -25,7 +25,6 @@ const SOURCE_FACTORY_BY_COLLECTION = {
 
 export function MergeDuplicatesScreen({ route }: RouteProps<'MergeDuplicates'>) {
   const { collectionName, ids } = route.params;
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const troopStore = useTroopStore();
   const readClock = useClock();

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Merge from 'lucide-react-native/icons/merge';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { PanelCell } from '@/components/ui/Panel';
@@ -12,6 +11,7 @@ import {
 import type { Troop } from '@/domain/records/troop';
 import { formatRecordName } from '@/formatting/records';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 import { CANDIDATE_ROW_BY_COLLECTION, TermCandidateRow } from './CandidateRows';
 
 export function SuggestionRows({
@@ -21,7 +21,6 @@ export function SuggestionRows({
   troop: Troop;
   suggestion: DuplicateSuggestion;
 }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { commitPlan } = useCommit();
   const { collectionName, rows } = suggestion;

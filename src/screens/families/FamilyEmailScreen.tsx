@@ -1,6 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/ui/AppText';
@@ -12,6 +11,7 @@ import { listFamilies, type Family } from '@/domain/scouts/families';
 import { formatDate } from '@/formatting/dates';
 import { formatScoutNames } from '@/formatting/scouts';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { FamilyEmailSummary } from './FamilyEmailSummary';
 import { FamilyRow, MissingEmailRow } from './FamilyRows';
 import { useFamilyEmails } from './useFamilyEmails';
@@ -19,7 +19,6 @@ import { useFamilyEmails } from './useFamilyEmails';
 const MIN_HEADER_HEIGHT = 160;
 
 export function FamilyEmailScreen() {
-  const { t } = useTranslation();
   const roster = useActiveRoster();
   const families = useMemo(() => listFamilies(roster), [roster]);
   const { progress, isBusy, openDraft, skipFamily, resetProgress } = useFamilyEmails();

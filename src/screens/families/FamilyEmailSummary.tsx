@@ -1,11 +1,11 @@
 import Mails from 'lucide-react-native/icons/mails';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Panel, PanelCell } from '@/components/ui/Panel';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { FamilyEmailStatus } from '@/domain/records/types';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 
 interface FamilyEmailSummaryProps {
   /** One for each family; undefined while the family is pending. */
@@ -13,7 +13,6 @@ interface FamilyEmailSummaryProps {
 }
 
 export function FamilyEmailSummary({ statuses }: FamilyEmailSummaryProps) {
-  const { t } = useTranslation();
   const totalCount = statuses.length;
   if (totalCount === 0)
     return (

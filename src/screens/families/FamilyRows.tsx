@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Tile } from '@/components/ui/Tile';
@@ -10,6 +9,7 @@ import type { FamilyEmailStatus, Scout } from '@/domain/records/types';
 import type { Family } from '@/domain/scouts/families';
 import { getFullName, getInitials } from '@/domain/scouts/names';
 import { formatScoutNames } from '@/formatting/scouts';
+import { t } from '@/i18n';
 
 const ICON_PROPS_BY_STATUS = {
   pending: { icon: Mail, iconTone: 'secondary' },
@@ -25,7 +25,6 @@ interface FamilyRowProps {
 }
 
 export function FamilyRow({ family, status, isNext, onPress }: FamilyRowProps) {
-  const { t } = useTranslation();
   return (
     <MenuRow
       {...ICON_PROPS_BY_STATUS[status ?? 'pending']}
@@ -40,7 +39,6 @@ export function FamilyRow({ family, status, isNext, onPress }: FamilyRowProps) {
 }
 
 export function MissingEmailRow({ scout }: { scout: Scout }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <ListRow

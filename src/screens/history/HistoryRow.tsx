@@ -10,7 +10,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -23,6 +22,7 @@ import type { WriteSummary } from '@/domain/records/types';
 import { formatEntryDetail, formatEntryTitle } from '@/formatting/history';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useUndo } from '@/hooks/useUndo';
+import { t } from '@/i18n';
 import type { Tone } from '@/theme';
 
 const SOURCE_ICONS = {
@@ -57,7 +57,6 @@ interface HistoryRowProps {
 }
 
 export function HistoryRow({ entry, troop, subject, onRedate }: HistoryRowProps) {
-  const { t } = useTranslation();
   const { showDialog } = useFeedback();
   const { undoEntry } = useUndo();
   const title = formatEntryTitle(entry, troop, subject);

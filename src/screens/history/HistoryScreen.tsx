@@ -1,7 +1,6 @@
 import HistoryIcon from 'lucide-react-native/icons/rotate-ccw-clock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SearchField } from '@/components/forms/SearchField';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
@@ -19,6 +18,7 @@ import { searchRoster } from '@/domain/scouts/roster';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useHistory, useScoutRecords, useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { HistoryRow } from './HistoryRow';
 import { filterByScouts, groupByDate } from './historySections';
@@ -28,7 +28,6 @@ const getEntryKey = ({ id }: HistoryEntry) => String(id);
 
 /** Lists the writes of the scout with `scoutId`, or of the whole troop when the route has no parameters. */
 export function HistoryScreen({ route }: RouteProps<'History'>) {
-  const { t } = useTranslation();
   const troopStore = useTroopStore();
   const troop = useTroop();
   const history = useHistory();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -8,6 +7,7 @@ import { useToday } from '@/context/contexts';
 import { planRedate, type GroupCompletion } from '@/domain/history/redate';
 import { formatGroupDateError, formatScoutNames } from '@/formatting/scouts';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 
 interface RedateSheetProps {
   title: string;
@@ -17,7 +17,6 @@ interface RedateSheetProps {
 
 export function RedateSheet({ title, group, onClose }: RedateSheetProps) {
   const { scouts, date: savedDate } = group;
-  const { t } = useTranslation();
   const today = useToday();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const [date, setDate] = useState(savedDate);

@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceCards } from '@/components/forms/ChoiceCards';
 import { ReviewList } from '@/components/review/ReviewList';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
+import { t } from '@/i18n';
 import { MissingAwardsNotice } from './MissingAwardsNotice';
 import { listOmissions } from './omissions';
 import type { TabName } from './previewTabs';
@@ -24,7 +24,6 @@ export function ChangesTab({
   state: { preview, review, options, updateOptions },
   onShowTab,
 }: ChangesTabProps) {
-  const { t } = useTranslation();
   const { dateOrder, untrackedRowCount } = preview.file;
   const omissions = useMemo(() => listOmissions(preview, options), [preview, options]);
   const completeKey = untrackedRowCount > 0 ? 'tracked' : 'complete';

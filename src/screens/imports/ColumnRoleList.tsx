@@ -1,12 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MERIT_BADGES, RANKS } from '@/catalogue';
 import { SearchField } from '@/components/forms/SearchField';
 import { PanelList } from '@/components/layout/PanelList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FIELD_ROLES_BY_GROUP, type Column, type ColumnRole } from '@/domain/imports/columns/roles';
 import { createSearchIndex, createSearchMatcher } from '@/domain/search';
+import { t } from '@/i18n';
 import { formatRole } from './formatters';
 import { RadioRow } from './RadioRow';
 
@@ -33,7 +33,6 @@ interface ColumnRoleListProps {
 }
 
 export function ColumnRoleList({ column, onChoose }: ColumnRoleListProps) {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matchesQuery = createSearchMatcher(query);
   const sections = GROUP_NAMES.map((key) => ({

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CheckboxRow } from '@/components/forms/Checkbox';
 import { PanelList } from '@/components/layout/PanelList';
@@ -10,6 +9,7 @@ import { Chevron } from '@/components/ui/RowMarks';
 import { hasNameColumn, listUnreadColumns, type Layout } from '@/domain/imports/columns/layout';
 import { findMissingRole, isColumnRead, type Column } from '@/domain/imports/columns/roles';
 import type { ImportFile } from '@/domain/imports/types';
+import { t } from '@/i18n';
 import { formatColumnName, formatRole } from './formatters';
 
 interface ColumnsTabProps {
@@ -19,7 +19,6 @@ interface ColumnsTabProps {
 }
 
 export function ColumnsTab({ file: { layout, dateOrder }, onChange, onEdit }: ColumnsTabProps) {
-  const { t } = useTranslation();
   const count = listUnreadColumns(layout).length;
   const isDayFirst = dateOrder === 'dayFirst';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { assignRole, type Column } from '@/domain/imports/columns/roles';
 import type { ScoutMatch } from '@/domain/imports/matching/matchScouts';
 import { getFullName } from '@/domain/scouts/names';
 import { joinDetails } from '@/formatting/text';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { t } from '@/i18n';
 import { ColumnRoleList } from './ColumnRoleList';
 import { formatColumnName } from './formatters';
 import { ScoutTargetList } from './ScoutTargetList';
@@ -24,7 +24,6 @@ export function EditStep({
   state: { preview, decideScout, updateLayout },
   onClose,
 }: EditStepProps) {
-  const { t } = useTranslation();
   const title =
     subject.type === 'scout' ? t('imports.scouts.editTitle') : t('imports.columns.editTitle');
   useAnnouncement(title);

@@ -1,11 +1,11 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { StatusPanel } from '@/components/ui/StatusPanel';
 import type { ImportFileError } from '@/domain/imports/errors';
+import { t } from '@/i18n';
 import { formatFileError } from './formatters';
 
 interface FileErrorStepProps {
@@ -16,7 +16,6 @@ interface FileErrorStepProps {
 }
 
 export function FileErrorStep({ fileName, error, onChooseAnotherFile }: FileErrorStepProps) {
-  const { t } = useTranslation();
   return (
     <Screen title={t('imports.title')}>
       <ScrollBody>

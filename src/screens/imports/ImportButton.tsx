@@ -1,12 +1,11 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { listAcceptedDifferences } from '@/domain/reconciliation/planReconciliation';
+import { t } from '@/i18n';
 import type { TableImportState } from './useTableImport';
 
 export function ImportButton({ state }: { state: TableImportState }) {
-  const { t } = useTranslation();
   const { comparison, choices } = state.review;
   const hasChanges = useMemo(
     () => listAcceptedDifferences(comparison, choices).length > 0,

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CheckboxRow } from '@/components/forms/Checkbox';
 import { ChoiceCards } from '@/components/forms/ChoiceCards';
@@ -10,6 +9,7 @@ import { NEW_SCOUT, type ScoutMatch } from '@/domain/imports/matching/matchScout
 import { findOmission } from '@/domain/reconciliation/planReconciliation';
 import { getDisplayName } from '@/domain/scouts/names';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
 import {
   formatCandidateDetail,
@@ -27,7 +27,6 @@ interface MatchRowProps {
 }
 
 export function MatchQuestionRow({ match, state, onEdit }: MatchRowProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
   const { imported, target, isIncluded } = match;
@@ -79,7 +78,6 @@ export function MatchRow({
   state: { preview, review, decideScout },
   onEdit,
 }: MatchRowProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { imported } = match;
   const name = getDisplayName(imported.profile);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
@@ -7,6 +6,7 @@ import { Panel } from '@/components/ui/Panel';
 import type { MissingAwards } from '@/domain/imports/missingAwards';
 import { getFullName } from '@/domain/scouts/names';
 import { formatList } from '@/formatting/text';
+import { t } from '@/i18n';
 import { formatImportedItem } from './formatters';
 
 const MAX_SUMMARIZED_SCOUT_COUNT = 2;
@@ -22,7 +22,6 @@ export function MissingAwardsNotice({
 }: {
   missingAwards: readonly MissingAwards[];
 }) {
-  const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (missingAwards.length === 0) return null;
 

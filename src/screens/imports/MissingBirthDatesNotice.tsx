@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/ui/Callout';
 import type { ImportPreview } from '@/domain/imports/previewImport';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 
 /** Counts the scouts of an imported file who still have no birth date. */
 export function MissingBirthDatesNotice({
@@ -10,7 +10,6 @@ export function MissingBirthDatesNotice({
 }: {
   preview: ImportPreview;
 }) {
-  const { t } = useTranslation();
   const count = getFullRoster(useTroop()).filter(
     ({ scout }) => scout.birthDate === null && comparison.groupByScoutId.has(scout.id),
   ).length;

@@ -1,7 +1,6 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { listUnansweredMatches } from '@/domain/imports/previewImport';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { t } from '@/i18n';
 import { layoutStyles } from '@/theme';
 import { ChangesTab } from './ChangesTab';
 import { ColumnsTab } from './ColumnsTab';
@@ -32,7 +32,6 @@ export function PreviewStep({
   onChooseAnotherFile,
   onChooseAnotherSheet,
 }: PreviewStepProps) {
-  const { t } = useTranslation();
   const { preview, options, review } = state;
   const [tabName, setTabName] = useState(() => getPriorityTab(preview));
   const [editSubject, setEditSubject] = useState<EditSubject | null>(null);

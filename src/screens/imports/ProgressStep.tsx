@@ -1,10 +1,10 @@
 import FileDown from 'lucide-react-native/icons/file-down';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusPanel } from '@/components/ui/StatusPanel';
+import { t } from '@/i18n';
 
 interface ProgressStepProps {
   phase: 'reading' | 'writing';
@@ -13,7 +13,6 @@ interface ProgressStepProps {
 }
 
 export function ProgressStep({ phase, fraction, onCancel }: ProgressStepProps) {
-  const { t } = useTranslation();
   const title = t(`imports.progress.${phase}.title`);
   return (
     <Screen title={t('imports.title')}>

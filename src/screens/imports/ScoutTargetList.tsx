@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { PanelList } from '@/components/layout/PanelList';
 import { NoMatchingScouts, RosterFilterControls } from '@/components/scouts/RosterFilterControls';
 import { Panel } from '@/components/ui/Panel';
@@ -12,6 +11,7 @@ import { getDisplayName } from '@/domain/scouts/names';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { formatCandidateDetail } from './matchFormatters';
 import { RadioRow } from './RadioRow';
 
@@ -22,7 +22,6 @@ interface ScoutTargetListProps {
 
 /** Leaves out one scout of a file, makes that scout new, or links it to any scout on this phone. */
 export function ScoutTargetList({ match: { isIncluded, target }, onChoose }: ScoutTargetListProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const filter = useRosterFilter(getFullRoster(useTroop()));
   const hasScouts = filter.totalCount > 0;

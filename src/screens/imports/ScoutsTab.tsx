@@ -1,10 +1,10 @@
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 import { PanelList } from '@/components/layout/PanelList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { groupBy } from '@/domain/arrays';
 import { NEW_SCOUT, type ScoutMatch } from '@/domain/imports/matching/matchScouts';
 import { listUnansweredMatches } from '@/domain/imports/previewImport';
+import { t } from '@/i18n';
 import { MatchQuestionRow, MatchRow } from './MatchRows';
 import type { TableImportState } from './useTableImport';
 
@@ -28,7 +28,6 @@ interface ScoutsTabProps {
 }
 
 export function ScoutsTab({ state, onEdit }: ScoutsTabProps) {
-  const { t } = useTranslation();
   const { preview } = state;
   const matchesBySection = groupBy(preview.matches, getSectionKey);
   const unansweredCount = listUnansweredMatches(preview).length;

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { CheckboxRow } from '@/components/forms/Checkbox';
 import { PanelList } from '@/components/layout/PanelList';
 import { AppText } from '@/components/ui/AppText';
@@ -12,6 +11,7 @@ import type { SkippedRow } from '@/domain/imports/types';
 import { getFullName } from '@/domain/scouts/names';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import { formatColumnName, formatImportedItem } from './formatters';
 import type { TableImportState } from './useTableImport';
 
@@ -22,7 +22,6 @@ export function SkippedTab({
 }: {
   state: TableImportState;
 }) {
-  const { t } = useTranslation();
   const { file, skippedRows, unapprovedRows } = preview;
   const { includesUnapprovedRows } = options;
 

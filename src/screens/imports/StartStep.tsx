@@ -8,7 +8,6 @@ import Sun from 'lucide-react-native/icons/sun';
 import Table from 'lucide-react-native/icons/table';
 import Tent from 'lucide-react-native/icons/tent';
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +16,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { MAX_WORKBOOK_MEGABYTES } from '@/domain/imports/fileChecks';
+import { t } from '@/i18n';
 
 const SOURCE_GROUPS = [
   {
@@ -41,7 +41,6 @@ const SOURCE_GROUPS = [
 ] as const;
 
 export function StartStep({ onChooseFile }: { onChooseFile: () => void }) {
-  const { t } = useTranslation();
   return (
     <Screen
       title={t('imports.title')}

@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Table from 'lucide-react-native/icons/table';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ResultActions } from '@/components/history/ResultActions';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -17,6 +16,7 @@ import type { ImportPreview } from '@/domain/imports/previewImport';
 import { listAcceptedDifferences } from '@/domain/reconciliation/planReconciliation';
 import type { Difference } from '@/domain/reconciliation/types';
 import { formatNumber } from '@/formatting/text';
+import { t } from '@/i18n';
 import type { ReviewResult } from '@/store/commitReview';
 import { MissingBirthDatesNotice } from './MissingBirthDatesNotice';
 
@@ -42,7 +42,6 @@ export function SuccessStep({
   onChooseAnotherFile,
   onChooseAnotherSheet,
 }: SuccessStepProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const differencesByCountName = useMemo(
     () => groupBy(listAcceptedDifferences(comparison, choices), getCountName),

@@ -1,6 +1,5 @@
 import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { readImportFile } from '@/domain/imports/readTable';
 import type { WorkbookSheet } from '@/domain/imports/tables/workbook';
 import type { ImportFile } from '@/domain/imports/types';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import { ProgressStep } from './ProgressStep';
 import { TableImport } from './TableImport';
 import { useTableReader } from './useTableReader';
@@ -23,7 +23,6 @@ interface WorkbookImportProps {
 
 /** Asks which sheet of a workbook to import. */
 export function WorkbookImport({ fileName, sheets, onChooseAnotherFile }: WorkbookImportProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const { startReading, cancelReading, readProgress } = useTableReader();
   const [openedSheet, setOpenedSheet] = useState<{ name: string; file: ImportFile } | null>(null);

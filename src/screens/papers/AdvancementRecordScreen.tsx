@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBanner } from '@/components/layout/TitleBanner';
 import { ReportActions } from '@/components/reports/ReportActions';
@@ -7,11 +6,11 @@ import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { getFullName } from '@/domain/scouts/names';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useScoutRecords } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildAdvancementRecord } from '@/reports/builders/advancementRecord';
 
 export function AdvancementRecordScreen({ route }: RouteProps<'AdvancementRecord'>) {
-  const { t } = useTranslation();
   const ruleContext = useRuleContext();
   const records = useScoutRecords(route.params.scoutId);
   const title = t('papers.record.title');

@@ -1,6 +1,5 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
@@ -9,13 +8,13 @@ import type { ScoutRecords } from '@/domain/records/troop';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildAdvancementRecords } from '@/reports/builders/advancementRecord';
 import { createSelectionStore, type SelectionStore } from '@/store/selectionStore';
 
 /** The scouts of `scoutIds` start selected, and are listed first. */
 export function AdvancementRecordsScreen({ route }: RouteProps<'AdvancementRecords'>) {
-  const { t } = useTranslation();
   const scoutIds = route.params?.scoutIds;
   const activeRoster = useActiveRoster();
   const [selection] = useState(() => createSelectionStore(scoutIds));
@@ -32,7 +31,6 @@ export function AdvancementRecordsScreen({ route }: RouteProps<'AdvancementRecor
 }
 
 function PrintButton({ selection }: { selection: SelectionStore }) {
-  const { t } = useTranslation();
   const ruleContext = useRuleContext();
   const { selectedIds } = useStore(selection);
   const scouts = useActiveRoster().filter(({ scout }) => selectedIds.has(scout.id));

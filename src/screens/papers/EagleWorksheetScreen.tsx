@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBanner } from '@/components/layout/TitleBanner';
 import { ReportActions } from '@/components/reports/ReportActions';
@@ -8,11 +7,11 @@ import { useToday } from '@/context/contexts';
 import { getFullName } from '@/domain/scouts/names';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useScoutRecords } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildEagleWorksheet } from '@/reports/builders/eagleWorksheet';
 
 export function EagleWorksheetScreen({ route }: RouteProps<'EagleWorksheet'>) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const today = useToday();
   const records = useScoutRecords(route.params.scoutId);

@@ -1,14 +1,13 @@
 import FileBadge from 'lucide-react-native/icons/file-badge';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useToday } from '@/context/contexts';
 import { groupReviewCandidates } from '@/domain/planning/reviewCandidates';
 import type { Roster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { t } from '@/i18n';
 
 /** Opens the advancement records with the scouts who are ready for a board selected. */
 export function BoardRecordsButton({ roster }: { roster: Roster }) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const today = useToday();
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBanner } from '@/components/layout/TitleBanner';
 import { ReportActions } from '@/components/reports/ReportActions';
@@ -10,12 +9,12 @@ import { getFullName } from '@/domain/scouts/names';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useScoutRecords } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildEaglePathReport } from '@/reports/builders/eaglePathReport';
 import { getEagleStatus } from '@/reports/builders/eagleStatus';
 
 export function EaglePathScreen({ route }: RouteProps<'EaglePath'>) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const ruleContext = useRuleContext();
   const { scoutId } = route.params;

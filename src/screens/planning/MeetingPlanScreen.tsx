@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
 import { ReportActions } from '@/components/reports/ReportActions';
@@ -16,10 +15,10 @@ import { formatNumber, joinDetails } from '@/formatting/text';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { buildMeetingReport } from '@/reports/builders/meetingReport';
 
 export function MeetingPlanScreen() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const roster = useActiveRoster();
   const filter = useRosterFilter(roster);

@@ -1,7 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getRank } from '@/catalogue';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
@@ -22,6 +21,7 @@ import { formatRecordIssue } from '@/formatting/recordIssues';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { buildRecordCheckReport } from '@/reports/builders/recordCheckReport';
 
 /** A row without `issue` names the scout. */
@@ -31,7 +31,6 @@ interface RecordCheckRow {
 }
 
 export function RecordCheckScreen() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const roster = useActiveRoster();
   const today = useToday();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
@@ -14,6 +13,7 @@ import { getFullName } from '@/domain/scouts/names';
 import { formatDate } from '@/formatting/dates';
 import { formatGroupDateError } from '@/formatting/scouts';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 
 interface ElectionFooterProps {
   assignments: readonly SlotAssignment[];
@@ -22,7 +22,6 @@ interface ElectionFooterProps {
 }
 
 export function ElectionFooter({ assignments, date, onSaved }: ElectionFooterProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const newCount = listNewTerms(assignments).length;

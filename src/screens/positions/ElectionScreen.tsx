@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Position } from '@/catalogue';
 import { DateField } from '@/components/forms/DateField';
@@ -17,6 +16,7 @@ import {
 import type { ScoutRecords } from '@/domain/records/troop';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { ElectionFooter } from './ElectionFooter';
 import { ElectionRow } from './ElectionRow';
 import { PositionSheet } from './PositionSheet';
@@ -25,7 +25,6 @@ import { SuccessorStep } from './SuccessorStep';
 const MIN_HEADER_HEIGHT = 150;
 
 export function ElectionScreen() {
-  const { t } = useTranslation();
   // Captured at opening, so that the rows do not change while the saved screen closes.
   const [roster] = useState(useActiveRoster());
   const [date, setDate] = useState(useToday());

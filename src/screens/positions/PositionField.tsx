@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { findPosition, getRank, type Position } from '@/catalogue';
 import { Field } from '@/components/forms/Field';
 import { ListRow } from '@/components/ui/ListRow';
@@ -8,10 +7,10 @@ import { Panel } from '@/components/ui/Panel';
 import type { PositionFormValues } from '@/domain/activities/positionTerms';
 import { formatFieldError } from '@/formatting/fieldErrors';
 import { formatList } from '@/formatting/text';
+import { t } from '@/i18n';
 import { PositionSheet } from './PositionSheet';
 
 export function PositionField({ control }: { control: Control<PositionFormValues> }) {
-  const { t } = useTranslation();
   const {
     field: { value, onChange },
     fieldState,

@@ -1,5 +1,4 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { FormDateField } from '@/components/forms/FormFields';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
@@ -14,13 +13,13 @@ import {
 import { getFullName } from '@/domain/scouts/names';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useScoutRecords } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { useScoutFormCommit } from '../activities/useScoutFormCommit';
 import { PositionField } from './PositionField';
 
 /** Edits the term with `termId`, or adds a term when it is absent. */
 export function PositionFormScreen({ route }: RouteProps<'PositionForm'>) {
-  const { t } = useTranslation();
   const today = useToday();
   const { scoutId, termId } = route.params;
   const records = useScoutRecords(scoutId);

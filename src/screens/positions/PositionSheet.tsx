@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { findPosition, POSITIONS, type Position } from '@/catalogue';
 import { RadioChips } from '@/components/forms/RadioChips';
 import { Sheet } from '@/components/overlays/Sheet';
+import { t } from '@/i18n';
 
 const OPTIONS = POSITIONS.map(({ id, title }) => ({ value: id, label: title }));
 
@@ -12,8 +12,6 @@ interface PositionSheetProps {
 }
 
 export function PositionSheet({ selectedId, onSelect, onClose }: PositionSheetProps) {
-  const { t } = useTranslation();
-
   function selectPosition(positionId: string) {
     const position = findPosition(positionId);
     if (position) onSelect(position);

@@ -1,6 +1,5 @@
 import UserStar from 'lucide-react-native/icons/user-star';
 import Vote from 'lucide-react-native/icons/vote';
-import { useTranslation } from 'react-i18next';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -15,12 +14,12 @@ import { formatTermDates, formatTimeServed } from '@/formatting/activities';
 import { joinDetails } from '@/formatting/text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { formatSlotTitle } from './formatSlotTitle';
 
 const MIN_FILLED_ROW_HEIGHT = 77;
 
 export function PositionsScreen() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const today = useToday();
   const slots = listPositionSlots(useActiveRoster());

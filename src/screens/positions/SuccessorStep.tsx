@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
 import { NoMatchingScouts, RosterFilterControls } from '@/components/scouts/RosterFilterControls';
@@ -13,6 +12,7 @@ import type { Roster } from '@/domain/scouts/roster';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
+import { t } from '@/i18n';
 import { formatSlotTitle } from './formatSlotTitle';
 
 interface SuccessorStepProps {
@@ -24,7 +24,6 @@ interface SuccessorStepProps {
 }
 
 export function SuccessorStep({ roster, slot, isAssigned, onAssign }: SuccessorStepProps) {
-  const { t } = useTranslation();
   const filter = useRosterFilter(roster, slot.patrol);
   const { holder } = slot;
 

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { RadioChips } from '@/components/forms/RadioChips';
 import { SwitchRow } from '@/components/forms/SwitchRow';
@@ -14,10 +13,10 @@ import {
   type RangePreset,
 } from '@/domain/advancement/committee';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { buildCommitteeReport } from '@/reports/builders/committeeReport';
 
 export function CommitteeReportScreen() {
-  const { t } = useTranslation();
   const troop = useTroop();
   const today = useToday();
   // A preset is kept by name, so that its dates follow the calendar while the screen stays open.

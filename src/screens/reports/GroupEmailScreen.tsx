@@ -1,7 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
@@ -10,11 +9,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { buildGroupEmailReport } from '@/reports/builders/groupEmailReport';
 import { createSelectionStore } from '@/store/selectionStore';
 
 export function GroupEmailScreen() {
-  const { t } = useTranslation();
   const roster = useActiveRoster();
   const ruleContext = useRuleContext();
   const [selection] = useState(() => createSelectionStore());

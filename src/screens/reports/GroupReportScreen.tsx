@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { NoBadges } from '@/components/badges/NoBadges';
 import { PanelList } from '@/components/layout/PanelList';
@@ -19,10 +18,10 @@ import {
 import { formatFirstNames } from '@/formatting/scouts';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { buildGroupReport, formatFilter } from '@/reports/builders/groupReport';
 
 export function GroupReportScreen() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const roster = useActiveRoster();
   const today = useToday();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBanner } from '@/components/layout/TitleBanner';
 import { ReportActions } from '@/components/reports/ReportActions';
@@ -9,11 +8,11 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { getFullName } from '@/domain/scouts/names';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useScoutRecords } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildIndividualReport } from '@/reports/builders/individualReport';
 
 export function IndividualReportScreen({ route }: RouteProps<'IndividualReport'>) {
-  const { t } = useTranslation();
   const ruleContext = useRuleContext();
   const records = useScoutRecords(route.params.scoutId);
   if (!records) return <MissingScoutScreen title={t('reports.individual.title')} />;

@@ -10,7 +10,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserStar from 'lucide-react-native/icons/user-star';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { NoScouts } from '@/components/scouts/NoScouts';
@@ -20,6 +19,7 @@ import { Section } from '@/components/ui/Section';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 
 /** Each `textKey` names a string group that has a `title` and a `description`. */
 const MENU_SECTIONS = [
@@ -48,7 +48,6 @@ const MENU_SECTIONS = [
 ] as const;
 
 export function ReportMenuScreen() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const hasScouts = getFullRoster(useTroop()).length > 0;
   return (

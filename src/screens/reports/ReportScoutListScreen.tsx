@@ -1,13 +1,12 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { RosterList } from '@/components/scouts/RosterList';
 import { ScoutRow } from '@/components/scouts/ScoutRow';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 
 export function ReportScoutListScreen() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const roster = useActiveRoster();
   const openReport = useCallback(

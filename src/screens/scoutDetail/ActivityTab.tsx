@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import HistoryIcon from 'lucide-react-native/icons/rotate-ccw-clock';
 import UserStar from 'lucide-react-native/icons/user-star';
 import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { RowList } from '@/components/layout/RowList';
 import { ActivityRow } from '@/components/scouts/ActivityRow';
@@ -20,13 +19,13 @@ import { formatDate } from '@/formatting/dates';
 import { formatNumber, joinDetails } from '@/formatting/text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActivityById } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { listActivityTabRows, type ActivityPanelRow, type ActivityTabRow } from './activityRows';
 import { ListSectionHeader } from './ListSectionHeader';
 import { MeetingAttendancePanel } from './MeetingAttendancePanel';
 import type { ScoutTabProps } from './tabProps';
 
 export function ActivityTab({ records, listRef, onShowSheet }: ScoutTabProps) {
-  const { t } = useTranslation();
   const activities = listAttendedActivities(records, useActivityById());
   const totals = getActivityTotals(activities);
   const stats = [
@@ -70,7 +69,6 @@ interface RowContentProps extends Pick<ScoutTabProps, 'onShowSheet'> {
 }
 
 function RowContent({ row, scoutId, onShowSheet }: RowContentProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const today = useToday();
   switch (row.type) {
@@ -126,7 +124,6 @@ function RowContent({ row, scoutId, onShowSheet }: RowContentProps): ReactElemen
 }
 
 function HistoryLink({ scoutId }: { scoutId: string }) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   return (
     <Panel>

@@ -1,5 +1,4 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import type { Scout } from '@/domain/records/types';
@@ -7,9 +6,9 @@ import { getFullName } from '@/domain/scouts/names';
 import { planScoutUpdate } from '@/domain/scouts/scoutChanges';
 import { formatDate } from '@/formatting/dates';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 
 export function ArchiveNotice({ scout }: { scout: Scout }) {
-  const { t } = useTranslation();
   const { commitPlan, isSaving } = useCommit();
   if (scout.archivedOn === null) return null;
 

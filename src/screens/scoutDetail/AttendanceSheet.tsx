@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AttendanceAmountsSheet } from '@/components/scouts/AttendanceAmountsSheet';
 import { Button } from '@/components/ui/Button';
 import { planAttendanceAmounts } from '@/domain/activities/activityChanges';
@@ -8,6 +7,7 @@ import { getFullName } from '@/domain/scouts/names';
 import { useCommit } from '@/hooks/useCommit';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActivityById } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 
 interface AttendanceSheetProps {
   records: ScoutRecords;
@@ -17,7 +17,6 @@ interface AttendanceSheetProps {
 
 /** Saves one scout's own nights and hours, and links to the activity that everyone shares. */
 export function AttendanceSheet({ records, activityId, onClose }: AttendanceSheetProps) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const activity = useActivityById().get(activityId);
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/badges/BadgeMedallion';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { formatDate } from '@/formatting/dates';
+import { t } from '@/i18n';
 import { createStyleHook, SPACING } from '@/theme';
 import type { BadgeCellDescriptor } from './badgeRows';
 
@@ -22,7 +22,6 @@ export const BadgeCell = memo(function BadgeCell({
   progressText,
   onPress,
 }: BadgeCellProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const tone = TONE_BY_BADGE_STATUS[status];
   const statusText = t(`scoutDetail.badges.status.${status}`, {

@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RowList } from '@/components/layout/RowList';
 import { Button } from '@/components/ui/Button';
 import { PanelRow } from '@/components/ui/Panel';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { useGridColumnCount } from '@/hooks/ui/useLayout';
+import { t } from '@/i18n';
 import { SIZES } from '@/theme';
 import { BadgeCell } from './BadgeCell';
 import { findAddedElective, listBadgesTabRows, type BadgesTabRow } from './badgeRows';
@@ -16,7 +16,6 @@ import type { ScoutTabProps } from './tabProps';
 const MIN_HEIGHT_BY_ROW_TYPE = { sectionHeader: 50, groupTitle: 31, cells: 119 };
 
 export function BadgesTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTabProps) {
-  const { t } = useTranslation();
   const rows = listBadgesTabRows(records, useGridColumnCount());
 
   const previousRecordsRef = useRef(records);

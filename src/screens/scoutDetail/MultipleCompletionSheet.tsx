@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Requirement } from '@/catalogue';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -11,6 +10,7 @@ import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { formatRequirementNames } from '@/formatting/advancement';
 import { useCommit } from '@/hooks/useCommit';
+import { t } from '@/i18n';
 
 interface MultipleCompletionSheetProps {
   records: ScoutRecords;
@@ -26,7 +26,6 @@ export function MultipleCompletionSheet({
   onClose,
   onCommitted,
 }: MultipleCompletionSheetProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const [date, setDate] = useState(today);
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });

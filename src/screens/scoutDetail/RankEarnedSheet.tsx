@@ -1,6 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Sheet } from '@/components/overlays/Sheet';
 import { RankTrack } from '@/components/scouts/RankTrack';
@@ -13,6 +12,7 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useUndo } from '@/hooks/useUndo';
+import { t } from '@/i18n';
 import { buildRankEarnedReport, formatAwardTiming } from '@/reports/builders/rankEarnedReport';
 import { RankEmblem } from './RankEmblem';
 import type { EarnedRank } from './useEarnedRank';
@@ -23,7 +23,6 @@ export function RankEarnedSheet({
   entryId,
   onClose,
 }: EarnedRank & { onClose: () => void }) {
-  const { t } = useTranslation();
   const ruleContext = useRuleContext();
   const { undoEntry, isUndoing } = useUndo();
   const { emailReport, isBusy } = useReportActions(() =>

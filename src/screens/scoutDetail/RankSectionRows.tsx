@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RequirementCheckboxRow } from '@/components/scouts/RequirementCheckboxRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { PanelRow } from '@/components/ui/Panel';
 import { Chevron } from '@/components/ui/RowMarks';
+import { t } from '@/i18n';
 import { SPACING, usePalette } from '@/theme';
 import type { BackfillDescriptor, RankHeaderDescriptor, RequirementDescriptor } from './rankRows';
 
@@ -14,7 +14,6 @@ interface RowProps<Descriptor> {
 }
 
 export function RankHeaderRow({ row, onPress }: RowProps<RankHeaderDescriptor>) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const isExpanded = row.state === 'expanded';
   const contentProps = { title: row.rank.title, value: row.statusText };
@@ -58,7 +57,6 @@ export function RequirementRow({ row, onPress }: RowProps<RequirementDescriptor>
 }
 
 export function BackfillRow({ row, onPress }: RowProps<BackfillDescriptor>) {
-  const { t } = useTranslation();
   return (
     <PanelRow>
       <ListRow

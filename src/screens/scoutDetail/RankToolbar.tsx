@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PanelRow } from '@/components/ui/Panel';
 import { TextButton } from '@/components/ui/TextButton';
+import { t } from '@/i18n';
 import { createStyleHook, SPACING } from '@/theme';
 
 interface RankToolbarProps {
@@ -16,7 +16,6 @@ export function RankToolbar({
   onToggleCompleted,
   onSelectSeveral,
 }: RankToolbarProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <PanelRow>

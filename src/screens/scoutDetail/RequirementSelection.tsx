@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Requirement } from '@/catalogue';
 import { SelectionSummary } from '@/components/forms/SelectionRows';
@@ -15,6 +14,7 @@ import type { ScoutRecords } from '@/domain/records/troop';
 import { formatHint } from '@/formatting/eligibility';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useRuleContext } from '@/hooks/useRuleContext';
+import { t } from '@/i18n';
 import { createSelectionStore, type SelectionStore } from '@/store/selectionStore';
 import { MultipleCompletionSheet } from './MultipleCompletionSheet';
 
@@ -27,7 +27,6 @@ interface RequirementSelectionProps {
 
 /** Replaces the Ranks tab's list while the user selects incomplete requirements of the next rank. */
 export function RequirementSelection({ records, onClose }: RequirementSelectionProps) {
-  const { t } = useTranslation();
   const [selection] = useState(() => createSelectionStore());
   // The records at opening, so that a save does not resize the sheet while it closes.
   const [sheetContent, setSheetContent] = useState<{

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
@@ -8,6 +7,7 @@ import { getScoutRecords } from '@/domain/records/troop';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { t } from '@/i18n';
 import { buildIndividualReport } from '@/reports/builders/individualReport';
 
 interface ScoutActionsProps {
@@ -17,7 +17,6 @@ interface ScoutActionsProps {
 
 /** Reads the scout's records only when Email is pressed, so a sign-off does not render the buttons. */
 export const ScoutActions = memo(function ScoutActions({ scoutId, onAddBadge }: ScoutActionsProps) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const troopStore = useTroopStore();
   const ruleContext = useRuleContext();

@@ -1,10 +1,10 @@
-import { startTransition, useCallback, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { startTransition, useCallback, useRef, useState } from 'react';
 import type { RowListHandle } from '@/components/layout/RowList';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { t } from '@/i18n';
 import { ActivityTab } from './ActivityTab';
 import { BadgesTab } from './BadgesTab';
 import { RankEarnedSheet } from './RankEarnedSheet';
@@ -13,11 +13,11 @@ import { ScoutSheets, type ScoutSheet, type ScoutSheetsHandle } from './ScoutShe
 import { useEarnedRank } from './useEarnedRank';
 
 const TAB_NAMES = ['ranks', 'badges', 'activity'] as const;
+const TABS = TAB_NAMES.map((value) => ({ value, label: t(`scoutDetail.tabs.${value}`) }));
 const TAB_BY_NAME = { ranks: RanksTab, badges: BadgesTab, activity: ActivityTab };
 
 /** The pinned tabs, the list of the selected tab and the sheets. */
 export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('ranks');
   const listRef = useRef<RowListHandle>(null);
@@ -32,14 +32,10 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
     navigation.navigate('BadgePicker', { scoutId });
   }, [navigation, scoutId]);
 
-  const tabs = useMemo(
-    () => TAB_NAMES.map((value) => ({ value, label: t(`scoutDetail.tabs.${value}`) })),
-    [t],
-  );
   const Tab = TAB_BY_NAME[tabName];
   return (
     <>
-      <UnderlineTabs tabs={tabs} value={tabName} onChange={setTabName} />
+      <UnderlineTabs tabs={TABS} value={tabName} onChange={setTabName} />
       <Tab
         // A change of rank reorders the list, so it starts again at the top.
         key={getRankProgress(records).awards.length}

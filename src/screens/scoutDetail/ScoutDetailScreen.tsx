@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { TextButton } from '@/components/ui/TextButton';
@@ -6,12 +5,12 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { getDisplayName } from '@/domain/scouts/names';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useScoutRecords } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { formatNextRank } from './formatNextRank';
 import { ScoutDetailBody } from './ScoutDetailBody';
 
 export function ScoutDetailScreen({ route }: RouteProps<'ScoutDetail'>) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const { scoutId } = route.params;
   const records = useScoutRecords(scoutId);

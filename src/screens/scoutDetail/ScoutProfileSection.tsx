@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Panel, PanelCell } from '@/components/ui/Panel';
@@ -7,6 +6,7 @@ import { Stack } from '@/components/ui/Stack';
 import type { Scout } from '@/domain/records/types';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import { SPACING } from '@/theme';
 
 export function ScoutProfileSection({
@@ -14,7 +14,6 @@ export function ScoutProfileSection({
 }: {
   scout: Scout;
 }) {
-  const { t } = useTranslation();
   const membership = joinDetails(
     joinDate && t('scoutDetail.joined', { date: formatDate(joinDate) }),
     memberId && t('scoutDetail.memberId', { memberId }),

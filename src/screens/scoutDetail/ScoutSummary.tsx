@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RankTrack } from '@/components/scouts/RankTrack';
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +9,7 @@ import type { ScoutRecords } from '@/domain/records/troop';
 import { formatAge, formatPatrol } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
+import { t } from '@/i18n';
 import { createStyleHook, SPACING } from '@/theme';
 import { ArchiveNotice } from './ArchiveNotice';
 import { formatNextRank } from './formatNextRank';
@@ -24,7 +24,6 @@ interface ScoutSummaryProps {
 }
 
 export function ScoutSummary({ records, onAddBadge }: ScoutSummaryProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
   const { scout } = records;

@@ -1,5 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { RosterList } from '@/components/scouts/RosterList';
@@ -8,9 +7,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { getArchivedRoster } from '@/domain/scouts/roster';
 import { useNavigateToScout } from '@/hooks/useTabNavigation';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 
 export function ArchivedScoutsScreen() {
-  const { t } = useTranslation();
   const roster = getArchivedRoster(useTroop());
   const navigateToScout = useNavigateToScout();
   return (

@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/FormFields';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -13,10 +12,10 @@ import { formatScoutNames } from '@/formatting/scouts';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useCommit } from '@/hooks/useCommit';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { PatrolSuggestions } from './PatrolSuggestions';
 
 export function MoveScoutsStep({ scouts, onMoved }: { scouts: Roster; onMoved: () => void }) {
-  const { t } = useTranslation();
   const troop = useTroop();
   const { control, handleSubmit } = useSchemaForm(patrolFormSchema, { patrol: '' });
   const { value, onChange } = useController({ control, name: 'patrol' }).field;

@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/FormFields';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
@@ -10,11 +9,11 @@ import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useCommit } from '@/hooks/useCommit';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 
 /** Renames `patrol` for all of its members. */
 export function PatrolFormScreen({ route }: RouteProps<'PatrolForm'>) {
-  const { t } = useTranslation();
   const { patrol } = route.params;
   const { control, handleSubmit, isDirty } = useSchemaForm(patrolFormSchema, { patrol });
   const mergeTarget = findMergeTarget(useTroop(), patrol, useWatch({ control, name: 'patrol' }));

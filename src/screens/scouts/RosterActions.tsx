@@ -2,7 +2,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserStar from 'lucide-react-native/icons/user-star';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/overlays/Sheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -12,10 +11,10 @@ import { TextButton } from '@/components/ui/TextButton';
 import { filterByPatrol, listPatrols } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 
 /** The header buttons of the Scouts list that act on several scouts. */
 export const RosterActions = memo(function RosterActions() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -36,7 +35,6 @@ export const RosterActions = memo(function RosterActions() {
 });
 
 function RosterMenuSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const roster = useActiveRoster();
   const patrols = listPatrols(roster);

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormDateField, FormTextField } from '@/components/forms/FormFields';
 import { Callout } from '@/components/ui/Callout';
 import { Stack } from '@/components/ui/Stack';
@@ -11,6 +10,7 @@ import { getFullName } from '@/domain/scouts/names';
 import { findScoutByName, listPatrols, type Roster } from '@/domain/scouts/roster';
 import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { PatrolSuggestions } from './PatrolSuggestions';
 import { StartingRankFields } from './StartingRankFields';
 
@@ -29,7 +29,6 @@ export const ScoutFormFields = memo(function ScoutFormFields({
   editedRecords,
   autoFocus,
 }: FieldGroupProps & { editedRecords: ScoutRecords | undefined; autoFocus: boolean }) {
-  const { t } = useTranslation();
   const today = useToday();
   return (
     <>
@@ -92,7 +91,6 @@ export const ScoutFormFields = memo(function ScoutFormFields({
 });
 
 function DuplicateNameWarning({ control, otherScouts }: FieldGroupProps) {
-  const { t } = useTranslation();
   const [firstName, lastName] = useWatch({ control, name: ['firstName', 'lastName'] });
   const duplicate = findScoutByName(otherScouts, { firstName, lastName });
   if (!duplicate) return null;
@@ -106,7 +104,6 @@ function DuplicateNameWarning({ control, otherScouts }: FieldGroupProps) {
 }
 
 function PatrolField({ control }: Pick<FieldGroupProps, 'control'>) {
-  const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'patrol' }).field;
   const patrols = listPatrols(useActiveRoster());
   return (

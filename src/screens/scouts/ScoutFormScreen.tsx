@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -21,6 +20,7 @@ import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useCommit } from '@/hooks/useCommit';
 import { useScoutRecords, useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { ScoutFormFields } from './ScoutFormFields';
 import { ScoutRemovalActions } from './ScoutRemovalActions';
@@ -48,7 +48,6 @@ interface ScoutFormProps {
 }
 
 function ScoutForm({ scoutId, retainedValues, onAddAnother }: ScoutFormProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
   const editedRecords = useScoutRecords(scoutId);

@@ -1,6 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { RosterList } from '@/components/scouts/RosterList';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,12 +8,12 @@ import { Panel } from '@/components/ui/Panel';
 import { getActiveRoster, getArchivedRoster } from '@/domain/scouts/roster';
 import { useNavigateToScout, useTabNavigation } from '@/hooks/useTabNavigation';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { RosterActions } from './RosterActions';
 import { SwipeableScoutRow } from './SwipeableScoutRow';
 import { useDeleteScout } from './useDeleteScout';
 
 export function ScoutListScreen() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const troop = useTroop();
   const navigateToScout = useNavigateToScout();

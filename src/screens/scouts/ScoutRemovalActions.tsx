@@ -1,7 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
 import type { UseFormHandleSubmit } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AdvancementRecordLink } from '@/components/reports/PaperLinks';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
@@ -13,6 +12,7 @@ import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm'
 import { formatArchiveHint } from '@/formatting/awards';
 import { useCommit } from '@/hooks/useCommit';
 import { useScoutRecords } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { useCloseScoutScreens } from './useCloseScoutScreens';
 import { useDeleteScout } from './useDeleteScout';
 
@@ -25,7 +25,6 @@ interface ScoutRemovalActionsProps {
 }
 
 export function ScoutRemovalActions({ scout, handleSubmit, onRemoved }: ScoutRemovalActionsProps) {
-  const { t } = useTranslation();
   const closeScoutScreens = useCloseScoutScreens();
   const today = useToday();
   const deleteScout = useDeleteScout();

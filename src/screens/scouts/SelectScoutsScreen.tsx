@@ -1,7 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
@@ -9,13 +8,13 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { createSelectionStore } from '@/store/selectionStore';
 import { MoveScoutsStep } from './MoveScoutsStep';
 import { useArchiveScouts } from './useArchiveScouts';
 
 /** Moves several scouts to a patrol, or archives them. */
 export function SelectScoutsScreen() {
-  const { t } = useTranslation();
   const roster = useActiveRoster();
   const [selection] = useState(() => createSelectionStore());
   const [isMoving, setIsMoving] = useState(false);

@@ -1,5 +1,4 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { getRank, RANKS, type RankCode } from '@/catalogue';
 import { Field } from '@/components/forms/Field';
 import { FormDateField } from '@/components/forms/FormFields';
@@ -10,6 +9,7 @@ import { findStartingRank } from '@/domain/advancement/startingRank';
 import { createScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { createScout } from '@/domain/scouts/scoutChanges';
 import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
+import { t } from '@/i18n';
 
 interface StartingRankFieldsProps {
   control: Control<ScoutFormInput, unknown, ScoutFormValues>;
@@ -23,7 +23,6 @@ const UNSAVED_RECORDS = createScoutRecords(
 
 /** Renders nothing for a scout whose ranks were all completed one requirement at a time. */
 export function StartingRankFields({ control, records }: StartingRankFieldsProps) {
-  const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'earnedRankCode' }).field;
   if (records && getRankProgress(records).currentRank && !findStartingRank(records)) return null;
 

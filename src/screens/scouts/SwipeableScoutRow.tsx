@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScoutRow } from '@/components/scouts/ScoutRow';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +7,7 @@ import { SwipeableRow } from '@/components/ui/SwipeableRow';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
+import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, usePalette } from '@/theme';
 
 interface SwipeableScoutRowProps {
@@ -21,7 +21,6 @@ export const SwipeableScoutRow = memo(function SwipeableScoutRow({
   onPress,
   onDelete,
 }: SwipeableScoutRowProps) {
-  const { t } = useTranslation();
   const { scout } = records;
   return (
     <SwipeableRow
@@ -50,7 +49,6 @@ export const SwipeableScoutRow = memo(function SwipeableScoutRow({
 });
 
 function DeleteButton({ scout, onPress }: { scout: Scout; onPress: () => void }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   return (

@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { CATALOGUE_DATE } from '@/catalogue';
 import { BrandedBody } from '@/components/layout/BrandedBody';
 import { Screen } from '@/components/layout/Screen';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
 import { formatDate } from '@/formatting/dates';
+import { t } from '@/i18n';
 import appConfig from '../../../app.json';
 
 export function AboutScreen() {
-  const { t } = useTranslation();
   return (
     <Screen title={t('help.about.title')}>
       <BrandedBody>

@@ -1,12 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useServices, useTroopStore } from '@/context/contexts';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFeedback } from '@/hooks/ui/useFeedback';
+import { t } from '@/i18n';
 
 export function DeleteAllDataRow() {
-  const { t } = useTranslation();
   const { files, shareClient, playConfirmHaptic } = useServices();
   const troopStore = useTroopStore();
   const { showDialog, showToast } = useFeedback();

@@ -1,5 +1,4 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useServices, useToday, useTroopStore } from '@/context/contexts';
 import { createCompletionCsv } from '@/domain/advancement/completionCsv';
@@ -7,9 +6,9 @@ import { formatInstantDate } from '@/formatting/dates';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { waitForRender } from '@/hooks/ui/waitForRender';
 import { useSettings } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 
 export function ExportCsvRow() {
-  const { t } = useTranslation();
   const { files } = useServices();
   const troopStore = useTroopStore();
   const today = useToday();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/badges/BadgeMedallion';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -6,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel, PanelCell } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
+import { t } from '@/i18n';
 
 const BADGE_EXAMPLES = [
   { status: 'earned', badgeId: 'hiking' },
@@ -25,7 +25,6 @@ const TOPICS = [
 ] as const;
 
 export function HelpScreen() {
-  const { t } = useTranslation();
   return (
     <Screen title={t('help.title')}>
       <ScrollBody>

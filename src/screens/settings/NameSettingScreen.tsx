@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { TextField } from '@/components/forms/TextField';
 import { Screen } from '@/components/layout/Screen';
@@ -8,11 +7,11 @@ import { MAX_NAME_LENGTH } from '@/domain/records/fieldSchemas';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useCommit } from '@/hooks/useCommit';
 import { useSettings } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 
 export function NameSettingScreen({ route }: RouteProps<'NameSetting'>) {
   const { settingName } = route.params;
-  const { t } = useTranslation();
   const savedName = useSettings()[settingName];
   const [name, setName] = useState(savedName);
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });

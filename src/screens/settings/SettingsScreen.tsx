@@ -4,7 +4,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import Info from 'lucide-react-native/icons/info';
 import HistoryIcon from 'lucide-react-native/icons/rotate-ccw-clock';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useTranslation } from 'react-i18next';
 import { RadioChips } from '@/components/forms/RadioChips';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -17,6 +16,7 @@ import { THEME_PREFERENCES } from '@/domain/records/types';
 import { useCommit } from '@/hooks/useCommit';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useSettings } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { SharingSettingsRows } from '../sharing/SharingSettingsRows';
 import { DeleteAllDataRow } from './DeleteAllDataRow';
 import { ExportCsvRow } from './ExportCsvRow';
@@ -27,7 +27,6 @@ const NAME_SETTINGS = [
 ] as const;
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const settings = useSettings();
   const { commitPlan } = useCommit();

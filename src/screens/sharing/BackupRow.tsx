@@ -2,7 +2,6 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,11 +11,11 @@ import { formatInstantDate } from '@/formatting/dates';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useSettings } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { Tone } from '@/theme';
 import { useSnapshotExport } from './useSnapshotExport';
 
 export function BackupRow({ title, iconTone }: { title?: string; iconTone?: Tone }) {
-  const { t } = useTranslation();
   const { playConfirmHaptic } = useServices();
   const { commitPlan } = useTroopStore().getState();
   const { lastBackupAt } = useSettings();

@@ -1,6 +1,5 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -12,11 +11,11 @@ import { useServices } from '@/context/contexts';
 import { parseShareCode } from '@/domain/sharing/shareCode';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { t } from '@/i18n';
 import type { ShareClient, ShareFailure } from '@/services/sharing/shareClient';
 import { RelayUnavailableCallout, ShareFailureCallout } from './ShareCallouts';
 
 export function ReceiveForm({ hasOpenShare }: { hasOpenShare: boolean }) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const { shareClient } = useServices();
   return (
@@ -45,7 +44,6 @@ function CodeForm({
   shareClient: ShareClient;
   hasOpenShare: boolean;
 }) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const { runAction, isBusy } = useAsyncAction();
   const [input, setInput] = useState('');

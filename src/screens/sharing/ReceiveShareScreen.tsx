@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { useServices } from '@/context/contexts';
 import type { Snapshot } from '@/domain/sharing/snapshot';
 import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
 import { MergeFailureScreen } from './merge/MergeFailureScreen';
@@ -17,7 +17,6 @@ import { useTransfer } from './useTransfer';
 
 export function ReceiveShareScreen({ route }: RouteProps<'ReceiveShare'>) {
   const { code, counts, hasOpenShare } = route.params;
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const { shareClient } = useServices();
   const [failure, setFailure] = useState<ShareFailure | null>(null);

@@ -1,10 +1,10 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { t } from '@/i18n';
 import { FileFlow } from '../imports/FileFlow';
 
 export function RestoreBackupScreen() {
@@ -12,7 +12,6 @@ export function RestoreBackupScreen() {
 }
 
 function ChooseBackupStep({ onChooseFile }: { onChooseFile: () => void }) {
-  const { t } = useTranslation();
   return (
     <Screen title={t('sharing.restore.title')}>
       <ScrollBody>

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/ui/Callout';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { t } from '@/i18n';
 import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
 
 export function ShareFailureCallout({ failure }: { failure: ShareFailure }) {
-  const { t } = useTranslation();
   const key = isClosedShareState(failure) ? 'closed' : failure;
   const title = t(`sharing.failures.${key}.title`);
   useAnnouncement(title);
@@ -12,7 +11,6 @@ export function ShareFailureCallout({ failure }: { failure: ShareFailure }) {
 }
 
 export function RelayUnavailableCallout() {
-  const { t } = useTranslation();
   return (
     <Callout
       tone="warning"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { ReceiveForm } from './ReceiveForm';
 import { SendActions } from './send/SendActions';
@@ -11,7 +11,6 @@ import { useSendFlow } from './send/useSendFlow';
 const TABS = ['send', 'receive'] as const;
 
 export function ShareDataScreen({ route }: RouteProps<'ShareData'>) {
-  const { t } = useTranslation();
   const [tab, setTab] = useState(route.params.initialTab);
   // Held here so that a code stays open while this phone receives another phone's share.
   const flow = useSendFlow();

@@ -1,14 +1,13 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { BackupRow } from './BackupRow';
 
 export function SharingSettingsRows() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const hasScouts = getFullRoster(useTroop()).length > 0;
   return (

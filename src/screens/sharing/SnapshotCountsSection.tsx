@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Section';
 import { StatGrid } from '@/components/ui/StatGrid';
 import type { SnapshotCounts } from '@/domain/sharing/snapshot';
 import { formatNumber } from '@/formatting/text';
+import { t } from '@/i18n';
 
 const COUNT_NAMES = ['scoutCount', 'requirementCount', 'badgeCount'] as const;
 
@@ -13,7 +13,6 @@ export function SnapshotCountsSection({
   counts: SnapshotCounts;
   title?: string;
 }) {
-  const { t } = useTranslation();
   return (
     <Section title={title ?? t('sharing.counts.shareTitle')} caption={t('sharing.counts.caption')}>
       <StatGrid

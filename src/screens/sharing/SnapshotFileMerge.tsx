@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { countSnapshotRecords, SnapshotError, type Snapshot } from '@/domain/sharing/snapshot';
 import { parseSnapshot } from '@/domain/sharing/validateSnapshot';
 import { formatInstantDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import { MergeFailureScreen } from './merge/MergeFailureScreen';
 import { MergeFlow } from './merge/MergeFlow';
 import { SnapshotCountsSection } from './SnapshotCountsSection';
@@ -27,7 +27,6 @@ function tryParseSnapshot(text: string): Snapshot | SnapshotError {
 
 /** The whole screen for a picked file whose `text` should be a shared snapshot or a backup. */
 export function SnapshotFileMerge({ text, onChooseAnotherFile }: SnapshotFileMergeProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const snapshot = useMemo(() => tryParseSnapshot(text), [text]);
   const title = t('imports.title');

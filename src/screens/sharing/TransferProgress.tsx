@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Panel, PanelCell } from '@/components/ui/Panel';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Stack } from '@/components/ui/Stack';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { t } from '@/i18n';
 
 interface TransferProgressProps {
   direction: 'upload' | 'download';
@@ -14,7 +14,6 @@ interface TransferProgressProps {
 }
 
 export function TransferProgress({ direction, fraction, onCancel }: TransferProgressProps) {
-  const { t } = useTranslation();
   const title = t(`transfer.${direction}.title`);
   useAnnouncement(title);
   return (

@@ -1,11 +1,11 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BrandedBody } from '@/components/layout/BrandedBody';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { t } from '@/i18n';
 import { createStyleHook, usePalette } from '@/theme';
 
 function StartupLayout({ children }: PropsWithChildren) {
@@ -18,7 +18,6 @@ function StartupLayout({ children }: PropsWithChildren) {
 }
 
 export function LoadingScreen() {
-  const { t } = useTranslation();
   const palette = usePalette();
   return (
     <StartupLayout>
@@ -33,7 +32,6 @@ interface FailureScreenProps {
 }
 
 export function FailureScreen({ reason, onRetry }: FailureScreenProps) {
-  const { t } = useTranslation();
   return (
     <StartupLayout>
       <EmptyState title={t(`common.${reason}.title`)} message={t(`common.${reason}.message`)}>

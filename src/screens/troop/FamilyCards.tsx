@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Stack } from '@/components/ui/Stack';
@@ -7,11 +6,11 @@ import type { Roster } from '@/domain/scouts/roster';
 import { formatInstantDate } from '@/formatting/dates';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useSettings } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { SPACING } from '@/theme';
 import { ScoutCard } from './ScoutCard';
 
 export function FamilyCards({ roster }: { roster: Roster }) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const { lastReceivedAt } = useSettings();
   return (

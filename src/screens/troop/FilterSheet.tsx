@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
@@ -12,6 +11,7 @@ import {
   type ScoutFilter,
 } from '@/domain/scouts/scoutGroups';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import { formatFilter } from '@/reports/builders/groupReport';
 
 interface FilterSheetProps {
@@ -22,7 +22,6 @@ interface FilterSheetProps {
 
 /** Offers the filters that match some of `scouts`, but not all. */
 export function FilterSheet({ scouts, onSelect, onClose }: FilterSheetProps) {
-  const { t } = useTranslation();
   const today = useToday();
   const sections = GROUP_DIMENSIONS.map((dimension) => ({
     dimension,

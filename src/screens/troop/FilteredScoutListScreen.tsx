@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
@@ -18,13 +17,13 @@ import { formatAge, formatScoutRank } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { useNavigateToScout } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildFilteredScoutsReport, formatFilter } from '@/reports/builders/groupReport';
 import { createFilterStore } from '@/store/filterStore';
 import { FilterSheet } from './FilterSheet';
 
 export function FilteredScoutListScreen({ route }: RouteProps<'FilteredScoutList'>) {
-  const { t } = useTranslation();
   const today = useToday();
   const navigateToScout = useNavigateToScout();
   const [filterStore] = useState(() => createFilterStore(route.params.filter));

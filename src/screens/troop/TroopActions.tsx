@@ -3,11 +3,11 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { t } from '@/i18n';
 
 const SECONDARY_ACTIONS = [
   {
@@ -31,7 +31,6 @@ const SECONDARY_ACTIONS = [
 ] as const;
 
 export const TroopActions = memo(function TroopActions() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   return (
     <Stack gap="small">

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 import { NoBadges } from '@/components/badges/NoBadges';
 import { Section } from '@/components/ui/Section';
@@ -12,6 +11,7 @@ import {
   type ScoutFilter,
 } from '@/domain/scouts/scoutGroups';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { t } from '@/i18n';
 import { formatFilter } from '@/reports/builders/groupReport';
 import { SIZES } from '@/theme';
 import { useChartWidth, type ChartBar } from './chartBars';
@@ -21,7 +21,6 @@ import { VerticalBarChart } from './VerticalBarChart';
 const TOP_BADGE_COUNT = 6;
 
 export function TroopChart({ roster, dimension }: { roster: Roster; dimension: GroupDimension }) {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const groups = groupScouts(roster, dimension, useToday());
 
@@ -49,7 +48,6 @@ interface ChartSectionProps {
 }
 
 function ChartSection({ dimension, bars }: ChartSectionProps) {
-  const { t } = useTranslation();
   const fitsVerticalBars = useChartWidth() / bars.length >= SIZES.touchTarget;
   const Chart = dimension === 'age' && fitsVerticalBars ? VerticalBarChart : HorizontalBarChart;
 

@@ -1,7 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useTranslation } from 'react-i18next';
 import { BrandedBody } from '@/components/layout/BrandedBody';
 import { AddScoutButton } from '@/components/scouts/NoScouts';
 import { Button } from '@/components/ui/Button';
@@ -9,9 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { getArchivedRoster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 
 export function TroopEmptyState() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const hasArchivedScouts = getArchivedRoster(useTroop()).length > 0;
   return (

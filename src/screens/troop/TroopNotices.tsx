@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { MenuRow } from '@/components/ui/MenuRow';
@@ -8,6 +7,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useToday } from '@/context/contexts';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useSettings, useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
 import { BackupRow } from '../sharing/BackupRow';
 import { listNotices } from './notices';
@@ -15,7 +15,6 @@ import { listNotices } from './notices';
 const COLLAPSED_NOTICE_COUNT = 3;
 
 export function TroopNotices() {
-  const { t } = useTranslation();
   const navigation = useTabNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const notices = listNotices({ troop: useTroop(), settings: useSettings(), today: useToday() });

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { BrandMark } from '@/components/ui/Brand';
 import { GROUP_DIMENSIONS } from '@/domain/scouts/scoutGroups';
 import { useActiveRoster, useSettings } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { FamilyCards } from './FamilyCards';
 import { TroopActions } from './TroopActions';
 import { TroopChart } from './TroopChart';
@@ -15,7 +15,6 @@ import { TroopTotals } from './TroopTotals';
 const MAX_FAMILY_SCOUT_COUNT = 3;
 
 export function TroopOverviewScreen() {
-  const { t } = useTranslation();
   const roster = useActiveRoster();
   const title = useSettings().troopName || t('troop.title');
   if (roster.length === 0)

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StatGrid } from '@/components/ui/StatGrid';
 import type { Roster } from '@/domain/scouts/roster';
 import { countAwards } from '@/domain/scouts/scoutGroups';
 import { formatNumber } from '@/formatting/text';
+import { t } from '@/i18n';
 
 export function TroopTotals({ roster }: { roster: Roster }) {
-  const { t } = useTranslation();
   const { rankCount, badgeCount } = countAwards(roster);
   return (
     <StatGrid

@@ -1,11 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { SnapshotErrorReason } from '@/domain/sharing/snapshot';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { t } from '@/i18n';
 
 interface MergeFailureScreenProps {
   title: string;
@@ -15,7 +15,6 @@ interface MergeFailureScreenProps {
 }
 
 export function MergeFailureScreen({ title, reason, retryButton }: MergeFailureScreenProps) {
-  const { t } = useTranslation();
   const key = reason === 'closed' ? 'failures.closed' : (`invalidSnapshot.${reason}` as const);
   const heading = t(`sharing.${key}.title`);
   useAnnouncement(heading);

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { CommitActions } from '@/components/review/CommitActions';
@@ -8,6 +7,7 @@ import type { Snapshot } from '@/domain/sharing/snapshot';
 import { formatSnapshotOrigin } from '@/formatting/differences';
 import { useExitGuard } from '@/hooks/ui/useExitGuard';
 import { useFeedback } from '@/hooks/ui/useFeedback';
+import { t } from '@/i18n';
 import { MergeFailureScreen } from './MergeFailureScreen';
 import { ResultStep } from './ResultStep';
 import { useSnapshotMerge } from './useSnapshotMerge';
@@ -35,7 +35,6 @@ export function MergeFlow({
   onDone,
   children,
 }: MergeFlowProps) {
-  const { t } = useTranslation();
   const { showDialog } = useFeedback();
   const { state, progressFraction, startMerge, submitChoices, showPreview } =
     useSnapshotMerge(loadSnapshot);

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Reply from 'lucide-react-native/icons/reply';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ResultActions } from '@/components/history/ResultActions';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
@@ -21,6 +20,7 @@ import { listReceivedScoutIds } from '@/domain/sharing/snapshotSource';
 import { formatOperationCounts, formatOwnerName } from '@/formatting/differences';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import type { ReviewResult } from '@/store/commitReview';
 
 interface ResultStepProps {
@@ -36,7 +36,6 @@ export function ResultStep({
   onUndone,
   onDone,
 }: ResultStepProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const troop = useTroop();
   const { source, listedDifferences } = comparison;

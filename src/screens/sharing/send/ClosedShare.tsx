@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { SnapshotCounts } from '@/domain/sharing/snapshot';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { t } from '@/i18n';
 import type { ClosedShareState } from '@/services/sharing/shareClient';
 import { SnapshotCountsSection } from '../SnapshotCountsSection';
 import type { SendFlow } from './useSendFlow';
@@ -18,7 +18,6 @@ interface ClosedShareProps {
 }
 
 export function ClosedShare({ flow, state, counts }: ClosedShareProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isReceived = state === 'received';
   const title = t(`sharing.closedShare.${state}.title`);

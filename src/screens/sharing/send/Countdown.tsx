@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { ProgressTrack } from '@/components/ui/ProgressBar';
 import { useServices } from '@/context/contexts';
+import { t } from '@/i18n';
 import type { OutgoingShare } from './useSharePolling';
 
 const TICK_INTERVAL_MS = 250;
@@ -16,7 +16,6 @@ export function Countdown({
   expiresAtMs,
   lifetimeMs,
 }: Pick<OutgoingShare, 'expiresAtMs' | 'lifetimeMs'>) {
-  const { t } = useTranslation();
   const { getNow } = useServices();
   // Timers pause in the background, so each tick reads the clock instead of counting.
   const [now, setNow] = useState(getNow);

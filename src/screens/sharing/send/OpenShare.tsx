@@ -1,5 +1,4 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +7,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel, PanelCell } from '@/components/ui/Panel';
 import { formatScoutNames } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
+import { t } from '@/i18n';
 import { SnapshotCountsSection } from '../SnapshotCountsSection';
 import { Countdown } from './Countdown';
 import { ShareCode } from './ShareCode';
@@ -16,7 +16,6 @@ import type { SendFlow } from './useSendFlow';
 import type { OutgoingShare } from './useSharePolling';
 
 export function OpenShare({ flow, share }: { flow: SendFlow; share: OutgoingShare }) {
-  const { t } = useTranslation();
   const scouts = useSelectedScouts(flow);
   const includesNotes = flow.scopeType === 'troop' || flow.includesNotes;
   return (

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RadioChips } from '@/components/forms/RadioChips';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
@@ -9,12 +8,12 @@ import { Stack } from '@/components/ui/Stack';
 import { selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
 import { countSnapshotRecords } from '@/domain/sharing/snapshot';
 import { useTroop } from '@/hooks/useTroop';
+import { t } from '@/i18n';
 import { RelayUnavailableCallout } from '../ShareCallouts';
 import { SnapshotCountsSection } from '../SnapshotCountsSection';
 import { SCOPE_TYPES, type SendFlow } from './useSendFlow';
 
 export function ScopeForm({ flow }: { flow: SendFlow }) {
-  const { t } = useTranslation();
   const header = (
     <>
       {!flow.hasRelay && <RelayUnavailableCallout />}

@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { CheckboxRow } from '@/components/forms/Checkbox';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Panel } from '@/components/ui/Panel';
 import { formatScoutNames } from '@/formatting/scouts';
+import { t } from '@/i18n';
 import { ShareFailureCallout } from '../ShareCallouts';
 import { useSelectedScouts } from './useSelectedScouts';
 import type { SendFlow } from './useSendFlow';
 
 export function SendActions({ flow }: { flow: SendFlow }) {
-  const { t } = useTranslation();
   const scouts = useSelectedScouts(flow);
   const isScopeEmpty = flow.scopeType === 'scouts' && scouts.length === 0;
   return (

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE, createStyleHook } from '@/theme';
 
 export function ShareCode({ code }: { code: string }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const characters = Array.from(code);
   // The spaces make a screen reader spell the code.
