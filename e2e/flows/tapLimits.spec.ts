@@ -5,9 +5,6 @@ import { expect, test } from '../support/fixtures';
 import { openTroop } from '../support/openTroop';
 import { expectTapCountWithin, startTapCounter } from '../support/tapCounter';
 
-/** A press in the same instant as a programmatic scroll is dropped. */
-const SCROLL_SETTLE_MS = 150;
-
 // Each count starts on the Troop tab, where the app opens.
 
 test.describe('in two patrols of ten', () => {
@@ -57,10 +54,7 @@ test.describe('in two patrols of ten', () => {
     await app.openTab('Scouts');
     await app.pressButton('Select scouts');
     for (const { scout } of scouts) {
-      const checkbox = app.getCheckbox(new RegExp(`^${scout.firstName},`));
-      await checkbox.scrollIntoViewIfNeeded();
-      await page.waitForTimeout(SCROLL_SETTLE_MS);
-      await checkbox.check();
+      await app.getCheckbox(new RegExp(`^${scout.firstName},`)).check();
     }
     await app.pressButton('Move to a patrol');
     await app.fillField('Patrol', 'Heron');
@@ -137,7 +131,7 @@ test('electing 12 officers and ending the old terms takes at most 40 taps', asyn
   }
   await app.pressButton('Save');
 
-  await expect(app.getButton(/Successor\d+\sSince Jan 5, 2027/)).toHaveCount(12);
+  await expect(app.getButton(/Successor\d+ · Since Jan 5, 2027/)).toHaveCount(12);
   await expect(app.getButton(/Holder/)).toHaveCount(0);
   await expectTapCountWithin(page, 40);
 });

@@ -51,6 +51,13 @@ test.each([
   expect(handleConfirm).toHaveBeenCalledTimes(1);
 });
 
+test('a tap on the first point outside the overlay is accepted', () => {
+  tapButton('Next', { pageX: 200, pageY: 300 });
+  tapButton('Confirm', { pageX: 200, pageY: 322 });
+
+  expect(handleConfirm).toHaveBeenCalledTimes(1);
+});
+
 test('consecutive presses without coordinates are accepted', () => {
   tapButton('Next', {});
   tapButton('Confirm', {});

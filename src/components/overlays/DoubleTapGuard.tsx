@@ -23,7 +23,7 @@ interface Point {
 export const AcceptTapContext = createContext<(point: Point) => boolean>(() => true);
 
 function isWithinSlop(first: Point, second: Point): boolean {
-  return Math.max(Math.abs(first.x - second.x), Math.abs(first.y - second.y)) <= DOUBLE_TAP_SLOP;
+  return Math.max(Math.abs(first.x - second.x), Math.abs(first.y - second.y)) < DOUBLE_TAP_SLOP;
 }
 
 /**

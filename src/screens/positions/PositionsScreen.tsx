@@ -37,8 +37,8 @@ export function PositionsScreen() {
       <ListRow
         title={title}
         detail={[
-          getFullName(records.scout),
-          joinDetails(formatTermDates(term), formatTimeServed(term, today)),
+          joinDetails(getFullName(records.scout), formatTermDates(term)),
+          formatTimeServed(term, today),
         ].join('\n')}
         leading={<Tile text={getInitials(records.scout)} tone="accent" />}
         onPress={() =>
