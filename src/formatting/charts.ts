@@ -1,5 +1,6 @@
 import { getBadge, getBadgeEdition, getRank, getRequirement, listAncestors } from '@/catalogue';
 import type { ChartColumn, ChartRow, ChartSubject } from '@/domain/charts/types';
+import { memoizeByReference } from '@/domain/memoize';
 import { t } from '@/i18n';
 import { formatChoice } from './badges';
 import { joinDetails } from './text';
@@ -9,12 +10,13 @@ export function formatChartSubject(subject: ChartSubject): string {
   return `${getBadge(subject.badgeId).name} (${subject.editionYear})`;
 }
 
-export function formatRowProgress({ completedCount, totalCount, otherEditionYear }: ChartRow) {
-  return joinDetails(
-    t('common.progressCount', { completedCount, totalCount }),
-    otherEditionYear?.toString(),
-  );
-}
+export const formatRowProgress = memoizeByReference(
+  ({ completedCount, totalCount, otherEditionYear }: ChartRow) =>
+    joinDetails(
+      t('common.progressCount', { completedCount, totalCount }),
+      otherEditionYear?.toString(),
+    ),
+);
 
 /** Returns what a column's label omits: a rank requirement's details, or a badge entry's parents. */
 export function formatColumnDetails(subject: ChartSubject, { id }: ChartColumn): string {

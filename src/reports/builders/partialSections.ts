@@ -16,7 +16,6 @@ import {
   formatEditionName,
   formatMetCount,
 } from '@/formatting/badges';
-import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { ReportRow, ReportSection } from '../report';
 

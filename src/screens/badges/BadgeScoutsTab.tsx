@@ -18,6 +18,7 @@ import { formatDate } from '@/formatting/dates';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { t } from '@/i18n';
+import { SIZES, SPACING } from '@/theme';
 import { PartialRow } from './PartialRow';
 
 interface BadgeScoutsTabProps {
@@ -32,6 +33,7 @@ export function BadgeScoutsTab({ badgeId, roster, header, minHeaderHeight }: Bad
   const navigation = useTabNavigation();
   const workingScouts = roster.filter((records) => findPartial(records, badgeId));
   const holders = getHoldersByBadgeId(roster).get(badgeId) ?? [];
+  const hasChart = workingScouts.length > 0 && hasBadgeRequirements(badgeId);
 
   const buildSection = (key: 'workingOn' | 'earnedBy', data: Roster) => ({
     key,
@@ -61,11 +63,11 @@ export function BadgeScoutsTab({ badgeId, roster, header, minHeaderHeight }: Bad
       sections={[buildSection('workingOn', workingScouts), buildSection('earnedBy', holders)]}
       getRowKey={({ scout }) => scout.id}
       renderRow={renderScoutRow}
-      minHeaderHeight={minHeaderHeight}
+      minHeaderHeight={minHeaderHeight + (hasChart ? SIZES.row + SPACING.row : 0)}
       header={
         <>
           {header}
-          {workingScouts.length > 0 && hasBadgeRequirements(badgeId) && (
+          {hasChart && (
             <Panel>
               <MenuRow
                 icon={Grid3x3}

@@ -13,6 +13,8 @@ import { createStyleHook } from '@/theme';
 import { ROW_HEIGHT, type GridContext } from './gridContext';
 import type { IndexRange } from './useVisibleRange';
 
+const LABEL_BY_STATUS = t('badges.chart.cellStatuses', { returnObjects: true });
+
 interface RowProps {
   context: GridContext;
   records: ScoutRecords;
@@ -79,7 +81,7 @@ const Cell = memo(function Cell({
     <AppPressable
       role={isOpen ? 'checkbox' : 'button'}
       aria-checked={isOpen ? isSelected : undefined}
-      aria-label={[label, !isOpen && t(`badges.chart.cellStatuses.${status}`), column.label]
+      aria-label={[label, !isOpen && LABEL_BY_STATUS[status], column.label]
         .filter(Boolean)
         .join(', ')}
       accessibilityHint={progressText}

@@ -36,8 +36,11 @@ export const ChartGrid = memo(function ChartGrid({ context, scouts, filterKey }:
   const columns = useVisibleRange(columnWidth, width - nameWidth);
   const { headerProps, bodyProps } = useLinkedScroll(columns.setScrollOffset);
   const verticalRef = useRef<ScrollView>(null);
+  const previousFilterKeyRef = useRef(filterKey);
   useEffect(() => {
-    verticalRef.current?.scrollTo({ y: 0, animated: false });
+    if (filterKey !== previousFilterKeyRef.current)
+      verticalRef.current?.scrollTo({ y: 0, animated: false });
+    previousFilterKeyRef.current = filterKey;
   }, [filterKey]);
 
   const mountedScouts = scouts.slice(rows.range.start, rows.range.end);
