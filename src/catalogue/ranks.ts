@@ -19,6 +19,7 @@ export type Rank = z.infer<typeof rankSchema>;
 
 /** Ascending by `order`, which starts at 1. */
 export const RANKS: readonly Rank[] = z.array(rankSchema).parse(rankData);
+export const RANKS_DESCENDING: readonly Rank[] = [...RANKS].reverse();
 
 export const { get: getRank } = createLookup('rank', RANKS, (rank) => rank.code);
 

@@ -1,10 +1,9 @@
 import { getRequirement } from '@/catalogue';
 import type { CalendarDate } from '../dates';
-import { upsertItemRecord } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
-import type { BadgeEarned, RequirementCompletion, WritePlan } from '../records/types';
+import type { WritePlan } from '../records/types';
 import type { Roster } from '../scouts/roster';
-import { ENTERED, getCompletionDate, type AdvancementItem } from './completions';
+import { getCompletionDate, upsertCompletions, type AdvancementItem } from './completions';
 import { getRankProgress, isRankHidden } from './rankProgress';
 
 /** Both counts are of pairs of a scout and an item. */
@@ -42,33 +41,14 @@ export function planBulkCompletion(
   date: CalendarDate,
   now: string,
 ): WritePlan & BulkCounts {
-  const requirementCompletions: RequirementCompletion[] = [];
-  const badgesEarned: BadgeEarned[] = [];
-  for (const records of scouts) {
-    for (const { type, id } of listIncompleteItems(records, items)) {
-      if (type === 'badge') {
-        badgesEarned.push(
-          upsertItemRecord(
-            'badgesEarned',
-            records,
-            { ...ENTERED, badgeId: id, earnedOn: date, source: 'bulk' },
-            now,
-          ),
-        );
-      } else {
-        requirementCompletions.push(
-          upsertItemRecord(
-            'requirementCompletions',
-            records,
-            { ...ENTERED, requirementId: id, completedOn: date, source: 'group' },
-            now,
-          ),
-        );
-      }
-    }
-  }
+  const parts = scouts.map((records) =>
+    upsertCompletions(records, listIncompleteItems(records, items), { date, isBulk: true }, now),
+  );
   return {
-    changes: { requirementCompletions, badgesEarned },
+    changes: {
+      requirementCompletions: parts.flatMap((part) => part.requirementCompletions),
+      badgesEarned: parts.flatMap((part) => part.badgesEarned),
+    },
     ...countBulkCompletions(scouts, items),
   };
 }

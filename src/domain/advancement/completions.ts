@@ -27,47 +27,54 @@ export function getCompletionDate(
 /** The evidence of a date that a person chose. The store adds the person's name. */
 export const ENTERED = { provenance: 'entered', enteredBy: null } as const;
 
-/** Completes `item` for one scout, or changes the date of its completion. */
-export function planCompletion(
+/** Returns the rows that complete `items` for one scout on `date`. */
+export function upsertCompletions(
   records: ScoutRecords,
-  item: AdvancementItem,
-  date: CalendarDate,
+  items: readonly AdvancementItem[],
+  { date, isBulk }: { date: CalendarDate; isBulk: boolean },
   now: string,
-): WritePlan {
-  if (getCompletionDate(records, item) === date) return { changes: {} };
-  const fields = { ...ENTERED, source: 'individual' } as const;
-  if (item.type === 'badge') {
-    const badgeEarned = upsertItemRecord(
-      'badgesEarned',
-      records,
-      { ...fields, badgeId: item.id, earnedOn: date },
-      now,
-    );
-    return { changes: { badgesEarned: [badgeEarned] } };
-  }
-  const completion = upsertItemRecord(
-    'requirementCompletions',
-    records,
-    { ...fields, requirementId: item.id, completedOn: date },
-    now,
-  );
-  return { changes: { requirementCompletions: [completion] } };
+) {
+  const listIds = (type: AdvancementItem['type']) =>
+    items.filter((item) => item.type === type).map(({ id }) => id);
+  return {
+    requirementCompletions: listIds('requirement').map((requirementId) =>
+      upsertItemRecord(
+        'requirementCompletions',
+        records,
+        { ...ENTERED, requirementId, completedOn: date, source: isBulk ? 'group' : 'individual' },
+        now,
+      ),
+    ),
+    badgesEarned: listIds('badge').map((badgeId) =>
+      upsertItemRecord(
+        'badgesEarned',
+        records,
+        { ...ENTERED, badgeId, earnedOn: date, source: isBulk ? 'bulk' : 'individual' },
+        now,
+      ),
+    ),
+  };
 }
 
-/** Like `planCompletion`, for several `items` in one write. */
+/** Completes `items` for one scout, or changes the dates of their completions. */
 export function planCompletions(
   records: ScoutRecords,
   items: readonly AdvancementItem[],
   date: CalendarDate,
   now: string,
 ): WritePlan {
-  const parts = items.map((item) => planCompletion(records, item, date, now).changes);
-  return {
-    changes: {
-      requirementCompletions: parts.flatMap((part) => part.requirementCompletions ?? []),
-      badgesEarned: parts.flatMap((part) => part.badgesEarned ?? []),
-    },
-  };
+  const changedItems = items.filter((item) => getCompletionDate(records, item) !== date);
+  if (changedItems.length === 0) return { changes: {} };
+  return { changes: upsertCompletions(records, changedItems, { date, isBulk: false }, now) };
+}
+
+export function planCompletion(
+  records: ScoutRecords,
+  item: AdvancementItem,
+  date: CalendarDate,
+  now: string,
+): WritePlan {
+  return planCompletions(records, [item], date, now);
 }
 
 /** Returns the live record of `item`. */

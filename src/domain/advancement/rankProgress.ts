@@ -2,6 +2,7 @@ import {
   getRank,
   getRankRequirements,
   RANKS,
+  RANKS_DESCENDING,
   type Rank,
   type RankCode,
   type Requirement,
@@ -40,8 +41,6 @@ export interface RankProgress {
   /** The incomplete requirements of `nextRank`. */
   incompleteRequirements: readonly Requirement[];
 }
-
-const RANKS_DESCENDING = [...RANKS].reverse();
 
 /**
  * Lowers each inexact date to the date of its rank's last requirement or, when that is implied, to

@@ -41,15 +41,11 @@ export interface EagleSchedule {
   missReason: 'lateFinish' | 'lateCompletion' | null;
 }
 
-function getLatestDateByRank(lastDay: CalendarDate): Map<Rank, CalendarDate> {
-  const latestDateByRank = new Map<Rank, CalendarDate>();
-  let date = lastDay;
-  for (const rank of [...MILESTONE_RANKS].reverse()) {
-    const higherRank = RANKS[rank.order];
-    if (higherRank) date = getLatestStartDate(date, getTenureMonthCount(higherRank.code));
-    latestDateByRank.set(rank, date);
-  }
-  return latestDateByRank;
+/** Returns the last date of `rank` from which the months of the higher ranks end by `lastDay`. */
+function getLatestRankDate(rank: Rank, lastDay: CalendarDate): CalendarDate {
+  return RANKS.slice(rank.order)
+    .map(({ code }) => getTenureMonthCount(code))
+    .reduceRight(getLatestStartDate, lastDay);
 }
 
 type Timeline = Pick<EagleSchedule, 'milestones' | 'positionTask' | 'badgeTasks'>;
@@ -61,8 +57,7 @@ function buildTimeline(
   lastDay: CalendarDate | null,
 ): Timeline {
   const progress = getRankProgress(records);
-  const latestDateByRank = lastDay ? getLatestDateByRank(lastDay) : undefined;
-  const getLatestDate = (rank: Rank | null) => (rank && latestDateByRank?.get(rank)) ?? null;
+  const getLatestDate = (rank: Rank | null) => rank && lastDay && getLatestRankDate(rank, lastDay);
   const positionTask = findPositionTask(records, today, getLatestDate(progress.nextRank));
   const badgeTasks = listBadgeTasks(records, today, lastDay);
 

@@ -121,7 +121,7 @@ function getAction(deadline: Deadline): string {
 
 const PARAMETERS = { seed: 18, numRuns: 200 };
 
-test('the earliest finish and its verdict equal those of a scout who acts at once', () => {
+test('the earliest finish and missReason equal those of a simulation that starts every task today', () => {
   const property = fc.property(scenarioArbitrary, (scenario) => {
     const { milestones, missReason } = getEagleSchedule(buildRecords(scenario), TODAY);
     const finishDay = simulateFinishDay(scenario);

@@ -13,7 +13,7 @@ function getLastRecordDate(records: ScoutRecords, { activityById }: RuleContext)
   const { joinDate, createdAt } = records.scout;
   const dates = [
     ...(joinDate ? [joinDate] : []),
-    ...excludeDeleted(records.requirementCompletions)
+    ...excludeDeleted([...records.requirementCompletions, ...records.badgeRequirementCompletions])
       .filter((row) => row.provenance !== 'implied')
       .map((row) => row.completedOn),
     ...excludeDeleted(records.badgesEarned).map((row) => row.earnedOn),

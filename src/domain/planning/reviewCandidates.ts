@@ -35,7 +35,7 @@ function getPendingReview(reviews: readonly Requirement[]): ReviewCandidate['pen
 }
 
 /** Returns null for a position that is served neither by `today` nor with the time in rank. */
-function findServedDate(
+function findEligibleDate(
   records: ScoutRecords,
   requirement: Requirement,
   today: CalendarDate,
@@ -60,7 +60,7 @@ function findReviewCandidate(records: ScoutRecords, today: CalendarDate): Review
   if (!rank || reviews.length === 0) return null;
   if (reviews.length + timedRequirements.length < incompleteRequirements.length) return null;
   const servedDates = timedRequirements.map((requirement) =>
-    findServedDate(records, requirement, today),
+    findEligibleDate(records, requirement, today),
   );
   if (servedDates.includes(null)) return null;
 

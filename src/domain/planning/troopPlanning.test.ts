@@ -1,5 +1,6 @@
 import { getRankRequirements, type RankCode } from '@/catalogue';
 import { addAttendances, buildActivity, buildRuleContext } from '@test/activityBuilders';
+import { addBadgeRequirements } from '@test/badgeBuilders';
 import { buildScout, mapIdsToDate, TODAY } from '@test/builders';
 import { listInactiveScouts } from './inactiveScouts';
 import { listMeetingTopics } from './meetingPlan';
@@ -81,6 +82,14 @@ describe('inactive scouts', () => {
     expect(listInactiveScouts([buildScout(options)], buildRuleContext())).toHaveLength(
       expectedCount,
     );
+  });
+
+  test('a recent badge requirement counts as a record', () => {
+    const records = addBadgeRequirements(buildScout(), 'camping', '3b', '2026-02-01');
+
+    expect(
+      listInactiveScouts([addBadgeRequirements(records, 'camping', '9a')], buildRuleContext()),
+    ).toEqual([]);
   });
 
   test('a recent activity counts as a record', () => {
