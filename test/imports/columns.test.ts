@@ -7,7 +7,6 @@ import { createCsvTables } from '@/domain/imports/tables/csvTable';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { buildScout, buildTroop, TODAY } from '../builders';
-import { joinLines } from './csvText';
 import {
   getBadgeDates,
   getOnlyScout,
@@ -15,11 +14,11 @@ import {
   getScoutByFirstName,
   importFile,
   importFixture,
+  importLines,
   importText,
   listScouts,
 } from './importText';
 
-const importLines = (...lines: string[]) => importText(joinLines(...lines));
 const listRankDates = (records: ScoutRecords) =>
   getRankProgress(records).awards.map(({ awardedOn }) => awardedOn);
 
@@ -48,6 +47,14 @@ test.each<[string, ColumnRole | null]>([
   ['Cit. in the World', { type: 'badge', id: 'citizenship_in_the_world' }],
   ['Family Life', { type: 'badge', id: 'family_life' }],
   ['2nd Class 2a', { type: 'requirement', id: 'second_class.2a' }],
+  ['Tenderfoot 3a (square knot)', { type: 'requirement', id: 'tenderfoot.3a' }],
+  ['Camping (date completed)', { type: 'badge', id: 'camping' }],
+  ['Camping (Eagle required)', { type: 'badge', id: 'camping' }],
+  ['Camping (started)', null],
+  ['First Aid (partial)', null],
+  ['Swimming (test date)', null],
+  ['Eagle (target date)', null],
+  ['Rank (working on)', null],
   ['Parent Last Name', null],
   ['Emergency contact name', null],
   ['Date Joined Patrol', null],
@@ -83,7 +90,23 @@ test('loose headings give the scouts and not their parents', async () => {
   expect(unreadHeadings).toEqual(['First Name (Parent)', 'Health form: Date Completed']);
 });
 
+test.each([
+  ['Name,Scout’s Name', 'Robin Pike,Ida Pike'],
+  ['First Name,Last Name,Scout First Name,Scout Last Name', 'Robin,Adler,Ida,Pike'],
+])('the more specific headings of "%s" name the scout', async (...lines) => {
+  expect(listScouts((await importLines(...lines)).troop)).toMatchObject([
+    { firstName: 'Ida', lastName: 'Pike' },
+  ]);
+});
+
 describe('a current rank', () => {
+  test('with a qualifying note is reported and not earned', async () => {
+    const { changes, skippedRows } = await importLines('Name,Rank', 'Noor,Eagle (pending)');
+
+    expect(changes.requirementCompletions).toEqual([]);
+    expect(skippedRows).toMatchObject([{ reason: 'unknownRank' }]);
+  });
+
   test('is earned on an unknown date, and a position without a start date is not read', async () => {
     const { troop, unreadHeadings } = await importFixture('roster_with_ranks.csv');
 
@@ -160,6 +183,8 @@ describe('a row for each item', () => {
     ['a number after the name', 'Name,Item,Date', 'Remy,Camping 3b,7/6/2026'],
     ['a Completed column', 'Name,Class,Completed?,Date', 'Remy,Camping,No,7/6/2026'],
     ['a percentage', 'Name,Merit Badge,% Complete,Date', 'Remy,Camping,60%,7/6/2026'],
+    ['a spelled percentage', 'Name,Badge,Percent Complete,Date', 'Remy,Camping,60%,7/6/2026'],
+    ['a Finished column', 'Name,Badge,Finished,Date', 'Remy,Camping,N,7/6/2026'],
     ['a Partial column', 'Name,Merit Badge,Partial?,Date', 'Remy,Camping,Yes,7/6/2026'],
     ['a note after the name', 'Name,Merit Badge,Date', 'Remy,Camping (partial),7/6/2026'],
     [
@@ -172,6 +197,21 @@ describe('a row for each item', () => {
       badgesEarned: [],
       badgeStarts: [{ badgeId: 'camping' }],
     });
+  });
+
+  test.each([
+    ['unknownBadge', ['Name,Badge,Date', 'Remy,Camping (needs 9a),7/6/2026']],
+    ['unknownStatus', ['Name,Badge,Reqs Completed,Date', 'Remy,Camping,"1a, 2",7/6/2026']],
+    ['unknownStatus', ['Name,Badge,Completed?,Date', 'Ida,Art,X,7/6/2026', 'Remy,Art,,7/6/2026']],
+    [
+      'missingDate',
+      ['Name,Badge,Date,Date Completed', 'Ida,Art,3/1/2026,7/6/2026', 'Remy,Art,3/1/2026,'],
+    ],
+  ])('that may be incomplete is skipped as %s in %j', async (reason, lines) => {
+    const { troop, skippedRows } = await importLines(...lines);
+
+    expect(skippedRows).toMatchObject([{ reason }]);
+    expect(getScoutByFirstName(troop, 'Remy').badgesEarned).toEqual([]);
   });
 
   test('with a rank and a requirement number does not earn the rank', async () => {

@@ -136,6 +136,18 @@ describe('a file that ends in mid-row', () => {
     }
   });
 
+  test.each(['scoutbook_leadership.csv', 'scoutbook_scouts.csv'])(
+    '%s without quotes is refused when it is cut before its last cell',
+    async (name) => {
+      const text = unparse(parseRows(readFixture(name)));
+      for (let length = text.lastIndexOf('\n') + 2; length <= text.lastIndexOf(','); length += 1) {
+        await expect(importText(text.slice(0, length))).rejects.toMatchObject({
+          code: 'truncated',
+        });
+      }
+    },
+  );
+
   test('is read when it is a typed sheet with a short row', async () => {
     const { changes } = await importText(
       'First Name,Last Name,BSA Member ID\nIda,Marchbanks,901\nRemy',

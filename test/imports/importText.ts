@@ -12,20 +12,22 @@ import { excludeDeleted } from '@/domain/records/edits';
 import { applyChanges, EMPTY_TROOP, type ScoutRecords, type Troop } from '@/domain/records/troop';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { NOW, TODAY } from '../builders';
-import { readFixture } from './csvText';
+import { joinLines, readFixture } from './csvText';
+
+type TestOptions = Partial<ImportOptions> & { now?: string };
 
 /** Imports `file` with the review's defaults, and returns the resulting troop with the intermediate results. */
 export function importFile(
   file: ImportFile,
   troop = EMPTY_TROOP,
-  options: Partial<ImportOptions> = {},
+  { now = NOW, ...options }: TestOptions = {},
 ) {
   const request = {
     file,
     fileName: 'troop.csv',
     options: { ...DEFAULT_IMPORT_OPTIONS, ...options },
   };
-  const preview = previewImport(troop, request, { now: NOW, today: TODAY });
+  const preview = previewImport(troop, request, { now, today: TODAY });
   const { changes } = planReconciliation(preview.comparison);
   return {
     preview,
@@ -37,11 +39,15 @@ export function importFile(
   };
 }
 
-export async function importText(text: string, troop?: Troop, options?: Partial<ImportOptions>) {
+export async function importText(text: string, troop?: Troop, options?: TestOptions) {
   return importFile(await readImportFile(createCsvTables(text), TODAY), troop, options);
 }
 
-export function importFixture(name: string, troop?: Troop, options?: Partial<ImportOptions>) {
+export function importLines(...lines: string[]) {
+  return importText(joinLines(...lines));
+}
+
+export function importFixture(name: string, troop?: Troop, options?: TestOptions) {
   return importText(readFixture(name), troop, options);
 }
 

@@ -20,7 +20,7 @@ test('the in-progress report starts badges and keeps its list as text', async ()
   expect(changes.badgeRequirementCompletions).toEqual([]);
 });
 
-test('the requirements of a bundled edition are ticked', async () => {
+test('the requirements of a bundled edition are completed', async () => {
   const { troop } = await importFixture('badge_requirements.csv');
 
   expect(getScoutByFirstName(troop, 'Octavian')).toMatchObject({
@@ -51,7 +51,7 @@ test.each([
   ['Camping #3b,,7/6/2026', ['2026:3.b'], null],
   ['Camping #3b,,7/6/2025', [], '3b of the requirements'],
   ['Camping #3z,2024,7/6/2026', [], '3z of the 2024 requirements'],
-])('"%s" ticks %j and notes %j', async (cells, expectedIds, notes) => {
+])('"%s" completes %j and notes %j', async (cells, expectedIds, notes) => {
   const { changes } = await importText(joinLines(HEADER, `Maya,${cells}`));
 
   expect(changes.badgeRequirementCompletions?.map((row) => row.requirementId)).toEqual(expectedIds);

@@ -1,8 +1,5 @@
 import { buildScout, buildTroop } from '../builders';
-import { joinLines } from './csvText';
-import { getOnlyScout, importFixture, importText, listScouts } from './importText';
-
-const importLines = (...lines: string[]) => importText(joinLines(...lines));
+import { getOnlyScout, importFixture, importLines, importText, listScouts } from './importText';
 
 test('a Roster Report gives its youth section, without contact or parent data', async () => {
   const { troop, changes, skippedRows } = await importLines(
@@ -81,12 +78,21 @@ test.each([
   ['Fern, Mary Jo', 'Mary Jo', 'Fern', null],
   ['Theo Thistlewood, Jr.', 'Theo', 'Thistlewood Jr.', null],
   ['Thistlewood, Jr., Theo', 'Theo', 'Thistlewood Jr.', null],
+  ['Ida Pike (SPL)', 'Ida', 'Pike', null],
+  ['Ida Pike - PL', 'Ida', 'Pike', null],
+  ['Ida Pike*', 'Ida', 'Pike', null],
   ['Sam A.', 'Sam', 'A.', null],
   ['Maya', 'Maya', null, null],
 ])('the full name "%s" is split', async (name, firstName, lastName, nickname) => {
   const { troop } = await importLines('Scout Name', `"${name}"`);
 
   expect(listScouts(troop)).toMatchObject([{ firstName, lastName, nickname }]);
+});
+
+test('a first name column can hold the nickname', async () => {
+  const { troop } = await importLines('First,Last', 'Octavian (Tavi),Quillon');
+
+  expect(listScouts(troop)).toMatchObject([{ firstName: 'Octavian', nickname: 'Tavi' }]);
 });
 
 describe('blocks under title rows', () => {
@@ -117,8 +123,10 @@ describe('blocks under title rows', () => {
   test.each([
     ['Otter', 'notName'],
     ['Dues are late', 'notName'],
+    ['Dropped', 'notName'],
+    ['Mr. Pell,Ardwick', 'notName'],
     ['Pell,Ardwick,Scoutmaster', 'adult'],
-  ])('list "%s" unticked as %s', async (line, exclusionReason) => {
+  ])('exclude "%s" as %s', async (line, exclusionReason) => {
     const { preview } = await importLines('First,Last,Role', line);
 
     expect(preview.matches).toMatchObject([{ isIncluded: false, imported: { exclusionReason } }]);

@@ -8,6 +8,7 @@ import {
   getOnlyScout,
   getScoutByFirstName,
   importFixture,
+  importLines,
   importText,
   listScouts,
 } from './importText';
@@ -26,7 +27,7 @@ test('the scouts file gives join dates, nicknames and family emails', async () =
   ]);
 });
 
-test('a sign-off records who approved it', async () => {
+test('a completion records its approver', async () => {
   const { changes } = await importFixture('truncated_record.csv');
 
   expect(changes.badgesEarned).toMatchObject([
@@ -81,6 +82,19 @@ describe('logs', () => {
     expect(getScoutByFirstName(troop, 'Remy').attendances).toMatchObject([
       { nightCount: 2, serviceHours: 0 },
     ]);
+  });
+
+  test.each([
+    ['Hike,,4', { isOutdoor: true, serviceHours: 0 }],
+    ['Conservation,,3', { isConservation: true, serviceHours: 3 }],
+    ['Cabin camping,2,', { isOutdoor: false, nightCount: 2 }],
+  ])('with a Type column read "%s" as %j', async (cells, expectedFields) => {
+    const { changes } = await importLines(
+      'Name,Project,Date,Type,Nights,Hours',
+      `Ida,Pine,10/9/2026,${cells}`,
+    );
+
+    expect(changes.activities).toMatchObject([expectedFields]);
   });
 
   test('join a typed activity with the same date and name', async () => {
@@ -139,6 +153,12 @@ describe('the leadership file', () => {
     const { changes } = await importText(joinLines(TERM_HEADER, `Ida,${title},3/1/2026`));
 
     expect(changes.positionTerms).toMatchObject([{ positionId }]);
+  });
+
+  test('reads the end date "present" as a current term', async () => {
+    const { changes } = await importLines(TERM_HEADER, 'Ida,Scribe,3/1/2026,present');
+
+    expect(changes.positionTerms).toMatchObject([{ endedOn: null }]);
   });
 
   test('ends a typed term instead of adding another', async () => {

@@ -1,3 +1,4 @@
+import { AWARD_TYPES } from '../awards/awards';
 import { compareRecords } from '../reconciliation/compareRecords';
 import type { Clock, Comparison } from '../reconciliation/types';
 import type { Troop } from '../records/troop';
@@ -48,7 +49,7 @@ function excludeUnapprovedEntries(scout: ResolvedScout): ResolvedScout {
 }
 
 function hasAwards({ imported }: ResolvedScout): boolean {
-  return imported.completions.some(({ item }) => ['rank', 'badge', 'palm'].includes(item.type));
+  return imported.completions.some(({ item }) => AWARD_TYPES.some((type) => type === item.type));
 }
 
 export function listUnansweredMatches({ matches }: ImportPreview): ScoutMatch[] {

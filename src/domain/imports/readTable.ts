@@ -38,7 +38,7 @@ async function readScouts(
 ): Promise<ImportedScout[]> {
   const { table, headerRowNumber, isRosterReport } = layout;
   const scoutReader = createScoutReader(context, isRosterReport);
-  const truncationCheck = createTruncationCheck(layout, context);
+  const truncationCheck = createTruncationCheck(layout);
   const entryReaders = ENTRY_READER_FACTORIES.flatMap(
     (createReader) => createReader(context) ?? [],
   );

@@ -25,7 +25,7 @@ export const familyEmailsSchema = z
   .transform((emails) => emails.join(', '))
   .pipe(createOptionalTextSchema(MAX_EMAIL_LIST_LENGTH));
 
-export function listFamilyEmails({ familyEmails }: Scout): string[] {
+export function listFamilyEmails({ familyEmails }: Pick<Scout, 'familyEmails'>): string[] {
   return splitEmails(familyEmails ?? '');
 }
 

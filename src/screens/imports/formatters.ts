@@ -1,8 +1,8 @@
-import { findBadge, RANKS } from '@/catalogue';
 import type { Column, ColumnRole } from '@/domain/imports/columns/roles';
 import type { ImportFileError } from '@/domain/imports/errors';
 import { MAX_FILE_MEGABYTES, MAX_WORKBOOK_MEGABYTES } from '@/domain/imports/fileChecks';
 import type { ImportedItem } from '@/domain/imports/types';
+import { formatAwardName, formatBadgeName } from '@/formatting/records';
 import { t } from '@/i18n';
 
 export function formatFileError({ code, value }: ImportFileError) {
@@ -13,8 +13,7 @@ export function formatFileError({ code, value }: ImportFileError) {
   };
 }
 
-const getRankTitle = (rankCode: string) =>
-  RANKS.find(({ code }) => code === rankCode)?.title ?? rankCode;
+const getRankTitle = (awardId: string) => formatAwardName({ awardType: 'rank', awardId });
 
 /** An item from a newer catalogue is shown by its id. */
 export function formatImportedItem({ type, id, number }: ImportedItem): string {
@@ -24,9 +23,9 @@ export function formatImportedItem({ type, id, number }: ImportedItem): string {
     case 'requirement':
       return id.replace(/^(\w+)\./, (_match, rankCode: string) => `${getRankTitle(rankCode)} `);
     case 'palm':
-      return t('records.names.palm', { ordinal: id });
+      return formatAwardName({ awardType: type, awardId: id });
     default:
-      return [findBadge(id)?.name ?? id, number].filter(Boolean).join(' ');
+      return [formatBadgeName(id), number].filter(Boolean).join(' ');
   }
 }
 

@@ -4,7 +4,8 @@ import { Rejection } from '../errors';
 import { resolveItemName } from '../parsing/advancementItems';
 import { isPartialText } from '../parsing/cells';
 import { isDateText } from '../parsing/dateFormats';
-import { isUniqueRole, type ColumnRole, type FieldRole } from './roles';
+import { isLogType } from '../parsing/logReader';
+import { isUniqueRole, type Column, type ColumnRole, type FieldRole } from './roles';
 
 /** Each pattern matches a whole heading, in lowercase and without spaces, punctuation or filler words. */
 const HEADING_PATTERN_BY_ROLE: Record<FieldRole, RegExp> = {
@@ -22,10 +23,10 @@ const HEADING_PATTERN_BY_ROLE: Record<FieldRole, RegExp> = {
   currentRank: /^(current|highest)?rank(name)?$/,
   currentRankDate: /^((current|last)?rank(earned)?date|dateof(current|last)?rank)$/,
   item: /^(advancement|(merit)?badge|mb|item|award|class|course)(name)?$/,
-  date: /^(date(completed|earned|passed|signed)?|(completed|completion|earned|activity|event)(date|on)|completed?|earned)$/,
+  date: /^(date(completed|earned|passed|signed)?|(completed|completion|earned|activity|event)(date|on)|completed?|earned|finished|passed|done)$/,
   itemType: /^(advancement|item)type$/,
   requirementNumber: /^req(uirement)?(number|no|#)?$/,
-  status: /^((completion|badge)?status|result|progress)$/,
+  status: /^((completion|badge)?status|result|progress|percent(age)?(completed?|done)?)$/,
   partial:
     /^(partial|incomplete|(requirements|reqs)?(remaining|missing|left|needed)(requirements|reqs)?)$/,
   version: /^(version|edition)$/,
@@ -35,7 +36,7 @@ const HEADING_PATTERN_BY_ROLE: Record<FieldRole, RegExp> = {
   awardedDate: /^((awarded|presented)(date|on)|date(awarded|presented))$/,
   counselor: /^(mbc|(meritbadge|mb)?counsell?or(name)?)$/,
   badgeNotes: /^(completed)?(requirements|reqs)(completed?|done)?$/,
-  activityName: /^((activity|event|outing|campout|trip|location)(name)?)$/,
+  activityName: /^((activity|event|outing|campout|trip|location|(service)?project)(name)?)$/,
   logType: /^(log|activity|event)type$/,
   nightCount: /^(#of|camping)?nights(camped)?$/,
   serviceHours: /^(service)?(hours|hrs)$/,
@@ -50,21 +51,25 @@ const FIELD_ROLES = Object.keys(HEADING_PATTERN_BY_ROLE) as FieldRole[];
 
 const FILLER_WORD_PATTERN = /\b(scouts bsa|(scout|youth|child|member|attendee)('?s)?)\b/g;
 const NOTE_PATTERN = /\([^()]*\)/g;
+/** The words beside an item in the heading of its dates, and the description of a requirement. */
+const ITEM_NOTE_PATTERN = /\b(date|earned|completed|bor)\b|(\d[a-z]?) \([^()]{3,}\)/g;
 /** Delimiters stay significant, so that a row split at the wrong one has no known heading. */
 const PUNCTUATION_PATTERN = /[^a-z\d#;|]/g;
 const RELATIVE_PATTERN = /parent|guardian|mother|father|\b(mom|dad|adult|contact)|family e/;
+const FUTURE_PATTERN = /\b(next|working|target|goal|planned|due)\b/;
 
 /** Returns the role that `heading` suggests by itself. */
 export function findHeadingRole(heading: string): ColumnRole | null {
   if (heading.length > MAX_NAME_LENGTH) return null;
   const text = normalizeText(heading.normalize('NFKC')).replaceAll('_', ' ');
   if (RELATIVE_PATTERN.test(text)) return /e-?mail/.test(text) ? 'familyEmail' : null;
+  if (FUTURE_PATTERN.test(text)) return null;
 
   const shortText = text.replace(NOTE_PATTERN, '');
   const keys = [text, shortText]
     .flatMap((variant) => [variant, variant.replace(FILLER_WORD_PATTERN, '')])
     .map((variant) => variant.replace(PUNCTUATION_PATTERN, ''));
-  const item = resolveItemName(shortText.replace(/\b(date|earned|completed|bor)\b/g, ''));
+  const item = isPartialText(text) ? null : resolveItemName(text.replace(ITEM_NOTE_PATTERN, '$2'));
   // Without its filler word, "Scout Rank Date" would be the date of any rank.
   const isItemHeading = item !== null && !(item instanceof Rejection);
   for (const key of isItemHeading && !/^scouts? rank$/.test(text) ? keys.slice(0, 1) : keys) {
@@ -79,10 +84,11 @@ function refineByValues(heading: string, values: readonly string[]): ColumnRole 
   const role = findHeadingRole(heading);
   // Whatever its heading, such a column must not be ignored, or partial badges would count as earned.
   if (role === null && values.some(isPartialText)) return 'status';
+  if (/^type$/i.test(heading) && values.some(isLogType)) return 'logType';
   if (role === null || values.length === 0) return role;
   const hasDates = values.some(isDateText);
   if (hasDates && /^scout( rank)?$/i.test(heading)) return { type: 'rank', id: 'scout' };
-  if (!hasDates && /^\W*(completed?|earned)\W*$/i.test(heading)) return 'status';
+  if (!hasDates && role === 'date' && !/date|on$/i.test(heading)) return 'status';
   if (role === 'scoutId' && values.every((value) => /^\d+$/.test(value))) return 'memberId';
   return typeof role === 'string' || hasDates ? role : null;
 }
@@ -106,6 +112,7 @@ function refineByContext(role: ColumnRole | null, roles: ReadonlySet<ColumnRole 
     case 'startDate':
       return hasAmounts && !roles.has('date') && !roles.has('position') ? 'date' : role;
     case 'activityName':
+    case 'logType':
     case 'nightCount':
     case 'serviceHours':
       return hasItems ? null : role;
@@ -114,17 +121,39 @@ function refineByContext(role: ColumnRole | null, roles: ReadonlySet<ColumnRole 
   }
 }
 
-/** Returns the role of each column, given its heading and its non-blank leading values. */
-export function detectRoles(
+const listWords = (heading: string): string[] =>
+  normalizeText(heading)
+    .replace(NOTE_PATTERN, '')
+    .match(/[a-z]+/g) ?? [];
+
+/** True for "Scout's Name" beside "Name", and for "Date Completed" beside "Date". */
+function isMoreSpecific(heading: string, otherHeading: string): boolean {
+  const words = listWords(heading);
+  const otherWords = listWords(otherHeading);
+  return words.length > otherWords.length && otherWords.every((word) => words.includes(word));
+}
+
+/** Gives each column a role by its heading and its distinct leading values. */
+export function detectColumns(
   samples: readonly { heading: string; values: readonly string[] }[],
-): (ColumnRole | null)[] {
+): Column[] {
   const roles = samples.map(({ heading, values }) => refineByValues(heading, values));
   const roleSet = new Set(roles);
-  const assignedRoles = new Set<ColumnRole | null>();
-  return roles.map((initialRole) => {
-    const role = refineByContext(initialRole, roleSet);
-    const isTaken = isUniqueRole(role) && assignedRoles.has(role);
-    assignedRoles.add(role);
-    return isTaken ? null : role;
-  });
+  const columnByRole = new Map<ColumnRole | null, Column>();
+  const columns = samples.map(({ heading, values: [example = ''] }, index) => ({
+    index,
+    heading,
+    example,
+    role: refineByContext(roles[index] ?? null, roleSet),
+  }));
+  for (const column of columns) {
+    const previous = columnByRole.get(column.role);
+    if (!previous || (column.example && isMoreSpecific(column.heading, previous.heading)))
+      columnByRole.set(column.role, column);
+  }
+  return columns.map((column) =>
+    isUniqueRole(column.role) && columnByRole.get(column.role) !== column
+      ? { ...column, role: null }
+      : column,
+  );
 }

@@ -4,7 +4,7 @@ import { isPlaceholder, normalizeCell } from '../parsing/cells';
 import { isDateText, type DateOrder } from '../parsing/dateFormats';
 import type { Table, TableRow } from '../tables/table';
 import type { FileOrigin } from '../types';
-import { detectRoles, findHeadingRole } from './headings';
+import { detectColumns, findHeadingRole } from './headings';
 import { isColumnRead, isNameRole, type Column } from './roles';
 
 /** How a table is read. The user can change `columns` and `dateOrder`. */
@@ -14,6 +14,8 @@ export interface Layout {
   headerRowNumber: number;
   /** The header belongs to the youth section of a Scoutbook Roster Report. */
   isRosterReport: boolean;
+  /** The headings are those of a program, which writes no short rows. */
+  isExport: boolean;
   /** Omits an untitled row counter, and the columns without a role that are known to be empty. */
   columns: readonly Column[];
   /** Null when the layout fits both an older Scoutbook export and a camp's file. */
@@ -24,7 +26,7 @@ export interface Layout {
 
 /** The header and the example values are among this many leading rows. */
 const SAMPLE_ROW_COUNT = 400;
-const SAMPLE_VALUE_COUNT = 12;
+const SAMPLE_VALUE_COUNT = 20;
 const MAX_HEADER_SCORE = 4;
 
 const SECTION_TITLE_PATTERN = /^\s*(adult|youth|den chief) members\s*$/i;
@@ -109,20 +111,20 @@ function chooseTable(tables: readonly Table[]) {
 }
 
 function listSampleValues(rows: readonly TableRow[], index: number): string[] {
-  const values: string[] = [];
-  for (const { cells } of rows) {
-    const text = cells[index] && toSampleText(cells[index]);
-    if (text && !isPlaceholder(text) && values.push(text) === SAMPLE_VALUE_COUNT) break;
-  }
-  return values;
+  return [...new Set(rows.map(({ cells }) => cells[index]))]
+    .slice(0, SAMPLE_VALUE_COUNT)
+    .map((cell) => toSampleText(cell))
+    .filter((text) => !isPlaceholder(text));
 }
+
+const hasHeading = (columns: readonly Column[], pattern: RegExp) =>
+  columns.some(({ heading }) => pattern.test(heading));
 
 /** Scoutbook says who approved each row; a camp says which unit each scout is from. */
 function detectOrigin(columns: readonly Column[]): FileOrigin | null {
-  const hasHeading = (pattern: RegExp) => columns.some(({ heading }) => pattern.test(heading));
-  if (!hasHeading(/^advancement.?type$/i)) return 'spreadsheet';
-  const hasApprovals = hasHeading(/^leader.?approved.?by$/i);
-  if (hasApprovals === hasHeading(/^unit/i)) return null;
+  if (!hasHeading(columns, /^advancement.?type$/i)) return 'spreadsheet';
+  const hasApprovals = hasHeading(columns, /^leader.?approved.?by$/i);
+  if (hasApprovals === hasHeading(columns, /^unit/i)) return null;
   return hasApprovals ? 'scoutbook' : 'camp';
 }
 
@@ -140,18 +142,16 @@ export function detectLayout(tables: readonly Table[]): Layout {
     heading: toSampleText(headings[index]),
     values: listSampleValues(dataRows, index),
   }));
-  const roles = detectRoles(samples);
-  const columns = samples.map(({ heading, values: [example = ''] }, index) => ({
-    index,
-    heading,
-    example,
-    role: roles[index] ?? null,
-  }));
+  const columns = detectColumns(samples);
   const hasUnseenRows = rows.length === SAMPLE_ROW_COUNT;
   return {
     table,
     headerRowNumber,
     isRosterReport,
+    isExport:
+      isRosterReport ||
+      hasHeading(columns, /^(advancement|item|log).?type$/i) ||
+      (hasHeading(columns, /^bsa member id$/i) && hasHeading(columns, /^middle name$/i)),
     columns: columns.filter(({ heading, example, role }) =>
       heading ? role !== null || example || hasUnseenRows : example && example !== '1',
     ),

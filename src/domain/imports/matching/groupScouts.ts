@@ -54,7 +54,7 @@ export function groupScouts(
   const listNamesakes = (scout: ImportedScout) => scoutsByName.get(getFullNameKey(scout)) ?? [];
 
   /** True when the name belongs to another member id, so that this one may be mistyped. */
-  const hasDoubtfulId = (scout: ImportedScout) =>
+  const hasConflictingId = (scout: ImportedScout) =>
     isStoredUnderOtherId(scout.profile) ||
     listNamesakes(scout).some(
       ({ profile }) => profile.memberId && profile.memberId !== scout.profile.memberId,
@@ -67,10 +67,10 @@ export function groupScouts(
       (name) => getNameKey(scout.profile[name] ?? '') === getNameKey(other.profile[name] ?? ''),
     ) &&
     scout.profile.birthDate === other.profile.birthDate &&
-    !hasDoubtfulId(scout) &&
-    !hasDoubtfulId(other);
+    !hasConflictingId(scout) &&
+    !hasConflictingId(other);
 
-  function listParents(scout: ImportedScout): ImportedScout[] {
+  function listMergeTargets(scout: ImportedScout): ImportedScout[] {
     const { profile } = scout;
     if (profile.memberId) {
       const first = scoutsByMemberId.get(profile.memberId)?.[0];
@@ -89,7 +89,7 @@ export function groupScouts(
     (first, second) => getSpecificity(second) - getSpecificity(first),
   )) {
     const [root, otherRoot] = new Set(
-      listParents(scout).map((parent) => rootByScout.get(parent) ?? parent),
+      listMergeTargets(scout).map((target) => rootByScout.get(target) ?? target),
     );
     if (otherRoot) groupByRoot.set(scout, { ...scout, exclusionReason: 'ambiguousName' });
     else if (root) {

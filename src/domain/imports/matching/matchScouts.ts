@@ -115,17 +115,13 @@ export function matchScouts(
     const { isIncluded = !imported.exclusionReason, targetId } =
       decisions.get(imported.rowNumber) ?? {};
     // A name alone does not say which of two scouts of the file is the stored one.
-    const isContested = basis === 'name' && matchesByTarget.get(target)?.length !== 1;
-    const question = isContested &&
-      target &&
-      target !== NEW_SCOUT && { target: null, candidates: [target] };
+    const isAmbiguous = basis === 'name' && matchesByTarget.get(target)?.length !== 1;
+    const defaultMatch =
+      isAmbiguous && target && target !== NEW_SCOUT
+        ? { ...match, isIncluded, target: null, candidates: [target] }
+        : { ...match, isIncluded };
     const chosenTarget =
       targetId === NEW_SCOUT ? NEW_SCOUT : findCanonicalScout(troop, targetId ?? '')?.scout;
-    return {
-      ...match,
-      ...question,
-      ...(chosenTarget && { target: chosenTarget, basis: 'user' }),
-      isIncluded,
-    };
+    return chosenTarget ? { ...defaultMatch, target: chosenTarget, basis: 'user' } : defaultMatch;
   });
 }

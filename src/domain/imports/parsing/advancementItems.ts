@@ -3,7 +3,7 @@ import { FIELD_SCHEMAS } from '../../records/fieldSchemas';
 import { normalizeText } from '../../text';
 import { Rejection } from '../errors';
 import type { ImportedItem } from '../types';
-import { memoizeByText, normalizeCell, type CellParser } from './cells';
+import { memoizeByText, normalizeCell, PARTIAL_NOTE_PATTERN, type CellParser } from './cells';
 
 /** Returns null for an item that the app does not track, such as a Cub Scout rank. */
 export type ItemResolver = CellParser<ImportedItem>;
@@ -18,6 +18,10 @@ const MAX_ITEM_LENGTH = 120;
 const UNTRACKED_PATTERN =
   /\b(cub|lion|tiger|wolf|bear|bobcat|webelos|arrow of light|venturing|discovery|pathfinder|summit|sea scout|apprentice|ordinary|able|quartermaster|palm|(award|adventure|academic)s?)\b/i;
 
+/** Any other note, as in "Eagle (pending)", may say that the item is not earned. */
+const NEUTRAL_NOTE_PATTERN =
+  /\((ai|[er]|[\d\W]*(|requirements|(discontinued|former|historic|version|eagle|required|elective|mm?\/d).*?))\)/g;
+
 const PALM_PATTERN = /^eagle palm\D*([1-9]\d?)\b/i;
 
 export function isUntrackedName(name: string): boolean {
@@ -27,28 +31,29 @@ export function isUntrackedName(name: string): boolean {
 const toItemText = (cell: string) =>
   normalizeCell(cell).normalize('NFKC').slice(0, MAX_ITEM_LENGTH);
 
-/** Reduces a badge or rank name to its letters, without notes, suffixes or a plural ending. */
-function getNameKey(name: string): string {
+/** Reduces a badge or rank name to its letters, without neutral notes, suffixes or a plural ending. */
+function getItemKey(name: string): string {
   return normalizeText(name)
     .replace(/\b1st/, 'first')
     .replace(/\b2nd/, 'second')
     .replace(/\bcit\b/, 'citizenship')
     .replace(/\b(e|emergency)\W+prep\b/, 'emergency preparedness')
-    .replace(/\(.*?\)|\b(merit badge|mb|rank|discontinued|version|and|the|in)\b/g, '')
+    .replace(NEUTRAL_NOTE_PATTERN, '')
+    .replace(/\b(merit badge|mb|rank|discontinued|version|and|the|in)\b/g, '')
     .replace(/[^a-z]/g, '')
     .replace(/(.)(s|scout)$/, '$1');
 }
 
-const rankByNameKey = new Map(RANKS.map((rank) => [getNameKey(rank.title), rank]));
+const rankByItemKey = new Map(RANKS.map((rank) => [getItemKey(rank.title), rank]));
 
-const badgeIdByNameKey = new Map(
+const badgeIdByItemKey = new Map(
   MERIT_BADGES.flatMap(({ id, name, formerName }) =>
-    (formerName ? [name, formerName] : [name]).map((alias) => [getNameKey(alias), id] as const),
+    (formerName ? [name, formerName] : [name]).map((alias) => [getItemKey(alias), id] as const),
   ),
 );
 
 export function resolveRank(name: string): Rank | null | Rejection {
-  const rank = rankByNameKey.get(getNameKey(name));
+  const rank = rankByItemKey.get(getItemKey(name));
   return rank ?? (isUntrackedName(name) ? null : new Rejection('unknownRank', name));
 }
 
@@ -70,7 +75,7 @@ function resolveRankItem(name: string, number?: string): ReturnType<ItemResolver
 }
 
 function resolveBadge(name: string): ImportedItem | Rejection {
-  const id = badgeIdByNameKey.get(getNameKey(name));
+  const id = badgeIdByItemKey.get(getItemKey(name.replace(PARTIAL_NOTE_PATTERN, '')));
   if (!id) return new Rejection('unknownBadge', name.replace(/ MB\s*$/, ''));
   const year = /\((20\d\d)\b/.exec(name)?.[1];
   return year ? { type: 'badge', id, versionYear: Number(year) } : { type: 'badge', id };
@@ -96,7 +101,7 @@ function splitRequirementName(text: string): { name: string; number?: string } {
 export const resolveItemName: ItemResolver = (cell) => {
   const text = toItemText(cell);
   const { name, number } = splitRequirementName(text);
-  if (rankByNameKey.has(getNameKey(name))) return resolveRankItem(name, number);
+  if (rankByItemKey.has(getItemKey(name))) return resolveRankItem(name, number);
   if (isUntrackedName(name)) return resolvePalm(text);
   return number === undefined ? resolveBadge(name) : toBadgeRequirement(resolveBadge(name), number);
 };
@@ -122,7 +127,7 @@ function findTypeResolver(type: string): ItemResolver | null {
     const badge = resolveBadge(ownerName.replace(/ merit badge$/i, ''));
     return (number) => toBadgeRequirement(badge, number);
   }
-  const isRank = / rank$/i.test(ownerName) || rankByNameKey.has(getNameKey(ownerName));
+  const isRank = / rank$/i.test(ownerName) || rankByItemKey.has(getItemKey(ownerName));
   return isRank ? (number) => resolveRankItem(ownerName, number) : null;
 }
 

@@ -1,5 +1,6 @@
 import { MAX_NOTES_LENGTH } from '../../records/fieldSchemas';
 import { normalizeText } from '../../text';
+import type { FieldRole } from '../columns/roles';
 import { Rejection } from '../errors';
 import type { TableRow } from '../tables/table';
 import type { BadgeStartEntry, CompletionEntry, ImportedItem, ImportedScout } from '../types';
@@ -52,6 +53,13 @@ export function createAdvancementReader(context: RowContext): EntryReader | null
   const hasStartColumns = context.listIndexes('counselor', 'badgeNotes', 'startDate').length > 0;
   // Scoutbook lists every open requirement as a row without a date.
   const ignoresUndatedRows = indexes.itemType !== undefined && indexes.status === undefined;
+  const findColumn = (role: FieldRole) => context.columns.find((column) => column.role === role);
+  const statusExample = findColumn('status')?.example;
+  // Under a plain "Date", a blank status means complete only where the file marks its partial rows.
+  const isDateConclusive =
+    /complet|earned/i.test(findColumn('date')?.heading ?? '') ||
+    indexes.partial !== undefined ||
+    isPartialText(statusExample ?? '');
 
   // Most dated rows of an export are the requirements that follow an earned badge, and are not needed.
   let earnedBadge: { scout: ImportedScout; id: string } | undefined;
@@ -91,14 +99,20 @@ export function createAdvancementReader(context: RowContext): EntryReader | null
     return lines.join('\n') || null;
   }
 
-  /** Returns null when the row does not say whether its item is complete. */
-  function readStatus(row: TableRow, item: ImportedItem) {
+  function readStatus(row: TableRow, item: ImportedItem, isUndated: boolean) {
     const isMarkedPartial =
       (item.type === 'badge' && isPartialText(getCell(row, indexes.item))) ||
       (indexes.partial !== undefined &&
         parseRequirementList(getCell(row, indexes.partial)) !== null);
     if (isMarkedPartial) return 'partial';
-    return indexes.status === undefined ? null : parseStatus(getCell(row, indexes.status));
+    const status = indexes.status === undefined ? null : parseStatus(getCell(row, indexes.status));
+    if (status) return status;
+    if (isUndated) return hasStartColumns ? 'partial' : 'complete';
+    if (isDateConclusive) return 'complete';
+    const requirementList = getCell(row, indexes.badgeNotes);
+    return statusExample || /\d/.test(requirementList)
+      ? new Rejection('unknownStatus', requirementList)
+      : 'complete';
   }
 
   function readBadgeStart(row: TableRow, item: ImportedItem): BadgeStartEntry {
@@ -122,7 +136,7 @@ export function createAdvancementReader(context: RowContext): EntryReader | null
       earnedBadge.id === item.id
     )
       return;
-    const status = readStatus(row, item) ?? (isUndated && hasStartColumns ? 'partial' : 'complete');
+    const status = readStatus(row, item, isUndated);
     if (status instanceof Rejection) context.reportSkip(row, status);
     else if (status === 'complete') {
       const completion = readCompletion(row, item);

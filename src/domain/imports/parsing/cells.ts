@@ -107,8 +107,10 @@ export function parseFlag(cell: string): boolean {
   );
 }
 
+export const PARTIAL_NOTE_PATTERN = /(\b(partial|in.?progress|incomplete)\b|^\s*started).*/i;
+
 export function isPartialText(text: string): boolean {
-  return /\b(partial|in.?progress|incomplete)\b|^\s*started/i.test(text);
+  return PARTIAL_NOTE_PATTERN.test(text);
 }
 
 export const parseStatus = createTextParser<'complete' | 'partial'>((text) => {

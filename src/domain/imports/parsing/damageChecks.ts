@@ -25,11 +25,9 @@ export function checkMultilineRow(row: TableRow, { table }: Layout, context: Row
 }
 
 /** Detects a download that stops in mid-row. A typed sheet may have short rows; a program writes none. */
-export function createTruncationCheck({ table, isRosterReport }: Layout, context: RowContext) {
+export function createTruncationCheck({ table, isRosterReport, isExport }: Layout) {
   const [lastLine = '', previousLine = ''] = table.tail.split('\n').reverse();
   const isQuoted = lastLine.startsWith('"') && /",?\r?$/.test(previousLine);
-  const isExport =
-    isQuoted || isRosterReport || context.listIndexes('itemType', 'logType').length > 0;
   // A report ends each row with a delimiter; another export ends it with a quoted cell.
   const lacksLastCell =
     isQuoted && !isRosterReport && lastLine.endsWith('",') && /"\r?$/.test(previousLine);
@@ -48,7 +46,7 @@ export function createTruncationCheck({ table, isRosterReport }: Layout, context
     },
 
     assertComplete(): void {
-      if (isExport && lastLine !== '' && (isLastRowPartial || lacksLastCell)) {
+      if ((isExport || isQuoted) && lastLine !== '' && (isLastRowPartial || lacksLastCell)) {
         throw new ImportFileError('truncated', String(lastRowNumber));
       }
     },

@@ -3,7 +3,12 @@ import { normalizeCell, parseNightCount, parseServiceHours, parseText } from './
 import { getCell, type EntryReader, type RowContext } from './RowContext';
 
 const OUTDOOR_TYPE_PATTERN = /camp|hik|backpack|outdoor|outing/i;
+const INDOOR_TYPE_PATTERN = /indoor|cabin/i;
 const SERVICE_TYPE_PATTERN = /service|conservation/i;
+
+export function isLogType(text: string): boolean {
+  return OUTDOOR_TYPE_PATTERN.test(text) || SERVICE_TYPE_PATTERN.test(text);
+}
 
 /** Reads rows that each give one scout's part in a campout, a hike or a service project. */
 export function createLogReader(context: RowContext): EntryReader | null {
@@ -13,9 +18,7 @@ export function createLogReader(context: RowContext): EntryReader | null {
   }
   return (row, scout) => {
     const type = normalizeCell(getCell(row, indexes.logType));
-    const isOutdoorType = OUTDOOR_TYPE_PATTERN.test(type);
-    const hasServiceHours = type === '' || SERVICE_TYPE_PATTERN.test(type);
-    if (!isOutdoorType && !hasServiceHours) {
+    if (type !== '' && !isLogType(type)) {
       context.reportSkip(row, new Rejection('unknownLogType', type));
       return;
     }
@@ -24,7 +27,8 @@ export function createLogReader(context: RowContext): EntryReader | null {
 
     const nightCount = context.readOptional(row, indexes.nightCount, parseNightCount) ?? 0;
     // The hours of a hike are its duration.
-    const hoursIndex = hasServiceHours ? indexes.serviceHours : undefined;
+    const hoursIndex =
+      type === '' || SERVICE_TYPE_PATTERN.test(type) ? indexes.serviceHours : undefined;
     scout.attendances.push({
       rowNumber: row.rowNumber,
       date,
@@ -32,7 +36,8 @@ export function createLogReader(context: RowContext): EntryReader | null {
         context.readOptional(row, indexes.activityName, parseText) ??
         context.readOptional(row, indexes.logType, parseText) ??
         date,
-      isOutdoor: isOutdoorType || nightCount > 0,
+      isOutdoor:
+        (OUTDOOR_TYPE_PATTERN.test(type) || nightCount > 0) && !INDOOR_TYPE_PATTERN.test(type),
       isConservation: /conservation/i.test(type),
       nightCount,
       serviceHours: context.readOptional(row, hoursIndex, parseServiceHours) ?? 0,

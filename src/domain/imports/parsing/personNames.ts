@@ -3,18 +3,30 @@ import type { ScoutProfile } from '../types';
 export type PersonName = Pick<ScoutProfile, 'firstName' | 'lastName' | 'nickname'>;
 
 const NICKNAME_PATTERN = / ["“(]([^"”)]+)["”)]/;
+/** A footnote mark, a position or a status after a name. */
+const ANNOTATION_PATTERN = / ?\*+$|( ?\(| [–—-] )(a?s?pl|jasm|qm|new|inactive|transfer)\)?$/i;
 const SUFFIX_PATTERN = /,? ((?:jr|sr)\.?|ii|iii|iv)$/i;
 const INITIAL_PATTERN = /^[a-z]\.?$/i;
 
 const MAX_NAME_WORD_COUNT = 6;
 const LETTER_PATTERN = /[a-z\u00C0-\u1FFF\u3040-\uD7FF]/i;
 const LABEL_PATTERN =
-  /[\d:@]|\b((sub)?totals?|updated|printed|generated|revised|roster|patrol|troop|scouts|members|notes?|report|as of)\b/i;
+  /[\d:@]|^(mrs?|ms|dr)\b|\b(tbd|dropped|inactive|aged out|visitors|(sub)?totals?|updated|printed|generated|revised|roster|patrol|troop|scouts|members|notes?|report|as of)\b/i;
+
+export function removeAnnotation(name: string): string {
+  return name.replace(ANNOTATION_PATTERN, '') || name;
+}
+
+export function extractNickname(name: string) {
+  return {
+    text: name.replace(NICKNAME_PATTERN, ''),
+    nickname: NICKNAME_PATTERN.exec(name)?.[1]?.trim() || null,
+  };
+}
 
 /** Splits "Quillon, Octavian J." or "Octavian (Tavi) Quillon". Middle initials are dropped. */
 export function splitFullName(fullName: string): PersonName {
-  const nickname = NICKNAME_PATTERN.exec(fullName)?.[1]?.trim() || null;
-  const text = fullName.replace(NICKNAME_PATTERN, '');
+  const { text, nickname } = extractNickname(fullName);
   const suffix = SUFFIX_PATTERN.exec(text)?.[1];
   const [leadingWords = [], trailingWords] = text
     .replace(SUFFIX_PATTERN, '')

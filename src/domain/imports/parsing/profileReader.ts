@@ -4,7 +4,7 @@ import { Rejection } from '../errors';
 import type { TableRow } from '../tables/table';
 import type { ScoutProfile } from '../types';
 import { parseEmails, parseMemberId, parseName, parsePatrol, parseText } from './cells';
-import { splitFullName, type PersonName } from './personNames';
+import { extractNickname, removeAnnotation, splitFullName, type PersonName } from './personNames';
 import { getCell, type RowContext } from './RowContext';
 
 /** Returns null when the row has no name. A part's own column takes precedence over the full name. */
@@ -12,17 +12,27 @@ export function readPersonName(
   row: TableRow,
   { indexes }: RowContext,
 ): PersonName | null | Rejection {
-  const fullName = parseName(getCell(row, indexes.fullName));
-  const firstName = parseName(getCell(row, indexes.firstName));
-  const lastName = parseName(getCell(row, indexes.lastName));
+  // The app's own export has the names as stored.
+  const isVerbatim = indexes.itemId !== undefined;
+  function readName(index: number | undefined) {
+    const name = parseName(getCell(row, index));
+    return typeof name === 'string' && !isVerbatim ? removeAnnotation(name) : name;
+  }
+  const fullName = readName(indexes.fullName);
+  const firstName = readName(indexes.firstName);
+  const lastName = readName(indexes.lastName);
   if (fullName instanceof Rejection) return fullName;
   if (firstName instanceof Rejection) return firstName;
   if (lastName instanceof Rejection) return lastName;
 
   const parts = fullName === null ? null : splitFullName(fullName);
-  // Beside a first name, a "Name" of one word is the last name.
-  if (firstName)
-    return { firstName, lastName: lastName ?? parts?.lastName ?? fullName, nickname: null };
+  if (firstName) {
+    const { text, nickname } = isVerbatim
+      ? { text: firstName, nickname: null }
+      : extractNickname(firstName);
+    // Beside a first name, a "Name" of one word is the last name.
+    return { firstName: text, lastName: lastName ?? parts?.lastName ?? fullName, nickname };
+  }
   if (parts) return { ...parts, lastName: lastName ?? parts.lastName };
   return lastName === null ? null : new Rejection('missingName', lastName);
 }

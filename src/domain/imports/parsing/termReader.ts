@@ -22,6 +22,7 @@ const TITLE_BY_ABBREVIATION = new Map([
 
 const MEMBERSHIP_KEY_PATTERN = /^(scoutsbsa|(boy)?scout|(youth|patrol)?member)$/;
 const ADULT_KEY_PATTERN = /^(assistant)?scoutmaster|committee|chair|charter|adult|parent/;
+const OPEN_END_PATTERN = /^\s*(present|current|ongoing|now)\s*$/i;
 
 /** Ignores the unit and the patrol, as in "Troop Scribe" and "Patrol Leader [Otter] Patrol". */
 function getPositionKey(title: string): string {
@@ -39,7 +40,7 @@ function readTerm(row: TableRow, positionId: string, context: RowContext): TermE
   if (date === null) return null;
   const term = { rowNumber: row.rowNumber, date, positionId };
   const endCell = getCell(row, indexes.endDate);
-  const endedOn = parseDate(endCell);
+  const endedOn = OPEN_END_PATTERN.test(endCell) ? null : parseDate(endCell);
   if (endedOn instanceof Rejection) {
     // A term with a planned end is still held. With an unreadable end, it would count forever.
     if (endedOn.reason !== 'futureDate') return context.reportSkip(row, endedOn);

@@ -1,4 +1,5 @@
-import { findRequirement, getRankRequirements, RANKS, type RankCode } from '@/catalogue';
+import { findRequirement, getRankRequirements, RANKS_DESCENDING, type RankCode } from '@/catalogue';
+import { AWARD_TYPES } from '../../awards/awards';
 import type { CalendarDate } from '../../dates';
 import type { ItemFields } from '../../records/edits';
 import type { Provenance } from '../../records/fieldSchemas';
@@ -6,9 +7,6 @@ import { SPLIT_REQUIREMENT_IDS } from '../parsing/advancementItems';
 import type { CompletionEntry, FileOrigin, ImportedItem } from '../types';
 
 type Evidence = Pick<CompletionEntry, 'date' | 'approverName'>;
-
-const RANKS_DESCENDING = [...RANKS].reverse();
-const AWARD_TYPES = ['rank', 'badge', 'palm'] as const;
 
 export function keepEarliestEntry(
   entryById: Map<string, CompletionEntry>,

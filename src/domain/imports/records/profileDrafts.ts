@@ -1,6 +1,7 @@
 import { getNameKey } from '../../reconciliation/scoutIdentity';
 import type { Troop } from '../../records/troop';
 import type { Scout } from '../../records/types';
+import { listFamilyEmails } from '../../scouts/families';
 import { getFullName } from '../../scouts/names';
 import { getPatrolKey, normalizeMemberId } from '../../scouts/profileFields';
 import { getFullRoster, listPatrols } from '../../scouts/roster';
@@ -19,8 +20,6 @@ export function createPatrolResolver(troop: Troop) {
   };
 }
 
-const splitEmails = (emails: string | null) => emails?.toLowerCase().split(/, ?/) ?? [];
-
 /** Returns `profile` with the spelling of `stored` wherever the two say the same, so that it is no difference. */
 export function alignProfile(profile: ScoutProfile, stored: Scout): ScoutProfile {
   function alignField<Name extends keyof ScoutProfile>(
@@ -36,10 +35,8 @@ export function alignProfile(profile: ScoutProfile, stored: Scout): ScoutProfile
       firstName &&
       getNameKey(getFullName({ ...stored, firstName })) === getNameKey(getFullName(profile)),
   );
-  const storedEmails = splitEmails(stored.familyEmails);
-  const hasNewEmail = splitEmails(profile.familyEmails).some(
-    (email) => !storedEmails.includes(email),
-  );
+  const storedEmails = listFamilyEmails(stored);
+  const hasNewEmail = listFamilyEmails(profile).some((email) => !storedEmails.includes(email));
   return {
     ...profile,
     firstName: hasStoredName ? stored.firstName : alignField('firstName', getNameKey),

@@ -68,7 +68,7 @@ function* generateCsvBatches(text: string, delimiter: string): Generator<RowBatc
   let rowNumber = 1;
   let batchLength = MIN_BATCH_LENGTH;
   for (let offset = 0; offset < text.length;) {
-    // Papa Parse would drop the mark without counting it in `meta.cursor`.
+    // Concatenated files have a byte order mark before each header.
     while (text[offset] === BYTE_ORDER_MARK) offset += 1;
     const startFraction = offset / text.length;
     const batchText = sliceLines(text, offset, batchLength);
