@@ -14,3 +14,5 @@ failOnConsole();
 configure({ asyncUtilTimeout: 3000 });
 // Lists and toasts update on timers, which would otherwise fire outside act().
 jest.useFakeTimers();
+// React Native defines these natively. An idle callback runs only when a test calls it.
+Object.assign(globalThis, { requestIdleCallback: jest.fn(), cancelIdleCallback: jest.fn() });

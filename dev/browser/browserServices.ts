@@ -7,6 +7,10 @@ import { createBrowserShareClient } from './browserShareClient';
 import { injectFault } from './faults';
 import { showDocument } from './showDocument';
 
+// React Native has idle callbacks, but Safari does not.
+if (!('requestIdleCallback' in globalThis))
+  Object.assign(globalThis, { requestIdleCallback: setTimeout, cancelIdleCallback: clearTimeout });
+
 /**
  * Replaces the services that a browser lacks. The query string selects a scenario: `sample=<count>`
  * opens a sample troop of that size, `history` adds ten past years to it, `fault=<name>` makes one

@@ -11,6 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { getTabAccessibilityProps } from '@/components/ui/tabAccessibility';
 import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, usePalette } from '@/theme';
+import { usePreloadTabs } from './usePreloadTabs';
 
 const TABS = [
   { name: 'TroopTab', Icon: ChartColumn },
@@ -21,26 +22,48 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  usePreloadTabs(navigation);
   return (
-    <TabButtons selectedIndex={state.index} navigation={navigation} bottomInset={insets.bottom} />
+    <TabList selectedIndex={state.index} navigation={navigation} bottomInset={insets.bottom} />
   );
 }
 
-interface TabButtonsProps extends Pick<BottomTabBarProps, 'navigation'> {
+interface TabListProps extends Pick<BottomTabBarProps, 'navigation'> {
   selectedIndex: number;
   bottomInset: number;
 }
 
 /** Memoized, because the navigator's state also changes whenever a tab pushes a screen. */
-const TabButtons = memo(function TabButtons({
-  selectedIndex,
-  navigation,
-  bottomInset,
-}: TabButtonsProps) {
+const TabList = memo(function TabList({ selectedIndex, navigation, bottomInset }: TabListProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
+      <View role="tablist" testID="tab-bar" style={styles.tabList}>
+        {TABS.map((tab, index) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={index === selectedIndex}
+            navigation={navigation}
+          />
+        ))}
+      </View>
+    </View>
+  );
+});
+
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({ tab, isSelected, navigation }: TabButtonProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const { name, Icon } = tab;
+  const label = t(`common.tabs.${name}`);
 
-  function selectTab(name: string) {
+  function selectTab() {
     // A focused stack listens for tabPress and pops to its first screen.
     const target = navigation.getState().routes.find((route) => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
@@ -48,43 +71,32 @@ const TabButtons = memo(function TabButtons({
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
-      <View role="tablist" testID="tab-bar" style={styles.tabList}>
-        {TABS.map(({ name, Icon }, index) => {
-          const isSelected = index === selectedIndex;
-          const label = t(`common.tabs.${name}`);
-          return (
-            <AppPressable
-              key={name}
-              {...getTabAccessibilityProps(index, TABS.length)}
-              aria-label={label}
-              aria-selected={isSelected}
-              onPress={() => selectTab(name)}
-              style={({ pressed }) => [
-                styles.tab,
-                isSelected && styles.selectedTab,
-                pressed && layoutStyles.pressed,
-              ]}
-            >
-              <Icon
-                size={22}
-                strokeWidth={1.8}
-                color={isSelected ? palette.accent : palette.secondaryText}
-              />
-              <AppText
-                variant="smallLabel"
-                tone={isSelected ? 'accent' : 'secondary'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                style={styles.label}
-              >
-                {label}
-              </AppText>
-            </AppPressable>
-          );
-        })}
-      </View>
-    </View>
+    <AppPressable
+      {...getTabAccessibilityProps(TABS.indexOf(tab), TABS.length)}
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={({ pressed }) => [
+        styles.tab,
+        isSelected && styles.selectedTab,
+        pressed && layoutStyles.pressed,
+      ]}
+    >
+      <Icon
+        size={22}
+        strokeWidth={1.8}
+        color={isSelected ? palette.accent : palette.secondaryText}
+      />
+      <AppText
+        variant="smallLabel"
+        tone={isSelected ? 'accent' : 'secondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </AppPressable>
   );
 });
 

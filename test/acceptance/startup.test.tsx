@@ -1,6 +1,34 @@
-import { screen } from '@testing-library/react-native';
-import { pressButton } from '../interactions';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildScout } from '../builders';
+import { openTab, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
+
+/** Also runs the callbacks that earlier ones request. */
+function runIdleCallbacks() {
+  for (const [callback] of jest.mocked(requestIdleCallback).mock.calls)
+    act(() => callback({ didTimeout: false, timeRemaining: () => 50 }));
+}
+
+test('an idle app mounts the other tabs without showing them', async () => {
+  await renderApp({ scouts: [buildScout()] });
+
+  runIdleCallbacks();
+
+  expect(screen.getByText('Troop name', { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('a tab that was mounted while idle shows later changes when it opens', async () => {
+  await renderApp();
+  runIdleCallbacks();
+  await pressButton('Add scout');
+  fireEvent.changeText(screen.getByLabelText('First name'), 'Maya');
+  await pressButton('Save and add another');
+  await pressButton('Back');
+
+  await openTab('Scouts');
+
+  expect(screen.getByRole('button', { name: /^Maya,/ })).toBeOnTheScreen();
+});
 
 test('a failed database open can be retried', async () => {
   await renderApp({
