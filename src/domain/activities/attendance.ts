@@ -89,21 +89,17 @@ export function getAttendanceAmounts(
   return { nightCount: row?.nightCount ?? null, serviceHours: row?.serviceHours ?? null };
 }
 
+const getAttendedActivityIds = memoizeByReference(
+  (attendances: ScoutRecords['attendances']): ReadonlySet<string> =>
+    new Set(excludeDeleted(attendances).map(({ activityId }) => activityId)),
+);
+
 /** A null `activityId` selects every scout. */
 export function filterByAttendance(roster: Roster, activityId: string | null): Roster {
   if (activityId === null) return roster;
-  return roster.filter((records) => findAttendance(records, activityId));
+  return roster.filter(({ attendances }) => getAttendedActivityIds(attendances).has(activityId));
 }
 
 export function listAttendeeIds(troop: Troop, activityId: string): string[] {
   return filterByAttendance(getFullRoster(troop), activityId).map(({ scout }) => scout.id);
-}
-
-export function countAttendeesByActivityId(roster: Roster): Map<string, number> {
-  const countByActivityId = new Map<string, number>();
-  for (const { attendances } of roster) {
-    for (const { activityId } of excludeDeleted(attendances))
-      countByActivityId.set(activityId, (countByActivityId.get(activityId) ?? 0) + 1);
-  }
-  return countByActivityId;
 }

@@ -8,6 +8,7 @@ import {
 import { createTombstones } from '../records/edits';
 import { flattenRecords, type ScoutRecords } from '../records/troop';
 import { selectSnapshotRecords } from './createSnapshot';
+import { countSnapshotRecords, countTroopRecords } from './snapshot';
 
 const [campout, hike] = [buildActivity(), buildActivity({ name: 'Ridge hike' })];
 const maya = buildCompleteScout(campout.id, { id: buildId(1) });
@@ -20,6 +21,21 @@ function selectRecordsOfMaya(scouts: ScoutRecords[], activities = [campout, hike
     scoutIds,
   });
 }
+
+test('the counts of a troop equal those of its snapshot', () => {
+  const troop = buildTroop(
+    [
+      maya,
+      buildCompleteScout(hike.id, { archivedOn: '2026-05-01' }),
+      buildCompleteScout(hike.id, { deleted: true }),
+    ],
+    [campout, hike],
+  );
+
+  expect(countTroopRecords(troop)).toEqual(
+    countSnapshotRecords(selectSnapshotRecords(troop, { type: 'troop' })),
+  );
+});
 
 test('a snapshot of the troop includes archived scouts', () => {
   const archivedScout = buildCompleteScout(hike.id, { archivedOn: '2026-05-01' });

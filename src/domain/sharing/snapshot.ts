@@ -1,7 +1,10 @@
 import { z } from 'zod';
+import { memoizeByReference } from '../memoize';
 import { excludeDeleted } from '../records/edits';
 import { FIELD_SCHEMAS, MAX_NAME_LENGTH } from '../records/fieldSchemas';
+import type { ScoutRecords, Troop } from '../records/troop';
 import { THEME_PREFERENCES, type RecordSet } from '../records/types';
+import { getFullRoster } from '../scouts/roster';
 
 export const SNAPSHOT_FORMAT = 'trailmark';
 /** Increment for a new field or collection: an older app would drop it and forward the rest. */
@@ -32,6 +35,22 @@ export function countSnapshotRecords(records: RecordSet): SnapshotCounts {
     scoutCount: excludeDeleted(records.scouts).length,
     requirementCount: excludeDeleted(records.requirementCompletions).length,
     badgeCount: excludeDeleted(records.badgesEarned).length,
+  };
+}
+
+const countScoutRecords = memoizeByReference((records: ScoutRecords) =>
+  countSnapshotRecords({ ...records, scouts: [records.scout], activities: [] }),
+);
+
+/** Returns the counts of a snapshot of `troop` without building that snapshot. */
+export function countTroopRecords(troop: Troop): SnapshotCounts {
+  const scoutCounts = getFullRoster(troop).map(countScoutRecords);
+  const sumCounts = (name: keyof SnapshotCounts) =>
+    scoutCounts.reduce((sum, counts) => sum + counts[name], 0);
+  return {
+    scoutCount: scoutCounts.length,
+    requirementCount: sumCounts('requirementCount'),
+    badgeCount: sumCounts('badgeCount'),
   };
 }
 

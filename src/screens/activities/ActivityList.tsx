@@ -2,7 +2,7 @@ import Tent from 'lucide-react-native/icons/tent';
 import { PanelList } from '@/components/layout/PanelList';
 import { ActivityRow } from '@/components/scouts/ActivityRow';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { countAttendeesByActivityId, listActivities } from '@/domain/activities/attendance';
+import { filterByAttendance, listActivities } from '@/domain/activities/attendance';
 import { groupBy } from '@/domain/arrays';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 export function ActivityList({ includesMeetings }: { includesMeetings: boolean }) {
   const navigation = useTabNavigation();
   const troop = useTroop();
-  const attendeeCounts = countAttendeesByActivityId(getFullRoster(troop));
+  const roster = getFullRoster(troop);
   const activities = listActivities(troop.activityById)
     .filter(({ isMeeting }) => includesMeetings || !isMeeting)
     .reverse();
@@ -25,7 +25,7 @@ export function ActivityList({ includesMeetings }: { includesMeetings: boolean }
       renderRow={(activity) => (
         <ActivityRow
           activity={activity}
-          attendeeCount={attendeeCounts.get(activity.id) ?? 0}
+          attendeeCount={filterByAttendance(roster, activity.id).length}
           onPress={() => navigation.navigate('ActivityForm', { activityId: activity.id })}
         />
       )}

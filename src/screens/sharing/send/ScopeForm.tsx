@@ -1,12 +1,10 @@
-import { useMemo } from 'react';
 import { RadioChips } from '@/components/forms/RadioChips';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { Stack } from '@/components/ui/Stack';
-import { selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
-import { countSnapshotRecords } from '@/domain/sharing/snapshot';
+import { countTroopRecords } from '@/domain/sharing/snapshot';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { RelayUnavailableCallout } from '../ShareCallouts';
@@ -53,10 +51,5 @@ export function ScopeForm({ flow }: { flow: SendFlow }) {
 }
 
 function TroopCounts() {
-  const troop = useTroop();
-  const counts = useMemo(
-    () => countSnapshotRecords(selectSnapshotRecords(troop, { type: 'troop' })),
-    [troop],
-  );
-  return <SnapshotCountsSection counts={counts} />;
+  return <SnapshotCountsSection counts={countTroopRecords(useTroop())} />;
 }
