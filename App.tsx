@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DoubleTapGuard } from '@/components/overlays/DoubleTapGuard';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { ServicesContext, useServices } from '@/context/contexts';
+import { LayoutProvider } from '@/context/LayoutProvider';
 import { StoreProviders } from '@/context/StoreProviders';
 import { ThemeProvider } from '@/context/ThemeProvider';
 import { useOpenedFile } from '@/hooks/useOpenedFile';
@@ -19,9 +20,11 @@ export function App({ services }: { services: Services }) {
         <ServicesContext value={services}>
           {/* The stored theme preference is unknown until the database opens. */}
           <ThemeProvider preference="system">
-            <DoubleTapGuard>
-              <AppContent />
-            </DoubleTapGuard>
+            <LayoutProvider>
+              <DoubleTapGuard>
+                <AppContent />
+              </DoubleTapGuard>
+            </LayoutProvider>
           </ThemeProvider>
         </ServicesContext>
       </SafeAreaProvider>

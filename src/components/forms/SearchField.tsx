@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { SPACING, usePalette } from '@/theme';
@@ -13,7 +14,6 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, query, onChange }: SearchFieldProps) {
-  const palette = usePalette();
   return (
     <TextControl
       role="searchbox"
@@ -24,11 +24,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      leading={
-        <View style={styles.icon}>
-          <Search size={18} color={palette.secondaryText} />
-        </View>
-      }
+      leading={<SearchIcon />}
       trailing={
         query !== '' && (
           <IconButton
@@ -42,5 +38,15 @@ export function SearchField({ label, query, onChange }: SearchFieldProps) {
     />
   );
 }
+
+/** Memoized, so that a keystroke does not render the SVG. */
+const SearchIcon = memo(function SearchIcon() {
+  const palette = usePalette();
+  return (
+    <View style={styles.icon}>
+      <Search size={18} color={palette.secondaryText} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({ icon: { marginLeft: SPACING.row, marginRight: -SPACING.tiny } });

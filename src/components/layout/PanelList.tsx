@@ -4,7 +4,8 @@ import { SIZES, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { SectionHeader } from '../ui/Section';
 import { Stack } from '../ui/Stack';
-import { RowList, type RowDescriptor, type RowListHandle } from './RowList';
+import type { RowDescriptor } from './RowCell';
+import { RowList, type RowListHandle } from './RowList';
 
 const TITLE_HEIGHT = 30;
 
@@ -33,7 +34,6 @@ interface PanelListProps<Row> {
   isHeaderAttached?: boolean;
   footer?: ReactNode;
   emptyState?: ReactElement;
-  isSearchable?: boolean;
   /** `scrollToRow` takes the result of `getPanelRowKey`. */
   ref?: Ref<RowListHandle>;
 }

@@ -1,5 +1,4 @@
 import {
-  memo,
   useCallback,
   useImperativeHandle,
   useRef,
@@ -8,32 +7,15 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type CellRendererProps,
-  type ListRenderItem,
-} from 'react-native';
-import { shallow } from 'zustand/shallow';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layoutStyles, SIZES, SPACING } from '@/theme';
 import { TOAST_CLEARANCE } from '../overlays/Toast';
-import { Deferred } from '../ui/Deferred';
-import { usePanelRowStyle } from '../ui/Panel';
+import { renderCellContent, RowCell, type CellItem, type RowDescriptor } from './RowCell';
 import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 
 /** The least height that a screen's header and its tab bar or footer take from the window. */
 const MIN_BAR_HEIGHT = 130;
 const SCROLL_RETRY_DELAY_MS = 80;
-
-/** Plain data that describes one row. */
-export interface RowDescriptor {
-  /** Unique within the list. */
-  key: string;
-  /** Draws a panel's rules on the list's own cell, which saves a `PanelRow` view in each row. */
-  panelPosition?: 'first' | 'following';
-}
 
 export interface RowListHandle {
   scrollToTop: () => void;
@@ -52,8 +34,6 @@ interface RowListProps<Row> {
   getMinRowHeight?: (row: Row) => number;
   footer?: ReactElement | null;
   emptyState?: ReactElement;
-  /** Keeps fewer rows mounted while the list is at the top, because each keystroke replaces them. */
-  isSearchable?: boolean;
   ref?: Ref<RowListHandle>;
 }
 
@@ -82,21 +62,24 @@ export function RowList<Row extends RowDescriptor>({
   getMinRowHeight = () => SIZES.row,
   footer,
   emptyState,
-  isSearchable = false,
   ref,
 }: RowListProps<Row>) {
-  const listRef = useRef<FlatList<Row>>(null);
+  const listRef = useRef<FlatList<CellItem<Row>>>(null);
   const { scrollToView, contentRef, viewportProps } = useScrollToView(
     useCallback((offset) => listRef.current?.scrollToOffset({ offset }), []),
   );
   const [isAtTop, setIsAtTop] = useState(true);
   const availableHeight = useWindowDimensions().height - MIN_BAR_HEIGHT - minHeaderHeight;
   const visibleRowCount = countVisibleRows(rows, getMinRowHeight, availableHeight);
-  const firstDeferredIndex = isAtTop ? visibleRowCount : Infinity;
+  const items = rows.map((row, index) => ({
+    row,
+    renderRow,
+    isDeferred: isAtTop && index >= visibleRowCount,
+  }));
 
   function scrollToRow(key: string | undefined) {
     const list = listRef.current;
-    const index = Array.from(list?.props.data ?? []).findIndex((row) => row.key === key);
+    const index = Array.from(list?.props.data ?? []).findIndex(({ row }) => row.key === key);
     if (index >= 0) list?.scrollToIndex({ index, viewOffset: SPACING.screen });
   }
 
@@ -105,26 +88,18 @@ export function RowList<Row extends RowDescriptor>({
     scrollToRow,
   }));
 
-  const renderItem = useCallback<ListRenderItem<Row>>(
-    ({ item, index }) => (
-      <Deferred isEnabled={index >= firstDeferredIndex} placeholderHeight={SIZES.row}>
-        <MemoizedRow row={item} renderRow={renderRow} />
-      </Deferred>
-    ),
-    [firstDeferredIndex, renderRow],
-  );
-
   return (
-    <FlatList
+    <FlatList<CellItem<Row>>
       ref={listRef}
       {...viewportProps}
       onScroll={(event) => {
         viewportProps.onScroll(event);
         setIsAtTop(event.nativeEvent.contentOffset.y <= 0);
       }}
-      data={rows}
-      renderItem={renderItem}
-      CellRendererComponent={Cell}
+      data={items}
+      keyExtractor={({ row }) => row.key}
+      renderItem={renderCellContent}
+      CellRendererComponent={RowCell}
       ListHeaderComponent={
         header && (
           <View ref={contentRef}>
@@ -137,7 +112,7 @@ export function RowList<Row extends RowDescriptor>({
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={Math.max(visibleRowCount, Math.ceil(availableHeight / SIZES.row), 1)}
-      windowSize={isSearchable && isAtTop ? 3.5 : 5}
+      windowSize={5}
       onScrollToIndexFailed={({ index, averageItemLength }) => {
         // A row has no position until it is mounted, and scrolling toward it mounts it.
         listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
@@ -146,25 +121,6 @@ export function RowList<Row extends RowDescriptor>({
     />
   );
 }
-
-function Cell({ item, onLayout, onFocusCapture, children }: CellRendererProps<RowDescriptor>) {
-  const panelStyle = usePanelRowStyle(item.panelPosition === 'first');
-  return (
-    <View {...{ onLayout, onFocusCapture }} style={item.panelPosition && panelStyle}>
-      {children}
-    </View>
-  );
-}
-
-function RenderedRow<Row>({ row, renderRow }: { row: Row; renderRow: (row: Row) => ReactNode }) {
-  return renderRow(row);
-}
-
-// The assertion restores the type parameter, which memo erases.
-const MemoizedRow = memo(
-  RenderedRow,
-  (previous, next) => previous.renderRow === next.renderRow && shallow(previous.row, next.row),
-) as typeof RenderedRow;
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.screen, paddingBottom: TOAST_CLEARANCE },

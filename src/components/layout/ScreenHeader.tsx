@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE, layoutStyles, SPACING, usePalette } from '@/theme';
@@ -29,7 +29,6 @@ export function ScreenHeader({
   titleIcon,
   actions,
 }: ScreenHeaderProps) {
-  const navigation = useNavigation();
   const palette = usePalette();
   const titleText = (
     <AppText
@@ -53,15 +52,7 @@ export function ScreenHeader({
   ) : null;
   return (
     <View style={[layoutStyles.contentColumn, styles.header]}>
-      {!isTabRoot && (
-        <View style={styles.backButton}>
-          <IconButton
-            label={t('common.back')}
-            icon={ChevronLeft}
-            onPress={() => navigation.goBack()}
-          />
-        </View>
-      )}
+      {!isTabRoot && <BackButton />}
       {titleIcon}
       {subtitleAction ? (
         <AppPressable
@@ -82,10 +73,22 @@ export function ScreenHeader({
           {subtitleText}
         </View>
       )}
-      <View style={styles.actions}>{actions}</View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   );
 }
+
+const BackButton = memo(function BackButton() {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      label={t('common.back')}
+      icon={ChevronLeft}
+      onPress={() => navigation.goBack()}
+      style={styles.backButton}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: SPACING.small },

@@ -38,7 +38,9 @@ function ScreenLayer({ children }: PropsWithChildren) {
 }
 
 function ToastTimer() {
-  const { toast, hideToast } = useStore(useFeedbackStore());
+  const feedbackStore = useFeedbackStore();
+  const toast = useStore(feedbackStore, (state) => state.toast);
+  const { hideToast } = feedbackStore.getState();
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);

@@ -28,7 +28,6 @@ export function RosterList({ roster, ...listProps }: RosterListProps) {
         { key: 'archived', title: t('scouts.archive.title'), data: filter.archivedMatches },
       ]}
       getRowKey={({ scout }) => scout.id}
-      isSearchable
       minHeaderHeight={getFilterControlsHeight(filter)}
       header={roster.length > 0 && <RosterFilterControls filter={filter} />}
       emptyState={roster.length > 0 ? <NoMatchingScouts filter={filter} /> : <NoScouts />}

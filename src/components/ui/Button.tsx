@@ -1,6 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { layoutStyles, SIZES, SPACING, usePalette, useToneColors } from '@/theme';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsSpinnerShown } from '@/hooks/ui/useIsSpinnerShown';
+import {
+  createStyleHook,
+  createToneStyleHook,
+  layoutStyles,
+  SIZES,
+  SPACING,
+  useToneColors,
+} from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
@@ -27,13 +35,11 @@ export function Button({
   isDisabled = false,
   style,
 }: ButtonProps) {
-  const palette = usePalette();
+  const styles = useStyles();
   const tone = TONE_BY_VARIANT[variant];
-  const { foreground, surface } = useToneColors(tone);
-  const colors = {
-    backgroundColor: surface,
-    borderColor: variant === 'secondary' ? palette.border : foreground,
-  };
+  const toneStyle = useToneStyle(tone);
+  const { foreground } = useToneColors(tone);
+  const isSpinnerShown = useIsSpinnerShown(isBusy);
   return (
     <AppPressable
       role="button"
@@ -43,13 +49,14 @@ export function Button({
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
-        colors,
+        toneStyle,
+        variant === 'secondary' && styles.secondaryButton,
         pressed && layoutStyles.pressed,
         isDisabled && layoutStyles.disabled,
         style,
       ]}
     >
-      {isBusy ? (
+      {isSpinnerShown ? (
         <ActivityIndicator aria-hidden color={foreground} />
       ) : (
         Icon && <Icon size={17} color={foreground} />
@@ -61,7 +68,12 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useToneStyle = createToneStyleHook(({ foreground, surface }) => ({
+  borderColor: foreground,
+  backgroundColor: surface,
+}));
+
+const useStyles = createStyleHook((palette) => ({
   button: {
     minHeight: SIZES.button,
     flexDirection: 'row',
@@ -71,4 +83,5 @@ const styles = StyleSheet.create({
     padding: SPACING.small,
     borderWidth: 1,
   },
-});
+  secondaryButton: { borderColor: palette.border },
+}));

@@ -2,8 +2,6 @@ import { useDeferredValue, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 interface DeferredProps {
-  /** False mounts `children` at once. */
-  isEnabled?: boolean;
   /** The height to reserve until `children` mount. */
   placeholderHeight?: number;
 }
@@ -12,13 +10,9 @@ interface DeferredProps {
  * Mounts `children` in a background render, which neither delays the current frame nor blocks the
  * next input. For content that is decorative or outside the viewport.
  */
-export function Deferred({
-  isEnabled = true,
-  placeholderHeight,
-  children,
-}: PropsWithChildren<DeferredProps>) {
-  const isMounted = useDeferredValue(true, !isEnabled);
-  if (isMounted || !isEnabled) return children;
+export function Deferred({ placeholderHeight, children }: PropsWithChildren<DeferredProps>) {
+  const isMounted = useDeferredValue(true, false);
+  if (isMounted) return children;
   return placeholderHeight ? (
     <View testID="placeholder" style={{ height: placeholderHeight }} />
   ) : null;

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { layoutStyles, SIZES, useToneColors, type Tone } from '@/theme';
 import { AppPressable } from './AppPressable';
 
@@ -9,6 +9,7 @@ interface IconButtonProps {
   onPress: () => unknown;
   tone?: Tone;
   isTinted?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton({
@@ -17,6 +18,7 @@ export function IconButton({
   onPress,
   tone = 'accent',
   isTinted = false,
+  style,
 }: IconButtonProps) {
   const { foreground, surface } = useToneColors(tone);
   return (
@@ -28,6 +30,7 @@ export function IconButton({
         styles.button,
         isTinted && { backgroundColor: surface },
         pressed && layoutStyles.pressed,
+        style,
       ]}
     >
       <Icon size={22} color={foreground} />

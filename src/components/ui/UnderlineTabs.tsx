@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '@/formatting/text';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
@@ -13,11 +14,7 @@ interface UnderlineTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function UnderlineTabs<Value extends string>({
-  tabs,
-  value,
-  onChange,
-}: UnderlineTabsProps<Value>) {
+function Tabs<Value extends string>({ tabs, value, onChange }: UnderlineTabsProps<Value>) {
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
   return (
@@ -54,6 +51,9 @@ export function UnderlineTabs<Value extends string>({
     </View>
   );
 }
+
+// The assertion restores the type parameter, which memo erases.
+export const UnderlineTabs = memo(Tabs) as typeof Tabs;
 
 const useStyles = createStyleHook((palette) => ({
   bar: { borderBottomWidth: 1, borderColor: palette.border, backgroundColor: palette.header },
