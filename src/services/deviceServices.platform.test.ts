@@ -1,6 +1,7 @@
 import { inspect } from 'node:util';
 import { Appearance } from 'react-native';
-import { buildRecordSet, buildScout } from '@test/builders';
+import { flattenRecords } from '@/domain/records/troop';
+import { buildScout } from '@test/builders';
 import { openTestConnection } from '@test/testDatabase';
 import { loadTestStore } from '@test/testStore';
 import { createDeviceServices } from './deviceServices';
@@ -15,7 +16,7 @@ test('the log of a failed write names the cause and holds no records', async () 
   const connection = await openTestConnection();
   const { commitPlan } = (await loadTestStore(connection)).getState();
   await connection.execute('PRAGMA query_only = ON', []);
-  const changes = buildRecordSet([buildScout({ lastName: 'Okafor' })]);
+  const changes = flattenRecords([buildScout({ lastName: 'Okafor' })]);
   const writeError = await commitPlan(() => ({ changes })).catch((error: unknown) => error);
   expect(inspect(writeError)).toContain('Okafor');
   const consoleError = jest.spyOn(console, 'error').mockImplementation();

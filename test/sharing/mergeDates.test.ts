@@ -2,6 +2,7 @@ import { REQUIREMENTS } from '@/catalogue';
 import { getCompletionDate } from '@/domain/advancement/completions';
 import { planBackfillRemoval } from '@/domain/advancement/rankBackfill';
 import { getRankProgress, listRankCompletions } from '@/domain/advancement/rankProgress';
+import { upsertItemRecord } from '@/domain/records/edits';
 import { deriveScoutId } from '@/domain/records/ids';
 import { flattenRecords } from '@/domain/records/troop';
 import { buildScout, mapIdsToDate } from '../builders';
@@ -259,5 +260,41 @@ describe('a completion dated in the future', () => {
     first.mergeFrom(second, reviewer);
 
     expect(first.listBadgeIds(MAYA)).toEqual(expectedBadgeIds);
+  });
+});
+
+describe('the start date of a badge', () => {
+  function startChess(phone: SimulatedPhone, startedOn: string): void {
+    const fields = {
+      badgeId: 'chess',
+      startedOn,
+      editionYear: null,
+      counselorName: null,
+      notes: null,
+    };
+    phone.commitChanges({
+      badgeStarts: [upsertItemRecord('badgeStarts', phone.getRecords(MAYA), fields, phone.now)],
+    });
+  }
+
+  test('stays when another phone starts the badge later', () => {
+    const { first, second } = createPhones();
+    startChess(first, '2026-07-01');
+    startChess(second, '2027-01-05');
+
+    first.mergeFrom(second);
+
+    expect(first.getRecords(MAYA).badgeStarts).toMatchObject([{ startedOn: '2026-07-01' }]);
+  });
+
+  test('follows a correction to a later date', () => {
+    const { first, second } = createPhones();
+    startChess(first, '2026-07-01');
+    second.mergeFrom(first);
+    startChess(second, '2027-01-05');
+
+    first.mergeFrom(second);
+
+    expect(first.getRecords(MAYA).badgeStarts).toMatchObject([{ startedOn: '2027-01-05' }]);
   });
 });

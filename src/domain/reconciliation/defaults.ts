@@ -98,6 +98,23 @@ const keepFilledField: Rule = ({ pair, fieldName }, { source }) =>
     ? { defaultChoice: 'local', reason: 'filledField' }
     : null;
 
+/** A start date selects the badge's edition, so starting a badge again must not move it. A correction may. */
+const keepEarlierStart: Rule = ({
+  pair: { collectionName, local, incoming },
+  fieldName,
+  winner,
+}) => {
+  if (collectionName !== 'badgeStarts' || fieldName !== 'startedOn' || !local) return null;
+  const winningRow = winner === 'local' ? local : incoming;
+  const isCorrection =
+    getFieldVersion(winningRow, fieldName) > getFieldVersion(winningRow, 'deleted');
+  const isLocalEarlier =
+    String(getFieldValue(local, fieldName)) < String(getFieldValue(incoming, fieldName));
+  return isCorrection
+    ? null
+    : { defaultChoice: isLocalEarlier ? 'local' : 'incoming', reason: 'earlierStart' };
+};
+
 const combineDuplicates: Rule = (
   { pair: { collectionName, local, incoming }, fieldName },
   { source },
@@ -145,6 +162,7 @@ const RULES: readonly Rule[] = [
   keepCorrectedEstimate,
   restoreImportedItem,
   keepFilledField,
+  keepEarlierStart,
   combineDuplicates,
 ];
 

@@ -69,6 +69,7 @@ export type Reason =
   | 'rankOrder'
   | 'locallyDeleted'
   | 'filledField'
+  | 'earlierStart'
   | 'duplicate'
   | 'provenance'
   | 'version';

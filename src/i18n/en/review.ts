@@ -39,6 +39,7 @@ export const review = {
     inexactReset: 'Only an estimated date was reset.',
     awardedRank: 'Its rank was awarded.',
     earlierReset: 'It was completed after it was reset.',
+    earlierStart: 'A badge starts with its earliest work.',
     missingAttendees: 'They aren’t all in these records.',
     divergentNotes: 'The suggestion loses nothing that either one added.',
     rankOrder: 'The later date is after this rank, or a higher one, was earned.',
