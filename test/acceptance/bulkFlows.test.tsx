@@ -28,7 +28,7 @@ async function chooseAllScouts() {
 }
 
 describe('group advancement', () => {
-  test('a completion above the next rank is hidden until the rank before it is earned', async () => {
+  test('acceptance check 3: a completion above the next rank is hidden until the rank before it is earned', async () => {
     const completedIds = getRankRequirements('second_class')
       .slice(1)
       .map(({ id }) => id);
@@ -199,7 +199,7 @@ describe('bulk badge assignment', () => {
     });
   });
 
-  test('a holder is skipped and keeps the date', async () => {
+  test('acceptance check 4: a holder is skipped and keeps the date', async () => {
     await chooseCooking();
     await chooseAllScouts();
     await pressButton('Confirm');

@@ -26,7 +26,7 @@ const scouts = [
 describe('charts', () => {
   beforeEach(() => renderApp({ scouts }));
 
-  test('the Star bar lists only Star scouts', async () => {
+  test('acceptance check 8: the Star bar lists only Star scouts', async () => {
     await pressButton('Star, 2 scouts');
 
     expect(getButton(/^Luis, Star · Age 16/)).toBeOnTheScreen();
@@ -148,7 +148,7 @@ describe('committee report', () => {
     await chooseDate('End date', end);
   }
 
-  test('the email for March has only March items, dated', async () => {
+  test('acceptance check 9: the email for March has only March items, dated', async () => {
     const { services } = await renderApp({ scouts });
     await chooseRange('2026-03-01', '2026-03-31');
 

@@ -31,7 +31,7 @@ async function startAddingScout(firstName: string) {
   return app;
 }
 
-test('a fresh install shows the empty state and the Add scout button', async () => {
+test('acceptance check 1: a fresh install shows the empty state and the Add scout button', async () => {
   await renderApp();
 
   expect(screen.getByText('No scouts yet')).toBeOnTheScreen();
@@ -39,7 +39,7 @@ test('a fresh install shows the empty state and the Add scout button', async () 
 });
 
 describe('scout form', () => {
-  test('a scout with only a first name has no rank, and Scout as the next rank', async () => {
+  test('acceptance check 2: a scout with only a first name has no rank, and Scout as the next rank', async () => {
     await renderApp();
     await pressButton('Add scout');
     await fillField('First name', 'Maya');

@@ -18,7 +18,7 @@ async function openSettings() {
   return app;
 }
 
-test('the CSV export has a header and one row per completion', async () => {
+test('acceptance check 10: the CSV export has a header and one row per completion', async () => {
   const { services } = await openSettings();
 
   await pressButton(/^Export CSV/);

@@ -35,7 +35,7 @@ test('the preview shows the sender’s counts', async () => {
   expect(screen.getByLabelText('Scouts: 5')).toBeOnTheScreen();
 });
 
-test('a merge shows the sender’s 5 scouts', async () => {
+test('acceptance check 11: a merge shows the sender’s 5 scouts', async () => {
   await openPreview();
 
   await pressButton('Merge');
@@ -44,7 +44,7 @@ test('a merge shows the sender’s 5 scouts', async () => {
   expect(screen.getAllByRole('button', { name: /, 1 badge$/ })).toHaveLength(5);
 });
 
-test('merging again creates no duplicates', async () => {
+test('acceptance check 11: merging again creates no duplicates', async () => {
   const { services, connection } = await renderApp({ scouts });
 
   await mergeByCode(services, snapshot);
@@ -53,7 +53,7 @@ test('merging again creates no duplicates', async () => {
   expect(await readStoredTroop(connection)).toEqual(buildTroop(scouts));
 });
 
-test('a code that is 11 minutes old shows the expired message', async () => {
+test('acceptance check 12: a code that is 11 minutes old shows the expired message', async () => {
   const { services } = await renderApp();
   const code = await uploadSnapshot(services, snapshot);
   services.shareClient.nowMs += 11 * 60_000;
