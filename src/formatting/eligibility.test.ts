@@ -34,7 +34,7 @@ test('a rank whose date is unknown starts no clock', () => {
   const records = buildScout({ backfilledRanks: { star: '2026-01-01' } });
 
   expect(getHintText(applyPlan(records, planBackfillRemoval(records, 'star', NOW)), 'star.1')).toBe(
-    'Add the date of First Class to count this',
+    'Not counted until First Class has a date',
   );
 });
 

@@ -38,7 +38,7 @@ function getPrintedHtml({ printer }: TestServices): string {
 describe('Awards', () => {
   test('a reported award leaves Report, and can be put back from Done', async () => {
     await openAwards();
-    await pressCheckbox('Ada, Chess, Dec 15, 2026, Member 900000131');
+    await pressCheckbox('Ada, Chess, Dec 15, 2026, Member ID 900000131');
     await pressButton('Mark 1 reported');
     expect(getButton('Report 3')).toBeOnTheScreen();
 
@@ -59,7 +59,7 @@ describe('Awards', () => {
     await fillField(/^Member ID/, '900000200');
     await pressButton('Save');
 
-    expect(getCheckbox(/Member 900000200$/)).toBeOnTheScreen();
+    expect(getCheckbox(/Member ID 900000200$/)).toBeOnTheScreen();
   });
 
   test('Buy selects every award of an item, and emails the counts', async () => {

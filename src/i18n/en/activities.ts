@@ -15,7 +15,7 @@ export const activities = {
   serviceHours_other: '{{count, number}} service hours',
   conservationHours_one: '{{count, number}} conservation hour',
   conservationHours_other: '{{count, number}} conservation hours',
-  totals: { activities: 'Activities', nights: 'Nights camped', serviceHours: 'Service hours' },
+  totals: { activities: 'Outings', nights: 'Nights camped', serviceHours: 'Service hours' },
   timeline: 'Timeline',
   rankEarned: 'Rank earned',
   badgeEarned: 'Merit badge earned',

@@ -13,7 +13,6 @@ export const awards = {
     noticeTitle: 'Not yet in Scoutbook',
     noticeMessage:
       'Grouped as you enter them there. Your next Scoutbook import clears those it finds.',
-    memberId: 'Member {{memberId}}',
     noMemberId: 'No member ID',
     addMemberId: 'Add',
     addMemberIdLabel: 'Add a member ID for {{name}}',

@@ -44,6 +44,8 @@ export const common = {
   rankNone: 'Rank: none',
   age: 'Age {{age}}',
   ageUnknown: 'Age unknown',
+  born: 'Born {{date}}',
+  memberId: 'Member ID {{memberId}}',
   clearSearch: 'Clear search',
   dateField: {
     today: 'Today, {{date}}',

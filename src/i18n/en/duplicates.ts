@@ -4,8 +4,6 @@ export const duplicates = {
   suggestionTitle: 'Possible duplicates',
   count_one: '{{count, number}} entry may be listed twice',
   count_other: '{{count, number}} entries may be listed twice',
-  born: 'Born {{date}}',
-  memberId: 'Member ID {{memberId}}',
   requirementCount_one: '{{count, number}} requirement',
   requirementCount_other: '{{count, number}} requirements',
   combine: 'Combine',
@@ -16,7 +14,7 @@ export const duplicates = {
   emptyMessage: 'If a scout is listed twice under different names, choose the two yourself.',
   chooseScouts: 'Choose two scouts',
   chooseScoutsDetail: 'Combine any two into one',
-  prompt: 'Tick the two entries that are the same scout.',
+  prompt: 'Choose the two entries that are the same scout.',
   next: 'Next: review',
   notice:
     'These become one, with everything from both. Phones you share with are offered the same.',

@@ -3,7 +3,7 @@ export const eligibility = {
   dateUnknown: 'Date unknown',
   eligibleOn: 'Eligible {{date}}',
   eligibleSince: 'Eligible since {{date}}',
-  unknownRankDate: 'Add the date of {{rank}} to count this',
+  unknownRankDate: 'Not counted until {{rank}} has a date',
   invalidRankDate: 'Check the date of {{rank}} first',
   beforeJoinDate_one: '{{count}} activity before the join date not counted',
   beforeJoinDate_other: '{{count}} activities before the join date not counted',

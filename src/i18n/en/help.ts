@@ -34,7 +34,7 @@ export const help = {
     },
     awards: {
       title: 'Awards',
-      body: 'Awards, in Reports, lists each rank, badge and Palm until you have reported it to Scoutbook, bought it and presented it. Skip any step you like; a presented award stays under Report until it is in Scoutbook.\n\nTo put a step back, tick the award under Done.',
+      body: 'Awards, in Reports, lists each rank, badge and Palm until you have reported it to Scoutbook, bought it and presented it. Skip any step you like; a presented award stays under Report until it is in Scoutbook.\n\nTo put a step back, check the award under Done.',
     },
     history: {
       title: 'Fixing a mistake',
@@ -50,7 +50,7 @@ export const help = {
     },
     backups: {
       title: 'Backups',
-      body: 'In Settings, tap Back up, then Save to a folder, and choose one that isn’t only on this phone. On a new phone, open that file in Trailmark, or use Import a file, to restore everything. The CSV export holds only sign-offs and badges.',
+      body: 'In Settings, tap Back up, then Save to a folder, and choose one that isn’t only on this phone. On a new phone, open that file in Trailmark, or use Restore a backup, to bring everything back. The CSV export holds only sign-offs and badges.',
     },
     privacy: {
       title: 'What leaves this phone',

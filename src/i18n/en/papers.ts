@@ -10,7 +10,7 @@ export const papers = {
   fields: {
     name: 'Full name',
     memberId: 'Member ID',
-    joinDate: 'Date joined',
+    joinDate: 'Join date',
     birthDate: 'Birth date',
     firstClassBoard: 'First Class board of review',
     starBoard: 'Star board of review',
@@ -33,10 +33,10 @@ export const papers = {
     laterRanks: 'Later ranks',
     hiddenCount_one: '{{count}} sign-off is saved for later ranks.',
     hiddenCount_other: '{{count}} sign-offs are saved for later ranks.',
-    partials: 'Partial merit badges',
-    remaining_zero: 'Has every requirement of the {{editionYear}} edition',
-    remaining_one: 'Needs {{numbers}} of the {{editionYear}} edition',
-    remaining_other: 'Needs {{numbers}} of the {{editionYear}} edition',
+    partials: 'Badges in progress',
+    remaining_zero: 'Has all of the {{editionYear}} requirements',
+    remaining_one: 'Needs {{numbers}} of the {{editionYear}} requirements',
+    remaining_other: 'Needs {{numbers}} of the {{editionYear}} requirements',
     positions: 'Positions of responsibility',
   },
   records: {

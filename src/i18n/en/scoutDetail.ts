@@ -7,7 +7,6 @@ export const scoutDetail = {
   addBadge: 'Add badge',
   report: 'Report',
   joined: 'Joined {{date}}',
-  memberId: 'Member ID {{memberId}}',
   handbookNotice: 'Requirements are summarized here. The handbook’s wording governs.',
   about: 'About',
   tabs: { ranks: 'Ranks', badges: 'Badges', activity: 'Activity' },
@@ -70,7 +69,7 @@ export const scoutDetail = {
     addRank: {
       title: '{{rank}} already earned',
       message:
-        'Completes every open requirement through {{rank}} on this date. Sign-offs already here keep their dates.',
+        'Completes every remaining requirement through {{rank}} on this date. Sign-offs already here keep their dates.',
     },
     addDate: {
       title: 'Add the date of {{rank}}',
@@ -83,7 +82,7 @@ export const scoutDetail = {
     },
     date: 'Date earned',
     presented: 'Mark as already presented',
-    presentedHint: 'Untick to list it among the awards to present',
+    presentedHint: 'Uncheck to list it among the awards to present',
     laterTitle: '{{rank}} will be dated {{date}}',
     laterMessage:
       'A rank takes the date of its latest sign-off. Change that sign-off to use another date.',

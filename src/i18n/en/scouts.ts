@@ -20,7 +20,7 @@ export const scouts = {
     matchesTitle: 'Archived: {{names}}',
     matchesMessage: 'To choose an archived scout, first restore them from the Scouts tab.',
     archivedOn: 'Archived {{date}}',
-    notice: 'Left out of charts, pickers and current lists.',
+    notice: 'Left out of charts and current lists.',
     restore: 'Restore to the troop',
     restored: '{{name}} restored',
     emptyTitle: 'No archived scouts',
@@ -42,7 +42,7 @@ export const scouts = {
     archiveTitle_one: 'Archive {{count}} scout?',
     archiveTitle_other: 'Archive {{count, number}} scouts?',
     archiveMessage:
-      '{{names}} will leave charts, pickers and current lists. You can restore them from the Scouts tab.',
+      '{{names}} will leave charts and current lists. You can restore them from the Scouts tab.',
     archiveConfirm_one: 'Archive {{count}} scout',
     archiveConfirm_other: 'Archive {{count, number}} scouts',
     archived_one: '{{count}} scout archived',
@@ -75,9 +75,8 @@ export const scouts = {
     notes: 'Notes',
     earnedRank: 'Rank already earned',
     earnedRankHint: 'Completes every requirement through that rank, and marks it as presented.',
-    startingRank: 'Starting rank',
     startingRankHint:
-      'The rank entered as already earned. Changing it completes every requirement through the new rank, and keeps sign-offs entered one by one.',
+      'Changing it completes every requirement through the new rank, and keeps sign-offs entered one by one.',
     duplicateTitle: 'There is already a scout named {{name}}',
     duplicateMessage: 'You can still save if this is someone else.',
   },

@@ -16,7 +16,7 @@ export const settings = {
   correctionSection: 'Fix a mistake',
   exportCsv: {
     title: 'Export CSV',
-    never: 'Every completion, for a spreadsheet',
+    never: 'Every sign-off and badge, for a spreadsheet',
     last: 'File last made {{date}}',
   },
   deleteAll: {

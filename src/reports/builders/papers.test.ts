@@ -102,7 +102,7 @@ describe('advancement record', () => {
         'Nights camped: 2',
         'Service hours: 1.5',
         '- Member ID: 900000112',
-        '- Date joined: Mar 1, 2025',
+        '- Join date: Mar 1, 2025',
         '- Scout: Jun 1, 2025',
         '- Chess: Feb 1, 2026',
         '- Scribe: Since Sep 1, 2026',
@@ -114,7 +114,9 @@ describe('advancement record', () => {
   test('says what a partial still needs', () => {
     const text = renderRecord(addBadgeRequirements(buildScout(), 'camping', '1 2 3 4 5 6 7 8'));
 
-    expect(text).toContain('- Camping (Needs 9 and 10 of the 2027 edition): Started Jan 9, 2027');
+    expect(text).toContain(
+      '- Camping (Needs 9 and 10 of the 2027 requirements): Started Jan 9, 2027',
+    );
   });
 
   test('gives hidden completions only as a count', () => {

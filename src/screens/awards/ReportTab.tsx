@@ -72,7 +72,7 @@ function RecipientRow({ award, selection }: { award: Award; selection: Selection
       selection={selection}
       title={name}
       detail={joinDetails(
-        memberId ? t('awards.report.memberId', { memberId }) : t('awards.report.noMemberId'),
+        memberId ? t('common.memberId', { memberId }) : t('awards.report.noMemberId'),
         outdatedText,
       )}
       detailTone={memberId && !outdatedText ? 'secondary' : 'warning'}

@@ -31,8 +31,8 @@ function ScoutCandidateRow({ troop, id, label }: CandidateRowProps) {
       t('duplicates.requirementCount', { count: excludeDeleted(requirementCompletions).length }),
       t('common.badgeCount', { count: excludeDeleted(badgesEarned).length }),
     ),
-    birthDate && t('duplicates.born', { date: formatDate(birthDate) }),
-    memberId && t('duplicates.memberId', { memberId }),
+    birthDate && t('common.born', { date: formatDate(birthDate) }),
+    memberId && t('common.memberId', { memberId }),
   ];
   return (
     <ListRow

@@ -41,7 +41,7 @@ export function MatchQuestionRow({ match, state, onEdit }: MatchRowProps) {
           !isIncluded && t('imports.scouts.omitted'),
           formatProfileDetail(imported.profile),
           imported.profile.memberId &&
-            t('imports.scouts.memberId', { id: imported.profile.memberId }),
+            t('common.memberId', { memberId: imported.profile.memberId }),
           formatEntryNames(imported),
         )}
         options={[
@@ -49,9 +49,7 @@ export function MatchQuestionRow({ match, state, onEdit }: MatchRowProps) {
             value: scout.id,
             overline: formatCandidateDetail(scout, today),
             title: getDisplayName(scout),
-            detail: scout.memberId
-              ? t('imports.scouts.memberId', { id: scout.memberId })
-              : undefined,
+            detail: scout.memberId ? t('common.memberId', { memberId: scout.memberId }) : undefined,
           })),
           {
             value: NEW_SCOUT,

@@ -21,10 +21,7 @@ export function formatCandidateDetail(scout: Scout, today: CalendarDate): string
 }
 
 export function formatProfileDetail({ patrol, birthDate }: ScoutProfile): string {
-  return joinDetails(
-    patrol,
-    birthDate && t('imports.scouts.birthDate', { date: formatDate(birthDate) }),
-  );
+  return joinDetails(patrol, birthDate && t('common.born', { date: formatDate(birthDate) }));
 }
 
 export function formatMatchBasis({ imported, target, basis }: ScoutMatch): string {

@@ -16,7 +16,7 @@ export function ScoutProfileSection({
 }) {
   const membership = joinDetails(
     joinDate && t('scoutDetail.joined', { date: formatDate(joinDate) }),
-    memberId && t('scoutDetail.memberId', { memberId }),
+    memberId && t('common.memberId', { memberId }),
   );
   return (
     <Stack gap="section" style={styles.section}>

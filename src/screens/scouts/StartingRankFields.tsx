@@ -26,7 +26,7 @@ export function StartingRankFields({ control, records }: StartingRankFieldsProps
   const { value, onChange } = useController({ control, name: 'earnedRankCode' }).field;
   if (records && getRankProgress(records).currentRank && !findStartingRank(records)) return null;
 
-  const label = t(records ? 'scouts.form.startingRank' : 'scouts.form.earnedRank');
+  const label = t('scouts.form.earnedRank');
   const options = [
     { value: null, label: t('common.none') },
     ...RANKS.map((rank) => ({ value: rank.code, label: rank.title })),
