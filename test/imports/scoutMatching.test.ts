@@ -224,3 +224,12 @@ test.each<[string, ScoutOptions]>([
   ]);
   expect(countRecords(changes)).toBe(0);
 });
+
+test('a scout who was typed by nickname takes the file’s first name', async () => {
+  const typedTroop = createTroop({ firstName: 'Tavi', lastName: 'Quillon' });
+  const text = joinLines('First Name,Last Name,Nickname', 'Octavian,Quillon,Tavi');
+
+  const { troop } = await importText(text, typedTroop);
+
+  expect(getOnlyScout(troop).scout).toMatchObject({ firstName: 'Octavian', nickname: 'Tavi' });
+});

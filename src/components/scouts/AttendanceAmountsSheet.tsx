@@ -7,7 +7,7 @@ import {
 } from '@/domain/activities/attendance';
 import { MAX_NIGHT_COUNT } from '@/domain/records/fieldSchemas';
 import type { Scout } from '@/domain/records/types';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName, getPreferredName } from '@/domain/scouts/names';
 import { formatDate } from '@/formatting/dates';
 import { formatNumber, joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
@@ -47,7 +47,7 @@ export function AttendanceAmountsSheet({
   const serviceHours = Math.min(chosenServiceHours, maxServiceHours);
   return (
     <Sheet
-      title={getFullName(scout)}
+      title={getDisplayName(scout)}
       overline={joinDetails(activity.name, formatDate(activity.occurredOn))}
       onClose={onClose}
     >
@@ -70,7 +70,7 @@ export function AttendanceAmountsSheet({
         />
       </Panel>
       <AppText variant="caption" tone="secondary">
-        {t('activities.amounts.hint', { name: scout.firstName })}
+        {t('activities.amounts.hint', { name: getPreferredName(scout) })}
       </AppText>
       <Button
         variant="primary"

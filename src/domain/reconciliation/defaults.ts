@@ -91,6 +91,15 @@ const keepUnseenNoteLines: Rule = ({ pair, fieldName, winner }) => {
   return { defaultChoice: side, reason: side === winner ? 'version' : 'divergentNotes' };
 };
 
+/** A stored first name that a file gives as the nickname is not the name for official papers. */
+const replaceNicknameAsFirstName: Rule = ({ pair: { local, incoming }, fieldName }, { source }) =>
+  source.type === 'import' &&
+  fieldName === 'firstName' &&
+  local &&
+  getFieldValue(local, fieldName) === getFieldValue(incoming, 'nickname')
+    ? { defaultChoice: 'incoming', reason: 'nickname' }
+    : null;
+
 const keepFilledField: Rule = ({ pair, fieldName }, { source }) =>
   source.type === 'import' &&
   fieldName !== 'deleted' &&
@@ -161,6 +170,7 @@ const RULES: readonly Rule[] = [
   keepRankOrder,
   keepCorrectedEstimate,
   restoreImportedItem,
+  replaceNicknameAsFirstName,
   keepFilledField,
   keepEarlierStart,
   combineDuplicates,

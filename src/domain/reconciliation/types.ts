@@ -70,6 +70,7 @@ export type Reason =
   | 'locallyDeleted'
   | 'filledField'
   | 'earlierStart'
+  | 'nickname'
   | 'duplicate'
   | 'provenance'
   | 'version';

@@ -8,13 +8,25 @@ export function getFullName({ firstName, lastName }: ScoutName): string {
   return lastName ? `${firstName} ${lastName}` : firstName;
 }
 
+type NicknamedName = ScoutName & Pick<Scout, 'nickname'>;
+
+/** Returns the nickname, or else the first name. */
+export function getPreferredName({ firstName, nickname }: NicknamedName): string {
+  return nickname ?? firstName;
+}
+
+/** Returns a name such as Tavi Quillon, for where `getDisplayName` does not fit. */
+export function getPreferredFullName(name: NicknamedName): string {
+  return getFullName({ firstName: getPreferredName(name), lastName: name.lastName });
+}
+
 /** Returns a name such as Octavian “Tavi” Quillon. Official papers use `getFullName`. */
-export function getDisplayName({
-  firstName,
-  lastName,
-  nickname,
-}: ScoutName & Pick<Scout, 'nickname'>): string {
-  return getFullName({ firstName: nickname ? `${firstName} “${nickname}”` : firstName, lastName });
+export function getDisplayName({ firstName, lastName, nickname }: NicknamedName): string {
+  const hasNickname = nickname && nickname !== firstName;
+  return getFullName({
+    firstName: hasNickname ? `${firstName} “${nickname}”` : firstName,
+    lastName,
+  });
 }
 
 export function getInitials({ firstName, lastName }: ScoutName): string {

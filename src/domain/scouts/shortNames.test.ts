@@ -3,6 +3,8 @@ import { getShortNameByScoutId } from './shortNames';
 
 test.each<[ScoutOptions, string[]]>([
   [{ firstName: 'Ben' }, ['Tess', 'Ben']],
+  [{ nickname: 'Tessie' }, ['Tess', 'Tessie']],
+  [{ firstName: 'Theresa', lastName: 'Brandt', nickname: 'Tess' }, ['Tess A.', 'Tess B.']],
   [{ lastName: 'Brandt' }, ['Tess A.', 'Tess B.']],
   [{ lastName: null }, ['Tess A.', 'Tess']],
   [{ lastName: 'Abara' }, ['Tess Adler', 'Tess Abara']],

@@ -2,14 +2,17 @@ import { groupBy } from '../arrays';
 import { memoizeByReference } from '../memoize';
 import type { Scout } from '../records/types';
 import { normalizeText } from '../text';
-import { getFullName } from './names';
+import { getFullName, getPreferredFullName, getPreferredName } from './names';
 import type { Roster } from './roster';
 
 /** From shortest to longest. */
 const NAME_FORMATS: readonly ((scout: Scout) => string)[] = [
-  ({ firstName }) => firstName,
-  ({ firstName, lastName }) =>
-    lastName ? `${firstName} ${Array.from(lastName)[0] ?? ''}.` : firstName,
+  getPreferredName,
+  (scout) =>
+    getPreferredFullName({
+      ...scout,
+      lastName: scout.lastName && `${Array.from(scout.lastName)[0] ?? ''}.`,
+    }),
   getFullName,
   (scout) => (scout.patrol ? `${getFullName(scout)} (${scout.patrol})` : getFullName(scout)),
 ];

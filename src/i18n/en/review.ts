@@ -43,6 +43,7 @@ export const review = {
     missingAttendees: 'They aren’t all in these records.',
     divergentNotes: 'The suggestion loses nothing that either one added.',
     rankOrder: 'The later date is after this rank, or a higher one, was earned.',
+    nickname: 'The file has this phone’s name as the nickname.',
     locallyDeleted: 'Removed on {{date}}.',
     provenance: 'The better-known date is suggested.',
     version: {

@@ -10,7 +10,7 @@ import {
   type MeetingCounts,
 } from '@/domain/activities/meetingAttendance';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import { formatMeetingCounts } from '@/formatting/activities';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useNavigateToScout } from '@/hooks/useTabNavigation';
@@ -50,7 +50,7 @@ const ScoutAttendanceRow = memo(function ScoutAttendanceRow({
   }
   return (
     <MeetingCountsRow
-      title={getFullName(records.scout)}
+      title={getDisplayName(records.scout)}
       detail={lines.join('\n')}
       counts={recent}
       onPress={() => navigateToScout(records.scout.id)}

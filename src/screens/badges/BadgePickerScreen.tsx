@@ -8,7 +8,7 @@ import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { getBadgeProgress, getBadgeStatus } from '@/domain/advancement/badgeProgress';
 import { findPartial } from '@/domain/badgeRequirements/attempts';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import { formatDate } from '@/formatting/dates';
 import { useScoutRecords } from '@/hooks/useTroop';
 import { t } from '@/i18n';
@@ -35,7 +35,7 @@ export function BadgePickerScreen({ route }: RouteProps<'BadgePicker'>) {
   };
 
   return (
-    <Screen title={t('scoutDetail.addBadge')} subtitle={getFullName(records.scout)}>
+    <Screen title={t('scoutDetail.addBadge')} subtitle={getDisplayName(records.scout)}>
       <UnderlineTabs {...tabProps} />
       <BadgeList
         selectedCategory={tabProps.value}

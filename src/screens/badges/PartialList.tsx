@@ -5,7 +5,7 @@ import { PanelList } from '@/components/layout/PanelList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { getPartialsByBadge, type BadgeAttempt } from '@/domain/badgeRequirements/attempts';
 import { memoizeByReference } from '@/domain/memoize';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import { createSearchIndex, createSearchMatcher } from '@/domain/search';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
@@ -14,7 +14,7 @@ import { NoMatchingBadges } from './NoMatchingBadges';
 import { PartialRow } from './PartialRow';
 
 const getSearchIndex = memoizeByReference(({ scout, badge }: BadgeAttempt) =>
-  createSearchIndex(`${getFullName(scout)} ${badge.name}`),
+  createSearchIndex(`${getDisplayName(scout)} ${badge.name}`),
 );
 const getRowKey = ({ scout }: BadgeAttempt) => scout.id;
 const renderRow = (partial: BadgeAttempt) => <PartialRow partial={partial} />;

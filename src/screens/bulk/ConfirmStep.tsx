@@ -18,7 +18,7 @@ import type { AdvancementItem } from '@/domain/advancement/completions';
 import type { CalendarDate } from '@/domain/dates';
 import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
 import { formatItemName } from '@/formatting/advancement';
 import { formatWarnings } from '@/formatting/recordIssues';
@@ -73,7 +73,7 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
   const warnedScouts = scouts.filter((records) => warningTextByScout.get(records));
 
   function renderScoutRow(records: ScoutRecords) {
-    const title = getFullName(records.scout);
+    const title = getDisplayName(records.scout);
     const warningText = warningTextByScout.get(records);
     if (warningText) return <ListRow title={title} detail={warningText} detailTone="warning" />;
     return (

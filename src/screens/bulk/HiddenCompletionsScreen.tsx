@@ -7,7 +7,7 @@ import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { listHiddenCompletions, type HiddenCompletion } from '@/domain/advancement/bulkCompletions';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import { formatItemName } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
 import { useActiveRoster } from '@/hooks/useTroop';
@@ -26,7 +26,7 @@ export function HiddenCompletionsScreen({ route }: RouteProps<'HiddenCompletions
         getRowKey={({ records, item }) => `${records.scout.id}:${item.id}`}
         renderRow={(completion) => (
           <ListRow
-            title={getFullName(completion.records.scout)}
+            title={getDisplayName(completion.records.scout)}
             detail={formatItemName(completion.item)}
             value={formatDate(completion.date)}
             onPress={() => setSelectedCompletion(completion)}

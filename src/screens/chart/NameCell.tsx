@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import type { Chart } from '@/domain/charts/types';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { getFullName } from '@/domain/scouts/names';
+import { getPreferredFullName } from '@/domain/scouts/names';
 import { formatRowProgress } from '@/formatting/charts';
 import { COMPACT_FONT_SCALE, createStyleHook, SPACING } from '@/theme';
 import { ROW_HEIGHT } from './gridContext';
@@ -21,7 +21,7 @@ export const NameCell = memo(function NameCell({
   return (
     <View style={styles.cell}>
       <AppText variant="smallLabel" {...TEXT_PROPS}>
-        {getFullName(records.scout)}
+        {getPreferredFullName(records.scout)}
       </AppText>
       <AppText variant="caption" tone="secondary" {...TEXT_PROPS}>
         {formatRowProgress(chart.getRow(records))}

@@ -7,7 +7,7 @@ import { listAttendeeIds } from '@/domain/activities/attendance';
 import { excludeDeleted } from '@/domain/records/edits';
 import { getActivity, getScoutRecords, type Troop } from '@/domain/records/troop';
 import type { PositionTerm } from '@/domain/records/types';
-import { getFullName, getInitials } from '@/domain/scouts/names';
+import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import { formatActivityDetail, formatTermDates } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
 import { formatRecordName } from '@/formatting/records';
@@ -37,7 +37,7 @@ function ScoutCandidateRow({ troop, id, label }: CandidateRowProps) {
   return (
     <ListRow
       leading={<Tile text={getInitials(scout)} />}
-      title={getFullName(scout)}
+      title={getDisplayName(scout)}
       detail={lines.filter(Boolean).join('\n')}
       value={label}
     />
@@ -70,7 +70,7 @@ export function TermCandidateRow({ troop, term }: { troop: Troop; term: Position
     <MenuRow
       icon={UserStar}
       title={joinDetails(
-        getFullName(getScoutRecords(troop, term.scoutId).scout),
+        getDisplayName(getScoutRecords(troop, term.scoutId).scout),
         formatRecordName('positionTerms', term, troop.activityById),
       )}
       detail={formatTermDates(term)}

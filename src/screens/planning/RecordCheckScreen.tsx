@@ -16,7 +16,7 @@ import { useToday } from '@/context/contexts';
 import { listScoutsWithIssues } from '@/domain/eligibility/recordChecks/recordIssues';
 import type { IssueSubject, RecordIssue } from '@/domain/eligibility/recordChecks/types';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { getFullName, getInitials } from '@/domain/scouts/names';
+import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import { formatRecordIssue } from '@/formatting/recordIssues';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
@@ -52,7 +52,7 @@ export function RecordCheckScreen() {
     if (!issue)
       return (
         <ListRow
-          title={getFullName(scout)}
+          title={getDisplayName(scout)}
           detail={formatRankAndPatrol(records)}
           leading={<Tile text={getInitials(scout)} />}
           onPress={() => navigation.navigate('ScoutDetail', { scoutId: scout.id })}

@@ -7,7 +7,7 @@ import {
   type PositionSlot,
   type SlotAssignment,
 } from '@/domain/activities/elections';
-import { getFullName, getInitials } from '@/domain/scouts/names';
+import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import { t } from '@/i18n';
 import { formatSlotTitle } from './formatSlotTitle';
 
@@ -21,9 +21,9 @@ function formatAssignment(
   { slot: { holder }, successor }: SlotAssignment,
   assignments: readonly SlotAssignment[],
 ): string {
-  const name = successor && getFullName(successor.scout);
+  const name = successor && getDisplayName(successor.scout);
   if (holder && listReplacedHolders(assignments).includes(holder)) {
-    const previousName = getFullName(holder.records.scout);
+    const previousName = getDisplayName(holder.records.scout);
     return name
       ? t('positions.election.replaces', { name, previousName })
       : t('positions.election.stepsDown', { name: previousName });
@@ -35,7 +35,7 @@ function formatAssignment(
 /** `otherAssignment` gives the holder of `slot` a second position. */
 function formatHolder({ holder }: PositionSlot, otherAssignment: SlotAssignment | undefined) {
   if (!holder) return t('positions.vacant');
-  const name = getFullName(holder.records.scout);
+  const name = getDisplayName(holder.records.scout);
   return otherAssignment
     ? t('positions.election.alsoElected', { name, position: otherAssignment.slot.position.title })
     : name;

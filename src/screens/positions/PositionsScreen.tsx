@@ -9,7 +9,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Tile } from '@/components/ui/Tile';
 import { useToday } from '@/context/contexts';
 import { listPositionSlots, type PositionSlot } from '@/domain/activities/elections';
-import { getFullName, getInitials } from '@/domain/scouts/names';
+import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import { formatTermDates, formatTimeServed } from '@/formatting/activities';
 import { joinDetails } from '@/formatting/text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
@@ -37,7 +37,7 @@ export function PositionsScreen() {
       <ListRow
         title={title}
         detail={[
-          joinDetails(getFullName(records.scout), formatTermDates(term)),
+          joinDetails(getDisplayName(records.scout), formatTermDates(term)),
           formatTimeServed(term, today),
         ].join('\n')}
         leading={<Tile text={getInitials(records.scout)} tone="accent" />}

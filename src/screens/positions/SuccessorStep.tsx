@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Tile } from '@/components/ui/Tile';
 import { listCurrentPositions, type PositionSlot } from '@/domain/activities/elections';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { getFullName, getInitials } from '@/domain/scouts/names';
+import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
@@ -31,7 +31,7 @@ export function SuccessorStep({ roster, slot, isAssigned, onAssign }: SuccessorS
     const positionTitles = listCurrentPositions(records).map(({ title }) => title);
     return (
       <ListRow
-        title={getFullName(records.scout)}
+        title={getDisplayName(records.scout)}
         detail={joinDetails(formatRankAndPatrol(records), ...positionTitles)}
         leading={<Tile text={getInitials(records.scout)} />}
         trailing={null}
@@ -45,7 +45,7 @@ export function SuccessorStep({ roster, slot, isAssigned, onAssign }: SuccessorS
       title={formatSlotTitle(slot)}
       subtitle={
         holder
-          ? t('positions.election.currentHolder', { name: getFullName(holder.records.scout) })
+          ? t('positions.election.currentHolder', { name: getDisplayName(holder.records.scout) })
           : t('positions.vacant')
       }
       footer={

@@ -16,7 +16,7 @@ import {
 } from '@/domain/advancement/rankProgress';
 import { findClosestPartial, listNextSteps, type NextStep } from '@/domain/planning/nextSteps';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import { formatAttemptStatus } from '@/formatting/badges';
 import { formatHint } from '@/formatting/eligibility';
 import { useRuleContext } from '@/hooks/useRuleContext';
@@ -43,7 +43,7 @@ export const ScoutCard = memo(function ScoutCard({ records }: { records: ScoutRe
   const navigateToScout = useNavigateToScout();
   const steps = listNextSteps(records, useRuleContext());
   const progress = getRankProgress(records);
-  const name = getFullName(records.scout);
+  const name = getDisplayName(records.scout);
   const status = progress.nextRank
     ? t('troop.family.stepCount', {
         count: progress.incompleteRequirements.length,
