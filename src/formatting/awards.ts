@@ -12,12 +12,6 @@ export function formatInsigniaName(award: Award): string {
   return award.palmColor ? t(`planning.eagle.palms.${award.palmColor}`) : formatAwardName(award);
 }
 
-/** Like `formatInsigniaName`, with the ordinal of a Palm. */
-export function formatAwardTitle(award: Award): string {
-  const name = formatInsigniaName(award);
-  return award.palmColor ? t('awards.numberedPalm', { name, palmNumber: award.awardId }) : name;
-}
-
 export function formatAwardDate({ earnedOn }: Award): string {
   return earnedOn ? formatDate(earnedOn) : t('eligibility.dateUnknown');
 }

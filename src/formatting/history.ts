@@ -11,7 +11,14 @@ import type { WriteSummary } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { t } from '@/i18n';
 import { formatOperationCounts } from './differences';
-import { formatBadgeName, formatFieldName, formatRecordName, formatRecordNames } from './records';
+import {
+  formatAwardName,
+  formatBadgeName,
+  formatFieldName,
+  formatRecordName,
+  formatRecordNames,
+  MAX_LISTED_NAME_COUNT,
+} from './records';
 import { formatList, joinDetails } from './text';
 
 type RecordsSummary = Extract<WriteSummary, { type: 'records' }>;
@@ -40,6 +47,23 @@ function formatRowNames(
   );
 }
 
+/** `summary` does not say whose each award is, so several scouts' awards are not named. */
+function formatAwardStepsTitle({ operation, rows }: RecordsSummary, scoutCount: number): string {
+  const stepRows = rows.filter((row) => 'step' in row);
+  const step = stepRows[0]?.step ?? 'presentation';
+  const name =
+    scoutCount > 1 && stepRows.length > 1
+      ? t('awards.title')
+      : formatList(stepRows.map(formatAwardName), MAX_LISTED_NAME_COUNT);
+  return operation === 'remove'
+    ? t('awards.reversalTitle', { name, step: t(`awards.${step}.tab`) })
+    : t(`records.names.awardStep.${step}`, { name });
+}
+
+function isElection({ collectionName, rows }: RecordsSummary): boolean {
+  return collectionName === 'positionTerms' && rows.length > 1;
+}
+
 function formatRecordsTitle(
   summary: RecordsSummary,
   troop: Troop,
@@ -59,9 +83,9 @@ function formatRecordsTitle(
     return t(`history.titles.badgeStarts.${operation}`, { name: formatList(names) });
   }
   const name = formatRowNames(summary, troop, subject);
-  if (collectionName === 'awardSteps') return t(`awards.historyTitles.${operation}`, { name });
-  if (collectionName === 'positionTerms' && rows.length > 1)
-    return t('history.titles.election', { name });
+  if (collectionName === 'badgesEarned' && operation === 'add')
+    return t('history.titles.badgeEarned', { name });
+  if (isElection(summary)) return t('history.titles.election', { name });
   if (changedFields.includes('archivedOn')) {
     const isArchived = rows.some((row) => getFieldValue(row, 'archivedOn') !== null);
     return t(isArchived ? 'history.titles.archived' : 'history.titles.unarchived', { name });
@@ -74,13 +98,15 @@ function formatRecordsTitle(
 
 /** `subject` is the one scout that the entry is shown for, if there is one. */
 export function formatEntryTitle(
-  { summary }: HistoryEntry,
+  { summary, scoutIds }: HistoryEntry,
   troop: Troop,
   subject: ScoutRecords | undefined,
 ): string {
   switch (summary.type) {
     case 'records':
-      return formatRecordsTitle(summary, troop, subject);
+      return summary.collectionName === 'awardSteps'
+        ? formatAwardStepsTitle(summary, scoutIds.length)
+        : formatRecordsTitle(summary, troop, subject);
     case 'rank':
       return t(`history.titles.rank.${summary.operation}`, {
         name: getRank(summary.rankCode).title,
@@ -95,7 +121,7 @@ export function formatEntryTitle(
 function formatEntryScope({ summary, scoutIds }: HistoryEntry, troop: Troop): string {
   if (summary.type === 'reconciliation') return formatOperationCounts(summary.counts);
   const fieldNames =
-    summary.type === 'records'
+    summary.type === 'records' && !isElection(summary)
       ? formatList(
           summary.changedFields.flatMap((name) =>
             name === 'archivedOn' ? [] : (formatFieldName(name) ?? []),

@@ -1,6 +1,7 @@
 import { findBadge, findPosition, findRequirement, getRank, RANKS } from '@/catalogue';
 import { groupBy } from '@/domain/arrays';
 import type { AwardItem } from '@/domain/awards/awards';
+import { getPalmColor } from '@/domain/eligibility/badgeCounts';
 import type { CollectionName, RecordOf, TroopRecord } from '@/domain/records/collections';
 import { getFieldValue, getProvenance } from '@/domain/records/fields';
 import { FIELD_SCHEMAS } from '@/domain/records/fieldSchemas';
@@ -27,7 +28,10 @@ const formatPositionName = (positionId: string) => findPosition(positionId)?.tit
 
 export function formatAwardName({ awardType, awardId }: AwardItem): string {
   if (awardType === 'badge') return formatBadgeName(awardId);
-  if (awardType === 'palm') return t('records.names.palm', { ordinal: awardId });
+  if (awardType === 'palm') {
+    const name = t(`planning.eagle.palms.${getPalmColor(Number(awardId))}`);
+    return t('awards.numberedPalm', { name, palmNumber: awardId });
+  }
   return RANKS.find(({ code }) => code === awardId)?.title ?? awardId;
 }
 
@@ -58,7 +62,7 @@ export function formatRecordName<Name extends CollectionName>(
   return NAME_FORMATTERS[collectionName](row, activityById);
 }
 
-const MAX_LISTED_NAME_COUNT = 4;
+export const MAX_LISTED_NAME_COUNT = 4;
 
 const isBadgeRequirement = ({ collectionName }: NamedRow) =>
   collectionName === 'badgeRequirementCompletions';

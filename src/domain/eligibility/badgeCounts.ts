@@ -36,13 +36,17 @@ export function getBadgeCounters(
 const BADGES_PER_PALM = 5;
 const PALM_CYCLE = ['bronze', 'gold', 'silver'] as const;
 
+/** The first Palm has `ordinal` 1. */
+export function getPalmColor(ordinal: number) {
+  return PALM_CYCLE[(ordinal - 1) % PALM_CYCLE.length] ?? PALM_CYCLE[0];
+}
+
 /** Returns the Palms that an Eagle Scout with `badgeCount` badges qualifies for, in order. */
 export function getPalmProgress(badgeCount: number) {
   const palmCount = Math.max(0, Math.floor((badgeCount - EAGLE_BADGE_COUNT) / BADGES_PER_PALM));
-  const getPalm = (index: number) => PALM_CYCLE[index % PALM_CYCLE.length] ?? PALM_CYCLE[0];
   return {
-    palms: Array.from({ length: palmCount }, (_, index) => getPalm(index)),
-    nextPalm: getPalm(palmCount),
+    palms: Array.from({ length: palmCount }, (_, index) => getPalmColor(index + 1)),
+    nextPalm: getPalmColor(palmCount + 1),
     missingBadgeCount: EAGLE_BADGE_COUNT + (palmCount + 1) * BADGES_PER_PALM - badgeCount,
   };
 }

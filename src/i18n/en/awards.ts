@@ -3,7 +3,7 @@ export const awards = {
   description: 'Report to Scoutbook, buy, and present at a court of honor',
   awardCount_one: '{{count}} award',
   awardCount_other: '{{count, number}} awards',
-  historyTitles: { add: '{{name}}', change: '{{name}}', remove: 'Put back: {{name}}' },
+  reversalTitle: '{{name}} put back in {{step}}',
   numberedPalm: '{{name}} (no. {{palmNumber}})',
   types: { rank: 'Ranks', badge: 'Merit badges', palm: 'Eagle Palms' },
   unpresented_one: '{{count}} award not yet presented stays in Awards.',

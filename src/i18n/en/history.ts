@@ -20,6 +20,7 @@ export const history = {
       change: 'Changed {{name}}',
       remove: 'Marked {{name}} as not started',
     },
+    badgeEarned: 'Earned {{name}}',
     attendances: 'Attendance at {{name}}',
     election: 'Election: {{name}}',
     archived: 'Archived {{name}}',

@@ -2,7 +2,6 @@ export const records = {
   names: {
     badgeStart: '{{name}} in progress',
     attendance: 'Attended {{name}}',
-    palm: 'Eagle Palm {{ordinal}}',
     awardStep: {
       report: '{{name}} reported',
       purchase: '{{name}} bought',

@@ -8,11 +8,11 @@ import {
 import { AWARD_TYPES, filterByType, type Award } from '@/domain/awards/awards';
 import {
   formatAwardDate,
-  formatAwardTitle,
   formatInsigniaName,
   formatOutdatedReport,
   formatRecipientName,
 } from '@/formatting/awards';
+import { formatAwardName } from '@/formatting/records';
 import { formatNumber, joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { Report, ReportRow, ReportSection } from '../report';
@@ -32,7 +32,7 @@ function formatTotals(awards: readonly Award[]): string {
 
 function buildAdvancementRow(award: Award): ReportRow {
   return {
-    label: formatAwardTitle(award),
+    label: formatAwardName(award),
     cells: [
       joinDetails(formatAwardDate(award), formatOutdatedReport(award)),
       formatRecipientName(award),

@@ -1,7 +1,8 @@
 import { SelectableRow } from '@/components/forms/SelectionRows';
 import type { ListRowProps } from '@/components/ui/ListRow';
 import type { Award } from '@/domain/awards/awards';
-import { formatAwardDate, formatAwardTitle, formatRecipientName } from '@/formatting/awards';
+import { formatAwardDate, formatRecipientName } from '@/formatting/awards';
+import { formatAwardName } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
@@ -19,7 +20,7 @@ export function AwardRow({ award, detail, ...rowProps }: AwardRowProps) {
   );
   const labelParts = [
     formatRecipientName(award),
-    formatAwardTitle(award),
+    formatAwardName(award),
     formatAwardDate(award),
     fullDetail,
   ];

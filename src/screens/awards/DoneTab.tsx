@@ -8,8 +8,9 @@ import type { Award } from '@/domain/awards/awards';
 import { findStepDate, isStepPending, STEP_NAMES, type StepName } from '@/domain/awards/awardSteps';
 import { memoizeByReference } from '@/domain/memoize';
 import { createSearchIndex, createSearchMatcher } from '@/domain/search';
-import { formatAwardTitle, formatRecipientName } from '@/formatting/awards';
+import { formatRecipientName } from '@/formatting/awards';
 import { formatDate } from '@/formatting/dates';
+import { formatAwardName } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
@@ -24,7 +25,7 @@ interface DoneTabProps extends AwardTabProps {
 }
 
 function formatRowTitle(award: Award): string {
-  return joinDetails(formatRecipientName(award), formatAwardTitle(award));
+  return joinDetails(formatRecipientName(award), formatAwardName(award));
 }
 
 const getSearchIndex = memoizeByReference((award: Award) =>

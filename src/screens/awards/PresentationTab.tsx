@@ -7,7 +7,8 @@ import { groupByScout, type AwardGroup } from '@/domain/awards/awardGroups';
 import type { Award } from '@/domain/awards/awards';
 import { isStepPending } from '@/domain/awards/awardSteps';
 import type { CalendarDate } from '@/domain/dates';
-import { formatAwardDate, formatAwardTitle, formatRecipientName } from '@/formatting/awards';
+import { formatAwardDate, formatRecipientName } from '@/formatting/awards';
+import { formatAwardName } from '@/formatting/records';
 import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
 import { AwardList, GroupCheckboxRow, type AwardTabProps } from './AwardList';
@@ -36,7 +37,7 @@ function renderAward(award: Award, selection: SelectionStore) {
     <AwardRow
       award={award}
       selection={selection}
-      title={formatAwardTitle(award)}
+      title={formatAwardName(award)}
       titleVariant="body"
       detail={isStepPending(award, 'purchase') ? t('awards.presentation.notBought') : undefined}
       value={formatAwardDate(award)}

@@ -7,12 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { TextButton } from '@/components/ui/TextButton';
 import { groupByItemAndDate, type AwardGroup } from '@/domain/awards/awardGroups';
 import type { Award } from '@/domain/awards/awards';
-import {
-  formatAwardDate,
-  formatAwardTitle,
-  formatOutdatedReport,
-  formatRecipientName,
-} from '@/formatting/awards';
+import { formatAwardDate, formatOutdatedReport, formatRecipientName } from '@/formatting/awards';
+import { formatAwardName } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { t } from '@/i18n';
@@ -23,9 +19,7 @@ import { AwardRow } from './AwardRow';
 import { GroupHeading } from './GroupHeading';
 
 function renderHeading({ firstAward }: AwardGroup) {
-  return (
-    <GroupHeading title={formatAwardTitle(firstAward)} caption={formatAwardDate(firstAward)} />
-  );
+  return <GroupHeading title={formatAwardName(firstAward)} caption={formatAwardDate(firstAward)} />;
 }
 
 function renderAward(award: Award, selection: SelectionStore) {
