@@ -10,6 +10,8 @@ import {
   openScout,
   pressButton,
   pressCheckbox,
+  pressEmailButton,
+  queryButton,
   selectScreenTab,
 } from '../interactions';
 import { renderApp } from '../renderApp';
@@ -169,4 +171,23 @@ describe('badges', () => {
       color: PALETTES.light.success,
     });
   });
+});
+
+describe('actions', () => {
+  test('the Badges tab emails the scout’s report', async () => {
+    const { services } = await openScoutDetail();
+    await selectScreenTab('Badges');
+
+    expect((await pressEmailButton(services)).subject).toContain('Maya: progress');
+  });
+
+  test.each([/^Show what’s left/, /^Eagle worksheet/])(
+    'a new scout has no %s button',
+    async (name) => {
+      await openScoutDetail();
+
+      expect(getButton(/^Advancement record/)).toBeOnTheScreen();
+      expect(queryButton(name)).toBeNull();
+    },
+  );
 });

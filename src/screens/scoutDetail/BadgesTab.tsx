@@ -1,16 +1,14 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RowList } from '@/components/layout/RowList';
-import { Button } from '@/components/ui/Button';
 import { PanelRow } from '@/components/ui/Panel';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { useGridColumnCount } from '@/hooks/ui/useLayout';
-import { t } from '@/i18n';
 import { SIZES } from '@/theme';
 import { BadgeCell } from './BadgeCell';
 import { findAddedElective, listBadgesTabRows, type BadgesTabRow } from './badgeRows';
 import { GroupTitleRow, ListSectionHeader } from './ListSectionHeader';
+import { ScoutActions } from './ScoutActions';
 import type { ScoutTabProps } from './tabProps';
 
 const MIN_HEIGHT_BY_ROW_TYPE = { sectionHeader: 50, groupTitle: 31, cells: 119 };
@@ -60,7 +58,7 @@ export function BadgesTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTa
       renderRow={renderRow}
       minHeaderHeight={2 * SIZES.button}
       getMinRowHeight={({ type }) => MIN_HEIGHT_BY_ROW_TYPE[type]}
-      header={<Button icon={Plus} label={t('scoutDetail.addBadge')} onPress={onAddBadge} />}
+      header={<ScoutActions scoutId={records.scout.id} onAddBadge={onAddBadge} />}
     />
   );
 }

@@ -5,6 +5,7 @@ import { t } from '@/i18n';
 import { createStyleHook, SPACING } from '@/theme';
 
 interface RankToolbarProps {
+  hasCompletions: boolean;
   areCompletedHidden: boolean;
   onToggleCompleted: () => void;
   onSelectSeveral: () => void;
@@ -12,6 +13,7 @@ interface RankToolbarProps {
 
 /** The list controls below the header of the next rank. */
 export function RankToolbar({
+  hasCompletions,
   areCompletedHidden,
   onToggleCompleted,
   onSelectSeveral,
@@ -20,11 +22,15 @@ export function RankToolbar({
   return (
     <PanelRow>
       <View style={styles.toolbar}>
-        <TextButton
-          label={t(`scoutDetail.toolbar.${areCompletedHidden ? 'showAll' : 'hideCompleted'}`)}
-          onPress={onToggleCompleted}
-        />
-        <TextButton label={t('scoutDetail.toolbar.selectSeveral')} onPress={onSelectSeveral} />
+        {hasCompletions && (
+          <TextButton
+            label={t(`scoutDetail.toolbar.${areCompletedHidden ? 'showAll' : 'hideCompleted'}`)}
+            onPress={onToggleCompleted}
+          />
+        )}
+        <View style={styles.trailing}>
+          <TextButton label={t('scoutDetail.toolbar.selectSeveral')} onPress={onSelectSeveral} />
+        </View>
       </View>
     </PanelRow>
   );
@@ -34,9 +40,9 @@ const useStyles = createStyleHook((palette) => ({
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: SPACING.row,
     paddingHorizontal: SPACING.row,
     backgroundColor: palette.insetSurface,
   },
+  trailing: { marginLeft: 'auto' },
 }));

@@ -30,6 +30,7 @@ export function RanksTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTab
         case 'toolbar':
           return (
             <RankToolbar
+              hasCompletions={row.hasCompletions}
               areCompletedHidden={row.areCompletedHidden}
               onToggleCompleted={() => setAreCompletedHidden(!row.areCompletedHidden)}
               onSelectSeveral={() => setIsSelecting(true)}
@@ -48,8 +49,8 @@ export function RanksTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTab
               onPress={() => onShowSheet({ type: 'backfill', rank: row.rank })}
             />
           );
-        case 'eaglePath':
-          return <ScoutReportLinks scoutId={row.scoutId} />;
+        case 'reportLinks':
+          return <ScoutReportLinks scoutId={row.scoutId} hasLifeRank={row.hasLifeRank} />;
         case 'profile':
           return <ScoutProfileSection scout={row.scout} />;
       }

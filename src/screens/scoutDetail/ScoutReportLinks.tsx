@@ -7,7 +7,13 @@ import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { t } from '@/i18n';
 import { SPACING } from '@/theme';
 
-export function ScoutReportLinks({ scoutId }: { scoutId: string }) {
+export function ScoutReportLinks({
+  scoutId,
+  hasLifeRank,
+}: {
+  scoutId: string;
+  hasLifeRank: boolean;
+}) {
   const navigation = useTabNavigation();
   return (
     <Panel style={styles.panel}>
@@ -19,7 +25,7 @@ export function ScoutReportLinks({ scoutId }: { scoutId: string }) {
         onPress={() => navigation.navigate('EaglePath', { scoutId })}
       />
       <AdvancementRecordLink scoutId={scoutId} />
-      <EagleWorksheetLink scoutId={scoutId} />
+      {hasLifeRank && <EagleWorksheetLink scoutId={scoutId} />}
     </Panel>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '@/catalogue';
 import { hasBackfill } from '@/domain/advancement/rankBackfill';
 import {
+  countNextRankRequirements,
   findRankAward,
   getRankProgress,
   isRankHidden,
@@ -55,8 +56,8 @@ export type RanksTabRow =
   | RankHeaderDescriptor
   | RequirementDescriptor
   | BackfillDescriptor
-  | { type: 'toolbar'; key: string; areCompletedHidden: boolean }
-  | { type: 'eaglePath'; key: string; scoutId: string }
+  | { type: 'toolbar'; key: string; hasCompletions: boolean; areCompletedHidden: boolean }
+  | { type: 'reportLinks'; key: string; scoutId: string; hasLifeRank: boolean }
   | { type: 'profile'; key: string; scout: Scout };
 
 /** The user's choices. Without one, only the next rank is expanded. */
@@ -111,7 +112,9 @@ function listRequirementRows(
       isHintMet: hint?.isMet ?? false,
     };
   });
-  return isNextRank ? [{ type: 'toolbar', key: 'toolbar', areCompletedHidden }, ...rows] : rows;
+  if (!isNextRank) return rows;
+  const hasCompletions = countNextRankRequirements(progress).completedCount > 0;
+  return [{ type: 'toolbar', key: 'toolbar', hasCompletions, areCompletedHidden }, ...rows];
 }
 
 /** The offer to add an unknown date also shows while the rank is collapsed. */
@@ -148,7 +151,12 @@ export function listRanksTabRows(
   );
   return [
     ...firstSection,
-    { type: 'eaglePath', key: 'eaglePath', scoutId: records.scout.id },
+    {
+      type: 'reportLinks',
+      key: 'reportLinks',
+      scoutId: records.scout.id,
+      hasLifeRank: findRankAward(progress, 'life') !== undefined,
+    },
     ...otherSections.flat(),
     { type: 'profile', key: 'profile', scout: records.scout },
   ];
