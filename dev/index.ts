@@ -5,6 +5,7 @@ import { createDeviceServices } from '@/services/deviceServices';
 import { createDeviceShareClient } from '@/services/sharing/deviceShareClient';
 import { App } from '../App';
 import { createBrowserServices } from './browser/browserServices';
+import { installFontScale } from './browser/fontScale';
 import { getDeviceRelayUrl } from './relayAddress';
 import { addSampleDatabase } from './sample/sampleDatabase';
 
@@ -16,5 +17,7 @@ const services =
   Platform.OS === 'web'
     ? createBrowserServices(deviceServices)
     : { ...deviceServices, shareClient: createDeviceShareClient(getDeviceRelayUrl()) };
+
+if (Platform.OS === 'web') installFontScale();
 
 registerRootComponent(() => createElement(App, { services }));

@@ -87,6 +87,7 @@ test('several completions', async ({ app, page }) => {
 });
 
 test('the Troop tab with every notice, and on a family’s phone', async ({ app }) => {
+  await app.getHeading('Troop 214').waitFor();
   await captureScreen(app, 'troop-notices');
   await app.pressButton(/^Show \d more$/);
   await captureScreen(app, 'troop-notices-expanded');

@@ -16,7 +16,7 @@ test('path to Eagle', async ({ app }) => {
 
 test('path to Eagle without a birth date', async ({ app }) => {
   await app.openScout('Owen Gale');
-  await app.pressButton(/ left$/);
+  await app.pressButton(/\d left$/);
   await app.pressButton(/^Path to Eagle/);
   await captureScreen(app, 'eagle-no-birth-date');
 });
@@ -32,6 +32,8 @@ test('meeting and boards', async ({ app }) => {
 test('activities', async ({ app }) => {
   await app.pressButton('Attendance');
   await captureScreen(app, 'activity-log');
+  await app.selectScreenTab('Outings');
+  await captureScreen(app, 'activity-outings');
   await app.pressButton(/^Pine Ridge campout/);
   await app.fillField('Service hours', '-3');
   await app.pressButton('Next: choose scouts');
@@ -50,6 +52,8 @@ test('empty activity log', async ({ app }) => {
   await captureScreen(app, 'troop-one-scout');
   await app.pressButton('Attendance');
   await captureScreen(app, 'activity-log-empty');
+  await app.pressButton('Log an activity');
+  await captureScreen(app, 'activity-form');
 });
 
 test('positions and badges in progress', async ({ app, page }) => {

@@ -66,7 +66,7 @@ test('scout detail', async ({ app }) => {
   await app.pressButton('Rank already earned');
   await captureScreen(app, 'sheet-rank-backfill');
   await app.pressButton('Close');
-  await app.pressButton(/ left$/);
+  await app.pressButton(/\d left$/);
   await app.getText('About').scrollIntoViewIfNeeded();
   await captureScreen(app, 'detail-folded-ranks');
   await app.pressButton(/^Scout, Earned/);

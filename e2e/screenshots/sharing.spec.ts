@@ -45,6 +45,7 @@ test('network failures and expiry', async ({ app, context, page, relay }) => {
 
   await app.selectScreenTab('Send');
   await selectScouts(app, ['Ben Adler']);
+  await captureScreen(app, 'share-scouts');
   await context.setOffline(true);
   await app.pressButton('Get a code');
   await captureScreen(app, 'share-offline');

@@ -6,6 +6,8 @@ test.beforeEach(({ app }) => app.open({ sample: '40' }));
 test('overview and filters', async ({ app }) => {
   await app.getHeading('Troop 214').waitFor();
   await captureScreen(app, 'troop-overview');
+  await app.getButton(/^(Age unknown|Unknown)/).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'troop-age-chart');
   await app.scrollBy(2000);
   await captureScreen(app, 'troop-charts');
   await app.pressButton(/^Star, /);
@@ -59,7 +61,9 @@ test('badges', async ({ app }) => {
   await captureScreen(app, 'badges-no-holders');
   await app.pressButton('Assign to scouts');
   await app.pressButton('Select all');
+  await captureScreen(app, 'badges-assign-scouts');
   await app.pressButton('Next: choose the date');
+  await captureScreen(app, 'badges-assign-confirm');
   await app.pressButton('Confirm');
   await captureScreen(app, 'badges-holders');
 });
@@ -68,6 +72,7 @@ test('reports', async ({ app }) => {
   await app.openTab('Reports');
   await captureScreen(app, 'reports-menu');
   await app.pressButton(/^Individual report/);
+  await captureScreen(app, 'reports-scouts');
   await app.pressButton(/^Ben Adler/);
   await captureScreen(app, 'reports-individual');
   await app.openTab('Reports');

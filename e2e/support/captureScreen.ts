@@ -1,27 +1,41 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { listSeriousViolations } from './accessibility';
 import type { AppPage } from './AppPage';
+import { listBadLineBreaks } from './lineBreaks';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const VIEWPORTS = [
-  { width: 320, height: 640 },
-  { width: 390, height: 844 },
-];
-/** Sheets animate in JavaScript after a resize, which Playwright cannot observe. */
+const SMALL_VIEWPORT = { width: 320, height: 640 };
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+/** The last layout and theme are the defaults, with which the test continues. */
+const LAYOUTS = [
+  { name: 'large-text', viewport: REGULAR_VIEWPORT, fontScale: 2, themes: ['light'] },
+  { name: '320', viewport: SMALL_VIEWPORT, fontScale: 1, themes: ['dark'] },
+  { name: '390', viewport: REGULAR_VIEWPORT, fontScale: 1, themes: ['dark', 'light'] },
+] as const;
 const ANIMATION_DURATION_MS = 350;
 
-/** Saves the current screen in both themes at both widths, then scans it for accessibility. */
-export async function captureScreen({ page }: AppPage, name: string): Promise<void> {
-  for (const viewport of VIEWPORTS) {
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+/** Sheets and toasts animate in JavaScript, which a screenshot does not wait for. */
+async function waitForAnimations(page: Page): Promise<void> {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  for (const sheet of await page.locator('[role=dialog]:visible').elementHandles()) {
+    await sheet.waitForElementState('stable');
+  }
+}
+
+/** Saves the current screen in every layout, and checks its line breaks and accessibility. */
+export async function captureScreen({ page }: AppPage, screenName: string): Promise<void> {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  for (const { name, viewport, fontScale, themes } of LAYOUTS) {
+    await page.evaluate((scale) => window.setFontScale(scale), fontScale);
     await page.setViewportSize(viewport);
-    for (const colorScheme of ['dark', 'light'] as const) {
+    for (const colorScheme of themes) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await waitForAnimations(page);
       await page.screenshot({
-        path: `${OUTPUT_DIRECTORY}/${colorScheme}-${viewport.width}/${name}.png`,
+        path: `${OUTPUT_DIRECTORY}/${colorScheme}-${name}/${screenName}.png`,
       });
     }
+    expect.soft(await listBadLineBreaks(page), `${screenName}, ${name}`).toEqual([]);
   }
-  expect.soft(await listSeriousViolations(page), name).toEqual([]);
+  expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
 }
