@@ -27,6 +27,14 @@ test('the chosen scouts are named beside the code', async () => {
   expect(screen.getByText('Sending Maya · without notes')).toBeOnTheScreen();
 });
 
+test('Back from the scout picker returns to the choice of what to send', async () => {
+  await chooseMaya();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('radio', { name: 'Chosen scouts' })).toBeOnTheScreen();
+});
+
 test.each([
   [false, null],
   [true, 'Asthma'],

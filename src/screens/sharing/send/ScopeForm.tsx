@@ -15,12 +15,14 @@ export function ScopeForm({ flow }: { flow: SendFlow }) {
   const header = (
     <>
       {!flow.hasRelay && <RelayUnavailableCallout />}
-      <RadioChips
-        label={t('sharing.send.scopeLabel')}
-        options={SCOPE_TYPES.map((value) => ({ value, label: t(`sharing.send.scope.${value}`) }))}
-        value={flow.scopeType}
-        onChange={flow.setScopeType}
-      />
+      {(flow.scopeType === 'troop' || flow.isShareBack) && (
+        <RadioChips
+          label={t('sharing.send.scopeLabel')}
+          options={SCOPE_TYPES.map((value) => ({ value, label: t(`sharing.send.scope.${value}`) }))}
+          value={flow.scopeType}
+          onChange={flow.setScopeType}
+        />
+      )}
     </>
   );
   if (flow.scopeType === 'scouts') {
