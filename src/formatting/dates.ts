@@ -28,3 +28,12 @@ export function formatDuration(start: CalendarDate, end: CalendarDate): string {
   if (monthCount === 0) return dayText;
   return dayCount === 0 ? monthText : `${monthText}, ${dayText}`;
 }
+
+/** Matches "Jan 9, 2027", "January 9, 2027" and "Jan 9". */
+const DATE_PATTERN =
+  /\b(?:[A-Z][a-z]+ \d\d?, \d{4}|(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d\d?)\b/g;
+
+/** Replaces the spaces of each formatted date in `text` with no-break spaces, for display. */
+export function preventDateWrapping(text: string): string {
+  return text.replace(DATE_PATTERN, (date) => date.replaceAll(' ', '\u00A0'));
+}

@@ -1,6 +1,6 @@
 import Award from 'lucide-react-native/icons/award';
 import { StyleSheet, View } from 'react-native';
-import type { MeritBadge } from '@/catalogue';
+import { getBadge } from '@/catalogue';
 import type { BadgeStatus } from '@/domain/advancement/badgeProgress';
 import { SIZES, useToneColors, type Tone } from '@/theme';
 import { ICON_BY_BADGE_ID } from './badgeIcons';
@@ -13,14 +13,15 @@ export const TONE_BY_BADGE_STATUS: Record<BadgeStatus, Tone> = {
   elective: 'secondary',
 };
 
-export function getCategoryTone({ required }: MeritBadge): Tone {
-  return required ? 'info' : 'accent';
+function getCategoryTone(badgeId: string): Tone {
+  return getBadge(badgeId).required ? 'info' : 'accent';
 }
 
 const LARGE_DIAMETER = 52;
 
 interface BadgeMedallionProps {
   badgeId: string;
+  /** Defaults to the tone of the badge's category: Eagle-required or elective. */
   tone?: Tone;
   isLarge?: boolean;
   /** From 0 to 1. When set, the border is a progress ring. */
@@ -29,7 +30,7 @@ interface BadgeMedallionProps {
 
 export function BadgeMedallion({
   badgeId,
-  tone = 'accent',
+  tone = getCategoryTone(badgeId),
   isLarge = false,
   fraction,
 }: BadgeMedallionProps) {

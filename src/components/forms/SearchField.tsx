@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
-import { SPACING, usePalette } from '@/theme';
+import { COMPACT_FONT_SCALE, SPACING, usePalette } from '@/theme';
 import { IconButton } from '../ui/IconButton';
 import { TextControl } from './TextControl';
 
@@ -19,6 +19,8 @@ export function SearchField({ label, query, onChange }: SearchFieldProps) {
       role="searchbox"
       label={label}
       placeholder={label}
+      // A placeholder cannot wrap.
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       value={query}
       onChangeText={onChange}
       autoCapitalize="none"

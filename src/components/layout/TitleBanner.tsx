@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyleHook, layoutStyles, SPACING } from '@/theme';
+import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { ContourLines } from '../ui/ContourLines';
 import { Stack } from '../ui/Stack';
@@ -25,8 +25,12 @@ export function TitleBanner({
       <Stack style={layoutStyles.contentColumn}>
         <Stack direction="row">
           {leading}
-          <View style={layoutStyles.fill}>
-            <AppText role="heading" variant="screenTitle">
+          <View style={styles.titles}>
+            <AppText
+              role="heading"
+              variant="screenTitle"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {title}
             </AppText>
             {subtitle ? <AppText tone="secondary">{subtitle}</AppText> : null}
@@ -45,4 +49,5 @@ const useStyles = createStyleHook((palette) => ({
     paddingVertical: SPACING.screen,
     backgroundColor: palette.header,
   },
+  titles: { flex: 1, justifyContent: 'center' },
 }));

@@ -39,7 +39,7 @@ export function CommitActions({
     );
   }
   return (
-    <ButtonRow>
+    <ButtonRow isProportional>
       <Button label={t('common.cancel')} onPress={() => navigation.goBack()} />
       {unansweredCount > 0 ? (
         <Button

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Requirement } from '@/catalogue';
 import { formatRequirementName } from '@/formatting/advancement';
-import { SPACING } from '@/theme';
+import { COMPACT_FONT_SCALE, SPACING } from '@/theme';
 import { Checkbox } from '../forms/Checkbox';
 import { AppText } from '../ui/AppText';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
@@ -33,7 +33,11 @@ export function RequirementCheckboxRow({
       leading={
         <>
           <Checkbox isChecked={isChecked} />
-          <AppText tone="secondary" style={styles.number}>
+          <AppText
+            tone="secondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.number}
+          >
             {requirement.number}
           </AppText>
         </>

@@ -1,4 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { preventDateWrapping } from '@/formatting/dates';
 import { createToneStyleHook, textStyles, type Tone } from '@/theme';
 
 interface AppTextProps extends TextProps {
@@ -12,6 +13,7 @@ export function AppText({
   tone = 'default',
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const colorStyle = useColorStyle(tone);
@@ -26,7 +28,9 @@ export function AppText({
         align && styles[align],
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? preventDateWrapping(children) : children}
+    </Text>
   );
 }
 

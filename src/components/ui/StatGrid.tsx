@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { useIsCompactLayout, useIsStackedLayout } from '@/hooks/ui/useLayout';
-import { layoutStyles, SPACING } from '@/theme';
+import { useIsCompactLayout } from '@/hooks/ui/useLayout';
+import { SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { Panel, PanelCell } from './Panel';
 
@@ -9,17 +9,17 @@ interface StatGridProps {
 }
 
 export function StatGrid({ stats }: StatGridProps) {
-  const isStacked = useIsStackedLayout();
   const isCompact = useIsCompactLayout();
+  const columnStyle = stats.length % 2 === 0 ? styles.halfColumn : styles.thirdColumn;
   return (
-    <Panel style={!isStacked && styles.row}>
+    <Panel style={styles.row}>
       {stats.map(({ label, value }) => (
         <PanelCell
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.cell, isCompact && styles.compactCell, !isStacked && layoutStyles.fill]}
+          style={[styles.cell, isCompact && styles.compactCell, columnStyle]}
         >
           <AppText variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit>
             {value}
@@ -34,7 +34,10 @@ export function StatGrid({ stats }: StatGridProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  // A cell is never narrower than its label: one that does not fit moves to the next row.
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  halfColumn: { flexGrow: 1, minWidth: '49.5%' },
+  thirdColumn: { flexGrow: 1, minWidth: '28%' },
   cell: { gap: 0, padding: SPACING.row, paddingRight: SPACING.tiny },
   compactCell: { paddingLeft: SPACING.small },
 });

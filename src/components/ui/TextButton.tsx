@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { layoutStyles, SIZES, type Tone } from '@/theme';
+import { COMPACT_FONT_SCALE, layoutStyles, SIZES, type Tone } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
@@ -8,6 +8,8 @@ interface TextButtonProps {
   accessibilityLabel?: string;
   onPress: () => unknown;
   tone?: Tone;
+  /** Limits the text scale to that of the screen's title. */
+  isInHeader?: boolean;
 }
 
 export function TextButton({
@@ -15,6 +17,7 @@ export function TextButton({
   accessibilityLabel = label,
   onPress,
   tone = 'accent',
+  isInHeader = false,
 }: TextButtonProps) {
   return (
     <AppPressable
@@ -23,7 +26,11 @@ export function TextButton({
       onPress={onPress}
       style={({ pressed }) => [styles.button, pressed && layoutStyles.pressed]}
     >
-      <AppText variant="label" tone={tone}>
+      <AppText
+        variant="label"
+        tone={tone}
+        maxFontSizeMultiplier={isInHeader ? COMPACT_FONT_SCALE : undefined}
+      >
         {label}
       </AppText>
     </AppPressable>

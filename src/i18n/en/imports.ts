@@ -264,7 +264,7 @@ export const imports = {
   },
   success: {
     title: 'Import complete',
-    message: 'What you chose from {{fileName}} is now part of your records.',
+    message: 'What you chose from this file is now part of your records.',
     additionsTitle: 'Imported',
     importAnotherFile: 'Import another file',
     counts: {
@@ -281,7 +281,7 @@ export const imports = {
       changedFields: 'Values changed',
     },
   },
-  rejectedFile: 'Nothing was imported from {{fileName}}.',
+  rejectedFile: 'Nothing was imported from this file.',
   errors: {
     tooLarge: {
       title: 'This file is too large',

@@ -65,7 +65,9 @@ export function AttendeesStep({
     <Screen
       title={values.name}
       subtitle={joinDetails(formatDate(values.occurredOn), ...formatAmounts(values))}
-      actions={<TextButton label={t('activities.form.details')} onPress={onEditFields} />}
+      actions={
+        <TextButton isInHeader label={t('activities.form.details')} onPress={onEditFields} />
+      }
       footer={
         <>
           {dateErrorMessage ? <Callout tone="danger" title={dateErrorMessage} /> : null}

@@ -4,7 +4,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getBadge, getBadgeEdition, hasBadgeRequirements } from '@/catalogue';
-import { BadgeMedallion, getCategoryTone } from '@/components/badges/BadgeMedallion';
+import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBanner } from '@/components/layout/TitleBanner';
 import { AppText } from '@/components/ui/AppText';
@@ -58,10 +58,10 @@ export function BadgeDetailScreen({ route }: RouteProps<'BadgeDetail'>) {
           edition && t('badges.detail.requirementCount', { count: edition.requirements.length }),
           formatBadgeDetail(badge),
         )}
-        leading={<BadgeMedallion badgeId={badgeId} tone={getCategoryTone(badge)} isLarge />}
+        leading={<BadgeMedallion badgeId={badgeId} isLarge />}
       >
         {edition && <AppText tone="secondary">{edition.summary}</AppText>}
-        <ButtonRow>
+        <ButtonRow isProportional>
           <Button
             variant="primary"
             icon={UserRoundPlus}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { BadgeMedallion, getCategoryTone } from '@/components/badges/BadgeMedallion';
+import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { ListRow } from '@/components/ui/ListRow';
 import { getAttemptProgress, type BadgeAttempt } from '@/domain/badgeRequirements/attempts';
 import { getFullName } from '@/domain/scouts/names';
@@ -18,7 +18,7 @@ export function PartialRow({ partial }: { partial: BadgeAttempt }) {
       leading={
         <BadgeMedallion
           badgeId={badge.id}
-          tone={getCategoryTone(badge)}
+
           fraction={progress?.fraction}
         />
       }

@@ -6,7 +6,7 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Stack } from '@/components/ui/Stack';
 import { formatChoice } from '@/formatting/badges';
 import { joinDetails } from '@/formatting/text';
-import { SPACING } from '@/theme';
+import { COMPACT_FONT_SCALE, SPACING } from '@/theme';
 
 const INDENT_WIDTH = 10;
 
@@ -39,6 +39,7 @@ export function RequirementRow({ requirement, checkbox, ...rowProps }: Requireme
           <AppText
             variant={depth === 0 ? 'label' : variant}
             tone={depth === 0 ? 'default' : 'secondary'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.number}
           >
             {shortNumber}

@@ -1,5 +1,5 @@
 import { getBadge } from '@/catalogue';
-import { BadgeMedallion, getCategoryTone } from '@/components/badges/BadgeMedallion';
+import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { TitleBanner } from '@/components/layout/TitleBanner';
 import { AppText } from '@/components/ui/AppText';
 import type { EditionProgress } from '@/domain/badgeRequirements/requirementProgress';
@@ -35,7 +35,7 @@ export function ScoutBadgeBanner({ progress, start, earnedOn }: ScoutBadgeBanner
       leading={
         <BadgeMedallion
           badgeId={badge.id}
-          tone={earnedOn ? 'success' : getCategoryTone(badge)}
+          tone={earnedOn ? 'success' : undefined}
           fraction={earnedOn ? undefined : progress.fraction}
           isLarge
         />

@@ -117,6 +117,7 @@ function ScoutBadge({
       subtitle={t('badges.scoutBadge.subtitle', { badge: getBadge(badgeId).name })}
       actions={
         <TextButton
+          isInHeader
           label={t('badges.scoutBadge.details')}
           onPress={() => navigation.navigate('BadgeStartForm', { scoutId, badgeId })}
         />

@@ -31,7 +31,9 @@ export function FamilyEmailScreen() {
       subtitle={
         progress ? t('families.startedOn', { date: formatDate(progress.startedOn) }) : undefined
       }
-      actions={progress && <TextButton label={t('families.restart')} onPress={resetProgress} />}
+      actions={
+        progress && <TextButton isInHeader label={t('families.restart')} onPress={resetProgress} />
+      }
       footer={
         nextFamily && (
           <>

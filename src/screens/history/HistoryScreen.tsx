@@ -92,7 +92,11 @@ export function HistoryScreen({ route }: RouteProps<'History'>) {
       subtitle={records && getFullName(records.scout)}
       actions={
         hasTroopControls && (
-          <TextButton label={t('history.clear.action')} onPress={() => runAction(clearHistory)} />
+          <TextButton
+            isInHeader
+            label={t('history.clear.action')}
+            onPress={() => runAction(clearHistory)}
+          />
         )
       }
     >

@@ -10,6 +10,7 @@ import { hasNameColumn, listUnreadColumns, type Layout } from '@/domain/imports/
 import { findMissingRole, isColumnRead, type Column } from '@/domain/imports/columns/roles';
 import type { ImportFile } from '@/domain/imports/types';
 import { t } from '@/i18n';
+import { COMPACT_FONT_SCALE } from '@/theme';
 import { formatColumnName, formatRole } from './formatters';
 
 interface ColumnsTabProps {
@@ -39,6 +40,7 @@ export function ColumnsTab({ file: { layout, dateOrder }, onChange, onEdit }: Co
               variant="label"
               align="right"
               tone={isColumnRead(column, layout.columns) ? 'accent' : 'warning'}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.status}
             >
               {status}

@@ -17,7 +17,7 @@ interface FileErrorStepProps {
 
 export function FileErrorStep({ fileName, error, onChooseAnotherFile }: FileErrorStepProps) {
   return (
-    <Screen title={t('imports.title')}>
+    <Screen title={t('imports.title')} subtitle={fileName}>
       <ScrollBody>
         <StatusPanel icon={FileX} tone="danger" {...formatFileError(error)}>
           <Button
@@ -28,7 +28,7 @@ export function FileErrorStep({ fileName, error, onChooseAnotherFile }: FileErro
         </StatusPanel>
         {fileName !== undefined && (
           <AppText variant="caption" tone="secondary" align="center">
-            {t('imports.rejectedFile', { fileName })}
+            {t('imports.rejectedFile')}
           </AppText>
         )}
       </ScrollBody>

@@ -50,6 +50,7 @@ export function SuccessStep({
   return (
     <Screen
       title={t('imports.title')}
+      subtitle={fileName}
       footer={
         <ResultActions entryId={entryId} onUndone={onUndone} onDone={() => navigation.goBack()} />
       }
@@ -58,7 +59,7 @@ export function SuccessStep({
         <StatusPanel
           icon={Check}
           title={t('imports.success.title')}
-          message={t('imports.success.message', { fileName })}
+          message={t('imports.success.message')}
         >
           {onChooseAnotherSheet && (
             <Button

@@ -14,6 +14,7 @@ import { useRuleContext } from '@/hooks/useRuleContext';
 import { useUndo } from '@/hooks/useUndo';
 import { t } from '@/i18n';
 import { buildRankEarnedReport, formatAwardTiming } from '@/reports/builders/rankEarnedReport';
+import { COMPACT_FONT_SCALE } from '@/theme';
 import { RankEmblem } from './RankEmblem';
 import type { EarnedRank } from './useEarnedRank';
 
@@ -48,7 +49,12 @@ export function RankEarnedSheet({
           <ContourLines placement="top" />
           <RankEmblem rankCode={rank.code} />
           <Stack gap="tiny">
-            <AppText role="heading" variant="screenTitle" align="center">
+            <AppText
+              role="heading"
+              variant="screenTitle"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              align="center"
+            >
               {title}
             </AppText>
             <AppText tone="secondary" align="center">

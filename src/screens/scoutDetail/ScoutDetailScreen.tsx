@@ -23,6 +23,7 @@ export function ScoutDetailScreen({ route }: RouteProps<'ScoutDetail'>) {
       subtitle={formatNextRank(progress) ?? progress.currentRank?.title}
       actions={
         <TextButton
+          isInHeader
           label={t('common.edit')}
           onPress={() => navigation.navigate('ScoutForm', { scoutId })}
         />

@@ -20,6 +20,7 @@ export const RosterActions = memo(function RosterActions() {
   return (
     <>
       <TextButton
+        isInHeader
         label={t('scouts.selection.action')}
         accessibilityLabel={t('scouts.selection.title')}
         onPress={() => navigation.navigate('SelectScouts')}

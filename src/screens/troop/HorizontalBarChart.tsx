@@ -1,4 +1,4 @@
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
@@ -9,6 +9,7 @@ import { useChartWidth, type ChartBar } from './chartBars';
 
 const BAND_HEIGHT = SIZES.touchTarget;
 const BAR_THICKNESS = 18;
+/** Fits the longest word of a badge name at the default text scale. */
 const LABEL_WIDTH = 120;
 const VALUE_WIDTH = 48;
 /** The largest text scale at which a two-line label fits `BAND_HEIGHT`. */
@@ -16,11 +17,12 @@ const MAX_FONT_SCALE = 1.2;
 
 export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
   const styles = useStyles();
-  const plotWidth = useChartWidth() - LABEL_WIDTH - VALUE_WIDTH;
+  const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const plotWidth = useChartWidth() - labelWidth - VALUE_WIDTH;
   // The plot is rotated around its center, which moves its corner by this offset.
   const rotationOffset = (plotWidth - BAND_HEIGHT * bars.length) / 2;
   const plotStyle: ViewStyle = {
-    left: LABEL_WIDTH + rotationOffset,
+    left: labelWidth + rotationOffset,
     top: -rotationOffset,
     transform: [{ rotate: '90deg' }],
   };
@@ -28,7 +30,7 @@ export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
     <Panel>
       <View style={styles.chart}>
         {bars.map(({ key }, index) => (
-          <View key={key} style={[styles.track, { top: index * BAND_HEIGHT }]} />
+          <View key={key} style={[styles.track, { top: index * BAND_HEIGHT, left: labelWidth }]} />
         ))}
         <BarPlot
           bars={bars}
@@ -52,7 +54,7 @@ export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
               variant="caption"
               numberOfLines={2}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.label}
+              style={{ width: labelWidth - SPACING.screen }}
             >
               {label}
             </AppText>
@@ -70,7 +72,6 @@ const useStyles = createStyleHook((palette) => ({
   chart: { backgroundColor: palette.surface },
   track: {
     position: 'absolute',
-    left: LABEL_WIDTH,
     right: VALUE_WIDTH,
     height: BAR_THICKNESS,
     marginTop: (BAND_HEIGHT - BAR_THICKNESS) / 2,
@@ -84,5 +85,4 @@ const useStyles = createStyleHook((palette) => ({
     paddingHorizontal: SPACING.row,
   },
   pressedBand: { backgroundColor: palette.accentSurface },
-  label: { width: LABEL_WIDTH - SPACING.screen },
 }));

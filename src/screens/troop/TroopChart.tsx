@@ -19,6 +19,8 @@ import { HorizontalBarChart } from './HorizontalBarChart';
 import { VerticalBarChart } from './VerticalBarChart';
 
 const TOP_BADGE_COUNT = 6;
+/** The width of the age chart's "Unknown" at the largest scale of an axis label. */
+const WORD_LABEL_WIDTH = 78;
 
 export function TroopChart({ roster, dimension }: { roster: Roster; dimension: GroupDimension }) {
   const navigation = useTabNavigation();
@@ -48,7 +50,8 @@ interface ChartSectionProps {
 }
 
 function ChartSection({ dimension, bars }: ChartSectionProps) {
-  const fitsVerticalBars = useChartWidth() / bars.length >= SIZES.touchTarget;
+  const minBandWidth = bars.some((bar) => bar.isMuted) ? WORD_LABEL_WIDTH : SIZES.touchTarget;
+  const fitsVerticalBars = useChartWidth() / bars.length >= minBandWidth;
   const Chart = dimension === 'age' && fitsVerticalBars ? VerticalBarChart : HorizontalBarChart;
 
   return (

@@ -24,7 +24,7 @@ export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
           barThickness={28}
           style={{ top: PLOT_TOP }}
         />
-        {bars.map(({ key, label, accessibilityLabel, value, isMuted, onPress }) => (
+        {bars.map(({ key, label, accessibilityLabel, value, onPress }) => (
           <AppPressable
             key={key}
             role="button"
@@ -50,10 +50,8 @@ export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
               variant="caption"
               tone="secondary"
               align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              style={[styles.label, isMuted && styles.wordLabel]}
+              style={styles.label}
             >
               {label}
             </AppText>
@@ -69,5 +67,4 @@ const useStyles = createStyleHook((palette) => ({
   pressedBand: { backgroundColor: palette.accentSurface },
   valueColumn: { height: PLOT_TOP + PLOT_HEIGHT, justifyContent: 'flex-end' },
   label: { paddingTop: SPACING.tiny, paddingBottom: SPACING.row },
-  wordLabel: { fontSize: 10, letterSpacing: -0.3 },
 }));
