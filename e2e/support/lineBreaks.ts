@@ -8,7 +8,7 @@ export function listBadLineBreaks(page: Page): Promise<string[]> {
     const range = document.createRange();
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-      if (node.parentElement?.closest('[aria-hidden="true"], script')) continue;
+      if (!node.parentElement?.matches('#root :not([aria-hidden="true"] *)')) continue;
       for (const { 0: text, index } of (node.nodeValue ?? '').matchAll(dateOrWord)) {
         range.setStart(node, index);
         range.setEnd(node, index + text.length);
