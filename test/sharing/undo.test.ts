@@ -1,7 +1,10 @@
 import { planBulkCompletion } from '@/domain/advancement/bulkCompletions';
+import { createChart } from '@/domain/charts/chartSubjects';
 import { planRedate } from '@/domain/history/redate';
+import { flattenRecords } from '@/domain/records/troop';
 import { getFullRoster } from '@/domain/scouts/roster';
-import { TODAY } from '../builders';
+import { addBadgeRequirements, CAMP_DATE, getAttempt } from '../badgeBuilders';
+import { buildScout, TODAY } from '../builders';
 import { buildId } from './recordBuilders';
 import { SimulatedPhone } from './SimulatedPhone';
 
@@ -211,4 +214,21 @@ test('undoing a merge offers again the value that the user refused in it', () =>
   phone.mergeFrom(otherPhone);
 
   expect(phone.getRecords(MAYA).scout.firstName).toBe('Maia');
+});
+
+test('redating a chart save into the previous year keeps the edition', () => {
+  const phone = new SimulatedPhone();
+  const records = addBadgeRequirements(buildScout(), 'camping', '9a');
+  const chart = createChart({ type: 'badge', badgeId: 'camping', editionYear: 2027 });
+  phone.commitChanges(flattenRecords([records]));
+  phone.commitPlan(
+    chart.planCompletions([{ records, columns: chart.columns.slice(0, 1) }], TODAY, phone.now),
+  );
+
+  redateEntry(phone, phone.history.length - 1, CAMP_DATE);
+
+  expect(getAttempt(phone.getRecords(records.scout.id), 'camping')).toMatchObject({
+    startedOn: CAMP_DATE,
+    editionYear: 2027,
+  });
 });

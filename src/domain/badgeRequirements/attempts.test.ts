@@ -36,7 +36,7 @@ function resetRequirement(records: ScoutRecords, number: string) {
   const edition = getBadgeEdition('camping', 2026);
   return applyPlan(
     records,
-    planRequirementReset(records, edition, getBadgeRequirement(edition, number), NOW),
+    planRequirementReset(records, edition, getBadgeRequirement(edition, number), TODAY, NOW),
   );
 }
 
@@ -49,6 +49,22 @@ describe('completions', () => {
 
   test('resetting a parent resets only its descendants', () => {
     expect(getDateById(resetRequirement(buildCamper('2 8'), '8'))).toEqual({ '2026:2': CAMP_DATE });
+  });
+
+  test.each([
+    ['4', '4a'],
+    ['9', '9b(1)'],
+  ])('completing and resetting parent %s keeps the earlier %s', (parentNumber, childNumber) => {
+    const records = buildCamper(childNumber);
+    const completed = addBadgeRequirements(records, 'camping', parentNumber);
+
+    expect(getDateById(resetRequirement(completed, parentNumber))).toEqual(getDateById(records));
+  });
+
+  test('resetting a choice that is met on two dates resets both options', () => {
+    const records = addBadgeRequirements(buildCamper('2 3a'), 'camping', '3b');
+
+    expect(getDateById(resetRequirement(records, '3'))).toEqual({ '2026:2': CAMP_DATE });
   });
 
   test('resetting the only completion leaves no partial', () => {

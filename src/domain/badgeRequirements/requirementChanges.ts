@@ -1,10 +1,12 @@
 import { flattenTree, type BadgeEdition, type BadgeRequirement } from '@/catalogue';
 import { upsertBadgeStart } from '../advancement/badgeStarts';
 import { ENTERED } from '../advancement/completions';
+import { groupBy } from '../arrays';
 import type { CalendarDate } from '../dates';
 import { createTombstones, excludeDeleted, upsertItemRecord } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
-import type { WritePlan } from '../records/types';
+import type { BadgeStart, WritePlan } from '../records/types';
+import type { Roster } from '../scouts/roster';
 import {
   getAttemptByBadgeId,
   getDefaultEditionYear,
@@ -25,33 +27,47 @@ export function createRequirementCompletion(
   return upsertItemRecord('badgeRequirementCompletions', records, { ...ENTERED, ...fields }, now);
 }
 
-function getCompletions(records: ScoutRecords, { badgeId }: BadgeEdition) {
+function getCompletions(records: ScoutRecords, badgeId: string) {
   const attempt = getAttemptByBadgeId(records).get(badgeId);
   return new Map(attempt?.completionByRequirementId);
 }
 
 /**
- * Writes `rows`. It adds a start record only when their dates would select another edition, because
- * a new start record would win a merge against the real start date on another phone.
+ * Returns the start record that keeps `editionYear` when the dates of `rows` would select another
+ * edition. It returns none otherwise, because a new start record would win a merge against the real
+ * start date on another phone.
  */
-function planInEdition(
+function listEditionStarts(
   records: ScoutRecords,
-  edition: BadgeEdition,
+  { badgeId, year: editionYear }: Pick<BadgeEdition, 'badgeId' | 'year'>,
   rows: readonly BadgeRequirementCompletion[],
   now: string,
-): WritePlan {
-  const { badgeId, year: editionYear } = edition;
-  const completions = getCompletions(records, edition);
+): BadgeStart[] {
+  const completions = getCompletions(records, badgeId);
   for (const row of rows) completions.set(row.requirementId, row);
   const [startedOn] = excludeDeleted([...completions.values()])
     .map((row) => row.completedOn)
     .sort();
   const hasStart = getAttemptByBadgeId(records).get(badgeId)?.start !== undefined;
-  const badgeStarts =
-    !hasStart && startedOn && getDefaultEditionYear(startedOn) !== editionYear
-      ? [upsertBadgeStart(records, badgeId, { startedOn, editionYear }, now)]
-      : [];
-  return { changes: { badgeRequirementCompletions: rows, badgeStarts } };
+  return !hasStart && startedOn && getDefaultEditionYear(startedOn) !== editionYear
+    ? [upsertBadgeStart(records, badgeId, { startedOn, editionYear }, now)]
+    : [];
+}
+
+/** Returns the start records that keep each of `scouts` in the current edition when `rows` are written. */
+export function preserveEditions(
+  scouts: Roster,
+  rows: readonly BadgeRequirementCompletion[],
+  now: string,
+): BadgeStart[] {
+  const rowsByScoutId = groupBy(rows, (row) => row.scoutId);
+  return scouts.flatMap((records) => {
+    const rowsByBadgeId = groupBy(rowsByScoutId.get(records.scout.id) ?? [], (row) => row.badgeId);
+    return [...rowsByBadgeId].flatMap(([badgeId, badgeRows]) => {
+      const year = getAttemptByBadgeId(records).get(badgeId)?.editionYear;
+      return year ? listEditionStarts(records, { badgeId, year }, badgeRows, now) : [];
+    });
+  });
 }
 
 /** Completes `requirement` whole. Its parts that are already met keep their dates. */
@@ -62,24 +78,38 @@ export function planRequirementCompletion(
   completedOn: CalendarDate,
   now: string,
 ): WritePlan {
-  const progress = computeEditionProgress(edition, getCompletions(records, edition));
+  const progress = computeEditionProgress(edition, getCompletions(records, edition.badgeId));
   const metIds = getMetIds(progress);
   const fields = { badgeId: edition.badgeId, completedOn, source: 'individual' } as const;
   const rows = listCompletionTargets(requirement)
     .filter(({ id }) => !metIds.has(id))
     .map(({ id }) => createRequirementCompletion(records, { ...fields, requirementId: id }, now));
-  return planInEdition(records, edition, rows, now);
+  const badgeStarts = listEditionStarts(records, edition, rows, now);
+  return { changes: { badgeRequirementCompletions: rows, badgeStarts } };
 }
 
-/** Deletes the completions of `requirement` and of its descendants. */
+/**
+ * Makes `requirement` unmet. When deleting its completions dated `completedOn` is enough, the others
+ * stay, so that this reverses `planRequirementCompletion` without erasing earlier work.
+ */
 export function planRequirementReset(
   records: ScoutRecords,
   edition: BadgeEdition,
   requirement: BadgeRequirement,
+  completedOn: CalendarDate,
   now: string,
 ): WritePlan {
-  const completions = getCompletions(records, edition);
+  const completions = getCompletions(records, edition.badgeId);
   const rows = flattenTree([requirement]).flatMap(({ id }) => completions.get(id) ?? []);
-  const tombstones = createTombstones('badgeRequirementCompletions', rows, now);
-  return planInEdition(records, edition, tombstones, now);
+  const otherDateIds = new Set(
+    rows.filter((row) => row.completedOn !== completedOn).map((row) => row.requirementId),
+  );
+  const isStillMet = getMetIds(computeEditionProgress(edition, otherDateIds)).has(requirement.id);
+  const tombstones = createTombstones(
+    'badgeRequirementCompletions',
+    rows.filter((row) => isStillMet || !otherDateIds.has(row.requirementId)),
+    now,
+  );
+  const badgeStarts = listEditionStarts(records, edition, tombstones, now);
+  return { changes: { badgeRequirementCompletions: tombstones, badgeStarts } };
 }

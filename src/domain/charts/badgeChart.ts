@@ -1,6 +1,9 @@
 import { flattenTree, getBadgeEdition } from '@/catalogue';
 import { findPartial, getAttemptByBadgeId } from '../badgeRequirements/attempts';
-import { createRequirementCompletion } from '../badgeRequirements/requirementChanges';
+import {
+  createRequirementCompletion,
+  preserveEditions,
+} from '../badgeRequirements/requirementChanges';
 import {
   computeEditionProgress,
   listUnmetRequirements,
@@ -47,7 +50,9 @@ export function createBadgeChart(subject: BadgeChartSubject): Chart {
           createRequirementCompletion(selection.records, { ...fields, requirementId: id }, now),
         ),
       );
-      return { changes: { badgeRequirementCompletions } };
+      const scouts = selections.map(({ records }) => records);
+      const badgeStarts = preserveEditions(scouts, badgeRequirementCompletions, now);
+      return { changes: { badgeRequirementCompletions, badgeStarts } };
     },
   };
 }

@@ -1,5 +1,5 @@
-import { addBadgeRequirements, CAMP_DATE } from '@test/badgeBuilders';
-import { buildScout, NOW, TODAY } from '@test/builders';
+import { addBadgeRequirements, CAMP_DATE, getAttempt } from '@test/badgeBuilders';
+import { applyPlan, buildScout, NOW, TODAY } from '@test/builders';
 import type { ScoutRecords } from '../records/troop';
 import { getCellId, listOpenCellIds, listRowSelections } from './chartCells';
 import { createChart, getDefaultBadgeSubject, getDefaultRankSubject } from './chartSubjects';
@@ -76,6 +76,16 @@ describe('a badge chart', () => {
       '9a': 'unneeded',
       '9c': 'open',
     });
+  });
+
+  test('a save dated in the previous year keeps the edition of a scout without a start record', () => {
+    const camper = buildCamper('9a');
+    const cellIds = new Set([getCellId(camper.scout.id, 0)]);
+    const selections = listRowSelections(campingChart, [camper], cellIds);
+
+    const records = applyPlan(camper, campingChart.planCompletions(selections, CAMP_DATE, NOW));
+
+    expect(getAttempt(records, 'camping').editionYear).toBe(2027);
   });
 
   test('opens on the edition that most scouts are working on', () => {

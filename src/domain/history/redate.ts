@@ -1,3 +1,4 @@
+import { preserveEditions } from '../badgeRequirements/requirementChanges';
 import type { CalendarDate } from '../dates';
 import { getCollection, isCompletionCollection, type TroopRecord } from '../records/collections';
 import { reviseRecord } from '../records/edits';
@@ -67,13 +68,17 @@ export function planRedate(
   now: string,
 ): WritePlan {
   const rows = listRedatableRows(troop, write);
-  return {
-    changes: createRecordSet((name) =>
-      rows
-        .filter(({ collectionName }) => collectionName === name)
-        .map(({ current }) =>
-          reviseRecord(name, current, { [String(getCollection(name).dateField)]: date }, now),
-        ),
-    ),
-  };
+  const changes = createRecordSet((name) =>
+    rows
+      .filter(({ collectionName }) => collectionName === name)
+      .map(({ current }) =>
+        reviseRecord(name, current, { [String(getCollection(name).dateField)]: date }, now),
+      ),
+  );
+  const badgeStarts = preserveEditions(
+    getFullRoster(troop),
+    changes.badgeRequirementCompletions,
+    now,
+  );
+  return { changes: { ...changes, badgeStarts } };
 }

@@ -44,13 +44,10 @@ export const ScoutRequirementRow = memo(function ScoutRequirementRow({
   function toggleCompletion() {
     // A second tap reverses a single completion; only the other writes need the toast's Undo.
     const needsUndo = isMet || requirement.children.length > 0;
+    const createPlan = isMet ? planRequirementReset : planRequirementCompletion;
     return commitPlan(
-      (troop, { now }) => {
-        const records = getScoutRecords(troop, scout.id);
-        return isMet
-          ? planRequirementReset(records, edition, requirement, now)
-          : planRequirementCompletion(records, edition, requirement, date, now);
-      },
+      (troop, { now }) =>
+        createPlan(getScoutRecords(troop, scout.id), edition, requirement, date, now),
       needsUndo ? formatResult : undefined,
     );
   }
