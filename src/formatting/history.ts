@@ -111,6 +111,8 @@ export function formatEntryTitle(
       return t(`history.titles.rank.${summary.operation}`, {
         name: getRank(summary.rankCode).title,
       });
+    case 'dismissal':
+      return t('history.titles.dismissal', { name: formatRowNames(summary, troop, subject) });
     case 'reconciliation':
       return t(`history.titles.sources.${summary.sourceType}`, {
         name: summary.sourceName || t('history.titles.unnamedSender'),

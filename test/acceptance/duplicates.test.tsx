@@ -76,6 +76,16 @@ test('a dismissed suggestion stays dismissed after a restart', async () => {
   expect(screen.getByText('No duplicates found')).toBeOnTheScreen();
 });
 
+test('Undo on the toast restores a dismissed suggestion', async () => {
+  await renderApp({ scouts: [nick, nicholas] });
+  await openSettingsRow('Possible duplicates');
+  await pressButton('Not the same');
+
+  await pressButton('Undo');
+
+  expect(getButton('Not the same')).toBeOnTheScreen();
+});
+
 test('two activities with one date and name become one with both sets of attendees', async () => {
   const [first, second] = [buildActivity(), buildActivity()];
   const maya = buildScout();

@@ -70,6 +70,14 @@ export const listDuplicateSuggestions = memoizeByReference(
   },
 );
 
-export function planSuggestionDismissal({ key }: DuplicateSuggestion): WritePlan {
-  return { changes: {}, addedDeclinedKeys: [key] };
+export function planSuggestionDismissal({
+  key,
+  collectionName,
+  rows,
+}: DuplicateSuggestion): WritePlan {
+  return {
+    changes: {},
+    addedDeclinedKeys: [key],
+    summary: { type: 'dismissal', collectionName, rows },
+  };
 }

@@ -82,6 +82,7 @@ export type WriteSummary =
       changedFields: readonly string[];
     }
   | { type: 'rank'; operation: WriteOperation; rankCode: RankCode }
+  | { type: 'dismissal'; collectionName: CollectionName; rows: readonly TroopRecord[] }
   | {
       type: 'reconciliation';
       sourceType: SourceType;

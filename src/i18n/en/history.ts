@@ -36,6 +36,7 @@ export const history = {
       import: 'Imported {{name}}',
       duplicate: 'Combined {{name}} with a duplicate',
     },
+    dismissal: 'Kept separate: {{name}}',
     unnamedSender: 'another phone',
   },
   hiddenCount_one: '{{count, number}} hidden sign-off',

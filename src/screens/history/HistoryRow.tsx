@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import { Split, type LucideIcon } from 'lucide-react-native';
 import Award from 'lucide-react-native/icons/award';
 import Calendar from 'lucide-react-native/icons/calendar';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
@@ -37,6 +37,7 @@ const RECORD_ICONS = { add: Plus, change: Pencil, remove: Trash };
 function getIcon(summary: WriteSummary): LucideIcon {
   if (summary.type === 'reconciliation') return SOURCE_ICONS[summary.sourceType];
   if (summary.type === 'rank') return Award;
+  if (summary.type === 'dismissal') return Split;
   return (getCollection(summary.collectionName).dateField ? COMPLETION_ICONS : RECORD_ICONS)[
     summary.operation
   ];
@@ -44,7 +45,7 @@ function getIcon(summary: WriteSummary): LucideIcon {
 
 function getTone({ summary, status }: HistoryEntry): Tone {
   if (status === 'undone') return 'secondary';
-  if (summary.type === 'reconciliation') return 'info';
+  if (summary.type === 'reconciliation' || summary.type === 'dismissal') return 'info';
   return summary.operation === 'remove' ? 'secondary' : 'accent';
 }
 
