@@ -118,6 +118,20 @@ describe('the roster', () => {
     expect(getButton('Archived scouts, 2 scouts')).toBeOnTheScreen();
   });
 
+  test('archiving several scouts offers the advancement records of those scouts only', async () => {
+    const { services } = await renderApp({ scouts });
+    await openTab('Scouts');
+    await pressButton('Select scouts');
+    await pressCheckbox(/^Ada,/);
+    await pressCheckbox(/^Eli,/);
+    await pressButton('Archive');
+
+    await pressButton(/^Print advancement records/);
+
+    const html = services.printer.printHtml.mock.lastCall?.[0];
+    expect(html?.match(/(?<=<h1>)\w+(?=: advancement record)/g)).toEqual(['Ada', 'Eli']);
+  });
+
   test('an election cannot end a term before it started', async () => {
     const term = { positionId: 'senior_patrol_leader', startedOn: '2026-12-01' };
     await renderApp({ scouts: [addPositionTerms(ada, [term]), ben] });

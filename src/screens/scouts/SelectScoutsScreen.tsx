@@ -1,30 +1,29 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useSelectedScouts } from '@/hooks/useSelectedScouts';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { createSelectionStore } from '@/store/selectionStore';
+import { ArchiveScoutsSheet } from './ArchiveScoutsSheet';
 import { MoveScoutsStep } from './MoveScoutsStep';
-import { useArchiveScouts } from './useArchiveScouts';
 
 /** Moves several scouts to a patrol, or archives them. */
 export function SelectScoutsScreen() {
   const roster = useActiveRoster();
   const [selection] = useState(() => createSelectionStore());
   const [isMoving, setIsMoving] = useState(false);
-  const selectedIds = useStore(selection, (state) => state.selectedIds);
-  const scouts = roster.filter(({ scout }) => selectedIds.has(scout.id));
+  const [isArchiving, setIsArchiving] = useState(false);
+  const scouts = useSelectedScouts(roster, selection);
   const { closeScreen } = useDiscardGuard(
     scouts.length > 0,
     isMoving ? () => setIsMoving(false) : undefined,
   );
-  const { archiveScouts, isSaving } = useArchiveScouts(closeScreen);
 
   if (isMoving) return <MoveScoutsStep scouts={scouts} onMoved={closeScreen} />;
   return (
@@ -36,8 +35,7 @@ export function SelectScoutsScreen() {
             icon={Archive}
             label={t('scouts.selection.archive')}
             isDisabled={scouts.length === 0}
-            isBusy={isSaving}
-            onPress={() => archiveScouts(scouts)}
+            onPress={() => setIsArchiving(true)}
           />
           <Button
             variant="primary"
@@ -50,6 +48,13 @@ export function SelectScoutsScreen() {
       }
     >
       <ScoutPicker roster={roster} selection={selection} />
+      {isArchiving && (
+        <ArchiveScoutsSheet
+          scouts={scouts}
+          onArchived={closeScreen}
+          onClose={() => setIsArchiving(false)}
+        />
+      )}
     </Screen>
   );
 }

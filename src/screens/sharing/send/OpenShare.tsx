@@ -7,16 +7,16 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel, PanelCell } from '@/components/ui/Panel';
 import { formatScoutNames } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
+import { useSelectedScouts } from '@/hooks/useSelectedScouts';
 import { t } from '@/i18n';
 import { SnapshotCountsSection } from '../SnapshotCountsSection';
 import { Countdown } from './Countdown';
 import { ShareCode } from './ShareCode';
-import { useSelectedScouts } from './useSelectedScouts';
 import type { SendFlow } from './useSendFlow';
 import type { OutgoingShare } from './useSharePolling';
 
 export function OpenShare({ flow, share }: { flow: SendFlow; share: OutgoingShare }) {
-  const scouts = useSelectedScouts(flow);
+  const scouts = useSelectedScouts(flow.roster, flow.selection);
   const includesNotes = flow.scopeType === 'troop' || flow.includesNotes;
   return (
     <ScrollBody>

@@ -3,13 +3,13 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Panel } from '@/components/ui/Panel';
 import { formatScoutNames } from '@/formatting/scouts';
+import { useSelectedScouts } from '@/hooks/useSelectedScouts';
 import { t } from '@/i18n';
 import { ShareFailureCallout } from '../ShareCallouts';
-import { useSelectedScouts } from './useSelectedScouts';
 import type { SendFlow } from './useSendFlow';
 
 export function SendActions({ flow }: { flow: SendFlow }) {
-  const scouts = useSelectedScouts(flow);
+  const scouts = useSelectedScouts(flow.roster, flow.selection);
   const isScopeEmpty = flow.scopeType === 'scouts' && scouts.length === 0;
   return (
     <>

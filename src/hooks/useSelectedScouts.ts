@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 import type { Roster } from '@/domain/scouts/roster';
-import type { SendFlow } from './useSendFlow';
+import type { SelectionStore } from '@/store/selectionStore';
 
-/** Excludes a selected scout who was since deleted or merged into another. */
-export function useSelectedScouts({ roster, selection }: SendFlow): Roster {
+/** Excludes a selected scout who has since left `roster`. */
+export function useSelectedScouts(roster: Roster, selection: SelectionStore): Roster {
   const selectedIds = useStore(selection, (state) => state.selectedIds);
   return roster.filter(({ scout }) => selectedIds.has(scout.id));
 }
