@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BADGE_FILE_LOADERS } from './badgeFiles';
 import {
-  formatNumber,
+  formatFullNumber,
   formatShortNumber,
   getParentPath,
   getSiblingOrder,
@@ -88,7 +88,7 @@ function buildEdition(badgeId: string, file: BadgeFile, year: EditionYear): Badg
       .map(({ entry, path }) => ({
         id: getEntryId(entry),
         path,
-        number: formatNumber(path),
+        number: formatFullNumber(path),
         shortNumber: formatShortNumber(path),
         depth,
         label: entry.label,

@@ -21,13 +21,13 @@ function formatSegment(segment: string, depth: number): string {
 }
 
 /** Formats `9.b.4` as `9b(4)`. */
-export function formatNumber(path: string): string {
+export function formatFullNumber(path: string): string {
   return path.split('.').map(formatSegment).join('');
 }
 
 /** Formats `9.b` as `9b`, and `9.b.4` as `(4)`. */
 export function formatShortNumber(path: string): string {
-  const number = formatNumber(path);
+  const number = formatFullNumber(path);
   return number.includes(BULLET) ? BULLET : number.slice(Math.max(0, number.lastIndexOf('(')));
 }
 

@@ -6,12 +6,12 @@ import {
   type AdvancementItem,
 } from '@/domain/advancement/completions';
 import type { CalendarDate } from '@/domain/dates';
-import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { formatItemName } from '@/formatting/advancement';
 import { t } from '@/i18n';
 import { useFeedback } from './ui/useFeedback';
-import { useCommit } from './useCommit';
+import { useScoutCommit } from './useScoutCommit';
 
 /** Saves or resets one scout's completion of `item`, then calls `onCommitted`. */
 export function useCompletionActions(
@@ -20,8 +20,7 @@ export function useCompletionActions(
   onCommitted: () => void,
 ) {
   const { showDialog } = useFeedback();
-  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
-  const { id: scoutId, firstName } = records.scout;
+  const { commitAndClose, isSaving } = useScoutCommit(records.scout.id, onCommitted);
   const name = getFullName(records.scout);
   const itemName = formatItemName(item);
 
@@ -30,11 +29,10 @@ export function useCompletionActions(
     const message = completedRank
       ? t('scoutDetail.completion.rankEarned', { name, rank: completedRank.title })
       : t('common.savedForScout', { item: itemName, name });
-    const plan = await commitPlan(
-      (troop, { now }) => planCompletion(getScoutRecords(troop, scoutId), item, date, now),
-      () => message,
+    await commitAndClose(
+      (latestRecords, { now }) => planCompletion(latestRecords, item, date, now),
+      message,
     );
-    if (plan) onCommitted();
   }
 
   async function confirmRankDrop(): Promise<boolean> {
@@ -42,7 +40,7 @@ export function useCompletionActions(
     if (!rankDrop) return true;
     return showDialog({
       title: t('scoutDetail.completion.rankDropTitle', {
-        name: firstName,
+        name: records.scout.firstName,
         rank: rankDrop.previousRank.title,
       }),
       message: t('scoutDetail.completion.rankDropMessage', {
@@ -56,11 +54,10 @@ export function useCompletionActions(
 
   async function resetCompletion() {
     if (!(await confirmRankDrop())) return;
-    const plan = await commitPlan(
-      (troop, { now }) => planReset(getScoutRecords(troop, scoutId), item, now),
-      () => t('scoutDetail.completion.resetDone', { item: itemName, name }),
+    await commitAndClose(
+      (latestRecords, { now }) => planReset(latestRecords, item, now),
+      t('scoutDetail.completion.resetDone', { item: itemName, name }),
     );
-    if (plan) onCommitted();
   }
 
   return { saveCompletion, resetCompletion, isSaving };

@@ -11,7 +11,9 @@ import { CheckboxRow } from './Checkbox';
 import { DateField, type DateFieldProps } from './DateField';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface BindingProps<Input extends FieldValues, Output, Value> {
+export const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;
+
+export interface BindingProps<Input extends FieldValues, Output, Value> {
   control: Control<Input, unknown, Output>;
   name: FieldPathByValue<Input, Value>;
 }

@@ -7,10 +7,10 @@ import { formatNumber } from '@/formatting/text';
 import type { Review } from '@/hooks/useReview';
 import { t } from '@/i18n';
 import { createSelectionStore } from '@/store/selectionStore';
-import { usePalette } from '@/theme';
 import { PanelList } from '../layout/PanelList';
 import { Callout } from '../ui/Callout';
 import { ListRow } from '../ui/ListRow';
+import { Chevron } from '../ui/RowMarks';
 import { StatGrid } from '../ui/StatGrid';
 import { ChooseForAll } from './ChooseForAll';
 import { AdditionGroupRow, AdditionRow, QuestionRow } from './DifferenceRows';
@@ -27,7 +27,6 @@ const getRowKey = ({ key }: ReviewRow) => key;
 
 /** Lists the differences of any source with their choices. It fills the body of a screen. */
 export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
-  const palette = usePalette();
   const [expansionStore] = useState(() => createSelectionStore());
   const { selectedIds: expandedKeys, setSelected: setExpanded } = useStore(expansionStore);
   const { comparison } = review;
@@ -59,19 +58,17 @@ export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
             onToggle={() => setExpanded([row.key], !row.isExpanded)}
           />
         );
-      case 'declined': {
-        const Chevron = row.isExpanded ? ChevronUp : ChevronDown;
+      case 'declined':
         return (
           <ListRow
             aria-expanded={row.isExpanded}
             title={t('review.declined.title')}
             detail={t('review.declined.detail')}
             value={formatNumber(row.count)}
-            trailing={<Chevron size={16} color={palette.secondaryText} />}
+            trailing={<Chevron direction={row.isExpanded ? 'up' : 'down'} />}
             onPress={() => setExpanded([row.key], !row.isExpanded)}
           />
         );
-      }
     }
   }
 

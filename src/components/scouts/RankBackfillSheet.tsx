@@ -10,12 +10,11 @@ import {
 } from '@/domain/advancement/rankBackfill';
 import { findRankAward, getRankProgress } from '@/domain/advancement/rankProgress';
 import { validateEntryDate } from '@/domain/dates';
-import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
-import type { WritePlan } from '@/domain/records/types';
+import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { formatFieldError } from '@/formatting/fieldErrors';
 import { useFeedback } from '@/hooks/ui/useFeedback';
-import { useCommit } from '@/hooks/useCommit';
+import { useScoutCommit } from '@/hooks/useScoutCommit';
 import { t } from '@/i18n';
 import { CheckboxRow } from '../forms/Checkbox';
 import { DateField } from '../forms/DateField';
@@ -38,7 +37,7 @@ interface RankBackfillSheetProps {
 export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetProps) {
   const { showDialog } = useFeedback();
   const today = useToday();
-  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  const { commitAndClose, isSaving } = useScoutCommit(records.scout.id, onClose);
   const award = findRankAward(getRankProgress(records), rank.code);
   const isUndated = award?.dateStatus === 'unknown';
   const [date, setDate] = useState(
@@ -52,22 +51,11 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
   const dateError = date === null ? null : validateEntryDate(date, today, scout.birthDate);
   const textValues = { name: getFullName(scout), rank: rank.title };
 
-  async function commitAndClose(
-    createPlan: (latestRecords: ScoutRecords, now: string) => WritePlan,
-    toastMessage: string,
-  ) {
-    const plan = await commitPlan(
-      (troop, { now }) => createPlan(getScoutRecords(troop, scout.id), now),
-      () => toastMessage,
-    );
-    if (plan) onClose();
-  }
-
   async function saveBackfill() {
     if (date === null) return;
     const options = { isPresented: isPresented ?? true };
     await commitAndClose(
-      (latestRecords, now) => planRankBackfill(latestRecords, rank.code, date, now, options),
+      (latestRecords, { now }) => planRankBackfill(latestRecords, rank.code, date, now, options),
       t('scoutDetail.backfill.done', textValues),
     );
   }
@@ -81,7 +69,7 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
     });
     if (!isConfirmed) return;
     await commitAndClose(
-      (latestRecords, now) => planBackfillRemoval(latestRecords, rank.code, now),
+      (latestRecords, { now }) => planBackfillRemoval(latestRecords, rank.code, now),
       t('scoutDetail.backfill.removed', textValues),
     );
   }

@@ -8,7 +8,7 @@ import type { PositionTerm, WriteContext, WritePlan } from '../records/types';
 import { getPatrolKey } from '../scouts/profileFields';
 import { listPatrols, type Roster } from '../scouts/roster';
 import { compareStrings } from '../text';
-import { listHeldPositions } from './positionTerms';
+import { listHeldPositions, type HeldPosition } from './positionTerms';
 
 /** The positions that each patrol fills. */
 const PATROL_POSITION_IDS = new Set(['patrol_leader', 'assistant_patrol_leader']);
@@ -43,7 +43,7 @@ export function createVacantSlot(position: Position, patrol: string | null = nul
   return { key: `${position.id}:${patrol ?? ''}`, position, patrol, holder: null };
 }
 
-function listSlotsOf(
+function listSlotsForPosition(
   position: Position,
   holders: PositionHolder[],
   roster: Roster,
@@ -66,23 +66,23 @@ function listSlotsOf(
   return slots.length > 0 ? slots : [createVacantSlot(position)];
 }
 
+function listOpenTerms(records: ScoutRecords): HeldPosition[] {
+  return listHeldPositions(records).filter(({ term }) => term.endedOn === null);
+}
+
 /** Every open term in `roster`, and a vacancy for each position or patrol that has none. */
 export const listPositionSlots = memoizeByReference((roster: Roster): readonly PositionSlot[] => {
   const holders = roster.flatMap((records) =>
-    listHeldPositions(records)
-      .filter(({ term }) => term.endedOn === null)
-      .map(({ term }) => ({ records, term })),
+    listOpenTerms(records).map(({ term }) => ({ records, term })),
   );
   const holdersByPositionId = groupBy(holders, ({ term }) => term.positionId);
   return ORDERED_POSITIONS.flatMap((position) =>
-    listSlotsOf(position, holdersByPositionId.get(position.id) ?? [], roster),
+    listSlotsForPosition(position, holdersByPositionId.get(position.id) ?? [], roster),
   );
 });
 
 export function listCurrentPositions(records: ScoutRecords): Position[] {
-  return listHeldPositions(records)
-    .filter(({ term }) => term.endedOn === null)
-    .map(({ position }) => position);
+  return listOpenTerms(records).map(({ position }) => position);
 }
 
 /** A holder who is elected to any slot of the same position keeps one unbroken term. */

@@ -36,7 +36,8 @@ function isStepOutdated(award: Award, stepName: StepName): boolean {
   return (
     award.awardType === 'badge' &&
     row?.provenance === 'entered' &&
-    row.completedOn < String(award.earnedOn)
+    award.earnedOn !== null &&
+    row.completedOn < award.earnedOn
   );
 }
 

@@ -1,5 +1,7 @@
+import type { RankCode } from '@/catalogue';
 import { planBackfillRemoval, planRankBackfill } from '../advancement/rankBackfill';
 import { planStartingRank } from '../advancement/startingRank';
+import type { CalendarDate } from '../dates';
 import { createRecord, createTombstones, reviseRecord } from '../records/edits';
 import { deriveScoutId } from '../records/ids';
 import {
@@ -32,31 +34,6 @@ export function createScout(
   return createRecord(fields.id, { ...BLANK_SCOUT_FIELDS, createdAt: now, ...fields }, now);
 }
 
-export function getProfileFields(values: ScoutFormValues) {
-  const {
-    firstName,
-    lastName,
-    nickname,
-    birthDate,
-    joinDate,
-    patrol,
-    memberId,
-    familyEmails,
-    notes,
-  } = values;
-  return {
-    firstName,
-    lastName,
-    nickname,
-    birthDate,
-    joinDate,
-    patrol,
-    memberId,
-    familyEmails,
-    notes,
-  };
-}
-
 /** Derives the id from `memberId`, unless a stored scout or tombstone already has that id. */
 function chooseScoutId(troop: Troop, memberId: string | null, context: WriteContext): string {
   const derivedId = memberId === null ? null : deriveScoutId(memberId);
@@ -67,12 +44,11 @@ function chooseScoutId(troop: Troop, memberId: string | null, context: WriteCont
 
 export function planScoutCreation(
   troop: Troop,
-  values: ScoutFormValues,
+  { earnedRankCode, earnedRankDate, ...profileFields }: ScoutFormValues,
   context: WriteContext,
 ): WritePlan & { scoutId: string } {
-  const scoutId = chooseScoutId(troop, values.memberId, context);
-  const scout = createScout({ id: scoutId, ...getProfileFields(values) }, context.now);
-  const { earnedRankCode, earnedRankDate } = values;
+  const scoutId = chooseScoutId(troop, profileFields.memberId, context);
+  const scout = createScout({ id: scoutId, ...profileFields }, context.now);
   const backfill =
     earnedRankCode && earnedRankDate
       ? planRankBackfill(createScoutRecords(scout), earnedRankCode, earnedRankDate, context.now)
@@ -105,7 +81,8 @@ export function planScoutUpdate(
 
 function planStartingRankChange(
   records: ScoutRecords,
-  { earnedRankCode, earnedRankDate }: ScoutFormValues,
+  earnedRankCode: RankCode | null,
+  earnedRankDate: CalendarDate | null,
   now: string,
 ): WritePlan | null {
   const stored = getStartingRankValues(records);
@@ -122,17 +99,13 @@ function planStartingRankChange(
 export function planScoutEdit(
   troop: Troop,
   scoutId: string,
-  values: ScoutFormValues,
+  { earnedRankCode, earnedRankDate, ...profileFields }: ScoutFormValues,
   now: string,
   otherFields: ProfileChanges = {},
 ): WritePlan {
-  const { changes } = planScoutUpdate(
-    troop,
-    scoutId,
-    { ...getProfileFields(values), ...otherFields },
-    now,
-  );
-  const rankPlan = planStartingRankChange(getScoutRecords(troop, scoutId), values, now);
+  const { changes } = planScoutUpdate(troop, scoutId, { ...profileFields, ...otherFields }, now);
+  const records = getScoutRecords(troop, scoutId);
+  const rankPlan = planStartingRankChange(records, earnedRankCode, earnedRankDate, now);
   return { ...rankPlan, changes: { ...changes, ...rankPlan?.changes } };
 }
 

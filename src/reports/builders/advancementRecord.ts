@@ -23,13 +23,13 @@ import { listFamilyEmails } from '@/domain/scouts/families';
 import { getFullName } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
 import { formatTermDates } from '@/formatting/activities';
-import { formatRankDate } from '@/formatting/advancement';
+import { formatStartDate } from '@/formatting/badges';
 import { formatDate } from '@/formatting/dates';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { formatList, formatNumber, joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { Report, ReportRow, ReportSection } from '../report';
-import { buildEarnedBadgeRow } from './badgeRows';
+import { buildEarnedBadgeRow, buildEarnedRankRow } from './awardRows';
 
 function buildMembershipSection({ memberId, joinDate, birthDate }: Scout): ReportSection {
   const blankText = t('papers.notRecorded');
@@ -90,7 +90,7 @@ function buildHiddenCountSection(progress: RankProgress): ReportSection {
 
 /** It lists every remaining number, because the next counselor has only this paper. */
 function buildPartialRow(partial: BadgeAttempt): ReportRow {
-  const { badge, start, startedOn, editionYear } = partial;
+  const { badge, start, editionYear } = partial;
   const progress = getAttemptProgress(partial);
   const numbers = progress && listRemainingNumbers(progress);
   return {
@@ -105,7 +105,7 @@ function buildPartialRow(partial: BadgeAttempt): ReportRow {
       start?.counselorName &&
         t('activities.badgeStart.counselorDetail', { name: start.counselorName }),
     ),
-    value: t('activities.badgeStart.started', { date: formatDate(startedOn) }),
+    value: formatStartDate(partial),
     badgeId: badge.id,
     status: 'pending',
   };
@@ -120,12 +120,7 @@ function buildSummarySections(records: ScoutRecords): ReportSection[] {
       title: t('awards.types.rank'),
       columnCount: 4,
       emptyText,
-      rows: getRankProgress(records).awards.map((award) => ({
-        label: award.rank.title,
-        value: formatRankDate(award),
-        rankCode: award.rank.code,
-        status: 'earned',
-      })),
+      rows: getRankProgress(records).awards.map(buildEarnedRankRow),
     },
     {
       title: t('awards.types.badge'),

@@ -16,11 +16,11 @@ import { formatCounters } from '@/formatting/eligibility';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { ReportRow, ReportSection } from '../report';
-import { buildEarnedBadgeRow, buildUnfilledSlotRow } from './badgeRows';
+import { buildEarnedBadgeRow, buildUnfilledSlotRow } from './awardRows';
 
 const DAYS_PER_WEEK = 7;
 
-function formatDuration(dayCount: number): string {
+function formatDaysOrWeeks(dayCount: number): string {
   return dayCount % DAYS_PER_WEEK === 0
     ? t('planning.eagle.weekCount', { count: dayCount / DAYS_PER_WEEK })
     : t('planning.eagle.dayCount', { count: dayCount });
@@ -45,7 +45,7 @@ function formatBadgeTask({
   latestStartDate,
 }: BadgeTask): string {
   return joinDetails(
-    formatDuration(dayCount),
+    formatDaysOrWeeks(dayCount),
     latestStartDate && t('planning.eagle.startBy', { date: formatDate(latestStartDate) }),
     isStarted && t('activities.badgeStart.mark'),
     isStarted && t('planning.eagle.earliestFinish', { date: formatDate(earliestFinishDate) }),

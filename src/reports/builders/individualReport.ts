@@ -6,14 +6,14 @@ import { findRequirementHint } from '@/domain/eligibility/requirementHints';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { listFamilyEmails } from '@/domain/scouts/families';
 import { getFullName } from '@/domain/scouts/names';
-import { formatCompletionDate, formatRankDate } from '@/formatting/advancement';
+import { formatCompletionDate } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
 import { formatHint } from '@/formatting/eligibility';
 import { formatAge, formatRankAndPatrol } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { Report, ReportSection } from '../report';
-import { buildEarnedBadgeRow, buildUnfilledSlotRow } from './badgeRows';
+import { buildEarnedBadgeRow, buildEarnedRankRow, buildUnfilledSlotRow } from './awardRows';
 import { buildPartialSections } from './partialSections';
 
 function buildNextRankSections(records: ScoutRecords, context: RuleContext): ReportSection[] {
@@ -72,12 +72,7 @@ function buildEarnedRanksSection(records: ScoutRecords): ReportSection {
   return {
     title: t('reports.individual.earnedRanks'),
     columnCount: 3,
-    rows: getRankProgress(records).awards.map((award) => ({
-      label: award.rank.title,
-      value: formatRankDate(award),
-      rankCode: award.rank.code,
-      status: 'earned',
-    })),
+    rows: getRankProgress(records).awards.map(buildEarnedRankRow),
   };
 }
 

@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { getBadge, hasBadgeRequirements } from '@/catalogue';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { EditionChoice } from '@/components/badges/EditionChoice';
-import { FormDateField, FormTextField } from '@/components/forms/FormFields';
+import { FormDateField, FormTextField, NAME_INPUT_PROPS } from '@/components/forms/FormFields';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -18,12 +18,13 @@ import {
 } from '@/domain/advancement/badgeStarts';
 import { getAttemptByBadgeId } from '@/domain/badgeRequirements/attempts';
 import { getFullName } from '@/domain/scouts/names';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useScoutCommit } from '@/hooks/useScoutCommit';
 import { useScoutRecords } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
-import { useScoutFormCommit } from './useScoutFormCommit';
 
 export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
   const today = useToday();
@@ -44,7 +45,8 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
   );
   const startedOn = useWatch({ control, name: 'startedOn' });
   const editionField = useController({ control, name: 'editionYear' }).field;
-  const { commitAndClose, isSaving } = useScoutFormCommit(scoutId, isDirty);
+  const { closeScreen } = useDiscardGuard(isDirty);
+  const { commitAndClose, isSaving } = useScoutCommit(scoutId, closeScreen);
 
   const badge = getBadge(badgeId).name;
   const name = records ? getFullName(records.scout) : '';
@@ -100,8 +102,7 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
           control={control}
           name="counselorName"
           label={t('activities.badgeStart.counselorName')}
-          autoCapitalize="words"
-          autoCorrect={false}
+          {...NAME_INPUT_PROPS}
         />
         <FormTextField
           control={control}

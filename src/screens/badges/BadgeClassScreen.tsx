@@ -1,10 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import { useCallback, useState } from 'react';
-import { useStore } from 'zustand';
 import { getBadge } from '@/catalogue';
 import { FooterDate } from '@/components/forms/FooterDate';
-import { FormTextField } from '@/components/forms/FormFields';
+import { FormTextField, NAME_INPUT_PROPS } from '@/components/forms/FormFields';
 import { Screen } from '@/components/layout/Screen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { Button } from '@/components/ui/Button';
@@ -20,6 +19,7 @@ import { formatGroupDateError, formatScoutRank } from '@/formatting/scouts';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useCommit } from '@/hooks/useCommit';
+import { useSelectedScouts } from '@/hooks/useSelectedScouts';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -49,10 +49,7 @@ export function BadgeClassScreen({ route }: RouteProps<'BadgeClass'>) {
   );
 
   const [selection] = useState(() => createSelectionStore());
-  const { selectedIds } = useStore(selection);
-  const scouts = roster.filter(
-    (records) => selectedIds.has(records.scout.id) && !isHolder(records),
-  );
+  const scouts = useSelectedScouts(roster, selection).filter((records) => !isHolder(records));
   const [chosenDate, setChosenDate] = useState<CalendarDate>();
   const startedOn = chosenDate ?? today;
   const formatDateError = (date: CalendarDate) => formatGroupDateError(date, today, scouts);
@@ -111,8 +108,7 @@ export function BadgeClassScreen({ route }: RouteProps<'BadgeClass'>) {
             control={control}
             name="counselorName"
             label={t('activities.badgeStart.counselorName')}
-            autoCapitalize="words"
-            autoCorrect={false}
+            {...NAME_INPUT_PROPS}
           />
         }
       />

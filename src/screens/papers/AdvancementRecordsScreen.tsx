@@ -1,12 +1,12 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { Button } from '@/components/ui/Button';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
+import { useSelectedScouts } from '@/hooks/useSelectedScouts';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -32,8 +32,7 @@ export function AdvancementRecordsScreen({ route }: RouteProps<'AdvancementRecor
 
 function PrintButton({ selection }: { selection: SelectionStore }) {
   const ruleContext = useRuleContext();
-  const { selectedIds } = useStore(selection);
-  const scouts = useActiveRoster().filter(({ scout }) => selectedIds.has(scout.id));
+  const scouts = useSelectedScouts(useActiveRoster(), selection);
   const { printReport } = useReportActions(() => buildAdvancementRecords(scouts, ruleContext));
   return (
     <Button

@@ -11,11 +11,12 @@ import {
   planPositionSave,
 } from '@/domain/activities/positionTerms';
 import { getFullName } from '@/domain/scouts/names';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useScoutCommit } from '@/hooks/useScoutCommit';
 import { useScoutRecords } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
-import { useScoutFormCommit } from '../activities/useScoutFormCommit';
 import { PositionField } from './PositionField';
 
 /** Edits the term with `termId`, or adds a term when it is absent. */
@@ -32,7 +33,8 @@ export function PositionFormScreen({ route }: RouteProps<'PositionForm'>) {
       endedOn: term?.endedOn ?? null,
     },
   );
-  const { commitAndClose, isSaving } = useScoutFormCommit(scoutId, isDirty);
+  const { closeScreen } = useDiscardGuard(isDirty);
+  const { commitAndClose, isSaving } = useScoutCommit(scoutId, closeScreen);
 
   const name = records ? getFullName(records.scout) : '';
   const item = t('activities.position.label');

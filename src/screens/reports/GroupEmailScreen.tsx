@@ -1,13 +1,13 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
+import { useSelectedScouts } from '@/hooks/useSelectedScouts';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { buildGroupEmailReport } from '@/reports/builders/groupEmailReport';
@@ -17,8 +17,7 @@ export function GroupEmailScreen() {
   const roster = useActiveRoster();
   const ruleContext = useRuleContext();
   const [selection] = useState(() => createSelectionStore());
-  const { selectedIds } = useStore(selection);
-  const scouts = roster.filter(({ scout }) => selectedIds.has(scout.id));
+  const scouts = useSelectedScouts(roster, selection);
   const { emailReport, printReport, isBusy } = useReportActions(() =>
     buildGroupEmailReport(scouts, ruleContext),
   );

@@ -2,9 +2,9 @@ import { AttendanceAmountsSheet } from '@/components/scouts/AttendanceAmountsShe
 import { Button } from '@/components/ui/Button';
 import { planAttendanceAmounts } from '@/domain/activities/activityChanges';
 import { getAttendanceAmounts, type AttendanceAmounts } from '@/domain/activities/attendance';
-import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
-import { useCommit } from '@/hooks/useCommit';
+import { useScoutCommit } from '@/hooks/useScoutCommit';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActivityById } from '@/hooks/useTroop';
 import { t } from '@/i18n';
@@ -19,19 +19,16 @@ interface AttendanceSheetProps {
 export function AttendanceSheet({ records, activityId, onClose }: AttendanceSheetProps) {
   const navigation = useTabNavigation();
   const activity = useActivityById().get(activityId);
-  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  const { commitAndClose, isSaving } = useScoutCommit(records.scout.id, onClose);
   const { scout } = records;
   if (!activity) return null;
   const toastMessage = t('common.savedForScout', { item: activity.name, name: getFullName(scout) });
 
-  async function saveAmounts(amounts: AttendanceAmounts) {
-    const plan = await commitPlan(
-      (troop, { now }) =>
-        planAttendanceAmounts(getScoutRecords(troop, scout.id), activityId, amounts, now),
-      () => toastMessage,
+  const saveAmounts = (amounts: AttendanceAmounts) =>
+    commitAndClose(
+      (latestRecords, { now }) => planAttendanceAmounts(latestRecords, activityId, amounts, now),
+      toastMessage,
     );
-    if (plan) onClose();
-  }
 
   function editActivity() {
     onClose();

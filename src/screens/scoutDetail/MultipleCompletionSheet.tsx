@@ -6,10 +6,10 @@ import { CompletionDateField } from '@/components/scouts/CompletionDateField';
 import { useToday } from '@/context/contexts';
 import { planCompletions } from '@/domain/advancement/completions';
 import { validateEntryDate } from '@/domain/dates';
-import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
+import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { formatRequirementNames } from '@/formatting/advancement';
-import { useCommit } from '@/hooks/useCommit';
+import { useScoutCommit } from '@/hooks/useScoutCommit';
 import { t } from '@/i18n';
 
 interface MultipleCompletionSheetProps {
@@ -28,18 +28,16 @@ export function MultipleCompletionSheet({
 }: MultipleCompletionSheetProps) {
   const today = useToday();
   const [date, setDate] = useState(today);
-  const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+  const { commitAndClose, isSaving } = useScoutCommit(records.scout.id, onCommitted);
   const { scout } = records;
   const name = getFullName(scout);
   const items = requirements.map(({ id }) => ({ type: 'requirement' as const, id }));
 
-  async function saveCompletions() {
-    const plan = await commitPlan(
-      (troop, { now }) => planCompletions(getScoutRecords(troop, scout.id), items, date, now),
-      () => t('scoutDetail.toolbar.saved', { count: items.length, name }),
+  const saveCompletions = () =>
+    commitAndClose(
+      (latestRecords, { now }) => planCompletions(latestRecords, items, date, now),
+      t('scoutDetail.toolbar.saved', { count: items.length, name }),
     );
-    if (plan) onCommitted();
-  }
 
   return (
     <Sheet overline={name} title={formatRequirementNames(requirements)} onClose={onClose}>

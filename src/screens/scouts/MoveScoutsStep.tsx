@@ -1,24 +1,20 @@
-import { useController } from 'react-hook-form';
-import { FormTextField } from '@/components/forms/FormFields';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Stack } from '@/components/ui/Stack';
 import { findPatrol, patrolFormSchema } from '@/domain/scouts/patrolChanges';
-import { getActiveRoster, listPatrols, type Roster } from '@/domain/scouts/roster';
+import type { Roster } from '@/domain/scouts/roster';
 import { planScoutUpdates } from '@/domain/scouts/scoutChanges';
 import { formatScoutNames } from '@/formatting/scouts';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useCommit } from '@/hooks/useCommit';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
-import { PatrolSuggestions } from './PatrolSuggestions';
+import { PatrolField } from './PatrolField';
 
 export function MoveScoutsStep({ scouts, onMoved }: { scouts: Roster; onMoved: () => void }) {
   const troop = useTroop();
   const { control, handleSubmit } = useSchemaForm(patrolFormSchema, { patrol: '' });
-  const { value, onChange } = useController({ control, name: 'patrol' }).field;
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const count = scouts.length;
 
@@ -48,21 +44,7 @@ export function MoveScoutsStep({ scouts, onMoved }: { scouts: Roster; onMoved: (
     >
       <ScrollBody>
         <Callout title={t('common.scoutCount', { count })} message={formatScoutNames(scouts)} />
-        <Stack gap="small">
-          <FormTextField
-            control={control}
-            name="patrol"
-            label={t('scouts.form.patrol')}
-            hint={t('scouts.selection.patrolHint')}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-          <PatrolSuggestions
-            patrols={listPatrols(getActiveRoster(troop))}
-            value={value}
-            onChange={onChange}
-          />
-        </Stack>
+        <PatrolField control={control} name="patrol" hint={t('scouts.selection.patrolHint')} />
         {scouts.some(({ scout }) => scout.patrol !== null) && (
           <Button label={t('scouts.selection.removeFromPatrol')} onPress={() => moveScouts(null)} />
         )}

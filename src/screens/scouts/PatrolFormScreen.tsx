@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { FormTextField } from '@/components/forms/FormFields';
+import { FormTextField, NAME_INPUT_PROPS } from '@/components/forms/FormFields';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -40,8 +40,7 @@ export function PatrolFormScreen({ route }: RouteProps<'PatrolForm'>) {
           name="patrol"
           label={t('scouts.patrols.name')}
           hint={t('scouts.patrols.nameHint')}
-          autoCapitalize="words"
-          autoCorrect={false}
+          {...NAME_INPUT_PROPS}
           autoFocus
         />
         {mergeTarget !== undefined && !isSaving && (

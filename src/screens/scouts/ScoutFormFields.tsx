@@ -1,21 +1,18 @@
 import { memo } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
-import { FormDateField, FormTextField } from '@/components/forms/FormFields';
+import { useWatch, type Control } from 'react-hook-form';
+import { FormDateField, FormTextField, NAME_INPUT_PROPS } from '@/components/forms/FormFields';
 import { Callout } from '@/components/ui/Callout';
-import { Stack } from '@/components/ui/Stack';
 import { useToday } from '@/context/contexts';
 import { addMonths } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
-import { findScoutByName, listPatrols, type Roster } from '@/domain/scouts/roster';
+import { findScoutByName, type Roster } from '@/domain/scouts/roster';
 import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
-import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
-import { PatrolSuggestions } from './PatrolSuggestions';
+import { PatrolField } from './PatrolField';
 import { StartingRankFields } from './StartingRankFields';
 
 const TYPICAL_JOINING_AGE_MONTHS = 11 * 12;
-const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;
 
 interface FieldGroupProps {
   control: Control<ScoutFormInput, unknown, ScoutFormValues>;
@@ -53,7 +50,7 @@ export const ScoutFormFields = memo(function ScoutFormFields({
         label={t('scouts.form.nickname')}
         {...NAME_INPUT_PROPS}
       />
-      <PatrolField control={control} />
+      <PatrolField control={control} name="patrol" />
       <FormDateField
         control={control}
         name="birthDate"
@@ -100,21 +97,5 @@ function DuplicateNameWarning({ control, otherScouts }: FieldGroupProps) {
       title={t('scouts.form.duplicateTitle', { name: getFullName(duplicate) })}
       message={t('scouts.form.duplicateMessage')}
     />
-  );
-}
-
-function PatrolField({ control }: Pick<FieldGroupProps, 'control'>) {
-  const { value, onChange } = useController({ control, name: 'patrol' }).field;
-  const patrols = listPatrols(useActiveRoster());
-  return (
-    <Stack gap="small">
-      <FormTextField
-        control={control}
-        name="patrol"
-        label={t('scouts.form.patrol')}
-        {...NAME_INPUT_PROPS}
-      />
-      <PatrolSuggestions patrols={patrols} value={value} onChange={onChange} />
-    </Stack>
   );
 }

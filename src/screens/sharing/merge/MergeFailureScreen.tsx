@@ -2,9 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { StatusPanel } from '@/components/ui/StatusPanel';
 import type { SnapshotErrorReason } from '@/domain/sharing/snapshot';
-import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { t } from '@/i18n';
 
 interface MergeFailureScreenProps {
@@ -16,19 +15,17 @@ interface MergeFailureScreenProps {
 
 export function MergeFailureScreen({ title, reason, retryButton }: MergeFailureScreenProps) {
   const key = reason === 'closed' ? 'failures.closed' : (`invalidSnapshot.${reason}` as const);
-  const heading = t(`sharing.${key}.title`);
-  useAnnouncement(heading);
   return (
     <Screen title={title}>
       <ScrollBody>
-        <EmptyState
+        <StatusPanel
           icon={TriangleAlert}
           tone="danger"
-          title={heading}
+          title={t(`sharing.${key}.title`)}
           message={t(`sharing.${key}.message`)}
         >
           {retryButton}
-        </EmptyState>
+        </StatusPanel>
       </ScrollBody>
     </Screen>
   );

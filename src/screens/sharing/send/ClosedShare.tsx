@@ -3,9 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { StatusPanel } from '@/components/ui/StatusPanel';
 import type { SnapshotCounts } from '@/domain/sharing/snapshot';
-import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { t } from '@/i18n';
 import type { ClosedShareState } from '@/services/sharing/shareClient';
 import { SnapshotCountsSection } from '../SnapshotCountsSection';
@@ -20,14 +19,12 @@ interface ClosedShareProps {
 export function ClosedShare({ flow, state, counts }: ClosedShareProps) {
   const navigation = useNavigation();
   const isReceived = state === 'received';
-  const title = t(`sharing.closedShare.${state}.title`);
-  useAnnouncement(title);
   return (
     <ScrollBody>
-      <EmptyState
+      <StatusPanel
         icon={isReceived ? Check : TimerOff}
         tone={isReceived ? 'accent' : 'warning'}
-        title={title}
+        title={t(`sharing.closedShare.${state}.title`)}
         message={t(`sharing.closedShare.${state}.message`)}
       >
         {!isReceived && (
@@ -45,7 +42,7 @@ export function ClosedShare({ flow, state, counts }: ClosedShareProps) {
         {isReceived && (
           <Button label={t('sharing.closedShare.sendAgain')} onPress={flow.startNextShare} />
         )}
-      </EmptyState>
+      </StatusPanel>
       {isReceived && <SnapshotCountsSection counts={counts} />}
     </ScrollBody>
   );

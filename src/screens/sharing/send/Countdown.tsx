@@ -7,7 +7,7 @@ import type { OutgoingShare } from './useSharePolling';
 
 const TICK_INTERVAL_MS = 250;
 
-function formatDuration(durationMs: number): string {
+function formatMinutesAndSeconds(durationMs: number): string {
   const secondCount = Math.floor(durationMs / 1000);
   return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }
@@ -29,7 +29,7 @@ export function Countdown({
     <>
       <ProgressTrack fraction={remainingMs / lifetimeMs} />
       <AppText role="timer" variant="caption" tone="secondary" align="center">
-        {t('sharing.openShare.countdown', { time: formatDuration(remainingMs) })}
+        {t('sharing.openShare.countdown', { time: formatMinutesAndSeconds(remainingMs) })}
       </AppText>
     </>
   );

@@ -1,12 +1,10 @@
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import type { WriteContext, WritePlan } from '@/domain/records/types';
-import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
-import { useCommit } from '@/hooks/useCommit';
+import { useCommit } from './useCommit';
 
-/** Guards a form that edits one scout's records, and closes it after a successful commit. */
-export function useScoutFormCommit(scoutId: string, isDirty: boolean) {
+/** For a form or sheet that writes one scout's records once. `onClose` follows a successful commit. */
+export function useScoutCommit(scoutId: string, onClose: () => void) {
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
-  const { closeScreen } = useDiscardGuard(isDirty);
 
   async function commitAndClose(
     createPlan: (records: ScoutRecords, context: WriteContext) => WritePlan,
@@ -16,7 +14,7 @@ export function useScoutFormCommit(scoutId: string, isDirty: boolean) {
       (troop, context) => createPlan(getScoutRecords(troop, scoutId), context),
       () => toastMessage,
     );
-    if (plan) closeScreen();
+    if (plan) onClose();
   }
 
   return { commitAndClose, isSaving };
