@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getRankRequirements } from '@/catalogue';
-import { buildScout, mapIdsToDate } from '../builders';
+import { planReset } from '@/domain/advancement/completions';
+import { applyPlan, buildScout, mapIdsToDate, NOW } from '../builders';
 import { getOnlyScout } from '../imports/importText';
 import {
   advanceTimers,
@@ -114,4 +115,33 @@ test('the committee report extends This month while it stays open', async () => 
   await advanceTimers(10_000);
 
   expect((await pressEmailButton(services)).text).toContain('Chess');
+});
+
+describe('a requirement whose date is unknown', () => {
+  const scouts = [buildScout({ backfilledRanks: { tenderfoot: '2026-06-10' } })];
+
+  test('shows no date in Group advancement', async () => {
+    await renderApp({ scouts });
+    await pressButton('Group advancement');
+    await pressButton(/^Scout, 18 requirements/);
+    await pressCheckbox(/^Scout 1a,/);
+    await pressButton('Next: choose scouts');
+
+    expect(screen.getByRole('checkbox', { name: 'Maya, Has it, date unknown' })).toBeDisabled();
+  });
+
+  test('opens without a date, and can take the date of the rank above', async () => {
+    const unfinishedScouts = scouts.map((records) =>
+      applyPlan(records, planReset(records, { type: 'requirement', id: 'scout.1b' }, NOW)),
+    );
+    await renderApp({ scouts: unfinishedScouts });
+    await openScout('Maya');
+    await pressCheckbox(/^Scout 1a,/);
+    expect(getButton(/^Completed on, Not set/)).toBeOnTheScreen();
+
+    await chooseDate('Completed on', '2026-06-10');
+    await pressButton('Save');
+
+    expect(screen.getByRole('checkbox', { name: /^Scout 1a,.*Jun 10, 2026$/ })).toBeChecked();
+  });
 });

@@ -1,4 +1,5 @@
 import { createCompletionCsv } from '@/domain/advancement/completionCsv';
+import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { readImportFile } from '@/domain/imports/readTable';
 import { createCsvTables } from '@/domain/imports/tables/csvTable';
 import { parseRecords } from '@/domain/records/parseRecords';
@@ -9,7 +10,7 @@ import {
   createScoutbookRosterCsv,
 } from '../../dev/sample/scoutbookExport';
 import { buildScout, buildTroop, TODAY } from '../builders';
-import { importText, listCompletions, listScouts } from './importText';
+import { getOnlyScout, importText, listCompletions, listScouts } from './importText';
 
 const SCOUT_COUNT = 12;
 const sampleTroop = applyChanges(EMPTY_TROOP, createSampleTroop(SCOUT_COUNT, TODAY));
@@ -90,6 +91,25 @@ describe('the CSV export', () => {
     const { troop } = await importText(createCompletionCsv(sourceTroop));
 
     expect(listCompletions(troop)).toEqual(listCompletions(sourceTroop));
+  });
+
+  test('keeps the date of a rank unknown', async () => {
+    const sourceTroop = buildTroop([buildScout({ backfilledRanks: { tenderfoot: '2026-06-10' } })]);
+
+    const { troop } = await importText(createCompletionCsv(sourceTroop));
+
+    expect(getRankProgress(getOnlyScout(troop)).awards).toMatchObject([
+      { dateStatus: 'unknown' },
+      { awardedOn: '2026-06-10' },
+    ]);
+  });
+
+  test('with unknown dates differs in nothing from the phone that made it', async () => {
+    const troop = buildTroop([buildScout({ backfilledRanks: { tenderfoot: '2026-06-10' } })]);
+
+    const { differences } = await importText(createCompletionCsv(troop), troop);
+
+    expect(differences).toEqual([]);
   });
 
   test('is matched by scout_id after a rename', async () => {

@@ -17,7 +17,8 @@ interface CompletionDateFieldProps {
   records: ScoutRecords;
   /** All of one type. */
   items: readonly AdvancementItem[];
-  date: CalendarDate;
+  /** Null for a completion whose date is unknown. */
+  date: CalendarDate | null;
   hint?: string;
   onChange: (date: CalendarDate) => void;
 }
@@ -37,8 +38,8 @@ export function CompletionDateField({
     const lastDate = findLastCompletionDate(troopStore.getState().history);
     return lastDate === date ? undefined : lastDate;
   });
-  const dateError = validateEntryDate(date, today, records.scout.birthDate);
-  const warnings = dateError ? [] : listCompletionWarnings(records, items, date);
+  const dateError = validateEntryDate(date ?? today, today, records.scout.birthDate);
+  const warnings = dateError || !date ? [] : listCompletionWarnings(records, items, date);
   return (
     <>
       <DateField

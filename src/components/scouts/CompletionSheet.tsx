@@ -5,6 +5,7 @@ import { getRequirement } from '@/catalogue';
 import { useToday } from '@/context/contexts';
 import {
   findCompletion,
+  findKnownCompletionDate,
   getCompletionDate,
   type AdvancementItem,
 } from '@/domain/advancement/completions';
@@ -47,9 +48,9 @@ export function CompletionSheet({
   const today = useToday();
   // The records at opening, so that a save does not resize the sheet while it closes.
   const [records] = useState(latestRecords);
-  const savedDate = getCompletionDate(records, item);
+  const savedDate = findKnownCompletionDate(records, item);
   const completion = findCompletion(records, item);
-  const [date, setDate] = useState(savedDate ?? today);
+  const [date, setDate] = useState(completion ? savedDate : today);
 
   const { scout } = records;
   const itemName = formatItemName(item);
@@ -57,7 +58,7 @@ export function CompletionSheet({
   // On a small screen the details follow the buttons, so that Save stays in view.
   const isCompact = useIsCompactLayout();
   const details = !isBadge && <AppText tone="secondary">{getRequirement(item.id).details}</AppText>;
-  const dateError = validateEntryDate(date, today, scout.birthDate);
+  const dateError = date && validateEntryDate(date, today, scout.birthDate);
 
   function openBadgeScreen(routeName: BadgeRouteName) {
     onClose();

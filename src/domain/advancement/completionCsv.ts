@@ -25,11 +25,12 @@ export const FORMULA_PREFIX_PATTERN = /^[=+\-@\t\r]/;
 function listCsvRows(records: ScoutRecords): string[][] {
   const { scout, badgesEarned } = records;
   const requirements = [...getRankProgress(records).completionByRequirementId.values()].map(
-    ({ requirementId: id, completedOn: date }) => ({
+    ({ requirementId: id, completedOn: date, provenance }) => ({
       type: 'requirement',
       id,
       name: findRequirement(id)?.label,
-      date,
+      // An implied date is only an upper bound.
+      date: provenance === 'implied' ? '' : date,
     }),
   );
   const badges = excludeDeleted(badgesEarned).map(({ badgeId: id, earnedOn: date }) => ({

@@ -24,6 +24,16 @@ export function getCompletionDate(
   return date ?? null;
 }
 
+/** Like `getCompletionDate`, but also null for an implied date, which is only an upper bound. */
+export function findKnownCompletionDate(
+  records: ScoutRecords,
+  item: AdvancementItem,
+): CalendarDate | null {
+  return findCompletion(records, item)?.provenance === 'implied'
+    ? null
+    : getCompletionDate(records, item);
+}
+
 /** The evidence of a date that a person chose. The store adds the person's name. */
 export const ENTERED = { provenance: 'entered', enteredBy: null } as const;
 
@@ -63,7 +73,7 @@ export function planCompletions(
   date: CalendarDate,
   now: string,
 ): WritePlan {
-  const changedItems = items.filter((item) => getCompletionDate(records, item) !== date);
+  const changedItems = items.filter((item) => findKnownCompletionDate(records, item) !== date);
   if (changedItems.length === 0) return { changes: {} };
   return { changes: upsertCompletions(records, changedItems, { date, isBulk: false }, now) };
 }

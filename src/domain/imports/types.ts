@@ -37,6 +37,8 @@ export interface CompletionEntry extends DatedEntry {
   versionYear: number | null;
   isApproved: boolean;
   approverName: string | null;
+  /** True for an undated requirement of the app's own export. `date` is then the day of the import. */
+  isDateUnknown?: boolean;
   /** Null unless the row has the Awarded flag. */
   presentedOn: CalendarDate | null;
 }

@@ -16,6 +16,8 @@ export const bulk = {
   },
   holdsAll_one: 'Has it since {{date}}',
   holdsAll_other: 'Has these since {{date}}',
+  holdsAllUndated_one: 'Has it, date unknown',
+  holdsAllUndated_other: 'Has these, date unknown',
   holdsSome: 'Has {{items}}',
   hiddenUntil: 'Shows after {{rank}}',
   addedCount: 'New sign-offs',

@@ -1,6 +1,10 @@
 import { findPreviousRank, getBadge, getRequirement, type Requirement } from '@/catalogue';
 import { isItemHidden, listIncompleteItems } from '@/domain/advancement/bulkCompletions';
-import { getCompletionDate, type AdvancementItem } from '@/domain/advancement/completions';
+import {
+  findKnownCompletionDate,
+  getCompletionDate,
+  type AdvancementItem,
+} from '@/domain/advancement/completions';
 import { getLaterDate } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { formatRequirementNames } from '@/formatting/advancement';
@@ -51,7 +55,8 @@ export function holdsAllItems(records: ScoutRecords, { items }: BulkTarget): boo
 export function formatTargetStatus(records: ScoutRecords, target: BulkTarget): string {
   const { items } = target;
   if (holdsAllItems(records, target)) {
-    const dates = items.flatMap((item) => getCompletionDate(records, item) ?? []);
+    const dates = items.flatMap((item) => findKnownCompletionDate(records, item) ?? []);
+    if (dates.length < items.length) return t('bulk.holdsAllUndated', { count: items.length });
     return t('bulk.holdsAll', {
       count: items.length,
       date: formatDate(dates.reduce(getLaterDate)),

@@ -51,8 +51,10 @@ export function createAdvancementReader(context: RowContext): EntryReader | null
     ({ role }) => role === 'badgeNotes' || role === 'partial',
   );
   const hasStartColumns = context.listIndexes('counselor', 'badgeNotes', 'startDate').length > 0;
+  const isOwnExport = indexes.itemId !== undefined && indexes.date !== undefined;
   // Scoutbook lists every open requirement as a row without a date.
-  const ignoresUndatedRows = indexes.itemType !== undefined && indexes.status === undefined;
+  const ignoresUndatedRows =
+    !isOwnExport && indexes.itemType !== undefined && indexes.status === undefined;
   const findColumn = (role: FieldRole) => context.columns.find((column) => column.role === role);
   const statusExample = findColumn('status')?.example;
   // Under a plain "Date", a blank status means complete only where the file marks its partial rows.
@@ -67,8 +69,15 @@ export function createAdvancementReader(context: RowContext): EntryReader | null
   const readVersionYear = (row: TableRow, item: ImportedItem) =>
     item.versionYear ?? parseCachedYear(getCell(row, indexes.version));
 
-  function readCompletion(row: TableRow, item: ImportedItem): CompletionEntry | null {
-    const date = context.readRequired(row, indexes.date, parseDate, 'missingDate');
+  function readCompletion(
+    row: TableRow,
+    item: ImportedItem,
+    isUndated: boolean,
+  ): CompletionEntry | null {
+    const isDateUnknown = isUndated && isOwnExport && item.type === 'requirement';
+    const date = isDateUnknown
+      ? context.today
+      : context.readRequired(row, indexes.date, parseDate, 'missingDate');
     if (date === null) return null;
     // The last signature is the final approval: Scoutbook has the counselor's before the leader's.
     let approverName: string | null = null;
@@ -79,6 +88,7 @@ export function createAdvancementReader(context: RowContext): EntryReader | null
     return {
       rowNumber: row.rowNumber,
       date,
+      isDateUnknown,
       item,
       versionYear: readVersionYear(row, item),
       isApproved: indexes.approved === undefined || parseCachedFlag(getCell(row, indexes.approved)),
@@ -139,7 +149,7 @@ export function createAdvancementReader(context: RowContext): EntryReader | null
     const status = readStatus(row, item, isUndated);
     if (status instanceof Rejection) context.reportSkip(row, status);
     else if (status === 'complete') {
-      const completion = readCompletion(row, item);
+      const completion = readCompletion(row, item, isUndated);
       if (completion) scout.completions.push(completion);
       if (completion?.isApproved && item.type === 'badge') earnedBadge = { scout, id: item.id };
     } else if (item.type === 'badge') scout.badgeStarts.push(readBadgeStart(row, item));

@@ -68,7 +68,9 @@ export function listRequirementDrafts(
     const requirements = getRankRequirements(code);
     for (const { id } of requirements) {
       const entry = requirementEntries.get(id);
-      if (entry && (!upperBound || entry.date <= upperBound.date)) addDraft(id, entry, 'imported');
+      if (entry?.isDateUnknown) addDraft(id, entry, 'implied');
+      else if (entry && (!upperBound || entry.date <= upperBound.date))
+        addDraft(id, entry, 'imported');
       else if (!upperBound) continue;
       else if (!rankEntries.has(code)) addDraft(id, upperBound, 'implied');
       else addDraft(id, upperBound, id === requirements.at(-1)?.id ? 'imported' : 'estimated');
@@ -76,7 +78,7 @@ export function listRequirementDrafts(
   }
   // The app's own CSV export can hold requirements of a newer catalogue.
   requirementEntries.forEach((entry, id) => {
-    if (!findRequirement(id)) addDraft(id, entry, 'imported');
+    if (!findRequirement(id)) addDraft(id, entry, entry.isDateUnknown ? 'implied' : 'imported');
   });
   return drafts;
 }
