@@ -6,6 +6,7 @@ export const SIZES = {
   touchTarget: 44,
   button: 48,
   row: 60,
+  threeLineRow: 77,
   tile: 40,
   inputRadius: 4,
   maxContentWidth: 680,

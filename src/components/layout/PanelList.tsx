@@ -26,10 +26,10 @@ interface PanelListProps<Row> {
   /** While this function keeps its identity, only the rows that changed render again. */
   renderRow: (row: Row) => ReactNode;
   header?: ReactNode;
-  /** A lower bound of the height of `header` and of anything pinned above the list. */
+  /** A lower bound of the height of `header` and of any tabs or footer beside the list. */
   minHeaderHeight?: number;
-  /** For rows that are all taller than `SIZES.row`. */
-  minRowHeight?: number;
+  /** For rows that are taller than `SIZES.row`. */
+  minRowHeight?: number | ((row: Row) => number);
   /** Set when `header` ends with a panel row that the first list row continues. */
   isHeaderAttached?: boolean;
   footer?: ReactNode;
@@ -102,12 +102,18 @@ export function PanelList<Row>({
     (item: PanelItem<Row>) => (item.type === 'row' ? renderRow(item.row) : renderHeading(item)),
     [renderRow],
   );
+
+  function getMinItemHeight(item: PanelItem<Row>) {
+    if (item.type === 'heading') return getMinHeadingHeight(item);
+    return typeof minRowHeight === 'number' ? minRowHeight : minRowHeight(item.row);
+  }
+
   return (
     <RowList
       {...listProps}
       rows={items}
       renderRow={renderItem}
-      getMinRowHeight={(item) => (item.type === 'row' ? minRowHeight : getMinHeadingHeight(item))}
+      getMinRowHeight={getMinItemHeight}
       header={header ? <Stack style={!isHeaderAttached && styles.header}>{header}</Stack> : null}
       footer={footer ? <Stack style={styles.followingBlock}>{footer}</Stack> : null}
     />

@@ -112,7 +112,8 @@ export function RowList<Row extends RowDescriptor>({
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={Math.max(visibleRowCount, Math.ceil(availableHeight / SIZES.row), 1)}
-      windowSize={5}
+      // Every mounted row adds to the cost of a keystroke, a save and a navigation.
+      windowSize={isAtTop ? 3 : 5}
       onScrollToIndexFailed={({ index, averageItemLength }) => {
         // A row has no position until it is mounted, and scrolling toward it mounts it.
         listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });

@@ -8,6 +8,7 @@ import { formatActivityDetail } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
+import { SIZES } from '@/theme';
 import { MenuRow } from '../ui/MenuRow';
 
 function getActivityIcon({ isMeeting, isOutdoor, nightCount, serviceHours }: Activity) {
@@ -15,6 +16,11 @@ function getActivityIcon({ isMeeting, isOutdoor, nightCount, serviceHours }: Act
   if (isOutdoor && nightCount > 0) return Tent;
   if (serviceHours > 0) return HandHeart;
   return isOutdoor ? Trees : Building;
+}
+
+/** An outing has a second line of detail. */
+export function getMinActivityRowHeight({ isMeeting }: Activity): number {
+  return isMeeting ? SIZES.row : SIZES.threeLineRow;
 }
 
 interface ActivityRowProps {

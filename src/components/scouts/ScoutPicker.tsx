@@ -37,6 +37,8 @@ interface ScoutPickerProps {
   footer?: ReactNode;
 }
 
+const MIN_PROMPT_HEIGHT = 30;
+
 const getScoutId = ({ scout }: ScoutRecords) => scout.id;
 
 /** The multi-select scout list of every bulk flow. It fills the body of a screen. */
@@ -98,7 +100,12 @@ export function ScoutPicker({
       sections={sections}
       getRowKey={getScoutId}
       renderRow={renderRow}
-      minHeaderHeight={getFilterControlsHeight(filter) + SIZES.touchTarget}
+      minHeaderHeight={
+        getFilterControlsHeight(filter) +
+        SIZES.row +
+        (prompt ? MIN_PROMPT_HEIGHT : 0) +
+        (header ? SIZES.button : 0)
+      }
       isHeaderAttached={hasMatches}
       header={
         <>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Field } from '@/components/forms/Field';
 import { FormCheckbox, FormDateField, FormTextField } from '@/components/forms/FormFields';
@@ -11,7 +12,8 @@ interface FieldGroupProps {
   control: Control<ActivityFormInput, unknown, ActivityFormValues>;
 }
 
-export function ActivityFormFields({ control }: FieldGroupProps) {
+/** Memoized, because the form renders its owner again just after mounting. */
+export const ActivityFormFields = memo(function ActivityFormFields({ control }: FieldGroupProps) {
   const { value: isMeeting, onChange } = useController({ control, name: 'isMeeting' }).field;
   const activityType = isMeeting ? 'meeting' : 'outing';
   const typeLabel = t('activities.form.type');
@@ -38,7 +40,7 @@ export function ActivityFormFields({ control }: FieldGroupProps) {
       {!isMeeting && <OutingFields control={control} />}
     </>
   );
-}
+});
 
 function OutingFields({ control }: FieldGroupProps) {
   return (

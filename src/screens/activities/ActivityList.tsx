@@ -1,6 +1,6 @@
 import Tent from 'lucide-react-native/icons/tent';
 import { PanelList } from '@/components/layout/PanelList';
-import { ActivityRow } from '@/components/scouts/ActivityRow';
+import { ActivityRow, getMinActivityRowHeight } from '@/components/scouts/ActivityRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { filterByAttendance, listActivities } from '@/domain/activities/attendance';
 import { groupBy } from '@/domain/arrays';
@@ -8,6 +8,8 @@ import { getFullRoster } from '@/domain/scouts/roster';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
+
+const MIN_TABS_AND_FOOTER_HEIGHT = 120;
 
 /** The troop's activities by year, latest first. */
 export function ActivityList({ includesMeetings }: { includesMeetings: boolean }) {
@@ -22,6 +24,8 @@ export function ActivityList({ includesMeetings }: { includesMeetings: boolean }
     <PanelList
       sections={[...activitiesByYear].map(([year, data]) => ({ key: year, title: year, data }))}
       getRowKey={({ id }) => id}
+      minHeaderHeight={MIN_TABS_AND_FOOTER_HEIGHT}
+      minRowHeight={getMinActivityRowHeight}
       renderRow={(activity) => (
         <ActivityRow
           activity={activity}

@@ -9,6 +9,7 @@ import { useScoutRecords } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildAdvancementRecord } from '@/reports/builders/advancementRecord';
+import { SIZES } from '@/theme';
 
 export function AdvancementRecordScreen({ route }: RouteProps<'AdvancementRecord'>) {
   const ruleContext = useRuleContext();
@@ -20,6 +21,7 @@ export function AdvancementRecordScreen({ route }: RouteProps<'AdvancementRecord
   return (
     <Screen title={title} subtitle={name} actions={<ReportActions buildReport={() => report} />}>
       <ReportList
+        minHeaderHeight={SIZES.row}
         report={report}
         header={<TitleBanner title={name} subtitle={report.subtitle} />}
       />

@@ -10,6 +10,7 @@ import { useScoutRecords } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildEagleWorksheet } from '@/reports/builders/eagleWorksheet';
+import { SIZES } from '@/theme';
 
 export function EagleWorksheetScreen({ route }: RouteProps<'EagleWorksheet'>) {
   const navigation = useTabNavigation();
@@ -22,6 +23,7 @@ export function EagleWorksheetScreen({ route }: RouteProps<'EagleWorksheet'>) {
   return (
     <Screen title={title} subtitle={name} actions={<ReportActions buildReport={() => report} />}>
       <ReportList
+        minHeaderHeight={SIZES.row}
         report={report}
         header={<TitleBanner title={name} subtitle={report.subtitle} />}
         onSelectScout={(scoutId) => navigation.navigate('ScoutDetail', { scoutId }, { pop: true })}

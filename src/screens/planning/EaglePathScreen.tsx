@@ -38,6 +38,7 @@ export function EaglePathScreen({ route }: RouteProps<'EaglePath'>) {
     >
       <ReportList
         report={report}
+        minHeaderHeight={160}
         header={
           <>
             <TitleBanner title={report.title} subtitle={report.subtitle} />

@@ -17,11 +17,13 @@ import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { buildMeetingReport } from '@/reports/builders/meetingReport';
+import { SIZES } from '@/theme';
 
 export function MeetingPlanScreen() {
   const navigation = useTabNavigation();
   const roster = useActiveRoster();
   const filter = useRosterFilter(roster);
+  const hasFilters = filter.patrols.length + filter.activities.length > 0;
   const topics = useMemo(() => listMeetingTopics(filter.matchingScouts), [filter.matchingScouts]);
 
   function renderSkillRow({ requirement, scouts }: IncompleteSkill) {
@@ -68,11 +70,7 @@ export function MeetingPlanScreen() {
       }
     >
       <PanelList
-        header={
-          filter.patrols.length + filter.activities.length > 0 && (
-            <RosterFilterChips filter={filter} />
-          )
-        }
+        header={hasFilters && <RosterFilterChips filter={filter} />}
         sections={topics.map(({ topic, skills, missingCompletionCount }) => ({
           key: topic,
           title: topic,
@@ -80,7 +78,8 @@ export function MeetingPlanScreen() {
           data: skills,
         }))}
         getRowKey={({ requirement }) => requirement.id}
-        minRowHeight={76}
+        minRowHeight={SIZES.threeLineRow}
+        minHeaderHeight={hasFilters ? SIZES.row : 0}
         renderRow={renderSkillRow}
         emptyState={renderEmptyState()}
       />

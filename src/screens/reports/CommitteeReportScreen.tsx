@@ -36,7 +36,7 @@ export function CommitteeReportScreen() {
     <Screen title={title} actions={report && <ReportActions buildReport={() => report} />}>
       <ReportList
         report={report ?? { title, sections: [] }}
-        minHeaderHeight={220}
+        minHeaderHeight={300}
         header={
           <>
             <RadioChips

@@ -4,29 +4,41 @@ import UserStar from 'lucide-react-native/icons/user-star';
 import { useCallback, type ReactElement } from 'react';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { RowList } from '@/components/layout/RowList';
-import { ActivityRow } from '@/components/scouts/ActivityRow';
+import { ActivityRow, getMinActivityRowHeight } from '@/components/scouts/ActivityRow';
 import { ICON_BY_RANK_CODE } from '@/components/scouts/rankIcons';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuRow } from '@/components/ui/MenuRow';
-import { Panel, PanelRow } from '@/components/ui/Panel';
+import { Panel } from '@/components/ui/Panel';
 import { Stack } from '@/components/ui/Stack';
 import { StatGrid } from '@/components/ui/StatGrid';
 import { useToday } from '@/context/contexts';
 import { getActivityTotals } from '@/domain/activities/activityTotals';
 import { listAttendedActivities } from '@/domain/activities/attendance';
+import { listMeetingDates } from '@/domain/activities/meetingAttendance';
 import { formatTermDates, formatTimeServed } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
 import { formatNumber, joinDetails } from '@/formatting/text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActivityById } from '@/hooks/useTroop';
 import { t } from '@/i18n';
+import { SIZES, SPACING } from '@/theme';
 import { listActivityTabRows, type ActivityPanelRow, type ActivityTabRow } from './activityRows';
 import { ListSectionHeader } from './ListSectionHeader';
 import { MeetingAttendancePanel } from './MeetingAttendancePanel';
 import type { ScoutTabProps } from './tabProps';
 
+/** Includes the tabs above the list, but not the meeting attendance. */
+const MIN_HEADER_HEIGHT = 196;
+
+function getMinRowHeight(row: ActivityTabRow): number {
+  if (row.type === 'sectionHeader') return SIZES.button;
+  return row.type === 'activity' ? getMinActivityRowHeight(row.activity) : SIZES.row;
+}
+
 export function ActivityTab({ records, listRef, onShowSheet }: ScoutTabProps) {
-  const activities = listAttendedActivities(records, useActivityById());
+  const activityById = useActivityById();
+  const hasMeetings = listMeetingDates(activityById).length > 0;
+  const activities = listAttendedActivities(records, activityById);
   const totals = getActivityTotals(activities);
   const stats = [
     { label: t('activities.totals.activities'), value: formatNumber(totals.activityCount) },
@@ -40,9 +52,7 @@ export function ActivityTab({ records, listRef, onShowSheet }: ScoutTabProps) {
       row.type === 'sectionHeader' ? (
         <ListSectionHeader title={row.title} />
       ) : (
-        <PanelRow>
-          <RowContent row={row} scoutId={scoutId} onShowSheet={onShowSheet} />
-        </PanelRow>
+        <RowContent row={row} scoutId={scoutId} onShowSheet={onShowSheet} />
       ),
     [scoutId, onShowSheet],
   );
@@ -52,6 +62,8 @@ export function ActivityTab({ records, listRef, onShowSheet }: ScoutTabProps) {
       ref={listRef}
       rows={listActivityTabRows(records, activities)}
       renderRow={renderRow}
+      getMinRowHeight={getMinRowHeight}
+      minHeaderHeight={MIN_HEADER_HEIGHT + (hasMeetings ? SIZES.row + SPACING.row : 0)}
       header={
         <Stack>
           <StatGrid stats={stats} />

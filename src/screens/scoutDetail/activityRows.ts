@@ -61,7 +61,7 @@ export function listActivityTabRows(
     term,
     title: position.title,
   }));
-  return [
+  const rows: ActivityTabRow[] = [
     { type: 'sectionHeader', key: 'positions', title: t('activities.position.sectionTitle') },
     ...positionRows.reverse(),
     { type: 'addPosition', key: 'addPosition' },
@@ -69,4 +69,7 @@ export function listActivityTabRows(
     { type: 'addActivity', key: 'addActivity' },
     ...listTimelineRows(records, activities),
   ];
+  return rows.map((row) =>
+    row.type === 'sectionHeader' ? row : { ...row, panelPosition: 'following' },
+  );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -55,10 +55,15 @@ function ScoutForm({ scoutId, retainedValues, onAddAnother }: ScoutFormProps) {
   const roster = getFullRoster(useTroop());
   // Captured at opening, so that a saved scout is not reported as its own duplicate.
   const [otherScouts] = useState(() => roster.filter((records) => records.scout.id !== scoutId));
-  const { control, handleSubmit, isDirty } = useSchemaForm(
-    createScoutFormSchema(useToday(), otherScouts, editedRecords),
-    { ...getScoutFormDefaults(scout ?? retainedValues), ...getStartingRankValues(editedRecords) },
+  const today = useToday();
+  const schema = useMemo(
+    () => createScoutFormSchema(today, otherScouts, editedRecords),
+    [today, otherScouts, editedRecords],
   );
+  const { control, handleSubmit, isDirty } = useSchemaForm(schema, {
+    ...getScoutFormDefaults(scout ?? retainedValues),
+    ...getStartingRankValues(editedRecords),
+  });
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const { disableGuard, closeScreen } = useDiscardGuard(isDirty);
 
