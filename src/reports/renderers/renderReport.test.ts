@@ -15,6 +15,15 @@ test('the HTML renderer escapes every field', () => {
   expect(html).not.toContain('<b>');
 });
 
+test('the HTML renderer keeps a date on one line', () => {
+  const html = renderReportHtml(
+    { title: 'Maya', subtitle: 'Turns 18 on Aug 1, 2028', sections: [] },
+    { troopName: '', date: '', footer: '' },
+  );
+
+  expect(html).toContain('Turns 18 on Aug\u00A01,\u00A02028');
+});
+
 test('the text renderer lists the visible sections under a dated heading', () => {
   const sections = [
     {

@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { preventDateWrapping } from '@/formatting/dates';
 import {
   formatByline,
   listNarrowSections,
@@ -20,7 +21,7 @@ const STYLES = {
   title: 'margin:16px 0 2px;font-size:24px',
   subtitle: 'margin:0;color:#475B51',
   totals: 'width:100%;margin-top:16px;border-collapse:collapse;table-layout:fixed',
-  total: 'padding:10px 12px;border:1px solid #C2CFC8;vertical-align:top',
+  total: 'padding:10px 8px;border:1px solid #C2CFC8;vertical-align:top',
   totalValue: 'font-size:20px;font-weight:700',
   groupTitle: 'margin:32px 0 0;color:#11644C;font-size:20px',
   sectionTitle: 'margin:22px 0 0;padding-bottom:6px;border-bottom:1px solid #74897F;font-size:16px',
@@ -39,7 +40,9 @@ function renderElement(tagName: string, style: string, innerHtml: string): strin
 
 /** Escapes `text`. Returns an empty string when `text` is undefined. */
 function renderText(tagName: string, style: string, text: string | undefined): string {
-  return text === undefined ? '' : renderElement(tagName, style, escapeHtml(text));
+  return text === undefined
+    ? ''
+    : renderElement(tagName, style, escapeHtml(preventDateWrapping(text)));
 }
 
 function renderTotals(totals: readonly ReportTotal[]): string {

@@ -93,9 +93,9 @@ const useStyles = createStyleHook((palette) => ({
   },
   ranks: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    flexWrap: 'wrap',
     gap: SPACING.row,
     marginBottom: -SPACING.tiny,
   },
-  rankSummary: { flexShrink: 1 },
+  rankSummary: { flexGrow: 1 },
 }));

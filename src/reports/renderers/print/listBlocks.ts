@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 import { splitIntoChunks } from '@/domain/arrays';
+import { preventDateWrapping } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/text';
 import type { ReportRow, ReportSection } from '../../report';
 import {
@@ -63,7 +64,7 @@ function layOutRows(rows: readonly ReportRow[], width: number) {
       renderElement(
         'span',
         'label',
-        escapeHtml(label),
+        escapeHtml(preventDateWrapping(label)),
         detail ? renderText('span', 'secondary', ` · ${detail}`) : '',
       ),
       value ? renderText('span', 'value', value) : '',

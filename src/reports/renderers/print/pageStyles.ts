@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { preventDateWrapping } from '@/formatting/dates';
 import type { PageOrientation } from '../../report';
 
 export const PAGE_MARGIN_POINTS = 36;
@@ -82,5 +83,7 @@ export function renderElement(tagName: string, className: string, ...children: s
 
 /** Escapes `text`. Returns an empty string when `text` is undefined. */
 export function renderText(tagName: string, className: string, text: string | undefined): string {
-  return text === undefined ? '' : renderElement(tagName, className, escapeHtml(text));
+  return text === undefined
+    ? ''
+    : renderElement(tagName, className, escapeHtml(preventDateWrapping(text)));
 }

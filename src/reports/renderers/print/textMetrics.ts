@@ -1,8 +1,9 @@
 // Estimates of text size. They round up from Arial, which is wider than Android's Roboto.
+import { preventDateWrapping } from '@/formatting/dates';
 import type { Font } from './pageStyles';
 
 const WIDTH_CLASSES: readonly (readonly [characters: string, emWidth: number])[] = [
-  [" ijlftI.,:;!/'’", 0.28],
+  [" \u00A0ijlftI.,:;!/'’", 0.28],
   ['r()-·“”', 0.34],
   ['cksvxyzJ', 0.51],
   ['abdeghnopquL0123456789–', 0.565],
@@ -37,7 +38,7 @@ export function estimateTextHeight(text: string | undefined, font: Font, maxWidt
   const spaceWidth = estimateTextWidth(' ', font);
   let lineCount = 1;
   let lineWidth = 0;
-  for (const word of text.split(' ')) {
+  for (const word of preventDateWrapping(text).split(' ')) {
     const wordWidth = estimateTextWidth(word, font);
     if (lineWidth > 0 && lineWidth + wordWidth > maxWidth) {
       lineCount += 1;
