@@ -11,7 +11,7 @@ import { Tile } from '@/components/ui/Tile';
 import { getCompletionDate } from '@/domain/advancement/completions';
 import { findPartial } from '@/domain/badgeRequirements/attempts';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { getFullName, getInitials } from '@/domain/scouts/names';
+import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
 import { getHoldersByBadgeId } from '@/domain/scouts/scoutGroups';
 import { formatDate } from '@/formatting/dates';
@@ -49,7 +49,7 @@ export function BadgeScoutsTab({ badgeId, roster, header, minHeaderHeight }: Bad
     const earnedOn = getCompletionDate(records, { type: 'badge', id: badgeId });
     return (
       <ListRow
-        title={getFullName(scout)}
+        title={getDisplayName(scout)}
         detail={formatRankAndPatrol(records)}
         value={earnedOn ? formatDate(earnedOn) : undefined}
         leading={<Tile text={getInitials(scout)} />}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { ListRow } from '@/components/ui/ListRow';
 import { getAttemptProgress, type BadgeAttempt } from '@/domain/badgeRequirements/attempts';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import { formatAttemptStatus } from '@/formatting/badges';
 
 /** Names a scout and what the scout still needs of one badge. */
@@ -12,7 +12,7 @@ export function PartialRow({ partial }: { partial: BadgeAttempt }) {
   const progress = getAttemptProgress(partial);
   return (
     <ListRow
-      title={getFullName(scout)}
+      title={getDisplayName(scout)}
       detail={formatAttemptStatus(partial)}
       detailTone={progress?.isMet ? 'accent' : 'secondary'}
       leading={

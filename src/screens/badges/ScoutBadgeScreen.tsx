@@ -27,7 +27,7 @@ import {
 } from '@/domain/badgeRequirements/requirementProgress';
 import { validateEntryDate, type CalendarDate } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import { formatDate } from '@/formatting/dates';
 import { formatFieldError } from '@/formatting/fieldErrors';
 import { formatProvenance } from '@/formatting/records';
@@ -113,7 +113,7 @@ function ScoutBadge({
   const dateText = date === today ? t('history.today') : formatDate(date);
   return (
     <Screen
-      title={getFullName(records.scout)}
+      title={getDisplayName(records.scout)}
       subtitle={t('badges.scoutBadge.subtitle', { badge: getBadge(badgeId).name })}
       actions={
         <TextButton

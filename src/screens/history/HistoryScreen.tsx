@@ -13,7 +13,7 @@ import { hasHiddenCompletions } from '@/domain/history/hiddenCompletions';
 import { canRedate, findGroupCompletion, type GroupCompletion } from '@/domain/history/redate';
 import { HISTORY_DAY_COUNT, type HistoryEntry } from '@/domain/history/types';
 import { findCanonicalScout } from '@/domain/records/troop';
-import { getFullName } from '@/domain/scouts/names';
+import { getDisplayName } from '@/domain/scouts/names';
 import { searchRoster } from '@/domain/scouts/roster';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFeedback } from '@/hooks/ui/useFeedback';
@@ -89,7 +89,7 @@ export function HistoryScreen({ route }: RouteProps<'History'>) {
   return (
     <Screen
       title={t('history.title')}
-      subtitle={records && getFullName(records.scout)}
+      subtitle={records && getDisplayName(records.scout)}
       actions={
         hasTroopControls && (
           <TextButton

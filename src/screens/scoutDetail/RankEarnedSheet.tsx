@@ -9,6 +9,7 @@ import { ContourLines } from '@/components/ui/ContourLines';
 import { Stack } from '@/components/ui/Stack';
 import { findRankPresentation } from '@/domain/advancement/rankBackfill';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
+import { getPreferredName } from '@/domain/scouts/names';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useUndo } from '@/hooks/useUndo';
@@ -32,7 +33,7 @@ export function RankEarnedSheet({
   const progress = getRankProgress(records);
   const { rank } = award;
   const title = t('scoutDetail.completion.rankEarned', {
-    name: records.scout.firstName,
+    name: getPreferredName(records.scout),
     rank: rank.title,
   });
 
