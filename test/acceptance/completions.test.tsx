@@ -180,3 +180,29 @@ describe('actions', () => {
     expect((await pressEmailButton(services)).subject).toContain('Maya: progress');
   });
 });
+
+describe('selecting several requirements', () => {
+  const queryActivityTab = () => screen.queryByText('Activity');
+
+  async function selectAllRequirements() {
+    await openScoutDetail();
+    await pressButton('Select several');
+    await pressButton('Select all');
+  }
+
+  test('hides the tabs, which would discard the selection', async () => {
+    await selectAllRequirements();
+
+    expect(queryActivityTab()).toBeNull();
+  });
+
+  test('shows the tabs again after a save that earns the rank', async () => {
+    await selectAllRequirements();
+
+    await pressButton('Sign off 18');
+    await pressButton('Save');
+    await pressButton('See what’s next');
+
+    expect(queryActivityTab()).toBeOnTheScreen();
+  });
+});

@@ -10,11 +10,17 @@ import { ScoutReportLinks } from './ScoutReportLinks';
 import { MIN_SUMMARY_HEIGHT, ScoutSummary } from './ScoutSummary';
 import type { ScoutTabProps } from './tabProps';
 
-export function RanksTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTabProps) {
+export function RanksTab({
+  records,
+  listRef,
+  isSelecting,
+  onSelectingChange,
+  onShowSheet,
+  onAddBadge,
+}: ScoutTabProps) {
   const ruleContext = useRuleContext();
   const [isExpandedByRankCode, setIsExpandedByRankCode] = useState<IsExpandedByRankCode>({});
   const [areCompletedHidden, setAreCompletedHidden] = useState(false);
-  const [isSelecting, setIsSelecting] = useState(false);
 
   const renderRow = useCallback(
     (row: RanksTabRow): ReactElement => {
@@ -33,7 +39,7 @@ export function RanksTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTab
               hasCompletions={row.hasCompletions}
               areCompletedHidden={row.areCompletedHidden}
               onToggleCompleted={() => setAreCompletedHidden(!row.areCompletedHidden)}
-              onSelectSeveral={() => setIsSelecting(true)}
+              onSelectSeveral={() => onSelectingChange(true)}
             />
           );
         case 'requirement': {
@@ -55,11 +61,11 @@ export function RanksTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTab
           return <ScoutProfileSection scout={row.scout} />;
       }
     },
-    [onShowSheet],
+    [onSelectingChange, onShowSheet],
   );
 
   if (isSelecting)
-    return <RequirementSelection records={records} onClose={() => setIsSelecting(false)} />;
+    return <RequirementSelection records={records} onClose={() => onSelectingChange(false)} />;
   return (
     <RowList
       ref={listRef}

@@ -20,6 +20,7 @@ const TAB_BY_NAME = { ranks: RanksTab, badges: BadgesTab, activity: ActivityTab 
 export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
   const navigation = useTabNavigation();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('ranks');
+  const [isSelecting, setIsSelecting] = useState(false);
   const listRef = useRef<RowListHandle>(null);
   const sheetsRef = useRef<ScoutSheetsHandle>(null);
   const scoutId = records.scout.id;
@@ -35,12 +36,15 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
   const Tab = TAB_BY_NAME[tabName];
   return (
     <>
-      <UnderlineTabs tabs={TABS} value={tabName} onChange={setTabName} />
+      {/* Another tab would discard the selection. */}
+      {!isSelecting && <UnderlineTabs tabs={TABS} value={tabName} onChange={setTabName} />}
       <Tab
         // A change of rank reorders the list, so it starts again at the top.
         key={getRankProgress(records).awards.length}
         records={records}
         listRef={listRef}
+        isSelecting={isSelecting}
+        onSelectingChange={setIsSelecting}
         onShowSheet={showSheet}
         onAddBadge={showBadgePicker}
       />

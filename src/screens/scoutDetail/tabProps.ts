@@ -7,6 +7,9 @@ import type { ScoutSheet } from './ScoutSheets';
 export interface ScoutTabProps {
   records: ScoutRecords;
   listRef: RefObject<RowListHandle | null>;
+  /** True while the Ranks tab selects several requirements. */
+  isSelecting: boolean;
+  onSelectingChange: (isSelecting: boolean) => void;
   onShowSheet: (sheet: ScoutSheet) => void;
   onAddBadge: () => void;
 }
