@@ -1,5 +1,6 @@
-import { getRank } from '@/catalogue';
+import { getBadge, getRank, getRequirement } from '@/catalogue';
 import type { CompletionWarning } from '@/domain/eligibility/completionWarnings';
+import type { CorrectionTarget } from '@/domain/eligibility/recordChecks/corrections';
 import type { IssueSubject, RecordIssue } from '@/domain/eligibility/recordChecks/types';
 import { t } from '@/i18n';
 import { formatItemName } from './advancement';
@@ -67,6 +68,33 @@ export function formatRecordIssue(issue: RecordIssue): string {
       return t('recordCheck.issues.discontinuedBadge', { item, date });
     case 'age':
       return t('recordCheck.issues.age', { count: issue.age });
+  }
+}
+
+export function formatCorrectionTarget(target: CorrectionTarget): {
+  title: string;
+  detail?: string;
+} {
+  switch (target.type) {
+    case 'missingPosition':
+    case 'missingBadge':
+      return { title: t(`recordCheck.corrections.${target.type}`) };
+    case 'profile':
+      return { title: t(`recordCheck.corrections.${target.id}`) };
+    case 'badgeStart':
+      return {
+        title: t('recordCheck.corrections.badgeStart', { item: getBadge(target.id).name }),
+      };
+    case 'positionTerm':
+      return {
+        title: t('recordCheck.corrections.positionTerm', { item: target.position.title }),
+        detail: t('recordCheck.corrections.termStart', { date: formatDate(target.term.startedOn) }),
+      };
+    default:
+      return {
+        title: t('recordCheck.corrections.date', { item: formatIssueSubject(target) }),
+        detail: target.type === 'requirement' ? getRequirement(target.id).label : undefined,
+      };
   }
 }
 

@@ -6,6 +6,17 @@ export const recordCheck = {
   hint: 'Tap one to correct it. These are warnings, and none stops a sign-off.',
   emptyTitle: 'No contradictions found',
   emptyMessage: 'Rank dates, time served, badge counts and ages agree for every active scout.',
+  corrections: {
+    title: 'What needs correcting?',
+    date: 'The date of {{item}}',
+    birthDate: 'The birth date',
+    joinDate: 'The join date',
+    badgeStart: 'The start date of {{item}}',
+    positionTerm: 'The term as {{item}}',
+    termStart: 'Started {{date}}',
+    missingPosition: 'A position is missing',
+    missingBadge: 'A badge is missing or has the wrong date',
+  },
   issues: {
     rankOrder: '{{rank}} is dated {{date}}, before {{lowerRank}} on {{lowerDate}}.',
     tenure: '{{item}} is dated {{date}}, but the time in rank isn’t met until {{eligibleOn}}.',
