@@ -196,7 +196,7 @@ export function formatAdditions(
 ): string {
   const profileDifferences = differences.filter(({ pair }) => pair.collectionName === 'scouts');
   const rows = differences
-    .filter(({ pair }) => pair.collectionName !== 'scouts')
+    .filter(({ pair, fieldName }) => pair.collectionName !== 'scouts' && fieldName !== 'enteredBy')
     .map(({ pair }) => ({ collectionName: pair.collectionName, row: pair.incoming }));
   const earnedRank = findEarnedRank(differences, comparison, choices);
   if (profileDifferences.some(({ fieldName }) => fieldName === 'deleted')) {
@@ -209,6 +209,7 @@ export function formatAdditions(
   return joinDetails(
     ...profileDifferences.map(({ fieldName }) => formatFieldName(fieldName)),
     formatRecordNames(rows, getLookups(comparison).activityById),
+    differences.some(({ fieldName }) => fieldName === 'enteredBy') && formatFieldName('enteredBy'),
     earnedRank && t('review.rankEffects.earned', { rank: earnedRank.title }),
   );
 }

@@ -92,8 +92,11 @@ test('loose headings give the scouts and not their parents', async () => {
 
 test.each([
   ['Name,Scout’s Name', 'Robin Pike,Ida Pike'],
+  ['First Name,Last Name,Scout Name', 'Robin,Adler,Ida Pike'],
+  ['Parent,,Scout,\nFirst Name,Last Name,First Name,Last Name', 'Robin,Adler,Ida,Pike'],
+  ['Name (Last First)', 'Pike Ida'],
   ['First Name,Last Name,Scout First Name,Scout Last Name', 'Robin,Adler,Ida,Pike'],
-])('the more specific headings of "%s" name the scout', async (...lines) => {
+])('the header %j gives the scout’s name', async (...lines) => {
   expect(listScouts((await importLines(...lines)).troop)).toMatchObject([
     { firstName: 'Ida', lastName: 'Pike' },
   ]);

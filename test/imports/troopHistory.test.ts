@@ -3,6 +3,7 @@ import { applyChanges, countRecords } from '@/domain/records/troop';
 import { buildActivity } from '../activityBuilders';
 import { buildScout, buildTroop, NOW } from '../builders';
 import { buildId } from '../sharing/recordBuilders';
+import { shareTroop } from '../sharing/shareTroop';
 import { joinLines, listCsvFixtures } from './csvText';
 import {
   getOnlyScout,
@@ -34,6 +35,27 @@ test('a completion records its approver', async () => {
     { enteredBy: 'Pell Ardwick' },
     { enteredBy: 'Pell Ardwick' },
   ]);
+});
+
+describe('a file that names the approver of a stored completion', () => {
+  const text = 'Name,Badge,Date,Approved By\nMaya,Art,3/4/2024,Pell Ardwick';
+
+  test('adds the name to an imported date, on every phone', async () => {
+    const storedTroop = (await importText(text.replace('Pell Ardwick', ''))).troop;
+
+    const { troop, differences } = await importText(text, storedTroop);
+
+    expect(differences).toMatchObject([{ fieldName: 'enteredBy', operation: 'add' }]);
+    expect(getOnlyScout(shareTroop(troop, storedTroop)).badgesEarned).toMatchObject([
+      { enteredBy: 'Pell Ardwick' },
+    ]);
+  });
+
+  test('leaves an entered date unchanged', async () => {
+    const troop = buildTroop([buildScout({ badges: { art: '2024-03-04' } })]);
+
+    expect((await importText(text, troop)).differences).toEqual([]);
+  });
 });
 
 test.each(listCsvFixtures().filter((name) => !/cut_off|not_utf8/.test(name)))(

@@ -1,4 +1,6 @@
 import { planCompletion, planReset } from '@/domain/advancement/completions';
+import { planRankBackfill } from '@/domain/advancement/rankBackfill';
+import { findRankDate, getRankProgress } from '@/domain/advancement/rankProgress';
 import { reviseRecord } from '@/domain/records/edits';
 import { applyChanges, type ScoutRecords, type Troop } from '@/domain/records/troop';
 import { type WritePlan } from '@/domain/records/types';
@@ -55,6 +57,36 @@ describe.each([
 
     expect(getBadgeDates(getOnlyScout(shareTroop(troop, editedTroop)))).toEqual(expectedDates);
     expect(getBadgeDates(getOnlyScout(shareTroop(editedTroop, troop)))).toEqual(expectedDates);
+  });
+});
+
+describe.each([
+  [
+    'a backfill',
+    (records: ScoutRecords, date: string, now: string) =>
+      planRankBackfill(records, 'star', date, now),
+  ],
+  [
+    'its board of review',
+    (records: ScoutRecords, date: string, now: string) =>
+      planCompletion(records, { type: 'requirement', id: 'star.8' }, date, now),
+  ],
+])('an imported rank date that is corrected through %s', (_description, planCorrection) => {
+  const text = buildAdvancementCsv('Rank,Star Scout,6/1/2025,1');
+  const getStarDate = (troop: Troop) => findRankDate(getRankProgress(getOnlyScout(troop)), 'star');
+
+  test.each(['2025-03-01', '2025-09-01'])('to %s survives a later import', async (date) => {
+    const { troop } = await importText(text, undefined, { now: '2027-01-06T12:00:00.000Z' });
+    const { changes } = planCorrection(getOnlyScout(troop), date, '2027-01-07T12:00:00.000Z');
+    const editedTroop = applyChanges(troop, changes);
+
+    const laterOptions = { now: '2027-01-08T12:00:00.000Z' };
+    const samePhone = await importText(text, editedTroop, laterOptions);
+    const otherPhone = await importText(text, undefined, laterOptions);
+
+    expect(getStarDate(samePhone.troop)).toBe(date);
+    expect(getStarDate(shareTroop(otherPhone.troop, editedTroop))).toBe(date);
+    expect(getStarDate(shareTroop(editedTroop, otherPhone.troop))).toBe(date);
   });
 });
 

@@ -119,10 +119,11 @@ export function prepareWrite(troop: Troop, settings: Settings, plan: WritePlan):
   const scoutIds = listScoutIds(plan.changes);
   const rowChanges = listRowChanges(troop, plan.changes, scoutIds);
   const changes = finalizeChanges(rowChanges, plan, settings.userName);
+  const isMerge = plan.summary?.type === 'reconciliation' && plan.summary.sourceType !== 'import';
   const visibleChanges: RowChanges = new Map(
     Array.from(rowChanges, ([name, group]) => [
       name,
-      group.filter((change) => plan.summary?.type !== 'reconciliation' || isVisible(name, change)),
+      group.filter((change) => !isMerge || isVisible(name, change)),
     ]),
   );
   const visibleRecords = createRecordSet((name) =>

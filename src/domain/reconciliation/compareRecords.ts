@@ -1,5 +1,5 @@
 import { getCollection } from '../records/collections';
-import { getFieldValue, listChangedFields } from '../records/fields';
+import { getFieldValue, getProvenance, listChangedFields } from '../records/fields';
 import type { Troop } from '../records/troop';
 import type { VersionedRecord, WriteOperation } from '../records/types';
 import { getFieldVersion, NO_VERSION } from '../records/versions';
@@ -30,6 +30,15 @@ function isUnset(row: VersionedRecord, fieldName: string): boolean {
   );
 }
 
+/** True when a file names the approver of a date that was imported without one. */
+function addsApprover(local: VersionedRecord, incoming: VersionedRecord): boolean {
+  return (
+    getFieldValue(incoming, 'enteredBy') !== null &&
+    getFieldValue(local, 'enteredBy') === null &&
+    getProvenance(local) === 'imported'
+  );
+}
+
 function listDifferingFields(
   { collectionName, local, incoming }: RecordPair,
   source: RecordSource,
@@ -41,7 +50,10 @@ function listDifferingFields(
     source.type === 'import'
       ? getFieldValue(incoming, fieldName) === null
       : isUnset(incoming, fieldName);
-  return listChangedFields(collectionName, local, incoming).filter(
+  const changedFields = listChangedFields(collectionName, local, incoming);
+  if (source.type === 'import' && changedFields.length === 0 && addsApprover(local, incoming))
+    return ['enteredBy'];
+  return changedFields.filter(
     (fieldName) => !isOmitted(fieldName) && !(local.deleted && fieldName === dateField),
   );
 }

@@ -133,19 +133,37 @@ function isMoreSpecific(heading: string, otherHeading: string): boolean {
   return words.length > otherWords.length && otherWords.every((word) => words.includes(word));
 }
 
+/** Beside a "Scout Name" that does not contain it, a plain "First Name" is the parent's. */
+function excludeParentName(columns: readonly Column[]): readonly Column[] {
+  const fullName = columns.find(
+    ({ role, heading }) => role === 'fullName' && /scout/i.test(heading),
+  );
+  const firstName = columns.find(({ heading }) => /^first( name)?$/i.test(heading));
+  if (!fullName?.example || !firstName) return columns;
+  if (normalizeText(fullName.example).includes(normalizeText(firstName.example))) return columns;
+  return columns.map((column) =>
+    column.role === 'firstName' || column.role === 'lastName' ? { ...column, role: null } : column,
+  );
+}
+
 /** Gives each column a role by its heading and its distinct leading values. */
 export function detectColumns(
   samples: readonly { heading: string; values: readonly string[] }[],
 ): Column[] {
-  const roles = samples.map(({ heading, values }) => refineByValues(heading, values));
-  const roleSet = new Set(roles);
-  const columnByRole = new Map<ColumnRole | null, Column>();
-  const columns = samples.map(({ heading, values: [example = ''] }, index) => ({
-    index,
-    heading,
-    example,
-    role: refineByContext(roles[index] ?? null, roleSet),
+  const candidates = excludeParentName(
+    samples.map(({ heading, values }, index) => ({
+      index,
+      heading,
+      example: values[0] ?? '',
+      role: refineByValues(heading, values),
+    })),
+  );
+  const roles = new Set(candidates.map(({ role }) => role));
+  const columns = candidates.map((column) => ({
+    ...column,
+    role: refineByContext(column.role, roles),
   }));
+  const columnByRole = new Map<ColumnRole | null, Column>();
   for (const column of columns) {
     const previous = columnByRole.get(column.role);
     if (!previous || (column.example && isMoreSpecific(column.heading, previous.heading)))

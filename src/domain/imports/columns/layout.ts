@@ -30,6 +30,7 @@ const SAMPLE_VALUE_COUNT = 20;
 const MAX_HEADER_SCORE = 4;
 
 const SECTION_TITLE_PATTERN = /^\s*(adult|youth|den chief) members\s*$/i;
+const PARENT_GROUP_PATTERN = /^((parent|guardian|mother|father)s?\W*)+(\d|info\w*)?$/i;
 
 /** Returns the title when `cells` starts a section of a Roster Report. */
 export function findSectionTitle(cells: readonly string[]): string | undefined {
@@ -110,6 +111,17 @@ function chooseTable(tables: readonly Table[]) {
   );
 }
 
+/** In a header of two rows, a "Parent" cell qualifies the headings up to the next filled cell. */
+function listHeadings(rows: readonly TableRow[], headerRowNumber: number): string[] {
+  const groupRow = rows[headerRowNumber - 2];
+  const groupCells = groupRow && countFilledCells(groupRow) > 1 ? groupRow.cells : [];
+  let group = '';
+  return (rows[headerRowNumber - 1]?.cells ?? []).map((cell, index) => {
+    group = toSampleText(groupCells[index]) || group;
+    return toSampleText(PARENT_GROUP_PATTERN.test(group) ? `${group} ${cell}` : cell);
+  });
+}
+
 function listSampleValues(rows: readonly TableRow[], index: number): string[] {
   return [...new Set(rows.map(({ cells }) => cells[index]))]
     .slice(0, SAMPLE_VALUE_COUNT)
@@ -132,14 +144,14 @@ function detectOrigin(columns: readonly Column[]): FileOrigin | null {
 export function detectLayout(tables: readonly Table[]): Layout {
   const { table, rows, rowNumber, isRosterReport } = chooseTable(tables);
   const headerRowNumber = rowNumber || guessHeaderRowNumber(rows);
-  const headings = rows[headerRowNumber - 1]?.cells ?? [];
+  const headings = listHeadings(rows, headerRowNumber);
   const laterRows = rows.slice(headerRowNumber).filter((row) => !row.isMalformed);
   const endIndex = isRosterReport ? laterRows.findIndex((row) => findSectionTitle(row.cells)) : -1;
   const dataRows = endIndex < 0 ? laterRows : laterRows.slice(0, endIndex);
 
   const columnCount = Math.max(headings.length, ...dataRows.map(({ cells }) => cells.length));
   const samples = Array.from({ length: columnCount }, (_, index) => ({
-    heading: toSampleText(headings[index]),
+    heading: headings[index] ?? '',
     values: listSampleValues(dataRows, index),
   }));
   const columns = detectColumns(samples);

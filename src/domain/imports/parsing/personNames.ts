@@ -25,12 +25,12 @@ export function extractNickname(name: string) {
 }
 
 /** Splits "Quillon, Octavian J." or "Octavian (Tavi) Quillon". Middle initials are dropped. */
-export function splitFullName(fullName: string): PersonName {
+export function splitFullName(fullName: string, isLastNameFirst: boolean): PersonName {
   const { text, nickname } = extractNickname(fullName);
   const suffix = SUFFIX_PATTERN.exec(text)?.[1];
   const [leadingWords = [], trailingWords] = text
     .replace(SUFFIX_PATTERN, '')
-    .split(/,(?=[^,]*$)/)
+    .split(isLastNameFirst && !text.includes(',') ? / (?=\S*$)/ : /,(?=[^,]*$)/)
     .map((part) => part.split(/[ ,]+/).filter(Boolean))
     .filter((words) => words.length > 0);
 

@@ -10,7 +10,7 @@ import { getCell, type RowContext } from './RowContext';
 /** Returns null when the row has no name. A part's own column takes precedence over the full name. */
 export function readPersonName(
   row: TableRow,
-  { indexes }: RowContext,
+  { indexes, columns }: RowContext,
 ): PersonName | null | Rejection {
   // The app's own export has the names as stored.
   const isVerbatim = indexes.itemId !== undefined;
@@ -25,7 +25,10 @@ export function readPersonName(
   if (firstName instanceof Rejection) return firstName;
   if (lastName instanceof Rejection) return lastName;
 
-  const parts = fullName === null ? null : splitFullName(fullName);
+  const isLastNameFirst = columns.some(
+    ({ role, heading }) => role === 'fullName' && /last( name)?[ /]+first/i.test(heading),
+  );
+  const parts = fullName === null ? null : splitFullName(fullName, isLastNameFirst);
   if (firstName) {
     const { text, nickname } = isVerbatim
       ? { text: firstName, nickname: null }
