@@ -30,6 +30,7 @@ export const records = {
     endedOn: 'End date',
     editionYear: 'Requirements year',
     counselorName: 'Counselor',
+    enteredBy: 'Who approved',
     positionId: 'Position',
   },
   values: { blank: 'Blank', yes: 'Yes', no: 'No' },
