@@ -1,3 +1,6 @@
+import { planActivitySave } from '@/domain/activities/activityChanges';
+import { listAttendeeIds } from '@/domain/activities/attendance';
+import { getCampingCounter } from '@/domain/eligibility/campingNights';
 import { createRecord, reviseRecord } from '@/domain/records/edits';
 import { applyChanges, countRecords } from '@/domain/records/troop';
 import { buildActivity } from '../activityBuilders';
@@ -85,6 +88,24 @@ describe('logs', () => {
       { serviceHours: 2.5 },
     ]);
     expect(getScoutByFirstName(troop, 'Remy').attendances).toMatchObject([{ nightCount: 1 }, {}]);
+  });
+
+  test('follow a correction of the activity, except for a scout whose amount differed', async () => {
+    const { troop, changes } = await importFixture('scoutbook_logs.csv');
+    const values = { ...buildActivity(), ...changes.activities?.[0], nightCount: 3 };
+    const attendeeIds = new Set(listAttendeeIds(troop, values.id));
+    const entry = { activityId: values.id, values, attendeeIds };
+    const plan = planActivitySave(troop, entry, { now: NOW, createId: () => buildId(1) });
+
+    const result = await importFixture('scoutbook_logs.csv', applyChanges(troop, plan.changes));
+
+    expect(
+      ['Octavian', 'Remy'].map(
+        (name) =>
+          getCampingCounter(getScoutByFirstName(result.troop, name), result.troop.activityById)
+            .actual,
+      ),
+    ).toEqual([3, 1]);
   });
 
   test('give the service at a campout only to those who did it', async () => {

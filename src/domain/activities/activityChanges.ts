@@ -3,7 +3,7 @@ import type { ScoutRecords, Troop } from '../records/troop';
 import type { Attendance, WriteContext, WritePlan } from '../records/types';
 import { getFullRoster } from '../scouts/roster';
 import type { ActivityFormValues } from './activityForm';
-import { findAttendance, type AttendanceAmounts } from './attendance';
+import { findAttendance, getAttendanceAmounts, type AttendanceAmounts } from './attendance';
 
 export function createAttendance(
   records: ScoutRecords,
@@ -45,12 +45,16 @@ export function planActivitySave(
   const activity = previous
     ? reviseRecord('activities', previous, { ...values, deleted: false, mergedIntoId: null }, now)
     : createRecord(activityId, { mergedIntoId: null, ...values }, now);
+  const hasNewAmounts =
+    previous?.nightCount !== values.nightCount || previous.serviceHours !== values.serviceHours;
   const attendances = getFullRoster(troop).flatMap((records) => {
     const scoutId = records.scout.id;
     const attendance = findAttendance(records, activityId);
     if (!attendeeIds.has(scoutId))
       return createTombstones('attendances', attendance ? [attendance] : [], now);
-    const amounts = amountsByScoutId?.get(scoutId);
+    const amounts =
+      amountsByScoutId?.get(scoutId) ??
+      (hasNewAmounts ? getAttendanceAmounts(records, previous) : undefined);
     return attendance && !amounts ? [] : createAttendance(records, activityId, now, amounts);
   });
   return { changes: { activities: [activity], attendances } };

@@ -80,13 +80,18 @@ export function findAttendance(records: ScoutRecords, activityId: string): Atten
   return records.attendances.find((row) => row.activityId === activityId && !row.deleted);
 }
 
-/** Both amounts are null when the scout has no attendance at `activityId`. */
+/**
+ * An amount is null when the scout did not attend or it equals that of `activity`. An import stores
+ * equal amounts too, because another phone may derive the activity's from other scouts' rows.
+ */
 export function getAttendanceAmounts(
   records: ScoutRecords,
-  activityId: string | undefined,
+  activity: Activity | undefined,
 ): AttendanceAmounts {
-  const row = activityId ? findAttendance(records, activityId) : undefined;
-  return { nightCount: row?.nightCount ?? null, serviceHours: row?.serviceHours ?? null };
+  const row = activity && findAttendance(records, activity.id);
+  return row
+    ? toAttendanceAmounts(activity, applyAmounts(activity, row))
+    : { nightCount: null, serviceHours: null };
 }
 
 const getAttendedActivityIds = memoizeByReference(

@@ -6,6 +6,7 @@ import type { ActivityFormValues } from '@/domain/activities/activityForm';
 import { getAttendanceAmounts } from '@/domain/activities/attendance';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Roster } from '@/domain/scouts/roster';
+import { useActivityById } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
 import { AmountsButton } from './AmountsButton';
@@ -31,10 +32,11 @@ export const AttendeePicker = memo(function AttendeePicker({
   onAmountsChange,
 }: AttendeePickerProps) {
   const [editedRecords, setEditedRecords] = useState<ScoutRecords | null>(null);
+  const storedActivity = useActivityById().get(activityId ?? '');
   const getAmounts = useCallback(
     (records: ScoutRecords) =>
-      amountsByScoutId.get(records.scout.id) ?? getAttendanceAmounts(records, activityId),
-    [activityId, amountsByScoutId],
+      amountsByScoutId.get(records.scout.id) ?? getAttendanceAmounts(records, storedActivity),
+    [storedActivity, amountsByScoutId],
   );
   const renderAmountsButton = useCallback(
     (records: ScoutRecords) => (

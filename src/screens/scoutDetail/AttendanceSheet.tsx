@@ -39,7 +39,7 @@ export function AttendanceSheet({ records, activityId, onClose }: AttendanceShee
     <AttendanceAmountsSheet
       scout={scout}
       activity={activity}
-      amounts={getAttendanceAmounts(records, activityId)}
+      amounts={getAttendanceAmounts(records, activity)}
       submitLabel={t('common.save')}
       isBusy={isSaving}
       onSubmit={saveAmounts}
