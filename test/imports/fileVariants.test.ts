@@ -100,10 +100,11 @@ test.each(['"', '"Cut off', '"Say ""hello""', '"Line one\n\nline, two'])(
   },
 );
 
-test('batch boundaries never change the rows of a valid file', () => {
-  const cellArbitrary = fc.string({
-    unit: fc.constantFrom('a', '"', ',', '\n', '\r\n', 'text '.repeat(9)),
-  });
+test.each([
+  ['need quotes', ['a', '"', ',', '\n', '\r\n', 'text '.repeat(9)]],
+  ['need no quotes', ['a', ' ', ';', '\t']],
+])('batches never change the rows of a valid file whose cells %s', (_description, units) => {
+  const cellArbitrary = fc.string({ unit: fc.constantFrom(...units) });
   fc.assert(
     fc.property(fc.array(cellArbitrary, { minLength: 4 }), (cells) => {
       const expectedRows = Array.from({ length: 1500 }, (_, index) => [String(index), ...cells]);

@@ -122,19 +122,15 @@ export const parseStatus = createTextParser<'complete' | 'partial'>((text) => {
     : new Rejection('unknownStatus', text);
 });
 
-/**
- * Caches `parse` by cell text: a large file repeats few distinct values, mostly in adjacent rows.
- * Comparing with the previous text is faster than hashing it.
- */
+/** Caches `parse` by cell text: a large file repeats few distinct values. */
 export function memoizeByText<Value>(parse: (text: string) => Value): (text: string) => Value {
-  const entryByText = new Map<string, { text: string; value: Value }>();
-  let entry: { text: string; value: Value } | undefined;
+  const cache = new Map<string, Value>();
   return (text) => {
-    if (entry?.text !== text) entry = entryByText.get(text);
-    if (!entry) {
-      entry = { text, value: parse(text) };
-      entryByText.set(text, entry);
+    let value = cache.get(text);
+    if (value === undefined) {
+      value = parse(text);
+      cache.set(text, value);
     }
-    return entry.value;
+    return value;
   };
 }

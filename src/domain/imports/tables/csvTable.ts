@@ -16,6 +16,7 @@ const NEWLINE = '\n';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 
+const PLAIN_QUOTED_CELLS_PATTERN = /^(?:"[^",\r\n]*"(?:,|\r?\n))*$/;
 const SCOUTBOOK_RECORD_PATTERN = /^"(\d{4,})?"[,;\t]/;
 const NEXT_SCOUTBOOK_RECORD_PATTERN = /\n(?:"\d{4,}"|""|\d{6,})[,;\t]/;
 
@@ -36,12 +37,19 @@ function sliceMalformedRow(text: string): string {
   return length < 0 ? text : text.slice(0, length);
 }
 
+/** Scoutbook quotes every cell, and Papa Parse uses its fast mode only for text without quotes. */
+function removeRedundantQuotes(text: string, delimiter: string): string {
+  return delimiter === ',' && PLAIN_QUOTED_CELLS_PATTERN.test(text)
+    ? text.replaceAll('\r', '').replaceAll('"', '')
+    : text;
+}
+
 /** Parses the rows before the first quoting error. */
 function parseValidRows(text: string, delimiter: string, firstRowNumber: number) {
   const {
     data,
     errors: [error],
-  } = parse<string[]>(text, { delimiter, newline: NEWLINE });
+  } = parse<string[]>(removeRedundantQuotes(text, delimiter), { delimiter, newline: NEWLINE });
   const lines = text.split(NEWLINE);
   const hasRowPerLine = !error && data.length === lines.length;
   const rowCount = error?.row ?? data.length - Number(text.endsWith(NEWLINE));
