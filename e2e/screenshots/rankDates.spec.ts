@@ -10,6 +10,11 @@ test('record check', async ({ app }) => {
     .getButton(/ is dated /)
     .first()
     .click();
+  await captureScreen(app, 'record-check-corrections');
+  await app
+    .getButton(/^The date of /)
+    .first()
+    .click();
   await captureScreen(app, 'record-check-sheet');
 });
 

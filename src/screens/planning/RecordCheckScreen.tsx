@@ -1,12 +1,9 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState } from 'react';
-import { getRank } from '@/catalogue';
 import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
 import { ReportActions } from '@/components/reports/ReportActions';
-import { CompletionSheet } from '@/components/scouts/CompletionSheet';
-import { RankBackfillSheet } from '@/components/scouts/RankBackfillSheet';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,7 +11,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Tile } from '@/components/ui/Tile';
 import { useToday } from '@/context/contexts';
 import { listScoutsWithIssues } from '@/domain/eligibility/recordChecks/recordIssues';
-import type { IssueSubject, RecordIssue } from '@/domain/eligibility/recordChecks/types';
+import type { RecordIssue } from '@/domain/eligibility/recordChecks/types';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import { formatRecordIssue } from '@/formatting/recordIssues';
@@ -23,6 +20,7 @@ import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { buildRecordCheckReport } from '@/reports/builders/recordCheckReport';
+import { CorrectionSheet } from './CorrectionSheet';
 
 /** A row without `issue` names the scout. */
 interface RecordCheckRow {
@@ -34,7 +32,7 @@ export function RecordCheckScreen() {
   const navigation = useTabNavigation();
   const roster = useActiveRoster();
   const today = useToday();
-  const [selection, setSelection] = useState<{ records: ScoutRecords; subject: IssueSubject }>();
+  const [selection, setSelection] = useState<Required<RecordCheckRow>>();
   const sections = useMemo(
     () =>
       listScoutsWithIssues(roster, today).map(({ records, issues }) => ({
@@ -45,7 +43,6 @@ export function RecordCheckScreen() {
     [roster, today],
   );
   const count = sections.reduce((sum, { issueCount }) => sum + issueCount, 0);
-  const closeSheet = () => setSelection(undefined);
 
   function renderRow({ records, issue }: RecordCheckRow) {
     const { scout } = records;
@@ -58,17 +55,13 @@ export function RecordCheckScreen() {
           onPress={() => navigation.navigate('ScoutDetail', { scoutId: scout.id })}
         />
       );
-    const openSubject = () =>
-      issue.subject.type === 'profile'
-        ? navigation.navigate('ScoutForm', { scoutId: scout.id })
-        : setSelection({ records, subject: issue.subject });
     return (
       <MenuRow
         icon={TriangleAlert}
         iconTone="warning"
         title={formatRecordIssue(issue)}
         titleVariant="body"
-        onPress={openSubject}
+        onPress={() => setSelection({ records, issue })}
       />
     );
   }
@@ -100,20 +93,7 @@ export function RecordCheckScreen() {
           />
         }
       />
-      {selection?.subject.type === 'rank' && (
-        <RankBackfillSheet
-          records={selection.records}
-          rank={getRank(selection.subject.id)}
-          onClose={closeSheet}
-        />
-      )}
-      {(selection?.subject.type === 'requirement' || selection?.subject.type === 'badge') && (
-        <CompletionSheet
-          records={selection.records}
-          item={selection.subject}
-          onClose={closeSheet}
-        />
-      )}
+      {selection && <CorrectionSheet {...selection} onClose={() => setSelection(undefined)} />}
     </Screen>
   );
 }
