@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { deriveScoutId } from '@/domain/records/ids';
 import { EMPTY_TROOP, type ScoutRecords } from '@/domain/records/troop';
 import { DEFAULT_SETTINGS } from '@/domain/records/types';
+import { NO_VERSION, setFieldVersions } from '@/domain/records/versions';
 import { createSnapshot } from '@/domain/sharing/createSnapshot';
 import type { PickedFile } from '@/services/files';
 import { buildScout, buildTroop, NOW } from '../builders';
@@ -64,6 +65,24 @@ test('Undo removes every imported record', async () => {
 
   expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
   expect(getButton('Import')).toBeOnTheScreen();
+});
+
+test('a file adds the approver to a badge that 1.0.0 imported, and Undo removes it', async () => {
+  const records = buildScout({ badges: { art: '2024-03-04' } });
+  const badgesEarned = records.badgesEarned.map((row) =>
+    setFieldVersions('badgesEarned', { ...row, provenance: 'imported' as const }, () => NO_VERSION),
+  );
+  const { connection } = await openFile(
+    createPickedFile('badges.csv', 'Name,Badge,Date,Approved By\nMaya,Art,3/4/2024,Pell'),
+    [{ ...records, badgesEarned }],
+  );
+  const readBadges = async () => getOnlyScout(await readStoredTroop(connection)).badgesEarned;
+
+  await pressButton('Import');
+  expect(await readBadges()).toMatchObject([{ enteredBy: 'Pell' }]);
+
+  await pressButton('Undo');
+  expect(await readBadges()).toMatchObject([{ enteredBy: null, deleted: false }]);
 });
 
 test('the same file again has nothing to import', async () => {

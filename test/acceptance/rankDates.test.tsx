@@ -93,13 +93,17 @@ test('a locked rank gives the count of its hidden completions', async () => {
   expect(screen.getByText('2 sign-offs saved')).toBeOnTheScreen();
 });
 
-test('Record check opens the sheet that corrects a contradiction', async () => {
+test.each([
+  ['First Class', '2026-01-15'],
+  ['Second Class', '2015-06-01'],
+])('Record check corrects a rank order through the date of %s', async (rankTitle, date) => {
   const backfilledRanks = { second_class: '2025-06-01', first_class: '2016-01-15' };
   await renderApp({ scouts: [buildScout({ backfilledRanks })] });
   await openReport('Record check');
 
   await pressButton(/^First Class is dated Jan 15, 2016, before Second Class/);
-  await chooseDate('Date earned', '2026-01-15');
+  await pressButton(`The date of ${rankTitle}`);
+  await chooseDate('Date earned', date);
   await pressButton('Save');
 
   expect(screen.getByText('No contradictions found')).toBeOnTheScreen();
