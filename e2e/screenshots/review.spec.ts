@@ -52,13 +52,13 @@ test('History', async ({ app }) => {
   for (const label of ['Merge', 'Choose for all', 'Dana Wexley', 'Merge', 'Done'])
     await app.pressButton(label);
   await app.openTab('Badges');
-  await app.searchFor('Welding');
-  for (const label of [/^Welding,/, /^Assign/, 'Select all', /^Next/, 'Confirm'])
+  await app.searchFor('Oceanography');
+  for (const label of [/^Oceanography,/, /^Assign/, 'Select all', /^Next/, 'Confirm'])
     await app.pressButton(label);
   await deleteScout(app, 'Benjamin Adler');
   await openSettingsRow(app, 'History');
   await captureScreen(app, 'history');
-  await app.pressButton('Change the date: Welding');
+  await app.pressButton(/^Change the date:/);
   await captureScreen(app, 'history-redate');
   await app.pressButton('Close');
   await app.pressButton('Undo: Merged from Dana Wexley');

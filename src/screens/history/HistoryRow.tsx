@@ -10,11 +10,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { MenuRow } from '@/components/ui/MenuRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { Stack } from '@/components/ui/Stack';
 import { TextButton } from '@/components/ui/TextButton';
+import { Tile } from '@/components/ui/Tile';
 import type { HistoryEntry } from '@/domain/history/types';
 import { getCollection } from '@/domain/records/collections';
 import type { ScoutRecords, Troop } from '@/domain/records/troop';
@@ -54,10 +56,12 @@ interface HistoryRowProps {
   troop: Troop;
   /** The one scout that the entry is shown for, whose hidden completions are only counted. */
   subject: ScoutRecords | undefined;
+  /** Omits the icon and stacks the buttons, which leaves the width to the title. */
+  isCompact: boolean;
   onRedate?: (entry: HistoryEntry, title: string) => unknown;
 }
 
-export function HistoryRow({ entry, troop, subject, onRedate }: HistoryRowProps) {
+export function HistoryRow({ entry, troop, subject, isCompact, onRedate }: HistoryRowProps) {
   const { showDialog } = useFeedback();
   const { undoEntry } = useUndo();
   const title = formatEntryTitle(entry, troop, subject);
@@ -76,9 +80,8 @@ export function HistoryRow({ entry, troop, subject, onRedate }: HistoryRowProps)
   }
 
   return (
-    <MenuRow
-      icon={getIcon(entry.summary)}
-      iconTone={getTone(entry)}
+    <ListRow
+      leading={!isCompact && <Tile icon={getIcon(entry.summary)} tone={getTone(entry)} />}
       title={title}
       detail={detail}
       trailing={
@@ -87,7 +90,7 @@ export function HistoryRow({ entry, troop, subject, onRedate }: HistoryRowProps)
             {t('history.statuses.undone')}
           </AppText>
         ) : (
-          <Stack direction="row" gap="tiny">
+          <Stack direction={isCompact ? 'column' : 'row'} gap="tiny" style={styles.buttons}>
             {onRedate && (
               <IconButton
                 label={t('history.redate.label', { title })}
@@ -106,3 +109,5 @@ export function HistoryRow({ entry, troop, subject, onRedate }: HistoryRowProps)
     />
   );
 }
+
+const styles = StyleSheet.create({ buttons: { alignItems: 'center' } });

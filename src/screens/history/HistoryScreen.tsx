@@ -17,6 +17,7 @@ import { getDisplayName } from '@/domain/scouts/names';
 import { searchRoster } from '@/domain/scouts/roster';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
 import { useFeedback } from '@/hooks/ui/useFeedback';
+import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { useHistory, useScoutRecords, useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -32,6 +33,7 @@ export function HistoryScreen({ route }: RouteProps<'History'>) {
   const troop = useTroop();
   const history = useHistory();
   const today = useToday();
+  const isCompact = useIsCompactLayout();
   const records = useScoutRecords(route.params?.scoutId);
   const { showDialog, showToast } = useFeedback();
   const { runAction } = useAsyncAction();
@@ -81,6 +83,7 @@ export function HistoryScreen({ route }: RouteProps<'History'>) {
         entry={entry}
         troop={troop}
         subject={subject}
+        isCompact={isCompact}
         onRedate={isRedatable ? startRedate : undefined}
       />
     );
