@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { EMPTY_TROOP } from '@/domain/records/troop';
+import { help } from '@/i18n/en/help';
 import { PALETTES } from '@/theme';
 import { buildScout } from '../builders';
 import { fillField, getButton, openTab, pressButton, pressRadio } from '../interactions';
@@ -112,4 +113,12 @@ test('About states the catalogue date', async () => {
   await pressButton('About');
 
   expect(screen.getByText('Requirements as of Jan 2, 2027')).toBeOnTheScreen();
+});
+
+test('Help shows every topic', async () => {
+  await openSettings();
+  await pressButton(/^Help/);
+
+  for (const { title } of Object.values(help.topics))
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 });

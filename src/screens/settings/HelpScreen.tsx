@@ -14,15 +14,7 @@ const BADGE_EXAMPLES = [
   { status: 'elective', badgeId: 'chess' },
 ] as const;
 
-const TOPICS = [
-  'hiddenCompletions',
-  'awards',
-  'history',
-  'sharing',
-  'imports',
-  'backups',
-  'privacy',
-] as const;
+const TOPICS = Object.values(t('help.topics', { returnObjects: true }));
 
 export function HelpScreen() {
   return (
@@ -40,11 +32,11 @@ export function HelpScreen() {
             ))}
           </Panel>
         </Section>
-        {TOPICS.map((topic) => (
-          <Section key={topic} title={t(`help.topics.${topic}.title`)}>
+        {TOPICS.map(({ title, body }) => (
+          <Section key={title} title={title}>
             <Panel>
               <PanelCell>
-                <AppText>{t(`help.topics.${topic}.body`)}</AppText>
+                <AppText>{body}</AppText>
               </PanelCell>
             </Panel>
           </Section>
