@@ -6,9 +6,21 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+type OptionalText = string | false | null | undefined;
+
 /** Joins the non-empty `parts` with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty `parts` of an accessibility label with commas. */
+export function joinLabelParts(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+/** Joins the non-empty `lines` with line breaks. */
+export function joinLines(...lines: OptionalText[]): string {
+  return lines.filter(Boolean).join('\n');
 }
 
 /** Returns "A, B and C", or "A, B and 4 more" when `items` exceeds `maxItemCount`. */

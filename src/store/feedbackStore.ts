@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface ToastContent {
+interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => unknown };
 }
@@ -14,7 +14,7 @@ export interface DialogContent {
   isDestructive?: boolean;
 }
 
-export interface FeedbackState {
+interface FeedbackState {
   toast: ToastContent | null;
   dialog: (DialogContent & { resolve: (isConfirmed: boolean) => void }) | null;
   openSheets: readonly { onClose: () => void }[];

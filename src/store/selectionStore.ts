@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface SelectionState {
+interface SelectionState {
   selectedIds: ReadonlySet<string>;
   setSelected: (ids: readonly string[], isSelected: boolean) => void;
 }

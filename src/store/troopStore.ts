@@ -32,7 +32,7 @@ import { createTaskQueue } from './taskQueue';
 export type Planner<Plan extends WritePlan> = (troop: Troop, context: WriteContext) => Plan;
 
 /** `entryId` is null when the write changed no record, and so has no History entry. */
-export type CommittedPlan<Plan extends WritePlan = WritePlan> = Plan & { entryId: number | null };
+type CommittedPlan<Plan extends WritePlan = WritePlan> = Plan & { entryId: number | null };
 
 export interface TroopState {
   troop: Troop;

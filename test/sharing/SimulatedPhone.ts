@@ -28,7 +28,7 @@ import { NOW, TODAY } from '../builders';
 export type Reviewer = (difference: Difference) => Choice | null;
 
 /** Takes every default, and accepts a deletion that has none. */
-export const acceptDefaults: Reviewer = ({ defaultChoice }) => (defaultChoice ? null : 'incoming');
+const acceptDefaults: Reviewer = ({ defaultChoice }) => (defaultChoice ? null : 'incoming');
 export const acceptIncoming: Reviewer = () => 'incoming';
 export const refuseRemovals: Reviewer = ({ operation }) =>
   operation === 'remove' ? 'local' : null;

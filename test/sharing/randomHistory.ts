@@ -52,7 +52,7 @@ export function createPhones(): SimulatedPhone[] {
   return phones;
 }
 
-export function advanceClocks(phones: readonly SimulatedPhone[]): void {
+function advanceClocks(phones: readonly SimulatedPhone[]): void {
   for (const phone of phones) phone.clockOffsetMs += STEP_DURATION_MS;
 }
 

@@ -1,6 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
+import { joinLabelParts } from '@/formatting/text';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { createStyleHook, layoutStyles, SIZES, SPACING, usePalette } from '@/theme';
 import { AppPressable } from '../ui/AppPressable';
@@ -10,7 +11,7 @@ import { Stack } from '../ui/Stack';
 /** A longer title would wrap too often in half the width of a phone. */
 const MAX_SIDE_BY_SIDE_TITLE_LENGTH = 24;
 
-export interface ChoiceOption<Value> {
+interface ChoiceOption<Value> {
   value: Value;
   overline: string;
   title: string;
@@ -65,9 +66,7 @@ export function ChoiceCards<Value extends string>({
               key={option.value}
               role="radio"
               aria-checked={isSelected}
-              aria-label={[title, option.overline, option.title, option.detail]
-                .filter(Boolean)
-                .join(', ')}
+              aria-label={joinLabelParts(title, option.overline, option.title, option.detail)}
               onPress={() => onChange(option.value)}
               style={({ pressed }) => [
                 styles.card,

@@ -18,7 +18,6 @@ const MIN_BAR_HEIGHT = 130;
 const SCROLL_RETRY_DELAY_MS = 80;
 
 export interface RowListHandle {
-  scrollToTop: () => void;
   /** Does nothing when no row has `key`. */
   scrollToRow: (key: string) => void;
 }
@@ -83,10 +82,7 @@ export function RowList<Row extends RowDescriptor>({
     if (index >= 0) list?.scrollToIndex({ index, viewOffset: SPACING.screen });
   }
 
-  useImperativeHandle(ref, () => ({
-    scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0 }),
-    scrollToRow,
-  }));
+  useImperativeHandle(ref, () => ({ scrollToRow }));
 
   return (
     <FlatList<CellItem<Row>>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Requirement } from '@/catalogue';
 import { formatRequirementName } from '@/formatting/advancement';
+import { joinLabelParts } from '@/formatting/text';
 import { COMPACT_FONT_SCALE, SPACING } from '@/theme';
 import { Checkbox } from '../forms/Checkbox';
 import { AppText } from '../ui/AppText';
@@ -16,18 +17,18 @@ export function RequirementCheckboxRow({
   isChecked,
   ...rowProps
 }: RequirementCheckboxRowProps) {
-  const labelParts = [
+  const label = joinLabelParts(
     formatRequirementName(requirement),
     requirement.label,
     rowProps.detail,
     rowProps.value,
-  ];
+  );
   return (
     <ListRow
       {...rowProps}
       role="checkbox"
       aria-checked={isChecked}
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={label}
       title={requirement.label}
       titleVariant="body"
       leading={

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
+import { joinLabelParts } from '@/formatting/text';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { createStyleHook, layoutStyles, SIZES, SPACING, type Tone } from '@/theme';
 import { AppPressable } from './AppPressable';
@@ -86,7 +87,7 @@ export function ListRow({
   return (
     <AppPressable
       role="button"
-      aria-label={[title, detail, value].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(title, detail, value)}
       {...accessibilityProps}
       disabled={isDisabled}
       onPress={onPress}

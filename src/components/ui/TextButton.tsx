@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COMPACT_FONT_SCALE, layoutStyles, SIZES, type Tone } from '@/theme';
+import { COMPACT_FONT_SCALE, layoutStyles, SIZES } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
@@ -7,7 +7,7 @@ interface TextButtonProps {
   label: string;
   accessibilityLabel?: string;
   onPress: () => unknown;
-  tone?: Tone;
+
   /** Limits the text scale to that of the screen's title. */
   isInHeader?: boolean;
 }
@@ -16,7 +16,7 @@ export function TextButton({
   label,
   accessibilityLabel = label,
   onPress,
-  tone = 'accent',
+
   isInHeader = false,
 }: TextButtonProps) {
   return (
@@ -28,7 +28,7 @@ export function TextButton({
     >
       <AppText
         variant="label"
-        tone={tone}
+        tone="accent"
         maxFontSizeMultiplier={isInHeader ? COMPACT_FONT_SCALE : undefined}
       >
         {label}

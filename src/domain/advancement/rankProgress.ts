@@ -13,7 +13,7 @@ import { isExactProvenance, type Provenance } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
 import type { RequirementCompletion } from '../records/types';
 
-export type RankDateStatus = 'known' | 'estimated' | 'unknown';
+type RankDateStatus = 'known' | 'estimated' | 'unknown';
 
 export interface RankAward {
   rank: Rank;

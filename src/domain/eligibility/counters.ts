@@ -1,4 +1,4 @@
-export type CounterUnit =
+type CounterUnit =
   | 'badges'
   | 'requiredBadges'
   | 'serviceHours'

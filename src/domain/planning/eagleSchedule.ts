@@ -12,7 +12,7 @@ import { findPositionTask, listBadgeTasks, type BadgeTask, type PositionTask } f
 const BOARD_EXTENSION_MONTH_COUNT = 24;
 const MILESTONE_RANKS = RANKS.slice(getRank('first_class').order - 1);
 
-export interface Milestone {
+interface Milestone {
   rank: Rank;
   award: RankAward | undefined;
   /** Null for an earned rank. */

@@ -78,7 +78,7 @@ export function countRecords(changes: Changes): number {
   return COLLECTION_NAMES.reduce((count, name) => count + listRows(changes, name).length, 0);
 }
 
-export function groupByScoutId(changes: Changes, name: ScoutCollectionName) {
+function groupByScoutId(changes: Changes, name: ScoutCollectionName) {
   return groupBy<ScoutOwnedRecord, string>(changes[name] ?? [], (row) => row.scoutId);
 }
 

@@ -43,7 +43,7 @@ export const papers = {
     title: 'Advancement records',
     description: 'Each scout’s history, with signature lines',
     prompt: 'Each scout’s record starts on a new page.',
-    forBoard: 'Print advancement records',
+    print: 'Print advancement records',
     transferHint: 'For the new troop of a scout who transfers',
     action_zero: 'Choose scouts to print',
     action_one: 'Print {{count}} record',

@@ -141,7 +141,6 @@ export const sharing = {
     action: 'Merge',
     explanation:
       'Merging adds what is new. If this phone already has records, you review every change first.',
-    progress: 'Merging',
   },
   restore: {
     title: 'Restore a backup',

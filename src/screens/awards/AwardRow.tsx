@@ -3,7 +3,7 @@ import type { ListRowProps } from '@/components/ui/ListRow';
 import type { Award } from '@/domain/awards/awards';
 import { formatAwardDate, formatRecipientName } from '@/formatting/awards';
 import { formatAwardName } from '@/formatting/records';
-import { joinDetails } from '@/formatting/text';
+import { joinDetails, joinLabelParts } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
 
@@ -18,18 +18,11 @@ export function AwardRow({ award, detail, ...rowProps }: AwardRowProps) {
     detail,
     award.records.scout.archivedOn && t('scouts.archive.label'),
   );
-  const labelParts = [
+  const label = joinLabelParts(
     formatRecipientName(award),
     formatAwardName(award),
     formatAwardDate(award),
     fullDetail,
-  ];
-  return (
-    <SelectableRow
-      {...rowProps}
-      rowId={award.key}
-      detail={fullDetail}
-      aria-label={labelParts.filter(Boolean).join(', ')}
-    />
   );
+  return <SelectableRow {...rowProps} rowId={award.key} detail={fullDetail} aria-label={label} />;
 }

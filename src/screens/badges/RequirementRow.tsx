@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Stack } from '@/components/ui/Stack';
 import { formatChoice } from '@/formatting/badges';
-import { joinDetails } from '@/formatting/text';
+import { joinDetails, joinLabelParts } from '@/formatting/text';
 import { COMPACT_FONT_SCALE, SPACING } from '@/theme';
 
 const INDENT_WIDTH = 10;
@@ -24,7 +24,7 @@ export function RequirementRow({ requirement, checkbox, ...rowProps }: Requireme
     <ListRow
       accessible
       role="group"
-      aria-label={[number, label, detail, rowProps.value].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(number, label, detail, rowProps.value)}
       {...rowProps}
       title={label}
       titleVariant={variant}

@@ -7,7 +7,7 @@ import type { CalendarDate } from '@/domain/dates';
 import type { BadgeStart } from '@/domain/records/types';
 import { formatEditionName, formatMetCount } from '@/formatting/badges';
 import { formatDate } from '@/formatting/dates';
-import { joinDetails } from '@/formatting/text';
+import { joinDetails, joinLines } from '@/formatting/text';
 import { t } from '@/i18n';
 
 interface ScoutBadgeBannerProps {
@@ -18,7 +18,7 @@ interface ScoutBadgeBannerProps {
 
 export function ScoutBadgeBanner({ progress, start, earnedOn }: ScoutBadgeBannerProps) {
   const badge = getBadge(progress.edition.badgeId);
-  const lines = [
+  const detail = joinLines(
     joinDetails(
       earnedOn
         ? t('badges.status.earned', { date: formatDate(earnedOn) })
@@ -27,11 +27,11 @@ export function ScoutBadgeBanner({ progress, start, earnedOn }: ScoutBadgeBanner
     ),
     start?.counselorName &&
       t('activities.badgeStart.counselorDetail', { name: start.counselorName }),
-  ];
+  );
   return (
     <TitleBanner
       title={badge.name}
-      subtitle={lines.filter(Boolean).join('\n')}
+      subtitle={detail}
       leading={
         <BadgeMedallion
           badgeId={badge.id}

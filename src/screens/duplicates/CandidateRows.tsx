@@ -12,7 +12,7 @@ import { formatActivityDetail, formatTermDates } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
 import { formatRecordName } from '@/formatting/records';
 import { formatRankAndPatrol } from '@/formatting/scouts';
-import { joinDetails } from '@/formatting/text';
+import { joinDetails, joinLines } from '@/formatting/text';
 import { t } from '@/i18n';
 
 interface CandidateRowProps {
@@ -25,7 +25,7 @@ function ScoutCandidateRow({ troop, id, label }: CandidateRowProps) {
   const records = getScoutRecords(troop, id);
   const { scout, requirementCompletions, badgesEarned } = records;
   const { birthDate, memberId, archivedOn } = scout;
-  const lines = [
+  const detail = joinLines(
     joinDetails(formatRankAndPatrol(records), archivedOn && t('records.fields.archivedOn')),
     joinDetails(
       t('duplicates.requirementCount', { count: excludeDeleted(requirementCompletions).length }),
@@ -33,12 +33,12 @@ function ScoutCandidateRow({ troop, id, label }: CandidateRowProps) {
     ),
     birthDate && t('common.born', { date: formatDate(birthDate) }),
     memberId && t('common.memberId', { memberId }),
-  ];
+  );
   return (
     <ListRow
       leading={<Tile text={getInitials(scout)} />}
       title={getDisplayName(scout)}
-      detail={lines.filter(Boolean).join('\n')}
+      detail={detail}
       value={label}
     />
   );

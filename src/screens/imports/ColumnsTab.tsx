@@ -9,6 +9,7 @@ import { Chevron } from '@/components/ui/RowMarks';
 import { hasNameColumn, listUnreadColumns, type Layout } from '@/domain/imports/columns/layout';
 import { findMissingRole, isColumnRead, type Column } from '@/domain/imports/columns/roles';
 import type { ImportFile } from '@/domain/imports/types';
+import { joinLabelParts } from '@/formatting/text';
 import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE } from '@/theme';
 import { formatColumnName, formatRole } from './formatters';
@@ -31,7 +32,7 @@ export function ColumnsTab({ file: { layout, dateOrder }, onChange, onEdit }: Co
       : formatRole(column.role);
     return (
       <ListRow
-        aria-label={[name, status, column.example].filter(Boolean).join(', ')}
+        aria-label={joinLabelParts(name, status, column.example)}
         title={name}
         detail={column.example}
         trailing={

@@ -17,5 +17,5 @@ export function BoardRecordsButton({ roster }: { roster: Roster }) {
     navigation.navigate('AdvancementRecords', { scoutIds });
   }
 
-  return <Button icon={FileBadge} label={t('papers.records.forBoard')} onPress={openRecords} />;
+  return <Button icon={FileBadge} label={t('papers.records.print')} onPress={openRecords} />;
 }

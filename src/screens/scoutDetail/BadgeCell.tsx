@@ -5,6 +5,7 @@ import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { formatDate } from '@/formatting/dates';
+import { joinLabelParts } from '@/formatting/text';
 import { t } from '@/i18n';
 import { createStyleHook, SPACING } from '@/theme';
 import type { BadgeCellDescriptor } from './badgeRows';
@@ -31,7 +32,7 @@ export const BadgeCell = memo(function BadgeCell({
   return (
     <AppPressable
       role="button"
-      aria-label={[badge.name, statusText, startedText, progressText].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(badge.name, statusText, startedText, progressText)}
       onPress={() => onPress({ type: 'badge', id: badge.id })}
       style={({ pressed }) => [styles.cell, pressed && styles.pressedCell]}
     >

@@ -58,7 +58,7 @@ export function ArchiveScoutsSheet({
         <MenuRow
           icon={Printer}
           iconTone="accent"
-          title={t('papers.records.forBoard')}
+          title={t('papers.records.print')}
           detail={t('papers.records.transferHint')}
           onPress={printReport}
         />

@@ -19,6 +19,7 @@ import type { ScoutRecords } from '@/domain/records/troop';
 import { getDisplayName } from '@/domain/scouts/names';
 import { formatAttemptStatus } from '@/formatting/badges';
 import { formatHint } from '@/formatting/eligibility';
+import { joinLines } from '@/formatting/text';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useNavigateToScout } from '@/hooks/useTabNavigation';
 import { t } from '@/i18n';
@@ -34,7 +35,7 @@ function formatStepDetail(records: ScoutRecords, { requirement, hint }: NextStep
       badge: partial.badge.name,
       status: formatAttemptStatus(partial),
     });
-  return [formatHint(hint), partialText].filter(Boolean).join('\n');
+  return joinLines(formatHint(hint), partialText);
 }
 
 /** One scout's progress and next three steps. */

@@ -3,7 +3,7 @@ import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from
 const MAX_BUSY_RETRY_COUNT = 3;
 const MAX_RETRY_AFTER_SECONDS = 5;
 
-export interface RelayRequest extends Pick<
+interface RelayRequest extends Pick<
   AxiosRequestConfig<ArrayBuffer>,
   'method' | 'url' | 'data' | 'onDownloadProgress'
 > {

@@ -34,7 +34,7 @@ export const FIELD_ROLES_BY_GROUP = {
   position: ['position', 'startDate', 'endDate'],
 } as const;
 
-export type RoleGroup = keyof typeof FIELD_ROLES_BY_GROUP;
+type RoleGroup = keyof typeof FIELD_ROLES_BY_GROUP;
 
 /** `scoutId` and `itemId` occur only in the app's own CSV export. */
 export type FieldRole = (typeof FIELD_ROLES_BY_GROUP)[RoleGroup][number] | 'scoutId' | 'itemId';
