@@ -56,7 +56,7 @@ export type AttendanceEntry = DatedEntry &
 export type TermEntry = DatedEntry & Pick<PositionTerm, 'positionId' | 'endedOn'>;
 
 /** What the rows of a file say about one scout. */
-export interface ScoutEntries {
+interface ScoutEntries {
   /** A rank that the scout holds since an unknown date. */
   currentRankCode: RankCode | null;
   completions: CompletionEntry[];
