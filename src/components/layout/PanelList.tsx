@@ -1,11 +1,11 @@
-import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { SectionHeader } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import type { RowDescriptor } from './RowCell';
-import { RowList, type RowListHandle } from './RowList';
+import { RowList } from './RowList';
 
 const TITLE_HEIGHT = 30;
 
@@ -34,8 +34,6 @@ interface PanelListProps<Row> {
   isHeaderAttached?: boolean;
   footer?: ReactNode;
   emptyState?: ReactElement;
-  /** `scrollToRow` takes the result of `getPanelRowKey`. */
-  ref?: Ref<RowListHandle>;
 }
 
 interface HeadingItem extends Omit<PanelSection<never>, 'data'> {
@@ -44,8 +42,6 @@ interface HeadingItem extends Omit<PanelSection<never>, 'data'> {
 }
 
 type PanelItem<Row> = HeadingItem | (RowDescriptor & { type: 'row'; row: Row });
-
-export const getPanelRowKey = (sectionKey: string, rowKey: string) => `${sectionKey}:${rowKey}`;
 
 function listPanelItems<Row>(
   sections: PanelListProps<Row>['sections'],
@@ -58,7 +54,7 @@ function listPanelItems<Row>(
       const isFirst = sectionIndex === 0;
       const rowItems = data.map((row, index): PanelItem<Row> => ({
         type: 'row',
-        key: getPanelRowKey(key, getRowKey(row, index)),
+        key: `${key}:${getRowKey(row, index)}`,
         panelPosition: index > 0 || (isFirst && isHeaderAttached) ? 'following' : 'first',
         row,
       }));
