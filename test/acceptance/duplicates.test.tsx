@@ -86,6 +86,16 @@ test('Undo on the toast restores a dismissed suggestion', async () => {
   expect(getButton('Not the same')).toBeOnTheScreen();
 });
 
+test('a meeting that is logged twice is not described as an outing', async () => {
+  const activities = [1, 2].map(() => ({ ...buildActivity(), isMeeting: true, isOutdoor: false }));
+  await renderApp({ scouts: [nick], activities });
+
+  await openSettingsRow('Possible duplicates');
+
+  expect(getButton('Not the same')).toBeOnTheScreen();
+  expect(screen.queryByText(/Indoors/)).toBeNull();
+});
+
 test('two activities with one date and name become one with both sets of attendees', async () => {
   const [first, second] = [buildActivity(), buildActivity()];
   const maya = buildScout();

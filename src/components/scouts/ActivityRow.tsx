@@ -26,10 +26,11 @@ export function getMinActivityRowHeight({ isMeeting }: Activity): number {
 interface ActivityRowProps {
   activity: Activity;
   attendeeCount?: number;
-  onPress: () => void;
+  value?: string;
+  onPress?: () => void;
 }
 
-export function ActivityRow({ activity, attendeeCount, onPress }: ActivityRowProps) {
+export function ActivityRow({ activity, attendeeCount, ...rowProps }: ActivityRowProps) {
   const summary = joinDetails(
     formatDate(activity.occurredOn),
     attendeeCount !== undefined && t('common.scoutCount', { count: attendeeCount }),
@@ -40,7 +41,7 @@ export function ActivityRow({ activity, attendeeCount, onPress }: ActivityRowPro
       iconTone="accent"
       title={activity.name}
       detail={activity.isMeeting ? summary : `${summary}\n${formatActivityDetail(activity)}`}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }

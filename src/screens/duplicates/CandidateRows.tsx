@@ -1,5 +1,6 @@
 import Tent from 'lucide-react-native/icons/tent';
 import UserStar from 'lucide-react-native/icons/user-star';
+import { ActivityRow } from '@/components/scouts/ActivityRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Tile } from '@/components/ui/Tile';
@@ -8,7 +9,7 @@ import { excludeDeleted } from '@/domain/records/edits';
 import { getActivity, getScoutRecords, type Troop } from '@/domain/records/troop';
 import type { PositionTerm } from '@/domain/records/types';
 import { getDisplayName, getInitials } from '@/domain/scouts/names';
-import { formatActivityDetail, formatTermDates } from '@/formatting/activities';
+import { formatTermDates } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
 import { formatRecordName } from '@/formatting/records';
 import { formatRankAndPatrol } from '@/formatting/scouts';
@@ -45,16 +46,10 @@ function ScoutCandidateRow({ troop, id, label }: CandidateRowProps) {
 }
 
 function ActivityCandidateRow({ troop, id, label }: CandidateRowProps) {
-  const activity = getActivity(troop, id);
-  const summary = joinDetails(
-    formatDate(activity.occurredOn),
-    t('common.scoutCount', { count: listAttendeeIds(troop, id).length }),
-  );
   return (
-    <MenuRow
-      icon={Tent}
-      title={activity.name}
-      detail={`${summary}\n${formatActivityDetail(activity)}`}
+    <ActivityRow
+      activity={getActivity(troop, id)}
+      attendeeCount={listAttendeeIds(troop, id).length}
       value={label}
     />
   );
