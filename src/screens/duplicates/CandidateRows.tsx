@@ -1,4 +1,3 @@
-import Tent from 'lucide-react-native/icons/tent';
 import UserStar from 'lucide-react-native/icons/user-star';
 import { ActivityRow } from '@/components/scouts/ActivityRow';
 import { ListRow } from '@/components/ui/ListRow';

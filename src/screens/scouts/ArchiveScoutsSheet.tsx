@@ -1,4 +1,5 @@
-import { Archive, Printer } from 'lucide-react-native';
+import Archive from 'lucide-react-native/icons/archive';
+import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { Sheet } from '@/components/overlays/Sheet';
 import { AppText } from '@/components/ui/AppText';
