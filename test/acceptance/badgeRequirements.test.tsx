@@ -69,7 +69,9 @@ describe('the badge of one scout', () => {
 
     const [list] = scrollToIndex.mock.contexts as FlatList<unknown>[];
     const index = scrollToIndex.mock.lastCall?.[0].index ?? -1;
-    expect(list?.props.data?.[index]).toMatchObject({ cells: [{ badge: { id: 'chess' } }] });
+    expect(list?.props.data?.[index]).toMatchObject({
+      row: { cells: [{ badge: { id: 'chess' } }] },
+    });
   });
 });
 
