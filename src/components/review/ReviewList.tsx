@@ -5,6 +5,7 @@ import { formatNumber } from '@/formatting/text';
 import type { Review } from '@/hooks/useReview';
 import { t } from '@/i18n';
 import { createSelectionStore } from '@/store/selectionStore';
+import { SIZES } from '@/theme';
 import { PanelList } from '../layout/PanelList';
 import { Callout } from '../ui/Callout';
 import { ListRow } from '../ui/ListRow';
@@ -20,6 +21,9 @@ interface ReviewListProps {
   footer?: ReactNode;
   emptyState?: ReactElement;
 }
+
+const MIN_COUNTS_HEIGHT = 100;
+const MIN_QUESTION_HEIGHT = 124;
 
 const getRowKey = ({ key }: ReviewRow) => key;
 
@@ -93,6 +97,12 @@ export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
       sections={sections}
       getRowKey={getRowKey}
       renderRow={renderRow}
+      minHeaderHeight={
+        MIN_COUNTS_HEIGHT +
+        (header ? SIZES.row : 0) +
+        (questions.length > 0 ? SIZES.touchTarget : 0)
+      }
+      minRowHeight={({ type }) => (type === 'question' ? MIN_QUESTION_HEIGHT : SIZES.row)}
     />
   );
 }

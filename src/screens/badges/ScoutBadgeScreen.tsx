@@ -41,7 +41,7 @@ import { ScoutBadgeBanner } from './ScoutBadgeBanner';
 import { ScoutRequirementRow } from './ScoutRequirementRow';
 
 const FILTERS = ['unmet', 'all'] as const;
-const MIN_HEADER_HEIGHT = 160;
+const MIN_HEADER_HEIGHT = 175;
 
 const getRowKey = ({ requirement }: RequirementProgress) => requirement.id;
 

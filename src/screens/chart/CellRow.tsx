@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { CheckMark } from '@/components/ui/RowMarks';
 import { getCellId } from '@/domain/charts/chartCells';
@@ -18,7 +19,6 @@ const LABEL_BY_STATUS = t('badges.chart.cellStatuses', { returnObjects: true });
 interface RowProps {
   context: GridContext;
   records: ScoutRecords;
-  columnWidth: number;
 }
 
 /**
@@ -26,26 +26,37 @@ interface RowProps {
  * screen reader enters each row at its start.
  */
 export const CellRow = memo(function CellRow({
+  context,
+  records,
+  columnWidth,
   columnRange: { start, end },
-  ...rowProps
-}: RowProps & { columnRange: IndexRange }) {
+}: RowProps & { columnWidth: number; columnRange: IndexRange }) {
   const styles = useStyles();
-  const { chart } = rowProps.context;
-  const progressText = formatRowProgress(chart.getRow(rowProps.records));
+  const { chart, selection } = context;
+  const progressText = formatRowProgress(chart.getRow(records));
+  const cells = chart.columns
+    .slice(0, end)
+    .map((column, columnIndex) => ({ column, columnIndex }))
+    .filter(({ columnIndex }) => columnIndex === 0 || columnIndex >= start);
+  const selectionFlags = useStore(
+    selection,
+    useShallow(({ selectedIds }) =>
+      cells.map(({ columnIndex }) => selectedIds.has(getCellId(records.scout.id, columnIndex))),
+    ),
+  );
   return (
-    <View style={styles.row}>
-      {chart.columns.map(
-        (column, index) =>
-          (index === 0 || (index >= start && index < end)) && (
-            <Cell
-              key={column.id}
-              {...rowProps}
-              column={column}
-              columnIndex={index}
-              progressText={progressText}
-            />
-          ),
-      )}
+    <View style={[styles.row, { width: Math.min(end, chart.columns.length) * columnWidth }]}>
+      {cells.map((cell, index) => (
+        <Cell
+          key={cell.column.id}
+          {...cell}
+          context={context}
+          records={records}
+          marginLeft={index === 1 ? (cell.columnIndex - 1) * columnWidth : 0}
+          isInSelection={selectionFlags[index] ?? false}
+          progressText={progressText}
+        />
+      ))}
     </View>
   );
 });
@@ -53,6 +64,9 @@ export const CellRow = memo(function CellRow({
 interface CellProps extends RowProps {
   column: ChartColumn;
   columnIndex: number;
+  /** The width of the unmounted columns before this one. */
+  marginLeft: number;
+  isInSelection: boolean;
   progressText: string;
 }
 
@@ -61,14 +75,15 @@ const Cell = memo(function Cell({
   records,
   column,
   columnIndex,
-  columnWidth,
+  marginLeft,
+  isInSelection,
   progressText,
 }: CellProps) {
   const styles = useStyles();
   const cellId = getCellId(records.scout.id, columnIndex);
   const status = chart.getRow(records).statuses[columnIndex] ?? 'open';
   const isOpen = status === 'open';
-  const isSelected = useStore(selection, ({ selectedIds }) => isOpen && selectedIds.has(cellId));
+  const isSelected = isOpen && isInSelection;
   const label = `${getFullName(records.scout)}, ${column.number}`;
 
   function handlePress() {
@@ -88,7 +103,7 @@ const Cell = memo(function Cell({
       onPress={handlePress}
       style={({ pressed }) => [
         styles.cell,
-        { left: columnIndex * columnWidth, width: columnWidth },
+        marginLeft > 0 && { marginLeft },
         styles[status],
         isSelected && styles.selected,
         pressed && styles.pressed,
@@ -101,10 +116,9 @@ const Cell = memo(function Cell({
 });
 
 const useStyles = createStyleHook((palette) => ({
-  row: { height: ROW_HEIGHT },
+  row: { height: ROW_HEIGHT, flexDirection: 'row' },
   cell: {
-    position: 'absolute',
-    height: ROW_HEIGHT,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRightWidth: 1,

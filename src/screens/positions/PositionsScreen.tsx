@@ -15,9 +15,10 @@ import { joinDetails } from '@/formatting/text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
+import { SIZES } from '@/theme';
 import { formatSlotTitle } from './formatSlotTitle';
 
-const MIN_FILLED_ROW_HEIGHT = 77;
+const MIN_FOOTER_HEIGHT = 73;
 
 export function PositionsScreen() {
   const navigation = useTabNavigation();
@@ -64,7 +65,8 @@ export function PositionsScreen() {
         sections={filledSlots.length > 0 ? sections : []}
         getRowKey={({ key }) => key}
         renderRow={renderRow}
-        minRowHeight={MIN_FILLED_ROW_HEIGHT}
+        minHeaderHeight={MIN_FOOTER_HEIGHT}
+        minRowHeight={({ holder }) => (holder ? SIZES.threeLineRow : SIZES.row)}
         emptyState={
           <EmptyState
             icon={UserStar}

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { PanelRow } from '@/components/ui/Panel';
 import { TextButton } from '@/components/ui/TextButton';
 import { t } from '@/i18n';
 import { createStyleHook, SPACING } from '@/theme';
@@ -20,19 +19,17 @@ export function RankToolbar({
 }: RankToolbarProps) {
   const styles = useStyles();
   return (
-    <PanelRow>
-      <View style={styles.toolbar}>
-        {hasCompletions && (
-          <TextButton
-            label={t(`scoutDetail.toolbar.${areCompletedHidden ? 'showAll' : 'hideCompleted'}`)}
-            onPress={onToggleCompleted}
-          />
-        )}
-        <View style={styles.trailing}>
-          <TextButton label={t('scoutDetail.toolbar.selectSeveral')} onPress={onSelectSeveral} />
-        </View>
+    <View style={styles.toolbar}>
+      {hasCompletions && (
+        <TextButton
+          label={t(`scoutDetail.toolbar.${areCompletedHidden ? 'showAll' : 'hideCompleted'}`)}
+          onPress={onToggleCompleted}
+        />
+      )}
+      <View style={styles.trailing}>
+        <TextButton label={t('scoutDetail.toolbar.selectSeveral')} onPress={onSelectSeveral} />
       </View>
-    </PanelRow>
+    </View>
   );
 }
 

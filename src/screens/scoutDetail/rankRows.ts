@@ -56,7 +56,13 @@ export type RanksTabRow =
   | RankHeaderDescriptor
   | RequirementDescriptor
   | BackfillDescriptor
-  | { type: 'toolbar'; key: string; hasCompletions: boolean; areCompletedHidden: boolean }
+  | {
+      type: 'toolbar';
+      key: string;
+      panelPosition: 'following';
+      hasCompletions: boolean;
+      areCompletedHidden: boolean;
+    }
   | { type: 'reportLinks'; key: string; scoutId: string; hasLifeRank: boolean }
   | { type: 'profile'; key: string; scout: Scout };
 
@@ -114,7 +120,16 @@ function listRequirementRows(
   });
   if (!isNextRank) return rows;
   const hasCompletions = countNextRankRequirements(progress).completedCount > 0;
-  return [{ type: 'toolbar', key: 'toolbar', hasCompletions, areCompletedHidden }, ...rows];
+  return [
+    {
+      type: 'toolbar',
+      key: 'toolbar',
+      panelPosition: 'following',
+      hasCompletions,
+      areCompletedHidden,
+    },
+    ...rows,
+  ];
 }
 
 /** The offer to add an unknown date also shows while the rank is collapsed. */

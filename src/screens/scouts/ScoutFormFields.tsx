@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { FormDateField, FormTextField, NAME_INPUT_PROPS } from '@/components/forms/FormFields';
 import { Callout } from '@/components/ui/Callout';
+import { Deferred } from '@/components/ui/Deferred';
 import { useToday } from '@/context/contexts';
 import { addMonths } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
@@ -9,6 +10,7 @@ import { getFullName } from '@/domain/scouts/names';
 import { findScoutByName, type Roster } from '@/domain/scouts/roster';
 import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
 import { t } from '@/i18n';
+import { SIZES } from '@/theme';
 import { PatrolField } from './PatrolField';
 import { StartingRankFields } from './StartingRankFields';
 
@@ -66,23 +68,25 @@ export const ScoutFormFields = memo(function ScoutFormFields({
         isOptional
       />
       <StartingRankFields control={control} records={editedRecords} />
-      <FormTextField
-        control={control}
-        name="memberId"
-        label={t('scouts.form.memberId')}
-        hint={t('scouts.form.memberIdHint')}
-        inputMode="numeric"
-      />
-      <FormTextField
-        control={control}
-        name="familyEmails"
-        label={t('scouts.form.familyEmails')}
-        hint={t('scouts.form.familyEmailsHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <FormTextField control={control} name="notes" label={t('scouts.form.notes')} multiline />
+      <Deferred placeholderHeight={SIZES.row}>
+        <FormTextField
+          control={control}
+          name="memberId"
+          label={t('scouts.form.memberId')}
+          hint={t('scouts.form.memberIdHint')}
+          inputMode="numeric"
+        />
+        <FormTextField
+          control={control}
+          name="familyEmails"
+          label={t('scouts.form.familyEmails')}
+          hint={t('scouts.form.familyEmailsHint')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <FormTextField control={control} name="notes" label={t('scouts.form.notes')} multiline />
+      </Deferred>
     </>
   );
 });
