@@ -50,6 +50,7 @@ test.describe('on a short screen, an opened date picker scrolls into view', () =
   test('in a sheet', async ({ app, page }) => {
     await app.open();
     await app.addScout('Maya');
+    await app.getButton('Add badge').scrollIntoViewIfNeeded();
     await app.getCheckbox(/^Scout 1a,/).click();
 
     await pressAtBottomEdge(app.getButton(/Change date$/));
