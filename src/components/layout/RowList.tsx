@@ -109,7 +109,7 @@ export function RowList<Row extends RowDescriptor>({
       keyboardShouldPersistTaps="handled"
       initialNumToRender={Math.max(visibleRowCount, Math.ceil(availableHeight / SIZES.row), 1)}
       // Every mounted row adds to the cost of a keystroke, a save and a navigation.
-      windowSize={isAtTop ? 3 : 5}
+      windowSize={isAtTop ? 3.5 : 5}
       onScrollToIndexFailed={({ index, averageItemLength }) => {
         // A row has no position until it is mounted, and scrolling toward it mounts it.
         listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
