@@ -7,7 +7,6 @@ interface TextButtonProps {
   label: string;
   accessibilityLabel?: string;
   onPress: () => unknown;
-
   /** Limits the text scale to that of the screen's title. */
   isInHeader?: boolean;
 }
@@ -16,7 +15,6 @@ export function TextButton({
   label,
   accessibilityLabel = label,
   onPress,
-
   isInHeader = false,
 }: TextButtonProps) {
   return (

@@ -35,7 +35,7 @@ function getMinRowHeight(row: ActivityTabRow): number {
   return row.type === 'activity' ? getMinActivityRowHeight(row.activity) : SIZES.row;
 }
 
-export function ActivityTab({ records, listRef, onShowSheet }: ScoutTabProps) {
+export function ActivityTab({ records, onShowSheet }: ScoutTabProps) {
   const activityById = useActivityById();
   const hasMeetings = listMeetingDates(activityById).length > 0;
   const activities = listAttendedActivities(records, activityById);
@@ -59,7 +59,6 @@ export function ActivityTab({ records, listRef, onShowSheet }: ScoutTabProps) {
 
   return (
     <RowList
-      ref={listRef}
       rows={listActivityTabRows(records, activities)}
       renderRow={renderRow}
       getMinRowHeight={getMinRowHeight}

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RowList } from '@/components/layout/RowList';
+import { RowList, type RowListHandle } from '@/components/layout/RowList';
 import { PanelRow } from '@/components/ui/Panel';
 import type { AdvancementItem } from '@/domain/advancement/completions';
 import { useGridColumnCount } from '@/hooks/ui/useLayout';
@@ -13,9 +13,10 @@ import type { ScoutTabProps } from './tabProps';
 
 const MIN_HEIGHT_BY_ROW_TYPE = { sectionHeader: 50, groupTitle: 31, cells: 119 };
 
-export function BadgesTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTabProps) {
+export function BadgesTab({ records, onShowSheet, onAddBadge }: ScoutTabProps) {
   const rows = listBadgesTabRows(records, useGridColumnCount());
 
+  const listRef = useRef<RowListHandle>(null);
   const previousRecordsRef = useRef(records);
   useEffect(() => {
     const addedBadge = findAddedElective(previousRecordsRef.current, records);
@@ -24,7 +25,7 @@ export function BadgesTab({ records, listRef, onShowSheet, onAddBadge }: ScoutTa
       (row) => row.type === 'cells' && row.cells.some(({ badge }) => badge === addedBadge),
     );
     if (addedRow) listRef.current?.scrollToRow(addedRow.key);
-  }, [listRef, records, rows]);
+  }, [records, rows]);
 
   const showCompletionSheet = useCallback(
     (item: AdvancementItem) => onShowSheet({ type: 'completion', item }),

@@ -12,7 +12,6 @@ import type { ScoutTabProps } from './tabProps';
 
 export function RanksTab({
   records,
-  listRef,
   isSelecting,
   onSelectingChange,
   onShowSheet,
@@ -68,7 +67,6 @@ export function RanksTab({
     return <RequirementSelection records={records} onClose={() => onSelectingChange(false)} />;
   return (
     <RowList
-      ref={listRef}
       rows={listRanksTabRows(records, ruleContext, isExpandedByRankCode, areCompletedHidden)}
       renderRow={renderRow}
       header={<ScoutSummary records={records} onAddBadge={onAddBadge} />}

@@ -1,5 +1,4 @@
 import { startTransition, useCallback, useRef, useState } from 'react';
-import type { RowListHandle } from '@/components/layout/RowList';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
@@ -21,7 +20,6 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
   const navigation = useTabNavigation();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('ranks');
   const [isSelecting, setIsSelecting] = useState(false);
-  const listRef = useRef<RowListHandle>(null);
   const sheetsRef = useRef<ScoutSheetsHandle>(null);
   const scoutId = records.scout.id;
   const { earnedRank, clearEarnedRank } = useEarnedRank(scoutId);
@@ -42,7 +40,6 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
         // A change of rank reorders the list, so it starts again at the top.
         key={getRankProgress(records).awards.length}
         records={records}
-        listRef={listRef}
         isSelecting={isSelecting}
         onSelectingChange={setIsSelecting}
         onShowSheet={showSheet}

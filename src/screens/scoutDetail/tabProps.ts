@@ -1,12 +1,9 @@
-import type { RefObject } from 'react';
-import type { RowListHandle } from '@/components/layout/RowList';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { ScoutSheet } from './ScoutSheets';
 
 /** The props of each tab of Scout Detail. The functions keep their identity between renders. */
 export interface ScoutTabProps {
   records: ScoutRecords;
-  listRef: RefObject<RowListHandle | null>;
   /** True while the Ranks tab selects several requirements. */
   isSelecting: boolean;
   onSelectingChange: (isSelecting: boolean) => void;
