@@ -12,13 +12,11 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Deferred } from '@/components/ui/Deferred';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { MAX_WORKBOOK_MEGABYTES } from '@/domain/imports/fileChecks';
 import { t } from '@/i18n';
-import { SIZES } from '@/theme';
 
 const SOURCE_GROUPS = [
   {
@@ -43,7 +41,6 @@ const SOURCE_GROUPS = [
 ] as const;
 
 export function StartStep({ onChooseFile }: { onChooseFile: () => void }) {
-  const [scoutbookGroup, otherGroup] = SOURCE_GROUPS;
   return (
     <Screen
       title={t('imports.title')}
@@ -58,30 +55,23 @@ export function StartStep({ onChooseFile }: { onChooseFile: () => void }) {
     >
       <ScrollBody>
         <Callout title={t('imports.start.title')} message={t('imports.start.message')} />
-        <SourceSection {...scoutbookGroup} />
-        <Deferred placeholderHeight={SIZES.row}>
-          <SourceSection {...otherGroup} />
-        </Deferred>
+        {SOURCE_GROUPS.map(({ name, sources }) => (
+          <Section key={name} title={t(`imports.start.groups.${name}`)}>
+            <Panel>
+              {sources.map(({ key, icon }) => (
+                <MenuRow
+                  key={key}
+                  icon={icon}
+                  title={t(`imports.sources.${key}.title`)}
+                  detail={t(`imports.sources.${key}.detail`, {
+                    maxMegabytes: MAX_WORKBOOK_MEGABYTES,
+                  })}
+                />
+              ))}
+            </Panel>
+          </Section>
+        ))}
       </ScrollBody>
     </Screen>
-  );
-}
-
-function SourceSection({ name, sources }: (typeof SOURCE_GROUPS)[number]) {
-  return (
-    <Section title={t(`imports.start.groups.${name}`)}>
-      <Panel>
-        {sources.map(({ key, icon }) => (
-          <MenuRow
-            key={key}
-            icon={icon}
-            title={t(`imports.sources.${key}.title`)}
-            detail={t(`imports.sources.${key}.detail`, {
-              maxMegabytes: MAX_WORKBOOK_MEGABYTES,
-            })}
-          />
-        ))}
-      </Panel>
-    </Section>
   );
 }
