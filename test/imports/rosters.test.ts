@@ -126,6 +126,8 @@ describe('blocks under title rows', () => {
     ['Dropped', 'notName'],
     ['Mr. Pell,Ardwick', 'notName'],
     ['Pell,Ardwick,Scoutmaster', 'adult'],
+    ['Pell,Ardwick,Parent', 'adult'],
+    ['Pell,Ardwick,Leader', 'adult'],
   ])('exclude "%s" as %s', async (line, exclusionReason) => {
     const { preview } = await importLines('First,Last,Role', line);
 

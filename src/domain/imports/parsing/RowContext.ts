@@ -26,11 +26,11 @@ export class RowContext {
   untrackedRowCount = 0;
 
   constructor(
-    columns: readonly Column[],
+    readonly allColumns: readonly Column[],
     readonly today: CalendarDate,
     readonly parseDate: CellParser<CalendarDate>,
   ) {
-    this.columns = columns.filter((column) => isColumnRead(column, columns));
+    this.columns = allColumns.filter((column) => isColumnRead(column, allColumns));
     for (const { role, index } of this.columns) {
       if (typeof role === 'string') this.indexes[role] ??= index;
     }

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '../../records/fieldSchemas';
+import type { Column } from '../columns/roles';
 import type { TableRow } from '../tables/table';
 import { normalizeCell } from './cells';
 
@@ -21,9 +22,17 @@ const PATROL_NAME_PATTERN =
 const ADULT_CELL_PATTERN =
   /^\s*(adults?( leaders?)?|scouter|asm|((assistant|asst\.?) )?scoutmaster|committee( \w+)?)\s*$/i;
 
+const MEMBER_TYPE_HEADING_PATTERN = /^(member(ship)? )?(type|role|category)$/i;
+/** In another column, these words can describe a scout's contact or position. */
+const ADULT_TYPE_PATTERN = /^\s*(parent|guardian|leader|volunteer)\s*$/i;
+
 /** True when a cell, such as a position or a patrol, says that its row is about an adult. */
-export function hasAdultCell({ cells }: TableRow): boolean {
-  return cells.some((cell) => ADULT_CELL_PATTERN.test(cell));
+export function hasAdultCell({ cells }: TableRow, columns: readonly Column[]): boolean {
+  const hasAdultType = columns.some(
+    ({ index, heading }) =>
+      MEMBER_TYPE_HEADING_PATTERN.test(heading) && ADULT_TYPE_PATTERN.test(cells[index] ?? ''),
+  );
+  return hasAdultType || cells.some((cell) => ADULT_CELL_PATTERN.test(cell));
 }
 
 /** Returns the text of a row that has exactly one filled cell. */

@@ -46,7 +46,7 @@ export function createScoutReader(context: RowContext, isRosterReport: boolean) 
     if (isPossibleTitle(row, indexes.lastName !== undefined)) return 'notName';
     const isAdult = birthDate
       ? birthDate <= maxAdultBirthDate
-      : block.hasAdults || (hasRowPerScout && hasAdultCell(row));
+      : block.hasAdults || (hasRowPerScout && hasAdultCell(row, context.allColumns));
     return isAdult ? 'adult' : null;
   }
 
