@@ -127,7 +127,9 @@ test('electing 12 officers and ending the old terms takes at most 40 taps', asyn
   await app.chooseDate('New terms start', '2027-01-05');
   for (const [index, { title }] of positions.entries()) {
     await app.pressButton(`${title}, Holder${index}`);
-    await app.pressButton(new RegExp(`^Successor${index},`));
+    const successor = app.getButton(new RegExp(`^Successor${index},`));
+    await app.scrollUntilVisible(successor);
+    await successor.click();
   }
   await app.pressButton('Save');
 

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -80,8 +80,16 @@ export class AppPage {
     await this.page.mouse.up();
   }
 
+  /** A virtualized list mounts a distant row only when it is scrolled toward it. */
+  async scrollUntilVisible(row: Locator): Promise<void> {
+    await expect(async () => {
+      if (!(await row.isVisible())) await this.scrollBy(200);
+      await expect(row).toBeVisible({ timeout: 300 });
+    }).toPass({ timeout: 20_000 });
+  }
+
   async scrollBy(offset: number): Promise<void> {
-    await this.page.mouse.move(8, 400);
+    await this.page.mouse.move(8, (this.page.viewportSize()?.height ?? 0) / 2);
     await this.page.mouse.wheel(0, offset);
   }
 }
