@@ -20,6 +20,8 @@ interface DoubleTapOptions {
 /** Waits until `target` accepts taps, then returns a point at `heightFraction` of its height. */
 export async function getTapPoint(target: Locator, heightFraction = 0.5): Promise<Point> {
   await target.hover();
+  // A sheet animates on the page's clock, and can look still to Playwright between two of its frames.
+  await target.page().clock.runFor(DEFAULT_GAP_MS);
   const box = await target.boundingBox();
   if (!box) throw new Error('The target has no bounding box.');
   return { x: box.x + box.width / 2, y: box.y + box.height * heightFraction };
