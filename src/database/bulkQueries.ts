@@ -39,7 +39,7 @@ export async function upsertRows(
   const fieldNames = Object.keys(getTableColumns(table)) as (keyof VersionedRecord)[];
   const rowsJson = JSON.stringify(rows.map((row) => fieldNames.map((name) => row[name])));
   const fieldValues = sql.join(
-    fieldNames.map((_name, index) => sql.raw(`fields ->> ${index}`)),
+    fieldNames.map((_name, index) => sql.raw(`json_extract(fields, '$[${index}]')`)),
     sql`, `,
   );
   const excludedValues = Object.fromEntries(
