@@ -15,6 +15,8 @@ export function buildActivity(fields: Partial<Activity> = {}): Activity {
     occurredOn: '2026-06-01',
     mergedIntoId: null,
     isMeeting: false,
+    isTroopWide: true,
+    patrol: null,
     isOutdoor: true,
     nightCount: 0,
     serviceHours: 0,

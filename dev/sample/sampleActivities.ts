@@ -42,6 +42,8 @@ export function createSampleOutings(
     ...createRecord(random.createId(), { name: '', occurredOn }, now),
     mergedIntoId: null,
     isMeeting: false,
+    isTroopWide: true,
+    patrol: null,
     isOutdoor: true,
     nightCount: 0,
     serviceHours: 0,

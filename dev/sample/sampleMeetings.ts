@@ -15,6 +15,8 @@ const MEETING_FIELDS = {
   name: 'Troop meeting',
   mergedIntoId: null,
   isMeeting: true,
+  isTroopWide: true,
+  patrol: null,
   isOutdoor: false,
   nightCount: 0,
   serviceHours: 0,

@@ -33,6 +33,7 @@ export const scouts = sqliteTable('scouts', {
   memberId: text(),
   familyEmails: text(),
   archivedOn: text(),
+  archivedPeriods: text(),
   mergedIntoId: text(),
   createdAt: text().notNull(),
 });
@@ -42,6 +43,8 @@ export const activities = sqliteTable('activities', {
   name: text().notNull(),
   occurredOn: text().notNull(),
   isMeeting: createBooleanColumn(),
+  isTroopWide: createBooleanColumn(),
+  patrol: text(),
   isOutdoor: createBooleanColumn(),
   nightCount: integer().notNull(),
   serviceHours: real().notNull(),
@@ -91,6 +94,7 @@ export const awardSteps = sqliteTable('award_steps', {
 export const attendances = sqliteTable('attendances', {
   ...scoutOwnedColumns,
   activityId: text().notNull(),
+  isAbsent: createBooleanColumn(),
   nightCount: integer(),
   serviceHours: real(),
 });

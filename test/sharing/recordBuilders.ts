@@ -25,6 +25,8 @@ export function buildActivity(fields: Partial<Activity> = {}): Activity {
     ...createRecord(randomUUID(), {}, NOW),
     mergedIntoId: null,
     isMeeting: false,
+    isTroopWide: true,
+    patrol: null,
     name: 'Pine Lake campout',
     occurredOn: TODAY,
     isOutdoor: true,

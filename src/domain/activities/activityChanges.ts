@@ -11,7 +11,7 @@ export function createAttendance(
   now: string,
   amounts: AttendanceAmounts = { nightCount: null, serviceHours: null },
 ): Attendance {
-  return upsertItemRecord('attendances', records, { activityId, ...amounts }, now);
+  return upsertItemRecord('attendances', records, { activityId, isAbsent: false, ...amounts }, now);
 }
 
 export function planAttendanceAmounts(
@@ -44,7 +44,11 @@ export function planActivitySave(
   const previous = troop.activityById.get(activityId);
   const activity = previous
     ? reviseRecord('activities', previous, { ...values, deleted: false, mergedIntoId: null }, now)
-    : createRecord(activityId, { mergedIntoId: null, ...values }, now);
+    : createRecord(
+        activityId,
+        { mergedIntoId: null, isTroopWide: true, patrol: null, ...values },
+        now,
+      );
   const hasNewAmounts =
     previous?.nightCount !== values.nightCount || previous.serviceHours !== values.serviceHours;
   const attendances = getFullRoster(troop).flatMap((records) => {

@@ -50,6 +50,8 @@ export const COLLECTIONS = {
       memberId: name.nullable(),
       familyEmails: emailList.nullable(),
       archivedOn: date.nullable(),
+      /** The past archivings, each from its `archivedOn` to the date of the restoration. */
+      archivedPeriods: FIELD_SCHEMAS.periodList.nullable(),
       createdAt: instant,
     }),
     {
@@ -65,6 +67,7 @@ export const COLLECTIONS = {
         'memberId',
         'familyEmails',
         'archivedOn',
+        'archivedPeriods',
       ],
       dependentFields: { deleted: ['mergedIntoId'] },
     },
@@ -74,6 +77,10 @@ export const COLLECTIONS = {
       name,
       occurredOn: date,
       isMeeting: z.boolean(),
+      /** False for a meeting that counts only for the scouts who have an attendance record of it. */
+      isTroopWide: z.boolean(),
+      /** The patrol that was expected at a meeting that is not troop-wide. */
+      patrol: name.nullable(),
       isOutdoor: z.boolean(),
       nightCount,
       serviceHours,
@@ -85,6 +92,8 @@ export const COLLECTIONS = {
         'name',
         'occurredOn',
         'isMeeting',
+        'isTroopWide',
+        'patrol',
         'isOutdoor',
         'nightCount',
         'serviceHours',
@@ -167,11 +176,13 @@ export const COLLECTIONS = {
     // A null amount means the activity's amount.
     scoutOwnedSchema.extend({
       activityId: id,
+      /** True for a member of the activity's `patrol` who did not come. */
+      isAbsent: z.boolean(),
       nightCount: nightCount.nullable(),
       serviceHours: serviceHours.nullable(),
     }),
     {
-      versionedFields: ['deleted', 'nightCount', 'serviceHours'],
+      versionedFields: ['deleted', 'isAbsent', 'nightCount', 'serviceHours'],
       getNaturalKey: (row) => `attendance:${row.activityId}`,
     },
   ),

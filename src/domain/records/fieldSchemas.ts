@@ -20,6 +20,13 @@ export function isExactProvenance(provenance: Provenance): boolean {
   return provenance === 'imported' || provenance === 'entered';
 }
 
+const periodsSchema = z.array(z.tuple([z.iso.date(), z.iso.date()]));
+
+/** Returns the start and end date of each interval in a `periodList`. */
+export function splitPeriods(periodList: string | null): string[][] {
+  return periodList?.split(',').map((period) => period.split('/')) ?? [];
+}
+
 export const FIELD_SCHEMAS = {
   id: z.guid(),
   date: z.iso.date(),
@@ -29,6 +36,11 @@ export const FIELD_SCHEMAS = {
   notes: z.string().max(MAX_STORED_NOTES_LENGTH),
   /** Comma-separated addresses. */
   emailList: z.string().min(1).max(MAX_EMAIL_LIST_LENGTH),
+  /** Comma-separated ISO 8601 intervals, such as `2026-01-31/2026-09-01`. */
+  periodList: z
+    .string()
+    .max(MAX_NOTES_LENGTH)
+    .refine((text) => periodsSchema.safeParse(splitPeriods(text)).success),
   /** Not checked against the catalogue: ids from a newer catalogue are stored and forwarded. */
   itemId: z.string().min(1).max(100),
   nightCount: z.int().min(0).max(MAX_NIGHT_COUNT),

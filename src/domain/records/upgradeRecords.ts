@@ -156,12 +156,18 @@ export function upgradeRecords(
       upgradeRow('scouts', row, {
         nickname: null,
         familyEmails: null,
+        archivedPeriods: null,
         // Format 1 could store a member id that exceeds the limit of its own schema.
         memberId: row.memberId?.slice(0, MAX_NAME_LENGTH) ?? null,
       }),
     ),
     activities: listRows('activities').map((row) =>
-      upgradeRow('activities', row, { isMeeting: false, mergedIntoId: null }),
+      upgradeRow('activities', row, {
+        isMeeting: false,
+        isTroopWide: true,
+        patrol: null,
+        mergedIntoId: null,
+      }),
     ),
     requirementCompletions: [
       ...groupBy(listRows('requirementCompletions'), (row) => row.scoutId).values(),
@@ -175,7 +181,7 @@ export function upgradeRecords(
     ),
     awardSteps: upgradePresentations(listRows('presentations')),
     attendances: listRows('attendances').map((row) =>
-      upgradeRow('attendances', row, { nightCount: null, serviceHours: null }),
+      upgradeRow('attendances', row, { isAbsent: false, nightCount: null, serviceHours: null }),
     ),
     positionTerms: listRows('positionTerms').map((row) => upgradeRow('positionTerms', row, {})),
   };

@@ -24,6 +24,7 @@ export const BLANK_SCOUT_FIELDS = {
   memberId: null,
   familyEmails: null,
   archivedOn: null,
+  archivedPeriods: null,
   mergedIntoId: null,
 };
 

@@ -62,6 +62,8 @@ export function resolveActivities(troop: Troop, entries: readonly ScoutAttendanc
       name: firstEntry.name,
       occurredOn: firstEntry.date,
       isMeeting: false,
+      isTroopWide: true,
+      patrol: null,
       isOutdoor: group.some(({ isOutdoor }) => isOutdoor),
       isConservation: group.some(({ isConservation }) => isConservation),
       nightCount: getMaxAmount(amounts, 'nightCount'),
@@ -81,6 +83,7 @@ export function resolveActivities(troop: Troop, entries: readonly ScoutAttendanc
       attendanceDrafts.push({
         scoutId,
         activityId,
+        isAbsent: false,
         nightCount: fields.nightCount > 0 ? nightCount : null,
         serviceHours: fields.serviceHours > 0 ? serviceHours : null,
       });
