@@ -4,6 +4,7 @@ import { PROVENANCES } from '@/domain/records/fieldSchemas';
 import {
   THEME_PREFERENCES,
   type FamilyEmailProgress,
+  type LoggedDate,
   type VersionedRecord,
   type WriteSummary,
 } from '@/domain/records/types';
@@ -18,7 +19,11 @@ const versionColumns = {
   fieldVersions: createJsonColumn<VersionedRecord['fieldVersions']>(),
 };
 const scoutOwnedColumns = { ...versionColumns, scoutId: text().notNull() };
-const datedColumns = { ...scoutOwnedColumns, provenance: text({ enum: PROVENANCES }).notNull() };
+const datedColumns = {
+  ...scoutOwnedColumns,
+  provenance: text({ enum: PROVENANCES }).notNull(),
+  dateLog: createJsonColumn<LoggedDate[]>(),
+};
 const completionColumns = { ...datedColumns, enteredBy: text() };
 
 export const scouts = sqliteTable('scouts', {
@@ -77,7 +82,7 @@ export const badgeRequirementCompletions = sqliteTable('badge_requirement_comple
 export const badgeStarts = sqliteTable('badge_starts', {
   ...scoutOwnedColumns,
   badgeId: text().notNull(),
-  startedOn: text().notNull(),
+  startedOn: text(),
   editionYear: integer(),
   counselorName: text(),
   notes: text(),

@@ -48,7 +48,7 @@ function addDraftCompletions(
 ): ScoutRecords {
   const draft = createRecord(
     '',
-    { ...ENTERED, scoutId: records.scout.id, source: 'individual' } as const,
+    { ...ENTERED, scoutId: records.scout.id, source: 'individual', dateLog: null } as const,
     '',
   );
   const listIds = (type: AdvancementItem['type']) =>

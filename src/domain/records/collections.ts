@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FIELD_SCHEMAS } from './fieldSchemas';
+import { DATE_STATUSES, FIELD_SCHEMAS } from './fieldSchemas';
 
 const { id, date, instant, name, notes, emailList, itemId, nightCount, serviceHours, provenance } =
   FIELD_SCHEMAS;
@@ -13,8 +13,20 @@ export const versionedRecordSchema = z.object({
   fieldVersions: z.record(z.string(), instant.nullable()).nullable(),
 });
 
+export const loggedDateSchema = z.object({
+  date,
+  provenance,
+  enteredBy: name.nullable(),
+  version: instant.nullable(),
+  status: z.enum(DATE_STATUSES),
+});
+
 const scoutOwnedSchema = versionedRecordSchema.extend({ scoutId: id });
-const completionSchema = scoutOwnedSchema.extend({ provenance, enteredBy: name.nullable() });
+const datedRecordSchema = scoutOwnedSchema.extend({
+  provenance,
+  dateLog: z.array(loggedDateSchema).nullable(),
+});
+const completionSchema = datedRecordSchema.extend({ enteredBy: name.nullable() });
 /** `mergedIntoId` is set on the tombstone of a duplicate, and is always lower than its `id`. */
 const mergeableSchema = versionedRecordSchema.extend({ mergedIntoId: id.nullable() });
 
@@ -157,13 +169,12 @@ export const COLLECTIONS = {
     },
   ),
   awardSteps: defineCollection(
-    scoutOwnedSchema.extend({
+    datedRecordSchema.extend({
       awardType: z.enum(['rank', 'badge', 'palm']),
       /** A rank code, a badge id or the ordinal of a Palm. */
       awardId: itemId,
       step: z.enum(['report', 'purchase', 'presentation']),
       completedOn: date,
-      provenance,
     }),
     {
       versionedFields: ['deleted', 'completedOn'],

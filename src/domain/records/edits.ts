@@ -11,8 +11,11 @@ import type { ScoutRecords } from './troop';
 import type { VersionedRecord } from './types';
 import { getFieldVersion, getNextVersion, NO_VERSION, setFieldVersions } from './versions';
 
-/** A record without its id and version fields. */
-export type RecordFields<Name extends CollectionName> = Omit<RecordOf<Name>, keyof VersionedRecord>;
+/** A record without its id, its version fields and its `dateLog`. */
+export type RecordFields<Name extends CollectionName> = Omit<
+  RecordOf<Name>,
+  keyof VersionedRecord | 'dateLog'
+>;
 export type ItemFields<Name extends ScoutCollectionName> = Omit<RecordFields<Name>, 'scoutId'>;
 
 /** Returns a record that a person entered: each filled field has the version `now`. */
@@ -24,6 +27,18 @@ export function createRecord<Fields extends object>(
   return { id, updatedAt: now, deleted: false, fieldVersions: null, ...fields };
 }
 
+/** Like `createRecord`, with an empty `dateLog` when the collection has a `dateField`. */
+function createCollectionRecord<Name extends CollectionName>(
+  collectionName: Name,
+  id: string,
+  fields: object,
+  now: string,
+): RecordOf<Name> {
+  const logField = getCollection(collectionName).dateField ? { dateLog: null } : undefined;
+  const row: VersionedRecord = createRecord(id, { ...fields, ...logField }, now);
+  return row as RecordOf<Name>;
+}
+
 /** Returns a record read from a file. Only its `dateField` has a version, so any edit wins over it. */
 export function createImportedRecord<Name extends CollectionName>(
   collectionName: Name,
@@ -32,7 +47,8 @@ export function createImportedRecord<Name extends CollectionName>(
   now: string,
 ) {
   const { dateField } = getCollection(collectionName);
-  return setFieldVersions(collectionName, createRecord(id, fields, now), (fieldName) =>
+  const row = createCollectionRecord(collectionName, id, fields, now);
+  return setFieldVersions(collectionName, row, (fieldName) =>
     fieldName === dateField ? now : NO_VERSION,
   );
 }
@@ -83,7 +99,7 @@ export function upsertItemRecord<Name extends Exclude<ScoutCollectionName, 'posi
   now: string,
 ): RecordOf<Name> {
   const scoutId = records.scout.id;
-  const draft = createRecord('', { scoutId, ...fields }, now);
+  const draft = createCollectionRecord(collectionName, '', { scoutId, ...fields }, now);
   const key = getRecordKey(collectionName, draft);
   const storedRows: readonly VersionedRecord[] = records[collectionName];
   const previous = storedRows.find((row) => getRecordKey(collectionName, row) === key);

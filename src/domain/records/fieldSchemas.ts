@@ -20,6 +20,9 @@ export function isExactProvenance(provenance: Provenance): boolean {
   return provenance === 'imported' || provenance === 'entered';
 }
 
+/** What became of a date in a record's `dateLog`. A later status replaces an earlier one. */
+export const DATE_STATUSES = ['outranked', 'confirmed', 'retracted'] as const;
+
 const periodsSchema = z.array(z.tuple([z.iso.date(), z.iso.date()]));
 
 /** Returns the start and end date of each interval in a `periodList`. */

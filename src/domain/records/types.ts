@@ -3,6 +3,7 @@ import type { RankCode } from '@/catalogue';
 import type { CalendarDate } from '../dates';
 import type {
   CollectionName,
+  loggedDateSchema,
   RecordOf,
   ScoutCollectionName,
   TroopRecord,
@@ -10,6 +11,7 @@ import type {
 } from './collections';
 
 export type VersionedRecord = z.infer<typeof versionedRecordSchema>;
+export type LoggedDate = z.infer<typeof loggedDateSchema>;
 export type ScoutOwnedRecord = RecordOf<ScoutCollectionName>;
 export type Scout = RecordOf<'scouts'>;
 export type Activity = RecordOf<'activities'>;

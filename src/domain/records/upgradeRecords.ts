@@ -118,6 +118,7 @@ export function upgradeRecords(
           ? (provenanceByRow.get(row) ?? 'estimated')
           : getRowProvenance(row),
         enteredBy: null,
+        dateLog: null,
       }),
     );
   }
@@ -133,6 +134,7 @@ export function upgradeRecords(
         step: 'presentation',
         completedOn: row.presentedOn,
         provenance: getRowProvenance(row),
+        dateLog: null,
       }),
     );
     const reports = rows
@@ -142,6 +144,7 @@ export function upgradeRecords(
           step: 'report',
           completedOn: earnedDates.get([row.scoutId, row.awardId].join(':')) ?? row.presentedOn,
           provenance: 'implied',
+          dateLog: null,
         });
         return {
           ...report,
@@ -173,7 +176,11 @@ export function upgradeRecords(
       ...groupBy(listRows('requirementCompletions'), (row) => row.scoutId).values(),
     ].flatMap(upgradeCompletions),
     badgesEarned: listRows('badgesEarned').map((row) =>
-      upgradeRow('badgesEarned', row, { provenance: getRowProvenance(row), enteredBy: null }),
+      upgradeRow('badgesEarned', row, {
+        provenance: getRowProvenance(row),
+        enteredBy: null,
+        dateLog: null,
+      }),
     ),
     badgeRequirementCompletions: [],
     badgeStarts: listRows('badgeStarts').map((row) =>
