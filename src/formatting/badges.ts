@@ -26,7 +26,9 @@ export function formatMetCount({ metCount, requiredCount }: EditionProgress): st
 }
 
 export function formatStartDate({ startedOn }: BadgeAttempt): string {
-  return t('activities.badgeStart.started', { date: formatDate(startedOn) });
+  return startedOn
+    ? t('activities.badgeStart.started', { date: formatDate(startedOn) })
+    : t('activities.badgeStart.unknownDate');
 }
 
 /** Returns the start date, counselor and notes. */

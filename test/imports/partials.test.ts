@@ -1,5 +1,8 @@
+import { listPartials } from '@/domain/badgeRequirements/attempts';
+import { listBadgeTasks } from '@/domain/planning/timedTasks';
 import { upsertItemRecord } from '@/domain/records/edits';
-import { buildScout, buildTroop, NOW } from '../builders';
+import { formatStartDate } from '@/formatting/badges';
+import { buildScout, buildTroop, NOW, TODAY } from '../builders';
 import { joinLines } from './csvText';
 import { getOnlyScout, getScoutByFirstName, importFixture, importText } from './importText';
 
@@ -75,4 +78,35 @@ test('a typed start keeps its date, edition and counselor', async () => {
   );
 
   expect(getOnlyScout(troop).badgeStarts).toEqual(badgeStarts);
+});
+
+describe('a badge in progress without a date', () => {
+  const UNDATED_CSV = 'Name,Badge,Status\nMaya,Family Life,Partial';
+
+  test('shows no start date', async () => {
+    const { troop } = await importText(UNDATED_CSV);
+
+    expect(listPartials(getOnlyScout(troop)).map(formatStartDate)).toEqual(['Start date unknown']);
+  });
+
+  test('does not count its days from the import', async () => {
+    const { troop } = await importText(UNDATED_CSV);
+
+    const tasks = listBadgeTasks(getOnlyScout(troop), TODAY, '2030-01-01');
+
+    expect(tasks.filter(({ isStarted }) => isStarted)).toMatchObject([
+      { earliestFinishDate: TODAY, latestStartDate: null },
+    ]);
+  });
+
+  test('takes the date of a later file', async () => {
+    const first = await importText(UNDATED_CSV);
+
+    const { troop } = await importText(
+      'Name,Badge,Started\nMaya,Family Life,7/6/2026',
+      first.troop,
+    );
+
+    expect(getOnlyScout(troop).badgeStarts).toMatchObject([{ startedOn: '2026-07-06' }]);
+  });
 });

@@ -15,7 +15,7 @@ import { Stack } from '../ui/Stack';
 interface EditionChoiceProps {
   badgeId: string;
   attempt: BadgeAttempt | undefined;
-  startedOn: CalendarDate;
+  startedOn: CalendarDate | null;
   /** Null follows `startedOn`. */
   value: number | null;
   onChange: (year: number) => void;
@@ -41,7 +41,9 @@ export function EditionChoice({
           options={EDITION_YEARS.map((year) => ({
             value: String(year),
             overline: t(
-              year === defaultYear ? 'badges.edition.default' : 'badges.edition.alternative',
+              startedOn && year === defaultYear
+                ? 'badges.edition.default'
+                : 'badges.edition.alternative',
             ),
             title: String(year),
             detail: formatMetCount(

@@ -14,7 +14,7 @@ export const badgeClassFormSchema = z.object({
 
 export function createBadgeStartFormSchema(today: CalendarDate, birthDate: CalendarDate | null) {
   return badgeClassFormSchema.extend({
-    startedOn: createEntryDateSchema(today, birthDate),
+    startedOn: createEntryDateSchema(today, birthDate).nullable(),
     editionYear: z.int().nullable(),
     notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
   });
@@ -70,8 +70,9 @@ export function planBadgeClass(
 ): WritePlan {
   const findAttempt = (records: ScoutRecords) => getAttemptByBadgeId(records).get(badgeId);
   const badgeStarts = scouts.map((records) => {
+    const attempt = findAttempt(records);
     const values = {
-      startedOn: findAttempt(records)?.startedOn ?? startedOn,
+      startedOn: attempt ? attempt.startedOn : startedOn,
       ...(counselorName !== null && { counselorName }),
     };
     return upsertBadgeStart(records, badgeId, values, now);

@@ -1,4 +1,5 @@
 import {
+  EDITION_YEARS,
   findBadge,
   getBadgeEdition,
   getEditionYear,
@@ -25,15 +26,15 @@ export interface BadgeAttempt {
   scout: Scout;
   badge: MeritBadge;
   start: BadgeStart | undefined;
-  /** Without a start record, the date of the earliest completion. */
-  startedOn: CalendarDate;
+  /** Null when unknown. Without a start record, the date of the earliest completion. */
+  startedOn: CalendarDate | null;
   editionYear: EditionYear;
   /** The live completions of every edition. */
   completionByRequirementId: ReadonlyMap<string, BadgeRequirementCompletion>;
 }
 
-export function getDefaultEditionYear(startedOn: CalendarDate): EditionYear {
-  return getEditionYear(Number(startedOn.slice(0, 4)));
+export function getDefaultEditionYear(startedOn: CalendarDate | null): EditionYear {
+  return startedOn ? getEditionYear(Number(startedOn.slice(0, 4))) : EDITION_YEARS[0];
 }
 
 /** Includes the attempts at earned badges. It loads no badge file. */
@@ -51,8 +52,10 @@ export const getAttemptByBadgeId = memoizeByReference(
       const badge = findBadge(badgeId);
       const start = startByBadgeId.get(badgeId);
       const completions = completionsByBadgeId.get(badgeId) ?? [];
-      const startedOn = start?.startedOn ?? completions.map((row) => row.completedOn).sort()[0];
-      if (!badge || !startedOn) continue;
+      if (!badge) continue;
+      const [startedOn = null] = start
+        ? [start.startedOn]
+        : completions.map((row) => row.completedOn).sort();
       attemptByBadgeId.set(badgeId, {
         scout: records.scout,
         badge,

@@ -43,9 +43,9 @@ export interface CompletionEntry extends DatedEntry {
   presentedOn: CalendarDate | null;
 }
 
-/** `date` is the day of the import when the file gives none. */
-export interface BadgeStartEntry
-  extends DatedEntry, Pick<BadgeStart, 'badgeId' | 'counselorName' | 'notes'> {
+export interface BadgeStartEntry extends Pick<BadgeStart, 'badgeId' | 'counselorName' | 'notes'> {
+  rowNumber: number;
+  date: CalendarDate | null;
   versionYear: number | null;
 }
 

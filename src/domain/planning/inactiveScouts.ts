@@ -17,8 +17,8 @@ function getLastRecordDate(records: ScoutRecords, { activityById }: RuleContext)
       .filter((row) => row.provenance !== 'implied')
       .map((row) => row.completedOn),
     ...excludeDeleted(records.badgesEarned).map((row) => row.earnedOn),
-    ...excludeDeleted([...records.badgeStarts, ...records.positionTerms]).map(
-      (row) => row.startedOn,
+    ...excludeDeleted([...records.badgeStarts, ...records.positionTerms]).flatMap(
+      (row) => row.startedOn ?? [],
     ),
     ...listAttendedActivities(records, activityById).map((activity) => activity.occurredOn),
     ...listAttendedMeetings(records, activityById).map((meeting) => meeting.occurredOn),

@@ -25,6 +25,8 @@ export interface BadgeTask extends TimedTask {
   badge: MeritBadge;
   dayCount: number;
   isStarted: boolean;
+  /** True when the badge was started on an unknown date, so its days may have passed. */
+  isStartDateUnknown: boolean;
 }
 
 export interface PositionTask extends TimedTask {
@@ -46,12 +48,15 @@ export function listBadgeTasks(
   return TIMED_BADGES.filter(({ badge }) => !awardByBadgeId.has(badge.id)).map(
     ({ badge, dayCount }) => {
       const startedOn = findPartial(records, badge.id)?.startedOn;
+      const isStarted = startedOn !== undefined;
+      const isStartDateUnknown = startedOn === null;
       return {
         badge,
         dayCount,
-        isStarted: startedOn !== undefined,
-        earliestFinishDate: addDays(startedOn ?? today, dayCount),
-        latestStartDate: dueDate && !startedOn ? addDays(dueDate, -dayCount) : null,
+        isStarted,
+        isStartDateUnknown,
+        earliestFinishDate: isStartDateUnknown ? today : addDays(startedOn ?? today, dayCount),
+        latestStartDate: dueDate && !isStarted ? addDays(dueDate, -dayCount) : null,
       };
     },
   );

@@ -157,7 +157,8 @@ export const COLLECTIONS = {
   badgeStarts: defineCollection(
     scoutOwnedSchema.extend({
       badgeId: itemId,
-      startedOn: date,
+      /** Null when an imported file gave no date. */
+      startedOn: date.nullable(),
       /** Null selects the edition that was in effect on `startedOn`. */
       editionYear: z.int().min(1900).max(9999).nullable(),
       counselorName: name.nullable(),

@@ -96,6 +96,7 @@ export const activities = {
     edit: 'Edit progress',
     startedOn: 'Start date',
     started: 'Started {{date}}',
+    unknownDate: 'Start date unknown',
     counselorName: 'Counselor',
     counselorDetail: 'Counselor: {{name}}',
     notes: 'Notes',

@@ -41,6 +41,7 @@ function formatCampingNights(records: ScoutRecords, { activityById }: RuleContex
 function formatBadgeTask({
   dayCount,
   isStarted,
+  isStartDateUnknown,
   earliestFinishDate,
   latestStartDate,
 }: BadgeTask): string {
@@ -48,7 +49,9 @@ function formatBadgeTask({
     formatDaysOrWeeks(dayCount),
     latestStartDate && t('planning.eagle.startBy', { date: formatDate(latestStartDate) }),
     isStarted && t('activities.badgeStart.mark'),
-    isStarted && t('planning.eagle.earliestFinish', { date: formatDate(earliestFinishDate) }),
+    isStarted &&
+      !isStartDateUnknown &&
+      t('planning.eagle.earliestFinish', { date: formatDate(earliestFinishDate) }),
   );
 }
 

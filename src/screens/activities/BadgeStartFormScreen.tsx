@@ -37,7 +37,7 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
   const { control, handleSubmit, isDirty } = useSchemaForm(
     createBadgeStartFormSchema(today, records?.scout.birthDate ?? null),
     {
-      startedOn: attempt?.startedOn ?? today,
+      startedOn: attempt ? attempt.startedOn : today,
       editionYear: start?.editionYear ?? null,
       counselorName: start?.counselorName ?? '',
       notes: start?.notes ?? '',
@@ -88,6 +88,7 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
           control={control}
           name="startedOn"
           label={t('activities.badgeStart.startedOn')}
+          isOptional={attempt?.startedOn === null}
         />
         {hasBadgeRequirements(badgeId) && (
           <EditionChoice

@@ -51,7 +51,7 @@ function checkJoinDate(records: ScoutRecords): RecordIssue[] {
 function checkBadgeStarts(records: ScoutRecords): RecordIssue[] {
   return excludeDeleted(records.badgeStarts).flatMap(({ badgeId, startedOn }): RecordIssue[] => {
     const date = getBadgeProgress(records).awardByBadgeId.get(badgeId)?.earnedOn;
-    if (date === undefined || date >= startedOn) return [];
+    if (date === undefined || startedOn === null || date >= startedOn) return [];
     return [{ type: 'beforeBadgeStart', subject: getBadgeSubject(badgeId), date, startedOn }];
   });
 }

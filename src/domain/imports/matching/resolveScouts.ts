@@ -21,9 +21,10 @@ function excludeEntriesBefore(
   scout: ImportedScout,
   skippedRows: SkippedRow[],
 ): ImportedScout {
-  function acceptEntry({ rowNumber, date }: { rowNumber: number; date: CalendarDate }): boolean {
-    if (date < birthDate) skippedRows.push({ rowNumber, reason: 'beforeBirthDate', value: date });
-    return date >= birthDate;
+  function acceptEntry({ rowNumber, date }: { rowNumber: number; date: CalendarDate | null }) {
+    if (date === null || date >= birthDate) return true;
+    skippedRows.push({ rowNumber, reason: 'beforeBirthDate', value: date });
+    return false;
   }
   return {
     ...scout,

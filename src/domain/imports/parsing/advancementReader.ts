@@ -130,8 +130,7 @@ export function createAdvancementReader(context: RowContext): EntryReader | null
       rowNumber: row.rowNumber,
       date:
         context.readOptional(row, indexes.startDate, parseDate) ??
-        context.readOptional(row, indexes.date, parseDate) ??
-        context.today,
+        context.readOptional(row, indexes.date, parseDate),
       badgeId: item.id,
       versionYear: readVersionYear(row, item),
       counselorName: context.readOptional(row, indexes.counselor, parseCachedText),

@@ -52,7 +52,7 @@ export function createDateColumnReader(context: RowContext): EntryReader | null 
       else if (item.type === 'badge' && isPartialText(getCell(row, index))) {
         scout.badgeStarts.push({
           rowNumber: row.rowNumber,
-          date: context.today,
+          date: null,
           badgeId: item.id,
           versionYear: null,
           counselorName: null,

@@ -109,6 +109,7 @@ function createScoutRecords(
       [...badgesEarned, ...excludeDeleted(stored?.badgesEarned ?? [])].map((row) => row.badgeId),
     ),
     stored,
+    today,
   );
   const completions = createRows(
     'requirementCompletions',

@@ -7,6 +7,7 @@ import {
 import { groupBy } from '../../arrays';
 import { getAttemptByBadgeId, type BadgeAttempt } from '../../badgeRequirements/attempts';
 import { listCompletionTargets } from '../../badgeRequirements/requirementProgress';
+import type { CalendarDate } from '../../dates';
 import { memoizeByReference } from '../../memoize';
 import type { ItemFields } from '../../records/edits';
 import { MAX_NOTES_LENGTH } from '../../records/fieldSchemas';
@@ -47,13 +48,14 @@ function resolvePartial(
   badgeId: string,
   { starts, requirements }: PartialEntries,
   stored: BadgeAttempt | undefined,
+  today: CalendarDate,
 ) {
   const entries = [...starts, ...requirements];
-  const startedOn = entries
-    .map(({ date }) => date)
+  const [startedOn = null] = entries
+    .flatMap(({ date }) => date ?? [])
     .concat(stored?.startedOn ?? [])
-    .reduce((earliest, date) => (date < earliest ? date : earliest));
-  const startYear = EDITION_YEARS.find((year) => startedOn.startsWith(String(year)));
+    .sort();
+  const startYear = EDITION_YEARS.find((year) => (startedOn ?? today).startsWith(String(year)));
   function findEdition({ versionYear }: { versionYear: number | null }) {
     const year = versionYear ?? startYear;
     return year ? findEditionByVersion(badgeId, year) : undefined;
@@ -102,6 +104,7 @@ export function listPartialDrafts(
   { starts, requirements }: PartialEntries,
   earnedBadgeIds: ReadonlySet<string>,
   stored: ScoutRecords | undefined,
+  today: CalendarDate,
 ) {
   const startsByBadgeId = groupBy(starts, ({ badgeId }) => badgeId);
   const requirementsByBadgeId = groupBy(requirements, ({ item }) => item.id);
@@ -115,6 +118,7 @@ export function listPartialDrafts(
           requirements: requirementsByBadgeId.get(badgeId) ?? [],
         },
         stored && getAttemptByBadgeId(stored).get(badgeId),
+        today,
       ),
     );
 }
