@@ -34,12 +34,13 @@ export function addBadgeRequirements(
   badgeId: string,
   numbers: string,
   date = TODAY,
+  now = NOW,
 ): ScoutRecords {
   const year =
     getAttemptByBadgeId(records).get(badgeId)?.editionYear ?? getDefaultEditionYear(date);
   const edition = getBadgeEdition(badgeId, year);
   return numbers.split(' ').reduce((result, number) => {
     const requirement = getBadgeRequirement(edition, number);
-    return applyPlan(result, planRequirementCompletion(result, edition, requirement, date, NOW));
+    return applyPlan(result, planRequirementCompletion(result, edition, requirement, date, now));
   }, records);
 }

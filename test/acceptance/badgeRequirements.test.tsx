@@ -46,6 +46,22 @@ describe('the badge of one scout', () => {
     expect(screen.getByText('No badges in progress')).toBeOnTheScreen();
   });
 
+  test.each(['4', '4a'])(
+    'unchecking %s by mistake and checking it again keeps its date',
+    async (number) => {
+      await openCamping([buildCamper('2 4')]);
+      await pressButton(/^Maya,/);
+      await pressRadio('All');
+      const name = new RegExp(`^${number},`);
+
+      await pressCheckbox(name);
+      expect(getCheckbox(name)).not.toBeChecked();
+      await pressCheckbox(name);
+
+      expect(getCheckbox(/^4a,.*Jul 8, 2026/)).toBeChecked();
+    },
+  );
+
   test('switching editions says what carries over', async () => {
     await openCamping([buildCamper('2 9a')]);
     await pressButton(/^Maya,/);

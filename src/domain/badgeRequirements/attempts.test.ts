@@ -11,6 +11,7 @@ import { planBadgeClass, planBadgeStart, planBadgeStartDeletion } from '../advan
 import { createCompletionCsv } from '../advancement/completionCsv';
 import { getCompletionDate, planCompletion, planReset } from '../advancement/completions';
 import { flattenRecords, type ScoutRecords } from '../records/troop';
+import { addMilliseconds } from '../records/versions';
 import { getAttemptProgress, listPartials } from './attempts';
 import { previewEditionSwitch } from './editionSwitch';
 import { planRequirementReset } from './requirementChanges';
@@ -59,6 +60,14 @@ describe('completions', () => {
     const completed = addBadgeRequirements(records, 'camping', parentNumber);
 
     expect(getDateById(resetRequirement(completed, parentNumber))).toEqual(getDateById(records));
+  });
+
+  test('completing and resetting a parent keeps a part that was completed on the same date', () => {
+    const records = addBadgeRequirements(buildCamper('2'), 'camping', '8a 8c');
+    const oneMinuteLater = addMilliseconds(NOW, 60_000);
+    const completed = addBadgeRequirements(records, 'camping', '8', TODAY, oneMinuteLater);
+
+    expect(getDateById(resetRequirement(completed, '8'))).toEqual(getDateById(records));
   });
 
   test('resetting a choice that is met on two dates resets both options', () => {

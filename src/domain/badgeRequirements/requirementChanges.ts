@@ -7,6 +7,7 @@ import { createTombstones, excludeDeleted, upsertItemRecord } from '../records/e
 import type { ScoutRecords } from '../records/troop';
 import type { BadgeStart, WritePlan } from '../records/types';
 import type { Roster } from '../scouts/roster';
+import { compareStrings } from '../text';
 import {
   getAttemptByBadgeId,
   getDefaultEditionYear,
@@ -88,9 +89,19 @@ export function planRequirementCompletion(
   return { changes: { badgeRequirementCompletions: rows, badgeStarts } };
 }
 
+/** Groups `rows` by the write that made them. Those dated `completedOn` are first, then the latest. */
+function groupByWrite(rows: readonly BadgeRequirementCompletion[], completedOn: CalendarDate) {
+  const sortedRows = [...rows].sort(
+    (first, second) =>
+      Number(second.completedOn === completedOn) - Number(first.completedOn === completedOn) ||
+      compareStrings(second.updatedAt, first.updatedAt),
+  );
+  return [...groupBy(sortedRows, (row) => `${row.updatedAt} ${row.completedOn}`).values()];
+}
+
 /**
- * Makes `requirement` unmet. When deleting its completions dated `completedOn` is enough, the others
- * stay, so that this reverses `planRequirementCompletion` without erasing earlier work.
+ * Deletes the completions of one write after another until `requirement` is unmet, so that it
+ * reverses `planRequirementCompletion` without erasing the parts that were completed separately.
  */
 export function planRequirementReset(
   records: ScoutRecords,
@@ -101,15 +112,12 @@ export function planRequirementReset(
 ): WritePlan {
   const completions = getCompletions(records, edition.badgeId);
   const rows = flattenTree([requirement]).flatMap(({ id }) => completions.get(id) ?? []);
-  const otherDateIds = new Set(
-    rows.filter((row) => row.completedOn !== completedOn).map((row) => row.requirementId),
-  );
-  const isStillMet = getMetIds(computeEditionProgress(edition, otherDateIds)).has(requirement.id);
-  const tombstones = createTombstones(
-    'badgeRequirementCompletions',
-    rows.filter((row) => isStillMet || !otherDateIds.has(row.requirementId)),
-    now,
-  );
+  const tombstones: BadgeRequirementCompletion[] = [];
+  for (const writtenRows of groupByWrite(rows, completedOn)) {
+    if (!getMetIds(computeEditionProgress(edition, completions)).has(requirement.id)) break;
+    for (const { requirementId } of writtenRows) completions.delete(requirementId);
+    tombstones.push(...createTombstones('badgeRequirementCompletions', writtenRows, now));
+  }
   const badgeStarts = listEditionStarts(records, edition, tombstones, now);
   return { changes: { badgeRequirementCompletions: tombstones, badgeStarts } };
 }

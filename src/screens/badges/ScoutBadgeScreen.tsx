@@ -91,7 +91,7 @@ function ScoutBadge({
     const counter = findRequirementCounter(records, badgeId, requirement, activityById);
     return (
       counter &&
-      t('badges.requirements.nightCount', { actual: counter.actual, target: counter.target })
+      t('badges.requirements.nightCount', { count: counter.actual, target: counter.target })
     );
   }
 
@@ -106,6 +106,7 @@ function ScoutBadge({
         detail={formatDetail(requirement, isMet)}
         value={requiredCount > 0 ? t('common.progressCount', counts) : undefined}
         date={date}
+        isDateChosen={chosenDate !== undefined}
       />
     );
   }

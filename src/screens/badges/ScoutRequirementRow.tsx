@@ -1,6 +1,7 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { getBadge, type BadgeEdition, type BadgeRequirement } from '@/catalogue';
 import { Checkbox } from '@/components/forms/Checkbox';
+import { useTroopStore } from '@/context/contexts';
 import {
   planRequirementCompletion,
   planRequirementReset,
@@ -10,6 +11,7 @@ import { getScoutRecords } from '@/domain/records/troop';
 import type { Scout } from '@/domain/records/types';
 import { getFullName } from '@/domain/scouts/names';
 import { useCommit } from '@/hooks/useCommit';
+import { useUndo } from '@/hooks/useUndo';
 import { t } from '@/i18n';
 import { RequirementRow } from './RequirementRow';
 
@@ -22,6 +24,8 @@ interface ScoutRequirementRowProps {
   value: string | undefined;
   /** The date of a new completion. */
   date: CalendarDate;
+  /** Unless the user chose `date`, the tap after a reset undoes it, which keeps the earlier dates. */
+  isDateChosen: boolean;
 }
 
 /** A tap completes or resets the requirement. Each row commits by itself, so no quick tap is dropped. */
@@ -31,9 +35,13 @@ export const ScoutRequirementRow = memo(function ScoutRequirementRow({
   requirement,
   isMet,
   date,
+  isDateChosen,
   ...rowProps
 }: ScoutRequirementRowProps) {
   const { commitPlan } = useCommit();
+  const { undoEntry } = useUndo();
+  const troopStore = useTroopStore();
+  const resetEntryIdRef = useRef<number | null>(null);
 
   function formatResult() {
     const item = `${getBadge(edition.badgeId).name} ${requirement.number}`;
@@ -41,15 +49,24 @@ export const ScoutRequirementRow = memo(function ScoutRequirementRow({
     return t(isMet ? 'scoutDetail.completion.resetDone' : 'common.savedForScout', { item, name });
   }
 
-  function toggleCompletion() {
+  async function toggleCompletion() {
+    const resetEntry = troopStore
+      .getState()
+      .history.find(({ id }) => id === resetEntryIdRef.current);
+    if (!isMet && !isDateChosen && resetEntry?.status === 'applied') {
+      await undoEntry(resetEntry.id);
+      resetEntryIdRef.current = null;
+      return;
+    }
     // A second tap reverses a single completion; only the other writes need the toast's Undo.
     const needsUndo = isMet || requirement.children.length > 0;
     const createPlan = isMet ? planRequirementReset : planRequirementCompletion;
-    return commitPlan(
+    const plan = await commitPlan(
       (troop, { now }) =>
         createPlan(getScoutRecords(troop, scout.id), edition, requirement, date, now),
       needsUndo ? formatResult : undefined,
     );
+    if (plan) resetEntryIdRef.current = isMet ? plan.entryId : null;
   }
 
   return (
