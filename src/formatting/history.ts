@@ -126,7 +126,7 @@ function formatEntryScope({ summary, scoutIds }: HistoryEntry, troop: Troop): st
     summary.type === 'records' && !isElection(summary)
       ? formatList(
           summary.changedFields.flatMap((name) =>
-            name === 'archivedOn' ? [] : (formatFieldName(name) ?? []),
+            name.startsWith('archived') ? [] : (formatFieldName(name) ?? []),
           ),
         )
       : '';

@@ -1,12 +1,12 @@
 import { POSITIONS, type Position } from '@/catalogue';
 import { groupBy } from '../arrays';
-import type { CalendarDate } from '../dates';
+import { getLaterDate, toCalendarDate, type CalendarDate } from '../dates';
 import { memoizeByReference } from '../memoize';
 import { createRecord, reviseRecord } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
 import type { PositionTerm, WriteContext, WritePlan } from '../records/types';
 import { getPatrolKey } from '../scouts/profileFields';
-import { listPatrols, type Roster } from '../scouts/roster';
+import { filterByPatrol, listPatrols, type Roster } from '../scouts/roster';
 import { compareStrings } from '../text';
 import { listHeldPositions, type HeldPosition } from './positionTerms';
 
@@ -83,6 +83,25 @@ export const listPositionSlots = memoizeByReference((roster: Roster): readonly P
 
 export function listCurrentPositions(records: ScoutRecords): Position[] {
   return listOpenTerms(records).map(({ position }) => position);
+}
+
+/** Ends each patrol position of `movedScouts` that a member of `patrol`, their new one, holds. */
+export function endDisplacedTerms(
+  roster: Roster,
+  movedScouts: Roster,
+  patrol: string,
+  now: string,
+): PositionTerm[] {
+  const members = new Set(filterByPatrol(roster, patrol));
+  const filledPositions = new Set([...members].flatMap(listCurrentPositions));
+  const today = toCalendarDate(new Date(now));
+  return movedScouts
+    .filter((records) => !members.has(records))
+    .flatMap(listOpenTerms)
+    .filter(({ position }) => PATROL_POSITION_IDS.has(position.id) && filledPositions.has(position))
+    .map(({ term }) =>
+      reviseRecord('positionTerms', term, { endedOn: getLaterDate(term.startedOn, today) }, now),
+    );
 }
 
 /** A holder who is elected to any slot of the same position keeps one unbroken term. */

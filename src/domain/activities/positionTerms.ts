@@ -1,15 +1,22 @@
 import { z } from 'zod';
 import { findPosition, type Position } from '@/catalogue';
-import type { CalendarDate } from '../dates';
+import { getLaterDate, type CalendarDate } from '../dates';
 import { createEntryDateSchema } from '../formFields';
 import { createRecord, createTombstones, excludeDeleted, reviseRecord } from '../records/edits';
 import type { ScoutRecords } from '../records/troop';
-import type { PositionTerm, WriteContext, WritePlan } from '../records/types';
+import type { PositionTerm, Scout, WriteContext, WritePlan } from '../records/types';
 import { compareStrings } from '../text';
 
 export interface HeldPosition {
   term: PositionTerm;
   position: Position;
+}
+
+/** The end is derived on read, so that it follows `archivedOn` through Undo, merges and upgrades. */
+export function endTermAtArchiving(term: PositionTerm, { archivedOn }: Scout): PositionTerm {
+  return archivedOn !== null && term.endedOn === null
+    ? { ...term, endedOn: getLaterDate(term.startedOn, archivedOn) }
+    : term;
 }
 
 /** Returns the terms whose position this catalogue knows, ascending by start date. */
@@ -18,7 +25,7 @@ export function listHeldPositions(records: ScoutRecords): HeldPosition[] {
     .sort((first, second) => compareStrings(first.startedOn, second.startedOn))
     .flatMap((term) => {
       const position = findPosition(term.positionId);
-      return position ? [{ term, position }] : [];
+      return position ? [{ term: endTermAtArchiving(term, records.scout), position }] : [];
     });
 }
 

@@ -1,7 +1,9 @@
-import { buildScout, buildTroop, NOW } from '@test/builders';
+import { addPositionTerms } from '@test/activityBuilders';
+import { buildScout, buildTroop, NOW, TODAY } from '@test/builders';
 import { applyChanges } from '../records/troop';
 import { planPatrolRename } from './patrolChanges';
 import { getFullRoster } from './roster';
+import { planScoutUpdate } from './scoutChanges';
 
 const troop = buildTroop([
   buildScout({ firstName: 'Ada', patrol: 'otter' }),
@@ -24,4 +26,23 @@ test('a rename can change only the case', () => {
 
 test('a rename to another patrol takes that patrol’s spelling', () => {
   expect(listPatrolsAfterRename('wolf')).toEqual(['Wolf', 'Wolf', 'Wolf']);
+});
+
+describe('moving the Otters’ patrol leader', () => {
+  const buildLeader = (patrol: string) =>
+    addPositionTerms(buildScout({ patrol }), [
+      { positionId: 'patrol_leader', startedOn: '2026-09-08' },
+    ]);
+  const otterLeader = buildLeader('Otter');
+  const leaders = buildTroop([otterLeader, buildLeader('Wolf')]);
+
+  test.each([
+    ['to a patrol that has one ends the term', 'Wolf', [{ endedOn: TODAY }]],
+    ['to a patrol without one keeps the term', 'Heron', []],
+    ['to the same patrol keeps the term', 'otter', []],
+  ])('%s', (_description, patrol, expectedTerms) => {
+    const { changes } = planScoutUpdate(leaders, otterLeader.scout.id, { patrol }, NOW);
+
+    expect(changes.positionTerms).toMatchObject(expectedTerms);
+  });
 });

@@ -1,4 +1,5 @@
 import type { RankCode } from '@/catalogue';
+import { endDisplacedTerms } from '../activities/elections';
 import { planBackfillRemoval, planRankBackfill } from '../advancement/rankBackfill';
 import { planStartingRank } from '../advancement/startingRank';
 import type { CalendarDate } from '../dates';
@@ -12,6 +13,7 @@ import {
 } from '../records/troop';
 import type { Scout, WriteContext, WritePlan } from '../records/types';
 import type { ProfileFieldName } from './profileFields';
+import { getActiveRoster } from './roster';
 import { getStartingRankValues, type ScoutFormValues } from './scoutForm';
 
 export const BLANK_SCOUT_FIELDS = {
@@ -65,10 +67,16 @@ export function planScoutUpdates(
   fields: ProfileChanges,
   now: string,
 ): WritePlan {
-  const scouts = scoutIds.map((scoutId) =>
-    reviseRecord('scouts', getScoutRecords(troop, scoutId).scout, fields, now),
+  const updatedScouts = scoutIds.map((scoutId) => getScoutRecords(troop, scoutId));
+  const scouts = updatedScouts.map(({ scout }) => reviseRecord('scouts', scout, fields, now));
+  if (!fields.patrol) return { changes: { scouts } };
+  const positionTerms = endDisplacedTerms(
+    getActiveRoster(troop),
+    updatedScouts,
+    fields.patrol,
+    now,
   );
-  return { changes: { scouts } };
+  return { changes: { scouts, positionTerms } };
 }
 
 export function planScoutUpdate(

@@ -13,7 +13,7 @@ export const scouts = {
   },
   archive: {
     action: 'Archive scout',
-    hint: 'Archive a scout who aged out or moved. Their record stays in exports, backups and past committee reports.',
+    hint: 'Archive a scout who aged out or moved. Their positions end, and their record stays in exports, backups and past committee reports.',
     done: '{{name}} archived',
     title: 'Archived scouts',
     label: 'Archived',
@@ -42,7 +42,7 @@ export const scouts = {
     archiveTitle_one: 'Archive {{count}} scout?',
     archiveTitle_other: 'Archive {{count, number}} scouts?',
     archiveMessage:
-      '{{names}} will leave charts and current lists. You can restore them from the Scouts tab.',
+      '{{names}} will leave charts and current lists, and any position they hold ends. You can restore them from the Scouts tab.',
     archiveConfirm_one: 'Archive {{count}} scout',
     archiveConfirm_other: 'Archive {{count, number}} scouts',
     archived_one: '{{count}} scout archived',

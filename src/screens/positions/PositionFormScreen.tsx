@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { useToday } from '@/context/contexts';
 import {
   createPositionFormSchema,
+  endTermAtArchiving,
   planPositionDeletion,
   planPositionSave,
 } from '@/domain/activities/positionTerms';
@@ -30,7 +31,7 @@ export function PositionFormScreen({ route }: RouteProps<'PositionForm'>) {
     {
       positionId: term?.positionId ?? '',
       startedOn: term?.startedOn ?? today,
-      endedOn: term?.endedOn ?? null,
+      endedOn: records && term ? endTermAtArchiving(term, records.scout).endedOn : null,
     },
   );
   const { closeScreen } = useDiscardGuard(isDirty);

@@ -1,20 +1,22 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { useToday } from '@/context/contexts';
 import type { Scout } from '@/domain/records/types';
+import { planScoutRestoration } from '@/domain/scouts/archiving';
 import { getFullName } from '@/domain/scouts/names';
-import { planScoutUpdate } from '@/domain/scouts/scoutChanges';
 import { formatDate } from '@/formatting/dates';
 import { useCommit } from '@/hooks/useCommit';
 import { t } from '@/i18n';
 
 export function ArchiveNotice({ scout }: { scout: Scout }) {
+  const today = useToday();
   const { commitPlan, isSaving } = useCommit();
   if (scout.archivedOn === null) return null;
 
   const restoreScout = () =>
     commitPlan(
-      (troop, { now }) => planScoutUpdate(troop, scout.id, { archivedOn: null }, now),
+      (troop, { now }) => planScoutRestoration(troop, scout.id, today, now),
       () => t('scouts.archive.restored', { name: getFullName(scout) }),
     );
 
