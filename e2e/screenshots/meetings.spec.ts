@@ -13,6 +13,9 @@ test('attendance', async ({ app, page }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Troop meeting' }).first().click();
   await app.pressButton('Select all');
   await captureScreen(app, 'attendance-meeting');
+  await app.pressButton('Change');
+  await captureScreen(app, 'attendance-audience');
+  await app.pressButton('Close');
   await app.pressButton('Save');
   await app.selectScreenTab('Outings');
   await app.pressButton(/^Pine Ridge campout/);
@@ -35,7 +38,7 @@ test('patrols', async ({ app, page }) => {
   await captureScreen(app, 'scouts-select');
   await app.pressButton('Archive');
   await captureScreen(app, 'scouts-archive-several');
-  await app.pressButton('Cancel');
+  await app.pressButton('Close');
   await app.pressButton('Move to a patrol');
   await app.pressButton('Otter');
   await captureScreen(app, 'scouts-move');

@@ -4,6 +4,7 @@ import {
   type AttendanceAmounts,
 } from '@/domain/activities/attendance';
 import type { MeetingCounts } from '@/domain/activities/meetingAttendance';
+import type { MeetingAudience } from '@/domain/activities/meetingAudience';
 import { addDays, getLaterDate, type CalendarDate } from '@/domain/dates';
 import type { Activity, BadgeStart, PositionTerm } from '@/domain/records/types';
 import { t } from '@/i18n';
@@ -37,6 +38,23 @@ export function formatAmounts(activity: ActivityAmounts, amounts?: AttendanceAmo
 
 export function formatMeetingCounts({ attendedCount, meetingCount }: MeetingCounts): string {
   return t('activities.meetings.counts', { attendedCount, count: meetingCount });
+}
+
+const AUDIENCE_TYPES = ['troop', 'patrol', 'attendees'] as const;
+
+function getAudienceType({ isTroopWide, patrol }: MeetingAudience) {
+  if (isTroopWide) return 'troop';
+  return patrol === null ? 'attendees' : 'patrol';
+}
+
+export function formatAudience(audience: MeetingAudience): string {
+  return t(`activities.audience.${getAudienceType(audience)}`, { patrol: audience.patrol ?? '' });
+}
+
+/** Returns `name`, unless it is a default name, which follows `audience`. */
+export function formatMeetingName(name: string, audience: MeetingAudience): string {
+  const isDefault = AUDIENCE_TYPES.some((type) => name === t(`activities.meetings.names.${type}`));
+  return isDefault ? t(`activities.meetings.names.${getAudienceType(audience)}`) : name;
 }
 
 export function formatTermDates({ startedOn, endedOn }: PositionTerm): string {

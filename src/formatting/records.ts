@@ -4,7 +4,7 @@ import type { AwardItem } from '@/domain/awards/awards';
 import { getPalmColor } from '@/domain/eligibility/badgeCounts';
 import type { CollectionName, RecordOf, TroopRecord } from '@/domain/records/collections';
 import { getFieldValue, getProvenance } from '@/domain/records/fields';
-import { FIELD_SCHEMAS } from '@/domain/records/fieldSchemas';
+import { FIELD_SCHEMAS, splitPeriods } from '@/domain/records/fieldSchemas';
 import type { Troop } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { compareStrings } from '@/domain/text';
@@ -49,8 +49,10 @@ const NAME_FORMATTERS: {
     `${formatBadgeName(badgeId)} ${formatCompletionNumber(badgeId, requirementId)}`,
   badgeStarts: ({ badgeId }) => t('records.names.badgeStart', { name: formatBadgeName(badgeId) }),
   awardSteps: (row) => t(`records.names.awardStep.${row.step}`, { name: formatAwardName(row) }),
-  attendances: ({ activityId }, activityById) =>
-    t('records.names.attendance', { name: activityById.get(activityId)?.name ?? '' }),
+  attendances: ({ activityId, isAbsent }, activityById) =>
+    t(isAbsent ? 'records.names.absence' : 'records.names.attendance', {
+      name: activityById.get(activityId)?.name ?? '',
+    }),
   positionTerms: ({ positionId }) => formatPositionName(positionId),
 };
 
@@ -119,6 +121,9 @@ export function formatFieldName(fieldName: string): string | undefined {
   return labels[fieldName];
 }
 
+const formatPeriod = ([start = '', end = '']: string[]) =>
+  t('common.dateRange', { start: formatDate(start), end: formatDate(end) });
+
 export function formatFieldValue(row: TroopRecord, fieldName: string): string {
   const value = getFieldValue(row, fieldName);
   if (value === null)
@@ -126,6 +131,7 @@ export function formatFieldValue(row: TroopRecord, fieldName: string): string {
   if (typeof value === 'boolean') return value ? t('records.values.yes') : t('records.values.no');
   if (typeof value === 'number')
     return fieldName === 'editionYear' ? String(value) : formatNumber(value);
+  if (fieldName === 'archivedPeriods') return formatList(splitPeriods(value).map(formatPeriod));
   if (fieldName === 'positionId') return formatPositionName(value);
   return FIELD_SCHEMAS.date.safeParse(value).success ? formatDate(value) : value;
 }

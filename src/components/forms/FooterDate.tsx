@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/context/contexts';
 import { formatDate } from '@/formatting/dates';
 import { t } from '@/i18n';
-import { SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
-import { TextButton } from '../ui/TextButton';
 import { DateSheet, type DateSheetProps } from './DateSheet';
+import { FooterValue } from './FooterValue';
 
 /** One line above a screen's main button, with the date that the button saves. */
 export function FooterDate(sheetProps: Omit<DateSheetProps, 'onClose'>) {
@@ -17,10 +15,11 @@ export function FooterDate(sheetProps: Omit<DateSheetProps, 'onClose'>) {
   const errorMessage = formatError(value);
   return (
     <>
-      <View style={styles.row}>
-        <AppText>{value === today ? t('common.dateField.today', { date }) : date}</AppText>
-        <TextButton label={t('common.dateField.change')} onPress={() => setIsSheetOpen(true)} />
-      </View>
+      <FooterValue
+        text={value === today ? t('common.dateField.today', { date }) : date}
+        actionLabel={t('common.dateField.change')}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {errorMessage ? (
         <AppText role="alert" variant="caption" tone="danger">
           {errorMessage}
@@ -30,13 +29,3 @@ export function FooterDate(sheetProps: Omit<DateSheetProps, 'onClose'>) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginVertical: -SPACING.small,
-  },
-});

@@ -33,6 +33,7 @@ interface ActivityRowProps {
 export function ActivityRow({ activity, attendeeCount, ...rowProps }: ActivityRowProps) {
   const summary = joinDetails(
     formatDate(activity.occurredOn),
+    activity.patrol,
     attendeeCount !== undefined && t('common.scoutCount', { count: attendeeCount }),
   );
   return (

@@ -1,17 +1,25 @@
 import { createRecord, createTombstones, reviseRecord, upsertItemRecord } from '../records/edits';
 import type { ScoutRecords, Troop } from '../records/troop';
-import type { Attendance, WriteContext, WritePlan } from '../records/types';
-import { getFullRoster } from '../scouts/roster';
+import type { Activity, Attendance, WriteContext, WritePlan } from '../records/types';
+import { filterByPatrol, getActiveRoster, getFullRoster } from '../scouts/roster';
 import type { ActivityFormValues } from './activityForm';
 import { findAttendance, getAttendanceAmounts, type AttendanceAmounts } from './attendance';
+import { TROOP_AUDIENCE, type MeetingAudience } from './meetingAudience';
+
+const NO_OWN_AMOUNTS: AttendanceAmounts = { nightCount: null, serviceHours: null };
 
 export function createAttendance(
   records: ScoutRecords,
   activityId: string,
   now: string,
-  amounts: AttendanceAmounts = { nightCount: null, serviceHours: null },
+  amounts = NO_OWN_AMOUNTS,
 ): Attendance {
   return upsertItemRecord('attendances', records, { activityId, isAbsent: false, ...amounts }, now);
+}
+
+function createAbsence(records: ScoutRecords, activityId: string, now: string): Attendance {
+  const fields = { activityId, isAbsent: true, ...NO_OWN_AMOUNTS };
+  return upsertItemRecord('attendances', records, fields, now);
 }
 
 export function planAttendanceAmounts(
@@ -29,9 +37,44 @@ export interface ActivityEntry {
   /** Undefined for a new activity. */
   activityId?: string;
   values: ActivityFormValues;
+  /** Defaults to the whole troop, which is also the audience of every outing. */
+  audience?: MeetingAudience;
   attendeeIds: ReadonlySet<string>;
   /** An attendee without an entry keeps the stored amounts. */
   amountsByScoutId?: AmountsByScoutId;
+}
+
+/**
+ * A patrol's absentees are stored when the patrol is chosen, so that a scout's later move to or from
+ * the patrol does not change who was expected.
+ */
+function listAttendanceChanges(
+  troop: Troop,
+  activity: Activity,
+  { attendeeIds, amountsByScoutId }: ActivityEntry,
+  now: string,
+): Attendance[] {
+  const { id: activityId, patrol } = activity;
+  const previous = troop.activityById.get(activityId);
+  const hasNewAmounts =
+    previous?.nightCount !== activity.nightCount || previous.serviceHours !== activity.serviceHours;
+  const hasNewPatrol = previous?.patrol !== patrol;
+  const patrolMembers = new Set(patrol ? filterByPatrol(getActiveRoster(troop), patrol) : []);
+  return getFullRoster(troop).flatMap((records) => {
+    const scoutId = records.scout.id;
+    const attendance = findAttendance(records, activityId);
+    if (attendeeIds.has(scoutId)) {
+      const amounts =
+        amountsByScoutId?.get(scoutId) ??
+        (hasNewAmounts ? getAttendanceAmounts(records, previous) : undefined);
+      const isUnchanged = attendance?.isAbsent === false && !amounts;
+      return isUnchanged ? [] : createAttendance(records, activityId, now, amounts);
+    }
+    if (!hasNewPatrol && (!attendance || attendance.isAbsent)) return [];
+    return patrolMembers.has(records)
+      ? createAbsence(records, activityId, now)
+      : createTombstones('attendances', attendance ? [attendance] : [], now);
+  });
 }
 
 /** Writes only the rows that differ, so that a merge keeps another leader's edits to the others. */
@@ -40,27 +83,13 @@ export function planActivitySave(
   entry: ActivityEntry,
   { now, createId }: WriteContext,
 ): WritePlan {
-  const { activityId = createId(), values, attendeeIds, amountsByScoutId } = entry;
+  const { activityId = createId(), values, audience = TROOP_AUDIENCE } = entry;
+  const fields = { ...values, ...audience, mergedIntoId: null };
   const previous = troop.activityById.get(activityId);
   const activity = previous
-    ? reviseRecord('activities', previous, { ...values, deleted: false, mergedIntoId: null }, now)
-    : createRecord(
-        activityId,
-        { mergedIntoId: null, isTroopWide: true, patrol: null, ...values },
-        now,
-      );
-  const hasNewAmounts =
-    previous?.nightCount !== values.nightCount || previous.serviceHours !== values.serviceHours;
-  const attendances = getFullRoster(troop).flatMap((records) => {
-    const scoutId = records.scout.id;
-    const attendance = findAttendance(records, activityId);
-    if (!attendeeIds.has(scoutId))
-      return createTombstones('attendances', attendance ? [attendance] : [], now);
-    const amounts =
-      amountsByScoutId?.get(scoutId) ??
-      (hasNewAmounts ? getAttendanceAmounts(records, previous) : undefined);
-    return attendance && !amounts ? [] : createAttendance(records, activityId, now, amounts);
-  });
+    ? reviseRecord('activities', previous, { ...fields, deleted: false }, now)
+    : createRecord(activityId, fields, now);
+  const attendances = listAttendanceChanges(troop, activity, entry, now);
   return { changes: { activities: [activity], attendances } };
 }
 

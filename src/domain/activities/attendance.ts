@@ -51,13 +51,17 @@ export function toAttendanceAmounts(
   };
 }
 
+function excludeAbsences(attendances: readonly Attendance[]): Attendance[] {
+  return attendances.filter(({ deleted, isAbsent }) => !deleted && !isAbsent);
+}
+
 /** The outings that count toward totals, ascending by date, with the scout's own nights and hours. */
 export function listAttendedActivities(
   records: ScoutRecords,
   activityById: Troop['activityById'],
 ): Activity[] {
   return sortActivities(
-    excludeDeleted(records.attendances).flatMap((attendance) => {
+    excludeAbsences(records.attendances).flatMap((attendance) => {
       const activity = activityById.get(attendance.activityId);
       return activity && !activity.isMeeting ? applyAmounts(activity, attendance) : [];
     }),
@@ -70,12 +74,13 @@ export function listAttendedMeetings(
   activityById: Troop['activityById'],
 ): Activity[] {
   return sortActivities(
-    excludeDeleted(records.attendances)
+    excludeAbsences(records.attendances)
       .flatMap(({ activityId }) => activityById.get(activityId) ?? [])
       .filter(({ isMeeting }) => isMeeting),
   );
 }
 
+/** The result may be an absence. */
 export function findAttendance(records: ScoutRecords, activityId: string): Attendance | undefined {
   return records.attendances.find((row) => row.activityId === activityId && !row.deleted);
 }
@@ -96,7 +101,7 @@ export function getAttendanceAmounts(
 
 const getAttendedActivityIds = memoizeByReference(
   (attendances: ScoutRecords['attendances']): ReadonlySet<string> =>
-    new Set(excludeDeleted(attendances).map(({ activityId }) => activityId)),
+    new Set(excludeAbsences(attendances).map(({ activityId }) => activityId)),
 );
 
 /** A null `activityId` selects every scout. */

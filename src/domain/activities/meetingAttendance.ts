@@ -3,8 +3,10 @@ import { findRankDate, getRankProgress } from '../advancement/rankProgress';
 import type { RuleContext } from '../advancement/ruleContext';
 import { addMonths, toCalendarDate, type CalendarDate } from '../dates';
 import { memoizeByReference } from '../memoize';
+import { excludeDeleted } from '../records/edits';
 import type { ScoutRecords, Troop } from '../records/troop';
 import type { Activity, Scout } from '../records/types';
+import { isArchivedOn } from '../scouts/archiving';
 import { listActivities, listAttendedMeetings } from './attendance';
 
 const RECENT_MONTH_COUNT = 6;
@@ -21,24 +23,31 @@ export interface MeetingAttendance {
   sinceRank: (MeetingCounts & { rank: Rank }) | null;
 }
 
-/** Meetings count by date, so one that two leaders logged separately counts once. Ascending. */
-export const listMeetingDates = memoizeByReference(
-  (activityById: Troop['activityById']): readonly CalendarDate[] => [
-    ...new Set(
-      listActivities(activityById)
-        .filter(({ isMeeting }) => isMeeting)
-        .map(({ occurredOn }) => occurredOn),
-    ),
-  ],
+/** Ascending by date. */
+export const listMeetings = memoizeByReference(
+  (activityById: Troop['activityById']): readonly Activity[] =>
+    listActivities(activityById).filter(({ isMeeting }) => isMeeting),
 );
 
+/** Prefers a meeting of the whole troop. */
 export function findMeetingOn(
   activityById: Troop['activityById'],
   date: CalendarDate,
 ): Activity | undefined {
-  return listActivities(activityById).find(
-    ({ isMeeting, occurredOn }) => isMeeting && occurredOn === date,
+  const meetings = listMeetings(activityById).filter(({ occurredOn }) => occurredOn === date);
+  return meetings.find(({ isTroopWide }) => isTroopWide) ?? meetings[0];
+}
+
+/** Meetings count by date, so one that two leaders logged separately counts once. */
+function listExpectedDates(
+  records: ScoutRecords,
+  activityById: Troop['activityById'],
+): CalendarDate[] {
+  const recordedIds = new Set(excludeDeleted(records.attendances).map((row) => row.activityId));
+  const meetings = listMeetings(activityById).filter(
+    ({ id, isTroopWide }) => isTroopWide || recordedIds.has(id),
   );
+  return [...new Set(meetings.map(({ occurredOn }) => occurredOn))];
 }
 
 /** Without a join date, returns the day on which the scout was added, or `firstAttendedOn` if earlier. */
@@ -48,7 +57,7 @@ function getMembershipStart(scout: Scout, firstAttendedOn: CalendarDate | undefi
   return firstAttendedOn && firstAttendedOn < createdOn ? firstAttendedOn : createdOn;
 }
 
-/** Counts only the meetings that were held while the scout was a member. */
+/** Counts only the meetings at which the scout was expected, while a member. */
 export function getMeetingAttendance(
   records: ScoutRecords,
   { activityById, today }: RuleContext,
@@ -56,10 +65,9 @@ export function getMeetingAttendance(
   const attendedMeetings = listAttendedMeetings(records, activityById);
   const attendedDates = new Set(attendedMeetings.map(({ occurredOn }) => occurredOn));
   const start = getMembershipStart(records.scout, attendedMeetings[0]?.occurredOn);
-  const end = records.scout.archivedOn ?? today;
-  const meetingDates = listMeetingDates(activityById).filter(
-    (date) => date >= start && date <= end,
-  );
+  const meetingDates = listExpectedDates(records, activityById)
+    .filter((date) => date >= start && date <= today)
+    .filter((date) => attendedDates.has(date) || !isArchivedOn(records.scout, date));
 
   function countMeetingsAfter(cutoffDate: CalendarDate): MeetingCounts {
     const dates = meetingDates.filter((date) => date > cutoffDate);

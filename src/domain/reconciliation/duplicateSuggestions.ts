@@ -56,10 +56,8 @@ export const listDuplicateSuggestions = memoizeByReference(
           .filter(({ candidate }) => scout.id < candidate.id)
           .map(({ candidate }) => createSuggestion('scouts', scout, candidate)),
       ),
-      ...suggestEqualRows(
-        'activities',
-        excludeDeleted([...troop.activityById.values()]),
-        (row) => `${row.occurredOn}:${normalizeText(row.name)}`,
+      ...suggestEqualRows('activities', excludeDeleted([...troop.activityById.values()]), (row) =>
+        [row.occurredOn, normalizeText(row.name), row.isTroopWide, row.patrol].join(':'),
       ),
       ...suggestEqualRows(
         'positionTerms',

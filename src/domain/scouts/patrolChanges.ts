@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { listActivities } from '../activities/attendance';
 import { createRequiredTextSchema } from '../formFields';
+import { reviseRecord } from '../records/edits';
 import { MAX_NAME_LENGTH } from '../records/fieldSchemas';
 import type { Troop } from '../records/troop';
 import type { WritePlan } from '../records/types';
@@ -23,7 +25,7 @@ export function findMergeTarget(troop: Troop, patrol: string, newName: string): 
   return getPatrolKey(patrol) === getPatrolKey(newName) ? undefined : findPatrol(troop, newName);
 }
 
-/** Includes archived members, so that restoring one does not bring back the old name. */
+/** Includes the patrol's meetings, and its archived members, so that restoring one does not bring back the old name. */
 export function planPatrolRename(
   troop: Troop,
   patrol: string,
@@ -32,5 +34,8 @@ export function planPatrolRename(
 ): WritePlan {
   const scoutIds = filterByPatrol(getFullRoster(troop), patrol).map(({ scout }) => scout.id);
   const fields = { patrol: findMergeTarget(troop, patrol, newName) ?? newName };
-  return planScoutUpdates(troop, scoutIds, fields, now);
+  const activities = listActivities(troop.activityById)
+    .filter((activity) => activity.patrol && getPatrolKey(activity.patrol) === getPatrolKey(patrol))
+    .map((activity) => reviseRecord('activities', activity, fields, now));
+  return { changes: { ...planScoutUpdates(troop, scoutIds, fields, now).changes, activities } };
 }

@@ -7,8 +7,8 @@ import {
   type ScoutRecords,
   type Troop,
 } from '../records/troop';
-import type { RecordSet, Settings } from '../records/types';
-import { omitFields } from '../records/versions';
+import type { Activity, RecordSet, Settings } from '../records/types';
+import { getFieldVersion, NO_VERSION, omitFields } from '../records/versions';
 import { SNAPSHOT_FORMAT, SNAPSHOT_FORMAT_VERSION, type Snapshot } from './snapshot';
 
 export type SnapshotScope =
@@ -55,9 +55,23 @@ export function selectSnapshotRecords(troop: Troop, scope: SnapshotScope): Recor
   return {
     ...records,
     attendances,
-    // Without the missed meetings, the receiver would show full attendance.
-    activities: records.activities.filter(({ id, isMeeting }) => isMeeting || isAttended(id)),
+    activities: records.activities.filter((row) => isAttended(row.id) || concernsEveryScout(row)),
   };
+}
+
+/**
+ * Without the troop's meetings, a receiver would show full attendance. It may also hold as one of them
+ * an activity whose kind or audience was edited since.
+ */
+function concernsEveryScout(activity: Activity): boolean {
+  const [firstVersion = NO_VERSION] = COLLECTIONS.activities.versionedFields
+    .map((fieldName) => getFieldVersion(activity, fieldName))
+    .filter((version) => version !== NO_VERSION)
+    .sort();
+  return (
+    (activity.isMeeting && activity.isTroopWide) ||
+    ['isMeeting', 'isTroopWide'].some((name) => getFieldVersion(activity, name) > firstVersion)
+  );
 }
 
 /** A chosen scout includes the tombstones of its duplicates, which the receiver may still hold. */

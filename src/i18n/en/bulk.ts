@@ -20,9 +20,6 @@ export const bulk = {
   holdsAllUndated_other: 'Has these, date unknown',
   holdsSome: 'Has {{items}}',
   hiddenUntil: 'Shows after {{rank}}',
-  addedCount: 'New sign-offs',
-  skippedCount: 'Already done',
-  scoutCount: 'Scouts',
   hiddenTitle: 'Hidden for now: {{names}}',
   hiddenMessage:
     'A sign-off above a scout’s next rank is saved, and shows once they earn the rank before it.',

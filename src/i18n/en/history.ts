@@ -45,7 +45,8 @@ export const history = {
     label: 'Undo: {{title}}',
     confirmTitle: 'Undo this change?',
     confirmMessage: '{{description}}\n\nAnything that was changed again since stays as it is.',
-    scoutCount: 'Undoing it changes {{count, number}} scouts.',
+    scoutCount_one: 'Undoing it changes {{count, number}} scout.',
+    scoutCount_other: 'Undoing it changes {{count, number}} scouts.',
     partialTitle: 'Partly undone',
     skippedTitle: 'Nothing was undone',
     skippedMessage:

@@ -23,8 +23,6 @@ export const papers = {
     description: 'The whole history, for a board or a new troop',
     transferHint: 'Transferring? Print or email this for the new troop.',
     reportTitle: '{{name}}: advancement record',
-    nights: 'Nights camped',
-    serviceHours: 'Service hours',
     membership: 'Membership',
     requirements: '{{rank}} requirements',
     incomplete: 'Not yet',

@@ -28,7 +28,10 @@ export const recordCheck = {
     badgeCount: '{{item}} is dated {{date}}, but the badge count isn’t met by then: {{counters}}.',
     afterAgeLimit: '{{item}} is dated on or after the 18th birthday, {{birthday}}.',
     beforeJoinDate: '{{item}} is dated {{date}}, before the join date, {{joinDate}}.',
-    manyBeforeJoinDate: '{{count, number}} sign-offs are dated before the join date, {{joinDate}}.',
+    manyBeforeJoinDate_one:
+      '{{count, number}} sign-off is dated before the join date, {{joinDate}}.',
+    manyBeforeJoinDate_other:
+      '{{count, number}} sign-offs are dated before the join date, {{joinDate}}.',
     beforeBadgeStart: '{{item}} is dated {{date}}, before it was started on {{startedOn}}.',
     discontinuedBadge: '{{item}} is dated {{date}}, after the badge was discontinued.',
     age_one: 'The birth date makes this scout {{count}} year old.',

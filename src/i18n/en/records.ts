@@ -2,6 +2,7 @@ export const records = {
   names: {
     badgeStart: '{{name}} in progress',
     attendance: 'Attended {{name}}',
+    absence: 'Missed {{name}}',
     awardStep: {
       report: '{{name}} reported',
       purchase: '{{name}} bought',

@@ -48,7 +48,6 @@ export const reports = {
     startAfterEnd: 'The start date can’t be after the end date',
     ranks: 'Ranks earned',
     badges: 'Badges earned',
-    requirements: 'Requirements',
     byScout: 'Every sign-off, by scout',
     completionCount_one: '{{count}} sign-off',
     completionCount_other: '{{count}} sign-offs',

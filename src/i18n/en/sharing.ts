@@ -7,9 +7,6 @@ export const sharing = {
     shareTitle: 'In this share',
     fileTitle: 'In this file',
     caption: 'With birth dates and emails',
-    scoutCount: 'Scouts',
-    requirementCount: 'Requirements',
-    badgeCount: 'Badges',
   },
   send: {
     scopeLabel: 'What to send',

@@ -33,7 +33,6 @@ export const troop = {
     lastReceived: 'Last received {{date}}',
     neverReceived: 'Nothing received yet',
   },
-  totals: { scouts: 'Scouts', ranks: 'Ranks earned', badges: 'Badges earned' },
   charts: {
     rank: { title: 'Scouts by rank', caption: 'Tap a bar to see who' },
     age: { title: 'Scouts by age', caption: 'Years' },

@@ -26,7 +26,8 @@ import { formatTermDates } from '@/formatting/activities';
 import { formatStartDate } from '@/formatting/badges';
 import { formatDate } from '@/formatting/dates';
 import { formatRankAndPatrol } from '@/formatting/scouts';
-import { formatList, formatNumber, joinDetails } from '@/formatting/text';
+import { formatList, joinDetails } from '@/formatting/text';
+import { formatTotal } from '@/formatting/totals';
 import { t } from '@/i18n';
 import type { Report, ReportRow, ReportSection } from '../report';
 import { buildEarnedBadgeRow, buildEarnedRankRow } from './awardRows';
@@ -159,10 +160,7 @@ export function buildAdvancementRecord(
     title: t('papers.record.reportTitle', { name: getFullName(records.scout) }),
     subtitle: formatRankAndPatrol(records),
     recipients: listFamilyEmails(records.scout),
-    totals: [
-      { label: t('papers.record.nights'), value: formatNumber(nightCount) },
-      { label: t('papers.record.serviceHours'), value: formatNumber(serviceHours) },
-    ],
+    totals: [formatTotal('nightCount', nightCount), formatTotal('serviceHours', serviceHours)],
     sections: [...summarySections, ...requirementSections, hiddenCountSection],
     signerRoles: [t('papers.signers.scoutmaster'), t('papers.signers.advancementChair')],
   };

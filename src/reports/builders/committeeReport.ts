@@ -9,7 +9,7 @@ import { getFullName } from '@/domain/scouts/names';
 import { getActiveRoster, getFullRoster, type Roster } from '@/domain/scouts/roster';
 import { formatRequirementName } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
-import { formatNumber } from '@/formatting/text';
+import { formatTotal } from '@/formatting/totals';
 import { t } from '@/i18n';
 import { addGroupTitle, type Report, type ReportSection } from '../report';
 import { buildReviewSections } from './boardReport';
@@ -108,9 +108,9 @@ export function buildCommitteeReport(
     subtitle: rangeText,
     subject: t('reports.committee.subject', { range: rangeText }),
     totals: [
-      { label: t('reports.committee.ranks'), value: formatNumber(rankRows.length) },
-      { label: t('reports.committee.badges'), value: formatNumber(badgeRows.length) },
-      { label: t('reports.committee.requirements'), value: formatNumber(requirementCount) },
+      formatTotal('earnedRankCount', rankRows.length),
+      formatTotal('earnedBadgeCount', badgeRows.length),
+      formatTotal('requirementCount', requirementCount),
     ],
     sections: [
       { title: t('reports.committee.ranks'), rows: rankRows },

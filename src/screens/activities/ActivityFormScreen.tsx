@@ -11,6 +11,7 @@ import {
   getActivityFormDefaults,
 } from '@/domain/activities/activityForm';
 import { listAttendeeIds } from '@/domain/activities/attendance';
+import type { MeetingAudience } from '@/domain/activities/meetingAudience';
 import type { CalendarDate } from '@/domain/dates';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
@@ -34,7 +35,7 @@ export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
   const activity = activityId ? troop.activityById.get(activityId) : undefined;
   const schema = createActivityFormSchema(today);
   const defaults = getActivityFormDefaults(
-    isMeeting ? { isMeeting, name: t('activities.form.types.meeting.name') } : activity,
+    isMeeting ? { isMeeting, name: t('activities.meetings.names.troop') } : activity,
     today,
   );
   const { control, handleSubmit, isDirty } = useSchemaForm(schema, defaults);
@@ -47,10 +48,11 @@ export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
     createSelectionStore(activity ? listAttendeeIds(troop, activity.id) : attendeeIds),
   );
   const [amountsByScoutId, setAmountsByScoutId] = useState<AmountsByScoutId>(new Map());
+  const [chosenAudience, setChosenAudience] = useState<MeetingAudience>();
   const isSelectionEdited = useStore(selection, (state) => state !== selection.getInitialState());
   const showFields = () => setValidatedValues(undefined);
   const { disableGuard, closeScreen } = useDiscardGuard(
-    isDirty || isSelectionEdited || amountsByScoutId.size > 0,
+    isDirty || isSelectionEdited || amountsByScoutId.size > 0 || chosenAudience !== undefined,
     validatedValues && validatedValues !== initialValues ? showFields : undefined,
   );
 
@@ -71,6 +73,8 @@ export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
         selection={selection}
         amountsByScoutId={amountsByScoutId}
         onAmountsChange={setAmountsByScoutId}
+        chosenAudience={chosenAudience}
+        onAudienceChange={setChosenAudience}
         onEditFields={showFields}
         onSaved={closeScreen}
         onSavedForAdvancement={() => openGroupAdvancement(validatedValues.occurredOn)}

@@ -8,8 +8,9 @@ import { Callout } from '@/components/ui/Callout';
 import { TextButton } from '@/components/ui/TextButton';
 import { useToday } from '@/context/contexts';
 import { planActivitySave } from '@/domain/activities/activityChanges';
+import { getDefaultAudience, type MeetingAudience } from '@/domain/activities/meetingAudience';
 import { getFullRoster } from '@/domain/scouts/roster';
-import { formatAmounts } from '@/formatting/activities';
+import { formatAmounts, formatMeetingName } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
 import { formatGroupDateError } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
@@ -17,8 +18,12 @@ import { useCommit } from '@/hooks/useCommit';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { AttendeePicker, type AttendeePickerProps } from './AttendeePicker';
+import { AudienceLine } from './AudienceLine';
 
 interface AttendeesStepProps extends Omit<AttendeePickerProps, 'roster'> {
+  /** Undefined until the user chooses who was expected. */
+  chosenAudience: MeetingAudience | undefined;
+  onAudienceChange: (audience: MeetingAudience) => void;
   onEditFields: () => void;
   onSaved: () => void;
   /** Replaces `onSaved` when the user goes on to record completions for the attendees. */
@@ -26,6 +31,8 @@ interface AttendeesStepProps extends Omit<AttendeePickerProps, 'roster'> {
 }
 
 export function AttendeesStep({
+  chosenAudience,
+  onAudienceChange,
   onEditFields,
   onSaved,
   onSavedForAdvancement,
@@ -51,12 +58,22 @@ export function AttendeesStep({
     roster.filter(({ scout }) => attendeeIds.has(scout.id)),
   );
   const isValid = attendeeIds.size > 0 && dateErrorMessage === undefined;
+  const audience = values.isMeeting
+    ? (chosenAudience ?? getDefaultAudience(troop, activityId, attendeeIds, today))
+    : undefined;
 
   async function saveActivity(onCommitted: () => void) {
-    const entry = { activityId, values, attendeeIds, amountsByScoutId };
+    const name = audience ? formatMeetingName(values.name, audience) : values.name;
+    const entry = {
+      activityId,
+      values: { ...values, name },
+      audience,
+      attendeeIds,
+      amountsByScoutId,
+    };
     const plan = await commitPlan(
       (latestTroop, context) => planActivitySave(latestTroop, entry, context),
-      () => t('common.saved', { name: values.name }),
+      () => t('common.saved', { name }),
     );
     if (plan) onCommitted();
   }
@@ -71,6 +88,7 @@ export function AttendeesStep({
       footer={
         <>
           {dateErrorMessage ? <Callout tone="danger" title={dateErrorMessage} /> : null}
+          {audience && <AudienceLine audience={audience} onChange={onAudienceChange} />}
           <ButtonRow isProportional>
             <Button
               label={t('activities.form.saveAndComplete')}

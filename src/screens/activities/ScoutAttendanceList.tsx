@@ -6,7 +6,7 @@ import { RosterList } from '@/components/scouts/RosterList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import {
   getMeetingAttendance,
-  listMeetingDates,
+  listMeetings,
   type MeetingCounts,
 } from '@/domain/activities/meetingAttendance';
 import type { ScoutRecords } from '@/domain/records/troop';
@@ -21,7 +21,7 @@ const renderRow = (records: ScoutRecords) => <ScoutAttendanceRow records={record
 
 export function ScoutAttendanceList() {
   const roster = useActiveRoster();
-  const hasMeetings = listMeetingDates(useActivityById()).length > 0;
+  const hasMeetings = listMeetings(useActivityById()).length > 0;
   if (hasMeetings) return <RosterList roster={roster} renderRow={renderRow} />;
   return (
     <ScrollBody>

@@ -23,7 +23,7 @@ import type { Roster } from '@/domain/scouts/roster';
 import { formatItemName } from '@/formatting/advancement';
 import { formatWarnings } from '@/formatting/recordIssues';
 import { formatGroupDateError, formatScoutNames } from '@/formatting/scouts';
-import { formatNumber } from '@/formatting/text';
+import { formatTotal } from '@/formatting/totals';
 import { useCommit } from '@/hooks/useCommit';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
@@ -121,9 +121,9 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
             />
             <StatGrid
               stats={[
-                { label: t('bulk.scoutCount'), value: formatNumber(scouts.length) },
-                { label: t('bulk.addedCount'), value: formatNumber(counts.addedCount) },
-                { label: t('bulk.skippedCount'), value: formatNumber(counts.skippedCount) },
+                formatTotal('scoutCount', scouts.length),
+                formatTotal('addedCount', counts.addedCount),
+                formatTotal('skippedCount', counts.skippedCount),
               ]}
             />
             {hiddenScouts.length > 0 && (

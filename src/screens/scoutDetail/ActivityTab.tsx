@@ -14,10 +14,11 @@ import { StatGrid } from '@/components/ui/StatGrid';
 import { useToday } from '@/context/contexts';
 import { getActivityTotals } from '@/domain/activities/activityTotals';
 import { listAttendedActivities } from '@/domain/activities/attendance';
-import { listMeetingDates } from '@/domain/activities/meetingAttendance';
+import { listMeetings } from '@/domain/activities/meetingAttendance';
 import { formatTermDates, formatTimeServed } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
-import { formatNumber, joinDetails } from '@/formatting/text';
+import { joinDetails } from '@/formatting/text';
+import { formatTotal } from '@/formatting/totals';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActivityById } from '@/hooks/useTroop';
 import { t } from '@/i18n';
@@ -37,13 +38,13 @@ function getMinRowHeight(row: ActivityTabRow): number {
 
 export function ActivityTab({ records, onShowSheet }: ScoutTabProps) {
   const activityById = useActivityById();
-  const hasMeetings = listMeetingDates(activityById).length > 0;
+  const hasMeetings = listMeetings(activityById).length > 0;
   const activities = listAttendedActivities(records, activityById);
   const totals = getActivityTotals(activities);
   const stats = [
-    { label: t('activities.totals.activities'), value: formatNumber(totals.activityCount) },
-    { label: t('activities.totals.nights'), value: formatNumber(totals.nightCount) },
-    { label: t('activities.totals.serviceHours'), value: formatNumber(totals.serviceHours) },
+    formatTotal('activityCount', totals.activityCount),
+    formatTotal('nightCount', totals.nightCount),
+    formatTotal('serviceHours', totals.serviceHours),
   ];
 
   const scoutId = records.scout.id;

@@ -1,7 +1,7 @@
 import { Section } from '@/components/ui/Section';
 import { StatGrid } from '@/components/ui/StatGrid';
 import type { SnapshotCounts } from '@/domain/sharing/snapshot';
-import { formatNumber } from '@/formatting/text';
+import { formatTotal } from '@/formatting/totals';
 import { t } from '@/i18n';
 
 const COUNT_NAMES = ['scoutCount', 'requirementCount', 'badgeCount'] as const;
@@ -15,12 +15,7 @@ export function SnapshotCountsSection({
 }) {
   return (
     <Section title={title ?? t('sharing.counts.shareTitle')} caption={t('sharing.counts.caption')}>
-      <StatGrid
-        stats={COUNT_NAMES.map((name) => ({
-          label: t(`sharing.counts.${name}`),
-          value: formatNumber(counts[name]),
-        }))}
-      />
+      <StatGrid stats={COUNT_NAMES.map((name) => formatTotal(name, counts[name]))} />
     </Section>
   );
 }

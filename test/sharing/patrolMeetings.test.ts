@@ -1,0 +1,169 @@
+import { planActivitySave, type ActivityEntry } from '@/domain/activities/activityChanges';
+import { listAttendeeIds } from '@/domain/activities/attendance';
+import { getMeetingAttendance } from '@/domain/activities/meetingAttendance';
+import {
+  ATTENDEE_AUDIENCE,
+  createPatrolAudience,
+  getDefaultAudience,
+  TROOP_AUDIENCE,
+} from '@/domain/activities/meetingAudience';
+import { listDuplicateSuggestions } from '@/domain/reconciliation/duplicateSuggestions';
+import { planPatrolRename } from '@/domain/scouts/patrolChanges';
+import { getFullRoster } from '@/domain/scouts/roster';
+import { TODAY } from '../builders';
+import { buildId } from './recordBuilders';
+import { SimulatedPhone } from './SimulatedPhone';
+
+const ADA_ID = buildId(1);
+const BEN_ID = buildId(2);
+const ELI_ID = buildId(3);
+const MEETING_ID = buildId(10);
+const OTHER_MEETING_ID = buildId(11);
+const MEETING_VALUES = {
+  name: 'Patrol meeting',
+  occurredOn: '2026-12-03',
+  isMeeting: true,
+  isOutdoor: false,
+  nightCount: 0,
+  serviceHours: 0,
+  isConservation: false,
+};
+
+/** Ada and Ben are Otters, and Eli is a Wolf. */
+function createLeaderPhone(): SimulatedPhone {
+  const phone = new SimulatedPhone();
+  const joinDate = '2025-01-07';
+  phone.addScout(ADA_ID, { firstName: 'Ada', patrol: 'Otter', joinDate });
+  phone.addScout(BEN_ID, { firstName: 'Ben', patrol: 'Otter', joinDate });
+  phone.addScout(ELI_ID, { firstName: 'Eli', patrol: 'Wolf', joinDate });
+  return phone;
+}
+
+/** Uses the default audience unless `entry` has one. */
+function saveMeeting(phone: SimulatedPhone, scoutIds: string[], entry?: Partial<ActivityEntry>) {
+  const { troop, now } = phone;
+  const activityId = entry?.activityId ?? MEETING_ID;
+  const attendeeIds = new Set(scoutIds);
+  const audience = getDefaultAudience(troop, activityId, attendeeIds, TODAY);
+  const fullEntry = { activityId, values: MEETING_VALUES, attendeeIds, audience, ...entry };
+  phone.commitPlan(planActivitySave(troop, fullEntry, { now, createId: () => activityId }));
+}
+
+/** Returns "attended/expected" for each scout, in name order. */
+function listAttendanceRatios({ troop }: SimulatedPhone): string[] {
+  return getFullRoster(troop).map((records) => {
+    const { recent } = getMeetingAttendance(records, { ...troop, today: TODAY });
+    return `${recent.attendedCount}/${recent.meetingCount}`;
+  });
+}
+
+function shareScout(phone: SimulatedPhone, scoutId: string, receiver = new SimulatedPhone()) {
+  receiver.mergeSnapshot(phone.exportSnapshot({ type: 'scouts', scoutIds: new Set([scoutId]) }));
+  return receiver;
+}
+
+describe('a meeting that only an Otter attended', () => {
+  let phone: SimulatedPhone;
+
+  beforeEach(() => {
+    phone = createLeaderPhone();
+    saveMeeting(phone, [ADA_ID]);
+  });
+
+  test('is missed only by the other Otter', () => {
+    expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '0/0']);
+  });
+
+  test('does not list the absent Otter as an attendee', () => {
+    expect(listAttendeeIds(phone.troop, MEETING_ID)).toEqual([ADA_ID]);
+  });
+
+  test('gives each parent’s phone the leader’s figure', () => {
+    const parentPhones = [ADA_ID, BEN_ID, ELI_ID].map((id) => shareScout(phone, id));
+
+    expect(parentPhones.flatMap(listAttendanceRatios)).toEqual(listAttendanceRatios(phone));
+  });
+
+  test('keeps who was expected when scouts change patrols and it is saved again', () => {
+    phone.editScout(BEN_ID, { patrol: 'Wolf' });
+    phone.editScout(ELI_ID, { patrol: 'Otter' });
+
+    saveMeeting(phone, [ADA_ID]);
+
+    expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '0/0']);
+  });
+
+  test('can be corrected after the patrol is renamed', () => {
+    phone.commitPlan(planPatrolRename(phone.troop, 'Otter', 'Heron', phone.now));
+
+    saveMeeting(phone, [BEN_ID]);
+
+    expect(listAttendanceRatios(phone)).toEqual(['0/1', '1/1', '0/0']);
+  });
+
+  test('is not missed by a guest who was checked by mistake', () => {
+    saveMeeting(phone, [ADA_ID, ELI_ID]);
+    saveMeeting(phone, [ADA_ID]);
+
+    expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '0/0']);
+  });
+
+  test.each([
+    ['the whole troop', TROOP_AUDIENCE, ['1/1', '0/1', '0/1']],
+    ['another patrol', createPatrolAudience('Wolf'), ['1/1', '0/0', '0/1']],
+    ['only those who came', ATTENDEE_AUDIENCE, ['1/1', '0/0', '0/0']],
+  ])('can be changed to expect %s', (_description, audience, expectedRatios) => {
+    saveMeeting(phone, [ADA_ID], { audience });
+
+    expect(listAttendanceRatios(phone)).toEqual(expectedRatios);
+  });
+
+  test('is not a duplicate of another patrol’s meeting on that date', () => {
+    saveMeeting(phone, [ELI_ID], { activityId: OTHER_MEETING_ID });
+
+    expect(listDuplicateSuggestions(phone.troop)).toEqual([]);
+  });
+
+  test('is not sent to the parent of a Wolf', () => {
+    expect(shareScout(phone, ELI_ID).troop.activityById.size).toBe(0);
+  });
+});
+
+describe('today’s meeting', () => {
+  const values = { ...MEETING_VALUES, occurredOn: TODAY };
+
+  test('becomes the whole troop’s when a scout of a second patrol arrives', () => {
+    const phone = createLeaderPhone();
+    saveMeeting(phone, [ELI_ID], { values });
+
+    saveMeeting(phone, [ELI_ID, ADA_ID], { values });
+
+    expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '1/1']);
+  });
+
+  test('keeps a chosen audience', () => {
+    const phone = createLeaderPhone();
+    saveMeeting(phone, [ADA_ID], { values, audience: TROOP_AUDIENCE });
+
+    saveMeeting(phone, [ADA_ID, BEN_ID], { values });
+
+    expect(listAttendanceRatios(phone)).toEqual(['1/1', '1/1', '0/1']);
+  });
+});
+
+test.each([
+  ['an outing', { values: { ...MEETING_VALUES, isMeeting: false } }],
+  ['another patrol’s', { audience: createPatrolAudience('Wolf') }],
+])(
+  'a missed meeting that is corrected to %s stops counting on the parent’s phone',
+  (_description, correction) => {
+    const phone = createLeaderPhone();
+    saveMeeting(phone, [ADA_ID, ELI_ID]);
+    const parentPhone = shareScout(phone, BEN_ID);
+
+    saveMeeting(phone, [ADA_ID, ELI_ID], correction);
+    shareScout(phone, BEN_ID, parentPhone);
+
+    expect(listAttendanceRatios(parentPhone)).toEqual(['0/0']);
+  },
+);
