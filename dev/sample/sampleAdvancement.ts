@@ -6,12 +6,13 @@ import {
   type Requirement,
 } from '@/catalogue';
 import { ENTERED } from '@/domain/advancement/completions';
-import { addDays, type CalendarDate } from '@/domain/dates';
+import { addDays, getLaterDate, type CalendarDate } from '@/domain/dates';
 import { upsertItemRecord } from '@/domain/records/edits';
-import { createScoutRecords } from '@/domain/records/troop';
+import { createScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import type { BadgeEarned, RequirementCompletion, Scout } from '@/domain/records/types';
 import type { Random } from './random';
 import { createSampleAwardSteps } from './sampleAwardSteps';
+import { roundDownToWeekday, WEEKDAYS } from './sampleDates';
 
 const TYPICAL_DAY_COUNT_BY_RANK: Record<RankCode, number> = {
   scout: 100,
@@ -26,6 +27,18 @@ const ELECTIVE_IDS =
   'leatherwork kayaking archery fingerprinting wood_carving chess canoeing rifle_shooting astronomy basketry climbing geocaching photography robotics weather fishing programming game_design search_and_rescue art'.split(
     ' ',
   );
+/** The required badges that take years or an older scout, in the order in which most earn them. */
+const LATE_BADGE_IDS = [
+  'cooking',
+  'camping',
+  'communication',
+  'family_life',
+  'personal_fitness',
+  'personal_management',
+];
+/** The badges earned after Eagle. The first completes a Palm. */
+const PALM_BADGE_COUNT = 2;
+const DAYS_PER_PALM_BADGE = 140;
 
 /** Returns the day, counted from the previous rank, on which `requirement` is completed. */
 function getCompletionDay({ kind }: Requirement, rankDayCount: number, random: Random): number {
@@ -44,55 +57,59 @@ function removeRandomItem(items: string[], random: Random): string[] {
   return items.splice(index, 1);
 }
 
-/** Simulates the scout's whole path to Eagle and returns the records dated up to `today`. */
-export function createSampleAdvancement(scout: Scout, today: CalendarDate, random: Random) {
+/** Simulates the scout's whole path to an Eagle Palm and returns the records dated up to `today`. */
+export function createSampleAdvancement(
+  scout: Scout,
+  today: CalendarDate,
+  random: Random,
+): ScoutRecords {
   const records = createScoutRecords(scout);
   const now = scout.updatedAt;
+  const joinDate = scout.joinDate ?? today;
   const requiredIds = EAGLE_SLOTS.flatMap(
     ({ badges }) => badges[random.getInteger(0, badges.length - 1)]?.id ?? [],
-  );
+  ).sort((first, second) => LATE_BADGE_IDS.indexOf(first) - LATE_BADGE_IDS.indexOf(second));
   const electiveIds = [...ELECTIVE_IDS];
   const requirementCompletions: RequirementCompletion[] = [];
   const badgesEarned: BadgeEarned[] = [];
+  const commonFields = { ...ENTERED, source: 'individual' } as const;
+
+  const getMeetingDate = (date: CalendarDate) =>
+    getLaterDate(joinDate, roundDownToWeekday(date, WEEKDAYS.tuesday));
+
+  function completeRequirement(requirementId: string, date: CalendarDate) {
+    if (date > today) return;
+    const fields = { ...commonFields, requirementId, completedOn: getMeetingDate(date) };
+    requirementCompletions.push(upsertItemRecord('requirementCompletions', records, fields, now));
+  }
+
+  function earnBadge(badgeId: string, date: CalendarDate) {
+    if (date > today) return;
+    const fields = { ...commonFields, badgeId, earnedOn: getMeetingDate(date) };
+    badgesEarned.push(upsertItemRecord('badgesEarned', records, fields, now));
+  }
 
   const durationFactor = random.getInteger(75, 190) / 100;
-  let startDate = scout.joinDate ?? today;
+  let startDate = joinDate;
   for (const rank of RANKS) {
     if (startDate > today) break;
     const rankDayCount = Math.round(TYPICAL_DAY_COUNT_BY_RANK[rank.code] * durationFactor);
     for (const requirement of getRankRequirements(rank.code)) {
-      const completedOn = addDays(startDate, getCompletionDay(requirement, rankDayCount, random));
-      if (completedOn > today) continue;
-      requirementCompletions.push(
-        upsertItemRecord(
-          'requirementCompletions',
-          records,
-          { ...ENTERED, requirementId: requirement.id, completedOn, source: 'individual' },
-          now,
-        ),
-      );
+      const completionDay = getCompletionDay(requirement, rankDayCount, random);
+      completeRequirement(requirement.id, addDays(startDate, completionDay));
     }
 
     const badgePools =
       rank.code === 'scout' ? [requiredIds] : [requiredIds, requiredIds, electiveIds, electiveIds];
     for (const badgeId of badgePools.flatMap((pool) => removeRandomItem(pool, random))) {
-      const earnedOn = addDays(startDate, random.getInteger(30, rankDayCount - 30));
-      if (earnedOn > today) continue;
-      badgesEarned.push(
-        upsertItemRecord(
-          'badgesEarned',
-          records,
-          { ...ENTERED, badgeId, earnedOn, source: 'individual' },
-          now,
-        ),
-      );
+      earnBadge(badgeId, addDays(startDate, random.getInteger(30, rankDayCount - 30)));
     }
 
     startDate = addDays(startDate, rankDayCount);
   }
-  const awardSteps = createSampleAwardSteps(
-    { ...records, requirementCompletions, badgesEarned },
-    today,
-  );
-  return { requirementCompletions, badgesEarned, awardSteps };
+  for (const [index, badgeId] of electiveIds.slice(0, PALM_BADGE_COUNT).entries()) {
+    earnBadge(badgeId, addDays(startDate, (index + 1) * DAYS_PER_PALM_BADGE));
+  }
+  const advancement = { ...records, requirementCompletions, badgesEarned };
+  return { ...advancement, awardSteps: createSampleAwardSteps(advancement, today) };
 }

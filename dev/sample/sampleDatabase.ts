@@ -5,8 +5,9 @@ import { writeTransaction } from '@/database/troopRepository';
 import { toCalendarDate } from '@/domain/dates';
 import { DEFAULT_SETTINGS } from '@/domain/records/types';
 import type { Services } from '@/services/services';
+import { commitSampleEdits } from './sampleEdits';
 import { addSampleHistory } from './sampleHistory';
-import { createSampleTroop } from './sampleTroop';
+import { createSampleTroop, FULL_SAMPLE_SCOUT_COUNT } from './sampleTroop';
 
 /** For a positive `scoutCount`, switches to a separate database and seeds it while it is empty. */
 export function addSampleDatabase(
@@ -30,6 +31,7 @@ export function addSampleDatabase(
           changes: hasHistory ? addSampleHistory(troop, today) : troop,
           settings: { ...DEFAULT_SETTINGS, troopName: 'Troop 214' },
         });
+        if (scoutCount === FULL_SAMPLE_SCOUT_COUNT) await commitSampleEdits(connection, today);
       }
       return connection;
     },

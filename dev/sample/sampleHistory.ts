@@ -1,12 +1,11 @@
 import { addDays, type CalendarDate } from '@/domain/dates';
-import type { TroopRecord } from '@/domain/records/collections';
-import { reviseRecord } from '@/domain/records/edits';
-import { createRecordSet } from '@/domain/records/troop';
+import { createScoutRecords, flattenRecords } from '@/domain/records/troop';
 import type { Changes } from '@/domain/records/types';
 import { createRandom } from './random';
-import { createSampleOutings } from './sampleActivities';
-import { createSampleAdvancement } from './sampleAdvancement';
+import { archiveMember, createSampleMember } from './sampleMembers';
+import { createSampleOutings, listScheduledOutings } from './sampleOutings';
 import { createSampleScout } from './sampleScout';
+import { concatChanges } from './sampleTroop';
 
 const HISTORY_DAY_COUNT = 3650;
 const ARCHIVED_SCOUT_COUNT = 200;
@@ -15,7 +14,10 @@ const ACTIVITY_COUNT = 600;
 /** Extends the sample `troop` with ten years of history: 200 archived scouts and 600 more activities. */
 export function addSampleHistory(troop: Changes, today: CalendarDate): Changes {
   const random = createRandom(10);
-  const activeScouts = troop.scouts ?? [];
+  const currentMembers = (troop.scouts ?? []).map((scout) => ({
+    ...createScoutRecords(scout),
+    lastActiveOn: today,
+  }));
 
   const formerMembers = Array.from({ length: ARCHIVED_SCOUT_COUNT }, (_, index) => {
     const membershipDayCount = random.getInteger(120, 1800);
@@ -23,28 +25,18 @@ export function addSampleHistory(troop: Changes, today: CalendarDate): Changes {
       today,
       -random.getInteger(90, HISTORY_DAY_COUNT - membershipDayCount),
     );
-    const scout = createSampleScout(
-      activeScouts.length + index,
-      membershipDayCount,
-      archivedOn,
-      random,
-    );
-    return {
-      ...createSampleAdvancement(scout, archivedOn, random),
-      scouts: [reviseRecord('scouts', scout, { archivedOn }, `${archivedOn}T18:00:00.000Z`)],
-    };
+    const joinDate = addDays(archivedOn, -membershipDayCount);
+    const scout = createSampleScout(currentMembers.length + index, joinDate, random);
+    return archiveMember(createSampleMember(scout, archivedOn, random));
   });
 
-  const activityDates = Array.from({ length: ACTIVITY_COUNT }, (_, index) =>
-    addDays(today, -Math.ceil(((index + 1) * HISTORY_DAY_COUNT) / ACTIVITY_COUNT)),
-  );
-  const allScouts = [...activeScouts, ...formerMembers.flatMap(({ scouts }) => scouts)];
-  const parts: Changes[] = [
+  const outings = listScheduledOutings(ACTIVITY_COUNT, today).map((outing, index) => ({
+    ...outing,
+    occurredOn: addDays(today, -Math.ceil(((index + 1) * HISTORY_DAY_COUNT) / ACTIVITY_COUNT)),
+  }));
+  return concatChanges([
     troop,
-    ...formerMembers,
-    createSampleOutings(allScouts, activityDates, today, random),
-  ];
-  return createRecordSet((name) =>
-    parts.flatMap((part): readonly TroopRecord[] => part[name] ?? []),
-  );
+    flattenRecords(formerMembers),
+    ...createSampleOutings([...currentMembers, ...formerMembers], outings, today, random),
+  ]);
 }

@@ -4,8 +4,9 @@ import { getDefaultEditionYear } from '@/domain/badgeRequirements/attempts';
 import { createRequirementCompletion } from '@/domain/badgeRequirements/requirementChanges';
 import { listCompletionTargets } from '@/domain/badgeRequirements/requirementProgress';
 import { addDays, type CalendarDate } from '@/domain/dates';
-import { createScoutRecords } from '@/domain/records/troop';
-import type { Changes, Scout } from '@/domain/records/types';
+import type { ScoutRecords } from '@/domain/records/troop';
+import type { Changes } from '@/domain/records/types';
+import { isActiveOn, type SampleMember } from './sampleMembers';
 
 /** Every `interval`th eligible scout has the partial, and they take `completedNumbers` in turn. */
 const PARTIAL_TEMPLATES = [
@@ -18,10 +19,18 @@ const PARTIAL_TEMPLATES = [
   },
   {
     badgeId: 'chess',
-    counselorName: 'Priya Raman',
+    counselorName: 'Gil Navarro',
     ageInDays: 4,
     interval: 6,
     completedNumbers: ['1 2', '1 2', '1'],
+  },
+  {
+    badgeId: 'family_life',
+    counselorName: 'Marta Lindgren',
+    notes: 'Finish the 90-day chore log.',
+    ageInDays: 32,
+    interval: 12,
+    completedNumbers: ['1 2', '1'],
   },
   {
     badgeId: 'basketry',
@@ -33,19 +42,18 @@ const PARTIAL_TEMPLATES = [
 ];
 
 function createPartial(
-  scout: Scout,
+  records: ScoutRecords,
   template: (typeof PARTIAL_TEMPLATES)[number],
   index: number,
   startedOn: CalendarDate,
-) {
-  const { badgeId, counselorName, completedNumbers } = template;
-  const records = createScoutRecords(scout);
+): Changes {
+  const { badgeId, counselorName, notes = null, completedNumbers } = template;
   const now = `${startedOn}T00:00:00.000Z`;
   const edition = getBadgeEdition(badgeId, getDefaultEditionYear(startedOn));
   const fields = { badgeId, completedOn: startedOn, source: 'group' } as const;
   return {
-    start: upsertBadgeStart(records, badgeId, { startedOn, counselorName }, now),
-    completions: (completedNumbers[index % completedNumbers.length] ?? '')
+    badgeStarts: [upsertBadgeStart(records, badgeId, { startedOn, counselorName, notes }, now)],
+    badgeRequirementCompletions: (completedNumbers[index % completedNumbers.length] ?? '')
       .split(' ')
       .flatMap((number) => findRequirementByNumber(edition, number) ?? [])
       .flatMap(listCompletionTargets)
@@ -53,26 +61,17 @@ function createPartial(
   };
 }
 
-/** Returns `troop` with partials from summer camp and a class that began this week. */
-export function addSamplePartials(troop: Changes, today: CalendarDate): Changes {
-  const { scouts = [], badgesEarned = [], badgeStarts = [] } = troop;
-  const partials = PARTIAL_TEMPLATES.flatMap((template) => {
+/** Returns partials from summer camp and from two recent classes. */
+export function createSamplePartials(
+  members: readonly SampleMember[],
+  today: CalendarDate,
+): Changes[] {
+  return PARTIAL_TEMPLATES.flatMap((template) => {
     const startedOn = addDays(today, -template.ageInDays);
-    const holderIds = new Set(
-      badgesEarned.filter(({ badgeId }) => badgeId === template.badgeId).map((row) => row.scoutId),
-    );
-    return scouts
-      .filter(({ id, joinDate }) => !holderIds.has(id) && (joinDate ?? today) <= startedOn)
-      .filter((_scout, index) => index % template.interval === 0)
-      .map((scout, index) => createPartial(scout, template, index, startedOn));
+    return members
+      .filter((member) => isActiveOn(member, startedOn))
+      .filter(({ badgesEarned }) => badgesEarned.every((row) => row.badgeId !== template.badgeId))
+      .filter((_member, index) => index % template.interval === 0)
+      .map((member, index) => createPartial(member, template, index, startedOn));
   });
-  const earnedKeys = new Set(badgesEarned.map(({ scoutId, badgeId }) => `${scoutId}:${badgeId}`));
-  const unearnedStarts = badgeStarts.filter(
-    ({ scoutId, badgeId }) => !earnedKeys.has(`${scoutId}:${badgeId}`),
-  );
-  return {
-    ...troop,
-    badgeStarts: [...unearnedStarts, ...partials.map(({ start }) => start)],
-    badgeRequirementCompletions: partials.flatMap(({ completions }) => completions),
-  };
 }

@@ -7,15 +7,18 @@ const LAST_NAMES =
   'Okafor Delgado Adler Castellan Hartmann Kimura Raman Whitlock Young Brandt Farouk Gale Thornbury Lindqvist Peñaloza Sato McAllister Voss Chaudhary Ellery Novak Abara Pruitt Ibáñez Underhill Rosen Makoa Tran Haddad Jessup Quill Diallo O’Rourke Sorensen Blackwood Fontaine Ostrander Mizrahi Esposito Winslow Yardley'.split(
     ' ',
   );
-const PATROLS = ['Otter', 'Wolf', 'Raven', 'Falcon'];
+export const PATROLS = ['Otter', 'Wolf', 'Raven', 'Falcon'];
 const NICKNAME_BY_FIRST_NAME: Partial<Record<string, string>> = { Mateo: 'Teo', Silas: 'Si' };
 
-export function getSampleProfile(index: number) {
+/** Every tenth scout is the sibling of an earlier one. */
+export const getHouseholdIndex = (index: number) => (index % 10 === 9 ? index - 3 : index);
+
+export function getSampleProfile(index: number, householdIndex = getHouseholdIndex(index)) {
   const firstName = FIRST_NAMES[index % FIRST_NAMES.length] ?? '';
   return {
     firstName,
     nickname: NICKNAME_BY_FIRST_NAME[firstName] ?? null,
-    lastName: LAST_NAMES[index % LAST_NAMES.length] ?? '',
+    lastName: LAST_NAMES[householdIndex % LAST_NAMES.length] ?? '',
     patrol: PATROLS[index % PATROLS.length] ?? '',
   };
 }

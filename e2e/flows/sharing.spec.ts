@@ -82,7 +82,7 @@ test('a backup file restores the troop on a new phone', async ({ app, otherApp }
   await importSnapshotFile(otherApp, await createBackup(app));
   await otherApp.pressButton('Merge');
 
-  await expect(otherApp.getText('40 scouts changed on this phone.')).toBeVisible();
+  await expect(otherApp.getText('43 scouts changed on this phone.')).toBeVisible();
   await otherApp.pressButton('Done');
   await expect(otherApp.getButton('Troop name, Troop 214')).toBeVisible();
 });

@@ -31,6 +31,6 @@ test('a download that is cut off succeeds after a restart, and only then is the 
 
   await startDownload(relay);
 
-  await expect(otherApp.getText('40 scouts changed on this phone.')).toBeVisible();
+  await expect(otherApp.getText('43 scouts changed on this phone.')).toBeVisible();
   await expect(app.getText('The other phone received it')).toBeVisible();
 });
