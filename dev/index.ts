@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { createDeviceServices } from '@/services/deviceServices';
 import { createDeviceShareClient } from '@/services/sharing/deviceShareClient';
 import { App } from '../App';
@@ -18,6 +19,10 @@ const services =
     ? createBrowserServices(deviceServices)
     : { ...deviceServices, shareClient: createDeviceShareClient(getDeviceRelayUrl()) };
 
-if (Platform.OS === 'web') installFontScale();
+if (Platform.OS === 'web') {
+  // A phone detaches the tabs that are not selected. By default a browser paints all five.
+  enableScreens();
+  installFontScale();
+}
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,5 +1,5 @@
-import type { ForwardRefRenderFunction } from 'react';
-import { Dimensions, Text, TextInput, type TextProps, type TextStyle } from 'react-native';
+import { Dimensions } from 'react-native';
+import { COMPACT_FONT_SCALE } from '@/theme';
 
 declare global {
   interface Window {
@@ -8,46 +8,42 @@ declare global {
   }
 }
 
-const FONT_SCALE = '--font-scale';
-const MAX_FONT_SCALE = '--max-font-scale';
-const EFFECTIVE_SCALE = `min(var(${FONT_SCALE}), var(${MAX_FONT_SCALE}, infinity))`;
+/** A greater line height belongs to the logo or a tile, which set `allowFontScaling={false}`. */
+const MAX_SCALED_LINE_HEIGHT = 30;
 
-/** Defines `window.setFontScale`. React Native for Web has no font scale of its own. */
+/**
+ * Defines `window.setFontScale`. React Native for Web has no font scale and drops the props that
+ * limit it, so the limit is read from the line height, which `AppText` omits from capped text.
+ */
 export function installFontScale(): void {
   let currentScale = 1;
   // This listener is the first, so every `useWindowDimensions` receives the amended object.
   Dimensions.addEventListener('change', (dimensions) => {
     dimensions.window.fontScale = currentScale;
   });
-  exposeScaleLimit(Text);
-  exposeScaleLimit(TextInput);
+  const styleElement = document.head.appendChild(document.createElement('style'));
+
   window.setFontScale = (fontScale) => {
     currentScale = fontScale;
-    document.documentElement.style.setProperty(FONT_SCALE, String(fontScale));
+    styleElement.textContent = `
+      :root { --font-scale: ${fontScale}; --scale: ${Math.min(fontScale, COMPACT_FONT_SCALE)} }
+      input:not([role=searchbox]), textarea { --scale: ${fontScale} }`;
     scaleStyleRules();
     window.visualViewport?.dispatchEvent(new Event('resize'));
   };
 }
 
-/** Passes `maxFontSizeMultiplier` and `allowFontScaling`, which the web `component` drops, on to CSS. */
-function exposeScaleLimit(component: unknown): void {
-  const webText = component as { render: ForwardRefRenderFunction<Text, TextProps> };
-  const renderText = webText.render;
-  webText.render = (props, ref) => {
-    const maxScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
-    if (!maxScale) return renderText(props, ref);
-    const limitStyle = { [MAX_FONT_SCALE]: String(maxScale) } as TextStyle;
-    return renderText({ ...props, style: [props.style, limitStyle] }, ref);
-  };
-}
-
-/** Multiplies every font size and line height that is still in pixels by the effective scale. */
+/** Multiplies every font size and line height that is still in pixels by the element's `--scale`. */
 function scaleStyleRules(): void {
   const rules = Array.from(document.styleSheets).flatMap((sheet) => Array.from(sheet.cssRules));
   for (const { style } of rules.filter((rule) => rule instanceof CSSStyleRule)) {
+    if (style.lineHeight.endsWith('px')) {
+      const isScaled = parseFloat(style.lineHeight) <= MAX_SCALED_LINE_HEIGHT;
+      style.setProperty('--scale', isScaled ? 'var(--font-scale)' : '1');
+    }
     for (const property of ['font-size', 'line-height']) {
       const value = style.getPropertyValue(property);
-      if (value.endsWith('px')) style.setProperty(property, `calc(${value} * ${EFFECTIVE_SCALE})`);
+      if (value.endsWith('px')) style.setProperty(property, `calc(${value} * var(--scale))`);
     }
   }
 }

@@ -5,6 +5,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Stack } from '@/components/ui/Stack';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { t } from '@/i18n';
+import { COMPACT_FONT_SCALE } from '@/theme';
 
 interface TransferProgressProps {
   direction: 'upload' | 'download';
@@ -24,7 +25,12 @@ export function TransferProgress({ direction, fraction, onCancel }: TransferProg
             <AppText variant="label" align="center">
               {title}
             </AppText>
-            <AppText aria-hidden variant="display" align="center">
+            <AppText
+              aria-hidden
+              variant="display"
+              align="center"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {t('transfer.percent', { percent: Math.floor(fraction * 100) })}
             </AppText>
             <ProgressBar label={title} fraction={fraction} />

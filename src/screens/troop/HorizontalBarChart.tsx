@@ -3,7 +3,7 @@ import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { formatNumber } from '@/formatting/text';
-import { createStyleHook, layoutStyles, SIZES, SPACING } from '@/theme';
+import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, SPACING } from '@/theme';
 import { BarPlot } from './BarPlot';
 import { useChartWidth, type ChartBar } from './chartBars';
 
@@ -12,12 +12,9 @@ const BAR_THICKNESS = 18;
 /** Fits the longest word of a badge name at the default text scale. */
 const LABEL_WIDTH = 120;
 const VALUE_WIDTH = 48;
-/** The largest text scale at which a two-line label fits `BAND_HEIGHT`. */
-const MAX_FONT_SCALE = 1.2;
-
 export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
   const styles = useStyles();
-  const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
   const plotWidth = useChartWidth() - labelWidth - VALUE_WIDTH;
   // The plot is rotated around its center, which moves its corner by this offset.
   const rotationOffset = (plotWidth - BAND_HEIGHT * bars.length) / 2;
@@ -53,12 +50,12 @@ export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
             <AppText
               variant="caption"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={{ width: labelWidth - SPACING.screen }}
             >
               {label}
             </AppText>
-            <AppText variant="smallLabel" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText variant="smallLabel" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {formatNumber(value)}
             </AppText>
           </AppPressable>

@@ -35,5 +35,5 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.controlBorder,
     backgroundColor: palette.insetSurface,
   },
-  character: { fontSize: 30, lineHeight: 38, fontWeight: '700' },
+  character: { fontSize: 30, fontWeight: '700' },
 }));
