@@ -101,6 +101,18 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'Import from lucide-react-native/icons/<name>. The root bundles every icon.',
+            },
+          ],
+        },
+      ],
       'no-restricted-globals': [
         'error',
         'window',
