@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getBadge } from '@/catalogue';
 import type { BadgeStatus } from '@/domain/advancement/badgeProgress';
 import { SIZES, useToneColors, type Tone } from '@/theme';
+import { Deferred } from '../ui/Deferred';
 import { ICON_BY_BADGE_ID } from './badgeIcons';
 import { ProgressRing } from './ProgressRing';
 
@@ -49,7 +50,9 @@ export function BadgeMedallion({
     >
       {hasRing && <ProgressRing diameter={diameter} fraction={fraction} color={foreground} />}
       {isLarge && !hasRing && <View style={[styles.innerRing, { borderColor: foreground }]} />}
-      <Icon size={diameter * 0.46} strokeWidth={1.8} color={foreground} />
+      <Deferred>
+        <Icon size={diameter * 0.46} strokeWidth={1.8} color={foreground} />
+      </Deferred>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
@@ -7,9 +7,11 @@ import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import { formatRankAndPatrol } from '@/formatting/scouts';
 import { useIsStackedLayout } from '@/hooks/ui/useLayout';
 import { t } from '@/i18n';
-import { createStyleHook, SIZES, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
+import { Deferred } from '../ui/Deferred';
 import { ListRow } from '../ui/ListRow';
+import { Tile } from '../ui/Tile';
 import { RankTrack } from './RankTrack';
 
 interface ScoutRowProps extends AccessibilityProps {
@@ -25,7 +27,6 @@ export const ScoutRow = memo(function ScoutRow({
   onPress,
   ...accessibilityProps
 }: ScoutRowProps) {
-  const styles = useStyles();
   const isStacked = useIsStackedLayout();
   const { scout } = records;
   const progress = getRankProgress(records);
@@ -39,20 +40,13 @@ export const ScoutRow = memo(function ScoutRow({
       title={name}
       detail={detailText}
       value={isStacked ? badgeCountText : undefined}
-      leading={
-        <AppText
-          variant="smallLabel"
-          tone="secondary"
-          allowFontScaling={false}
-          style={styles.initials}
-        >
-          {getInitials(scout)}
-        </AppText>
-      }
+      leading={<Tile text={getInitials(scout)} />}
       trailing={
         !isStacked && (
           <View style={styles.summary}>
-            <RankTrack progress={progress} isSmall />
+            <Deferred>
+              <RankTrack progress={progress} isSmall />
+            </Deferred>
             <AppText variant="caption" tone="secondary">
               {badgeCountText}
             </AppText>
@@ -64,16 +58,12 @@ export const ScoutRow = memo(function ScoutRow({
   );
 });
 
-const useStyles = createStyleHook((palette) => ({
-  // The look of a Tile in one view.
-  initials: {
-    width: SIZES.tile,
-    flexShrink: 0,
-    lineHeight: SIZES.tile - 2,
-    textAlign: 'center',
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.insetSurface,
+const styles = StyleSheet.create({
+  summary: {
+    minWidth: 68,
+    minHeight: 32,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: SPACING.tiny,
   },
-  summary: { alignItems: 'flex-end', gap: SPACING.tiny },
-}));
+});

@@ -37,7 +37,7 @@ export function AppText({
 const useColorStyle = createToneStyleHook(({ foreground }) => ({ color: foreground }));
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   // On Android, maxFontSizeMultiplier does not cap an explicit line height.

@@ -1,14 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import {
-  COMPACT_FONT_SCALE,
-  createStyleHook,
-  createToneStyleHook,
-  SIZES,
-  useToneColors,
-  type Tone,
-} from '@/theme';
+import { createStyleHook, createToneStyleHook, SIZES, useToneColors, type Tone } from '@/theme';
 import { AppText } from './AppText';
+import { Deferred } from './Deferred';
 
 interface TileProps {
   icon?: LucideIcon;
@@ -22,20 +16,31 @@ export function Tile({ icon: Icon, text, tone = 'secondary' }: TileProps) {
   const styles = useStyles();
   const toneStyle = useToneStyle(tone);
   const { foreground } = useToneColors(tone);
+  const style = [styles.tile, toneStyle, tone === 'secondary' && styles.outlinedTile];
+  if (!Icon)
+    return (
+      <AppText
+        variant="smallLabel"
+        tone={tone}
+        allowFontScaling={false}
+        style={[style, styles.text]}
+      >
+        {text}
+      </AppText>
+    );
   return (
-    <View style={[styles.tile, toneStyle, tone === 'secondary' && styles.outlinedTile]}>
-      {Icon ? (
+    <View style={style}>
+      <Deferred>
         <Icon size={19} color={foreground} />
-      ) : (
-        <AppText variant="smallLabel" tone={tone} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {text}
-        </AppText>
-      )}
+      </Deferred>
     </View>
   );
 }
 
-const useToneStyle = createToneStyleHook(({ surface }) => ({ backgroundColor: surface }));
+const useToneStyle = createToneStyleHook(({ surface }) => ({
+  borderColor: surface,
+  backgroundColor: surface,
+}));
 
 const useStyles = createStyleHook((palette) => ({
   tile: {
@@ -43,6 +48,8 @@ const useStyles = createStyleHook((palette) => ({
     height: SIZES.tile,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 1,
   },
-  outlinedTile: { borderWidth: 1, borderColor: palette.border },
+  outlinedTile: { borderColor: palette.border },
+  text: { flexShrink: 0, lineHeight: SIZES.tile - 2, textAlign: 'center' },
 }));

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ProgressTrack } from '@/components/ui/ProgressBar';
 import { useServices } from '@/context/contexts';
@@ -28,9 +29,11 @@ export function Countdown({
   return (
     <>
       <ProgressTrack fraction={remainingMs / lifetimeMs} />
-      <AppText role="timer" variant="caption" tone="secondary" align="center">
+      <AppText role="timer" variant="caption" tone="secondary" align="center" style={styles.time}>
         {t('sharing.openShare.countdown', { time: formatMinutesAndSeconds(remainingMs) })}
       </AppText>
     </>
   );
 }
+
+const styles = StyleSheet.create({ time: { fontVariant: ['tabular-nums'] } });
