@@ -25,11 +25,11 @@ void i18n.init({
 const resolveText = i18n.t as typeof getText;
 const textByCacheKey = new Map<string, string>();
 
-/** Caches a text that has no variable or only a count, because a list repeats it in every row. */
-function getText(key: string, options?: { count?: number }): string {
-  const isCacheable = !options || Object.keys(options).every((name) => name === 'count');
+/** Caches a text whose variables are all numbers, because a list repeats it in many rows. */
+function getText(key: string, options: object = {}): string {
+  const isCacheable = Object.values(options).every((value) => typeof value === 'number');
   if (!isCacheable) return resolveText(key, options);
-  const cacheKey = `${key} ${String(options?.count)}`;
+  const cacheKey = `${key} ${Object.entries(options).join()}`;
   const text = textByCacheKey.get(cacheKey) ?? resolveText(key, options);
   textByCacheKey.set(cacheKey, text);
   return text;

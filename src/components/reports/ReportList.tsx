@@ -5,6 +5,7 @@ import { BadgeMedallion } from '../badges/BadgeMedallion';
 import { PanelList } from '../layout/PanelList';
 import { ICON_BY_RANK_CODE } from '../scouts/rankIcons';
 import { ListRow } from '../ui/ListRow';
+import { getMinListRowHeight } from '../ui/rowHeight';
 import { StatGrid } from '../ui/StatGrid';
 import { Tile } from '../ui/Tile';
 
@@ -42,6 +43,7 @@ export function ReportList({
     <PanelList
       footer={footer}
       minHeaderHeight={minHeaderHeight + (report.totals ? MIN_TOTALS_HEIGHT : 0)}
+      minRowHeight={({ label, detail }) => getMinListRowHeight(label, detail)}
       sections={sections}
       getRowKey={(_row, index) => String(index)}
       renderRow={(row) => (

@@ -18,6 +18,8 @@ import { categorizeDifferences, listReviewRows, type ReviewRow } from './reviewR
 interface ReviewListProps {
   review: Review;
   header?: ReactNode;
+  /** A lower bound of the height of `header`. */
+  minHeaderHeight?: number;
   footer?: ReactNode;
   emptyState?: ReactElement;
 }
@@ -28,7 +30,12 @@ const MIN_QUESTION_HEIGHT = 124;
 const getRowKey = ({ key }: ReviewRow) => key;
 
 /** Lists the differences of any source with their choices. It fills the body of a screen. */
-export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
+export function ReviewList({
+  review,
+  header,
+  minHeaderHeight = header ? SIZES.row : 0,
+  ...listProps
+}: ReviewListProps) {
   const [expansionStore] = useState(() => createSelectionStore());
   const { selectedIds: expandedKeys, setSelected: setExpanded } = useStore(expansionStore);
   const { comparison } = review;
@@ -98,9 +105,7 @@ export function ReviewList({ review, header, ...listProps }: ReviewListProps) {
       getRowKey={getRowKey}
       renderRow={renderRow}
       minHeaderHeight={
-        MIN_COUNTS_HEIGHT +
-        (header ? SIZES.row : 0) +
-        (questions.length > 0 ? SIZES.touchTarget : 0)
+        MIN_COUNTS_HEIGHT + minHeaderHeight + (questions.length > 0 ? SIZES.touchTarget : 0)
       }
       minRowHeight={({ type }) => (type === 'question' ? MIN_QUESTION_HEIGHT : SIZES.row)}
     />

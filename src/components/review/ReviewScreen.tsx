@@ -15,6 +15,7 @@ interface ReviewScreenProps {
   commitLabel: string;
   progressFraction: number | null;
   header?: ReactNode;
+  minHeaderHeight?: number;
   onCommit: (comparison: Comparison, choices: Choices) => unknown;
 }
 
@@ -24,6 +25,7 @@ export function ReviewScreen({
   commitLabel,
   progressFraction,
   header,
+  minHeaderHeight,
   onCommit,
 }: ReviewScreenProps) {
   const review = useReview(comparison);
@@ -44,6 +46,7 @@ export function ReviewScreen({
       <ReviewList
         review={review}
         header={header}
+        minHeaderHeight={minHeaderHeight}
         emptyState={
           <EmptyState
             icon={Check}

@@ -1,12 +1,13 @@
 import dayjs from 'dayjs';
 import { REQUIREMENTS, type Requirement } from '@/catalogue';
-import { toCalendarDate, type CalendarDate } from '../dates';
+import { getLaterDate, toCalendarDate, type CalendarDate } from '../dates';
+import { memoizeByReference } from '../memoize';
 import { isExactProvenance } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
 import type { Scout } from '../records/types';
 import type { Roster } from '../scouts/roster';
 import { getBadgeProgress, type BadgeAward } from './badgeProgress';
-import { getRankProgress, isRankHidden, type RankAward } from './rankProgress';
+import { getRankProgress, isRankHidden, type RankAward, type RankProgress } from './rankProgress';
 
 /** Both ends are inclusive. */
 export interface DateRange {
@@ -34,12 +35,20 @@ export interface ScoutAdvancement {
   hiddenCount: number;
 }
 
+const getLatestCompletionDate = memoizeByReference((progress: RankProgress) =>
+  Array.from(progress.completionByRequirementId.values(), (row) => row.completedOn).reduce(
+    getLaterDate,
+    '',
+  ),
+);
+
 function getScoutAdvancement(records: ScoutRecords, { start, end }: DateRange): ScoutAdvancement {
   const isInRange = (date: CalendarDate) => date >= start && date <= end;
   const progress = getRankProgress(records);
   const requirements: ScoutAdvancement['requirements'] = [];
   let hiddenCount = 0;
-  for (const requirement of REQUIREMENTS) {
+  const candidates = getLatestCompletionDate(progress) < start ? [] : REQUIREMENTS;
+  for (const requirement of candidates) {
     const row = progress.completionByRequirementId.get(requirement.id);
     if (!row || !isInRange(row.completedOn) || !isExactProvenance(row.provenance)) continue;
     if (isRankHidden(progress, requirement.rankCode)) hiddenCount += 1;

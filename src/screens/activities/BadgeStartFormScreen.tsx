@@ -1,13 +1,8 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useController, useWatch } from 'react-hook-form';
-import { getBadge, hasBadgeRequirements } from '@/catalogue';
-import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
-import { EditionChoice } from '@/components/badges/EditionChoice';
-import { FormDateField, FormTextField, NAME_INPUT_PROPS } from '@/components/forms/FormFields';
+import { getBadge } from '@/catalogue';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { TitleBanner } from '@/components/layout/TitleBanner';
 import { Button } from '@/components/ui/Button';
 import { useToday } from '@/context/contexts';
 import { getBadgeProgress } from '@/domain/advancement/badgeProgress';
@@ -25,6 +20,7 @@ import { useScoutCommit } from '@/hooks/useScoutCommit';
 import { useScoutRecords } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
+import { BadgeStartFormFields } from './BadgeStartFormFields';
 
 export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
   const today = useToday();
@@ -43,8 +39,7 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
       notes: start?.notes ?? '',
     },
   );
-  const startedOn = useWatch({ control, name: 'startedOn' });
-  const editionField = useController({ control, name: 'editionYear' }).field;
+
   const { closeScreen } = useDiscardGuard(isDirty);
   const { commitAndClose, isSaving } = useScoutCommit(scoutId, closeScreen);
 
@@ -83,34 +78,7 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
       footer={<SaveButton isBusy={isSaving} onPress={saveStart} />}
     >
       <ScrollBody>
-        <TitleBanner title={badge} leading={<BadgeMedallion badgeId={badgeId} isLarge />} />
-        <FormDateField
-          control={control}
-          name="startedOn"
-          label={t('activities.badgeStart.startedOn')}
-          isOptional={attempt?.startedOn === null}
-        />
-        {hasBadgeRequirements(badgeId) && (
-          <EditionChoice
-            badgeId={badgeId}
-            attempt={attempt}
-            startedOn={startedOn}
-            value={editionField.value}
-            onChange={editionField.onChange}
-          />
-        )}
-        <FormTextField
-          control={control}
-          name="counselorName"
-          label={t('activities.badgeStart.counselorName')}
-          {...NAME_INPUT_PROPS}
-        />
-        <FormTextField
-          control={control}
-          name="notes"
-          label={t('activities.badgeStart.notes')}
-          multiline
-        />
+        <BadgeStartFormFields control={control} badgeId={badgeId} attempt={attempt} />
         {attempt && !isEarned && (
           <Button
             icon={RotateCcw}

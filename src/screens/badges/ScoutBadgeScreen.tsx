@@ -14,6 +14,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { getMinListRowHeight } from '@/components/ui/rowHeight';
 import { Stack } from '@/components/ui/Stack';
 import { TextButton } from '@/components/ui/TextButton';
 import { getCompletionDate } from '@/domain/advancement/completions';
@@ -144,6 +145,7 @@ function ScoutBadge({
         getRowKey={getRowKey}
         renderRow={renderRow}
         minHeaderHeight={MIN_HEADER_HEIGHT}
+        minRowHeight={({ requirement }) => getMinListRowHeight(requirement.label)}
         header={
           <>
             <ScoutBadgeBanner progress={progress} start={attempt?.start} earnedOn={earnedOn} />

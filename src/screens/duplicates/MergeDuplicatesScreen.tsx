@@ -23,6 +23,8 @@ const SOURCE_FACTORY_BY_COLLECTION = {
   activities: createDuplicateActivitySource,
 };
 
+const MIN_HEADER_HEIGHT = 260;
+
 export function MergeDuplicatesScreen({ route }: RouteProps<'MergeDuplicates'>) {
   const { collectionName, ids } = route.params;
   const navigation = useNavigation();
@@ -56,6 +58,7 @@ export function MergeDuplicatesScreen({ route }: RouteProps<'MergeDuplicates'>) 
       subtitle={t('duplicates.title')}
       commitLabel={t('duplicates.combine')}
       progressFraction={isSaving ? 1 : null}
+      minHeaderHeight={MIN_HEADER_HEIGHT}
       header={
         <>
           <Panel>

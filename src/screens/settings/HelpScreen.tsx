@@ -1,11 +1,13 @@
 import { BadgeMedallion, TONE_BY_BADGE_STATUS } from '@/components/badges/BadgeMedallion';
+import { PanelList } from '@/components/layout/PanelList';
 import { Screen } from '@/components/layout/Screen';
-import { ScrollBody } from '@/components/layout/ScrollBody';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel, PanelCell } from '@/components/ui/Panel';
+import { getMinListRowHeight } from '@/components/ui/rowHeight';
 import { Section } from '@/components/ui/Section';
 import { t } from '@/i18n';
+import { SIZES } from '@/theme';
 
 const BADGE_EXAMPLES = [
   { status: 'earned', badgeId: 'hiking' },
@@ -14,34 +16,40 @@ const BADGE_EXAMPLES = [
   { status: 'elective', badgeId: 'chess' },
 ] as const;
 
-const TOPICS = Object.values(t('help.topics', { returnObjects: true }));
+const TOPIC_SECTIONS = Object.values(t('help.topics', { returnObjects: true })).map(
+  ({ title, body }) => ({ key: title, title, data: [body] }),
+);
+
+const renderTopic = (body: string) => (
+  <PanelCell>
+    <AppText>{body}</AppText>
+  </PanelCell>
+);
 
 export function HelpScreen() {
   return (
     <Screen title={t('help.title')}>
-      <ScrollBody>
-        <Section title={t('help.badgeColors.title')}>
-          <Panel>
-            {BADGE_EXAMPLES.map(({ status, badgeId }) => (
-              <ListRow
-                key={status}
-                title={t(`help.badgeColors.${status}.title`)}
-                detail={t(`help.badgeColors.${status}.body`)}
-                leading={<BadgeMedallion badgeId={badgeId} tone={TONE_BY_BADGE_STATUS[status]} />}
-              />
-            ))}
-          </Panel>
-        </Section>
-        {TOPICS.map(({ title, body }) => (
-          <Section key={title} title={title}>
+      <PanelList
+        sections={TOPIC_SECTIONS}
+        getRowKey={() => 'body'}
+        renderRow={renderTopic}
+        minRowHeight={getMinListRowHeight}
+        minHeaderHeight={BADGE_EXAMPLES.length * SIZES.row}
+        header={
+          <Section title={t('help.badgeColors.title')}>
             <Panel>
-              <PanelCell>
-                <AppText>{body}</AppText>
-              </PanelCell>
+              {BADGE_EXAMPLES.map(({ status, badgeId }) => (
+                <ListRow
+                  key={status}
+                  title={t(`help.badgeColors.${status}.title`)}
+                  detail={t(`help.badgeColors.${status}.body`)}
+                  leading={<BadgeMedallion badgeId={badgeId} tone={TONE_BY_BADGE_STATUS[status]} />}
+                />
+              ))}
             </Panel>
           </Section>
-        ))}
-      </ScrollBody>
+        }
+      />
     </Screen>
   );
 }
