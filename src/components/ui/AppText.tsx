@@ -22,8 +22,7 @@ export function AppText({
       {...textProps}
       style={[
         styles.text,
-        textStyles[variant],
-        textProps.maxFontSizeMultiplier !== undefined && styles.cappedText,
+        (textProps.maxFontSizeMultiplier ? cappedTextStyles : textStyles)[variant],
         colorStyle,
         align && styles[align],
         style,
@@ -40,6 +39,11 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
-  // On Android, maxFontSizeMultiplier does not cap an explicit line height.
-  cappedText: { lineHeight: undefined },
 });
+
+// On Android, maxFontSizeMultiplier does not cap an explicit line height.
+const cappedTextStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(textStyles).map(([name, style]) => [name, { ...style, lineHeight: undefined }]),
+  ),
+);
