@@ -1,3 +1,4 @@
+import { serializeSnapshot } from '@/domain/sharing/serializeSnapshot';
 import { parseShareCode, SHARE_CODE_LENGTH } from '@/domain/sharing/shareCode';
 import { countSnapshotRecords, type Snapshot } from '@/domain/sharing/snapshot';
 import type {
@@ -51,7 +52,7 @@ export class FakeShareClient implements ShareClient {
     return this.handleTransfer(options, () =>
       this.handleCodeRequest(code, (share): unknown => {
         share.state = 'received';
-        return JSON.parse(JSON.stringify(share.snapshot));
+        return JSON.parse(serializeSnapshot(share.snapshot));
       }),
     );
   }

@@ -19,6 +19,7 @@ import { DEFAULT_SETTINGS, type Changes, type Scout, type WritePlan } from '@/do
 import { getFullRoster } from '@/domain/scouts/roster';
 import { createScout, planScoutDeletion, planScoutUpdate } from '@/domain/scouts/scoutChanges';
 import { createSnapshot, type SnapshotScope } from '@/domain/sharing/createSnapshot';
+import { serializeSnapshot } from '@/domain/sharing/serializeSnapshot';
 import type { Snapshot } from '@/domain/sharing/snapshot';
 import { createSnapshotSource } from '@/domain/sharing/snapshotSource';
 import { parseSnapshot } from '@/domain/sharing/validateSnapshot';
@@ -46,6 +47,7 @@ function collectChoices(differences: readonly Difference[], reviewer: Reviewer) 
 export class SimulatedPhone {
   troop = EMPTY_TROOP;
   history: HistoryRow[] = [];
+  exportedSnapshots: Snapshot[] = [];
 
   constructor(public clockOffsetMs = 0) {}
 
@@ -159,9 +161,11 @@ export class SimulatedPhone {
   /** The result has passed through JSON and validation, as a received snapshot has. */
   exportSnapshot(scope: SnapshotScope = { type: 'troop' }): Snapshot {
     this.history = this.history.map((entry) => ({ ...entry, isExported: true }));
-    return parseSnapshot(
-      JSON.stringify(createSnapshot(this.troop, DEFAULT_SETTINGS, scope, this.now)),
+    const snapshot = parseSnapshot(
+      serializeSnapshot(createSnapshot(this.troop, DEFAULT_SETTINGS, scope, this.now)),
     );
+    this.exportedSnapshots.push(snapshot);
+    return snapshot;
   }
 
   private compareSource(source: RecordSource, choices?: Map<string, Choice>) {

@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
 import type { ShareClient } from '@/services/sharing/shareClient';
 import { createNodeShareClient } from '../../dev/relay/nodeShareClient';
 import { startTemporaryRelay } from '../../dev/relay/temporaryRelay';
@@ -80,7 +81,9 @@ describe.each([
     test('a download after a preview returns the whole snapshot', async () => {
       await target.receiver.previewShare(code);
 
-      expect(getResultValue(await target.receiver.downloadShare(code))).toEqual(snapshot);
+      const download = getResultValue(await target.receiver.downloadShare(code));
+
+      expect(validateSnapshot(download)).toEqual(snapshot);
     });
 
     test('a code is accepted in lowercase, with o for 0 and l for 1', async () => {

@@ -4,13 +4,16 @@ import { DATE_STATUSES, FIELD_SCHEMAS } from './fieldSchemas';
 const { id, date, instant, name, notes, emailList, itemId, nightCount, serviceHours, provenance } =
   FIELD_SCHEMAS;
 
+/** A snapshot omits a field that has its default: this value, or else null. */
+export const FIELD_DEFAULTS = { provenance: 'entered', source: 'individual' } as const;
+
 export const versionedRecordSchema = z.object({
   id,
   /** The latest field version, or the time of creation when no field has a version. */
   updatedAt: instant,
   deleted: z.boolean(),
   /** The versions that `updatedAt` does not imply (`getFieldVersion`), and those of removed note lines. */
-  fieldVersions: z.record(z.string(), instant.nullable()).nullable(),
+  fieldVersions: z.record(z.string(), instant.nullable()).nullable().default(null),
 });
 
 export const loggedDateSchema = z.object({
@@ -23,12 +26,12 @@ export const loggedDateSchema = z.object({
 
 const scoutOwnedSchema = versionedRecordSchema.extend({ scoutId: id });
 const datedRecordSchema = scoutOwnedSchema.extend({
-  provenance,
-  dateLog: z.array(loggedDateSchema).nullable(),
+  provenance: provenance.default(FIELD_DEFAULTS.provenance),
+  dateLog: z.array(loggedDateSchema).nullable().default(null),
 });
-const completionSchema = datedRecordSchema.extend({ enteredBy: name.nullable() });
+const completionSchema = datedRecordSchema.extend({ enteredBy: name.nullable().default(null) });
 /** `mergedIntoId` is set on the tombstone of a duplicate, and is always lower than its `id`. */
-const mergeableSchema = versionedRecordSchema.extend({ mergedIntoId: id.nullable() });
+const mergeableSchema = versionedRecordSchema.extend({ mergedIntoId: id.nullable().default(null) });
 
 interface CollectionRules<Row, FieldName extends string> {
   /** The editable fields. Each has its own version and merges independently of the others. */
@@ -53,17 +56,17 @@ export const COLLECTIONS = {
   scouts: defineCollection(
     mergeableSchema.extend({
       firstName: name,
-      lastName: name.nullable(),
-      nickname: name.nullable(),
-      birthDate: date.nullable(),
-      joinDate: date.nullable(),
-      patrol: name.nullable(),
-      notes: notes.nullable(),
-      memberId: name.nullable(),
-      familyEmails: emailList.nullable(),
-      archivedOn: date.nullable(),
+      lastName: name.nullable().default(null),
+      nickname: name.nullable().default(null),
+      birthDate: date.nullable().default(null),
+      joinDate: date.nullable().default(null),
+      patrol: name.nullable().default(null),
+      notes: notes.nullable().default(null),
+      memberId: name.nullable().default(null),
+      familyEmails: emailList.nullable().default(null),
+      archivedOn: date.nullable().default(null),
       /** The past archivings, each from its `archivedOn` to the date of the restoration. */
-      archivedPeriods: FIELD_SCHEMAS.periodList.nullable(),
+      archivedPeriods: FIELD_SCHEMAS.periodList.nullable().default(null),
       createdAt: instant,
     }),
     {
@@ -92,7 +95,7 @@ export const COLLECTIONS = {
       /** False for a meeting that counts only for the scouts who have an attendance record of it. */
       isTroopWide: z.boolean(),
       /** The patrol that was expected at a meeting that is not troop-wide. */
-      patrol: name.nullable(),
+      patrol: name.nullable().default(null),
       isOutdoor: z.boolean(),
       nightCount,
       serviceHours,
@@ -118,7 +121,7 @@ export const COLLECTIONS = {
     completionSchema.extend({
       requirementId: itemId,
       completedOn: date,
-      source: z.enum(['individual', 'group']),
+      source: z.enum(['individual', 'group']).default(FIELD_DEFAULTS.source),
     }),
     {
       versionedFields: ['deleted', 'completedOn'],
@@ -131,7 +134,7 @@ export const COLLECTIONS = {
     completionSchema.extend({
       badgeId: itemId,
       earnedOn: date,
-      source: z.enum(['individual', 'bulk']),
+      source: z.enum(['individual', 'bulk']).default(FIELD_DEFAULTS.source),
     }),
     {
       versionedFields: ['deleted', 'earnedOn'],
@@ -145,7 +148,7 @@ export const COLLECTIONS = {
       badgeId: itemId,
       requirementId: itemId,
       completedOn: date,
-      source: z.enum(['individual', 'group']),
+      source: z.enum(['individual', 'group']).default(FIELD_DEFAULTS.source),
     }),
     {
       versionedFields: ['deleted', 'completedOn'],
@@ -158,11 +161,11 @@ export const COLLECTIONS = {
     scoutOwnedSchema.extend({
       badgeId: itemId,
       /** Null when an imported file gave no date. */
-      startedOn: date.nullable(),
+      startedOn: date.nullable().default(null),
       /** Null selects the edition that was in effect on `startedOn`. */
-      editionYear: z.int().min(1900).max(9999).nullable(),
-      counselorName: name.nullable(),
-      notes: notes.nullable(),
+      editionYear: z.int().min(1900).max(9999).nullable().default(null),
+      counselorName: name.nullable().default(null),
+      notes: notes.nullable().default(null),
     }),
     {
       versionedFields: ['deleted', 'startedOn', 'editionYear', 'counselorName', 'notes'],
@@ -190,8 +193,8 @@ export const COLLECTIONS = {
       activityId: id,
       /** True for a member of the activity's `patrol` who did not come. */
       isAbsent: z.boolean(),
-      nightCount: nightCount.nullable(),
-      serviceHours: serviceHours.nullable(),
+      nightCount: nightCount.nullable().default(null),
+      serviceHours: serviceHours.nullable().default(null),
     }),
     {
       versionedFields: ['deleted', 'isAbsent', 'nightCount', 'serviceHours'],
@@ -199,7 +202,11 @@ export const COLLECTIONS = {
     },
   ),
   positionTerms: defineCollection(
-    scoutOwnedSchema.extend({ positionId: itemId, startedOn: date, endedOn: date.nullable() }),
+    scoutOwnedSchema.extend({
+      positionId: itemId,
+      startedOn: date,
+      endedOn: date.nullable().default(null),
+    }),
     { versionedFields: ['deleted', 'positionId', 'startedOn', 'endedOn'] },
   ),
 };

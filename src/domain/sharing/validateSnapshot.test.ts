@@ -9,6 +9,7 @@ import {
   SCOUT_COLLECTION_NAMES,
   type CollectionName,
 } from '../records/collections';
+import { serializeSnapshot } from './serializeSnapshot';
 import { SnapshotError, type SnapshotErrorReason } from './snapshot';
 import { parseSnapshot, validateSnapshot } from './validateSnapshot';
 
@@ -33,6 +34,16 @@ const replaceRecordFields = (name: CollectionName, fields: object) =>
 
 test('a snapshot with a byte order mark parses unchanged', () => {
   expect(parseSnapshot(`\uFEFF${JSON.stringify(snapshot)}`)).toEqual(snapshot);
+});
+
+test('a serialized record has no null or default field', () => {
+  expect(serializeSnapshot(snapshot)).not.toMatch(
+    /fieldVersions|enteredBy|dateLog|provenance|source/,
+  );
+});
+
+test('parsing restores the fields that serialization omits', () => {
+  expect(parseSnapshot(serializeSnapshot(snapshot))).toEqual(snapshot);
 });
 
 test('unknown fields are dropped', () => {

@@ -1,5 +1,6 @@
 import { useServices, useToday, useTroopStore } from '@/context/contexts';
 import { createSnapshot, type SnapshotScope } from '@/domain/sharing/createSnapshot';
+import { serializeSnapshot } from '@/domain/sharing/serializeSnapshot';
 import type { Snapshot } from '@/domain/sharing/snapshot';
 import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
 import { waitForRender } from '@/hooks/ui/waitForRender';
@@ -33,7 +34,7 @@ export function useSnapshotExport() {
     return {
       name: `${baseName}-${today}.${extension}`,
       mimeType,
-      text: JSON.stringify(snapshot),
+      text: serializeSnapshot(snapshot),
     };
   }
 

@@ -1,5 +1,6 @@
 import { isAxiosError } from 'axios';
 import { ZodError } from 'zod';
+import { serializeSnapshot } from '@/domain/sharing/serializeSnapshot';
 import {
   getDownloadFraction,
   getShareFailure,
@@ -75,7 +76,7 @@ export function createRelayClient({
     async createShare(snapshot, options = {}) {
       const token = createToken();
       const result = await runOperation(async () => {
-        const share = await uploadInParts(sendRequest, JSON.stringify(snapshot), token, options);
+        const share = await uploadInParts(sendRequest, serializeSnapshot(snapshot), token, options);
         tokens.addEntry({ code: share.code, token, role: 'sender' });
         return share;
       });
