@@ -10,7 +10,7 @@ import type {
   Side,
 } from '@/domain/reconciliation/types';
 import { getCollection } from '@/domain/records/collections';
-import { getFieldValue } from '@/domain/records/fields';
+import { getFieldValue, getProvenance } from '@/domain/records/fields';
 import { listRows } from '@/domain/records/troop';
 import { WRITE_OPERATIONS, type WriteOperation } from '@/domain/records/types';
 import { getFieldVersion, NO_VERSION } from '@/domain/records/versions';
@@ -104,9 +104,11 @@ export function formatChoice(
   const row = pair[choice];
   const { dateField } = getCollection(pair.collectionName);
   if (dateField) {
-    return row?.deleted === false
-      ? { title: formatFieldValue(row, dateField), detail: formatProvenance(row) }
-      : { title: t('review.values.reset') };
+    if (!row || row.deleted) return { title: t('review.values.reset') };
+    // An implied date is only an upper bound.
+    return getProvenance(row) === 'implied'
+      ? { title: formatProvenance(row) }
+      : { title: formatFieldValue(row, dateField), detail: formatProvenance(row) };
   }
   return {
     title:
@@ -150,6 +152,12 @@ function formatReason(difference: Difference, comparison: Comparison): string {
             date: formatInstantDate(getFieldVersion(local, 'deleted') || local.updatedAt),
           })
         : '';
+    case 'retractedDate': {
+      const retractedRow = difference.winner === 'incoming' && local ? local : incoming;
+      return t('review.reasons.retractedDate', {
+        date: formatFieldValue(retractedRow, difference.fieldName),
+      });
+    }
     case 'version':
       return formatNewerSide(difference);
     case 'onlyInSource':

@@ -18,7 +18,7 @@ export interface Step {
 }
 
 const DATES = ['2025-02-01', '2025-09-01', '2026-05-01'];
-const ITEMS: readonly AdvancementItem[] = [
+export const ITEMS: readonly AdvancementItem[] = [
   { type: 'requirement', id: 'scout.1a' },
   { type: 'requirement', id: 'scout.7' },
   { type: 'badge', id: 'cooking' },
@@ -123,6 +123,10 @@ export const EDITS = {
     otherPhone.mergeSnapshot(
       phone.exportSnapshot({ type: 'scouts', scoutIds: new Set([scoutId]), includesNotes: false }),
     ),
+  mergeOldSnapshot({ phone, otherPhone, pickItem }) {
+    phone.exportSnapshot({ type: 'backup' });
+    otherPhone.mergeSnapshot(pickItem(phone.exportedSnapshots));
+  },
   // Declined additions stay on one phone by design, so this reviewer declines none.
   overruleDefaults: ({ phone, otherPhone, pickItem }) =>
     otherPhone.mergeSnapshot(

@@ -10,7 +10,8 @@ fc.configureGlobal({
 });
 
 const HOUR_MS = 3_600_000;
-const CLOCK_OFFSETS_MS = [0, -2 * HOUR_MS, 3 * HOUR_MS, 500];
+const DAY_MS = 24 * HOUR_MS;
+const CLOCK_OFFSETS_MS = [0, -3 * DAY_MS, 4 * DAY_MS, -2 * HOUR_MS];
 const STEP_DURATION_MS = 60_000;
 const MAX_ROUND_COUNT = 8;
 
@@ -18,26 +19,45 @@ export const INITIAL_SCOUT_IDS = ['first', 'second', 'third'].map(deriveScoutId)
 
 const phoneIndex = fc.nat(CLOCK_OFFSETS_MS.length - 1);
 
-/** Histories of the edits in `editNames`, with shares between them. */
-export function createHistoryArbitrary(editNames = Object.keys(EDITS) as EditName[]) {
-  return fc.array(
-    fc.record({
-      editName: fc.oneof(
-        { weight: 4, arbitrary: fc.constantFrom(...editNames) },
-        { weight: 1, arbitrary: fc.constant('shareTroop' as const) },
-      ),
-      phoneIndex,
-      otherPhoneIndex: phoneIndex,
-      randomNumbers: fc.array(fc.nat(59), { minLength: 6, maxLength: 6 }),
-    }),
-    { maxLength: 40, size: 'max' },
-  );
+const EDIT_NAMES = Object.keys(EDITS) as EditName[];
+
+/** These edits meet on few records, so their histories have many conflicts. */
+const DATE_EDIT_NAMES: readonly EditName[] = [
+  'completeItem',
+  'resetItem',
+  'backfillRank',
+  'importFile',
+  'undoEntry',
+  'overruleDefaults',
+];
+
+export function createStepArbitrary(editName: fc.Arbitrary<EditName>) {
+  return fc.record({
+    editName,
+    phoneIndex,
+    otherPhoneIndex: phoneIndex,
+    scoutIndex: fc.oneof(fc.constant(0), fc.nat(5)),
+    randomNumbers: fc.array(fc.nat(59), { minLength: 6, maxLength: 6 }),
+  });
+}
+
+/** Histories of every edit but `excludedNames`, with shares between them. */
+export function createHistoryArbitrary(...excludedNames: EditName[]) {
+  const histories = [EDIT_NAMES, DATE_EDIT_NAMES].map((names) => {
+    const includedNames = names.filter((name) => !excludedNames.includes(name));
+    const editName = fc.oneof(
+      { weight: 4, arbitrary: fc.constantFrom(...includedNames) },
+      { weight: 1, arbitrary: fc.constant('shareTroop' as const) },
+    );
+    return fc.array(createStepArbitrary(editName), { maxLength: 40, size: 'max' });
+  });
+  return fc.oneof(...histories);
 }
 
 type History =
   ReturnType<typeof createHistoryArbitrary> extends fc.Arbitrary<infer Value> ? Value : never;
 
-function getItem<Item>(items: readonly Item[], index: number): Item {
+export function getItem<Item>(items: readonly Item[], index: number): Item {
   const item = items[index % items.length];
   if (item === undefined) throw new Error('items is empty.');
   return item;
@@ -45,7 +65,7 @@ function getItem<Item>(items: readonly Item[], index: number): Item {
 
 /** Four phones with skewed clocks that hold the same three scouts. */
 export function createPhones(): SimulatedPhone[] {
-  const origin = new SimulatedPhone(-24 * HOUR_MS);
+  const origin = new SimulatedPhone(-DAY_MS);
   for (const id of INITIAL_SCOUT_IDS) origin.addScout(id);
   const phones = CLOCK_OFFSETS_MS.map((offsetMs) => new SimulatedPhone(offsetMs));
   for (const phone of phones) phone.mergeFrom(origin);
@@ -56,22 +76,29 @@ function advanceClocks(phones: readonly SimulatedPhone[]): void {
   for (const phone of phones) phone.clockOffsetMs += STEP_DURATION_MS;
 }
 
-export function runHistory(history: History, phones = createPhones()): SimulatedPhone[] {
-  history.forEach(({ editName, phoneIndex, otherPhoneIndex, randomNumbers }, stepIndex) => {
-    advanceClocks(phones);
-    let drawCount = 0;
-    const pickItem = <Item>(items: readonly Item[]) =>
-      getItem(items, getItem(randomNumbers, drawCount++));
-    const phone = getItem(phones, phoneIndex);
-    if (phone.listScoutIds().length === 0) return;
-    EDITS[editName]({
-      phone,
-      otherPhone: getItem(phones, otherPhoneIndex),
-      scoutId: pickItem(phone.listScoutIds()),
-      newId: deriveScoutId(String(stepIndex)),
-      pickItem,
-    });
-  });
+/** A history that continues another needs `firstStepIndex`, so that its new ids are unused. */
+export function runHistory(
+  history: History,
+  phones = createPhones(),
+  firstStepIndex = 0,
+): SimulatedPhone[] {
+  history.forEach(
+    ({ editName, phoneIndex, otherPhoneIndex, scoutIndex, randomNumbers }, stepIndex) => {
+      advanceClocks(phones);
+      let drawCount = 0;
+      const pickItem = <Item>(items: readonly Item[]) =>
+        getItem(items, getItem(randomNumbers, drawCount++));
+      const phone = getItem(phones, phoneIndex);
+      if (phone.listScoutIds().length === 0) return;
+      EDITS[editName]({
+        phone,
+        otherPhone: getItem(phones, otherPhoneIndex),
+        scoutId: getItem(phone.listScoutIds(), scoutIndex),
+        newId: deriveScoutId(String(firstStepIndex + stepIndex)),
+        pickItem,
+      });
+    },
+  );
   return phones;
 }
 

@@ -1,14 +1,16 @@
 import { groupBy } from '../arrays';
-import { compareProvenances } from '../reconciliation/fieldOrder';
-import { COLLECTION_NAMES, isScoutCollection, type TroopRecord } from '../records/collections';
-import { reviseRecord } from '../records/edits';
+import { confirmDate } from '../reconciliation/fieldOrder';
+import { restoreOutrankedDate } from '../reconciliation/outrankedDates';
 import {
-  getFieldValue,
-  getProvenance,
-  listChangedFieldGroups,
-  listFieldGroup,
-} from '../records/fields';
-import { createRecordSet, selectStoredRecords, type Troop } from '../records/troop';
+  COLLECTION_NAMES,
+  getCollection,
+  isScoutCollection,
+  type TroopRecord,
+} from '../records/collections';
+import { omitOutrankedDates } from '../records/dateLog';
+import { reviseRecord } from '../records/edits';
+import { getFieldValue, listChangedFieldGroups, listFieldGroup } from '../records/fields';
+import { createRecordSet, listRows, selectStoredRecords, type Troop } from '../records/troop';
 import type { Settings, WritePlan } from '../records/types';
 import { copyField } from '../records/versions';
 import { listSkippedRows } from './skippedRows';
@@ -70,23 +72,35 @@ function createReversingEdit(
   { collectionName, previous, current, fieldNames }: WrittenRow,
   now: string,
 ): TroopRecord {
+  // Unlike a reset, this retracts no date that another phone entered.
   if (!previous || previous.deleted)
-    return reviseRecord(collectionName, current, { deleted: true }, now);
+    return reviseRecord(collectionName, omitOutrankedDates(current), { deleted: true }, now);
   const fields = Object.fromEntries(
     fieldNames
       .flatMap((fieldName) => listFieldGroup(collectionName, fieldName))
       .map((name) => [name, getFieldValue(previous, name)]),
   );
-  // With weaker evidence, the previous date would lose to the one that it replaces. An implied date
-  // stays implied, because nobody gave it.
-  const isDateRestored = 'provenance' in fields && !current.deleted;
-  if (
-    isDateRestored &&
-    fields.provenance !== 'implied' &&
-    compareProvenances(current, previous) > 0
-  )
-    fields.provenance = getProvenance(current);
-  return reviseRecord(collectionName, current, fields, now);
+  const row = reviseRecord(collectionName, current, fields, now);
+  if (!('provenance' in fields)) return row;
+  const restoredRow = restoreOutrankedDate(collectionName, row);
+  return restoredRow === row ? confirmDate(collectionName, row) : restoredRow;
+}
+
+/**
+ * Once exported, this phone's own change is reversed by a new edit, and so is a date that an import
+ * replaced. A merge or an import has no authority to delete records on other phones.
+ */
+function needsReversingEdit(
+  { summary, isExported }: HistoryEntry,
+  { collectionName, previous }: WrittenRow,
+): boolean {
+  if (!isExported) return false;
+  if (summary.type !== 'reconciliation' || summary.sourceType === 'duplicate') return true;
+  return (
+    summary.sourceType === 'import' &&
+    previous?.deleted === false &&
+    getCollection(collectionName).dateField !== undefined
+  );
 }
 
 /** Restores each setting that still has the value that the write gave it. */
@@ -118,10 +132,7 @@ function createRemainingReversal({ scoutIds }: Reversal, rows: readonly WrittenR
   };
 }
 
-/**
- * Reverses a write. This phone's own change, once exported, is reversed by new edits. Any other write
- * is reversed exactly: a merge or an import has no authority to delete records on other phones.
- */
+/** Reverses a write, except the records that were changed again since. */
 export function planUndo(
   troop: Troop,
   settings: Settings,
@@ -136,12 +147,16 @@ export function planUndo(
     return { changes: {}, skippedRows, status: entry.status, remainingReversal: reversal };
   }
 
-  const isOwnChange =
-    entry.summary.type !== 'reconciliation' || entry.summary.sourceType === 'duplicate';
+  const edits = toRecordSet(reversedRows, (row) =>
+    needsReversingEdit(entry, row) ? createReversingEdit(row, now) : undefined,
+  );
+  const { changes, removals } = planExactReversal(
+    troop,
+    reversedRows.filter((row) => !needsReversingEdit(entry, row)),
+  );
   return {
-    ...(isOwnChange && entry.isExported
-      ? { changes: toRecordSet(reversedRows, (row) => createReversingEdit(row, now)) }
-      : planExactReversal(troop, reversedRows)),
+    changes: createRecordSet((name) => listRows(changes, name).concat(edits[name])),
+    removals,
     settings: reverseSettings(reversal, settings),
     removedDeclinedKeys: reversal.addedDeclinedKeys,
     skippedRows,

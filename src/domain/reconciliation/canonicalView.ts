@@ -5,6 +5,7 @@ import {
   type RootCollectionName,
   type ScoutCollectionName,
 } from '../records/collections';
+import { omitOutrankedDates } from '../records/dateLog';
 import type { Changes, ScoutOwnedRecord } from '../records/types';
 import { compareField } from './fieldOrder';
 import { getDifferenceKey, UNASSIGNED_ID, type Choices } from './types';
@@ -38,7 +39,8 @@ export function reassignRecord(
   const id = getCollection(collectionName).getNaturalKey
     ? UNASSIGNED_ID
     : xorIds(row.id, row.scoutId, scoutId);
-  return { ...row, id, scoutId };
+  // An outranked date would stay with `scoutId` if the two scouts were separated again.
+  return { ...omitOutrankedDates(row), id, scoutId };
 }
 
 export function findAliases(

@@ -1,4 +1,5 @@
 import { getCollection, type CollectionName, type TroopRecord } from '../records/collections';
+import { addLoggedDates, getDateLog } from '../records/dateLog';
 import { getFieldValue } from '../records/fields';
 import { getNotes } from '../records/noteLines';
 import { copyField } from '../records/versions';
@@ -18,7 +19,7 @@ export function findPreferredDuplicate(
   const firstValue = getFieldValue(first, fieldName);
   const secondValue = getFieldValue(second, fieldName);
   if (firstValue === secondValue || fieldName === 'archivedOn') return null;
-  if (fieldName === 'deleted') return first.deleted ? second : first;
+  if (fieldName === 'deleted' || fieldName === 'isAbsent') return firstValue ? second : first;
   if (firstValue === null) return second;
   if (secondValue === null) return first;
   if (fieldName !== getCollection(collectionName).dateField) return null;
@@ -45,8 +46,9 @@ export function combineRows(
         ? copyField(collectionName, row, winner, fieldName)
         : joinNotes(collectionName, row, second);
     }
-    return findPreferredDuplicate(collectionName, first, second, fieldName) === loser
-      ? overrideField(collectionName, row, { fieldName, chosen: loser, refused: winner })
-      : copyField(collectionName, row, winner, fieldName);
+    if (findPreferredDuplicate(collectionName, first, second, fieldName) === loser)
+      return overrideField(collectionName, row, { fieldName, chosen: loser, refused: winner });
+    const result = copyField(collectionName, row, winner, fieldName);
+    return fieldName === dateField ? addLoggedDates(result, getDateLog(loser)) : result;
   }, first);
 }

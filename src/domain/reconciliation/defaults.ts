@@ -1,19 +1,21 @@
-import { getCollection, isCompletionCollection, type TroopRecord } from '../records/collections';
+import { getCollection, isCompletionCollection } from '../records/collections';
 import { getFieldValue, getRecordDate } from '../records/fields';
 import { getNotes } from '../records/noteLines';
-import { getFieldVersion, NO_VERSION } from '../records/versions';
+import { getFieldVersion, isInvalidVersion, NO_VERSION } from '../records/versions';
 import { findPreferredDuplicate } from './combineRows';
-import {
-  ignoreUnrelatedReset,
-  keepAwardedRank,
-  keepCorrectedEstimate,
-  keepRankOrder,
-  restoreImportedItem,
-} from './completionDefaults';
+import { acceptRetraction, keepCorrectedEstimate, keepRankOrder } from './dateDefaults';
 import { compareProvenances, isFutureVersion } from './fieldOrder';
 import { getJoinedNotes } from './notes';
+import { refuseUninformedReset, restoreImportedItem } from './resetDefaults';
 import { compareIdentities } from './scoutIdentity';
-import type { Decision, DefaultContext, RecordSource, Rule, UndecidedDifference } from './types';
+import type {
+  Decision,
+  DefaultContext,
+  Reason,
+  RecordSource,
+  Rule,
+  UndecidedDifference,
+} from './types';
 
 /** Identifies the incoming version of a difference. A file's records have no lasting version, only a value. */
 export function getDeclineKey(
@@ -56,15 +58,23 @@ const refuseDeclinedVersion: Rule = (difference, { troop: { declinedKeys }, sour
     ? { defaultChoice: 'local', reason: 'declined' }
     : null;
 
-const distrustFutureVersion: Rule = (
-  { pair: { local, incoming }, fieldName, operation },
-  { clock },
-) => {
-  const isFuture = (row: TroopRecord) => isFutureVersion(getFieldVersion(row, fieldName), clock);
-  if (!isFuture(incoming) && !(local && isFuture(local))) return null;
-  const isNew = operation === 'add' && !local?.deleted;
-  return { defaultChoice: isNew ? 'incoming' : 'local', reason: 'futureVersion' };
-};
+function hasVersion(
+  { pair: { local, incoming }, fieldName }: UndecidedDifference,
+  isMatch: (version: string) => boolean,
+): boolean {
+  return (
+    isMatch(getFieldVersion(incoming, fieldName)) ||
+    (local !== undefined && isMatch(getFieldVersion(local, fieldName)))
+  );
+}
+
+/** Either value may be the later edit. Notes need no answer, because they can be joined. */
+const askAboutInvalidVersion: Rule = (difference) =>
+  difference.fieldName !== 'notes' &&
+  (difference.operation !== 'add' || difference.pair.local?.deleted) &&
+  hasVersion(difference, isInvalidVersion)
+    ? { defaultChoice: null, reason: 'invalidVersion' }
+    : null;
 
 const acceptAddition: Rule = ({ operation }) =>
   operation === 'add' ? { defaultChoice: 'incoming', reason: 'onlyInSource' } : null;
@@ -160,13 +170,13 @@ const RULES: readonly Rule[] = [
   refuseCopyOfDuplicate,
   refuseFutureDate,
   refuseDeclinedVersion,
-  distrustFutureVersion,
+  askAboutInvalidVersion,
   acceptAddition,
   askAboutCascadingDeletion,
-  ignoreUnrelatedReset,
-  keepAwardedRank,
+  refuseUninformedReset,
   keepSharedActivity,
   keepUnseenNoteLines,
+  acceptRetraction,
   keepRankOrder,
   keepCorrectedEstimate,
   restoreImportedItem,
@@ -176,10 +186,22 @@ const RULES: readonly Rule[] = [
   combineDuplicates,
 ];
 
-export function decideDefault(difference: UndecidedDifference, context: DefaultContext): Decision {
+function applyRules(difference: UndecidedDifference, context: DefaultContext): Decision {
   for (const applyRule of RULES) {
     const decision = applyRule(difference, context);
     if (decision) return decision;
   }
   return takeWinner(difference);
+}
+
+/** The reasons of the defaults that follow from versions alone. */
+const VERSION_REASONS: readonly Reason[] = ['onlyInSource', 'locallyDeleted', 'version'];
+
+/** A version from the future changes no default, since this phone's clock may be the wrong one. */
+export function decideDefault(difference: UndecidedDifference, context: DefaultContext): Decision {
+  const decision = applyRules(difference, context);
+  const isClockWrong =
+    VERSION_REASONS.includes(decision.reason) &&
+    hasVersion(difference, (version) => isFutureVersion(version, context.clock));
+  return isClockWrong ? { ...decision, reason: 'futureVersion' } : decision;
 }

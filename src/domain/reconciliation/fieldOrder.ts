@@ -1,9 +1,23 @@
 import { memoizeByReference } from '../memoize';
 import { getCollection, type CollectionName, type TroopRecord } from '../records/collections';
+import {
+  addLoggedDates,
+  getDateLog,
+  hasDateStatus,
+  markRetracted,
+  toLoggedDate,
+} from '../records/dateLog';
 import { getFieldValue, getProvenance, listFieldGroup, type FieldValue } from '../records/fields';
 import { isExactProvenance, PROVENANCES } from '../records/fieldSchemas';
 import { addLineTombstones } from '../records/noteLines';
-import { addMilliseconds, copyField, getFieldVersion, getNextVersion } from '../records/versions';
+import type { LoggedDate } from '../records/types';
+import {
+  addMilliseconds,
+  copyField,
+  getFieldVersion,
+  getNextVersion,
+  isInvalidVersion,
+} from '../records/versions';
 import { compareStrings } from '../text';
 import type { Clock } from './types';
 
@@ -13,13 +27,16 @@ const getMaxVersion = memoizeByReference((clock: Clock) =>
   addMilliseconds(clock.now, MAX_CLOCK_SKEW_MS),
 );
 
-/** True for a version that a wrong clock must have produced. */
+/** True when this phone's clock is slow, or the clock that produced `version` was fast. */
 export function isFutureVersion(version: string, clock: Clock): boolean {
   return version > getMaxVersion(clock);
 }
 
 /** The result is positive when the date of `first` has the stronger evidence. */
-export function compareProvenances(first: TroopRecord, second: TroopRecord): number {
+export function compareProvenances(
+  first: TroopRecord | LoggedDate,
+  second: TroopRecord | LoggedDate,
+): number {
   return PROVENANCES.indexOf(getProvenance(first)) - PROVENANCES.indexOf(getProvenance(second));
 }
 
@@ -33,8 +50,8 @@ function compareValues(first: FieldValue, second: FieldValue): number {
   return compareStrings(String(first), String(second));
 }
 
-/** A total order on one versioned field, equal on every phone. The result is positive when `first` wins. */
-export function compareField(
+/** Like `compareField`, without regard to retractions. */
+export function compareEvidence(
   collectionName: CollectionName,
   first: TroopRecord,
   second: TroopRecord,
@@ -53,6 +70,21 @@ export function compareField(
   return 0;
 }
 
+/** The order on one versioned field, equal on every phone. The result is positive when `first` wins. */
+export function compareField(
+  collectionName: CollectionName,
+  first: TroopRecord,
+  second: TroopRecord,
+  fieldName: string,
+): number {
+  const retractionOrder =
+    fieldName === getCollection(collectionName).dateField
+      ? Number(hasDateStatus(collectionName, second, 'retracted', first)) -
+        Number(hasDateStatus(collectionName, first, 'retracted', second))
+      : 0;
+  return retractionOrder || compareEvidence(collectionName, first, second, fieldName);
+}
+
 /** Returns the row that wins `fieldName`, and then the other. */
 export function sortByField(
   collectionName: CollectionName,
@@ -65,15 +97,24 @@ export function sortByField(
     : [second, first];
 }
 
-/** Returns the later of two versions of `fieldName`, or `first.updatedAt` when neither has one. */
+/** Returns the later of two valid versions of `fieldName`, or `first.updatedAt` when neither has one. */
 export function getLatestVersion(
   first: TroopRecord,
   second: TroopRecord,
   fieldName: string,
 ): string {
-  const firstVersion = getFieldVersion(first, fieldName);
-  const secondVersion = getFieldVersion(second, fieldName);
-  return (firstVersion > secondVersion ? firstVersion : secondVersion) || first.updatedAt;
+  const versions = [first, second].map((row) => getFieldVersion(row, fieldName));
+  return (
+    versions
+      .filter((version) => !isInvalidVersion(version))
+      .sort()
+      .at(-1) || first.updatedAt
+  );
+}
+
+/** Marks the date of `row` as a user's choice over the dates that its log retracts. */
+export function confirmDate(collectionName: CollectionName, row: TroopRecord): TroopRecord {
+  return addLoggedDates(row, [toLoggedDate(collectionName, row, 'confirmed')]);
 }
 
 interface Override {
@@ -98,9 +139,14 @@ export function overrideField(
   const row = copyField(collectionName, target, chosen, fieldName, version);
   if (fieldName === 'notes') return addLineTombstones(row, [refused], version);
   if (fieldName !== getCollection(collectionName).dateField) return row;
-  const strongerRow = compareProvenances(chosen, refused) > 0 ? chosen : refused;
+  const replacedDates = [chosen, refused].flatMap((side) => [
+    toLoggedDate(collectionName, side, 'retracted'),
+    ...getDateLog(side).map(markRetracted),
+  ]);
+  const result = addLoggedDates(row, replacedDates);
+  if (now === undefined) return result;
   const evidence = {
-    provenance: hasExactDate(strongerRow) ? 'entered' : getProvenance(strongerRow),
+    provenance: hasExactDate(chosen) ? 'entered' : getProvenance(chosen),
   } as const;
-  return { ...row, ...evidence };
+  return confirmDate(collectionName, { ...result, ...evidence });
 }

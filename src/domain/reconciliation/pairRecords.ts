@@ -6,7 +6,7 @@ import {
   type TroopRecord,
 } from '../records/collections';
 import { excludeDeleted } from '../records/edits';
-import { getRecordKey } from '../records/fields';
+import { getRecordKey, listChangedFields } from '../records/fields';
 import { flattenRecords, type ScoutRecords, type Troop } from '../records/troop';
 import type { Changes } from '../records/types';
 import { getFullRoster } from '../scouts/roster';
@@ -18,6 +18,7 @@ import {
   type RootRecord,
 } from './canonicalView';
 import { combineRows } from './combineRows';
+import { offerOutrankedDate } from './outrankedDates';
 import type { Choices, RecordGroup, RecordPair } from './types';
 
 function indexByKey(
@@ -56,14 +57,21 @@ function pairRows(
       scoutId: collectionName === 'scouts' ? key : ownerId,
       stored,
       local,
-      incoming,
+      incoming: local ? offerOutrankedDate({ collectionName, local, incoming }) : incoming,
       isCombined: local !== stored,
     };
   });
 }
 
+function isChangedActivity({ local, incoming, isCombined }: RecordPair): boolean {
+  return (
+    isCombined ||
+    (local !== undefined && listChangedFields('activities', local, incoming).length > 0)
+  );
+}
+
 /**
- * Adds the attendees to each pair of activities. A source that lacks some of them has no say in how
+ * Adds the attendees to each changed activity. A source that lacks some of them has no say in how
  * two duplicates combine here: `local` is the duplicate that the most scouts attended.
  */
 function addAttendees(
@@ -71,18 +79,28 @@ function addAttendees(
   troop: Troop,
   incomingScouts: readonly RootRecord[],
   aliases: Record<RootCollectionName, Aliases>,
-): RecordPair[] {
-  const incomingScoutIds = new Set(incomingScouts.map(({ id }) => id));
-  const attendancesByActivityId = groupBy(
-    getFullRoster(troop).flatMap((records) => excludeDeleted(records.attendances)),
-    (row) => row.activityId,
-  );
-  const listAttendances = ({ id }: TroopRecord) => attendancesByActivityId.get(id) ?? [];
+): readonly RecordPair[] {
   const duplicatesById = groupBy(
     excludeDeleted([...troop.activityById.values()]),
     ({ id }) => aliases.activities.get(id) ?? id,
   );
+  const changedIds = new Set(
+    pairs
+      .filter(isChangedActivity)
+      .flatMap(({ key }) => [key, ...(duplicatesById.get(key) ?? []).map(({ id }) => id)]),
+  );
+  if (changedIds.size === 0) return pairs;
+
+  const incomingScoutIds = new Set(incomingScouts.map(({ id }) => id));
+  const attendancesByActivityId = groupBy(
+    getFullRoster(troop).flatMap(({ attendances }) =>
+      attendances.filter((row) => !row.deleted && !row.isAbsent && changedIds.has(row.activityId)),
+    ),
+    (row) => row.activityId,
+  );
+  const listAttendances = ({ id }: TroopRecord) => attendancesByActivityId.get(id) ?? [];
   return pairs.map((pair) => {
+    if (!changedIds.has(pair.key)) return pair;
     const duplicates = (duplicatesById.get(pair.key) ?? [pair.incoming]).sort(
       (first, second) => listAttendances(second).length - listAttendances(first).length,
     );

@@ -1,9 +1,15 @@
 import { getCollection, type TroopRecord } from '../records/collections';
 import { getFieldValue } from '../records/fields';
-import { copyField, getFieldVersion, setFieldVersions } from '../records/versions';
-import { compareProvenances, isFutureVersion, overrideField } from './fieldOrder';
+import {
+  copyField,
+  getFieldVersion,
+  isInvalidVersion,
+  setFieldVersions,
+} from '../records/versions';
+import { compareProvenances, overrideField } from './fieldOrder';
 import { mergeWinningFields } from './mergeRows';
 import { joinNotes } from './notes';
+import { logLosingDates } from './outrankedDates';
 import type {
   Choice,
   Choices,
@@ -16,7 +22,7 @@ import type {
 } from './types';
 
 /** A refusal for one of these reasons stays on this phone: it writes no edit. */
-const LOCAL_REFUSAL_REASONS: readonly Reason[] = ['futureDate', 'futureVersion', 'declined'];
+const LOCAL_REFUSAL_REASONS: readonly Reason[] = ['futureDate', 'declined'];
 
 /** Returns null while a difference without a default is unanswered. */
 export function getChoice(difference: Difference, choices: Choices): Choice | null {
@@ -24,15 +30,15 @@ export function getChoice(difference: Difference, choices: Choices): Choice | nu
   return (choices.size > 0 ? choices.get(difference.key) : undefined) ?? difference.defaultChoice;
 }
 
-function restampFutureVersions(
+function restampInvalidVersions(
   { collectionName }: RecordPair,
   row: TroopRecord,
   clock: Clock,
 ): TroopRecord {
-  if (!isFutureVersion(row.updatedAt, clock)) return row;
+  if (!isInvalidVersion(row.updatedAt)) return row;
   return setFieldVersions(collectionName, { ...row, updatedAt: clock.now }, (fieldName) => {
     const version = getFieldVersion(row, fieldName);
-    return isFutureVersion(version, clock) ? clock.now : version;
+    return isInvalidVersion(version) ? clock.now : version;
   });
 }
 
@@ -40,12 +46,12 @@ function restampFutureVersions(
 function mergeInvisibleFields(
   pair: RecordPair,
   local: TroopRecord,
-  { source, clock }: Comparison,
+  { source }: Comparison,
 ): TroopRecord {
   const { collectionName, incoming } = pair;
   const { versionedFields, dateField } = getCollection(collectionName);
   const fieldNames = versionedFields.filter((fieldName) => {
-    if (isFutureVersion(getFieldVersion(incoming, fieldName), clock)) return false;
+    if (isInvalidVersion(getFieldVersion(incoming, fieldName))) return false;
     if (local.deleted && incoming.deleted) return true;
     if (
       local.deleted ||
@@ -71,8 +77,8 @@ function applyChoice(
   { source, clock }: Comparison,
 ): TroopRecord {
   const { pair, fieldName, operation, winner, defaultChoice, reason } = difference;
-  const { collectionName } = pair;
-  if (choice === 'both') return joinNotes(collectionName, row, pair.incoming);
+  const { collectionName, incoming } = pair;
+  if (choice === 'both') return joinNotes(collectionName, row, incoming);
 
   const isLocalRefusal =
     source.type === 'import' || operation === 'add' || LOCAL_REFUSAL_REASONS.includes(reason);
@@ -81,14 +87,16 @@ function applyChoice(
   const isOverruled = choice !== defaultChoice;
   // An overruled default becomes an edit, so that the same default on another phone does not undo it.
   const isEdit =
-    choice !== winner || (isOverruled && defaultChoice !== null && operation !== 'add');
-  const incoming = restampFutureVersions(pair, pair.incoming, clock);
-  if (!isEdit)
-    return choice === 'local' ? row : copyField(collectionName, row, incoming, fieldName);
+    choice !== winner ||
+    reason === 'invalidVersion' ||
+    (isOverruled && defaultChoice !== null && operation !== 'add');
+  if (!isEdit) {
+    if (choice === 'local') return row;
+    return copyField(collectionName, row, restampInvalidVersions(pair, incoming, clock), fieldName);
+  }
 
-  const local = reason === 'futureVersion' ? restampFutureVersions(pair, row, clock) : row;
-  const [chosen, refused] = choice === 'local' ? [local, incoming] : [incoming, local];
-  return overrideField(collectionName, local, {
+  const [chosen, refused] = choice === 'local' ? [row, incoming] : [incoming, row];
+  return overrideField(collectionName, row, {
     fieldName,
     chosen,
     refused,
@@ -106,7 +114,12 @@ function keepTombstone(
   const { collectionName, incoming } = existence.pair;
   const { dateField } = getCollection(collectionName);
   const row = applyChoice(tombstone, existence, 'local', comparison);
-  return dateField && row !== tombstone ? copyField(collectionName, row, incoming, dateField) : row;
+  if (!dateField || row === tombstone) return row;
+  return logLosingDates(
+    { collectionName, local: tombstone, incoming },
+    copyField(collectionName, row, incoming, dateField),
+    comparison.source.type,
+  );
 }
 
 /** Returns the record that results from `choices`, or undefined when this phone does not take it. */
@@ -121,7 +134,7 @@ export function resolveRecord(
   if (isRefused && !local) return undefined;
   if (isRefused && local?.deleted) return keepTombstone(local, existence, comparison);
 
-  const incoming = restampFutureVersions(pair, pair.incoming, comparison.clock);
+  const incoming = restampInvalidVersions(pair, pair.incoming, comparison.clock);
   if (!local) return incoming;
 
   let row = local;
@@ -131,5 +144,6 @@ export function resolveRecord(
   const { dateField } = getCollection(collectionName);
   if (dateField && row.deleted !== local.deleted)
     row = copyField(collectionName, row, incoming, dateField);
-  return mergeInvisibleFields(pair, row, comparison);
+  row = mergeInvisibleFields(pair, row, comparison);
+  return logLosingDates({ collectionName, local, incoming }, row, comparison.source.type);
 }

@@ -58,14 +58,18 @@ export type Reason =
   | 'separatedDuplicate'
   | 'futureDate'
   | 'futureVersion'
+  | 'invalidVersion'
   | 'declined'
   | 'onlyInSource'
   | 'cascadingDeletion'
   | 'inexactReset'
   | 'awardedRank'
   | 'earlierReset'
+  | 'unrelatedReset'
   | 'missingAttendees'
   | 'divergentNotes'
+  | 'retractedDate'
+  | 'confirmedDate'
   | 'rankOrder'
   | 'locallyDeleted'
   | 'filledField'
@@ -130,3 +134,7 @@ export interface DefaultContext {
 
 /** Returns null when the rule does not apply. */
 export type Rule = (difference: UndecidedDifference, context: DefaultContext) => Decision | null;
+
+export function getOtherSide(side: Side): Side {
+  return side === 'local' ? 'incoming' : 'local';
+}

@@ -4,7 +4,8 @@ import {
   type RecordOf,
   type ScoutCollectionName,
 } from './collections';
-import { getRecordKey, listChangedFieldGroups } from './fields';
+import { addLoggedDates, retractLoggedDates, toLoggedDate } from './dateLog';
+import { getProvenance, getRecordKey, listChangedFieldGroups } from './fields';
 import { deriveItemRecordId } from './ids';
 import { addLineTombstones } from './noteLines';
 import type { ScoutRecords } from './troop';
@@ -55,7 +56,7 @@ export function createImportedRecord<Name extends CollectionName>(
 
 /**
  * Gives a new version to each field that `fields` changes, and returns `previous` itself when there
- * is none. Restoring a tombstone also renews its date.
+ * is none. Restoring a tombstone also renews its date. The date that is replaced is retracted.
  */
 export function reviseRecord<Row extends VersionedRecord>(
   collectionName: CollectionName,
@@ -68,13 +69,16 @@ export function reviseRecord<Row extends VersionedRecord>(
   const changedFields = listChangedFieldGroups(collectionName, previous, row);
   if (changedFields.length === 0) return previous;
   if (dateField && previous.deleted && !row.deleted) changedFields.push(dateField);
-  const result = setFieldVersions(collectionName, row, (fieldName) => {
+  let result = setFieldVersions(collectionName, row, (fieldName) => {
     const version = getFieldVersion(previous, fieldName);
     return changedFields.includes(fieldName) ? getNextVersion(version, now) : version;
   });
-  return changedFields.includes('notes')
-    ? addLineTombstones(result, [previous], getFieldVersion(result, 'notes'))
-    : result;
+  if (changedFields.includes('notes'))
+    result = addLineTombstones(result, [previous], getFieldVersion(result, 'notes'));
+  // An implied date loses to any later one without an entry.
+  if (dateField && changedFields.includes(dateField) && getProvenance(previous) !== 'implied')
+    result = addLoggedDates(result, [toLoggedDate(collectionName, previous, 'retracted')]);
+  return result.deleted ? retractLoggedDates(result) : result;
 }
 
 export function excludeDeleted<Row extends VersionedRecord>(rows: readonly Row[]): Row[] {

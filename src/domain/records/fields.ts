@@ -1,6 +1,6 @@
 import { getCollection, type CollectionName } from './collections';
 import type { Provenance } from './fieldSchemas';
-import type { VersionedRecord } from './types';
+import type { LoggedDate, VersionedRecord } from './types';
 
 // Access to a record's fields by name, for code that serves every collection.
 
@@ -10,8 +10,8 @@ export function getFieldValue(row: object, fieldName: string): FieldValue {
   return (row as Record<string, FieldValue | undefined>)[fieldName] ?? null;
 }
 
-/** `row` must belong to a collection that has a `dateField`. */
-export function getProvenance(row: VersionedRecord): Provenance {
+/** A record must belong to a collection that has a `dateField`. */
+export function getProvenance(row: VersionedRecord | LoggedDate): Provenance {
   return getFieldValue(row, 'provenance') as Provenance;
 }
 

@@ -11,6 +11,8 @@ export const NO_VERSION = '';
 /** A later instant would not have a four-digit year. */
 const MAX_VERSION_MS = Date.parse('9999-12-31T23:59:59.999Z');
 
+const MIN_INVALID_VERSION = '2100-01-01T00:00:00.000Z';
+
 export function toVersion(timeMs: number): string {
   return new Date(Math.min(timeMs, MAX_VERSION_MS)).toISOString();
 }
@@ -19,8 +21,14 @@ export function addMilliseconds(version: string, durationMs: number): string {
   return toVersion(Date.parse(version) + durationMs);
 }
 
-/** Returns the later of `now` and `previousVersion` plus 1 ms, so an edit wins on a slow clock. */
+/** True for a version that says nothing about the order of edits. It is so on every phone, whatever its clock. */
+export function isInvalidVersion(version: string): boolean {
+  return version >= MIN_INVALID_VERSION;
+}
+
+/** Returns the later of `now` and a valid `previousVersion` plus 1 ms, so an edit wins on a slow clock. */
 export function getNextVersion(previousVersion: string, now: string): string {
+  if (isInvalidVersion(previousVersion) && !isInvalidVersion(now)) return now;
   return now > previousVersion ? now : addMilliseconds(previousVersion, 1);
 }
 
@@ -68,9 +76,9 @@ export function copyField<Row extends VersionedRecord>(
   fieldName: string,
   version = getFieldVersion(source, fieldName),
 ): Row {
-  const values = Object.fromEntries(
-    listFieldGroup(collectionName, fieldName).map((name) => [name, getFieldValue(source, name)]),
-  );
+  const copiedNames = listFieldGroup(collectionName, fieldName);
+  if (fieldName === getCollection(collectionName).dateField) copiedNames.push('dateLog');
+  const values = Object.fromEntries(copiedNames.map((name) => [name, getFieldValue(source, name)]));
   // The tombstones of removed lines belong to the notes.
   const { fieldVersions } = fieldName === 'notes' ? source : target;
   return setFieldVersions(collectionName, { ...target, ...values, fieldVersions }, (name) =>
