@@ -87,7 +87,7 @@ function listBadgeRequirementNames(rows: readonly NamedRow[]): string[] {
   );
 }
 
-/** Returns a list such as "Second Class 2f, 2g, Chess and 3 more", which names each rank once. */
+/** Returns a list such as "Second Class 2f, 2g, Chess and 3 more", which names each rank and badge once. */
 export function formatRecordNames(rows: readonly NamedRow[], activityById: ActivityById): string {
   const findRowRequirement = ({ collectionName, row }: NamedRow) =>
     collectionName === 'requirementCompletions'
@@ -106,8 +106,10 @@ export function formatRecordNames(rows: readonly NamedRow[], activityById: Activ
         index === 0 ? formatRequirementName(requirement) : requirement.number,
       ),
   );
+  const badgeIds = new Set(rows.flatMap(({ row }) => ('earnedOn' in row ? row.badgeId : [])));
   const otherNames = rows
     .filter((row) => !findRowRequirement(row) && !isBadgeRequirement(row))
+    .filter(({ row }) => !('awardId' in row && badgeIds.has(row.awardId)))
     .map(({ collectionName, row }) => formatRecordName(collectionName, row, activityById));
   return formatList(
     [...requirementNames, ...new Set(otherNames), ...listBadgeRequirementNames(rows)],
