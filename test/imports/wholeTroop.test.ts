@@ -1,4 +1,5 @@
 import { createCompletionCsv } from '@/domain/advancement/completionCsv';
+import { planCompletion } from '@/domain/advancement/completions';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { readImportFile } from '@/domain/imports/readTable';
 import { createCsvTables } from '@/domain/imports/tables/csvTable';
@@ -9,10 +10,12 @@ import {
   createScoutbookAdvancementCsv,
   createScoutbookRosterCsv,
 } from '../../dev/sample/scoutbookExport';
-import { buildScout, buildTroop, TODAY } from '../builders';
+import { applyPlan, buildScout, buildTroop, NOW, TODAY } from '../builders';
 import { getOnlyScout, importText, listCompletions, listScouts } from './importText';
 
 const SCOUT_COUNT = 12;
+const LAST_REQUIREMENT = { type: 'requirement', id: 'tenderfoot.11' } as const;
+const backfilledScout = buildScout({ backfilledRanks: { tenderfoot: '2026-06-10' } });
 const sampleTroop = applyChanges(EMPTY_TROOP, createSampleTroop(SCOUT_COUNT, TODAY));
 const advancementCsv = createScoutbookAdvancementCsv(SCOUT_COUNT, TODAY);
 const rosterCsv = createScoutbookRosterCsv(SCOUT_COUNT, TODAY);
@@ -94,7 +97,7 @@ describe('the CSV export', () => {
   });
 
   test('keeps the date of a rank unknown', async () => {
-    const sourceTroop = buildTroop([buildScout({ backfilledRanks: { tenderfoot: '2026-06-10' } })]);
+    const sourceTroop = buildTroop([backfilledScout]);
 
     const { troop } = await importText(createCompletionCsv(sourceTroop));
 
@@ -105,11 +108,36 @@ describe('the CSV export', () => {
   });
 
   test('with unknown dates differs in nothing from the phone that made it', async () => {
-    const troop = buildTroop([buildScout({ backfilledRanks: { tenderfoot: '2026-06-10' } })]);
+    const troop = buildTroop([backfilledScout]);
 
     const { differences } = await importText(createCompletionCsv(troop), troop);
 
     expect(differences).toEqual([]);
+  });
+
+  test.each([
+    ['estimated dates', backfilledScout],
+    [
+      'estimates that an earlier rank date has lowered',
+      applyPlan(
+        backfilledScout,
+        planCompletion(backfilledScout, LAST_REQUIREMENT, '2026-05-01', NOW),
+      ),
+    ],
+  ])('with %s changes nothing on the phone that made it', async (_description, records) => {
+    const troop = buildTroop([records]);
+
+    const { changes } = await importText(createCompletionCsv(troop), troop);
+
+    expect(countRecords(changes)).toBe(0);
+  });
+
+  test('keeps an estimate on another phone', async () => {
+    const { troop } = await importText(createCompletionCsv(buildTroop([backfilledScout])));
+
+    expect(
+      getRankProgress(getOnlyScout(troop)).completionByRequirementId.get('tenderfoot.1a'),
+    ).toMatchObject({ completedOn: '2026-06-10', provenance: 'estimated' });
   });
 
   test('is matched by scout_id after a rename', async () => {

@@ -1,5 +1,4 @@
 import { groupBy } from '../../arrays';
-import { compareProvenances, hasExactDate } from '../../reconciliation/fieldOrder';
 import { UNASSIGNED_ID, type Clock } from '../../reconciliation/types';
 import type { RecordOf, ScoutCollectionName } from '../../records/collections';
 import {
@@ -11,16 +10,12 @@ import {
 import { getRecordKey } from '../../records/fields';
 import { deriveItemRecordId } from '../../records/ids';
 import { flattenRecords, type ScoutRecords, type Troop } from '../../records/troop';
-import type {
-  AwardStep,
-  PositionTerm,
-  RecordSet,
-  RequirementCompletion,
-} from '../../records/types';
+import type { AwardStep, PositionTerm, RecordSet } from '../../records/types';
 import { BLANK_SCOUT_FIELDS } from '../../scouts/scoutChanges';
 import type { FileOrigin, ImportedScout } from '../types';
 import { resolveActivities } from './activityDrafts';
 import { listAwardStepDrafts, listBadgeDrafts, listRequirementDrafts } from './advancementDrafts';
+import { alignInexactDates, restoreEstimates } from './inexactDates';
 import { listPartialDrafts } from './partialDrafts';
 import { alignProfile, createPatrolResolver } from './profileDrafts';
 
@@ -30,25 +25,6 @@ export interface ResolvedScout {
   imported: ImportedScout;
   /** Undefined for a new scout. */
   stored: ScoutRecords | undefined;
-}
-
-/**
- * An inexact date is only an upper bound. It is no difference from a stronger date that satisfies it,
- * or from an equally inexact date, which is capped on read.
- */
-function alignInexactDates(
-  rows: RequirementCompletion[],
-  stored: ScoutRecords,
-): RequirementCompletion[] {
-  const storedById = new Map(
-    excludeDeleted(stored.requirementCompletions).map((row) => [row.requirementId, row]),
-  );
-  return rows.map((row) => {
-    const storedRow = hasExactDate(row) ? undefined : storedById.get(row.requirementId);
-    if (!storedRow) return row;
-    const order = compareProvenances(storedRow, row);
-    return order === 0 || (order > 0 && storedRow.completedOn <= row.completedOn) ? storedRow : row;
-  });
 }
 
 /** A file often gives the award's own date for a presentation, so the stored date stands. */
@@ -111,10 +87,13 @@ function createScoutRecords(
     stored,
     today,
   );
-  const completions = createRows(
+  const fileCompletions = createRows(
     'requirementCompletions',
     listRequirementDrafts(entries, imported.currentRankCode, today),
   );
+  const completions = imported.scoutId
+    ? restoreEstimates(fileCompletions, stored)
+    : fileCompletions;
   const awardSteps = createRows('awardSteps', listAwardStepDrafts(entries, origin));
   const profile = stored ? alignProfile(imported.profile, stored.scout) : imported.profile;
   return {
