@@ -128,6 +128,22 @@ test('probable matches and a missing award', async ({ app, page }) => {
   await captureScreen(app, 'import-missing-awards');
 });
 
+test('uncertain last names and notes', async ({ app }) => {
+  const csv = joinLines(
+    'Name,Merit Badge,Date,Notes',
+    'Mary Jo Fern,Art,7/6/2026,needs 4b',
+    'Hana Ashgrove Pike,Chess,7/6/2026,',
+    'Remy Oakhollow,Archery,7/6/2026,no show',
+    'Remy Oakhollow,Kayaking,7/6/2026,only did 1-3',
+  );
+  await openImport(app);
+  await chooseBrowserFile(app, 'camp.csv', csv);
+  await app.pressButton(/^2 last names to check/);
+  await captureScreen(app, 'import-last-names');
+  await app.selectScreenTab('Skipped');
+  await captureScreen(app, 'import-skipped-notes');
+});
+
 test('pending read', async ({ app, page }) => {
   await openImport(app);
   await page.evaluate(() => {

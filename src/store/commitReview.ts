@@ -25,14 +25,17 @@ export function planReviewedWrite(
   );
 }
 
+/** `answerKeys` are the additions to `Troop.declinedKeys` for the questions that preceded the review. */
 export async function commitReview(
   store: TroopStore,
   comparison: Comparison,
   choices: Choices,
   options?: WriteOptions,
+  answerKeys: readonly string[] = [],
 ): Promise<ReviewResult> {
-  const { entryId } = await store
-    .getState()
-    .commitPlan((troop) => planReviewedWrite(troop, comparison, choices), options);
+  const { entryId } = await store.getState().commitPlan((troop) => {
+    const plan = planReviewedWrite(troop, comparison, choices);
+    return { ...plan, addedDeclinedKeys: answerKeys.concat(plan.addedDeclinedKeys ?? []) };
+  }, options);
   return { comparison, choices, entryId };
 }

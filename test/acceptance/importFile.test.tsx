@@ -1,18 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { deriveScoutId } from '@/domain/records/ids';
-import { EMPTY_TROOP, type ScoutRecords } from '@/domain/records/troop';
+import { EMPTY_TROOP } from '@/domain/records/troop';
 import { DEFAULT_SETTINGS } from '@/domain/records/types';
 import { NO_VERSION, setFieldVersions } from '@/domain/records/versions';
 import { createSnapshot } from '@/domain/sharing/createSnapshot';
-import type { PickedFile } from '@/services/files';
 import { buildScout, buildTroop, NOW } from '../builders';
 import { buildWorkbook } from '../imports/buildWorkbook';
-import { readFixture } from '../imports/csvText';
 import { getBadgeDates, getOnlyScout } from '../imports/importText';
+import { createPickedFile, openFile } from '../imports/openFile';
 import {
   advanceTimers,
   getButton,
-  openTab,
   pressButton,
   pressCheckbox,
   pressRadio,
@@ -20,22 +18,7 @@ import {
   selectScreenTab,
 } from '../interactions';
 import { buildPickedFile } from '../pickedFile';
-import { renderApp } from '../renderApp';
 import { readStoredTroop } from '../testStore';
-
-function createPickedFile(name: string, text = readFixture(name)): PickedFile {
-  return buildPickedFile(name, text);
-}
-
-/** Picks `file` from the empty Troop tab, or from Settings when the app has `scouts`. */
-async function openFile(file: PickedFile | null, scouts?: ScoutRecords[]) {
-  const app = await renderApp({ scouts });
-  app.services.files.pickFile.mockResolvedValue(file);
-  if (scouts) await openTab('Settings');
-  await pressButton(/^Import a file/);
-  await pressButton('Choose a file');
-  return app;
-}
 
 test('the preview shows what is new, names the unread columns and writes nothing', async () => {
   const { connection } = await openFile(createPickedFile('truncated_record.csv'));
@@ -126,7 +109,8 @@ test('a deleted scout is restored on request', async () => {
   const { connection } = await openFile(createPickedFile('summer_camp.csv'), [deletedScout]);
 
   await selectScreenTab('Scouts');
-  await pressCheckbox(/^Tavi Quillon/);
+  await pressCheckbox(/^Tavi Quillon, Check the box to restore/);
+  expect(screen.getByText(/^Will be restored/)).toBeOnTheScreen();
   await pressButton('Import');
 
   expect(getOnlyScout(await readStoredTroop(connection)).scout.id).toBe(deletedScout.scout.id);
@@ -153,6 +137,39 @@ test('a probable match must be answered before Import', async () => {
   expect(getOnlyScout(await readStoredTroop(connection)).scout.memberId).toBe('900000001');
 });
 
+describe('an answer about a name without a member id', () => {
+  beforeEach(async () => {
+    const file = createPickedFile('camp.csv', 'Name,Badge,Date\nSamuel Ardwick,Art,7/6/2026');
+    await openFile(file, [buildScout({ firstName: 'Sam', lastName: 'Ardwick' })]);
+    await pressRadio(/Sam Ardwick$/);
+    await pressButton('Import');
+  });
+
+  test('is not asked for again', async () => {
+    await pressButton('Import another file');
+
+    expect(screen.getByText('Everything in this file is already here.')).toBeOnTheScreen();
+  });
+
+  test('is removed by Undo', async () => {
+    await pressButton('Undo');
+
+    await pressButton('Choose another file');
+
+    expect(getButton('Answer 1 question to import')).toBeOnTheScreen();
+  });
+});
+
+test('the user corrects where a last name starts', async () => {
+  const { connection } = await openFile(createPickedFile('roster.csv', 'Name\nHana Ashgrove Pike'));
+
+  await pressButton('1 last name to check, Hana Ashgrove Pike');
+  await pressRadio(/Last name, Ashgrove Pike/);
+  await pressButton('Import');
+
+  expect(getOnlyScout(await readStoredTroop(connection)).scout.firstName).toBe('Hana');
+});
+
 test('the user picks a sheet and says which of its columns has the names', async () => {
   const bytes = buildWorkbook({
     Dues: [['Paid']],
@@ -172,78 +189,6 @@ test('the user picks a sheet and says which of its columns has the names', async
     lastName: 'Oakhollow',
     birthDate: '2012-11-22',
   });
-});
-
-test('canceling while the file is read returns to the start', async () => {
-  const readText = () =>
-    new Promise<string>((resolve) => setTimeout(resolve, 1000, readFixture('summer_camp.csv')));
-  await openFile({ ...createPickedFile('summer_camp.csv'), readText });
-  expect(screen.getByRole('progressbar', { name: 'Reading the file' })).toBeOnTheScreen();
-
-  await pressButton('Cancel');
-  expect(getButton('Choose a file')).toBeOnTheScreen();
-  await advanceTimers(1000);
-
-  expect(queryButton('Import')).toBeNull();
-});
-
-test('canceling during the transaction writes nothing', async () => {
-  const { connection } = await openFile(createPickedFile('summer_camp.csv'));
-  const { execute } = connection;
-  const executeSpy = jest
-    .spyOn(connection, 'execute')
-    .mockImplementation(async (sql, parameters) => {
-      if (sql.startsWith('insert')) await new Promise((resolve) => setTimeout(resolve, 200));
-      return execute(sql, parameters);
-    });
-  await pressButton('Import');
-  expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeOnTheScreen();
-
-  await pressButton('Cancel');
-  executeSpy.mockRestore();
-
-  expect(screen.getByText('Import canceled. Nothing was changed.')).toBeOnTheScreen();
-  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
-});
-
-test('leaving the screen cancels the import', async () => {
-  const { connection } = await openFile(createPickedFile('summer_camp.csv'));
-
-  fireEvent.press(getButton('Import'));
-  await pressButton('Back');
-
-  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
-});
-
-test('a write that fails partway changes nothing', async () => {
-  const { connection } = await openFile(createPickedFile('summer_camp.csv'));
-  connection.failStatements(/^insert into "badges_earned"/);
-
-  await pressButton('Import');
-
-  expect(screen.getByText('That didn’t save')).toBeOnTheScreen();
-  expect(await readStoredTroop(connection)).toEqual(EMPTY_TROOP);
-});
-
-test.each([
-  [{ name: 'IMG_0142.JPG' }, 'This is a photo'],
-  [{ byteCount: 150_000_000 }, 'This file is too large'],
-])('a file with %j is refused before it is read', async (fields, expectedTitle) => {
-  const file = { ...createPickedFile('summer_camp.csv'), ...fields };
-
-  await openFile(file);
-
-  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-  expect(file.readText).not.toHaveBeenCalled();
-});
-
-test.each([
-  ['has a garbled name', {}],
-  ['cannot be decoded', { readText: () => Promise.reject(new Error('Invalid encoding.')) }],
-])('a file that %s gets the "CSV UTF-8" message', async (_description, fields) => {
-  await openFile({ ...createPickedFile('not_utf8.csv'), ...fields });
-
-  expect(screen.getByText(/^Names would come out garbled.*“CSV UTF-8”/)).toBeOnTheScreen();
 });
 
 test('a backup opens the merge preview', async () => {

@@ -2,22 +2,28 @@ import type { CalendarDate } from '../dates';
 import { detectLayout, findSectionTitle, hasNameColumn, type Layout } from './columns/layout';
 import { ImportFileError, Rejection } from './errors';
 import { isUntrackedName } from './parsing/advancementItems';
-import { createAdvancementReader } from './parsing/advancementReader';
+import { createAdvancementReaders } from './parsing/advancementReader';
 import { checkMultilineRow, createTruncationCheck } from './parsing/damageChecks';
 import { createDateReader } from './parsing/dateReader';
 import { createLogReader } from './parsing/logReader';
-import { createCurrentRankReader, createDateColumnReader } from './parsing/rosterReaders';
+import {
+  createCurrentRankReader,
+  createDateColumnReader,
+  createRequirementMarkReader,
+} from './parsing/rosterReaders';
 import { getCell, RowContext } from './parsing/RowContext';
 import { createScoutReader } from './parsing/scoutReader';
+import { createAbsenceCheck } from './parsing/statusReader';
 import { createTermReader } from './parsing/termReader';
 import type { Table, TableRow } from './tables/table';
 import type { ImportedScout, ImportFile, ProgressCallback } from './types';
 
-/** Each factory returns null for a table without its columns. */
+/** Each factory returns no reader for a table without its columns. */
 const ENTRY_READER_FACTORIES = [
   createCurrentRankReader,
   createDateColumnReader,
-  createAdvancementReader,
+  createAdvancementReaders,
+  createRequirementMarkReader,
   createLogReader,
   createTermReader,
 ];
@@ -37,7 +43,8 @@ async function readScouts(
   onProgress?: ProgressCallback,
 ): Promise<ImportedScout[]> {
   const { table, headerRowNumber, isRosterReport } = layout;
-  const scoutReader = createScoutReader(context, isRosterReport);
+  const scoutReader = createScoutReader(context, layout);
+  const findAbsence = createAbsenceCheck(context);
   const truncationCheck = createTruncationCheck(layout);
   const entryReaders = ENTRY_READER_FACTORIES.flatMap(
     (createReader) => createReader(context) ?? [],
@@ -55,7 +62,10 @@ async function readScouts(
       return;
     }
     const scout = knownScout ?? scoutReader.readScout(row);
-    if (scout) entryReaders.forEach((readEntries) => readEntries(row, scout));
+    if (!scout) return;
+    const absence = findAbsence(row);
+    if (absence) context.reportSkip(row, absence);
+    else entryReaders.forEach((readEntries) => readEntries(row, scout));
   }
 
   for (const { rows, startFraction } of table.generateBatches()) {

@@ -1,6 +1,7 @@
 import type { RankCode } from '@/catalogue';
 import type { CalendarDate } from '../dates';
 import type { Activity, BadgeStart, PositionTerm, Scout } from '../records/types';
+import type { ScoutName } from '../scouts/names';
 import type { Layout } from './columns/layout';
 import type { SkipReason } from './errors';
 import type { DateOrder } from './parsing/dateFormats';
@@ -66,7 +67,7 @@ interface ScoutEntries {
 }
 
 /** Why a name is left out unless the user includes it. */
-export type ExclusionReason = 'adult' | 'notName' | 'ambiguousName';
+export type ExclusionReason = 'adult' | 'inactive' | 'notName' | 'ambiguousName';
 
 export interface ImportedScout extends ScoutEntries {
   /** The first row that names the scout. It identifies the scout within the file. */
@@ -74,6 +75,8 @@ export interface ImportedScout extends ScoutEntries {
   /** Set only by the app's own CSV export. */
   scoutId: string | null;
   profile: ScoutProfile;
+  /** The ways to split a full name such as Mary Jo Fern. Empty when there is only one. */
+  nameSplits: readonly ScoutName[];
   exclusionReason: ExclusionReason | null;
 }
 

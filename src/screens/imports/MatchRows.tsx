@@ -18,6 +18,7 @@ import {
   formatMatchBasis,
   formatProfileDetail,
 } from './matchFormatters';
+import { NameSplitChoice } from './NameSplitChoice';
 import type { TableImportState } from './useTableImport';
 
 interface MatchRowProps {
@@ -43,6 +44,7 @@ export function MatchQuestionRow({ match, state, onEdit }: MatchRowProps) {
           imported.profile.memberId &&
             t('common.memberId', { memberId: imported.profile.memberId }),
           formatEntryNames(imported),
+          match.basis === 'storedAnswer' && t('imports.scouts.answeredBefore'),
         )}
         options={[
           ...scouts.map((scout) => ({
@@ -60,6 +62,7 @@ export function MatchQuestionRow({ match, state, onEdit }: MatchRowProps) {
         value={isIncluded && target ? (targetScout?.id ?? NEW_SCOUT) : null}
         onChange={(targetId) => state.decideScout(imported, { targetId, isIncluded: true })}
       />
+      <NameSplitChoice match={match} onDecide={state.decideScout} />
       <View style={styles.otherChoices}>
         <TextButton
           label={t('imports.scouts.otherChoices')}
@@ -82,6 +85,7 @@ export function MatchRow({
   const scoutId = preview.scoutIdByRowNumber.get(imported.rowNumber) ?? null;
   // The review also decides whether a scout comes in: a deleted scout stays out by default.
   const omission = findOmission(scoutId, review.comparison, review.choices);
+  const isChecked = match.isIncluded && !omission;
 
   function toggleScout() {
     if (!omission) {
@@ -96,23 +100,26 @@ export function MatchRow({
   }
 
   return (
-    <View style={styles.row}>
-      <View style={layoutStyles.fill}>
-        <CheckboxRow
-          title={name}
-          detail={joinDetails(formatMatchBasis(match), formatEntryCounts(imported))}
-          isChecked={match.isIncluded && !omission}
-          isHighlighted={false}
-          onPress={toggleScout}
+    <>
+      <View style={styles.row}>
+        <View style={layoutStyles.fill}>
+          <CheckboxRow
+            title={name}
+            detail={joinDetails(formatMatchBasis(match, isChecked), formatEntryCounts(imported))}
+            isChecked={isChecked}
+            isHighlighted={false}
+            onPress={toggleScout}
+          />
+        </View>
+        <IconButton
+          label={t('imports.scouts.edit', { name })}
+          icon={ChevronRight}
+          tone="secondary"
+          onPress={onEdit}
         />
       </View>
-      <IconButton
-        label={t('imports.scouts.edit', { name })}
-        icon={ChevronRight}
-        tone="secondary"
-        onPress={onEdit}
-      />
-    </View>
+      <NameSplitChoice match={match} onDecide={decideScout} />
+    </>
   );
 }
 

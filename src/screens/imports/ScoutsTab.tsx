@@ -18,7 +18,7 @@ function getSectionKey({
 }: ScoutMatch): (typeof SECTION_KEYS)[number] {
   if (candidates.length > 0) return 'questions';
   if (imported.exclusionReason) return 'doubtful';
-  if (target === NEW_SCOUT) return 'new';
+  if (target === NEW_SCOUT) return imported.nameSplits.length > 0 ? 'doubtful' : 'new';
   return target?.deleted ? 'deleted' : 'matched';
 }
 

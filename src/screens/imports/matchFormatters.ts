@@ -24,10 +24,13 @@ export function formatProfileDetail({ patrol, birthDate }: ScoutProfile): string
   return joinDetails(patrol, birthDate && t('common.born', { date: formatDate(birthDate) }));
 }
 
-export function formatMatchBasis({ imported, target, basis }: ScoutMatch): string {
+export function formatMatchBasis(
+  { imported, target, basis }: ScoutMatch,
+  isChecked: boolean,
+): string {
   if (target && target !== NEW_SCOUT) {
     return target.deleted
-      ? t('imports.scouts.restoreHint')
+      ? t(isChecked ? 'imports.scouts.restored' : 'imports.scouts.restoreHint')
       : t(`imports.scouts.bases.${basis}`, { name: getFullName(target) });
   }
   return joinDetails(

@@ -1,4 +1,5 @@
 import { listUnreadColumns } from '@/domain/imports/columns/layout';
+import { hasUncertainSplit } from '@/domain/imports/matching/matchScouts';
 import {
   listUnansweredMatches,
   type ImportOptions,
@@ -10,7 +11,7 @@ import { t } from '@/i18n';
 import { formatColumnName, formatImportedItem } from './formatters';
 import type { TabName } from './previewTabs';
 
-/** A part of a file that Import would not bring in, and the tab that explains it. */
+/** A part of a file that Import would not bring in or may misread, and the tab that explains it. */
 export interface Omission {
   title: string;
   detail: string;
@@ -27,6 +28,13 @@ export function listOmissions(preview: ImportPreview, options: ImportOptions): O
       key: 'unanswered',
       tabName: 'scouts',
       names: listUnansweredMatches(preview).map(({ imported }) => getFullName(imported.profile)),
+    },
+    {
+      key: 'splits',
+      tabName: 'scouts',
+      names: preview.matches
+        .filter(hasUncertainSplit)
+        .map(({ imported }) => getFullName(imported.profile)),
     },
     {
       key: 'columns',

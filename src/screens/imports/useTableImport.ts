@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useServices, useTroopStore } from '@/context/contexts';
 import type { Layout } from '@/domain/imports/columns/layout';
-import type { ScoutDecision } from '@/domain/imports/matching/matchScouts';
+import { listAnswerKeys, type ScoutDecision } from '@/domain/imports/matching/matchScouts';
 import {
   DEFAULT_IMPORT_OPTIONS,
   previewImport,
@@ -76,7 +76,9 @@ export function useTableImport(initialFile: ImportFile, fileName: string) {
       async (writeOptions) => {
         writeOptions.onProgress(0);
         await waitForRender();
-        setResult(await commitReview(store, review.comparison, review.choices, writeOptions));
+        const { comparison, choices } = review;
+        const answerKeys = listAnswerKeys(preview.matches);
+        setResult(await commitReview(store, comparison, choices, writeOptions, answerKeys));
         playConfirmHaptic();
       },
       () => showToast({ message: t('imports.canceled') }),

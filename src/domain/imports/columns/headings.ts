@@ -2,13 +2,14 @@ import { MAX_NAME_LENGTH } from '../../records/fieldSchemas';
 import { normalizeText } from '../../text';
 import { Rejection } from '../errors';
 import { resolveItemName } from '../parsing/advancementItems';
-import { isPartialText } from '../parsing/cells';
-import { isDateText } from '../parsing/dateFormats';
-import { isLogType } from '../parsing/logReader';
-import { isUniqueRole, type Column, type ColumnRole, type FieldRole } from './roles';
+import { isPartialText } from '../parsing/statuses';
+import type { ColumnRole, FieldRole } from './roles';
+
+/** A requirement's number also occurs as a value, so it is no evidence of a header row. */
+type HeadingRole = Exclude<FieldRole, 'requirementMark'>;
 
 /** Each pattern matches a whole heading, in lowercase and without spaces, punctuation or filler words. */
-const HEADING_PATTERN_BY_ROLE: Record<FieldRole, RegExp> = {
+const HEADING_PATTERN_BY_ROLE: Record<HeadingRole, RegExp> = {
   fullName:
     /^((full|legal)?names?|scouts?|youth|member|participant|camper|(lastfirst|firstlast)(name)?)$/,
   firstName: /^((legal)?first(name)?|givenname|forename|fname)$/,
@@ -20,34 +21,39 @@ const HEADING_PATTERN_BY_ROLE: Record<FieldRole, RegExp> = {
   patrol: /^(current)?patrol(name)?$/,
   memberId: /^(bsa(member)?|member(ship)?|scouting(america)?)(id(number|no|#)?|number|num|no|#)$/,
   familyEmail: /^(home|primary)?emails?(address)?\d?$/,
-  currentRank: /^(current|highest)?rank(name)?$/,
+  currentRank: /^(current|highest)?rank(name|earned)?$/,
   currentRankDate: /^((current|last)?rank(earned)?date|dateof(current|last)?rank)$/,
-  item: /^(advancement|(merit)?badge|mb|item|award|class|course)(name)?$/,
-  date: /^(date(completed|earned|passed|signed)?|(completed|completion|earned|activity|event)(date|on)|completed?|earned|finished|passed|done)$/,
+  item: /^(which)?(advancement|((merit)?badge|mb)(s(earned|completed)?)?|item|award|class|course)(name|#?\d)?$/,
+  date: /^(date(completed|earned|passed|signed)?|(completed|completion|earned|activity|event|bor|boardofreview)(date|on)|(badge|mb)?(completed?|finished)|earned|passed|done|bluecardsigned)#?\d?$/,
   itemType: /^(advancement|item)type$/,
   requirementNumber: /^req(uirement)?(number|no|#)?$/,
-  status: /^((completion|badge)?status|result|progress|percent(age)?(completed?|done)?)$/,
+  status:
+    /^((completion|badge|mb)?status|result|outcome|progress|percent(age)?(completed?|done)?|c(or)?p|pass(or)?fail|completed?(yn|yesno|(or)?(partial|incomplete)))#?\d?$/,
   partial:
-    /^(partial|incomplete|(requirements|reqs)?(remaining|missing|left|needed)(requirements|reqs)?)$/,
+    /^((pre)?req(uirement|uisite)?s)?(partial|incomplete|unfinished|not(completed?|done|met)|remaining|missing|outstanding|left(todo)?|(still)?(needs|needed|todo))((pre)?req(uirement|uisite)?s)?$/,
   version: /^(version|edition)$/,
-  approved: /^approved$/,
+  approved: /^(approved|approval(status)?)$/,
   approver: /^((leader|counselor)?approvedby|signed(off)?by)$/,
   awarded: /^(awarded|presented)$/,
   awardedDate: /^((awarded|presented)(date|on)|date(awarded|presented))$/,
   counselor: /^(mbc|(meritbadge|mb)?counsell?or(name)?)$/,
   badgeNotes: /^(completed)?(requirements|reqs)(completed?|done)?$/,
+  remarks: /^(counsell?or|instructor)?(note|comment|remark)s?$/,
+  attended: /^(attended|present)$/,
   activityName: /^((activity|event|outing|campout|trip|location|(service)?project)(name)?)$/,
   logType: /^(log|activity|event)type$/,
   nightCount: /^(#of|camping)?nights(camped)?$/,
   serviceHours: /^(service)?(hours|hrs)$/,
-  position: /^((leadership)?positions?(ofresponsibility)?|leadership|por|office)$/,
-  startDate: /^((term)?start(ed|date)?|datestarted|from|began)$/,
+  amount: /^(amount|credit)$/,
+  position:
+    /^((leadership)?positions?(ofresponsibility)?|leadershippos#?1?|leadership|por|office)$/,
+  startDate: /^((term)?start(ed|date)?|datestarted|from|began|leadershipposdate#?1?)$/,
   endDate: /^((term)?end(ed|date)?|dateended|to|until)$/,
   scoutId: /^scoutid$/,
   itemId: /^itemid$/,
 };
 
-const FIELD_ROLES = Object.keys(HEADING_PATTERN_BY_ROLE) as FieldRole[];
+const FIELD_ROLES = Object.keys(HEADING_PATTERN_BY_ROLE) as HeadingRole[];
 
 const FILLER_WORD_PATTERN = /\b(scouts bsa|(scout|youth|child|member|attendee)('?s)?)\b/g;
 const NOTE_PATTERN = /\([^()]*\)/g;
@@ -79,99 +85,15 @@ export function findHeadingRole(heading: string): ColumnRole | null {
   return isItemHeading ? item : null;
 }
 
-/** Corrects a role whose heading has two meanings, such as "Scout" or "Completed", by its values. */
-function refineByValues(heading: string, values: readonly string[]): ColumnRole | null {
-  const role = findHeadingRole(heading);
-  // Whatever its heading, such a column must not be ignored, or partial badges would count as earned.
-  if (role === null && values.some(isPartialText)) return 'status';
-  if (/^type$/i.test(heading) && values.some(isLogType)) return 'logType';
-  if (role === null || values.length === 0) return role;
-  const hasDates = values.some(isDateText);
-  if (hasDates && /^scout( rank)?$/i.test(heading)) return { type: 'rank', id: 'scout' };
-  if (!hasDates && role === 'date' && !/date|on$/i.test(heading)) return 'status';
-  if (role === 'scoutId' && values.every((value) => /^\d+$/.test(value))) return 'memberId';
-  return typeof role === 'string' || hasDates ? role : null;
+/** Returns the number in a heading such as "4a" or "Req. 4a". */
+export function findRequirementNumber(heading: string): string | undefined {
+  return /^(?:req[a-z]*\.? ?)?#?(\d\d?[a-z]?(\(\d\))?)$/i.exec(heading)?.[1];
 }
 
-/** Corrects a role whose meaning depends on the other columns. */
-function refineByContext(role: ColumnRole | null, roles: ReadonlySet<ColumnRole | null>) {
-  const hasItems = roles.has('item') || roles.has('requirementNumber');
-  const hasAmounts = roles.has('logType') || roles.has('nightCount') || roles.has('serviceHours');
-  switch (role) {
-    case 'fullName':
-      if (!roles.has('lastName')) return role;
-      return roles.has('firstName') ? null : 'firstName';
-    case 'currentRank':
-      return roles.has('requirementNumber') && !roles.has('item') ? 'item' : role;
-    case 'requirementNumber':
-      return roles.has('item') || roles.has('currentRank') ? role : 'item';
-    case 'date':
-      return roles.has('currentRank') && !hasItems && !hasAmounts && !roles.has('activityName')
-        ? 'currentRankDate'
-        : role;
-    case 'startDate':
-      return hasAmounts && !roles.has('date') && !roles.has('position') ? 'date' : role;
-    case 'activityName':
-    case 'logType':
-    case 'nightCount':
-    case 'serviceHours':
-      return hasItems ? null : role;
-    default:
-      return role;
-  }
-}
-
-const listWords = (heading: string): string[] =>
-  normalizeText(heading)
-    .replace(NOTE_PATTERN, '')
-    .match(/[a-z]+/g) ?? [];
-
-/** True for "Scout's Name" beside "Name", and for "Date Completed" beside "Date". */
-function isMoreSpecific(heading: string, otherHeading: string): boolean {
-  const words = listWords(heading);
-  const otherWords = listWords(otherHeading);
-  return words.length > otherWords.length && otherWords.every((word) => words.includes(word));
-}
-
-/** Beside a "Scout Name" that does not contain it, a plain "First Name" is the parent's. */
-function excludeParentName(columns: readonly Column[]): readonly Column[] {
-  const fullName = columns.find(
-    ({ role, heading }) => role === 'fullName' && /scout/i.test(heading),
-  );
-  const firstName = columns.find(({ heading }) => /^first( name)?$/i.test(heading));
-  if (!fullName?.example || !firstName) return columns;
-  if (normalizeText(fullName.example).includes(normalizeText(firstName.example))) return columns;
-  return columns.map((column) =>
-    column.role === 'firstName' || column.role === 'lastName' ? { ...column, role: null } : column,
-  );
-}
-
-/** Gives each column a role by its heading and its distinct leading values. */
-export function detectColumns(
-  samples: readonly { heading: string; values: readonly string[] }[],
-): Column[] {
-  const candidates = excludeParentName(
-    samples.map(({ heading, values }, index) => ({
-      index,
-      heading,
-      example: values[0] ?? '',
-      role: refineByValues(heading, values),
-    })),
-  );
-  const roles = new Set(candidates.map(({ role }) => role));
-  const columns = candidates.map((column) => ({
-    ...column,
-    role: refineByContext(column.role, roles),
-  }));
-  const columnByRole = new Map<ColumnRole | null, Column>();
-  for (const column of columns) {
-    const previous = columnByRole.get(column.role);
-    if (!previous || (column.example && isMoreSpecific(column.heading, previous.heading)))
-      columnByRole.set(column.role, column);
-  }
-  return columns.map((column) =>
-    isUniqueRole(column.role) && columnByRole.get(column.role) !== column
-      ? { ...column, role: null }
-      : column,
+export function listHeadingWords(heading: string): string[] {
+  return (
+    normalizeText(heading)
+      .replace(NOTE_PATTERN, '')
+      .match(/[a-z]+/g) ?? []
   );
 }

@@ -2,9 +2,11 @@ import { MAX_NAME_LENGTH } from '../../records/fieldSchemas';
 import { ImportFileError } from '../errors';
 import { isPlaceholder, normalizeCell } from '../parsing/cells';
 import { isDateText, type DateOrder } from '../parsing/dateFormats';
+import { isPartialText } from '../parsing/statuses';
 import type { Table, TableRow } from '../tables/table';
 import type { FileOrigin } from '../types';
-import { detectColumns, findHeadingRole } from './headings';
+import { detectColumns } from './detectColumns';
+import { findHeadingRole, findRequirementNumber } from './headings';
 import { isColumnRead, isNameRole, type Column } from './roles';
 
 /** How a table is read. The user can change `columns` and `dateOrder`. */
@@ -16,6 +18,8 @@ export interface Layout {
   isRosterReport: boolean;
   /** The headings are those of a program, which writes no short rows. */
   isExport: boolean;
+  /** A scout is named only in the first of their rows, as with merged cells. */
+  hasGroupedRows: boolean;
   /** Omits an untitled row counter, and the columns without a role that are known to be empty. */
   columns: readonly Column[];
   /** Null when the layout fits both an older Scoutbook export and a camp's file. */
@@ -26,7 +30,7 @@ export interface Layout {
 
 /** The header and the example values are among this many leading rows. */
 const SAMPLE_ROW_COUNT = 400;
-const SAMPLE_VALUE_COUNT = 20;
+const SAMPLE_VALUE_COUNT = 50;
 const MAX_HEADER_SCORE = 4;
 
 const SECTION_TITLE_PATTERN = /^\s*(adult|youth|den chief) members\s*$/i;
@@ -73,6 +77,10 @@ function scoreHeader(cells: readonly string[]): number {
   return Math.min(roles.length, 2) + (roles.some(isNameRole) ? 2 : 0);
 }
 
+function isChartHeader(cells: readonly string[]): boolean {
+  return /\bname\s*$/i.test(cells[0] ?? '') && cells.some(findRequirementNumber);
+}
+
 /** Returns the first row with the best score, outside a report's adult and den chief sections. */
 function findHeader(table: Table) {
   const rows = listLeadingRows(table);
@@ -82,6 +90,8 @@ function findHeader(table: Table) {
     sectionTitle = findSectionTitle(cells) ?? sectionTitle;
     const isRosterReport = sectionTitle !== undefined;
     const score = /youth/i.test(sectionTitle ?? 'youth') ? scoreHeader(cells) : 0;
+    // Above "Name, 1a, 1b", the cell "Scout" is the rank of those requirements.
+    if (isChartHeader(rows[rowNumber]?.cells ?? [])) continue;
     if (score > header.score) header = { table, rows, score, rowNumber, isRosterReport };
     if (score === MAX_HEADER_SCORE) break;
   }
@@ -111,14 +121,24 @@ function chooseTable(tables: readonly Table[]) {
   );
 }
 
-/** In a header of two rows, a "Parent" cell qualifies the headings up to the next filled cell. */
+const isItemHeading = (heading: string) => findHeadingRole(heading) instanceof Object;
+
+/**
+ * In a header of two rows, a cell of the first qualifies the headings up to the next filled cell:
+ * "Parent" above "Name", "Started" above "Camping", or "Tenderfoot" above "1a".
+ */
 function listHeadings(rows: readonly TableRow[], headerRowNumber: number): string[] {
   const groupRow = rows[headerRowNumber - 2];
-  const groupCells = groupRow && countFilledCells(groupRow) > 1 ? groupRow.cells : [];
+  const hasGroups = groupRow !== undefined && countFilledCells(groupRow) > 1;
   let group = '';
   return (rows[headerRowNumber - 1]?.cells ?? []).map((cell, index) => {
-    group = toSampleText(groupCells[index]) || group;
-    return toSampleText(PARENT_GROUP_PATTERN.test(group) ? `${group} ${cell}` : cell);
+    group = toSampleText(groupRow?.cells[index]) || group;
+    const heading = toSampleText(cell);
+    const isQualified = findRequirementNumber(heading)
+      ? isItemHeading(`${group} ${heading}`)
+      : hasGroups &&
+        (PARENT_GROUP_PATTERN.test(group) || (isPartialText(group) && isItemHeading(heading)));
+    return isQualified ? toSampleText(`${group} ${heading}`) : heading;
   });
 }
 
@@ -127,6 +147,17 @@ function listSampleValues(rows: readonly TableRow[], index: number): string[] {
     .slice(0, SAMPLE_VALUE_COUNT)
     .map((cell) => toSampleText(cell))
     .filter((text) => !isPlaceholder(text));
+}
+
+/** One row without a name may be a mistake. Several, where no name is repeated, are a layout. */
+function hasGroupedRows(rows: readonly TableRow[], columns: readonly Column[]): boolean {
+  const nameIndex = columns.findIndex(({ role }) => isNameRole(role));
+  const lastNameIndex = columns.findIndex(({ role }) => role === 'lastName');
+  const keys = rows
+    .filter((row) => countFilledCells(row) > 1)
+    .map(({ cells }) => [cells[nameIndex], cells[lastNameIndex]].join(' ').trim());
+  const names = keys.filter(Boolean);
+  return keys.length - names.length > 1 && new Set(names).size === names.length;
 }
 
 const hasHeading = (columns: readonly Column[], pattern: RegExp) =>
@@ -164,6 +195,7 @@ export function detectLayout(tables: readonly Table[]): Layout {
       isRosterReport ||
       hasHeading(columns, /^(advancement|item|log).?type$/i) ||
       (hasHeading(columns, /^bsa member id$/i) && hasHeading(columns, /^middle name$/i)),
+    hasGroupedRows: hasGroupedRows(dataRows, columns),
     columns: columns.filter(({ heading, example, role }) =>
       heading ? role !== null || example || hasUnseenRows : example && example !== '1',
     ),

@@ -29,8 +29,10 @@ export const FIELD_ROLES_BY_GROUP = {
     'awardedDate',
     'counselor',
     'badgeNotes',
+    'remarks',
+    'requirementMark',
   ],
-  activity: ['activityName', 'date', 'logType', 'nightCount', 'serviceHours'],
+  activity: ['activityName', 'date', 'logType', 'nightCount', 'serviceHours', 'amount', 'attended'],
   position: ['position', 'startDate', 'endDate'],
 } as const;
 
@@ -53,7 +55,15 @@ export interface Column {
 }
 
 /** Several columns can have one of these roles. Any other field has one column. */
-const REPEATABLE_ROLES: readonly ColumnRole[] = ['familyEmail', 'approver'];
+const REPEATABLE_ROLES: readonly ColumnRole[] = [
+  'familyEmail',
+  'approver',
+  'remarks',
+  'requirementMark',
+];
+
+/** A row with several item columns can repeat these for each. */
+export const ITEM_GROUP_ROLES = ['item', 'date', 'status', 'partial', 'counselor'] as const;
 
 const ITEM_ROLES = ['item'] as const;
 const ACTIVITY_ROLES = ['activityName', 'logType'] as const;
@@ -61,7 +71,7 @@ const ACTIVITY_ROLES = ['activityName', 'logType'] as const;
 /** A role is read only when the table also has one of these. Messages name the first. */
 const PREREQUISITES_BY_ROLE: Partial<Record<FieldRole, readonly FieldRole[]>> = {
   currentRankDate: ['currentRank'],
-  item: ['date', 'status', 'partial', 'counselor', 'badgeNotes', 'startDate'],
+  item: ['date', 'status', 'partial', 'counselor', 'badgeNotes', 'startDate', 'requirementMark'],
   itemId: ['itemType'],
   date: ['item', 'itemId', ...ACTIVITY_ROLES],
   itemType: ['item', 'itemId'],
@@ -75,13 +85,17 @@ const PREREQUISITES_BY_ROLE: Partial<Record<FieldRole, readonly FieldRole[]>> = 
   awardedDate: ITEM_ROLES,
   counselor: ITEM_ROLES,
   badgeNotes: ITEM_ROLES,
+  requirementMark: ITEM_ROLES,
+  remarks: ['item', ...ACTIVITY_ROLES],
+  attended: [...ACTIVITY_ROLES, 'item'],
+  amount: ['logType'],
   activityName: ['date'],
   logType: ['date'],
   nightCount: ACTIVITY_ROLES,
   serviceHours: ACTIVITY_ROLES,
   position: ['startDate'],
   startDate: ['position', 'item'],
-  endDate: ['position'],
+  endDate: ['position', ...ACTIVITY_ROLES],
 };
 
 /** Returns the role that another column needs before `role` can be read, or null for none. */

@@ -1,12 +1,15 @@
 import { groupBy } from '../../arrays';
 import { memoizeByReference } from '../../memoize';
-import { createIdentityIndex } from '../../reconciliation/scoutIdentity';
+import { createIdentityIndex, getNameKey } from '../../reconciliation/scoutIdentity';
 import { deriveScoutId } from '../../records/ids';
 import { findCanonicalScout, type Troop } from '../../records/troop';
 import type { Scout } from '../../records/types';
+import type { ScoutName } from '../../scouts/names';
 import { normalizeMemberId } from '../../scouts/profileFields';
 import type { ImportedScout, ImportFile, ScoutProfile } from '../types';
 import { getIdentityKey, groupScouts } from './groupScouts';
+import { findAnsweredScout, getAnswerKey } from './matchAnswers';
+import { createNameSplitter, listNameVariants } from './nameVariants';
 
 export const NEW_SCOUT = 'new';
 
@@ -15,6 +18,8 @@ export interface ScoutDecision {
   isIncluded?: boolean;
   /** The id of a stored scout, or `NEW_SCOUT`. */
   targetId?: string;
+  /** Selects one of `ImportedScout.nameSplits`. */
+  firstName?: string;
 }
 
 export interface ScoutMatch {
@@ -23,7 +28,7 @@ export interface ScoutMatch {
   /** Who gets the records. A stored scout may be deleted. Null until the user answers. */
   target: Scout | typeof NEW_SCOUT | null;
   /** What identified `target`. */
-  basis: 'id' | 'memberId' | 'name' | 'user';
+  basis: 'id' | 'memberId' | 'name' | 'user' | 'storedAnswer';
   /** The stored scouts to ask about. Empty when the match is certain. */
   candidates: readonly Scout[];
 }
@@ -55,6 +60,18 @@ function listNamesakes(troop: Troop, profile: ScoutProfile): Scout[] {
   ).filter((scout) => !scout.deleted);
 }
 
+/** Lists the scouts who fit another form of the name, such as Ben Kowalski for "Ben K.". */
+function listVariantMatches(troop: Troop, imported: ImportedScout) {
+  const { profile } = imported;
+  const listMatches = getIdentityIndex(troop);
+  const lastNameKey = getNameKey(profile.lastName ?? '');
+  return lastNameKey.length === 1
+    ? listMatches({ ...profile, lastName: null }).filter(({ candidate }) =>
+        getNameKey(candidate.lastName ?? '').startsWith(lastNameKey),
+      )
+    : listNameVariants(imported).flatMap((name) => listMatches({ ...profile, ...name }));
+}
+
 /** A derived id outlives a rename, and a deletion that arrived with only the first name. */
 function findByDerivedId(troop: Troop, profile: ScoutProfile): Scout | undefined {
   const scout = findCanonicalScout(troop, deriveScoutId(getIdentityKey(profile)))?.scout;
@@ -64,7 +81,8 @@ function findByDerivedId(troop: Troop, profile: ScoutProfile): Scout | undefined
     : undefined;
 }
 
-function identifyScout(troop: Troop, { scoutId, profile }: ImportedScout): Identification {
+function identifyScout(troop: Troop, imported: ImportedScout): Identification {
+  const { scoutId, profile } = imported;
   const exportedScout = scoutId && findCanonicalScout(troop, scoutId)?.scout;
   if (exportedScout) return { target: exportedScout, basis: 'id', candidates: [] };
 
@@ -90,11 +108,24 @@ function identifyScout(troop: Troop, { scoutId, profile }: ImportedScout): Ident
     return { target: scout, basis, candidates: [] };
   }
 
-  const candidates = [...new Set([...namesakes, ...listCanonicalScouts(troop, matches)])];
+  const similarScouts = listCanonicalScouts(troop, [
+    ...matches,
+    ...listVariantMatches(troop, imported),
+  ]);
+  const candidates = [...new Set([...namesakes, ...similarScouts])];
+  const answeredScout = findAnsweredScout(troop, { imported, candidates });
+  if (answeredScout) return { target: answeredScout, basis: 'storedAnswer', candidates };
   const derivedScout = findByDerivedId(troop, profile);
   return candidates.every((candidate) => candidate === derivedScout)
     ? { target: derivedScout ?? NEW_SCOUT, basis: 'id', candidates: [] }
     : { target: null, basis: 'user', candidates };
+}
+
+export function renameScout(
+  scout: ImportedScout,
+  { firstName, lastName }: ScoutName,
+): ImportedScout {
+  return { ...scout, profile: { ...scout.profile, firstName, lastName } };
 }
 
 /** Pairs the scouts of `file` with stored scouts. `decisions` is keyed by `ImportedScout.rowNumber`. */
@@ -103,11 +134,20 @@ export function matchScouts(
   file: ImportFile,
   decisions: ReadonlyMap<number, ScoutDecision>,
 ): ScoutMatch[] {
-  const matches = groupScouts(file, (profile) =>
+  const scouts = groupScouts(file, (profile) =>
     listNamesakes(troop, profile).some(
       (scout) => scout.memberId !== null && !hasMemberId(scout, profile),
     ),
-  ).map((imported) => ({ imported, ...identifyScout(troop, imported) }));
+  );
+  const splitName = createNameSplitter(troop, scouts);
+  const matches = scouts.map((scout) => {
+    const chosenFirstName = decisions.get(scout.rowNumber)?.firstName;
+    const chosenName = scout.nameSplits.find(({ firstName }) => firstName === chosenFirstName);
+    return {
+      imported: renameScout(scout, chosenName ?? splitName(scout)),
+      ...identifyScout(troop, scout),
+    };
+  });
   const matchesByTarget = groupBy(matches, ({ target }) => target);
 
   return matches.map((match): ScoutMatch => {
@@ -124,4 +164,19 @@ export function matchScouts(
       targetId === NEW_SCOUT ? NEW_SCOUT : findCanonicalScout(troop, targetId ?? '')?.scout;
     return chosenTarget ? { ...defaultMatch, target: chosenTarget, basis: 'user' } : defaultMatch;
   });
+}
+
+/** A stored scout keeps the stored split, so only a new scout's is uncertain. */
+export function hasUncertainSplit({ imported, isIncluded, target }: ScoutMatch): boolean {
+  return isIncluded && target === NEW_SCOUT && imported.nameSplits.length > 0;
+}
+
+/** Returns the keys that store the user's links of `matches` to stored scouts. */
+export function listAnswerKeys(matches: readonly ScoutMatch[]): string[] {
+  const keys = matches.flatMap((match) => {
+    const { isIncluded, basis, target } = match;
+    const isLink = isIncluded && basis === 'user' && target && target !== NEW_SCOUT;
+    return isLink ? getAnswerKey(match, target) : [];
+  });
+  return [...new Set(keys)];
 }

@@ -7,7 +7,7 @@ import { getFullRoster } from '../../scouts/roster';
 import type { ResolvedScout } from '../records/importSource';
 import type { ImportedScout, SkippedRow } from '../types';
 import { countEntries, getIdentityKey, mergeImportedScouts } from './groupScouts';
-import { NEW_SCOUT, type ScoutMatch } from './matchScouts';
+import { NEW_SCOUT, renameScout, type ScoutMatch } from './matchScouts';
 
 /** Derives an id that no other scout has. Phones with the same scouts derive the same. */
 function deriveUnusedId({ scoutId, profile }: ImportedScout, usedIds: ReadonlySet<string>): string {
@@ -73,7 +73,12 @@ export function resolveScouts(
     .sort((first, second) => countEntries(second.imported) - countEntries(first.imported))
     .map((match) => {
       const storedScout = match.target === NEW_SCOUT ? null : match.target;
-      const imported = claimMemberId(match.imported, storedScout?.memberId ?? null);
+      // The user reviewed the two names when the answer was given.
+      const scout =
+        storedScout && match.basis === 'storedAnswer'
+          ? renameScout(match.imported, storedScout)
+          : match.imported;
+      const imported = claimMemberId(scout, storedScout?.memberId ?? null);
       const scoutId = storedScout?.id ?? deriveUnusedId(imported, usedIds);
       usedIds.add(scoutId);
       return { scoutId, imported };

@@ -1,10 +1,13 @@
 import type { CalendarDate } from '../../dates';
 import { MAX_NAME_LENGTH } from '../../records/fieldSchemas';
-import { isColumnRead, type Column, type FieldRole } from '../columns/roles';
+import { isColumnRead, ITEM_GROUP_ROLES, type Column, type FieldRole } from '../columns/roles';
 import { Rejection, type SkipReason } from '../errors';
 import type { TableRow } from '../tables/table';
 import type { ImportedScout, SkippedRow } from '../types';
+import { DEFAULT_BLOCK } from './blockTitles';
 import { normalizeCell, type CellParser } from './cells';
+
+export type ColumnIndexes = Partial<Record<FieldRole, number>>;
 
 /** Adds what `row` says to the entries of `scout`. */
 export type EntryReader = (row: TableRow, scout: ImportedScout) => void;
@@ -19,11 +22,13 @@ export class RowContext {
   /** The columns that are read. */
   readonly columns: readonly Column[];
   /** The index of the first column of each role. */
-  readonly indexes: Partial<Record<FieldRole, number>> = {};
+  readonly indexes: ColumnIndexes = {};
   /** True for a roster, and false for a table with a row for each item, activity or term. */
   readonly hasRowPerScout: boolean;
   readonly skippedRows: SkippedRow[] = [];
   untrackedRowCount = 0;
+  /** What the last title row says about the current row. */
+  block = DEFAULT_BLOCK;
 
   constructor(
     readonly allColumns: readonly Column[],
@@ -41,6 +46,23 @@ export class RowContext {
     return this.columns
       .filter((column) => roles.some((role) => role === column.role))
       .map(({ index }) => index);
+  }
+
+  findColumn(index: number | undefined): Column | undefined {
+    return this.columns.find((column) => column.index === index);
+  }
+
+  /** Returns `indexes` for each item column. A role with a single column is shared by all. */
+  listItemGroups(): ColumnIndexes[] {
+    const furtherGroups = this.listIndexes('item')
+      .slice(1)
+      .map(() => ({ ...this.indexes }));
+    for (const role of ITEM_GROUP_ROLES) {
+      const furtherIndexes = this.listIndexes(role).slice(1);
+      if (furtherIndexes.length === 0) continue;
+      furtherGroups.forEach((group, groupIndex) => (group[role] = furtherIndexes[groupIndex]));
+    }
+    return [this.indexes, ...furtherGroups];
   }
 
   /** Reports the cell at `columnIndex`, or else the whole row. Returns null, the value of a skipped cell. */

@@ -3,7 +3,8 @@ import { FIELD_SCHEMAS } from '../../records/fieldSchemas';
 import { normalizeText } from '../../text';
 import { Rejection } from '../errors';
 import type { ImportedItem } from '../types';
-import { memoizeByText, normalizeCell, PARTIAL_NOTE_PATTERN, type CellParser } from './cells';
+import { memoizeByText, normalizeCell, type CellParser } from './cells';
+import { PARTIAL_NOTE_PATTERN } from './statuses';
 
 /** Returns null for an item that the app does not track, such as a Cub Scout rank. */
 export type ItemResolver = CellParser<ImportedItem>;
@@ -22,6 +23,18 @@ const UNTRACKED_PATTERN =
 const NEUTRAL_NOTE_PATTERN =
   /\((ai|[er]|[\d\W]*(|requirements|(discontinued|former|historic|version|eagle|required|elective|mm?\/d).*?))\)/g;
 
+const WORD_BY_ABBREVIATION = new Map([
+  ['1st', 'first'],
+  ['2nd', 'second'],
+  ['cit', 'citizenship'],
+  ['env', 'environmental'],
+  ['enviro', 'environmental'],
+  ['sci', 'science'],
+  ['pers', 'personal'],
+  ['mgmt', 'management'],
+  ['mgt', 'management'],
+]);
+
 const PALM_PATTERN = /^eagle palm\D*([1-9]\d?)\b/i;
 
 export function isUntrackedName(name: string): boolean {
@@ -31,16 +44,17 @@ export function isUntrackedName(name: string): boolean {
 const toItemText = (cell: string) =>
   normalizeCell(cell).normalize('NFKC').slice(0, MAX_ITEM_LENGTH);
 
-/** Reduces a badge or rank name to its letters, without neutral notes, suffixes or a plural ending. */
+/**
+ * Reduces a badge or rank name to its letters, without neutral notes, suffixes or a plural ending.
+ * It keeps "?" and "%", which say that the item may not be earned.
+ */
 function getItemKey(name: string): string {
   return normalizeText(name)
-    .replace(/\b1st/, 'first')
-    .replace(/\b2nd/, 'second')
-    .replace(/\bcit\b/, 'citizenship')
+    .replace(/\b(1st|2nd)|[a-z]+/g, (word) => WORD_BY_ABBREVIATION.get(word) ?? word)
     .replace(/\b(e|emergency)\W+prep\b/, 'emergency preparedness')
     .replace(NEUTRAL_NOTE_PATTERN, '')
-    .replace(/\b(merit badge|mb|rank|discontinued|version|and|the|in)\b/g, '')
-    .replace(/[^a-z]/g, '')
+    .replace(/\b(merit badge|mb|rank|discontinued|version|shooting|and|the|in)\b/g, '')
+    .replace(/[^a-z?%]/g, '')
     .replace(/(.)(s|scout)$/, '$1');
 }
 
@@ -88,11 +102,12 @@ function toBadgeRequirement(
   return badge instanceof Rejection ? badge : { ...badge, type: 'badgeRequirement', number };
 }
 
-/** Splits "Camping #1a" or "Camping 1a". A year or a date in the name is no requirement number. */
-function splitRequirementName(text: string): { name: string; number?: string } {
+/** Splits "Camping #1a" or "Camping 1a". A year, a date or a time in the name is no requirement number. */
+export function splitRequirementName(cell: string): { name: string; number?: string } {
+  const text = toItemText(cell);
   const [, name = text, number] =
     /^(.*?)#(.*)$/.exec(text) ??
-    /^(.[^\d(]*?)(?:\breq\w*\.? ?)?(\d\d?(?![\d/]).*)$/i.exec(text) ??
+    /^(.[^\d(]*?)(?:\breq\w*\.? ?)?(\d\d?(?![\d/:]| ?[ap]m\b).*)$/i.exec(text) ??
     [];
   return { name, number: number?.trim() };
 }
@@ -106,8 +121,15 @@ export const resolveItemName: ItemResolver = (cell) => {
   return number === undefined ? resolveBadge(name) : toBadgeRequirement(resolveBadge(name), number);
 };
 
+export function isWholeItemName(text: string): boolean {
+  const key = getItemKey(toItemText(text));
+  return rankByItemKey.has(key) || badgeIdByItemKey.has(key);
+}
+
 function findTypeResolver(type: string): ItemResolver | null {
-  if (/^rank$/i.test(type)) return (text) => resolveRankItem(text);
+  if (/^rank$/i.test(type)) {
+    return (text) => (text.includes('#') ? resolveItemName(text) : resolveRankItem(text));
+  }
   if (/^((merit ?)?badge|mb)$/i.test(type)) {
     return (text) => (text.includes('#') ? resolveItemName(text) : resolveBadge(text));
   }
@@ -129,6 +151,10 @@ function findTypeResolver(type: string): ItemResolver | null {
   }
   const isRank = / rank$/i.test(ownerName) || rankByItemKey.has(getItemKey(ownerName));
   return isRank ? (number) => resolveRankItem(ownerName, number) : null;
+}
+
+export function isAdvancementType(text: string): boolean {
+  return /^(rank|(merit ?)?badge|mb)s?$/i.test(text);
 }
 
 /** Returns the resolver for the items of one Advancement Type. */

@@ -79,11 +79,18 @@ export const parseEmails = createTextParser((text) => {
   return isValid ? emails.map((email) => email.toLowerCase()) : new Rejection('invalidEmail', text);
 }, 3 * MAX_NAME_LENGTH);
 
-/** Accepts a decimal comma and a unit, as in "2,5 hours". */
+/** Parses "2.5", "2,5", "2 1/2" or "2:30". Returns NaN for other text. */
+function parseQuantity(text: string): number {
+  const [, whole, numerator, denominator = 60] =
+    /^(\d+) ([1-3])\/([2-4])$/.exec(text) ?? /^(\d+):([0-5]\d)(?::00)?$/.exec(text) ?? [];
+  if (whole) return Number(whole) + Number(numerator) / Number(denominator);
+  return /^\d*[.,]?\d+$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+}
+
 function createAmountParser(schema: z.ZodType<number>): CellParser<number> {
   return createTextParser((text) => {
-    const digits = /^(\d*[.,]?\d+) ?(nights?|hours?|hrs?|h)?$/i.exec(text)?.[1];
-    const amount = Math.round(Number(digits?.replace(',', '.')) * 100) / 100;
+    const quantity = parseQuantity(text.replace(/ ?(nights?|hours?|hrs?|h)$/i, ''));
+    const amount = Math.round(quantity * 100) / 100;
     return schema.safeParse(amount).data ?? new Rejection('invalidAmount', text);
   });
 }
@@ -106,21 +113,6 @@ export function parseFlag(cell: string): boolean {
     isDateText(text)
   );
 }
-
-export const PARTIAL_NOTE_PATTERN = /(\b(partial|in.?progress|incomplete)\b|^\s*started).*/i;
-
-export function isPartialText(text: string): boolean {
-  return PARTIAL_NOTE_PATTERN.test(text);
-}
-
-export const parseStatus = createTextParser<'complete' | 'partial'>((text) => {
-  if (parseFlag(text) || /^(c|completed?|done|earned|finished|passed|100 ?%)\.?$/i.test(text)) {
-    return 'complete';
-  }
-  return isPartialText(text) || /^(p|no?|not complete|false|\d\d? ?%|0)$/i.test(text)
-    ? 'partial'
-    : new Rejection('unknownStatus', text);
-});
 
 /** Caches `parse` by cell text: a large file repeats few distinct values. */
 export function memoizeByText<Value>(parse: (text: string) => Value): (text: string) => Value {

@@ -7,6 +7,9 @@ import { parseEmails, parseMemberId, parseName, parsePatrol, parseText } from '.
 import { extractNickname, removeAnnotation, splitFullName, type PersonName } from './personNames';
 import { getCell, type RowContext } from './RowContext';
 
+/** A spreadsheet adds the current year to a birthday that was typed without one. */
+const MIN_AGE = 5;
+
 /** Returns null when the row has no name. A part's own column takes precedence over the full name. */
 export function readPersonName(
   row: TableRow,
@@ -34,9 +37,18 @@ export function readPersonName(
       ? { text: firstName, nickname: null }
       : extractNickname(firstName);
     // Beside a first name, a "Name" of one word is the last name.
-    return { firstName: text, lastName: lastName ?? parts?.lastName ?? fullName, nickname };
+    return {
+      firstName: text,
+      lastName: lastName ?? parts?.lastName ?? fullName,
+      nickname,
+      nameSplits: [],
+    };
   }
-  if (parts) return { ...parts, lastName: lastName ?? parts.lastName };
+  if (parts && lastName) {
+    const split = parts.nameSplits.find((name) => name.lastName === lastName);
+    return { ...parts, ...split, lastName, nameSplits: [] };
+  }
+  if (parts) return parts;
   return lastName === null ? null : new Rejection('missingName', lastName);
 }
 
@@ -55,14 +67,21 @@ function readFamilyEmails(row: TableRow, context: RowContext): string | null {
 export function readProfile(row: TableRow, name: PersonName, context: RowContext): ScoutProfile {
   const { indexes, parseDate } = context;
   const nickname = context.readOptional(row, indexes.nickname, parseText) ?? name.nickname;
-  const birthDate = context.readOptional(row, indexes.birthDate, parseDate);
+  const parseBirthDate = (cell: string) => {
+    const date = parseDate(cell);
+    const isTooRecent =
+      typeof date === 'string' && parseInt(context.today, 10) - parseInt(date, 10) < MIN_AGE;
+    return isTooRecent ? new Rejection('recentBirthDate', cell) : date;
+  };
+  const birthDate = context.readOptional(row, indexes.birthDate, parseBirthDate);
   const parseJoinDate = (cell: string) => {
     const date = parseDate(cell);
     const isTooEarly = typeof date === 'string' && birthDate !== null && date < birthDate;
     return isTooEarly ? new Rejection('beforeBirthDate', cell) : date;
   };
   return {
-    ...name,
+    firstName: name.firstName,
+    lastName: name.lastName,
     // Scoutbook repeats the first name for a scout without a nickname.
     nickname: normalizeText(nickname ?? '') === normalizeText(name.firstName) ? null : nickname,
     birthDate,

@@ -27,6 +27,7 @@ const OPEN_END_PATTERN = /^\s*(present|current|ongoing|now)\s*$/i;
 /** Ignores the unit and the patrol, as in "Troop Scribe" and "Patrol Leader [Otter] Patrol". */
 function getPositionKey(title: string): string {
   return normalizeText(title)
+    .replace(/^(.*)[(,] ?(asst|assistant)\b.*/, '$2 $1')
     .replace(/[[(].*|'s\b|\btroop\b/g, '')
     .replace(/[a-z]+/g, (word) => TITLE_BY_ABBREVIATION.get(word) ?? word)
     .replace(/[^a-z]/g, '');
@@ -34,11 +35,15 @@ function getPositionKey(title: string): string {
 
 const positionIdByKey = new Map(POSITIONS.map(({ id, title }) => [getPositionKey(title), id]));
 
-function readTerm(row: TableRow, positionId: string, context: RowContext): TermEntry | null {
+export function findPositionId(title: string): string | undefined {
+  return positionIdByKey.get(getPositionKey(title));
+}
+
+function readTerm(row: TableRow, context: RowContext): Omit<TermEntry, 'positionId'> | null {
   const { indexes, parseDate } = context;
   const date = context.readRequired(row, indexes.startDate, parseDate, 'missingDate');
   if (date === null) return null;
-  const term = { rowNumber: row.rowNumber, date, positionId };
+  const term = { rowNumber: row.rowNumber, date };
   const endCell = getCell(row, indexes.endDate);
   const endedOn = OPEN_END_PATTERN.test(endCell) ? null : parseDate(endCell);
   if (endedOn instanceof Rejection) {
@@ -58,10 +63,11 @@ export function createTermReader(context: RowContext): EntryReader | null {
     const title = context.readOptional(row, context.indexes.position, parseText);
     if (title === null) return;
     const key = getPositionKey(title);
-    const positionId = positionIdByKey.get(key);
-    if (positionId) {
-      const term = readTerm(row, positionId, context);
-      if (term) scout.terms.push(term);
+    // "Scribe / Historian" is two terms. A separator in a note, as in "[Fire & Ice]", is none.
+    const positionIds = title.split(/[/;&](?![^[(]*[\])])/).map(findPositionId);
+    if (positionIds.every((id) => id !== undefined)) {
+      const term = readTerm(row, context);
+      if (term) scout.terms.push(...positionIds.map((positionId) => ({ ...term, positionId })));
     } else if (MEMBERSHIP_KEY_PATTERN.test(key)) context.untrackedRowCount += 1;
     else if (ADULT_KEY_PATTERN.test(key)) scout.exclusionReason = 'adult';
     else context.reportSkip(row, new Rejection('unknownPosition', title));
