@@ -127,6 +127,14 @@ describe('a meeting that only an Otter attended', () => {
   test('is not sent to the parent of a Wolf', () => {
     expect(shareScout(phone, ELI_ID).troop.activityById.size).toBe(0);
   });
+
+  test('combined with its duplicate, has the attendees of both', () => {
+    saveMeeting(phone, [BEN_ID], { activityId: OTHER_MEETING_ID });
+
+    phone.mergeDuplicateActivities(MEETING_ID, OTHER_MEETING_ID);
+
+    expect(listAttendanceRatios(phone)).toEqual(['1/1', '1/1', '0/0']);
+  });
 });
 
 describe('today’s meeting', () => {
