@@ -1,6 +1,6 @@
 import { addDays, toLocalNoon, type CalendarDate } from '@/domain/dates';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 export const WEEKDAYS = { sunday: 0, tuesday: 2, thursday: 4, friday: 5, saturday: 6 };
 
 /** Returns the latest `weekday` that is not after `date`. */
