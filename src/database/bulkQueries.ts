@@ -37,9 +37,18 @@ export async function upsertRows(
   rows: readonly VersionedRecord[],
 ): Promise<void> {
   const fieldNames = Object.keys(getTableColumns(table)) as (keyof VersionedRecord)[];
-  const rowsJson = JSON.stringify(rows.map((row) => fieldNames.map((name) => row[name])));
+  // About half of the columns have one value in a whole batch, which is then transferred once.
+  const [firstRow] = rows;
+  const varyingNames = fieldNames.filter((name) =>
+    rows.some((row) => row[name] !== firstRow?.[name]),
+  );
+  const rowsJson = JSON.stringify(rows.map((row) => varyingNames.map((name) => row[name])));
   const fieldValues = sql.join(
-    fieldNames.map((_name, index) => sql.raw(`json_extract(fields, '$[${index}]')`)),
+    fieldNames.map((name) =>
+      varyingNames.includes(name)
+        ? sql.raw(`json_extract(fields, '$[${varyingNames.indexOf(name)}]')`)
+        : sql`json_extract(${JSON.stringify([firstRow?.[name]])}, '$[0]')`,
+    ),
     sql`, `,
   );
   const excludedValues = Object.fromEntries(
