@@ -83,15 +83,21 @@ function listIncludedScouts(troop: Troop, scope: SnapshotScope): ScoutRecords[] 
   );
 }
 
-/** A deleted scout contributes a tombstone with the first name alone, and none of its records. */
+/**
+ * A deleted scout contributes a tombstone with the first name alone, and none of its records. The text
+ * of a deleted badge start is left out, since it may be that of a duplicate who was separated again.
+ */
 function redactScout(records: ScoutRecords, scope: SnapshotScope): ScoutRecords {
   const { scout, badgeStarts } = records;
   if (scout.deleted)
     return createScoutRecords(omitFields('scouts', scout, FIELDS_OMITTED_FROM_TOMBSTONE));
-  if (scope.type !== 'scouts' || scope.includesNotes) return records;
+  const includesNotes = scope.type !== 'scouts' || scope.includesNotes;
   return {
     ...records,
-    scout: omitFields('scouts', scout, ['notes']),
-    badgeStarts: badgeStarts.map((row) => omitFields('badgeStarts', row, ['notes'])),
+    scout: includesNotes ? scout : omitFields('scouts', scout, ['notes']),
+    badgeStarts: badgeStarts.map((row) => {
+      if (row.deleted) return omitFields('badgeStarts', row, ['counselorName', 'notes']);
+      return includesNotes ? row : omitFields('badgeStarts', row, ['notes']);
+    }),
   };
 }
