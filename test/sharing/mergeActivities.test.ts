@@ -139,3 +139,17 @@ describe('the attendances of an activity that is left out', () => {
     ]);
   });
 });
+
+test('a correction from a phone that lacks one new attendee arrives once it has that scout', () => {
+  const { leader, assistant } = createPhones();
+  const newScoutId = buildId(6);
+  leader.addScout(newScoutId, { firstName: 'Zoë' });
+  addAttendee(leader, CAMP, newScoutId);
+  setNightCount(assistant, 5);
+  leader.mergeFrom(assistant);
+  assistant.mergeFrom(leader);
+
+  leader.mergeFrom(assistant);
+
+  expect(listNightCountsOfLuis(leader)).toEqual([5]);
+});

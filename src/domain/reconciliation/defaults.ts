@@ -86,10 +86,15 @@ const askAboutCascadingDeletion: Rule = ({ pair, operation, winner }) => {
     : null;
 };
 
-const keepSharedActivity: Rule = ({ pair, fieldName }) =>
-  pair.attendees?.areAllInSource === false && fieldName !== 'deleted'
-    ? { defaultChoice: 'local', reason: 'missingAttendees' }
-    : null;
+/** A source that lacks only a few attendees is another leader's, whose change is taken once it has them. */
+const keepSharedActivity: Rule = ({ pair: { attendees }, fieldName }) => {
+  if (!attendees?.missingCount || fieldName === 'deleted') return null;
+  const isMinority = attendees.missingCount < attendees.scoutIds.length / 2;
+  return {
+    defaultChoice: 'local',
+    reason: isMinority ? 'fewMissingAttendees' : 'missingAttendees',
+  };
+};
 
 const keepUnseenNoteLines: Rule = ({ pair, fieldName, winner }) => {
   const { collectionName, local, incoming } = pair;

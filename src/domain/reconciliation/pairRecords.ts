@@ -104,15 +104,16 @@ function addAttendees(
     const duplicates = (duplicatesById.get(pair.key) ?? [pair.incoming]).sort(
       (first, second) => listAttendances(second).length - listAttendances(first).length,
     );
-    const scoutIds = duplicates
-      .flatMap(listAttendances)
-      .map(({ scoutId }) => aliases.scouts.get(scoutId) ?? scoutId);
-    const areAllInSource = scoutIds.every((id) => incomingScoutIds.has(id));
-    const mostAttended = pair.isCombined && !areAllInSource ? duplicates[0] : undefined;
+    const attendances = duplicates.flatMap(listAttendances);
+    const scoutIds = [
+      ...new Set(attendances.map(({ scoutId }) => aliases.scouts.get(scoutId) ?? scoutId)),
+    ];
+    const missingCount = scoutIds.filter((id) => !incomingScoutIds.has(id)).length;
+    const mostAttended = pair.isCombined && missingCount > 0 ? duplicates[0] : undefined;
     return {
       ...pair,
       local: mostAttended ? { ...mostAttended, id: pair.key } : pair.local,
-      attendees: { scoutIds: [...new Set(scoutIds)], areAllInSource },
+      attendees: { scoutIds, missingCount },
     };
   });
 }

@@ -22,7 +22,7 @@ import type {
 } from './types';
 
 /** A refusal for one of these reasons stays on this phone: it writes no edit. */
-const LOCAL_REFUSAL_REASONS: readonly Reason[] = ['futureDate', 'declined'];
+const LOCAL_REFUSAL_REASONS: readonly Reason[] = ['futureDate', 'declined', 'fewMissingAttendees'];
 
 /** Returns null while a difference without a default is unanswered. */
 export function getChoice(difference: Difference, choices: Choices): Choice | null {

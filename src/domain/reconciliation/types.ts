@@ -48,8 +48,8 @@ export interface RecordPair {
   incoming: TroopRecord;
   /** True when `local` includes a row of such a duplicate. */
   isCombined: boolean;
-  /** For an activity: its attendees on this phone, and whether the source has each of those scouts. */
-  attendees?: { scoutIds: readonly string[]; areAllInSource: boolean };
+  /** For an activity: its attendees on this phone, and how many of those scouts the source lacks. */
+  attendees?: { scoutIds: readonly string[]; missingCount: number };
 }
 
 /** The rule that decided a default. */
@@ -67,6 +67,7 @@ export type Reason =
   | 'earlierReset'
   | 'unrelatedReset'
   | 'missingAttendees'
+  | 'fewMissingAttendees'
   | 'divergentNotes'
   | 'retractedDate'
   | 'confirmedDate'

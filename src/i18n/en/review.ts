@@ -43,6 +43,7 @@ export const review = {
     unrelatedReset: 'The reset was of another sign-off, with a different date.',
     earlierStart: 'A badge starts with its earliest work.',
     missingAttendees: 'They aren’t all in these records.',
+    fewMissingAttendees: 'A few of them aren’t in these records yet.',
     divergentNotes: 'The suggestion loses nothing that either one added.',
     retractedDate: '{{date}} was replaced or taken back.',
     confirmedDate: 'Someone who saw both dates chose the suggested one.',
