@@ -98,3 +98,13 @@ describe('the reset of a mistaken sign-off', () => {
     },
   );
 });
+
+test('a reset reaches a phone that has the estimate which an import had replaced', async () => {
+  const { first, second } = createPhones();
+  first.backfillRank(MAYA, 'scout', '2026-06-01');
+  second.mergeFrom(first);
+  await importRows(first, 'Scout Rank Requirement,1a,5/1/2025');
+  first.resetItem(MAYA, SCOUT_1A);
+
+  expect(shareBothWays(first, second).map(getScout1aDate)).toEqual([null, null]);
+});

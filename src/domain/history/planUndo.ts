@@ -1,18 +1,10 @@
 import { groupBy } from '../arrays';
-import { confirmDate } from '../reconciliation/fieldOrder';
-import { restoreOutrankedDate } from '../reconciliation/outrankedDates';
-import {
-  COLLECTION_NAMES,
-  getCollection,
-  isScoutCollection,
-  type TroopRecord,
-} from '../records/collections';
-import { omitOutrankedDates } from '../records/dateLog';
-import { reviseRecord } from '../records/edits';
-import { getFieldValue, listChangedFieldGroups, listFieldGroup } from '../records/fields';
+import { COLLECTION_NAMES, isScoutCollection, type TroopRecord } from '../records/collections';
+import { getFieldValue, listChangedFieldGroups } from '../records/fields';
 import { createRecordSet, listRows, selectStoredRecords, type Troop } from '../records/troop';
 import type { Settings, WritePlan } from '../records/types';
 import { copyField } from '../records/versions';
+import { createReversingEdit, needsReversingEdit } from './reversingEdit';
 import { listSkippedRows } from './skippedRows';
 import type { HistoryEntry, Reversal, WriteSet } from './types';
 import { listWrittenRows, type WrittenRow } from './writtenRows';
@@ -67,42 +59,6 @@ function planExactReversal(troop: Troop, rows: readonly WrittenRow[]): WritePlan
   };
 }
 
-/** Returns an edit that reverses the write on every phone that has received it. */
-function createReversingEdit(
-  { collectionName, previous, current, fieldNames }: WrittenRow,
-  now: string,
-): TroopRecord {
-  // Unlike a reset, this retracts no date that another phone entered.
-  if (!previous || previous.deleted)
-    return reviseRecord(collectionName, omitOutrankedDates(current), { deleted: true }, now);
-  const fields = Object.fromEntries(
-    fieldNames
-      .flatMap((fieldName) => listFieldGroup(collectionName, fieldName))
-      .map((name) => [name, getFieldValue(previous, name)]),
-  );
-  const row = reviseRecord(collectionName, current, fields, now);
-  if (!('provenance' in fields)) return row;
-  const restoredRow = restoreOutrankedDate(collectionName, row);
-  return restoredRow === row ? confirmDate(collectionName, row) : restoredRow;
-}
-
-/**
- * Once exported, this phone's own change is reversed by a new edit, and so is a date that an import
- * replaced. A merge or an import has no authority to delete records on other phones.
- */
-function needsReversingEdit(
-  { summary, isExported }: HistoryEntry,
-  { collectionName, previous }: WrittenRow,
-): boolean {
-  if (!isExported) return false;
-  if (summary.type !== 'reconciliation' || summary.sourceType === 'duplicate') return true;
-  return (
-    summary.sourceType === 'import' &&
-    previous?.deleted === false &&
-    getCollection(collectionName).dateField !== undefined
-  );
-}
-
 /** Restores each setting that still has the value that the write gave it. */
 function reverseSettings(
   { settings }: Reversal,
@@ -148,7 +104,7 @@ export function planUndo(
   }
 
   const edits = toRecordSet(reversedRows, (row) =>
-    needsReversingEdit(entry, row) ? createReversingEdit(row, now) : undefined,
+    needsReversingEdit(entry, row) ? createReversingEdit(entry, row, now) : undefined,
   );
   const { changes, removals } = planExactReversal(
     troop,

@@ -1,20 +1,26 @@
 import { getCollection, isCompletionCollection } from '../records/collections';
 import { getFieldValue, getRecordDate } from '../records/fields';
 import { getNotes } from '../records/noteLines';
-import { getFieldVersion, isInvalidVersion, NO_VERSION } from '../records/versions';
+import {
+  getFieldVersion,
+  getUndoneEntryKey,
+  isInvalidVersion,
+  NO_VERSION,
+} from '../records/versions';
 import { findPreferredDuplicate } from './combineRows';
 import { acceptRetraction, keepCorrectedEstimate, keepRankOrder } from './dateDefaults';
 import { compareProvenances, isFutureVersion } from './fieldOrder';
 import { getJoinedNotes } from './notes';
 import { refuseUninformedReset, restoreImportedItem } from './resetDefaults';
 import { compareIdentities } from './scoutIdentity';
-import type {
-  Decision,
-  DefaultContext,
-  Reason,
-  RecordSource,
-  Rule,
-  UndecidedDifference,
+import {
+  getOtherSide,
+  type Decision,
+  type DefaultContext,
+  type Reason,
+  type RecordSource,
+  type Rule,
+  type UndecidedDifference,
 } from './types';
 
 /** Identifies the incoming version of a difference. A file's records have no lasting version, only a value. */
@@ -106,6 +112,16 @@ const keepUnseenNoteLines: Rule = ({ pair, fieldName, winner }) => {
   return { defaultChoice: side, reason: side === winner ? 'version' : 'divergentNotes' };
 };
 
+/** The undo of a field's first value says nothing about an older value, which that phone never had. */
+const keepValueBeforeUndoneEntry: Rule = ({ pair, fieldName, winner }) => {
+  const [blankRow, filledRow] = [pair[winner], pair[getOtherSide(winner)]];
+  if (!blankRow || !filledRow || getFieldValue(blankRow, fieldName) !== null) return null;
+  const undoneVersion = blankRow.fieldVersions?.[getUndoneEntryKey(fieldName)] ?? NO_VERSION;
+  return getFieldVersion(filledRow, fieldName) < undoneVersion
+    ? { defaultChoice: getOtherSide(winner), reason: 'undoneEntry' }
+    : null;
+};
+
 /** A stored first name that a file gives as the nickname is not the name for official papers. */
 const replaceNicknameAsFirstName: Rule = ({ pair: { local, incoming }, fieldName }, { source }) =>
   source.type === 'import' &&
@@ -181,6 +197,7 @@ const RULES: readonly Rule[] = [
   refuseUninformedReset,
   keepSharedActivity,
   keepUnseenNoteLines,
+  keepValueBeforeUndoneEntry,
   acceptRetraction,
   keepRankOrder,
   keepCorrectedEstimate,

@@ -94,7 +94,7 @@ export function offerOutrankedDate({ collectionName, local, incoming }: RowPair)
   });
 }
 
-/** Returns `row`, the result of a merge, with the logs of both sides and each exact date that lost. */
+/** Returns `row`, the result of a merge, with the logs of both sides and the date that lost. */
 export function logLosingDates(
   { collectionName, local, incoming }: RowPair,
   row: TroopRecord,
@@ -105,10 +105,11 @@ export function logLosingDates(
   // A winner that this phone leaves out must not retract the date that stays.
   if (!incoming.deleted && compareField(collectionName, incoming, row, dateField) > 0) return row;
 
-  // A file and a duplicate keep their own dates, which may not be this scout's.
-  const sides = sourceType === 'import' || sourceType === 'duplicate' ? [local] : [local, incoming];
-  const losingDates = sides
-    .filter((side) => side !== row && hasExactDate(side))
+  // A file and a duplicate keep their own dates, and an inexact date never returns.
+  const logsIncoming =
+    (sourceType === 'share' || sourceType === 'backup') && hasExactDate(incoming);
+  const losingDates = (logsIncoming ? [local, incoming] : [local])
+    .filter((side) => side !== row)
     .map((side) => toLoggedDate(collectionName, side, side.deleted ? 'retracted' : 'outranked'))
     .filter(
       (entry) => getLogKey(entry) !== getLogKey(toLoggedDate(collectionName, row, entry.status)),

@@ -88,7 +88,6 @@ function findUnrelatedResetReason(
   if (getResetDate(tombstone) < liveDate) return 'earlierReset';
   const isIndependent =
     context.source.type !== 'import' &&
-    hasExactDate(liveRow) &&
     !hasRetractedDate(liveRow, getRecordDate(collectionName, tombstone));
   return isIndependent ? 'unrelatedReset' : null;
 }

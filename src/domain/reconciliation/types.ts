@@ -69,6 +69,7 @@ export type Reason =
   | 'missingAttendees'
   | 'fewMissingAttendees'
   | 'divergentNotes'
+  | 'undoneEntry'
   | 'retractedDate'
   | 'confirmedDate'
   | 'rankOrder'

@@ -12,7 +12,7 @@ export const versionedRecordSchema = z.object({
   /** The latest field version, or the time of creation when no field has a version. */
   updatedAt: instant,
   deleted: z.boolean(),
-  /** The versions that `updatedAt` does not imply (`getFieldVersion`), and those of removed note lines. */
+  /** The versions that `updatedAt` does not imply (`getFieldVersion`), and the fields' annotations. */
   fieldVersions: z.record(z.string(), instant.nullable()).nullable().default(null),
 });
 

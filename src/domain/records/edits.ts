@@ -5,7 +5,7 @@ import {
   type ScoutCollectionName,
 } from './collections';
 import { addLoggedDates, retractLoggedDates, toLoggedDate } from './dateLog';
-import { getProvenance, getRecordKey, listChangedFieldGroups } from './fields';
+import { getRecordKey, listChangedFieldGroups } from './fields';
 import { deriveItemRecordId } from './ids';
 import { addLineTombstones } from './noteLines';
 import type { ScoutRecords } from './troop';
@@ -75,8 +75,7 @@ export function reviseRecord<Row extends VersionedRecord>(
   });
   if (changedFields.includes('notes'))
     result = addLineTombstones(result, [previous], getFieldVersion(result, 'notes'));
-  // An implied date loses to any later one without an entry.
-  if (dateField && changedFields.includes(dateField) && getProvenance(previous) !== 'implied')
+  if (dateField && changedFields.includes(dateField))
     result = addLoggedDates(result, [toLoggedDate(collectionName, previous, 'retracted')]);
   return result.deleted ? retractLoggedDates(result) : result;
 }

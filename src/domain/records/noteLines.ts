@@ -20,7 +20,7 @@ export function listNoteLines(row: VersionedRecord): string[] {
   return getNotes(row).split('\n').filter(Boolean);
 }
 
-export function listLineTombstones({ fieldVersions }: VersionedRecord) {
+function listLineTombstones({ fieldVersions }: VersionedRecord) {
   if (!fieldVersions) return [];
   return Object.entries(fieldVersions).filter(([key]) => key.startsWith(TOMBSTONE_KEY_PREFIX));
 }

@@ -1,6 +1,5 @@
 import { getCollection, type CollectionName } from './collections';
 import { getFieldValue, listFieldGroup } from './fields';
-import { listLineTombstones } from './noteLines';
 import type { VersionedRecord } from './types';
 
 // A version is the UTC instant of a field's last change, and compares as a string.
@@ -43,6 +42,24 @@ export function getFieldVersion(row: VersionedRecord, fieldName: string): string
   return listedVersion ?? NO_VERSION;
 }
 
+/** An annotation is an entry of `fieldVersions` with the key `<fieldName>:<label>`. It is copied with its field. */
+function selectAnnotations(
+  { fieldVersions }: VersionedRecord,
+  isSelected: (fieldName: string) => boolean,
+): VersionedRecord['fieldVersions'] {
+  if (!fieldVersions) return null;
+  const entries = Object.entries(fieldVersions).filter(([key]) => {
+    const [fieldName = '', label] = key.split(':');
+    return label !== undefined && isSelected(fieldName);
+  });
+  return entries.length > 0 ? Object.fromEntries(entries) : null;
+}
+
+/** The key of an annotation that gives the version of a field's first value, which an undo has removed. */
+export function getUndoneEntryKey(fieldName: string): string {
+  return `${fieldName}:undone`;
+}
+
 /** Returns `row` with the versions that `getVersion` gives, stored in their shortest form. */
 export function setFieldVersions<Row extends VersionedRecord>(
   collectionName: CollectionName,
@@ -58,8 +75,7 @@ export function setFieldVersions<Row extends VersionedRecord>(
     NO_VERSION,
   );
   const updatedAt = latestVersion || row.updatedAt;
-  const lineTombstones = listLineTombstones(row);
-  let fieldVersions = lineTombstones.length > 0 ? Object.fromEntries(lineTombstones) : null;
+  let fieldVersions = selectAnnotations(row, () => true);
   for (const { fieldName, version } of entries) {
     if (version === getImpliedVersion(row, fieldName, updatedAt)) continue;
     fieldVersions ??= {};
@@ -79,8 +95,10 @@ export function copyField<Row extends VersionedRecord>(
   const copiedNames = listFieldGroup(collectionName, fieldName);
   if (fieldName === getCollection(collectionName).dateField) copiedNames.push('dateLog');
   const values = Object.fromEntries(copiedNames.map((name) => [name, getFieldValue(source, name)]));
-  // The tombstones of removed lines belong to the notes.
-  const { fieldVersions } = fieldName === 'notes' ? source : target;
+  const fieldVersions = {
+    ...selectAnnotations(target, (name) => name !== fieldName),
+    ...selectAnnotations(source, (name) => name === fieldName),
+  };
   return setFieldVersions(collectionName, { ...target, ...values, fieldVersions }, (name) =>
     name === fieldName ? version : getFieldVersion(target, name),
   );
@@ -93,7 +111,7 @@ export function omitFields<Row extends VersionedRecord>(
   fieldNames: readonly string[],
 ): Row {
   const blankValues = Object.fromEntries(fieldNames.map((name) => [name, null]));
-  const fieldVersions = fieldNames.includes('notes') ? null : row.fieldVersions;
+  const fieldVersions = selectAnnotations(row, (name) => !fieldNames.includes(name));
   return setFieldVersions(collectionName, { ...row, ...blankValues, fieldVersions }, (name) =>
     fieldNames.includes(name) ? NO_VERSION : getFieldVersion(row, name),
   );

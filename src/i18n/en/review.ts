@@ -45,6 +45,7 @@ export const review = {
     missingAttendees: 'They aren’t all in these records.',
     fewMissingAttendees: 'A few of them aren’t in these records yet.',
     divergentNotes: 'The suggestion loses nothing that either one added.',
+    undoneEntry: 'The blank is from undoing a different entry.',
     retractedDate: '{{date}} was replaced or taken back.',
     confirmedDate: 'Someone who saw both dates chose the suggested one.',
     rankOrder: 'The later date is after this rank, or a higher one, was earned.',
