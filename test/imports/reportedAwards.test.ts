@@ -1,7 +1,8 @@
+import { getScoutPendingAwards } from '@/domain/awards/pendingAwards';
 import { createTombstones, upsertItemRecord } from '@/domain/records/edits';
 import { buildScout, buildTroop, NOW } from '../builders';
 import { joinLines } from './csvText';
-import { importFixture, importText } from './importText';
+import { getOnlyScout, importFixture, importText } from './importText';
 
 const HEADER = 'First Name,Advancement Type,Advancement,Date Completed,Approved,Awarded';
 
@@ -95,3 +96,12 @@ test.each([
     expect(changes.awardSteps?.filter(({ step }) => step === 'report')).toHaveLength(expectedCount);
   },
 );
+
+test('a badge that a spreadsheet marks presented, without a date, is still to be reported', async () => {
+  const { troop } = await importText('Name,Badge,Date,Awarded\nIda,Art,7/6/2026,Yes');
+
+  expect(getScoutPendingAwards(getOnlyScout(troop))).toMatchObject({
+    report: [{ awardId: 'art' }],
+    presentation: [],
+  });
+});

@@ -49,7 +49,7 @@ export function isStepComplete(award: Award, stepName: StepName): boolean {
   if (award.isImplied) return true;
   // A rank entered as already earned and presented was reported when it was earned.
   const presentation = findStepRow(award, 'presentation');
-  return presentation?.deleted === false && !isExactProvenance(presentation.provenance);
+  return presentation?.deleted === false && presentation.provenance === 'estimated';
 }
 
 /** A presented award needs no purchase, but it still needs its report. */

@@ -40,7 +40,7 @@ export interface CompletionEntry extends DatedEntry {
   approverName: string | null;
   /** True for an undated requirement of the app's own export. `date` is then the day of the import. */
   isDateUnknown?: boolean;
-  /** Null unless the row has the Awarded flag. */
+  isPresented: boolean;
   presentedOn: CalendarDate | null;
 }
 

@@ -1,5 +1,6 @@
 export const records = {
   names: {
+    field: '{{field}} for {{name}}',
     badgeStart: '{{name}} in progress',
     attendance: 'Attended {{name}}',
     absence: 'Missed {{name}}',

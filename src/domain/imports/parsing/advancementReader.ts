@@ -41,7 +41,7 @@ function createAdvancementReader(context: RowContext, indexes: ColumnIndexes): E
     for (const index of approverIndexes) {
       approverName = context.readOptional(row, index, parseCachedText) ?? approverName;
     }
-    const isAwarded = parseCachedFlag(getCell(row, indexes.awarded ?? indexes.awardedDate));
+    const isPresented = parseCachedFlag(getCell(row, indexes.awarded ?? indexes.awardedDate));
     return {
       rowNumber: row.rowNumber,
       date,
@@ -50,9 +50,8 @@ function createAdvancementReader(context: RowContext, indexes: ColumnIndexes): E
       versionYear: readVersionYear(row, item),
       isApproved: indexes.approved === undefined || parseCachedFlag(getCell(row, indexes.approved)),
       approverName,
-      presentedOn: isAwarded
-        ? (context.readOptional(row, indexes.awardedDate, parseDate) ?? date)
-        : null,
+      isPresented,
+      presentedOn: isPresented ? context.readOptional(row, indexes.awardedDate, parseDate) : null,
     };
   }
 

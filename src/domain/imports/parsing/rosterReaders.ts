@@ -30,6 +30,7 @@ function createCompletion(
     versionYear: null,
     isApproved: true,
     approverName: null,
+    isPresented: false,
     presentedOn: null,
   };
 }

@@ -103,18 +103,21 @@ export function listAwardStepDrafts(
   const entriesByStep = {
     report: origin === 'scoutbook' ? awardEntries.filter(({ isApproved }) => isApproved) : [],
     presentation: awardEntries.flatMap((entry) =>
-      entry.presentedOn ? { ...entry, date: entry.presentedOn } : [],
+      entry.isPresented ? { ...entry, date: entry.presentedOn ?? entry.date } : [],
     ),
   };
   return (['report', 'presentation'] as const).flatMap((step) =>
     AWARD_TYPES.flatMap((awardType) =>
-      Array.from(indexEntries(entriesByStep[step], awardType).values(), ({ item, date }) => ({
-        awardType,
-        awardId: item.id,
-        step,
-        completedOn: date,
-        provenance: 'imported' as const,
-      })),
+      Array.from(
+        indexEntries(entriesByStep[step], awardType).values(),
+        ({ item, date, presentedOn }) => ({
+          awardType,
+          awardId: item.id,
+          step,
+          completedOn: date,
+          provenance: step === 'presentation' && !presentedOn ? 'implied' : 'imported',
+        }),
+      ),
     ),
   );
 }
