@@ -43,26 +43,29 @@ test('a correction reaches the other phones, whatever their clocks', () => {
   );
 });
 
-test('an undo of a phone’s own change reaches the other phones', () => {
-  const steps = createStepArbitrary(
-    fc.oneof(
-      fc.constant<EditName>('completeItem'),
-      fc.constantFrom<EditName>(
-        ...ACCEPTED_EDIT_NAMES,
-        'backfillRank',
-        'deleteScout',
-        'mergeDuplicateScouts',
-        'mergeDuplicateActivities',
-      ),
-    ),
-  );
+test.each<[string, EditName[], EditName[]]>([
+  [
+    'change',
+    ['shareTroop'],
+    [
+      ...ACCEPTED_EDIT_NAMES,
+      'completeItem',
+      'backfillRank',
+      'deleteScout',
+      'mergeDuplicateScouts',
+      'mergeDuplicateActivities',
+    ],
+  ],
+  ['sign-off over a weaker date', ['backfillRank', 'importFile'], ['completeItem']],
+])('an undo of a phone’s own %s reaches the other phones', (_title, setupNames, editNames) => {
+  const steps = createStepArbitrary(fc.constantFrom(...editNames));
   fc.assert(
-    fc.property(anyHistory, steps, (history, step) => {
-      const phones = runHistory(history);
+    fc.property(anyHistory, fc.constantFrom(...setupNames), steps, (history, setupName, step) => {
+      const phones = runHistory([...history, { ...step, editName: setupName }]);
       const phone = getItem(phones, step.phoneIndex);
       shareUntilStable(phones);
       const entryIndex = phone.history.length;
-      runHistory([step], phones, history.length);
+      runHistory([step], phones, history.length + 1);
       fc.pre(phone.history.length > entryIndex);
       shareUntilStable(phones);
 
