@@ -33,6 +33,36 @@ test('troop reports', async ({ app, page }) => {
   await savePdf(app, 'Individual reports');
 });
 
+test('scout lists', async ({ app }) => {
+  await app.open({ sample: '40' });
+  await app.pressButton(/^Star, /);
+  await savePdf(app, 'Filtered scouts');
+  await app.openTab('Reports');
+  await app.pressButton(/^Group report,/);
+  for (const tabName of ['Age', 'Badge']) {
+    await app.selectScreenTab(tabName);
+    await savePdf(app, `Group report by ${tabName}`);
+  }
+});
+
+test('a Star Scout’s reports', async ({ app }) => {
+  await app.open({ sample: '40' });
+  await app.openScout('Zoë Castellan');
+  await app.pressButton('Report');
+  await savePdf(app, 'Individual report');
+  await app.openTab('Reports');
+  await app.pressButton(/^Path to Eagle,/);
+  await app.pressButton(/^Ben Adler,/);
+  await savePdf(app, 'Star path to Eagle');
+});
+
+test('badge wall chart', async ({ app }) => {
+  await app.open({ sample: '40' });
+  await app.openTab('Badges');
+  await app.pressButton(/^Camping,/);
+  await savePdf(app, 'Badge wall chart', 'Print the wall chart');
+});
+
 test('wall chart', async ({ app }) => {
   await app.open({ sample: '40' });
   await app.pressButton('Chart');

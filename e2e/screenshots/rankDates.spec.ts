@@ -1,22 +1,8 @@
+import { getRankRequirements } from '@/catalogue';
+import { buildScout, mapIdsToDate } from '@test/builders';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-
-test('record check', async ({ app }) => {
-  await app.open({ sample: '40' });
-  await app.openTab('Reports');
-  await app.pressButton(/^Record check/);
-  await captureScreen(app, 'record-check');
-  await app
-    .getButton(/ is dated /)
-    .first()
-    .click();
-  await captureScreen(app, 'record-check-corrections');
-  await app
-    .getButton(/^The date of /)
-    .first()
-    .click();
-  await captureScreen(app, 'record-check-sheet');
-});
+import { openTroop } from '../support/openTroop';
 
 test('a group sign-off across ranks, and the earned rank', async ({ app, page }) => {
   await app.open();
@@ -50,6 +36,24 @@ test('a group sign-off across ranks, and the earned rank', async ({ app, page })
   await app.pressButton(/^Committee report/);
   await page.getByRole('switch', { name: 'Looking ahead' }).click();
   await captureScreen(app, 'committee-looking-ahead');
+});
+
+test('the earned rank with reduced motion', async ({ app, page }) => {
+  const requirementIds = getRankRequirements('tenderfoot').map(({ id }) => id);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openTroop(app, [
+    buildScout({
+      ranks: { scout: '2026-06-02' },
+      requirements: mapIdsToDate(requirementIds.slice(0, -1), '2026-12-15'),
+    }),
+  ]);
+  await app.openTab('Scouts');
+  await app.pressButton(/^Maya,/);
+  const boardOfReview = app.getCheckbox(/^Tenderfoot 11,/);
+  await app.scrollUntilVisible(boardOfReview);
+  await boardOfReview.click();
+  await app.pressButton('Save');
+  await captureScreen(app, 'rank-earned-reduced-motion');
 });
 
 test('ranks without a date', async ({ app, page }) => {
