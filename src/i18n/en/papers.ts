@@ -53,7 +53,7 @@ export const papers = {
     reportTitle: '{{name}}: Eagle application worksheet',
     subtitle: 'In the order of the official application. Copy from it; it is not the form.',
     problems: 'Check before you apply',
-    noProblems: 'Every date is recorded, and no record check failed.',
+    noProblems: 'Every date is recorded, and none contradicts another.',
     statuses: { missing: 'Missing', unknown: 'Date unknown', estimated: 'Estimated' },
     advice: {
       missing: 'Not recorded yet.',

@@ -4,6 +4,7 @@ export const planning = {
     boards: '{{count, number}} ready for a board of review',
     atRisk: '{{count, number}} short of time for Eagle',
     atRiskDetail: '{{name}}: {{deadline}}',
+    missedDetail: '{{names}} would need an extension',
   },
   eagle: {
     title: 'Path to Eagle',

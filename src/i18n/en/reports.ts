@@ -33,7 +33,6 @@ export const reports = {
   group: {
     title: 'Group report',
     description: 'The troop by age, rank or merit badge',
-    rankSince: '{{rank}} since {{date}}',
     reportTitle: { rank: 'Scouts by rank', age: 'Scouts by age', badge: 'Scouts by merit badge' },
   },
   committee: {
@@ -55,14 +54,14 @@ export const reports = {
     hiddenCount_other: '{{count}} sign-offs toward later ranks',
     hiddenDetail: 'Saved, and listed once the rank before is earned',
     includeStatus: 'Looking ahead',
-    includeStatusHint: 'Adds today’s boards of review and Eagle deadlines',
+    includeStatusHint: 'Adds who is ready for a board or short of time for Eagle',
     completions: 'Sign-offs',
     noCompletions: 'Nothing was completed between these dates.',
   },
   groupEmail: {
     title: 'Email a group',
     description: 'Individual reports of several scouts in one email',
-    prompt: 'Each scout’s report goes into one email.',
+    prompt: 'The chosen scouts’ reports go together in one email.',
     reportTitle: 'Scout progress',
     action_zero: 'Choose scouts to email',
     action_one: 'Email {{count}} report',

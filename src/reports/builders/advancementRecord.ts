@@ -10,6 +10,7 @@ import {
   type RankProgress,
 } from '@/domain/advancement/rankProgress';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
+import { filterByType, listAwards } from '@/domain/awards/awards';
 import {
   getAttemptProgress,
   listPartials,
@@ -23,6 +24,7 @@ import { listFamilyEmails } from '@/domain/scouts/families';
 import { getFullName } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
 import { formatTermDates } from '@/formatting/activities';
+import { formatAwardDate, formatInsigniaName } from '@/formatting/awards';
 import { formatStartDate } from '@/formatting/badges';
 import { formatDate } from '@/formatting/dates';
 import { formatRankAndPatrol } from '@/formatting/scouts';
@@ -129,6 +131,14 @@ function buildSummarySections(records: ScoutRecords): ReportSection[] {
       columnCount: 3,
       emptyText,
       rows: badgeAwards.map(buildEarnedBadgeRow),
+    },
+    {
+      title: t('awards.types.palm'),
+      columnCount: 3,
+      rows: filterByType(listAwards(records), 'palm').map((palm) => ({
+        label: formatInsigniaName(palm),
+        value: formatAwardDate(palm),
+      })),
     },
     { title: t('papers.record.partials'), rows: listPartials(records).map(buildPartialRow) },
     {

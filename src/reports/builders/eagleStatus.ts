@@ -38,15 +38,18 @@ export function formatAtRiskSummary(
   const next = atRiskDeadlines.find(
     ({ deadline, isMissed }) => !isMissed && deadline.date >= today,
   );
-  if (!next)
-    return formatFirstNames(
-      atRiskDeadlines.map(({ records }) => records),
-      roster,
-    );
-  return t('planning.notices.atRiskDetail', {
-    name: formatFirstNames([next.records], roster),
-    deadline: formatDeadline(next.deadline),
-  });
+  if (next)
+    return t('planning.notices.atRiskDetail', {
+      name: formatFirstNames([next.records], roster),
+      deadline: formatDeadline(next.deadline),
+    });
+  const names = formatFirstNames(
+    atRiskDeadlines.map(({ records }) => records),
+    roster,
+  );
+  return atRiskDeadlines.every(({ isMissed }) => isMissed)
+    ? t('planning.notices.missedDetail', { names })
+    : names;
 }
 
 interface EagleStatus {

@@ -10,9 +10,9 @@ import {
   type GroupDimension,
   type ScoutFilter,
 } from '@/domain/scouts/scoutGroups';
-import { formatCurrentRank } from '@/formatting/advancement';
+import { formatCurrentRank, formatEarnedOn } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
-import { formatAge } from '@/formatting/scouts';
+import { formatAge, formatScoutRank } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { Report, ReportRow, ReportSection } from '../report';
@@ -30,23 +30,25 @@ export function formatFilter(filter: ScoutFilter): string {
   }
 }
 
-/** With `badgeId`, the row's value is the date of that badge. */
+/** Omits what `filters` state. The value is the date of the filtered badge, or else of the rank. */
 function buildScoutRow(
   records: ScoutRecords,
-  badgeId: string | undefined,
+  filters: readonly ScoutFilter[],
   today: CalendarDate,
 ): ReportRow {
   const { scout } = records;
-  const award = getRankProgress(records).awards.at(-1);
-  const rankText =
-    award && award.dateStatus !== 'unknown'
-      ? t('reports.group.rankSince', { rank: award.rank.title, date: formatDate(award.awardedOn) })
-      : formatCurrentRank(award?.rank ?? null);
+  const dimensions = filters.map(({ dimension }) => dimension);
+  const badgeId = filters.find((filter) => filter.dimension === 'badge')?.value;
   const earnedOn = badgeId && getCompletionDate(records, { type: 'badge', id: badgeId });
+  const rankAward = getRankProgress(records).awards.at(-1);
   return {
     label: getFullName(scout),
-    detail: joinDetails(rankText, formatAge(scout.birthDate, today), scout.patrol),
-    value: earnedOn ? formatDate(earnedOn) : undefined,
+    detail: joinDetails(
+      scout.patrol,
+      !dimensions.includes('age') && formatAge(scout.birthDate, today),
+      !dimensions.includes('rank') && formatScoutRank(records),
+    ),
+    value: earnedOn ? formatDate(earnedOn) : rankAward && formatEarnedOn(rankAward),
   };
 }
 
@@ -55,11 +57,11 @@ function buildScoutSection(
   filters: readonly ScoutFilter[],
   today: CalendarDate,
 ): ReportSection {
-  const badgeId = filters.find((filter) => filter.dimension === 'badge')?.value;
   return {
     title: filters.map(formatFilter).join(', ') || t('troop.filters.allScouts'),
     caption: t('common.scoutCount', { count: scouts.length }),
-    rows: scouts.map((records) => buildScoutRow(records, badgeId, today)),
+    rows: scouts.map((records) => buildScoutRow(records, filters, today)),
+    columnCount: 2,
     emptyText: t('common.scoutFilter.noMatchTitle'),
   };
 }

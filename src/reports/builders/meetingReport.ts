@@ -4,7 +4,7 @@ import { getFullName } from '@/domain/scouts/names';
 import { formatRequirementName } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
 import { formatPatrol } from '@/formatting/scouts';
-import { formatList, formatNumber, joinDetails } from '@/formatting/text';
+import { formatList, joinDetails } from '@/formatting/text';
 import { t } from '@/i18n';
 import type { Report } from '../report';
 
@@ -29,9 +29,9 @@ export function buildMeetingReport(
       title: topic,
       caption: t('planning.meeting.missingCompletionCount', { count: missingCompletionCount }),
       rows: skills.map(({ requirement, scouts }) => ({
-        marker: formatNumber(scouts.length),
         label: joinDetails(formatRequirementName(requirement), requirement.label),
         detail: formatList(scouts.map(({ scout }) => getFullName(scout))),
+        value: t('common.scoutCount', { count: scouts.length }),
       })),
     })),
   };

@@ -131,6 +131,16 @@ describe('advancement record', () => {
 
     expect(text.match(/.*Jun 1, 2025/g)).toEqual(['- Tenderfoot: Jun 1, 2025']);
   });
+
+  test('has each Palm with its date', () => {
+    const badgeIds = MERIT_BADGES.slice(0, 26).map(({ id }) => id);
+    const records = buildScout({
+      ranks: { eagle: '2026-11-30' },
+      badges: mapIdsToDate(badgeIds, '2026-02-01'),
+    });
+
+    expect(renderRecord(records)).toContain('Eagle Palms\n- Bronze Palm: Nov 30, 2026\n\n');
+  });
 });
 
 describe('Eagle worksheet', () => {

@@ -74,7 +74,9 @@ describe('path to Eagle', () => {
   test('the notice offers no deadline to a scout whose time has run out', () => {
     const roster = [buildLifeScout('2009-05-20', [{ startedOn: '2027-01-01' }])];
 
-    expect(formatAtRiskSummary(listAtRiskDeadlines(roster, TODAY), roster, TODAY)).toBe('Maya');
+    expect(formatAtRiskSummary(listAtRiskDeadlines(roster, TODAY), roster, TODAY)).toBe(
+      'Maya would need an extension',
+    );
   });
 });
 
