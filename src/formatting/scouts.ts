@@ -22,10 +22,10 @@ export function formatFirstNames(scouts: Roster, roster = scouts): string {
   );
 }
 
-export function formatScoutNames(scouts: Roster): string {
+export function formatScoutNames(scouts: Roster, maxNameCount = MAX_LISTED_NAME_COUNT): string {
   return formatList(
     scouts.map(({ scout }) => getFullName(scout)),
-    MAX_LISTED_NAME_COUNT,
+    maxNameCount,
   );
 }
 

@@ -19,7 +19,7 @@ const scouts = [
 const snapshot = buildSnapshot(scouts, activities);
 
 describe('Back up', () => {
-  const NO_BACKUP_LABEL = 'Back up, One file that sets up a new phone';
+  const NO_BACKUP_LABEL = 'Back up, Save one file that sets up a new phone';
 
   async function openBackupSheet() {
     const { services } = await renderApp({ scouts, activities });

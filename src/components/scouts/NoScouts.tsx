@@ -18,13 +18,9 @@ export function AddScoutButton() {
 }
 
 /** The empty state of any screen that needs at least one scout. */
-export function NoScouts() {
+export function NoScouts({ message = t('scouts.empty.message') }: { message?: string }) {
   return (
-    <EmptyState
-      icon={UsersRound}
-      title={t('scouts.empty.title')}
-      message={t('scouts.empty.message')}
-    >
+    <EmptyState icon={UsersRound} title={t('scouts.empty.title')} message={message}>
       <AddScoutButton />
     </EmptyState>
   );

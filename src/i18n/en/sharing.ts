@@ -16,6 +16,7 @@ export const sharing = {
       scouts: 'For a parent. Sends nothing about any other scout.',
       received: 'Starts with the scouts you received. Choose Whole troop to send your others too.',
     },
+    noScoutsMessage: 'There is nothing to send. To get scouts from another phone, tap Receive.',
     includeNotes: 'Include notes',
     contents: { troop: 'Sending the whole troop', scouts: 'Sending {{names}}' },
     withNotes: 'with notes',
@@ -161,7 +162,7 @@ export const sharing = {
   },
   backup: {
     title: 'Back up',
-    never: 'One file that sets up a new phone',
+    never: 'Save one file that sets up a new phone',
     last: 'Last backup {{date}}',
     sheetTitle: 'Back up this phone',
     advice:

@@ -16,8 +16,11 @@ import {
   findOwnerId,
   listAcceptedDifferences,
 } from '@/domain/reconciliation/planReconciliation';
+import type { Difference } from '@/domain/reconciliation/types';
+import type { Troop } from '@/domain/records/troop';
+import { getFullRoster } from '@/domain/scouts/roster';
 import { listReceivedScoutIds } from '@/domain/sharing/snapshotSource';
-import { formatOperationCounts, formatOwnerName } from '@/formatting/differences';
+import { formatAdditions, formatOperationCounts, formatOwnerName } from '@/formatting/differences';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
@@ -28,6 +31,16 @@ interface ResultStepProps {
   result: ReviewResult;
   onUndone: () => void;
   onDone: () => void;
+}
+
+/** One row for each owner: the roster in its order, then deleted scouts and the activities. */
+function listResultRows(acceptedDifferences: readonly Difference[], troop: Troop) {
+  const differencesByOwnerId = groupBy(acceptedDifferences, findOwnerId);
+  const rosterIds = getFullRoster(troop).map(({ scout }) => scout.id);
+  return [...new Set([...rosterIds, ...differencesByOwnerId.keys()])].flatMap((scoutId) => {
+    const differences = differencesByOwnerId.get(scoutId);
+    return differences ? { scoutId, differences } : [];
+  });
 }
 
 export function ResultStep({
@@ -42,13 +55,10 @@ export function ResultStep({
   const { rows, scoutCount } = useMemo(() => {
     const acceptedDifferences = listAcceptedDifferences(comparison, choices);
     return {
-      rows: Array.from(groupBy(acceptedDifferences, findOwnerId), ([scoutId, differences]) => ({
-        scoutId,
-        differences,
-      })),
+      rows: listResultRows(acceptedDifferences, troop),
       scoutCount: countAffectedScouts(acceptedDifferences),
     };
-  }, [comparison, choices]);
+  }, [comparison, choices, troop]);
   const isUnchanged = listedDifferences.length === 0;
   const heading = isUnchanged ? t('sharing.result.unchangedTitle') : t('sharing.result.title');
   useAnnouncement(heading);
@@ -92,7 +102,11 @@ export function ResultStep({
         renderRow={({ scoutId, differences }) => (
           <ListRow
             title={formatOwnerName(scoutId, comparison)}
-            detail={formatOperationCounts(countOperations(differences))}
+            detail={
+              scoutId === null || comparison.troop.recordsByScoutId.has(scoutId)
+                ? formatOperationCounts(countOperations(differences))
+                : formatAdditions(differences, comparison, choices)
+            }
           />
         )}
       />

@@ -8,6 +8,9 @@ import { t } from '@/i18n';
 import { ShareFailureCallout } from '../ShareCallouts';
 import type { SendFlow } from './useSendFlow';
 
+/** The footer is pinned, so each line of names takes height from the scout list. */
+const MAX_NAME_COUNT = 2;
+
 export function SendActions({ flow }: { flow: SendFlow }) {
   const scouts = useSelectedScouts(flow.roster, flow.selection);
   const isScopeEmpty = flow.scopeType === 'scouts' && scouts.length === 0;
@@ -18,7 +21,9 @@ export function SendActions({ flow }: { flow: SendFlow }) {
         <Panel>
           <CheckboxRow
             title={t('sharing.send.includeNotes')}
-            detail={t('sharing.send.contents.scouts', { names: formatScoutNames(scouts) })}
+            detail={t('sharing.send.contents.scouts', {
+              names: formatScoutNames(scouts, MAX_NAME_COUNT),
+            })}
             isChecked={flow.includesNotes}
             isHighlighted={false}
             onPress={() => flow.setIncludesNotes(!flow.includesNotes)}

@@ -1,5 +1,6 @@
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { NoScouts } from '@/components/scouts/NoScouts';
+import { t } from '@/i18n';
 import { TransferProgress } from '../TransferProgress';
 import { ClosedShare } from './ClosedShare';
 import { OpenShare } from './OpenShare';
@@ -14,7 +15,7 @@ export function SendBody({ flow }: { flow: SendFlow }) {
   return (
     <ScrollBody>
       {uploadFraction === null ? (
-        <NoScouts />
+        <NoScouts message={t('sharing.send.noScoutsMessage')} />
       ) : (
         <TransferProgress
           direction="upload"
