@@ -60,7 +60,7 @@ test('a badge chosen in the catalogue picker appears on the grid with its date',
   await app.pressButton('Add badge');
   await app.searchFor('hiking');
   await app.pressButton(/^Hiking/);
-  await app.chooseDate('Earned on', '2026-08-02');
+  await app.chooseDate('Date earned', '2026-08-02');
   await app.pressButton('Save as earned');
 
   await expect(app.getButton('Hiking, Aug 2, 2026')).toBeVisible();

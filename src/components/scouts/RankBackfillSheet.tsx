@@ -14,6 +14,7 @@ import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { formatFieldError } from '@/formatting/fieldErrors';
 import { useFeedback } from '@/hooks/ui/useFeedback';
+import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { useScoutCommit } from '@/hooks/useScoutCommit';
 import { t } from '@/i18n';
 import { CheckboxRow } from '../forms/Checkbox';
@@ -50,6 +51,11 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
   const mode = award ? earnedMode : 'addRank';
   const dateError = date === null ? null : validateEntryDate(date, today, scout.birthDate);
   const textValues = { name: getFullName(scout), rank: rank.title };
+  // On a small screen the message follows the buttons, so that Save stays in view.
+  const isCompact = useIsCompactLayout();
+  const message = (
+    <AppText tone="secondary">{t(`scoutDetail.backfill.${mode}.message`, textValues)}</AppText>
+  );
 
   async function saveBackfill() {
     if (date === null) return;
@@ -80,7 +86,7 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
       title={t(`scoutDetail.backfill.${mode}.title`, textValues)}
       onClose={onClose}
     >
-      <AppText tone="secondary">{t(`scoutDetail.backfill.${mode}.message`, textValues)}</AppText>
+      {!isCompact && message}
       <DateField
         label={t('scoutDetail.backfill.date')}
         value={date}
@@ -116,6 +122,7 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
           />
         )}
       </Stack>
+      {isCompact && message}
     </Sheet>
   );
 }

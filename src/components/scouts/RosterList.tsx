@@ -25,7 +25,7 @@ export function RosterList({ roster, ...listProps }: RosterListProps) {
       {...listProps}
       sections={[
         { key: 'scouts', data: filter.matchingScouts },
-        { key: 'archived', title: t('scouts.archive.title'), data: filter.archivedMatches },
+        { key: 'archived', title: t('scouts.archive.label'), data: filter.archivedMatches },
       ]}
       getRowKey={({ scout }) => scout.id}
       minHeaderHeight={getFilterControlsHeight(filter)}

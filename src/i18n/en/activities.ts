@@ -98,6 +98,7 @@ export const activities = {
   },
   badgeStart: {
     title: 'Badge in progress',
+    earnedTitle: 'Badge details',
     sectionTitle: 'Badges in progress',
     groupTitle: 'In progress',
     mark: 'in progress',

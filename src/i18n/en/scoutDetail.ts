@@ -49,7 +49,7 @@ export const scoutDetail = {
   completion: {
     lastDate: 'Last used: {{date}}',
     meritBadge: 'Merit badge',
-    dateLabel: { requirement: 'Completed on', badge: 'Earned on' },
+    dateLabel: { requirement: 'Completed on', badge: 'Date earned' },
     reset: 'Reset to incomplete',
     resetDone: '{{item}} reset for {{name}}',
     rankEarned: '{{name}} earned {{rank}}',

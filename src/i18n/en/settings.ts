@@ -21,7 +21,7 @@ export const settings = {
   },
   deleteAll: {
     action: 'Delete all data',
-    description: 'Erases this phone only',
+    description: 'Erases the records on this phone only',
     title: 'Delete all data?',
     message:
       'Every scout, sign-off and setting on this phone will be erased. This can’t be undone. Other phones keep their records.',

@@ -35,7 +35,7 @@ export const troop = {
   },
   charts: {
     rank: { title: 'Scouts by rank', caption: 'Tap a bar to see who' },
-    age: { title: 'Scouts by age', caption: 'Years' },
+    age: { title: 'Scouts by age', caption: 'How many of each age' },
     badge: { title: 'Top merit badges', caption: 'Scouts who earned each' },
     unknownAge: 'Unknown',
     noBadgesTitle: 'No merit badges yet',

@@ -73,7 +73,7 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
 
   return (
     <Screen
-      title={t('activities.badgeStart.title')}
+      title={t(`activities.badgeStart.${isEarned ? 'earnedTitle' : 'title'}`)}
       subtitle={name}
       footer={<SaveButton isBusy={isSaving} onPress={saveStart} />}
     >
