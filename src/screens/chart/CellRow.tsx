@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { AppPressable } from '@/components/ui/AppPressable';
+import { Deferred } from '@/components/ui/Deferred';
 import { CheckMark } from '@/components/ui/RowMarks';
 import { getCellId } from '@/domain/charts/chartCells';
 import type { ChartColumn } from '@/domain/charts/types';
@@ -12,6 +13,7 @@ import { formatRowProgress } from '@/formatting/charts';
 import { t } from '@/i18n';
 import { createStyleHook } from '@/theme';
 import { ROW_HEIGHT, type GridContext } from './gridContext';
+import { RowStatuses } from './RowStatuses';
 import type { IndexRange } from './useVisibleRange';
 
 const LABEL_BY_STATUS = t('badges.chart.cellStatuses', { returnObjects: true });
@@ -29,10 +31,11 @@ export const CellRow = memo(function CellRow({
   context,
   records,
   columnWidth,
-  columnRange: { start, end },
+  columnRange,
 }: RowProps & { columnWidth: number; columnRange: IndexRange }) {
   const styles = useStyles();
   const { chart, selection } = context;
+  const { start, end } = columnRange;
   const progressText = formatRowProgress(chart.getRow(records));
   const cells = chart.columns
     .slice(0, end)
@@ -46,17 +49,24 @@ export const CellRow = memo(function CellRow({
   );
   return (
     <View style={[styles.row, { width: Math.min(end, chart.columns.length) * columnWidth }]}>
-      {cells.map((cell, index) => (
-        <Cell
-          key={cell.column.id}
-          {...cell}
-          context={context}
-          records={records}
-          marginLeft={index === 1 ? (cell.columnIndex - 1) * columnWidth : 0}
-          isInSelection={selectionFlags[index] ?? false}
-          progressText={progressText}
-        />
-      ))}
+      <RowStatuses
+        statuses={chart.getRow(records).statuses}
+        columnRange={columnRange}
+        columnWidth={columnWidth}
+      />
+      <Deferred>
+        {cells.map((cell, index) => (
+          <Cell
+            key={cell.column.id}
+            {...cell}
+            context={context}
+            records={records}
+            marginLeft={index === 1 ? (cell.columnIndex - 1) * columnWidth : 0}
+            isInSelection={selectionFlags[index] ?? false}
+            progressText={progressText}
+          />
+        ))}
+      </Deferred>
     </View>
   );
 });
@@ -104,31 +114,25 @@ const Cell = memo(function Cell({
       style={({ pressed }) => [
         styles.cell,
         marginLeft > 0 && { marginLeft },
-        styles[status],
+
         isSelected && styles.selected,
         pressed && styles.pressed,
       ]}
     >
-      {(status === 'completed' || isSelected) && <CheckMark isAccent={!isSelected} />}
-      {status === 'unneeded' && <View style={styles.dash} />}
+      {isSelected && <CheckMark />}
     </AppPressable>
   );
 });
 
 const useStyles = createStyleHook((palette) => ({
-  row: { height: ROW_HEIGHT, flexDirection: 'row' },
-  cell: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRightWidth: 1,
+  row: {
+    height: ROW_HEIGHT,
+    flexDirection: 'row',
     borderBottomWidth: 1,
     borderColor: palette.border,
+    backgroundColor: palette.surface,
   },
-  open: { backgroundColor: palette.surface },
-  completed: { backgroundColor: palette.accentSurface },
-  unneeded: { backgroundColor: palette.background },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   selected: { backgroundColor: palette.accent },
   pressed: { backgroundColor: palette.border },
-  dash: { width: 10, height: 2, backgroundColor: palette.controlBorder },
 }));

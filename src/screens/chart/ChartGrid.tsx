@@ -44,6 +44,7 @@ export const ChartGrid = memo(function ChartGrid({ context, scouts, filterKey }:
   }, [filterKey]);
 
   const mountedScouts = scouts.slice(rows.range.start, rows.range.end);
+  const mountedColumns = chart.columns.slice(columns.range.start, columns.range.end);
   const contentWidth = chart.columns.length * columnWidth;
   const headerExtent = { width: contentWidth, paddingLeft: columns.range.start * columnWidth };
   const verticalExtent = {
@@ -60,7 +61,7 @@ export const ChartGrid = memo(function ChartGrid({ context, scouts, filterKey }:
           showsHorizontalScrollIndicator={false}
         >
           <View style={[styles.row, headerExtent]}>
-            {chart.columns.slice(columns.range.start, columns.range.end).map((column, offset) => (
+            {mountedColumns.map((column, offset) => (
               <ColumnHeader
                 key={column.id}
                 context={context}
@@ -86,7 +87,7 @@ export const ChartGrid = memo(function ChartGrid({ context, scouts, filterKey }:
             ))}
           </View>
           <Animated.ScrollView {...HORIZONTAL_PROPS} {...bodyProps}>
-            <View style={{ width: contentWidth }}>
+            <View style={{ width: contentWidth, height: mountedScouts.length * ROW_HEIGHT }}>
               {mountedScouts.map((records) => (
                 <CellRow
                   key={records.scout.id}
@@ -94,6 +95,15 @@ export const ChartGrid = memo(function ChartGrid({ context, scouts, filterKey }:
                   records={records}
                   columnRange={columns.range}
                   columnWidth={columnWidth}
+                />
+              ))}
+              {mountedColumns.map(({ id }, offset) => (
+                <View
+                  key={id}
+                  style={[
+                    styles.columnRule,
+                    { left: (columns.range.start + offset + 1) * columnWidth - 1 },
+                  ]}
                 />
               ))}
             </View>
@@ -113,5 +123,13 @@ const useStyles = createStyleHook((palette) => ({
     backgroundColor: palette.surface,
   },
   corner: { borderRightWidth: 1, borderColor: palette.border },
+  columnRule: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 1,
+    pointerEvents: 'none',
+    backgroundColor: palette.border,
+  },
   row: { flexDirection: 'row' },
 }));
