@@ -5,7 +5,7 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { isStepPending, STEP_NAMES } from '@/domain/awards/awardSteps';
 import { listReversibleAwards } from '@/domain/awards/pendingAwards';
 import { countRecords } from '@/domain/records/troop';
-import { getFullRoster } from '@/domain/scouts/roster';
+import { getArchivedRoster, getFullRoster } from '@/domain/scouts/roster';
 import { selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
 import { parseSnapshot, validateSnapshot } from '@/domain/sharing/validateSnapshot';
 import type { TroopState } from '@/store/troopStore';
@@ -14,28 +14,34 @@ import { createPhoneWithTroop } from './sharing/shareTroop';
 import { openTestConnection } from './testDatabase';
 import { commitSnapshot, loadTestStore } from './testStore';
 
+const readBackupFixture = (version: string) =>
+  readFileSync(`test/fixtures/${version}/backup.json`, 'utf8');
+
+async function loadFixtureStore(version: string) {
+  const file = readFileSync(`test/fixtures/${version}/trailmark.db`);
+  return await loadTestStore(await openTestConnection(file));
+}
+
 async function openDatabaseFixture(version: string): Promise<TroopState> {
-  const connection = await openTestConnection(
-    readFileSync(`test/fixtures/${version}/trailmark.db`),
-  );
-  return (await loadTestStore(connection)).getState();
+  return (await loadFixtureStore(version)).getState();
 }
 
 async function restoreBackupFixture(version: string): Promise<TroopState> {
-  const snapshot = parseSnapshot(readFileSync(`test/fixtures/${version}/backup.json`, 'utf8'));
   const store = await loadTestStore(await openTestConnection());
-  await commitSnapshot(store, snapshot);
+  await commitSnapshot(store, parseSnapshot(readBackupFixture(version)));
   return store.getState();
 }
 
-describe.each([
+const FIXTURE_LOADERS = [
   ['database', openDatabaseFixture],
   ['backup', restoreBackupFixture],
-])('the 1.0.0 %s', (_format, loadFixture) => {
+] as const;
+
+describe.each(FIXTURE_LOADERS)('the 1.0.0 %s', (_format, loadFixture) => {
   test('has every record with every field', async () => {
     const records = selectSnapshotRecords((await loadFixture('1.0.0')).troop, { type: 'troop' });
     const expectedRecords = JSON.parse(
-      readFileSync('test/fixtures/1.0.0/backup.json', 'utf8')
+      readBackupFixture('1.0.0')
         .replaceAll('"presentedOn"', '"completedOn"')
         .replaceAll('"isBackfilled":false', '"provenance":"entered"'),
     ) as object;
@@ -73,7 +79,7 @@ describe.each([
 });
 
 test('a 1.0.0 share merges its one newer badge into the upgraded database of the same records', async () => {
-  const share = JSON.parse(readFileSync('test/fixtures/1.0.0/backup.json', 'utf8')) as {
+  const share = JSON.parse(readBackupFixture('1.0.0')) as {
     badgesEarned: object[];
   };
   share.badgesEarned.push({
@@ -89,6 +95,43 @@ test('a 1.0.0 share merges its one newer badge into the upgraded database of the
   expect(Object.values(changes).flat()).toMatchObject([
     { badgeId: 'bugling', provenance: 'entered' },
   ]);
+});
+
+describe.each(FIXTURE_LOADERS)('the 2.0.0 %s', (_format, loadFixture) => {
+  test('has every record with every field', async () => {
+    const records = selectSnapshotRecords((await loadFixture('2.0.0')).troop, { type: 'troop' });
+    const expectedRecords = JSON.parse(readBackupFixture('2.0.0')) as object;
+
+    expect(countRecords(records)).toBe(394);
+    expect(indexRecordsById(records)).toMatchObject(indexRecordsById(expectedRecords));
+  });
+
+  test('gives each scout the same rank and date', async () => {
+    const roster = getFullRoster((await loadFixture('2.0.0')).troop);
+
+    expect(roster.map((records) => getRankProgress(records).awards.at(-1))).toMatchObject([
+      { rank: { code: 'second_class' }, awardedOn: '2026-06-02' },
+      { rank: { code: 'tenderfoot' }, awardedOn: '2026-08-11' },
+      { rank: { code: 'tenderfoot' }, awardedOn: '2026-08-11' },
+    ]);
+  });
+
+  test('has the settings', async () => {
+    expect((await loadFixture('2.0.0')).settings).toMatchObject({
+      troopName: 'Troop 214',
+      userName: 'Dana Wexley',
+      themePreference: 'dark',
+    });
+  });
+});
+
+test('the last History entry of the 2.0.0 database can be undone', async () => {
+  const store = await loadFixtureStore('2.0.0');
+  expect(getArchivedRoster(store.getState().troop)).toHaveLength(1);
+
+  await store.getState().undoEntry(store.getState().history.at(-1)?.id ?? 0);
+
+  expect(getArchivedRoster(store.getState().troop)).toEqual([]);
 });
 
 function indexRecordsById(collections: object) {
