@@ -128,7 +128,7 @@ export function renderOpenApiDocument(): string {
   const generator = new OpenApiGeneratorV31(ROUTES.map((route) => ({ type: 'route', route })));
   const document = generator.generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Trailmark share relay', version: '1.0.0' },
+    info: { title: 'Trailmark share relay', version: '2.0.0' },
   });
   return `${JSON.stringify(document, null, 2)}\n`;
 }
