@@ -30,6 +30,9 @@ test.each([
   ['Mary Jo Fern', 'Mary Jo', 'Fern', null],
   ['Luis Miguel de la Cruz', 'Luis Miguel', 'de la Cruz', null],
   ['T. J. Marsh', 'T. J.', 'Marsh', null],
+  ['PIKE Ida', 'Ida', 'PIKE', null],
+  ['DE LA CRUZ Luis Miguel', 'Luis Miguel', 'DE LA CRUZ', null],
+  ['TJ Marsh', 'TJ', 'Marsh', null],
   ['Sam A.', 'Sam', 'A.', null],
   ['Maya', 'Maya', null, null],
 ])('the full name "%s" is split', async (name, firstName, lastName, nickname) => {

@@ -46,6 +46,16 @@ export const imports = {
     rowNumbers_one: 'Row {{numbers}}',
     rowNumbers_other: 'Rows {{numbers}}',
   },
+  groupedRows: {
+    title: 'Some rows have no name',
+    message:
+      'Each one was given to the scout above it. If that’s wrong, add the names to the file.',
+  },
+  remarks: {
+    title: 'Check the file’s notes',
+    message:
+      'A dated row counts as done unless its note says something like “partial” or “needs 4b”.',
+  },
   noChanges: {
     complete: {
       title: 'Nothing new to import',

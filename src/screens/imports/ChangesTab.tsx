@@ -7,6 +7,7 @@ import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
+import { listAssumptions } from '@/domain/imports/assumptions';
 import { t } from '@/i18n';
 import { MissingAwardsNotice } from './MissingAwardsNotice';
 import { listOmissions } from './omissions';
@@ -24,7 +25,7 @@ export function ChangesTab({
   state: { preview, review, options, updateOptions },
   onShowTab,
 }: ChangesTabProps) {
-  const { dateOrder, untrackedRowCount } = preview.file;
+  const { untrackedRowCount } = preview.file;
   const omissions = useMemo(() => listOmissions(preview, options), [preview, options]);
   const completeKey = untrackedRowCount > 0 ? 'tracked' : 'complete';
   const emptyKey = omissions.length > 0 ? 'partial' : completeKey;
@@ -49,9 +50,13 @@ export function ChangesTab({
               />
             </Panel>
           )}
-          {dateOrder === 'dayFirst' && (
-            <Callout title={t('imports.dayFirst.title')} message={t('imports.dayFirst.message')} />
-          )}
+          {listAssumptions(preview.file).map((name) => (
+            <Callout
+              key={name}
+              title={t(`imports.${name}.title`)}
+              message={t(`imports.${name}.message`)}
+            />
+          ))}
           <MissingAwardsNotice missingAwards={preview.missingAwards} />
           {omissions.length > 0 && (
             <Panel>

@@ -33,13 +33,17 @@ const MEMBERSHIP_HEADING_PATTERN = /^(member(ship)? )?(status|active\??|role|pat
 /** In another column, these words can describe a scout's contact or position. */
 const ADULT_TYPE_PATTERN = /^\s*(parent|guardian|leader|volunteer)\s*$/i;
 
+/** A list of leaders or counselors has the date of each one's Youth Protection Training. */
+const ADULT_TRAINING_HEADING_PATTERN = /^(ypt|syt|youth protection|safeguarding youth)\b/i;
+
 /** True when a cell, such as a position or a patrol, says that its row is about an adult. */
 export function hasAdultCell({ cells }: TableRow, columns: readonly Column[]): boolean {
-  const hasAdultType = columns.some(({ index, heading }) =>
-    /^(is )?adult\??$/i.test(heading)
-      ? parseFlag(cells[index] ?? '')
-      : MEMBER_TYPE_HEADING_PATTERN.test(heading) && ADULT_TYPE_PATTERN.test(cells[index] ?? ''),
-  );
+  const hasAdultType = columns.some(({ index, heading }) => {
+    const cell = cells[index] ?? '';
+    if (/^(is )?adult\??$/i.test(heading)) return parseFlag(cell);
+    if (ADULT_TRAINING_HEADING_PATTERN.test(heading)) return /\d/.test(cell);
+    return MEMBER_TYPE_HEADING_PATTERN.test(heading) && ADULT_TYPE_PATTERN.test(cell);
+  });
   return hasAdultType || cells.some((cell) => ADULT_CELL_PATTERN.test(cell));
 }
 

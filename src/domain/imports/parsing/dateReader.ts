@@ -3,6 +3,9 @@ import { Rejection } from '../errors';
 import { createTextParser, memoizeByText } from './cells';
 import { parseDateCandidates, type DateOrder } from './dateFormats';
 
+/** What programs write for a missing date: the spreadsheet and Unix epochs, in any time zone. */
+const EPOCH_DATES = ['1899-12-30', '1899-12-31', '1900-01-01', '1969-12-31', '1970-01-01'];
+
 /** Parses the dates of one table, and collects the evidence for their order. A null `order` means unknown. */
 export function createDateReader(today: CalendarDate, order: DateOrder | null) {
   /** Counts of distinct texts. Those of an order are valid in that order only. */
@@ -28,7 +31,10 @@ export function createDateReader(today: CalendarDate, order: DateOrder | null) {
     parseDate: memoizeByText(
       createTextParser((text) => {
         const date = chooseDate(text);
-        const reason = date ? validateEntryDate(date, today, null) : 'invalidDate';
+        const reason =
+          date && !EPOCH_DATES.includes(date)
+            ? validateEntryDate(date, today, null)
+            : 'invalidDate';
         return reason ? new Rejection(reason, text) : date;
       }),
     ),

@@ -13,6 +13,8 @@ const NICKNAME_PATTERN = / ["“(]([^"”)]+)["”)]/;
 const MARK_PATTERN = /^\d+[.)] | ?\*+$/g;
 const NOTE_PATTERN = / ?\(([^()]+)\)$| [–—-] (.+)$/;
 const SUFFIX_PATTERN = /,? ((?:jr|sr)\.?|ii|iii|iv)$/i;
+/** A last name in capitals before a first name that is not, as in "PIKE Ida". "TJ" is too short for one. */
+const CAPITALIZED_LAST_NAME_PATTERN = /^[A-ZÀ-Þ'’ -]*[A-ZÀ-Þ]{3}(?= [A-ZÀ-Þ][a-zß-ÿ][^,]*$)/;
 const INITIAL_PATTERN = /^[a-z]\.?$/i;
 /** A word that starts a last name or continues it, as in "de la Cruz". */
 const PARTICLE_PATTERN =
@@ -77,9 +79,9 @@ function listWordSplits(allWords: readonly string[]): WordSplit[] {
 export function splitFullName(fullName: string, isLastNameFirst: boolean): PersonName {
   const { text, nickname } = extractNickname(fullName);
   const suffix = SUFFIX_PATTERN.exec(text)?.[1];
-  const [leadingWords = [], trailingWords] = text
-    .replace(SUFFIX_PATTERN, '')
-    .split(isLastNameFirst && !text.includes(',') ? / (?=\S*$)/ : /,(?=[^,]*$)/)
+  const nameText = text.replace(SUFFIX_PATTERN, '').replace(CAPITALIZED_LAST_NAME_PATTERN, '$&,');
+  const [leadingWords = [], trailingWords] = nameText
+    .split(isLastNameFirst && !nameText.includes(',') ? / (?=\S*$)/ : /,(?=[^,]*$)/)
     .map((part) => part.split(/[ ,]+/).filter(Boolean))
     .filter((words) => words.length > 0);
 
