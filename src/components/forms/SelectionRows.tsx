@@ -7,6 +7,7 @@ import { createStyleHook, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
 import type { ListRowProps } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
+import { Stack } from '../ui/Stack';
 import { TextButton } from '../ui/TextButton';
 import { CheckboxRow } from './Checkbox';
 
@@ -29,19 +30,21 @@ export function SelectionSummary({ listedIds, selection, formatSummary }: Select
           {formatSummary?.(selectedIds.size) ??
             t('common.selection.selectedCount', { count: selectedIds.size })}
         </AppText>
-        {selectedIds.size > 0 && !areAllSelected && (
+        <Stack direction="row" gap="screen">
+          {selectedIds.size > 0 && !areAllSelected && (
+            <TextButton
+              label={t('common.selection.clear')}
+              accessibilityLabel={t('common.selection.clearLabel')}
+              onPress={() => setSelected([...selectedIds], false)}
+            />
+          )}
           <TextButton
-            label={t('common.selection.clear')}
-            accessibilityLabel={t('common.selection.clearLabel')}
-            onPress={() => setSelected([...selectedIds], false)}
+            label={
+              areAllSelected ? t('common.selection.deselectAll') : t('common.selection.selectAll')
+            }
+            onPress={() => setSelected(listedIds, !areAllSelected)}
           />
-        )}
-        <TextButton
-          label={
-            areAllSelected ? t('common.selection.deselectAll') : t('common.selection.selectAll')
-          }
-          onPress={() => setSelected(listedIds, !areAllSelected)}
-        />
+        </Stack>
       </View>
     </Panel>
   );

@@ -40,6 +40,7 @@ const useStyles = createStyleHook((palette) => ({
     borderWidth: 1,
     borderColor: palette.accent,
     backgroundColor: palette.accentSurface,
+    boxShadow: `0 4px 16px ${palette.scrim}`,
   },
   message: { flex: 1, paddingVertical: SPACING.small },
 }));

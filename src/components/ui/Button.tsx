@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsSpinnerShown } from '@/hooks/ui/useIsSpinnerShown';
+import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import {
   createStyleHook,
   createToneStyleHook,
@@ -19,6 +20,7 @@ interface ButtonProps {
   accessibilityLabel?: string;
   onPress: () => unknown;
   variant?: keyof typeof TONE_BY_VARIANT;
+  /** Omitted in the compact layout, where `label` needs the width. */
   icon?: LucideIcon;
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -40,6 +42,7 @@ export function Button({
   const toneStyle = useToneStyle(tone);
   const { foreground } = useToneColors(tone);
   const isSpinnerShown = useIsSpinnerShown(isBusy);
+  const isCompact = useIsCompactLayout();
   return (
     <AppPressable
       role="button"
@@ -59,7 +62,7 @@ export function Button({
       {isSpinnerShown ? (
         <ActivityIndicator aria-hidden color={foreground} />
       ) : (
-        Icon && <Icon size={17} color={foreground} />
+        Icon && !isCompact && <Icon size={17} color={foreground} />
       )}
       <AppText variant="label" tone={tone} align="center">
         {label}

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
+import { useIsStackedLayout } from '@/hooks/ui/useLayout';
 import { createStyleHook, createToneStyleHook, SIZES, useToneColors, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Deferred } from './Deferred';
@@ -16,11 +17,12 @@ export function Tile({ icon: Icon, text, tone = 'secondary' }: TileProps) {
   const styles = useStyles();
   const toneStyle = useToneStyle(tone);
   const { foreground } = useToneColors(tone);
+  const isStacked = useIsStackedLayout();
   const style = [styles.tile, toneStyle, tone === 'secondary' && styles.outlinedTile];
   if (!Icon)
     return (
       <AppText
-        variant="smallLabel"
+        variant={isStacked ? 'title' : 'smallLabel'}
         tone={tone}
         allowFontScaling={false}
         style={[style, styles.text]}

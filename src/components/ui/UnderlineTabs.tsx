@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '@/formatting/text';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
-import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES } from '@/theme';
+import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, SPACING } from '@/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { getTabAccessibilityProps } from './tabAccessibility';
@@ -19,7 +19,10 @@ function Tabs<Value extends string>({ tabs, value, onChange }: UnderlineTabsProp
   const isCompact = useIsCompactLayout();
   return (
     <View style={styles.bar}>
-      <View role="tablist" style={[layoutStyles.contentColumn, styles.tabList]}>
+      <View
+        role="tablist"
+        style={[layoutStyles.contentColumn, styles.tabList, isCompact && styles.compactTabList]}
+      >
         {tabs.map((tab, index) => {
           const isSelected = tab.value === value;
           const texts = tab.count ? [tab.label, formatNumber(tab.count)] : [tab.label];
@@ -58,11 +61,13 @@ export const UnderlineTabs = memo(Tabs) as typeof Tabs;
 const useStyles = createStyleHook((palette) => ({
   bar: { borderBottomWidth: 1, borderColor: palette.border, backgroundColor: palette.header },
   tabList: { flexDirection: 'row' },
+  compactTabList: { paddingHorizontal: 0 },
   tab: {
     flexGrow: 1,
     minHeight: SIZES.button,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingVertical: SPACING.tiny,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

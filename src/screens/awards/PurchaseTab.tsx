@@ -2,9 +2,9 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useCallback, useMemo } from 'react';
 import { SelectionSummary } from '@/components/forms/SelectionRows';
 import { PanelList } from '@/components/layout/PanelList';
+import { AppText } from '@/components/ui/AppText';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Tile } from '@/components/ui/Tile';
 import { groupByItem, type AwardGroup } from '@/domain/awards/awardGroups';
 import { AWARD_TYPES, filterByType } from '@/domain/awards/awards';
 import { formatInsigniaName, formatRecipientName } from '@/formatting/awards';
@@ -40,7 +40,11 @@ export function PurchaseTab({ awards, selection }: AwardTabProps) {
           title={title}
           detail={names}
           aria-label={[title, t('awards.purchase.quantity', { count }), names].join(', ')}
-          trailing={<Tile text={formatNumber(count)} tone="accent" />}
+          trailing={
+            <AppText variant="title" tone="accent">
+              {formatNumber(count)}
+            </AppText>
+          }
         />
       );
     },

@@ -19,16 +19,14 @@ export function RankToolbar({
 }: RankToolbarProps) {
   const styles = useStyles();
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, !hasCompletions && styles.singleButtonToolbar]}>
       {hasCompletions && (
         <TextButton
           label={t(`scoutDetail.toolbar.${areCompletedHidden ? 'showAll' : 'hideCompleted'}`)}
           onPress={onToggleCompleted}
         />
       )}
-      <View style={styles.trailing}>
-        <TextButton label={t('scoutDetail.toolbar.selectSeveral')} onPress={onSelectSeveral} />
-      </View>
+      <TextButton label={t('scoutDetail.toolbar.selectSeveral')} onPress={onSelectSeveral} />
     </View>
   );
 }
@@ -37,9 +35,10 @@ const useStyles = createStyleHook((palette) => ({
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     columnGap: SPACING.row,
     paddingHorizontal: SPACING.row,
     backgroundColor: palette.insetSurface,
   },
-  trailing: { marginLeft: 'auto' },
+  singleButtonToolbar: { justifyContent: 'flex-end' },
 }));

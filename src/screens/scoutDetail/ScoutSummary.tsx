@@ -8,7 +8,7 @@ import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { formatAge, formatPatrol } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
-import { useIsCompactLayout } from '@/hooks/ui/useLayout';
+import { useIsCompactLayout, useIsStackedLayout } from '@/hooks/ui/useLayout';
 import { t } from '@/i18n';
 import { createStyleHook, SPACING } from '@/theme';
 import { ArchiveNotice } from './ArchiveNotice';
@@ -69,7 +69,8 @@ const RankSummary = memo(function RankSummary({
   isNextRank = false,
 }: RankSummaryProps) {
   const styles = useStyles();
-  const align = isNextRank ? 'right' : undefined;
+  const isStacked = useIsStackedLayout();
+  const align = isNextRank && !isStacked ? 'right' : undefined;
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.rankSummary}>
       <AppText variant="caption" tone="secondary" align={align}>
