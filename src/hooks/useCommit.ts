@@ -14,7 +14,7 @@ import { useUndo } from './useUndo';
 export function useCommit({ isSingleUse }: Pick<AsyncActionOptions, 'isSingleUse'> = {}) {
   const troopStore = useTroopStore();
   const { playConfirmHaptic } = useServices();
-  const { showToast } = useFeedback();
+  const { showToast, hideToast } = useFeedback();
   const { undoEntry } = useUndo();
   const { runAction, isBusy } = useAsyncAction({ isSingleUse, failureKey: 'saveFailure' });
 
@@ -29,9 +29,11 @@ export function useCommit({ isSingleUse }: Pick<AsyncActionOptions, 'isSingleUse
             ? undefined
             : { label: t('common.undo'), onPress: () => undoEntry(entryId) };
         if (getToastMessage) showToast({ message: getToastMessage(plan), action });
+        // The Undo of an earlier toast would appear to reverse this write.
+        else if (action) hideToast();
         return plan;
       }),
-    [playConfirmHaptic, runAction, showToast, troopStore, undoEntry],
+    [hideToast, playConfirmHaptic, runAction, showToast, troopStore, undoEntry],
   );
 
   return { commitPlan, isSaving: isBusy };

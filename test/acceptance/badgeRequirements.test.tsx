@@ -62,6 +62,17 @@ describe('the badge of one scout', () => {
     },
   );
 
+  test('a sign-off withdraws the Undo of the sign-off before it', async () => {
+    await openCamping([buildCamper('1 2 3 4 5 6 7 8')]);
+    await pressButton(/^Maya,/);
+    await pressCheckbox(/^9,/);
+    expect(screen.getByText('Camping 9 saved for Maya')).toBeOnTheScreen();
+
+    await pressCheckbox(/^10,/);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('switching editions says what carries over', async () => {
     await openCamping([buildCamper('2 9a')]);
     await pressButton(/^Maya,/);
@@ -98,6 +109,17 @@ test('the requirements of a badge link to its official page', async () => {
 
   expect(screen.getByText('Camping safety')).toBeOnTheScreen();
   expect(services.openUrl).toHaveBeenCalledWith('https://www.scouting.org/merit-badges/camping/');
+});
+
+test('a class says how many of the selected scouts already earned the badge', async () => {
+  await openCamping([
+    buildScout({ firstName: 'Ada' }),
+    buildScout({ firstName: 'Cy', badges: { camping: CAMP_DATE } }),
+  ]);
+  await pressButton('Run a class');
+  await pressButton('Select all');
+
+  expect(screen.getByText('2 selected · 1 already earned it')).toBeOnTheScreen();
 });
 
 describe('the chart of a class', () => {

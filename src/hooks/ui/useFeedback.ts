@@ -1,6 +1,6 @@
 import { useFeedbackStore } from '@/context/contexts';
 
 export function useFeedback() {
-  const { showToast, showDialog } = useFeedbackStore().getState();
-  return { showToast, showDialog };
+  const { showToast, hideToast, showDialog } = useFeedbackStore().getState();
+  return { showToast, hideToast, showDialog };
 }

@@ -61,7 +61,7 @@ export const badges = {
     details: 'Details',
     filterLabel: 'Show',
     filters: { unmet: 'Left to do', all: 'All' },
-    dateLabel: 'Date of new sign-offs',
+    dateLabel: 'Sign-off date',
     readyMessage: 'Every requirement is checked. Mark the badge earned once the counselor signs.',
     markEarned: 'Mark earned',
     saveEarned: 'Save as earned',
@@ -74,10 +74,11 @@ export const badges = {
   partials: {
     search: 'Search by badge or scout',
     emptyTitle: 'No badges in progress',
-    emptyMessage: 'Open a badge and run a class, or check off a requirement on a scout’s badge.',
+    emptyMessage: 'Open a badge and run a class, or sign off a requirement on a scout’s badge.',
   },
   badgeClass: {
     title: 'Run a class',
+    holderCount: '{{count, number}} already earned it',
     start_zero: 'Start the class',
     start_one: 'Start a class of {{count, number}}',
     start_other: 'Start a class of {{count, number}}',

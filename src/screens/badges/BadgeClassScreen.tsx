@@ -16,6 +16,7 @@ import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { formatStartDate } from '@/formatting/badges';
 import { formatDate } from '@/formatting/dates';
 import { formatGroupDateError, formatScoutRank } from '@/formatting/scouts';
+import { joinDetails } from '@/formatting/text';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useCommit } from '@/hooks/useCommit';
@@ -30,6 +31,14 @@ function formatScoutStatus(records: ScoutRecords, badgeId: string): string {
   if (award) return t('badges.status.earned', { date: formatDate(award.earnedOn) });
   const partial = findPartial(records, badgeId);
   return partial ? formatStartDate(partial) : formatScoutRank(records);
+}
+
+function formatSelection(selectedCount: number, classSize: number): string {
+  const holderCount = selectedCount - classSize;
+  return joinDetails(
+    t('common.selection.selectedCount', { count: selectedCount }),
+    holderCount > 0 && t('badges.badgeClass.holderCount', { count: holderCount }),
+  );
 }
 
 /** Starts one badge for the chosen scouts, then replaces itself with their chart. */
@@ -103,6 +112,7 @@ export function BadgeClassScreen({ route }: RouteProps<'BadgeClass'>) {
         selection={selection}
         formatDetail={formatDetail}
         isScoutDisabled={isHolder}
+        formatSummary={(selectedCount) => formatSelection(selectedCount, scouts.length)}
         header={
           <FormTextField
             control={control}

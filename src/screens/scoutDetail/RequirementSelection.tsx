@@ -7,12 +7,12 @@ import { ScreenFooter } from '@/components/layout/Screen';
 import { RequirementCheckboxRow } from '@/components/scouts/RequirementCheckboxRow';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { useFeedbackStore } from '@/context/contexts';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { findRequirementHint } from '@/domain/eligibility/requirementHints';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { formatHint } from '@/formatting/eligibility';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useFeedback } from '@/hooks/ui/useFeedback';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { t } from '@/i18n';
 import { createSelectionStore, type SelectionStore } from '@/store/selectionStore';
@@ -38,7 +38,7 @@ export function RequirementSelection({ records, onClose }: RequirementSelectionP
   const requirements = incompleteRequirements.filter(({ id }) => selectedIds.has(id));
   useDiscardGuard(requirements.length > 0);
   // The toast of an earlier save would cover the footer.
-  const { hideToast } = useFeedbackStore().getState();
+  const { hideToast } = useFeedback();
   useEffect(() => hideToast(), [hideToast]);
 
   const renderRow = useCallback(
