@@ -23,11 +23,11 @@ export function joinLines(...lines: OptionalText[]): string {
   return lines.filter(Boolean).join('\n');
 }
 
-/** Returns "A, B and C", or "A, B and 4 more" when `items` exceeds `maxItemCount`. */
+/** Returns "A, B and C", or "A, B and 4 more" when `items` exceeds `maxItemCount` by 2 or more. */
 export function formatList(items: readonly string[], maxItemCount = Infinity): string {
   const omittedCount = items.length - maxItemCount;
   const parts =
-    omittedCount > 0
+    omittedCount > 1
       ? [...items.slice(0, maxItemCount), t('common.moreCount', { count: omittedCount })]
       : items;
   const lastItem = parts.at(-1) ?? '';
