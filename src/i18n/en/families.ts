@@ -14,7 +14,7 @@ export const families = {
   restartTitle: 'Start over?',
   restartMessage: 'Every family goes back to not opened.',
   noEmail: 'No family email',
-  addEmail: 'Add',
+  addEmail: 'Add email',
   emptyTitle: 'No family emails yet',
   emptyMessage: 'Tap a scout to add one. Scouts who share an address get one draft together.',
 } as const;

@@ -74,7 +74,7 @@ export const importTables = {
   rowNumber: 'Row {{rowNumber}}',
   quotedValue: '“{{value}}”',
   skipped: {
-    note: 'Enter what was skipped by hand, or correct the file and import it again: nothing is added twice.',
+    note: 'Enter these yourself, or correct the file and import it again: nothing is added twice.',
     rows: 'Rows skipped',
     cells: 'Left blank',
     cellsCaption: 'The rest of the row is read',

@@ -55,6 +55,13 @@ export function ArchiveScoutsSheet({
   return (
     <Sheet title={t('scouts.selection.archiveTitle', { count })} onClose={onClose}>
       <AppText tone="secondary">{formatArchiveHint(hint, scouts)}</AppText>
+      <Button
+        variant="primary"
+        icon={Archive}
+        label={t('scouts.selection.archiveConfirm', { count })}
+        isBusy={isSaving}
+        onPress={archiveScouts}
+      />
       <Panel>
         <MenuRow
           icon={Printer}
@@ -64,13 +71,6 @@ export function ArchiveScoutsSheet({
           onPress={printReport}
         />
       </Panel>
-      <Button
-        variant="primary"
-        icon={Archive}
-        label={t('scouts.selection.archiveConfirm', { count })}
-        isBusy={isSaving}
-        onPress={archiveScouts}
-      />
     </Sheet>
   );
 }
