@@ -13,6 +13,8 @@ const LAYOUTS = [
   { name: '390', viewport: REGULAR_VIEWPORT, fontScale: 1, themes: ['dark', 'light'] },
 ] as const;
 const ANIMATION_DURATION_MS = 350;
+/** Headless Chromium sometimes starts no idle period on a static page. */
+const IDLE_TIMEOUT_MS = 2000;
 
 /** Sheets and toasts animate in JavaScript, which a screenshot does not wait for. */
 async function waitForAnimations(page: Page): Promise<void> {
@@ -20,6 +22,14 @@ async function waitForAnimations(page: Page): Promise<void> {
   for (const sheet of await page.locator('[role=dialog]:visible').elementHandles()) {
     await sheet.waitForElementState('stable');
   }
+}
+
+/** `Deferred` mounts its children in a background render, which ends before the page is idle. */
+async function waitForDeferredContent(page: Page): Promise<void> {
+  await page.evaluate(
+    (timeout) => new Promise((resolve) => requestIdleCallback(resolve, { timeout })),
+    IDLE_TIMEOUT_MS,
+  );
 }
 
 /** Saves the current screen in every layout, and checks its line breaks and accessibility. */
@@ -30,6 +40,7 @@ export async function captureScreen({ page }: AppPage, screenName: string): Prom
     await page.setViewportSize(viewport);
     for (const colorScheme of themes) {
       await page.emulateMedia({ colorScheme });
+      await waitForDeferredContent(page);
       await waitForAnimations(page);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${colorScheme}-${name}/${screenName}.png`,
