@@ -165,7 +165,7 @@ describe('bulk badge assignment', () => {
   test('the row of a holder is disabled', async () => {
     await chooseCooking();
 
-    expect(getCheckbox('Maya, Has it since May 1, 2026')).toBeDisabled();
+    expect(getCheckbox('Maya, Has had it since May 1, 2026')).toBeDisabled();
   });
 
   test('a holder is listed after the scouts who can be chosen', async () => {

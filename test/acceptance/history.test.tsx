@@ -66,7 +66,7 @@ test('Undo names a record that it skipped', async () => {
   await pressButton('Undo: Scout 1a');
   await pressButton('Undo');
 
-  expect(screen.getByText(/left as is: Scout 1a \(Maya\)/)).toBeOnTheScreen();
+  expect(screen.getByText(/Kept because of a later change: Scout 1a \(Maya\)/)).toBeOnTheScreen();
 });
 
 test('a group sign-off can be redated', async () => {

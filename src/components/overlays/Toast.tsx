@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFeedbackStore } from '@/context/contexts';
+import { useIsCompactLayout } from '@/hooks/ui/useLayout';
 import { createStyleHook, layoutStyles, SPACING, usePalette } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { TextButton } from '../ui/TextButton';
@@ -13,13 +14,14 @@ export const TOAST_CLEARANCE = 76;
 export function Toast() {
   const styles = useStyles();
   const palette = usePalette();
+  const isCompact = useIsCompactLayout();
   const isFocused = useIsFocused();
   const toast = useStore(useFeedbackStore(), (state) => (isFocused ? state.toast : null));
   if (!toast) return null;
   return (
     <View style={[layoutStyles.contentColumn, styles.container]}>
       <View role="status" style={styles.toast}>
-        <Check size={18} color={palette.accent} />
+        {!isCompact && <Check size={18} color={palette.accent} />}
         <AppText variant="label" style={styles.message}>
           {toast.message}
         </AppText>

@@ -80,6 +80,7 @@ export const awards = {
     emptyMessage: 'Awards appear here once you mark them, and you can put them back at any time.',
     noMatchTitle: 'No awards match',
     noMatchMessage: 'Check the spelling, or look under another step.',
+    showAll: 'Show all awards',
   },
   printing: {
     all_one: 'The award in this list',

@@ -44,13 +44,13 @@ export const history = {
   undo: {
     label: 'Undo: {{title}}',
     confirmTitle: 'Undo this change?',
-    confirmMessage: '{{description}}\n\nAnything that was changed again since stays as it is.',
+    confirmMessage: '{{description}}\n\nLater changes are kept.',
     scoutCount_one: 'Undoing it changes {{count, number}} scout.',
     scoutCount_other: 'Undoing it changes {{count, number}} scouts.',
     partialTitle: 'Partly undone',
     skippedTitle: 'Nothing was undone',
     skippedMessage:
-      'Changed again since, so left as is: {{names}}. Undo the later changes in History first.',
+      'Kept because of a later change: {{names}}. Undo the later change in History first.',
   },
   redate: {
     label: 'Change the date: {{title}}',

@@ -1,7 +1,9 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState } from 'react';
 import { RadioChips } from '@/components/forms/RadioChips';
 import { SearchField } from '@/components/forms/SearchField';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { groupByStepDate, type AwardGroup } from '@/domain/awards/awardGroups';
 import type { Award } from '@/domain/awards/awards';
@@ -92,9 +94,12 @@ export function DoneTab({ awards, selection, stepName, onChangeStep }: DoneTabPr
       emptyState={
         awards.length > 0 ? (
           <EmptyState
+            icon={SearchX}
             title={t('awards.done.noMatchTitle')}
             message={t('awards.done.noMatchMessage')}
-          />
+          >
+            <Button label={t('awards.done.showAll')} onPress={() => setQuery('')} />
+          </EmptyState>
         ) : (
           <EmptyState
             icon={CheckCheck}

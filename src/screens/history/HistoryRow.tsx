@@ -24,6 +24,7 @@ import type { ScoutRecords, Troop } from '@/domain/records/troop';
 import type { WriteSummary } from '@/domain/records/types';
 import { formatEntryDetail, formatEntryTitle } from '@/formatting/history';
 import { useFeedback } from '@/hooks/ui/useFeedback';
+import { useIsStackedLayout } from '@/hooks/ui/useLayout';
 import { useUndo } from '@/hooks/useUndo';
 import { t } from '@/i18n';
 import type { Tone } from '@/theme';
@@ -63,6 +64,7 @@ interface HistoryRowProps {
 }
 
 export function HistoryRow({ entry, troop, subject, isCompact, onRedate }: HistoryRowProps) {
+  const isStacked = useIsStackedLayout();
   const { showDialog } = useFeedback();
   const { undoEntry } = useUndo();
   const title = formatEntryTitle(entry, troop, subject);
@@ -91,7 +93,7 @@ export function HistoryRow({ entry, troop, subject, isCompact, onRedate }: Histo
             {t('history.statuses.undone')}
           </AppText>
         ) : (
-          <Stack direction={isCompact ? 'column' : 'row'} gap="tiny" style={styles.buttons}>
+          <Stack direction={isStacked ? 'column' : 'row'} gap="tiny" style={styles.buttons}>
             {onRedate && (
               <IconButton
                 label={t('history.redate.label', { title })}

@@ -17,7 +17,7 @@ import { listAttendedActivities } from '@/domain/activities/attendance';
 import { listMeetings } from '@/domain/activities/meetingAttendance';
 import { formatTermDates, formatTimeServed } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
-import { joinDetails } from '@/formatting/text';
+import { joinDetails, joinLines } from '@/formatting/text';
 import { formatTotal } from '@/formatting/totals';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActivityById } from '@/hooks/useTroop';
@@ -90,7 +90,7 @@ function RowContent({ row, scoutId, onShowSheet }: RowContentProps): ReactElemen
           icon={UserStar}
           iconTone={row.term.endedOn ? 'secondary' : 'accent'}
           title={row.title}
-          detail={joinDetails(formatTermDates(row.term), formatTimeServed(row.term, today))}
+          detail={joinLines(formatTermDates(row.term), formatTimeServed(row.term, today))}
           onPress={() => navigation.navigate('PositionForm', { scoutId, termId: row.term.id })}
         />
       );
