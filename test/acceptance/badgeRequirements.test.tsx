@@ -119,7 +119,7 @@ test('a class says how many of the selected scouts already earned the badge', as
   await pressButton('Run a class');
   await pressButton('Select all');
 
-  expect(screen.getByText('2 selected · 1 already earned it')).toBeOnTheScreen();
+  expect(screen.getByText('2 selected\n1 already earned it')).toBeOnTheScreen();
 });
 
 describe('the chart of a class', () => {

@@ -79,5 +79,5 @@ const useStyles = createStyleHook((palette) => ({
     paddingHorizontal: SPACING.row,
     backgroundColor: palette.surface,
   },
-  count: { flexGrow: 1 },
+  count: { flexGrow: 1, paddingVertical: SPACING.small },
 }));

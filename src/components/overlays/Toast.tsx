@@ -42,7 +42,7 @@ const useStyles = createStyleHook((palette) => ({
     borderWidth: 1,
     borderColor: palette.accent,
     backgroundColor: palette.accentSurface,
-    boxShadow: `0 4px 16px ${palette.scrim}`,
+    boxShadow: `0 4px 12px -2px ${palette.scrim}`,
   },
   message: { flex: 1, paddingVertical: SPACING.small },
 }));

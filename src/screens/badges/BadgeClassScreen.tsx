@@ -16,7 +16,7 @@ import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { formatStartDate } from '@/formatting/badges';
 import { formatDate } from '@/formatting/dates';
 import { formatGroupDateError, formatScoutRank } from '@/formatting/scouts';
-import { joinDetails } from '@/formatting/text';
+import { joinLines } from '@/formatting/text';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { useCommit } from '@/hooks/useCommit';
@@ -35,7 +35,7 @@ function formatScoutStatus(records: ScoutRecords, badgeId: string): string {
 
 function formatSelection(selectedCount: number, classSize: number): string {
   const holderCount = selectedCount - classSize;
-  return joinDetails(
+  return joinLines(
     t('common.selection.selectedCount', { count: selectedCount }),
     holderCount > 0 && t('badges.badgeClass.holderCount', { count: holderCount }),
   );
