@@ -61,7 +61,7 @@ export const activities = {
     types: {
       outing: {
         label: 'Outing or service',
-        name: 'Fall campout',
+        name: 'Such as Fall campout',
         hint: 'Counts toward the activities, nights and hours that ranks ask for.',
       },
       meeting: {
@@ -72,7 +72,7 @@ export const activities = {
     },
     name: 'Name',
     date: 'Date',
-    outdoorsHint: 'Nights count as camping only outdoors',
+    outdoorsHint: 'Only outdoor nights count as camping',
     nightCount: 'Nights',
     serviceHours: 'Service hours',
     serviceHoursHint: 'For each scout. You can change one scout’s on the next step.',
