@@ -1,11 +1,14 @@
 import { getMeetingAttendance } from '@/domain/activities/meetingAttendance';
-import { listHeldPositions } from '@/domain/activities/positionTerms';
+import { listHeldPositions, planPositionSave } from '@/domain/activities/positionTerms';
 import { planScoutRestoration } from '@/domain/scouts/archiving';
 import { TODAY } from '../builders';
+import { MINUTE_MS, shareBothWays } from './dateScenarios';
 import { buildActivity, buildId, buildPositionTerm } from './recordBuilders';
 import { SimulatedPhone } from './SimulatedPhone';
 
 const MAYA_ID = buildId(1);
+const TERM_ID = buildId(2);
+const TERM_VALUES = { positionId: 'scribe', startedOn: '2026-09-08' };
 const MEETING_DATES = ['2026-10-06', '2026-11-03', '2026-12-01', '2027-01-05'];
 
 /** Maya is the scribe, and has attended no meeting. */
@@ -13,7 +16,7 @@ function createPhoneWithArchivedScout(archivedOn: string): SimulatedPhone {
   const phone = new SimulatedPhone();
   phone.addScout(MAYA_ID, { joinDate: '2025-01-07' });
   phone.commitChanges({
-    positionTerms: [buildPositionTerm(MAYA_ID, { startedOn: '2026-09-08' })],
+    positionTerms: [buildPositionTerm(MAYA_ID, { id: TERM_ID, ...TERM_VALUES })],
     activities: MEETING_DATES.map((occurredOn) => buildActivity({ isMeeting: true, occurredOn })),
   });
   phone.editScout(MAYA_ID, { archivedOn });
@@ -64,6 +67,20 @@ test('a later restoration leaves the term ended', () => {
   restoreScout(phone, '2027-01-05');
 
   expect(getTermEnd(phone)).toBe('2026-10-06');
+});
+
+test('a restoration keeps the end of the term that another phone entered', () => {
+  const phone = createPhoneWithArchivedScout('2026-10-06');
+  const otherPhone = new SimulatedPhone(MINUTE_MS);
+  otherPhone.mergeFrom(phone);
+  const values = { ...TERM_VALUES, endedOn: '2026-09-22' };
+  const context = { now: otherPhone.now, createId: () => TERM_ID };
+  otherPhone.commitPlan(planPositionSave(otherPhone.getRecords(MAYA_ID), TERM_ID, values, context));
+
+  phone.clockOffsetMs = 2 * MINUTE_MS;
+  restoreScout(phone, '2027-01-05');
+
+  expect(shareBothWays(otherPhone, phone).map(getTermEnd)).toEqual(['2026-09-22', '2026-09-22']);
 });
 
 test('a term that starts after the archiving is open after the restoration', () => {

@@ -1,6 +1,7 @@
 import { createRecord, createTombstones, reviseRecord, upsertItemRecord } from '../records/edits';
 import type { ScoutRecords, Troop } from '../records/troop';
 import type { Activity, Attendance, WriteContext, WritePlan } from '../records/types';
+import { getFieldVersion, setFieldVersions } from '../records/versions';
 import { filterByPatrol, getActiveRoster, getFullRoster } from '../scouts/roster';
 import type { ActivityFormValues } from './activityForm';
 import { findAttendance, getAttendanceAmounts, type AttendanceAmounts } from './attendance';
@@ -15,6 +16,13 @@ export function createAttendance(
   amounts = NO_OWN_AMOUNTS,
 ): Attendance {
   return upsertItemRecord('attendances', records, { activityId, isAbsent: false, ...amounts }, now);
+}
+
+/** An attendee needs both `deleted` and `isAbsent` to be false, so both get the version of the edit. */
+function renewPresenceVersions(row: Attendance): Attendance {
+  return setFieldVersions('attendances', row, (name) =>
+    name === 'deleted' || name === 'isAbsent' ? row.updatedAt : getFieldVersion(row, name),
+  );
 }
 
 function createAbsence(records: ScoutRecords, activityId: string, now: string): Attendance {
@@ -46,7 +54,8 @@ export interface ActivityEntry {
 
 /**
  * A patrol's absentees are stored when the patrol is chosen, so that a scout's later move to or from
- * the patrol does not change who was expected.
+ * the patrol does not change who was expected. A row that changes only because the audience did is
+ * versioned at the activity's creation, so that attendance taken on another phone wins over it.
  */
 function listAttendanceChanges(
   troop: Troop,
@@ -60,20 +69,24 @@ function listAttendanceChanges(
     previous?.nightCount !== activity.nightCount || previous.serviceHours !== activity.serviceHours;
   const hasNewPatrol = previous?.patrol !== patrol;
   const patrolMembers = new Set(patrol ? filterByPatrol(getActiveRoster(troop), patrol) : []);
+  const activityCreatedAt = getFieldVersion(activity, 'deleted') || now;
   return getFullRoster(troop).flatMap((records) => {
     const scoutId = records.scout.id;
     const attendance = findAttendance(records, activityId);
+    const wasAttendee = attendance?.isAbsent === false;
     if (attendeeIds.has(scoutId)) {
       const amounts =
         amountsByScoutId?.get(scoutId) ??
         (hasNewAmounts ? getAttendanceAmounts(records, previous) : undefined);
-      const isUnchanged = attendance?.isAbsent === false && !amounts;
-      return isUnchanged ? [] : createAttendance(records, activityId, now, amounts);
+      if (wasAttendee && !amounts) return [];
+      const row = createAttendance(records, activityId, now, amounts);
+      return wasAttendee ? row : renewPresenceVersions(row);
     }
-    if (!hasNewPatrol && (!attendance || attendance.isAbsent)) return [];
+    if (!hasNewPatrol && !wasAttendee) return [];
+    const changedAt = wasAttendee ? now : activityCreatedAt;
     return patrolMembers.has(records)
-      ? createAbsence(records, activityId, now)
-      : createTombstones('attendances', attendance ? [attendance] : [], now);
+      ? createAbsence(records, activityId, changedAt)
+      : createTombstones('attendances', attendance ? [attendance] : [], changedAt);
   });
 }
 

@@ -30,8 +30,9 @@ export function planScoutRestoration(
 
   const archivedPeriods = [scout.archivedPeriods, `${archivedOn}/${today}`].filter(Boolean).join();
   const { changes } = planScoutUpdate(troop, scoutId, { archivedOn: null, archivedPeriods }, now);
+  // The end is versioned at `term.updatedAt`, so that an end entered on another phone wins over it.
   const endedTerms = excludeDeleted(positionTerms)
     .filter(({ startedOn, endedOn }) => endedOn === null && startedOn <= archivedOn)
-    .map((term) => reviseRecord('positionTerms', term, { endedOn: archivedOn }, now));
+    .map((term) => reviseRecord('positionTerms', term, { endedOn: archivedOn }, term.updatedAt));
   return { changes: { ...changes, positionTerms: endedTerms } };
 }
