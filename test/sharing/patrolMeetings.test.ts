@@ -11,6 +11,7 @@ import { listDuplicateSuggestions } from '@/domain/reconciliation/duplicateSugge
 import { planPatrolRename } from '@/domain/scouts/patrolChanges';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { TODAY } from '../builders';
+import { MINUTE_MS, shareBothWays } from './dateScenarios';
 import { buildId } from './recordBuilders';
 import { SimulatedPhone } from './SimulatedPhone';
 
@@ -171,6 +172,78 @@ test.each([
 
     saveMeeting(phone, [ADA_ID, ELI_ID], correction);
     shareScout(phone, BEN_ID, parentPhone);
+
+    expect(listAttendanceRatios(parentPhone)).toEqual(['0/0']);
+  },
+);
+
+test.each([
+  ['the troop to a patrol', TROOP_AUDIENCE, createPatrolAudience('Otter')],
+  ['a patrol to the troop', createPatrolAudience('Otter'), TROOP_AUDIENCE],
+  ['a patrol to those who came', createPatrolAudience('Otter'), ATTENDEE_AUDIENCE],
+])(
+  'changing the audience from %s keeps an attendee whom another phone added',
+  (_description, previousAudience, audience) => {
+    const phone = createLeaderPhone();
+    const otherPhone = new SimulatedPhone(MINUTE_MS);
+    saveMeeting(phone, [ADA_ID], { audience: previousAudience });
+    otherPhone.mergeFrom(phone);
+    saveMeeting(otherPhone, [ADA_ID, BEN_ID]);
+
+    phone.clockOffsetMs = 2 * MINUTE_MS;
+    saveMeeting(phone, [ADA_ID], { audience });
+
+    for (const { troop } of shareBothWays(otherPhone, phone))
+      expect(listAttendeeIds(troop, MEETING_ID)).toEqual([ADA_ID, BEN_ID]);
+  },
+);
+
+describe('a troop meeting that is corrected to another patrol’s', () => {
+  let phone: SimulatedPhone;
+  let parentPhone: SimulatedPhone;
+
+  beforeEach(() => {
+    phone = createLeaderPhone();
+    saveMeeting(phone, [ELI_ID], { audience: TROOP_AUDIENCE });
+    parentPhone = shareScout(phone, BEN_ID);
+    saveMeeting(phone, [ELI_ID], {
+      values: { ...MEETING_VALUES, name: 'Eli’s conference' },
+      audience: createPatrolAudience('Wolf'),
+    });
+  });
+
+  test('has neither its name nor its patrol in the share of an Otter', () => {
+    const snapshot = phone.exportSnapshot({ type: 'scouts', scoutIds: new Set([BEN_ID]) });
+
+    expect(JSON.stringify(snapshot)).not.toMatch(/Eli|Wolf/);
+  });
+
+  test('is not added to a phone that never had it', () => {
+    expect(shareScout(phone, BEN_ID).troop.activityById.size).toBe(0);
+  });
+
+  test('keeps each phone’s name when the parent shares back', () => {
+    phone.mergeFrom(shareScout(phone, BEN_ID, parentPhone));
+
+    const names = [phone, parentPhone].map(({ troop }) => troop.activityById.get(MEETING_ID)?.name);
+    expect(names).toEqual(['Eli’s conference', 'Patrol meeting']);
+  });
+});
+
+test.each([
+  ['lower', MEETING_ID, OTHER_MEETING_ID],
+  ['higher', OTHER_MEETING_ID, MEETING_ID],
+])(
+  'a troop meeting with the %s id that is combined into a patrol’s stops counting on the parent’s phone',
+  (_description, troopMeetingId, patrolMeetingId) => {
+    const phone = createLeaderPhone();
+    saveMeeting(phone, [ADA_ID], { activityId: troopMeetingId, audience: TROOP_AUDIENCE });
+    const parentPhone = shareScout(phone, ELI_ID);
+    phone.clockOffsetMs = MINUTE_MS;
+    saveMeeting(phone, [ADA_ID, BEN_ID], { activityId: patrolMeetingId });
+
+    phone.mergeDuplicateActivities(troopMeetingId, patrolMeetingId);
+    shareScout(phone, ELI_ID, parentPhone);
 
     expect(listAttendanceRatios(parentPhone)).toEqual(['0/0']);
   },

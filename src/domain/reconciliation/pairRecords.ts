@@ -10,6 +10,7 @@ import { getRecordKey, listChangedFields } from '../records/fields';
 import { flattenRecords, type ScoutRecords, type Troop } from '../records/troop';
 import type { Changes } from '../records/types';
 import { getFullRoster } from '../scouts/roster';
+import { isRedactedActivity } from '../sharing/sharedActivities';
 import {
   createCanonicalView,
   findAliases,
@@ -169,7 +170,7 @@ export function pairRecords(troop: Troop, incomingRecords: Changes, choices: Cho
     ),
   }));
   const activityPairs = addAttendees(
-    pairRootRows('activities'),
+    pairRootRows('activities').filter((pair) => pair.local || !isRedactedActivity(pair.incoming)),
     troop,
     incoming.listRootRows('scouts'),
     aliases,

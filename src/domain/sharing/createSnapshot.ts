@@ -7,8 +7,9 @@ import {
   type ScoutRecords,
   type Troop,
 } from '../records/troop';
-import type { Activity, RecordSet, Settings } from '../records/types';
-import { getFieldVersion, NO_VERSION, omitFields } from '../records/versions';
+import type { RecordSet, Settings } from '../records/types';
+import { omitFields } from '../records/versions';
+import { listSharedActivities } from './sharedActivities';
 import { SNAPSHOT_FORMAT, SNAPSHOT_FORMAT_VERSION, type Snapshot } from './snapshot';
 
 export type SnapshotScope =
@@ -49,29 +50,8 @@ export function selectSnapshotRecords(troop: Troop, scope: SnapshotScope): Recor
   if (scope.type !== 'scouts') return { ...records, attendances };
 
   const attendedIds = new Set(excludeDeleted(attendances).map((row) => row.activityId));
-  const isAttended = (id: string | null | undefined): boolean =>
-    typeof id === 'string' &&
-    (attendedIds.has(id) || isAttended(troop.activityById.get(id)?.mergedIntoId));
-  return {
-    ...records,
-    attendances,
-    activities: records.activities.filter((row) => isAttended(row.id) || concernsEveryScout(row)),
-  };
-}
-
-/**
- * Without the troop's meetings, a receiver would show full attendance. It may also hold as one of them
- * an activity whose kind or audience was edited since.
- */
-function concernsEveryScout(activity: Activity): boolean {
-  const [firstVersion = NO_VERSION] = COLLECTIONS.activities.versionedFields
-    .map((fieldName) => getFieldVersion(activity, fieldName))
-    .filter((version) => version !== NO_VERSION)
-    .sort();
-  return (
-    (activity.isMeeting && activity.isTroopWide) ||
-    ['isMeeting', 'isTroopWide'].some((name) => getFieldVersion(activity, name) > firstVersion)
-  );
+  const activities = listSharedActivities(troop.activityById, attendedIds);
+  return { ...records, attendances, activities };
 }
 
 /** A chosen scout includes the tombstones of its duplicates, which the receiver may still hold. */
