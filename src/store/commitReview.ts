@@ -33,8 +33,10 @@ export async function commitReview(
   options?: WriteOptions,
   answerKeys: readonly string[] = [],
 ): Promise<ReviewResult> {
-  const { entryId } = await store.getState().commitPlan((troop) => {
-    const plan = planReviewedWrite(troop, comparison, choices);
+  const { entryId } = await store.getState().commitPlan((troop, { now }) => {
+    // Undo recognizes the user's choices by their version, which must equal the entry's `createdAt`.
+    const clock = { ...comparison.clock, now };
+    const plan = planReviewedWrite(troop, { ...comparison, clock }, choices);
     return { ...plan, addedDeclinedKeys: answerKeys.concat(plan.addedDeclinedKeys ?? []) };
   }, options);
   return { comparison, choices, entryId };

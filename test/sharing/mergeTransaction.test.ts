@@ -1,9 +1,15 @@
+import { compareRecords } from '@/domain/reconciliation/compareRecords';
 import { createDuplicateScoutSource } from '@/domain/reconciliation/duplicateSources';
-import { flattenRecords } from '@/domain/records/troop';
+import { getDifferenceKey, type Choices } from '@/domain/reconciliation/types';
+import { createScoutRecords, flattenRecords, getScoutRecords } from '@/domain/records/troop';
+import { addMilliseconds } from '@/domain/records/versions';
 import { SnapshotError, type Snapshot } from '@/domain/sharing/snapshot';
-import { NOW } from '../builders';
+import { createSnapshotSource } from '@/domain/sharing/snapshotSource';
+import { commitReview } from '@/store/commitReview';
+import { NOW, TODAY } from '../builders';
 import { openTestConnection } from '../testDatabase';
 import { commitSnapshot, commitSource, loadTestStore, readStoredTroop } from '../testStore';
+import { MINUTE_MS } from './dateScenarios';
 import {
   buildActivity,
   buildCompleteScout,
@@ -61,4 +67,24 @@ test('the database equals memory after a merge of duplicate scouts', async () =>
   expect(listSharedRecords(await readStoredTroop(connection))).toEqual(
     listSharedRecords(store.getState().troop),
   );
+});
+
+test('a choice in a review has the time of its History entry as its version', async () => {
+  const store = await loadTestStore(await openTestConnection());
+  const scout = { ...maya.scout, firstName: 'Maya', updatedAt: '2026-12-02T00:00:00.000Z' };
+  const olderScout = { ...scout, firstName: 'Mia', updatedAt: '2026-12-01T00:00:00.000Z' };
+  await store.getState().commitPlan(() => ({ changes: { scouts: [scout] } }));
+  const { troop, settings } = store.getState();
+  const clock = { now: addMilliseconds(NOW, -MINUTE_MS), today: TODAY };
+  const snapshot = buildSnapshot([createScoutRecords(olderScout)]);
+  const source = createSnapshotSource(snapshot, troop, settings, clock.now);
+  const choices: Choices = new Map([[getDifferenceKey(scout.id, 'firstName'), 'incoming']]);
+
+  await commitReview(store, compareRecords(troop, source, clock), choices);
+
+  const state = store.getState();
+  expect(getScoutRecords(state.troop, scout.id).scout).toMatchObject({
+    firstName: 'Mia',
+    updatedAt: state.history.at(-1)?.createdAt,
+  });
 });

@@ -1,6 +1,14 @@
-import { createPhones, importRows, MAYA, MINUTE_MS, shareBothWays } from './dateScenarios';
+import {
+  createPhones,
+  getScout1aDate,
+  importRows,
+  MAYA,
+  MINUTE_MS,
+  SCOUT_1A,
+  shareBothWays,
+} from './dateScenarios';
 import { buildId } from './recordBuilders';
-import { SimulatedPhone } from './SimulatedPhone';
+import { acceptIncoming, SimulatedPhone } from './SimulatedPhone';
 
 const getProfile = (phone: SimulatedPhone) => phone.getRecords(MAYA).scout;
 
@@ -67,4 +75,33 @@ test('undoing a merge of duplicates removes the copy of an imported field on bot
     (phone) => phone.getRecords(otherId).scout.memberId,
   );
   expect(memberIds).toEqual([null, null]);
+});
+
+test('undoing the choice of a backup’s older values reaches a phone that received them', () => {
+  const { first, second } = createPhones();
+  first.completeItem(MAYA, SCOUT_1A, '2026-11-03');
+  const backup = first.exportSnapshot({ type: 'backup' });
+  first.completeItem(MAYA, SCOUT_1A, '2026-11-10');
+  first.editScout(MAYA, { lastName: 'Okafor-Reyes' });
+  first.clockOffsetMs += 5 * MINUTE_MS;
+  first.mergeSnapshot(backup, acceptIncoming);
+  second.mergeFrom(first);
+
+  first.undoEntry();
+
+  for (const phone of shareBothWays(first, second)) {
+    expect(getScout1aDate(phone)).toBe('2026-11-10');
+    expect(getProfile(phone).lastName).toBe('Okafor-Reyes');
+  }
+});
+
+test('undoing the merge of another phone’s backup keeps that phone’s edit', () => {
+  const { first, second } = createPhones();
+  second.editScout(MAYA, { lastName: 'Okafor-Reyes' });
+  first.mergeSnapshot(second.exportSnapshot({ type: 'backup' }));
+
+  undoAfterBackup(first);
+  second.mergeFrom(first);
+
+  expect(getProfile(second).lastName).toBe('Okafor-Reyes');
 });

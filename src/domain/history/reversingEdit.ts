@@ -10,18 +10,22 @@ import type { WrittenRow } from './writtenRows';
 
 /**
  * Once exported, this phone's own change is reversed by a new edit, and so is a date that an import
- * replaced. A merge or an import has no authority to delete records on other phones.
+ * replaced or a value that the user chose from a backup. A merge or an import has no authority to
+ * delete records on other phones.
  */
 export function needsReversingEdit(
-  { summary, isExported }: HistoryEntry,
-  { collectionName, previous }: WrittenRow,
+  { summary, isExported, createdAt }: HistoryEntry,
+  { collectionName, previous, current, fieldNames }: WrittenRow,
 ): boolean {
   if (!isExported) return false;
   if (summary.type !== 'reconciliation' || summary.sourceType === 'duplicate') return true;
+  if (!previous || previous.deleted) return false;
+  if (summary.sourceType === 'import') return getCollection(collectionName).dateField !== undefined;
+  // A user's choice has the time of the write as its version, and a merged value has the source's.
   return (
-    summary.sourceType === 'import' &&
-    previous?.deleted === false &&
-    getCollection(collectionName).dateField !== undefined
+    summary.sourceType === 'backup' &&
+    fieldNames.length > 0 &&
+    fieldNames.every((name) => getFieldVersion(current, name) === createdAt)
   );
 }
 
