@@ -148,11 +148,12 @@ const keepEarlierStart: Rule = ({
   const winningRow = winner === 'local' ? local : incoming;
   const isCorrection =
     getFieldVersion(winningRow, fieldName) > getFieldVersion(winningRow, 'deleted');
-  const isLocalEarlier =
-    String(getFieldValue(local, fieldName)) < String(getFieldValue(incoming, fieldName));
+  const localDate = getFieldValue(local, fieldName);
+  const incomingDate = getFieldValue(incoming, fieldName);
+  const keepsLocal = localDate !== null && (incomingDate === null || localDate < incomingDate);
   return isCorrection
     ? null
-    : { defaultChoice: isLocalEarlier ? 'local' : 'incoming', reason: 'earlierStart' };
+    : { defaultChoice: keepsLocal ? 'local' : 'incoming', reason: 'earlierStart' };
 };
 
 const combineDuplicates: Rule = (

@@ -39,20 +39,23 @@ export function isResetOfDate(
   return getRecordDate(collectionName, tombstone) === date || hasRetractedDate(tombstone, date);
 }
 
-/** Returns `row` with the best outranked date in its log, if its own date is retracted or weaker. */
+/** Returns `row` with the strongest outranked date in its log, if its own date is retracted or weaker. */
 export function restoreOutrankedDate(
   collectionName: CollectionName,
   row: TroopRecord,
 ): TroopRecord {
-  const best = getDateLog(row)
+  const strongestEntry = getDateLog(row)
     .filter((entry) => !isRetracted(entry) && isExactProvenance(entry.provenance))
     .sort(compareProvenances)
     .at(-1);
-  if (!best) return row;
-  if (compareProvenances(best, row) <= 0 && !hasDateStatus(collectionName, row, 'retracted'))
+  if (!strongestEntry) return row;
+  if (
+    compareProvenances(strongestEntry, row) <= 0 &&
+    !hasDateStatus(collectionName, row, 'retracted')
+  )
     return row;
   const dateField = String(getCollection(collectionName).dateField);
-  const { date, provenance, enteredBy, version } = best;
+  const { date, provenance, enteredBy, version } = strongestEntry;
   const fields = {
     [dateField]: date,
     provenance,
