@@ -111,3 +111,42 @@ test('a second archived period adds to the first', () => {
 
   expect(countExpectedMeetings(phone)).toBe(2);
 });
+
+describe.each([
+  ['lower', buildId(0)],
+  ['higher', buildId(8)],
+])('combining an archived scout with a later entry that has a %s id', (_description, addedId) => {
+  const canonicalId = addedId < MAYA_ID ? addedId : MAYA_ID;
+
+  function mergeLaterEntry(phone: SimulatedPhone): void {
+    phone.addScout(addedId, { createdAt: '2026-12-20T12:00:00.000Z' });
+    phone.mergeDuplicateScouts(MAYA_ID, addedId);
+  }
+
+  test('restores the scout on the day of that entry', () => {
+    const phone = createPhoneWithArchivedScout('2026-10-06');
+    const otherPhone = new SimulatedPhone();
+    otherPhone.mergeFrom(phone);
+
+    mergeLaterEntry(phone);
+
+    for (const device of shareBothWays(otherPhone, phone)) {
+      expect(device.getRecords(canonicalId)).toMatchObject({
+        scout: { archivedOn: null, archivedPeriods: '2026-10-06/2026-12-20' },
+        positionTerms: [{ endedOn: '2026-10-06' }],
+      });
+    }
+  });
+
+  test('adds to an earlier archived period', () => {
+    const phone = createPhoneWithArchivedScout('2026-10-01');
+    restoreScout(phone, '2026-10-20');
+    phone.editScout(MAYA_ID, { archivedOn: '2026-11-20' });
+
+    mergeLaterEntry(phone);
+
+    expect(phone.getRecords(canonicalId).scout.archivedPeriods).toBe(
+      '2026-10-01/2026-10-20,2026-11-20/2026-12-20',
+    );
+  });
+});

@@ -31,11 +31,11 @@ function xorIds(recordId: string, sourceScoutId: string, targetScoutId: string):
 }
 
 /** Returns `row` as a record of `scoutId`, whose id will be equal on every phone. */
-export function reassignRecord(
+export function reassignRecord<Row extends ScoutOwnedRecord>(
   collectionName: ScoutCollectionName,
-  row: ScoutOwnedRecord,
+  row: Row,
   scoutId: string,
-): ScoutOwnedRecord {
+): Row {
   const id = getCollection(collectionName).getNaturalKey
     ? UNASSIGNED_ID
     : xorIds(row.id, row.scoutId, scoutId);

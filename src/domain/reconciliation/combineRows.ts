@@ -8,7 +8,8 @@ import { getJoinedNotes, joinNotes } from './notes';
 
 /**
  * Of two duplicates, returns the one whose value of `fieldName` loses the least: a live record, a
- * filled field, or the earlier of two comparable dates. Returns null when neither does.
+ * filled field, more archived periods, or the earlier of two comparable dates. Returns null when
+ * neither does.
  */
 export function findPreferredDuplicate(
   collectionName: CollectionName,
@@ -22,6 +23,8 @@ export function findPreferredDuplicate(
   if (fieldName === 'deleted' || fieldName === 'isAbsent') return firstValue ? second : first;
   if (firstValue === null) return second;
   if (secondValue === null) return first;
+  if (fieldName === 'archivedPeriods')
+    return String(firstValue).length < String(secondValue).length ? second : first;
   if (fieldName !== getCollection(collectionName).dateField) return null;
   const evidenceOrder =
     hasExactDate(first) && hasExactDate(second) ? 0 : compareProvenances(first, second);

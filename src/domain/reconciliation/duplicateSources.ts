@@ -1,3 +1,5 @@
+import { indexById } from '../arrays';
+import { toCalendarDate } from '../dates';
 import { isScoutCollection } from '../records/collections';
 import { createTombstones, excludeDeleted, reviseRecord } from '../records/edits';
 import {
@@ -8,7 +10,9 @@ import {
   type ScoutRecords,
   type Troop,
 } from '../records/troop';
-import type { PositionTerm, ScoutOwnedRecord, WritePlan } from '../records/types';
+import type { Changes, PositionTerm, ScoutOwnedRecord, WritePlan } from '../records/types';
+import { copyField } from '../records/versions';
+import { planScoutRestoration } from '../scouts/archiving';
 import { getFullName } from '../scouts/names';
 import { getFullRoster } from '../scouts/roster';
 import { reassignRecord } from './canonicalView';
@@ -30,6 +34,16 @@ function countLiveRecords(records: ScoutRecords): number {
   );
 }
 
+/** A scout who was archived and then added again was restored on the day of the new entry. */
+function inferRestoration(troop: Troop, scoutIds: IdPair, now: string): Changes {
+  const scouts = scoutIds.map((id) => getScoutRecords(troop, id).scout);
+  const archivedScout = scouts.find(({ archivedOn }) => archivedOn !== null);
+  const activeScout = scouts.find(({ archivedOn }) => archivedOn === null);
+  if (!archivedScout || !activeScout) return {};
+  const restoredOn = toCalendarDate(new Date(activeScout.createdAt));
+  return planScoutRestoration(troop, archivedScout.id, restoredOn, now).changes;
+}
+
 /** Presents the duplicate's profile and records as incoming records of the canonical scout. */
 export function createDuplicateScoutSource(
   troop: Troop,
@@ -45,12 +59,24 @@ export function createDuplicateScoutSource(
       ? duplicate[name].map((row) => reassignRecord(name, row, canonicalId))
       : [],
   );
+  const { scouts: [restoredScout] = [], positionTerms = [] } = inferRestoration(
+    troop,
+    scoutIds,
+    now,
+  );
+  const incomingScout = restoredScout?.archivedPeriods
+    ? copyField('scouts', duplicate.scout, restoredScout, 'archivedPeriods')
+    : duplicate.scout;
+  const endedTerms = positionTerms.map((term) =>
+    reassignRecord('positionTerms', term, canonicalId),
+  );
   return {
     type: 'duplicate',
     name: getFullName((isDuplicatePreferred ? duplicate : canonical).scout),
     records: {
       ...ownedRecords,
-      scouts: [{ ...duplicate.scout, id: canonicalId }],
+      scouts: [{ ...incomingScout, id: canonicalId }],
+      positionTerms: [...indexById([...ownedRecords.positionTerms, ...endedTerms]).values()],
       activities: [...troop.activityById.values()],
     },
     fixedChanges: {
