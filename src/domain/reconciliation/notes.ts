@@ -27,11 +27,11 @@ export function getJoinedNotes(
 }
 
 /** Returns `target` with the joined notes, as an edit that wins over both. */
-export function joinNotes(
+export function joinNotes<Row extends TroopRecord>(
   collectionName: CollectionName,
-  target: TroopRecord,
-  other: TroopRecord,
-): TroopRecord {
+  target: Row,
+  other: Row,
+): Row {
   const joined = { notes: getJoinedNotes(collectionName, target, other) };
   const version = addMilliseconds(getLatestVersion(target, other, 'notes'), 1);
   const row = copyField(collectionName, target, { ...target, ...joined }, 'notes', version);

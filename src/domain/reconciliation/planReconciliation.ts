@@ -6,6 +6,7 @@ import { deriveItemRecordId } from '../records/ids';
 import { createRecordSet, listRows } from '../records/troop';
 import type { WriteOperation, WritePlan } from '../records/types';
 import { getDeclineKey } from './defaults';
+import { listCopyKeys } from './duplicateCopies';
 import type { ResolvedPair } from './mergeRows';
 import { getChoice, resolveRecord } from './resolveRecord';
 import {
@@ -189,7 +190,7 @@ export function planReconciliation(
         .concat(listRows(source.fixedChanges ?? {}, name)),
     ),
     settings: source.settings,
-    addedDeclinedKeys: listDeclineKeys(comparison, choices),
+    addedDeclinedKeys: listDeclineKeys(comparison, choices).concat(listCopyKeys(comparison)),
     summary: {
       type: 'reconciliation',
       sourceType: source.type,

@@ -8,7 +8,7 @@ import type { VersionedRecord } from './types';
 const TOMBSTONE_KEY_PREFIX = 'notes:';
 const HASH_LENGTH = 8;
 
-function getTombstoneKey(line: string): string {
+export function getLineKey(line: string): string {
   return TOMBSTONE_KEY_PREFIX + sha1(line).slice(0, HASH_LENGTH);
 }
 
@@ -26,7 +26,7 @@ function listLineTombstones({ fieldVersions }: VersionedRecord) {
 }
 
 export function isLineRemovedAfter(row: VersionedRecord, line: string, version: string): boolean {
-  return (row.fieldVersions?.[getTombstoneKey(line)] ?? version) > version;
+  return (row.fieldVersions?.[getLineKey(line)] ?? version) > version;
 }
 
 /** Returns `row` with the tombstones of `replacedRows`, and one for each of their lines that it lacks. */
@@ -38,7 +38,7 @@ export function addLineTombstones<Row extends VersionedRecord>(
   const lines = new Set(listNoteLines(row));
   const tombstones = replacedRows.flatMap(listLineTombstones);
   for (const line of replacedRows.flatMap(listNoteLines)) {
-    if (!lines.has(line)) tombstones.push([getTombstoneKey(line), version]);
+    if (!lines.has(line)) tombstones.push([getLineKey(line), version]);
   }
   if (tombstones.length === 0) return row;
   const fieldVersions = { ...row.fieldVersions };

@@ -27,7 +27,10 @@ export interface ScoutRecords extends OwnedRecordSet {
 export interface Troop {
   recordsByScoutId: ReadonlyMap<string, ScoutRecords>;
   activityById: ReadonlyMap<string, Activity>;
-  /** The changes and duplicate suggestions that this phone's user refused. They are never shared. */
+  /**
+   * The changes and duplicate suggestions that this phone's user refused, and the keys from
+   * `listCopyKeys`. They are never shared.
+   */
   declinedKeys: ReadonlySet<string>;
 }
 

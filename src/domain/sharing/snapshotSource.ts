@@ -1,3 +1,4 @@
+import { addCopyRemovals } from '../reconciliation/duplicateCopies';
 import type { RecordSource } from '../reconciliation/types';
 import { excludeDeleted } from '../records/edits';
 import { findCanonicalScout, type Troop } from '../records/troop';
@@ -18,7 +19,7 @@ export function createSnapshotSource(
   assertCompatibleIds(troop, snapshot);
   const { backupSettings, senderName, createdAt } = snapshot;
   const troopName = settings.troopName || snapshot.troopName;
-  const source = { name: senderName, createdAt, records: snapshot };
+  const source = { name: senderName, createdAt, records: addCopyRemovals(troop, snapshot, now) };
   if (!backupSettings)
     return { ...source, type: 'share', settings: { troopName, lastReceivedAt: now } };
 
