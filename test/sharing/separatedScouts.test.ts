@@ -1,3 +1,5 @@
+import { createSnapshotSource, listReceivedScoutIds } from '@/domain/sharing/snapshotSource';
+import { DEFAULT_SETTINGS } from '@/domain/records/types';
 import { listNoteLines } from '@/domain/records/noteLines';
 import { MINUTE_MS, shareBothWays } from './dateScenarios';
 import { buildId } from './recordBuilders';
@@ -17,8 +19,8 @@ beforeEach(() => {
   otherPhone.mergeFrom(phone);
 });
 
-/** `phone` merges Mia into Maya and undoes that. `otherPhone` receives both steps, and shares back. */
-function mergeAndSeparateScouts(beforeUndo?: () => void): SimulatedPhone[] {
+/** `phone` merges Mia into Maya, shares that with `otherPhone`, and undoes it. */
+function mergeScoutsAndUndo(beforeUndo?: () => void): void {
   phone.clockOffsetMs = 2 * MINUTE_MS;
   phone.mergeDuplicateScouts(MAYA_ID, MIA_ID);
   const entryIndex = phone.history.length - 1;
@@ -27,6 +29,10 @@ function mergeAndSeparateScouts(beforeUndo?: () => void): SimulatedPhone[] {
   beforeUndo?.();
   phone.clockOffsetMs = 4 * MINUTE_MS;
   phone.undoEntry(entryIndex);
+}
+
+function mergeAndSeparateScouts(beforeUndo?: () => void): SimulatedPhone[] {
+ mergeScoutsAndUndo(beforeUndo);
   return shareBothWays(otherPhone, phone);
 }
 
@@ -93,4 +99,27 @@ test('an address that only the receiver held for the duplicate leaves the other 
     const emails = [MAYA_ID, MIA_ID].map((id) => device.getRecords(id).scout.familyEmails);
     expect(emails).toEqual([null, 'mia@example.org']);
   }
+});
+
+describe('a share of only the separated duplicate', () => {
+  function createShareOfMia() {
+    otherPhone.completeBadge(MIA_ID, 'cooking');
+    mergeScoutsAndUndo();
+    return phone.exportSnapshot({ type: 'scouts', scoutIds: new Set([MIA_ID]) });
+  }
+
+  test('removes the copies from the other scout', () => {
+    otherPhone.mergeSnapshot(createShareOfMia());
+
+    expect(listBadgesByScout(otherPhone)).toEqual([[], ['cooking']]);
+  });
+
+  test('does not preselect the other scout for sharing back', () => {
+    const snapshot = createShareOfMia();
+    const source = createSnapshotSource(snapshot, otherPhone.troop, DEFAULT_SETTINGS, otherPhone.now);
+
+    otherPhone.mergeSnapshot(snapshot);
+
+    expect(listReceivedScoutIds(source, otherPhone.troop)).toEqual([MIA_ID]);
+  });
 });

@@ -1,3 +1,4 @@
+import { omitProfile } from '../records/versions';
 // When another phone has merged two scouts, the canonical one also gets what only this phone held for
 // the duplicate. That phone's undo cannot remove these copies, so this phone stores a key for each.
 // Equal values and versions would not identify them: one group sign-off gives two scouts equal rows.
@@ -45,7 +46,7 @@ export function listCopyKeys({ groupByScoutId }: Comparison): string[] {
 interface Separation {
   canonical: ScoutRecords;
   duplicate: ScoutRecords;
-  /** The source's row of the canonical scout. */
+  /** The source's row of the canonical scout, or a row that changes nothing when it has none. */
   incomingScout: Scout;
   isCopy: (itemKey: string) => boolean;
 }
@@ -55,8 +56,8 @@ function findSeparation(troop: Troop, records: RecordSet, scout: Scout): Separat
   const canonical = troop.recordsByScoutId.get(duplicate?.scout.mergedIntoId ?? '');
   if (!duplicate || !canonical || scout.deleted) return null;
   if (compareField('scouts', scout, duplicate.scout, 'deleted') < 0) return null;
-  const incomingScout = records.scouts.find((row) => row.id === canonical.scout.id && !row.deleted);
-  if (!incomingScout) return null;
+  const incomingScout = records.scouts.find((row) => row.id === canonical.scout.id) ?? omitProfile(canonical.scout);
+if (incomingScout.deleted) return null;
   const isCopy = (itemKey: string) => troop.declinedKeys.has(getCopyKey(incomingScout.id, itemKey));
   return { canonical, duplicate, incomingScout, isCopy };
 }

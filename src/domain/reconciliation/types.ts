@@ -13,6 +13,8 @@ export interface RecordSource {
   name: string;
   /** When a snapshot was made. */
   createdAt?: string;
+  /** The scouts in a snapshot, without deleted ones. `records` can have others. */
+ senderScoutIds?: readonly string[];
   records: Changes;
   /** Written with the result whatever the user chooses. */
   fixedChanges?: Changes;

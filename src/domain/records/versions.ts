@@ -1,4 +1,4 @@
-import { getCollection, type CollectionName } from './collections';
+import { getCollection, type CollectionName , type RecordOf } from './collections';
 import { getFieldValue, listFieldGroup } from './fields';
 import type { VersionedRecord } from './types';
 
@@ -115,4 +115,12 @@ export function omitFields<Row extends VersionedRecord>(
   return setFieldVersions(collectionName, { ...row, ...blankValues, fieldVersions }, (name) =>
     fieldNames.includes(name) ? NO_VERSION : getFieldVersion(row, name),
   );
+}
+
+/** Omits every versioned field of `scout` but its first name and `deleted`. */
+export function omitProfile(scout: RecordOf<'scouts'>): RecordOf<'scouts'> {
+  const fieldNames = getCollection('scouts').versionedFields.filter(
+    (name) => name !== 'deleted' && name !== 'firstName',
+  );
+  return omitFields('scouts', scout, fieldNames);
 }

@@ -1,3 +1,4 @@
+import { omitProfile } from '../records/versions';
 import { COLLECTIONS } from '../records/collections';
 import { excludeDeleted } from '../records/edits';
 import {
@@ -16,10 +17,6 @@ export type SnapshotScope =
   | { type: 'troop' }
   | { type: 'backup' }
   | { type: 'scouts'; scoutIds: ReadonlySet<string>; includesNotes?: boolean };
-
-const FIELDS_OMITTED_FROM_TOMBSTONE = COLLECTIONS.scouts.versionedFields.filter(
-  (fieldName) => fieldName !== 'deleted' && fieldName !== 'firstName',
-);
 
 export function createSnapshot(
   troop: Troop,
@@ -70,7 +67,7 @@ function listIncludedScouts(troop: Troop, scope: SnapshotScope): ScoutRecords[] 
 function redactScout(records: ScoutRecords, scope: SnapshotScope): ScoutRecords {
   const { scout, badgeStarts } = records;
   if (scout.deleted)
-    return createScoutRecords(omitFields('scouts', scout, FIELDS_OMITTED_FROM_TOMBSTONE));
+    return createScoutRecords(omitProfile(scout));
   const includesNotes = scope.type !== 'scouts' || scope.includesNotes;
   return {
     ...records,
