@@ -1,6 +1,6 @@
-import { createSnapshotSource, listReceivedScoutIds } from '@/domain/sharing/snapshotSource';
-import { DEFAULT_SETTINGS } from '@/domain/records/types';
 import { listNoteLines } from '@/domain/records/noteLines';
+import { DEFAULT_SETTINGS } from '@/domain/records/types';
+import { createSnapshotSource, listReceivedScoutIds } from '@/domain/sharing/snapshotSource';
 import { MINUTE_MS, shareBothWays } from './dateScenarios';
 import { buildId } from './recordBuilders';
 import { SimulatedPhone } from './SimulatedPhone';
@@ -32,7 +32,7 @@ function mergeScoutsAndUndo(beforeUndo?: () => void): void {
 }
 
 function mergeAndSeparateScouts(beforeUndo?: () => void): SimulatedPhone[] {
- mergeScoutsAndUndo(beforeUndo);
+  mergeScoutsAndUndo(beforeUndo);
   return shareBothWays(otherPhone, phone);
 }
 
@@ -116,7 +116,12 @@ describe('a share of only the separated duplicate', () => {
 
   test('does not preselect the other scout for sharing back', () => {
     const snapshot = createShareOfMia();
-    const source = createSnapshotSource(snapshot, otherPhone.troop, DEFAULT_SETTINGS, otherPhone.now);
+    const source = createSnapshotSource(
+      snapshot,
+      otherPhone.troop,
+      DEFAULT_SETTINGS,
+      otherPhone.now,
+    );
 
     otherPhone.mergeSnapshot(snapshot);
 

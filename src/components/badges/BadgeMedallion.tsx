@@ -48,9 +48,9 @@ export function BadgeMedallion({
         hasRing && styles.borderless,
       ]}
     >
-      {hasRing && <ProgressRing diameter={diameter} fraction={fraction} color={foreground} />}
-      {isLarge && !hasRing && <View style={[styles.innerRing, { borderColor: foreground }]} />}
       <Deferred>
+        {hasRing && <ProgressRing diameter={diameter} fraction={fraction} color={foreground} />}
+        {isLarge && !hasRing && <View style={[styles.innerRing, { borderColor: foreground }]} />}
         <Icon size={diameter * 0.46} strokeWidth={1.8} color={foreground} />
       </Deferred>
     </View>

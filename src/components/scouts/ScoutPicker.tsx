@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/context/contexts';
 import type { ScoutRecords } from '@/domain/records/troop';
@@ -42,7 +42,7 @@ const MIN_PROMPT_HEIGHT = 30;
 const getScoutId = ({ scout }: ScoutRecords) => scout.id;
 
 /** The multi-select scout list of every bulk flow. It fills the body of a screen. */
-export function ScoutPicker({
+export const ScoutPicker = memo(function ScoutPicker({
   roster,
   selection,
   prompt,
@@ -139,6 +139,6 @@ export function ScoutPicker({
       emptyState={roster.length > 0 ? <NoMatchingScouts filter={filter} /> : <NoScouts />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ rowWithAccessory: { flexDirection: 'row' } });

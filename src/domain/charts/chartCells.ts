@@ -15,6 +15,7 @@ export function listRowSelections(
   scouts: Roster,
   cellIds: ReadonlySet<string>,
 ): RowSelection[] {
+  if (cellIds.size === 0) return [];
   const scoutIds = new Set(Array.from(cellIds, (cellId) => cellId.split(':')[0]));
   return scouts
     .filter(({ scout }) => scoutIds.has(scout.id))

@@ -1,4 +1,3 @@
-import { omitProfile } from '../records/versions';
 // When another phone has merged two scouts, the canonical one also gets what only this phone held for
 // the duplicate. That phone's undo cannot remove these copies, so this phone stores a key for each.
 // Equal values and versions would not identify them: one group sign-off gives two scouts equal rows.
@@ -9,7 +8,7 @@ import { getFieldValue, getRecordKey } from '../records/fields';
 import { getLineKey, listNoteLines } from '../records/noteLines';
 import { createRecordSet, listRows, type ScoutRecords, type Troop } from '../records/troop';
 import type { RecordSet, Scout, ScoutOwnedRecord } from '../records/types';
-import { copyField } from '../records/versions';
+import { copyField, omitProfile } from '../records/versions';
 import { reassignRecord } from './canonicalView';
 import { compareField } from './fieldOrder';
 import { joinNotes } from './notes';
@@ -56,8 +55,9 @@ function findSeparation(troop: Troop, records: RecordSet, scout: Scout): Separat
   const canonical = troop.recordsByScoutId.get(duplicate?.scout.mergedIntoId ?? '');
   if (!duplicate || !canonical || scout.deleted) return null;
   if (compareField('scouts', scout, duplicate.scout, 'deleted') < 0) return null;
-  const incomingScout = records.scouts.find((row) => row.id === canonical.scout.id) ?? omitProfile(canonical.scout);
-if (incomingScout.deleted) return null;
+  const incomingScout =
+    records.scouts.find((row) => row.id === canonical.scout.id) ?? omitProfile(canonical.scout);
+  if (incomingScout.deleted) return null;
   const isCopy = (itemKey: string) => troop.declinedKeys.has(getCopyKey(incomingScout.id, itemKey));
   return { canonical, duplicate, incomingScout, isCopy };
 }

@@ -14,7 +14,7 @@ export interface RecordSource {
   /** When a snapshot was made. */
   createdAt?: string;
   /** The scouts in a snapshot, without deleted ones. `records` can have others. */
- senderScoutIds?: readonly string[];
+  senderScoutIds?: readonly string[];
   records: Changes;
   /** Written with the result whatever the user chooses. */
   fixedChanges?: Changes;

@@ -1,4 +1,4 @@
-import { getCollection, type CollectionName , type RecordOf } from './collections';
+import { getCollection, type CollectionName, type RecordOf } from './collections';
 import { getFieldValue, listFieldGroup } from './fields';
 import type { VersionedRecord } from './types';
 

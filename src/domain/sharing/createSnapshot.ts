@@ -1,5 +1,3 @@
-import { omitProfile } from '../records/versions';
-import { COLLECTIONS } from '../records/collections';
 import { excludeDeleted } from '../records/edits';
 import {
   createScoutRecords,
@@ -9,7 +7,7 @@ import {
   type Troop,
 } from '../records/troop';
 import type { RecordSet, Settings } from '../records/types';
-import { omitFields } from '../records/versions';
+import { omitFields, omitProfile } from '../records/versions';
 import { listSharedActivities } from './sharedActivities';
 import { SNAPSHOT_FORMAT, SNAPSHOT_FORMAT_VERSION, type Snapshot } from './snapshot';
 
@@ -66,8 +64,7 @@ function listIncludedScouts(troop: Troop, scope: SnapshotScope): ScoutRecords[] 
  */
 function redactScout(records: ScoutRecords, scope: SnapshotScope): ScoutRecords {
   const { scout, badgeStarts } = records;
-  if (scout.deleted)
-    return createScoutRecords(omitProfile(scout));
+  if (scout.deleted) return createScoutRecords(omitProfile(scout));
   const includesNotes = scope.type !== 'scouts' || scope.includesNotes;
   return {
     ...records,

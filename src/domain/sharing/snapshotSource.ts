@@ -19,7 +19,12 @@ export function createSnapshotSource(
   assertCompatibleIds(troop, snapshot);
   const { backupSettings, senderName, createdAt } = snapshot;
   const troopName = settings.troopName || snapshot.troopName;
-  const source = { name: senderName, createdAt, senderScoutIds: excludeDeleted(snapshot.scouts).map(({ id }) => id), records: addCopyRemovals(troop, snapshot, now) };
+  const source = {
+    name: senderName,
+    createdAt,
+    senderScoutIds: excludeDeleted(snapshot.scouts).map(({ id }) => id),
+    records: addCopyRemovals(troop, snapshot, now),
+  };
   if (!backupSettings)
     return { ...source, type: 'share', settings: { troopName, lastReceivedAt: now } };
 
@@ -32,8 +37,10 @@ export function createSnapshotSource(
 }
 
 /** Returns the current ids in `troop` of the scouts that the sender holds. */
-export function listReceivedScoutIds({ senderScoutIds = [] }: RecordSource, troop: Troop): string[] {
-  const scouts = senderScoutIds.flatMap((id) => findCanonicalScout(troop, id)?.scout ?? [],
-  );
+export function listReceivedScoutIds(
+  { senderScoutIds = [] }: RecordSource,
+  troop: Troop,
+): string[] {
+  const scouts = senderScoutIds.flatMap((id) => findCanonicalScout(troop, id)?.scout ?? []);
   return [...new Set(excludeDeleted(scouts).map(({ id }) => id))];
 }

@@ -4,16 +4,17 @@ import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'r
 import type { z } from 'zod';
 
 /**
- * A form validated by `schema`. Every edit revalidates all invalid fields, because an error can be
- * caused by another field, and react-hook-form revalidates only the edited one.
+ * A form validated by the result of `createSchema`, which is too slow to call before the first frame.
+ * Every edit revalidates all invalid fields, because an error can be caused by another field, and
+ * react-hook-form revalidates only the edited one.
  */
 export function useSchemaForm<Input extends FieldValues, Output>(
-  schema: z.ZodType<Output, Input>,
+  createSchema: () => z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
 ) {
   const { control, handleSubmit, formState, subscribe, trigger } = useForm<Input, unknown, Output>({
     defaultValues,
-    resolver: zodResolver(schema),
+    resolver: (...resolverArguments) => zodResolver(createSchema())(...resolverArguments),
   });
 
   useEffect(

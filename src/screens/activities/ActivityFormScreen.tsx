@@ -33,14 +33,14 @@ export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
   const troop = useTroop();
   const { activityId, attendeeIds, isMeeting } = route.params ?? {};
   const activity = activityId ? troop.activityById.get(activityId) : undefined;
-  const schema = createActivityFormSchema(today);
+  const createSchema = () => createActivityFormSchema(today);
   const defaults = getActivityFormDefaults(
     isMeeting ? { isMeeting, name: t('activities.meetings.names.troop') } : activity,
     today,
   );
-  const { control, handleSubmit, isDirty } = useSchemaForm(schema, defaults);
+  const { control, handleSubmit, isDirty } = useSchemaForm(createSchema, defaults);
   const [initialValues] = useState(() =>
-    defaults.isMeeting ? schema.safeParse(defaults).data : undefined,
+    defaults.isMeeting ? createSchema().safeParse(defaults).data : undefined,
   );
   // Undefined while the fields are shown.
   const [validatedValues, setValidatedValues] = useState(initialValues);

@@ -31,7 +31,7 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
   const start = attempt?.start;
   const isEarned = records !== undefined && getBadgeProgress(records).awardByBadgeId.has(badgeId);
   const { control, handleSubmit, isDirty } = useSchemaForm(
-    createBadgeStartFormSchema(today, records?.scout.birthDate ?? null),
+    () => createBadgeStartFormSchema(today, records?.scout.birthDate ?? null),
     {
       startedOn: attempt ? attempt.startedOn : today,
       editionYear: start?.editionYear ?? null,

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { getBadge } from '@/catalogue';
 import { FooterDate } from '@/components/forms/FooterDate';
 import { FormTextField, NAME_INPUT_PROPS } from '@/components/forms/FormFields';
@@ -62,11 +62,27 @@ export function BadgeClassScreen({ route }: RouteProps<'BadgeClass'>) {
   const [chosenDate, setChosenDate] = useState<CalendarDate>();
   const startedOn = chosenDate ?? today;
   const formatDateError = (date: CalendarDate) => formatGroupDateError(date, today, scouts);
-  const { control, handleSubmit, isDirty } = useSchemaForm(badgeClassFormSchema, {
+  const { control, handleSubmit, isDirty } = useSchemaForm(() => badgeClassFormSchema, {
     counselorName: '',
   });
   const { disableGuard } = useDiscardGuard(isDirty || scouts.length > 0);
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
+
+  const formatSummary = useCallback(
+    (selectedCount: number) => formatSelection(selectedCount, scouts.length),
+    [scouts.length],
+  );
+  const counselorField = useMemo(
+    () => (
+      <FormTextField
+        control={control}
+        name="counselorName"
+        label={t('activities.badgeStart.counselorName')}
+        {...NAME_INPUT_PROPS}
+      />
+    ),
+    [control],
+  );
 
   const startClass = handleSubmit(async ({ counselorName }) => {
     const scoutIds = scouts.map(({ scout }) => scout.id);
@@ -112,15 +128,8 @@ export function BadgeClassScreen({ route }: RouteProps<'BadgeClass'>) {
         selection={selection}
         formatDetail={formatDetail}
         isScoutDisabled={isHolder}
-        formatSummary={(selectedCount) => formatSelection(selectedCount, scouts.length)}
-        header={
-          <FormTextField
-            control={control}
-            name="counselorName"
-            label={t('activities.badgeStart.counselorName')}
-            {...NAME_INPUT_PROPS}
-          />
-        }
+        formatSummary={formatSummary}
+        header={counselorField}
       />
     </Screen>
   );

@@ -23,19 +23,29 @@ interface RowProps {
   records: ScoutRecords;
 }
 
-/**
- * The cells of one scout that are within `columnRange`. The first cell is always mounted, so that a
- * screen reader enters each row at its start.
- */
-export const CellRow = memo(function CellRow({
-  context,
-  records,
-  columnWidth,
-  columnRange,
-}: RowProps & { columnWidth: number; columnRange: IndexRange }) {
+interface CellRowProps extends RowProps {
+  columnWidth: number;
+  columnRange: IndexRange;
+}
+
+/** The columns of one scout that are within `columnRange`: the saved statuses, under transparent cells. */
+export const CellRow = memo(function CellRow(props: CellRowProps) {
   const styles = useStyles();
+  const { context, records, columnWidth, columnRange } = props;
+  const { statuses } = context.chart.getRow(records);
+  return (
+    <View style={[styles.row, { width: Math.min(columnRange.end, statuses.length) * columnWidth }]}>
+      <RowStatuses statuses={statuses} columnRange={columnRange} columnWidth={columnWidth} />
+      <Deferred>
+        <Cells {...props} />
+      </Deferred>
+    </View>
+  );
+});
+
+/** The first cell is always mounted, so that a screen reader enters each row at its start. */
+function Cells({ context, records, columnWidth, columnRange: { start, end } }: CellRowProps) {
   const { chart, selection } = context;
-  const { start, end } = columnRange;
   const progressText = formatRowProgress(chart.getRow(records));
   const cells = chart.columns
     .slice(0, end)
@@ -47,29 +57,18 @@ export const CellRow = memo(function CellRow({
       cells.map(({ columnIndex }) => selectedIds.has(getCellId(records.scout.id, columnIndex))),
     ),
   );
-  return (
-    <View style={[styles.row, { width: Math.min(end, chart.columns.length) * columnWidth }]}>
-      <RowStatuses
-        statuses={chart.getRow(records).statuses}
-        columnRange={columnRange}
-        columnWidth={columnWidth}
-      />
-      <Deferred>
-        {cells.map((cell, index) => (
-          <Cell
-            key={cell.column.id}
-            {...cell}
-            context={context}
-            records={records}
-            marginLeft={index === 1 ? (cell.columnIndex - 1) * columnWidth : 0}
-            isInSelection={selectionFlags[index] ?? false}
-            progressText={progressText}
-          />
-        ))}
-      </Deferred>
-    </View>
-  );
-});
+  return cells.map((cell, index) => (
+    <Cell
+      key={cell.column.id}
+      {...cell}
+      context={context}
+      records={records}
+      marginLeft={index === 1 ? (cell.columnIndex - 1) * columnWidth : 0}
+      isInSelection={selectionFlags[index] ?? false}
+      progressText={progressText}
+    />
+  ));
+}
 
 interface CellProps extends RowProps {
   column: ChartColumn;

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { FooterDate } from '@/components/forms/FooterDate';
 import { AppText } from '@/components/ui/AppText';
@@ -43,8 +42,7 @@ export function ChartFooter({
   const cellCount = countCells(selections);
   useDiscardGuard(cellCount > 0);
 
-  const listedRecords = useMemo(() => new Set(listedScouts), [listedScouts]);
-  const unlistedCount = countCells(selections.filter(({ records }) => !listedRecords.has(records)));
+  const unlistedCount = cellCount - countCells(listRowSelections(chart, listedScouts, selectedIds));
   const selectedScouts = selections.map(({ records }) => records);
   const formatDateError = (value: CalendarDate) =>
     formatGroupDateError(value, today, selectedScouts);

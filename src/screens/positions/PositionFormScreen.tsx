@@ -27,7 +27,7 @@ export function PositionFormScreen({ route }: RouteProps<'PositionForm'>) {
   const records = useScoutRecords(scoutId);
   const term = records?.positionTerms.find(({ id }) => id === termId);
   const { control, handleSubmit, isDirty } = useSchemaForm(
-    createPositionFormSchema(today, records?.scout.birthDate ?? null),
+    () => createPositionFormSchema(today, records?.scout.birthDate ?? null),
     {
       positionId: term?.positionId ?? '',
       startedOn: term?.startedOn ?? today,

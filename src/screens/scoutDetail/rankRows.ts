@@ -16,6 +16,7 @@ import {
 } from '@/domain/advancement/rankProgress';
 import type { RuleContext } from '@/domain/advancement/ruleContext';
 import { findRequirementHint } from '@/domain/eligibility/requirementHints';
+import { memoizeByReference } from '@/domain/memoize';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Scout } from '@/domain/records/types';
 import { formatCompletionDate, formatEarnedOn } from '@/formatting/advancement';
@@ -69,6 +70,10 @@ export type RanksTabRow =
 /** The user's choices. Without one, only the next rank is expanded. */
 export type IsExpandedByRankCode = Partial<Record<RankCode, boolean>>;
 
+const formatLockedStatus = memoizeByReference((previousRank: Rank) =>
+  t('scoutDetail.ranks.locked', { rank: previousRank.title }),
+);
+
 function describeRankHeader(
   records: ScoutRecords,
   rank: Rank,
@@ -79,7 +84,7 @@ function describeRankHeader(
   if (previousRank && isRankHidden(progress, rank.code))
     return {
       state: 'locked',
-      statusText: t('scoutDetail.ranks.locked', { rank: previousRank.title }),
+      statusText: formatLockedStatus(previousRank),
       hiddenCount: listRankCompletions(progress, rank.code).length,
     };
 

@@ -14,7 +14,7 @@ import { PatrolField } from './PatrolField';
 
 export function MoveScoutsStep({ scouts, onMoved }: { scouts: Roster; onMoved: () => void }) {
   const troop = useTroop();
-  const { control, handleSubmit } = useSchemaForm(patrolFormSchema, { patrol: '' });
+  const { control, handleSubmit } = useSchemaForm(() => patrolFormSchema, { patrol: '' });
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const count = scouts.length;
 

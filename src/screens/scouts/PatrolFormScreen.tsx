@@ -15,7 +15,7 @@ import type { RouteProps } from '@/navigation/routes';
 /** Renames `patrol` for all of its members. */
 export function PatrolFormScreen({ route }: RouteProps<'PatrolForm'>) {
   const { patrol } = route.params;
-  const { control, handleSubmit, isDirty } = useSchemaForm(patrolFormSchema, { patrol });
+  const { control, handleSubmit, isDirty } = useSchemaForm(() => patrolFormSchema, { patrol });
   const mergeTarget = findMergeTarget(useTroop(), patrol, useWatch({ control, name: 'patrol' }));
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const { closeScreen } = useDiscardGuard(isDirty);

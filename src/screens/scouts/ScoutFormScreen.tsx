@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { SaveButton } from '@/components/forms/SaveButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -56,11 +56,8 @@ function ScoutForm({ scoutId, retainedValues, onAddAnother }: ScoutFormProps) {
   // Captured at opening, so that a saved scout is not reported as its own duplicate.
   const [otherScouts] = useState(() => roster.filter((records) => records.scout.id !== scoutId));
   const today = useToday();
-  const schema = useMemo(
-    () => createScoutFormSchema(today, otherScouts, editedRecords),
-    [today, otherScouts, editedRecords],
-  );
-  const { control, handleSubmit, isDirty } = useSchemaForm(schema, {
+  const createSchema = () => createScoutFormSchema(today, otherScouts, editedRecords);
+  const { control, handleSubmit, isDirty } = useSchemaForm(createSchema, {
     ...getScoutFormDefaults(scout ?? retainedValues),
     ...getStartingRankValues(editedRecords),
   });
