@@ -12,6 +12,7 @@ import {
   useCallback,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   type PropsWithChildren,
   type ReactNode,
@@ -71,7 +72,11 @@ export function Sheet({
     return () => modal?.dismiss();
   }, []);
   const closeSheet = useEffectEvent(onClose);
-  useEffect(() => feedbackStore.getState().registerSheet(() => closeSheet()), [feedbackStore]);
+  // A layout effect uncovers the screen in the frame that closes the sheet, instead of the next.
+  useLayoutEffect(
+    () => feedbackStore.getState().registerSheet(() => closeSheet()),
+    [feedbackStore],
+  );
 
   function handleDismiss() {
     // After an unmount, onDismiss fires when the animation ends; another sheet may be open by then.
