@@ -1,6 +1,6 @@
 import { indexById } from '@/domain/arrays';
 import { memoizeByReference } from '@/domain/memoize';
-import { findEarnedRank, findRankEffect } from '@/domain/reconciliation/rankEffects';
+import { findRankEffect } from '@/domain/reconciliation/rankEffects';
 import type {
   Choice,
   Choices,
@@ -18,18 +18,11 @@ import { getFullName } from '@/domain/scouts/names';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { t } from '@/i18n';
 import { formatDate, formatInstantDate } from './dates';
-import {
-  formatBadgeName,
-  formatFieldName,
-  formatFieldValue,
-  formatProvenance,
-  formatRecordName,
-  formatRecordNames,
-} from './records';
+import { formatFieldName, formatFieldValue, formatProvenance, formatRecordName } from './records';
 import { joinDetails } from './text';
 
 /** This phone's names take precedence over the source's. */
-const getLookups = memoizeByReference(({ troop, source }: Comparison) => ({
+export const getLookups = memoizeByReference(({ troop, source }: Comparison) => ({
   activityById: indexById([...(source.records.activities ?? []), ...troop.activityById.values()]),
   scoutById: indexById([
     ...(source.records.scouts ?? []),
@@ -195,55 +188,6 @@ export function formatExplanation(
   ]
     .filter(Boolean)
     .join(' ');
-}
-
-/** True when the record is already on this phone, and only one of its blank fields is new. */
-const isFilledField = ({ pair }: Difference) => pair.local?.deleted === false;
-
-/** Returns text such as "Counselor for Chess". */
-function formatFilledField(
-  { pair: { collectionName, incoming }, fieldName }: Difference,
-  comparison: Comparison,
-): string {
-  const { activityById } = getLookups(comparison);
-  const name =
-    'badgeId' in incoming
-      ? formatBadgeName(incoming.badgeId)
-      : (activityById.get(String(getFieldValue(incoming, 'activityId')))?.name ??
-        formatRecordName(collectionName, incoming, activityById));
-  return t('records.names.field', { field: formatFieldName(fieldName) ?? '', name });
-}
-
-/** Summarizes the additions of one scout, or of the troop's activities. */
-export function formatAdditions(
-  differences: readonly Difference[],
-  comparison: Comparison,
-  choices: Choices,
-): string {
-  const profileDifferences = differences.filter(({ pair }) => pair.collectionName === 'scouts');
-  const recordDifferences = differences.filter(
-    ({ pair, fieldName }) => pair.collectionName !== 'scouts' && fieldName !== 'enteredBy',
-  );
-  const rows = recordDifferences
-    .filter((difference) => !isFilledField(difference))
-    .map(({ pair }) => ({ collectionName: pair.collectionName, row: pair.incoming }));
-  const earnedRank = findEarnedRank(differences, comparison, choices);
-  if (profileDifferences.some(({ fieldName }) => fieldName === 'deleted')) {
-    return joinDetails(
-      t('review.newScout'),
-      earnedRank?.title,
-      rows.length > 0 && t('review.recordCount', { count: rows.length }),
-    );
-  }
-  return joinDetails(
-    ...profileDifferences.map(({ fieldName }) => formatFieldName(fieldName)),
-    formatRecordNames(rows, getLookups(comparison).activityById),
-    ...recordDifferences
-      .filter(isFilledField)
-      .map((difference) => formatFilledField(difference, comparison)),
-    differences.some(({ fieldName }) => fieldName === 'enteredBy') && formatFieldName('enteredBy'),
-    earnedRank && t('review.rankEffects.earned', { rank: earnedRank.title }),
-  );
 }
 
 /** Returns text such as "31 new, 1 changed". */

@@ -13,7 +13,7 @@ import { TOAST_CLEARANCE } from '../overlays/Toast';
 import { renderCellContent, RowCell, type CellItem, type RowDescriptor } from './RowCell';
 import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 
-/** The least height that a screen's header and its tab bar or footer take from the window. */
+/** The least combined height of a screen's header and its tab bar or footer. */
 const MIN_BAR_HEIGHT = 130;
 const SCROLL_RETRY_DELAY_MS = 80;
 

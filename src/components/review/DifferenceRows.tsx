@@ -5,8 +5,8 @@ import { findRootOmission, isAccepted } from '@/domain/reconciliation/planReconc
 import { getChoice } from '@/domain/reconciliation/resolveRecord';
 import type { Choice, Difference } from '@/domain/reconciliation/types';
 import { getCollection } from '@/domain/records/collections';
+import { formatAdditions } from '@/formatting/additions';
 import {
-  formatAdditions,
   formatChoice,
   formatDifferenceTitle,
   formatExplanation,

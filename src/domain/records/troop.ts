@@ -28,8 +28,8 @@ export interface Troop {
   recordsByScoutId: ReadonlyMap<string, ScoutRecords>;
   activityById: ReadonlyMap<string, Activity>;
   /**
-   * The changes and duplicate suggestions that this phone's user refused, and the keys from
-   * `listCopyKeys`. They are never shared.
+   * The changes and duplicate suggestions that this phone's user refused, the answers to an import's
+   * matches, and the keys from `listCopyKeys`. They are never shared.
    */
   declinedKeys: ReadonlySet<string>;
 }

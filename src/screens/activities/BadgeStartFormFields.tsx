@@ -6,7 +6,7 @@ import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { EditionChoice } from '@/components/badges/EditionChoice';
 import { FormDateField, FormTextField, NAME_INPUT_PROPS } from '@/components/forms/FormFields';
 import { TitleBanner } from '@/components/layout/TitleBanner';
-import { createBadgeStartFormSchema } from '@/domain/advancement/badgeStarts';
+import type { createBadgeStartFormSchema } from '@/domain/advancement/badgeStarts';
 import type { BadgeAttempt } from '@/domain/badgeRequirements/attempts';
 import { t } from '@/i18n';
 
