@@ -91,6 +91,22 @@ test('sheets and columns', async ({ app, page }) => {
   await captureScreen(app, 'import-day-first');
 });
 
+test('rows without a name, and notes', async ({ app }) => {
+  await openImport(app);
+  await chooseBrowserFile(
+    app,
+    'camp.csv',
+    joinLines(
+      'Name,Badge,Date,Notes',
+      'Ida Pike,Art,7/6/2026,see me',
+      ',Golf,7/7/2026,',
+      ',Chess,7/8/2026,did not finish',
+    ),
+  );
+  await app.getText('Some rows have no name').waitFor();
+  await captureScreen(app, 'import-assumptions');
+});
+
 test('probable matches and a missing award', async ({ app, page }) => {
   const buildExport = (...rows: string[]) =>
     joinLines(
