@@ -1,4 +1,5 @@
-import { formatAdditions, formatChoice } from '@/formatting/differences';
+import { formatAdditions } from '@/formatting/additions';
+import { formatChoice } from '@/formatting/differences';
 import { importText } from './importText';
 
 async function summarizeSecondImport(firstText: string, secondText: string): Promise<string> {
