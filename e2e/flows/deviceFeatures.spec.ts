@@ -67,4 +67,20 @@ test.describe('on a short screen, an opened date picker scrolls into view', () =
 
     await expect(page.locator('input[type=date]')).toBeInViewport({ ratio: 1 });
   });
+
+  test('just after a scroll', async ({ app, page }) => {
+    await app.open({ sample: '5' });
+    await app.openTab('Reports');
+    await app.pressButton(/^Committee report/);
+
+    await app.getButton(/^End date/).evaluate(async (field: HTMLElement) => {
+      field.scrollIntoView({ block: 'start' });
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+      field.scrollIntoView({ block: 'end' });
+      field.click();
+    });
+
+    await expect(page.locator('input[type=date]')).toBeInViewport({ ratio: 1 });
+  });
 });

@@ -23,7 +23,8 @@ export function useScrollToView(scrollToOffset: (offset: number) => void) {
         const minOffset = top + height + SPACING.screen - viewport.height;
         const maxOffset = Math.max(top - SPACING.screen, 0);
         const offset = Math.min(Math.max(viewport.offset, minOffset), maxOffset);
-        if (offset !== viewport.offset) scrollToOffset(offset);
+        // Scroll events are throttled, so an equal `viewport.offset` can be out of date.
+        scrollToOffset(offset);
       });
     },
     [scrollToOffset],
