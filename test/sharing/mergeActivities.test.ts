@@ -57,6 +57,26 @@ describe('a phone that holds one attendee', () => {
     expect(listNightCountsOfLuis(leader)).toEqual([6]);
   });
 
+  test('does not change it through a phone that has every scout but never had the activity', () => {
+    const [leader, assistant, parent] = [
+      new SimulatedPhone(),
+      new SimulatedPhone(60_000),
+      new SimulatedPhone(60_000),
+    ];
+    const attendeeIds = [MAYA, LUIS, buildId(6)];
+    for (const scoutId of attendeeIds) leader.addScout(scoutId);
+    assistant.mergeFrom(leader);
+    addCamp(leader, CAMP, attendeeIds);
+    parent.mergeSnapshot(leader.exportSnapshot({ type: 'scouts', scoutIds: new Set([MAYA]) }));
+    setNightCount(parent, 3);
+    assistant.mergeFrom(parent);
+
+    leader.mergeFrom(assistant);
+    assistant.mergeFrom(leader);
+
+    expect([leader, assistant].map(listNightCountsOfLuis)).toEqual([[6], [6]]);
+  });
+
   test.each([
     { duplicateId: LOW_CAMP, isDuplicateShared: false },
     { duplicateId: LOW_CAMP, isDuplicateShared: true },

@@ -102,6 +102,15 @@ const keepSharedActivity: Rule = ({ pair: { attendees }, fieldName }) => {
   };
 };
 
+/** A phone that has every scout can still have the activity only from one family's share. */
+const refuseForwardedActivity: Rule = ({ pair: { attendees }, fieldName }, { source }) =>
+  source.type === 'share' &&
+  fieldName !== 'deleted' &&
+  attendees &&
+  attendees.incomingCount < attendees.scoutIds.length / 2
+    ? { defaultChoice: 'local', reason: 'missingAttendees' }
+    : null;
+
 const keepUnseenNoteLines: Rule = ({ pair, fieldName, winner }) => {
   const { collectionName, local, incoming } = pair;
   if (fieldName !== 'notes' || !local) return null;
@@ -196,6 +205,7 @@ const RULES: readonly Rule[] = [
   acceptAddition,
   askAboutCascadingDeletion,
   refuseUninformedReset,
+  refuseForwardedActivity,
   keepSharedActivity,
   keepUnseenNoteLines,
   keepValueBeforeUndoneEntry,

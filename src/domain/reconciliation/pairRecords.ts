@@ -6,18 +6,12 @@ import {
   type TroopRecord,
 } from '../records/collections';
 import { excludeDeleted } from '../records/edits';
-import { getRecordKey, listChangedFields } from '../records/fields';
+import { getFieldValue, getRecordKey, listChangedFields } from '../records/fields';
 import { flattenRecords, type ScoutRecords, type Troop } from '../records/troop';
 import type { Changes } from '../records/types';
 import { getFullRoster } from '../scouts/roster';
 import { isRedactedActivity } from '../sharing/sharedActivities';
-import {
-  createCanonicalView,
-  findAliases,
-  selectLiveAliases,
-  type Aliases,
-  type RootRecord,
-} from './canonicalView';
+import { createCanonicalView, findAliases, selectLiveAliases, type Aliases } from './canonicalView';
 import { combineRows } from './combineRows';
 import { offerOutrankedDate } from './outrankedDates';
 import type { Choices, RecordGroup, RecordPair } from './types';
@@ -78,7 +72,7 @@ function isChangedActivity({ local, incoming, isCombined }: RecordPair): boolean
 function addAttendees(
   pairs: readonly RecordPair[],
   troop: Troop,
-  incomingScouts: readonly RootRecord[],
+  incoming: ReturnType<typeof createCanonicalView>,
   aliases: Record<RootCollectionName, Aliases>,
 ): readonly RecordPair[] {
   const duplicatesById = groupBy(
@@ -92,7 +86,10 @@ function addAttendees(
   );
   if (changedIds.size === 0) return pairs;
 
-  const incomingScoutIds = new Set(incomingScouts.map(({ id }) => id));
+  const incomingScoutIds = new Set(incoming.listRootRows('scouts').map(({ id }) => id));
+  const incomingAttendances = groupBy(incoming.listOwnedRows('attendances'), (row) =>
+    getFieldValue(row, 'activityId'),
+  );
   const attendancesByActivityId = groupBy(
     getFullRoster(troop).flatMap(({ attendances }) =>
       attendances.filter((row) => !row.deleted && !row.isAbsent && changedIds.has(row.activityId)),
@@ -114,7 +111,11 @@ function addAttendees(
     return {
       ...pair,
       local: mostAttended ? { ...mostAttended, id: pair.key } : pair.local,
-      attendees: { scoutIds, missingCount },
+      attendees: {
+        scoutIds,
+        missingCount,
+        incomingCount: incomingAttendances.get(pair.key)?.length ?? 0,
+      },
     };
   });
 }
@@ -172,7 +173,7 @@ export function pairRecords(troop: Troop, incomingRecords: Changes, choices: Cho
   const activityPairs = addAttendees(
     pairRootRows('activities').filter((pair) => pair.local || !isRedactedActivity(pair.incoming)),
     troop,
-    incoming.listRootRows('scouts'),
+    incoming,
     aliases,
   );
   return { activityPairs, scoutGroups };

@@ -51,7 +51,12 @@ export interface RecordPair {
   /** True when `local` includes a row of such a duplicate. */
   isCombined: boolean;
   /** For an activity: its attendees on this phone, and how many of those scouts the source lacks. */
-  attendees?: { scoutIds: readonly string[]; missingCount: number };
+  attendees?: {
+    scoutIds: readonly string[];
+    missingCount: number;
+    /** The source's attendance records of the activity. */
+    incomingCount: number;
+  };
 }
 
 /** The rule that decided a default. */
