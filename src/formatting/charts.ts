@@ -22,6 +22,11 @@ export const formatRowProgress = memoizeByReference(
 export function formatColumnDetails(subject: ChartSubject, { id }: ChartColumn): string {
   if (subject.type === 'rank') return getRequirement(id).details;
   return listAncestors(getBadgeEdition(subject.badgeId, subject.editionYear), id)
-    .map((parent) => joinDetails(`${parent.number} ${parent.label}`, formatChoice(parent)))
+    .map((parent) =>
+      joinDetails(
+        t('badges.chart.parent', { number: parent.number, label: parent.label }),
+        formatChoice(parent),
+      ),
+    )
     .join('\n');
 }

@@ -6,6 +6,7 @@ import type { Roster } from '@/domain/scouts/roster';
 import { COMPACT_FONT_SCALE, createStyleHook } from '@/theme';
 import { CellRow } from './CellRow';
 import { ColumnHeader, getColumnWidth } from './ColumnHeader';
+import { DashLegend } from './DashLegend';
 import { ROW_HEIGHT, type GridContext } from './gridContext';
 import { NameCell } from './NameCell';
 import { useLinkedScroll } from './useLinkedScroll';
@@ -54,7 +55,9 @@ export const ChartGrid = memo(function ChartGrid({ context, scouts, filterKey }:
   return (
     <>
       <View style={styles.header}>
-        <View style={[styles.corner, { width: nameWidth }]} />
+        <View style={[styles.corner, { width: nameWidth }]}>
+          {chart.subject.type === 'badge' && <DashLegend />}
+        </View>
         <Animated.ScrollView
           {...HORIZONTAL_PROPS}
           {...headerProps}
@@ -122,7 +125,7 @@ const useStyles = createStyleHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  corner: { borderRightWidth: 1, borderColor: palette.border },
+  corner: { justifyContent: 'center', borderRightWidth: 1, borderColor: palette.border },
   columnRule: {
     position: 'absolute',
     top: 0,
