@@ -78,12 +78,12 @@ test('the same file again has nothing to import', async () => {
   expect(queryButton('Import')).toBeNull();
 });
 
-test('a skipped row is listed with its number and reason', async () => {
+test('a skipped row is listed with its number, reason and scout', async () => {
   await openFile(createPickedFile('badge_names.csv'));
 
   await pressButton('1 row has a problem, Row 6');
 
-  for (const text of ['Row 6', 'Unknown merit badge', '“Underwater Origami”']) {
+  for (const text of ['Row 6', 'Unknown merit badge', 'Tavi Quillon · “Underwater Origami”']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

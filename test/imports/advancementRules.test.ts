@@ -195,7 +195,7 @@ describe('excluded rows', () => {
       buildAdvancementCsv(`${cells},1`, 'Merit Badge,"Art",1/9/2027,1'),
     );
 
-    expect(skippedRows).toEqual([{ rowNumber: 2, reason, value }]);
+    expect(skippedRows).toEqual([{ rowNumber: 2, scoutName: 'Tavi Quillon', reason, value }]);
     expect(getBadgeDates(getOnlyScout(troop))).toEqual({ art: '2027-01-09' });
   });
 
@@ -209,7 +209,9 @@ describe('excluded rows', () => {
       troop,
     );
 
-    expect(skippedRows).toMatchObject([{ rowNumber: 2, reason: 'beforeBirthDate' }]);
+    expect(skippedRows).toMatchObject([
+      { rowNumber: 2, scoutName: 'Tavi Quillon', reason: 'beforeBirthDate' },
+    ]);
     expect(changes.badgesEarned).toEqual([]);
   });
 });

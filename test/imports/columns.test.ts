@@ -83,7 +83,13 @@ test('loose headings give the scouts and not their parents', async () => {
     { firstName: 'Sam', lastName: 'Eversleigh', birthDate: '2013-01-17', memberId: '900000107' },
   ]);
   expect(skippedRows).toEqual([
-    { rowNumber: 2, reason: 'invalidDate', value: 'Sep-24', columnIndex: 4 },
+    {
+      rowNumber: 2,
+      scoutName: 'Sam Ardwick',
+      reason: 'invalidDate',
+      value: 'Sep-24',
+      columnIndex: 4,
+    },
   ]);
   expect(unreadHeadings).toEqual(['First Name (Parent)', 'Health form: Date Completed']);
 });

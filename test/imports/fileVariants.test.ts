@@ -161,7 +161,9 @@ describe('a file that ends in mid-row', () => {
 test('two stray quotes that hide rows are reported with the first row', async () => {
   const { skippedRows } = await importText(readFixture('stray_quote.csv'));
 
-  expect(skippedRows).toEqual([{ rowNumber: 2, reason: 'embeddedRows', value: 'Remy,Oakhollow,' }]);
+  expect(skippedRows).toEqual([
+    { rowNumber: 2, scoutName: 'Ida Marchbanks', reason: 'embeddedRows', value: 'Remy,Oakhollow,' },
+  ]);
 });
 
 test('a note of two lines is no stray quote', async () => {

@@ -180,7 +180,7 @@ describe('dates', () => {
     '"%s" is invalid',
     async (value) => {
       expect((await importBirthDates(value)).skippedRows).toEqual([
-        { rowNumber: 2, reason: 'invalidDate', value, columnIndex: 1 },
+        { rowNumber: 2, scoutName: 'Remy', reason: 'invalidDate', value, columnIndex: 1 },
       ]);
     },
   );

@@ -37,7 +37,12 @@ test('former and suffixed badge names resolve, and an unknown one is reported', 
     'citizenship_in_society',
   ]);
   expect(skippedRows).toEqual([
-    { rowNumber: 6, reason: 'unknownBadge', value: 'Underwater Origami' },
+    {
+      rowNumber: 6,
+      scoutName: 'Tavi Quillon',
+      reason: 'unknownBadge',
+      value: 'Underwater Origami',
+    },
   ]);
 });
 

@@ -90,7 +90,7 @@ describe('a decision', () => {
       scout: { memberId: null },
       badgesEarned: [{ badgeId: 'chess' }],
     });
-    expect(skippedRows).toMatchObject([{ reason: 'sharedMemberId' }]);
+    expect(skippedRows).toMatchObject([{ scoutName: 'Noor Ironwood', reason: 'sharedMemberId' }]);
   });
 
   test('makes a matched row a new scout, even when the derived id is taken', async () => {

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates';
+import type { ScoutName } from '../scouts/names';
 import { detectLayout, findSectionTitle, hasNameColumn, type Layout } from './columns/layout';
 import { ImportFileError, Rejection } from './errors';
 import { isUntrackedName } from './parsing/advancementItems';
@@ -6,6 +7,7 @@ import { createAdvancementReaders } from './parsing/advancementReader';
 import { checkMultilineRow, createTruncationCheck } from './parsing/damageChecks';
 import { createDateReader } from './parsing/dateReader';
 import { createLogReader } from './parsing/logReader';
+import { readPersonName } from './parsing/profileReader';
 import {
   createCurrentRankReader,
   createDateColumnReader,
@@ -50,22 +52,25 @@ async function readScouts(
     (createReader) => createReader(context) ?? [],
   );
 
-  function readRow(row: TableRow): void {
+  /** Returns the name of the row's scout, or null when it has none. */
+  function readRow(row: TableRow): ScoutName | null {
     if (row.isMultiline) checkMultilineRow(row, layout, context);
     if (row.isMalformed) {
       if (!isUntrackedRow(row, context)) context.reportSkip(row, new Rejection('malformedRow'));
-      return;
+      const name = readPersonName(row, context);
+      return name instanceof Rejection ? null : name;
     }
     const knownScout = scoutReader.findKnownScout(row);
     if (!knownScout && isUntrackedRow(row, context)) {
       if (context.parseDate(getCell(row, context.indexes.date))) context.untrackedRowCount += 1;
-      return;
+      return null;
     }
     const scout = knownScout ?? scoutReader.readScout(row);
-    if (!scout) return;
+    if (!scout) return null;
     const absence = findAbsence(row);
     if (absence) context.reportSkip(row, absence);
     else entryReaders.forEach((readEntries) => readEntries(row, scout));
+    return scout.profile;
   }
 
   for (const { rows, startFraction } of table.generateBatches()) {
@@ -75,7 +80,9 @@ async function readScouts(
       else truncationCheck.addRow(row);
       if (row.rowNumber <= headerRowNumber) continue;
       if (isRosterReport && findSectionTitle(row.cells)) return scoutReader.listScouts();
-      readRow(row);
+      const skipCount = context.skippedRows.length;
+      const name = readRow(row);
+      if (name) context.attributeSkips(skipCount, name);
     }
   }
   truncationCheck.assertComplete();

@@ -84,6 +84,8 @@ export interface SkippedRow {
   /** As a spreadsheet numbers it: the first row of the file is 1. */
   rowNumber: number;
   reason: SkipReason;
+  /** Undefined when the row names no scout. */
+  scoutName?: string;
   /** The text that caused the skip, or an empty string. */
   value: string;
   /** Set when only this cell was skipped, and the rest of the row was read. */

@@ -25,13 +25,14 @@ export function SkippedTab({
   const { file, skippedRows, unapprovedRows } = preview;
   const { includesUnapprovedRows } = options;
 
-  function renderSkippedRow({ rowNumber, reason, value, columnIndex }: SkippedRow) {
+  function renderSkippedRow({ rowNumber, scoutName, reason, value, columnIndex }: SkippedRow) {
     const column = file.layout.columns.find(({ index }) => index === columnIndex);
     return (
       <ListRow
         accessible
         title={t(`imports.skipReasons.${reason}`)}
         detail={joinDetails(
+          scoutName,
           column && formatColumnName(column),
           value && t('imports.quotedValue', { value }),
         )}

@@ -2,6 +2,7 @@ import { groupBy } from '../../arrays';
 import type { CalendarDate } from '../../dates';
 import { deriveScoutId } from '../../records/ids';
 import type { Troop } from '../../records/troop';
+import { getFullName } from '../../scouts/names';
 import { normalizeMemberId } from '../../scouts/profileFields';
 import { getFullRoster } from '../../scouts/roster';
 import type { ResolvedScout } from '../records/importSource';
@@ -23,7 +24,12 @@ function excludeEntriesBefore(
 ): ImportedScout {
   function acceptEntry({ rowNumber, date }: { rowNumber: number; date: CalendarDate | null }) {
     if (date === null || date >= birthDate) return true;
-    skippedRows.push({ rowNumber, reason: 'beforeBirthDate', value: date });
+    skippedRows.push({
+      rowNumber,
+      scoutName: getFullName(scout.profile),
+      reason: 'beforeBirthDate',
+      value: date,
+    });
     return false;
   }
   return {
@@ -60,6 +66,7 @@ export function resolveScouts(
     }
     skippedRows.push({
       rowNumber,
+      scoutName: getFullName(profile),
       reason: 'sharedMemberId',
       value: profile.memberId,
       columnIndex: memberIdIndex,

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../dates';
 import { MAX_NAME_LENGTH } from '../../records/fieldSchemas';
+import { getFullName, type ScoutName } from '../../scouts/names';
 import { isColumnRead, ITEM_GROUP_ROLES, type Column, type FieldRole } from '../columns/roles';
 import { Rejection, type SkipReason } from '../errors';
 import type { TableRow } from '../tables/table';
@@ -70,6 +71,12 @@ export class RowContext {
     const text = value && normalizeCell(value.slice(0, MAX_NAME_LENGTH));
     this.skippedRows.push({ rowNumber, reason, value: text, columnIndex });
     return null;
+  }
+
+  /** Names the scout of the skips reported since `skippedRows` had `startIndex` entries. */
+  attributeSkips(startIndex: number, name: ScoutName): void {
+    for (const skippedRow of this.skippedRows.slice(startIndex))
+      skippedRow.scoutName = getFullName(name);
   }
 
   /** An invalid cell is reported and read as blank, so it never costs its row. */
