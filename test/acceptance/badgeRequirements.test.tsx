@@ -85,6 +85,19 @@ describe('the badge of one scout', () => {
     expect(screen.getByText('1 of 10 done · 2027 requirements')).toBeOnTheScreen();
   });
 
+  test('the details of an earned badge count no requirements', async () => {
+    await openCamping([buildScout({ badges: { camping: CAMP_DATE } })]);
+    await pressButton(/^Maya,/);
+    await selectScreenTab('Badges');
+    await pressButton(/^Camping,/);
+    await pressButton('Requirements');
+
+    await pressButton('Details');
+
+    expect(screen.getByText('Requirements year')).toBeOnTheScreen();
+    expect(screen.queryByText(/ done$/)).toBeNull();
+  });
+
   test('a newly added elective is scrolled into view', async () => {
     const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex').mockImplementation();
     await renderApp({ scouts: [buildScout()] });

@@ -15,6 +15,8 @@ import { Stack } from '../ui/Stack';
 interface EditionChoiceProps {
   badgeId: string;
   attempt: BadgeAttempt | undefined;
+  /** True omits each edition's progress, because a badge can be earned without any completion. */
+  isEarned: boolean;
   startedOn: CalendarDate | null;
   /** Null follows `startedOn`. */
   value: number | null;
@@ -25,6 +27,7 @@ interface EditionChoiceProps {
 export function EditionChoice({
   badgeId,
   attempt,
+  isEarned,
   startedOn,
   value,
   onChange,
@@ -46,9 +49,11 @@ export function EditionChoice({
                 : 'badges.edition.alternative',
             ),
             title: String(year),
-            detail: formatMetCount(
-              computeEditionProgress(getBadgeEdition(badgeId, year), completedIds),
-            ),
+            detail: isEarned
+              ? undefined
+              : formatMetCount(
+                  computeEditionProgress(getBadgeEdition(badgeId, year), completedIds),
+                ),
           }))}
           value={String(selectedYear)}
           onChange={(year) => onChange(Number(year))}

@@ -16,6 +16,7 @@ interface BadgeStartFormFieldsProps {
   control: Control<z.input<FormSchema>, unknown, z.output<FormSchema>>;
   badgeId: string;
   attempt: BadgeAttempt | undefined;
+  isEarned: boolean;
 }
 
 /** Memoized, because the form renders its owner again just after mounting. */
@@ -23,6 +24,7 @@ export const BadgeStartFormFields = memo(function BadgeStartFormFields({
   control,
   badgeId,
   attempt,
+  isEarned,
 }: BadgeStartFormFieldsProps) {
   const startedOn = useWatch({ control, name: 'startedOn' });
   const editionField = useController({ control, name: 'editionYear' }).field;
@@ -42,6 +44,7 @@ export const BadgeStartFormFields = memo(function BadgeStartFormFields({
         <EditionChoice
           badgeId={badgeId}
           attempt={attempt}
+          isEarned={isEarned}
           startedOn={startedOn}
           value={editionField.value}
           onChange={editionField.onChange}

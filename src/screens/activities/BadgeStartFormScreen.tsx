@@ -78,7 +78,12 @@ export function BadgeStartFormScreen({ route }: RouteProps<'BadgeStartForm'>) {
       footer={<SaveButton isBusy={isSaving} onPress={saveStart} />}
     >
       <ScrollBody>
-        <BadgeStartFormFields control={control} badgeId={badgeId} attempt={attempt} />
+        <BadgeStartFormFields
+          control={control}
+          badgeId={badgeId}
+          attempt={attempt}
+          isEarned={isEarned}
+        />
         {attempt && !isEarned && (
           <Button
             icon={RotateCcw}
