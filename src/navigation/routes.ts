@@ -36,12 +36,6 @@ export type TabParamList = {
   Help: undefined;
   About: undefined;
   ShareData: { initialTab: 'send' | 'receive' };
-  ReceiveShare: {
-    code: string;
-    counts: SnapshotCounts;
-    /** True when the previous screen shows a code of this phone, to which Done must return. */
-    hasOpenShare: boolean;
-  };
 };
 
 /** The parameters of forms and multi-step flows, which cover the tab bar. */
@@ -69,6 +63,12 @@ export type FlowParamList = {
   AdvancementRecord: { scoutId: string };
   AdvancementRecords: { scoutIds: readonly string[] } | undefined;
   ImportFile: { openedFileUri: string } | undefined;
+  ReceiveShare: {
+    code: string;
+    counts: SnapshotCounts;
+    /** The tab's stack, which Done pops to its first screen. Null while it shows an open code. */
+    tabStackKey: string | null;
+  };
   ShareBack: { scoutIds: readonly string[] };
   Duplicates: undefined;
   DuplicatePicker: undefined;

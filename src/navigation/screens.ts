@@ -84,7 +84,6 @@ export const TAB_SCREENS = {
   Help: HelpScreen,
   About: AboutScreen,
   ShareData: ShareDataScreen,
-  ReceiveShare: ReceiveShareScreen,
 } satisfies ScreenComponents<keyof TabParamList>;
 
 export const FLOW_SCREENS = {
@@ -109,6 +108,7 @@ export const FLOW_SCREENS = {
   AdvancementRecord: AdvancementRecordScreen,
   AdvancementRecords: AdvancementRecordsScreen,
   ImportFile: ImportFileScreen,
+  ReceiveShare: ReceiveShareScreen,
   ShareBack: ShareBackScreen,
   Duplicates: DuplicatesScreen,
   DuplicatePicker: DuplicatePickerScreen,

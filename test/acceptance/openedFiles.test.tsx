@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { EMPTY_TROOP } from '@/domain/records/troop';
+import { getFullRoster } from '@/domain/scouts/roster';
 import type { PickedFile } from '@/services/files';
 import { buildScout } from '../builders';
 import { advanceTimers, fillField, getButton, pressButton, queryButton } from '../interactions';
 import { buildPickedFile } from '../pickedFile';
 import { renderApp } from '../renderApp';
 import { buildSnapshot } from '../sharing/recordBuilders';
-import { openSettingsRow } from '../sharing/sharingInteractions';
+import { mergeByCode, openSettingsRow } from '../sharing/sharingInteractions';
 import type { TestServices } from '../testServices';
 import { readStoredTroop } from '../testStore';
 
@@ -49,6 +50,19 @@ test('a backup opened while the app runs opens the merge preview', async () => {
   await advanceTimers();
 
   expect(getButton(/^Merge/)).toBeOnTheScreen();
+});
+
+test('a file imported while a review is open survives the merge', async () => {
+  const ben = buildScout({ firstName: 'Ben' });
+  const { services, connection } = await renderApp({ scouts: [ben] });
+  await mergeByCode(services, buildSnapshot([ben, buildScout({ firstName: 'Ada' })]));
+  await openFromAnotherApp(services);
+  for (const label of ['Import', 'Done']) await pressButton(label);
+
+  await pressButton('Merge');
+
+  const roster = getFullRoster(await readStoredTroop(connection));
+  expect(roster.map(({ scout }) => scout.firstName).sort()).toEqual(['Ada', 'Ben', 'Maya']);
 });
 
 test('the same file can be opened a second time', async () => {

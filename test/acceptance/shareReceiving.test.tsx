@@ -35,10 +35,26 @@ test('the preview shows the sender’s counts', async () => {
   expect(screen.getByLabelText('Scouts: 5')).toBeOnTheScreen();
 });
 
+test('a merge covers the tab bar', async () => {
+  await openPreview();
+
+  expect(screen.queryByTestId('tab-bar')).toBeNull();
+});
+
+test('Done returns to the first screen of the tab', async () => {
+  await openPreview();
+  await pressButton('Merge');
+
+  await pressButton('Done');
+
+  expect(screen.getByText('Scouts by rank')).toBeOnTheScreen();
+});
+
 test('acceptance check 11: a merge shows the sender’s 5 scouts', async () => {
   await openPreview();
 
   await pressButton('Merge');
+  await pressButton('Done');
   await openTab('Scouts');
 
   expect(screen.getAllByRole('button', { name: /, 1 badge$/ })).toHaveLength(5);

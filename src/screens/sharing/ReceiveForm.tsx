@@ -71,7 +71,8 @@ function CodeForm({
     setInput('');
     Keyboard.dismiss();
     if (!navigation.isFocused()) return;
-    navigation.navigate('ReceiveShare', { code, counts: result.value.counts, hasOpenShare });
+    const tabStackKey = hasOpenShare ? null : navigation.getState().key;
+    navigation.navigate('ReceiveShare', { code, counts: result.value.counts, tabStackKey });
   }
 
   return (

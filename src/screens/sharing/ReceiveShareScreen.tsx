@@ -1,10 +1,10 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { useServices } from '@/context/contexts';
 import type { Snapshot } from '@/domain/sharing/snapshot';
 import { validateSnapshot } from '@/domain/sharing/validateSnapshot';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { isClosedShareState, type ShareFailure } from '@/services/sharing/shareClient';
@@ -16,8 +16,8 @@ import { TransferProgress } from './TransferProgress';
 import { useTransfer } from './useTransfer';
 
 export function ReceiveShareScreen({ route }: RouteProps<'ReceiveShare'>) {
-  const { code, counts, hasOpenShare } = route.params;
-  const navigation = useTabNavigation();
+  const { code, counts, tabStackKey } = route.params;
+  const navigation = useNavigation();
   const { shareClient } = useServices();
   const [failure, setFailure] = useState<ShareFailure | null>(null);
   const { fraction, runTransfer, abortTransfer } = useTransfer();
@@ -34,6 +34,11 @@ export function ReceiveShareScreen({ route }: RouteProps<'ReceiveShare'>) {
     const snapshot = validateSnapshot(result.value);
     setDownloadedSnapshot(snapshot);
     return snapshot;
+  }
+
+  function closeFlow() {
+    if (tabStackKey) navigation.dispatch({ ...StackActions.popToTop(), target: tabStackKey });
+    navigation.goBack();
   }
 
   const title = t('sharing.receive.title');
@@ -54,7 +59,7 @@ export function ReceiveShareScreen({ route }: RouteProps<'ReceiveShare'>) {
       isDownloading={fraction !== null}
       isShareConsumed={downloadedSnapshot !== null}
       retryButton={retryButton}
-      onDone={() => (hasOpenShare ? navigation.goBack() : navigation.popToTop())}
+      onDone={closeFlow}
     >
       {failure && <ShareFailureCallout failure={failure} />}
       {fraction === null ? (
