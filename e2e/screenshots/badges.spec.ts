@@ -40,8 +40,12 @@ test('the badge grid and the completion sheet', async ({ app, page }) => {
   await captureScreen(app, 'badge-nested');
   await app.pressButton('Back');
   await app.pressButton('Back');
+  await app.pressButton(/^Hiking,/);
+  await app.pressButton('Requirements');
+  for (const number of ['1', '2']) await app.getCheckbox(new RegExp(`^${number},`)).click();
+  await app.pressButton('Back');
   await captureScreen(app, 'badge-grid-ring');
-  await app.pressButton(/^Plant Science,/);
+  await app.pressButton(/^Hiking,/);
   await captureScreen(app, 'badge-sheet');
 });
 
