@@ -4,9 +4,11 @@ import { listScoutsWithIssues } from '@/domain/eligibility/recordChecks/recordIs
 import { listInactiveScouts } from '@/domain/planning/inactiveScouts';
 import { listDuplicateSuggestions } from '@/domain/reconciliation/duplicateSuggestions';
 import { listFamilies } from '@/domain/scouts/families';
+import { getFullName } from '@/domain/scouts/names';
 import { getActiveRoster, getArchivedRoster } from '@/domain/scouts/roster';
 import type { TroopState } from '@/store/troopStore';
 import { commitSampleEdits } from '../dev/sample/sampleEdits';
+import { getSampleProfile } from '../dev/sample/sampleProfile';
 import { createSampleTroop, FULL_SAMPLE_SCOUT_COUNT } from '../dev/sample/sampleTroop';
 import { TODAY } from './builders';
 import { openTestConnection } from './testDatabase';
@@ -31,6 +33,11 @@ test.each([
   ['History entries', 6, () => state.history],
 ])('the full sample has %s: %i', (_description, expectedCount, listItems) => {
   expect(listItems()).toHaveLength(expectedCount);
+});
+
+test('the 1,000 scouts of the large sample have distinct names', () => {
+  const names = Array.from({ length: 1000 }, (_, index) => getFullName(getSampleProfile(index)));
+  expect(new Set(names).size).toBe(1000);
 });
 
 test('a scout has an Eagle Palm', () => {
