@@ -91,7 +91,7 @@ export const badges = {
     ranks: 'Ranks',
     otherBadges: 'For another badge, open it in the Badges tab and run a class.',
     hint: 'Tap a number for the whole column.',
-    dashLegend: '– not needed',
+    dashLegend: 'Dash: not needed',
     parent: 'Part of requirement {{number}}: {{label}}',
     showDetails: 'Shows the whole requirement',
     columnLabel: 'Whole column, {{number}}, {{label}}',
