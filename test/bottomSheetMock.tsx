@@ -2,10 +2,10 @@
 // Like the real one, this mock renders its content in a portal outside the navigator.
 import { Portal, PortalProvider } from '@gorhom/portal';
 import type { PropsWithChildren } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 export const BottomSheetModalProvider = PortalProvider;
-export const BottomSheetScrollView = ScrollView;
+export const BottomSheetView = View;
 
 export function BottomSheetModal({ children }: PropsWithChildren) {
   return <Portal>{children}</Portal>;

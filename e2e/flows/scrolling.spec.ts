@@ -15,6 +15,18 @@ test('Scout Detail keeps the name and the three tabs in view when scrolled', asy
     await expect(page.getByRole('tab', { name, exact: true }).first()).toBeInViewport();
 });
 
+test('a sheet that overflows keeps Save in view', async ({ app, page }) => {
+  await app.openScout('Ben Adler');
+  await page.getByRole('checkbox', { checked: false }).first().click();
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.evaluate(() => window.setFontScale(2));
+
+  await app.pressButton(/Change date$/);
+
+  await expect(app.getButton('Close')).not.toBeInViewport();
+  await expect(app.getButton('Save')).toBeInViewport({ ratio: 1 });
+});
+
 test('scrolling the scout list reaches its last scout', async ({ app }) => {
   await app.openTab('Scouts');
 

@@ -26,19 +26,24 @@ export function DateSheet({ title, value, formatError, onChange, onClose }: Date
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="primary"
+          label={t('common.dateField.confirm', { date: formatDate(date) })}
+          isDisabled={errorMessage !== undefined}
+          onPress={confirmDate}
+        />
+      }
+    >
       <DateField
         label={t('history.redate.date')}
         value={date}
         onChange={setDate}
         errorMessage={errorMessage}
         isInitiallyOpen
-      />
-      <Button
-        variant="primary"
-        label={t('common.dateField.confirm', { date: formatDate(date) })}
-        isDisabled={errorMessage !== undefined}
-        onPress={confirmDate}
       />
     </Sheet>
   );

@@ -1,11 +1,10 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
+  BottomSheetView,
   useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
@@ -17,7 +16,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedbackStore } from '@/context/contexts';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
@@ -31,6 +30,8 @@ import { IconButton } from '../ui/IconButton';
 import { Stack } from '../ui/Stack';
 
 const ANIMATION_CONFIG = { duration: 180 };
+const HANDLE_BAR_HEIGHT = 4;
+const HANDLE_HEIGHT = HANDLE_BAR_HEIGHT + 2 * SPACING.row;
 
 interface SheetProps {
   title: string;
@@ -38,6 +39,8 @@ interface SheetProps {
   overline?: string;
   /** Replaces the row with `title` and the Close button. */
   heading?: ReactNode;
+  /** The buttons that stay in view below the scrolling content. */
+  footer?: ReactNode;
   /** Called when the user dismisses the sheet. The parent then unmounts it. */
   onClose: () => void;
 }
@@ -50,14 +53,16 @@ export function Sheet({
   title,
   overline,
   heading,
+  footer,
   onClose,
   children,
 }: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - HANDLE_HEIGHT;
   const feedbackStore = useFeedbackStore();
   const modalRef = useRef<BottomSheetModal>(null);
-  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const { scrollToView, contentRef, viewportProps } = useScrollToView(
     useCallback((y) => scrollViewRef.current?.scrollTo({ y }), []),
   );
@@ -98,34 +103,38 @@ export function Sheet({
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView ref={scrollViewRef} {...viewportProps}>
-        <Stack
-          ref={contentRef}
-          role="dialog"
-          collapsable={false}
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          gap="screen"
-          style={[layoutStyles.contentColumn, { paddingBottom: insets.bottom + SPACING.section }]}
-        >
-          {heading ?? (
-            <Stack direction="row" gap="tiny" style={styles.heading}>
-              <Stack gap="tiny" style={styles.titles}>
-                {overline ? (
-                  <AppText variant="caption" tone="secondary">
-                    {overline}
+      <BottomSheetView
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={{ maxHeight, paddingBottom: insets.bottom }}
+      >
+        <ScrollView ref={scrollViewRef} scrollEventThrottle={50} {...viewportProps}>
+          <Stack ref={contentRef} gap="screen" style={[layoutStyles.contentColumn, styles.content]}>
+            {heading ?? (
+              <Stack direction="row" gap="tiny" style={styles.heading}>
+                <Stack gap="tiny" style={styles.titles}>
+                  {overline ? (
+                    <AppText variant="caption" tone="secondary">
+                      {overline}
+                    </AppText>
+                  ) : null}
+                  <AppText role="heading" variant="title">
+                    {title}
                   </AppText>
-                ) : null}
-                <AppText role="heading" variant="title">
-                  {title}
-                </AppText>
+                </Stack>
+                <IconButton label={t('common.close')} icon={X} tone="secondary" onPress={onClose} />
               </Stack>
-              <IconButton label={t('common.close')} icon={X} tone="secondary" onPress={onClose} />
-            </Stack>
-          )}
-          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
-        </Stack>
-      </BottomSheetScrollView>
+            )}
+            <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+          </Stack>
+        </ScrollView>
+        {footer ? (
+          <Stack gap="small" style={[layoutStyles.contentColumn, styles.footer]}>
+            {footer}
+          </Stack>
+        ) : null}
+      </BottomSheetView>
     </BottomSheetModal>
   );
 }
@@ -169,11 +178,13 @@ const useStyles = createStyleHook((palette) => ({
   background: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
   handle: {
     width: 36,
-    height: 4,
+    height: HANDLE_BAR_HEIGHT,
     alignSelf: 'center',
     marginVertical: SPACING.row,
     backgroundColor: palette.controlBorder,
   },
+  content: { paddingBottom: SPACING.screen },
+  footer: { paddingVertical: SPACING.row, borderTopWidth: 1, borderColor: palette.border },
   heading: { marginRight: -10 },
   titles: { flex: 1, justifyContent: 'center' },
 }));

@@ -50,6 +50,17 @@ export function AttendanceAmountsSheet({
       title={getDisplayName(scout)}
       overline={joinDetails(activity.name, formatDate(activity.occurredOn))}
       onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="primary"
+            label={submitLabel}
+            isBusy={isBusy}
+            onPress={() => onSubmit(toAttendanceAmounts(activity, { nightCount, serviceHours }))}
+          />
+          {children}
+        </>
+      }
     >
       <Panel>
         <Stepper
@@ -72,13 +83,6 @@ export function AttendanceAmountsSheet({
       <AppText variant="caption" tone="secondary">
         {t('activities.amounts.hint', { name: getPreferredName(scout) })}
       </AppText>
-      <Button
-        variant="primary"
-        label={submitLabel}
-        isBusy={isBusy}
-        onPress={() => onSubmit(toAttendanceAmounts(activity, { nightCount, serviceHours }))}
-      />
-      {children}
     </Sheet>
   );
 }

@@ -24,7 +24,6 @@ import { SaveButton } from '../forms/SaveButton';
 import { Sheet } from '../overlays/Sheet';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Stack } from '../ui/Stack';
 import { CompletionDateField } from './CompletionDateField';
 
 interface CompletionSheetProps {
@@ -55,7 +54,7 @@ export function CompletionSheet({
   const { scout } = records;
   const itemName = formatItemName(item);
   const isBadge = item.type === 'badge';
-  // On a small screen the details follow the buttons, so that Save stays in view.
+  // On a small screen the details follow the date, so that the date stays in view.
   const isCompact = useIsCompactLayout();
   const details = !isBadge && <AppText tone="secondary">{getRequirement(item.id).details}</AppText>;
   const dateError = date && validateEntryDate(date, today, scout.birthDate);
@@ -73,6 +72,26 @@ export function CompletionSheet({
       )}
       title={isBadge ? itemName : getRequirement(item.id).label}
       onClose={onClose}
+      footer={
+        <>
+          <CompletionButtons
+            records={records}
+            item={item}
+            date={dateError ? null : date}
+            onCommitted={() => {
+              onClose();
+              onCommitted?.();
+            }}
+          />
+          {isBadge && hasProgressActions && (
+            <BadgeProgressActions
+              records={records}
+              badgeId={item.id}
+              onNavigate={openBadgeScreen}
+            />
+          )}
+        </>
+      }
     >
       {isBadge && <BadgeNotices records={records} badgeId={item.id} />}
       {!isCompact && details}
@@ -83,20 +102,6 @@ export function CompletionSheet({
         hint={completion && date === savedDate ? formatProvenance(completion) : undefined}
         onChange={setDate}
       />
-      <Stack gap="small">
-        <CompletionButtons
-          records={records}
-          item={item}
-          date={dateError ? null : date}
-          onCommitted={() => {
-            onClose();
-            onCommitted?.();
-          }}
-        />
-        {isBadge && hasProgressActions && (
-          <BadgeProgressActions records={records} badgeId={item.id} onNavigate={openBadgeScreen} />
-        )}
-      </Stack>
       {isCompact && details}
     </Sheet>
   );

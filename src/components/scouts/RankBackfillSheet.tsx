@@ -24,7 +24,6 @@ import { Sheet } from '../overlays/Sheet';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
-import { Stack } from '../ui/Stack';
 import { BackfillWarnings } from './BackfillWarnings';
 
 interface RankBackfillSheetProps {
@@ -51,7 +50,7 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
   const mode = award ? earnedMode : 'addRank';
   const dateError = date === null ? null : validateEntryDate(date, today, scout.birthDate);
   const textValues = { name: getFullName(scout), rank: rank.title };
-  // On a small screen the message follows the buttons, so that Save stays in view.
+  // On a small screen the message follows the fields, so that the date stays in view.
   const isCompact = useIsCompactLayout();
   const message = (
     <AppText tone="secondary">{t(`scoutDetail.backfill.${mode}.message`, textValues)}</AppText>
@@ -85,6 +84,22 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
       overline={textValues.name}
       title={t(`scoutDetail.backfill.${mode}.title`, textValues)}
       onClose={onClose}
+      footer={
+        <>
+          <SaveButton
+            isBusy={isSaving}
+            isDisabled={date === null || dateError !== null}
+            onPress={saveBackfill}
+          />
+          {award && (
+            <Button
+              icon={RotateCcw}
+              label={t('scoutDetail.backfill.remove', textValues)}
+              onPress={removeBackfill}
+            />
+          )}
+        </>
+      }
     >
       {!isCompact && message}
       <DateField
@@ -108,20 +123,6 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
           />
         </Panel>
       )}
-      <Stack gap="small">
-        <SaveButton
-          isBusy={isSaving}
-          isDisabled={date === null || dateError !== null}
-          onPress={saveBackfill}
-        />
-        {award && (
-          <Button
-            icon={RotateCcw}
-            label={t('scoutDetail.backfill.remove', textValues)}
-            onPress={removeBackfill}
-          />
-        )}
-      </Stack>
       {isCompact && message}
     </Sheet>
   );

@@ -31,7 +31,14 @@ export function RedateSheet({ title, group, onClose }: RedateSheetProps) {
   }
 
   return (
-    <Sheet overline={title} title={t('history.redate.title')} onClose={onClose}>
+    <Sheet
+      overline={title}
+      title={t('history.redate.title')}
+      onClose={onClose}
+      footer={
+        <SaveButton isBusy={isSaving} isDisabled={errorMessage !== undefined} onPress={saveDate} />
+      }
+    >
       <AppText tone="secondary">{formatScoutNames(scouts)}</AppText>
       <DateField
         label={t('history.redate.date')}
@@ -39,7 +46,6 @@ export function RedateSheet({ title, group, onClose }: RedateSheetProps) {
         onChange={setDate}
         errorMessage={errorMessage}
       />
-      <SaveButton isBusy={isSaving} isDisabled={errorMessage !== undefined} onPress={saveDate} />
     </Sheet>
   );
 }

@@ -40,13 +40,19 @@ export function MultipleCompletionSheet({
     );
 
   return (
-    <Sheet overline={name} title={formatRequirementNames(requirements)} onClose={onClose}>
+    <Sheet
+      overline={name}
+      title={formatRequirementNames(requirements)}
+      onClose={onClose}
+      footer={
+        <SaveButton
+          isBusy={isSaving}
+          isDisabled={validateEntryDate(date, today, scout.birthDate) !== null}
+          onPress={saveCompletions}
+        />
+      }
+    >
       <CompletionDateField records={records} items={items} date={date} onChange={setDate} />
-      <SaveButton
-        isBusy={isSaving}
-        isDisabled={validateEntryDate(date, today, scout.birthDate) !== null}
-        onPress={saveCompletions}
-      />
     </Sheet>
   );
 }

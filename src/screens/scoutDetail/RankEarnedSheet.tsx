@@ -45,6 +45,31 @@ export function RankEarnedSheet({
     <Sheet
       title={title}
       onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="primary"
+            label={progress.nextRank ? t('scoutDetail.rankEarned.next') : t('common.done')}
+            onPress={onClose}
+          />
+          <Stack direction="row" gap="small" style={styles.actions}>
+            <Button
+              icon={Mail}
+              label={t('scoutDetail.rankEarned.email')}
+              isBusy={isBusy}
+              onPress={emailReport}
+              style={styles.action}
+            />
+            <Button
+              icon={Undo2}
+              label={t('common.undo')}
+              isBusy={isUndoing}
+              onPress={undoCompletion}
+              style={styles.action}
+            />
+          </Stack>
+        </>
+      }
       heading={
         <>
           <ContourLines placement="top" />
@@ -71,29 +96,6 @@ export function RankEarnedSheet({
           {t('scoutDetail.rankEarned.pendingAward')}
         </AppText>
       )}
-      <Stack gap="small">
-        <Button
-          variant="primary"
-          label={progress.nextRank ? t('scoutDetail.rankEarned.next') : t('common.done')}
-          onPress={onClose}
-        />
-        <Stack direction="row" gap="small" style={styles.actions}>
-          <Button
-            icon={Mail}
-            label={t('scoutDetail.rankEarned.email')}
-            isBusy={isBusy}
-            onPress={emailReport}
-            style={styles.action}
-          />
-          <Button
-            icon={Undo2}
-            label={t('common.undo')}
-            isBusy={isUndoing}
-            onPress={undoCompletion}
-            style={styles.action}
-          />
-        </Stack>
-      </Stack>
     </Sheet>
   );
 }

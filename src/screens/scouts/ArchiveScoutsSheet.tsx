@@ -53,15 +53,20 @@ export function ArchiveScoutsSheet({
   }
 
   return (
-    <Sheet title={t('scouts.selection.archiveTitle', { count })} onClose={onClose}>
+    <Sheet
+      title={t('scouts.selection.archiveTitle', { count })}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="primary"
+          icon={Archive}
+          label={t('scouts.selection.archiveConfirm', { count })}
+          isBusy={isSaving}
+          onPress={archiveScouts}
+        />
+      }
+    >
       <AppText tone="secondary">{formatArchiveHint(hint, scouts)}</AppText>
-      <Button
-        variant="primary"
-        icon={Archive}
-        label={t('scouts.selection.archiveConfirm', { count })}
-        isBusy={isSaving}
-        onPress={archiveScouts}
-      />
       <Panel>
         <MenuRow
           icon={Printer}

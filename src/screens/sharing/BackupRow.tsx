@@ -54,19 +54,26 @@ export function BackupRow({ title, iconTone }: { title?: string; iconTone?: Tone
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title={t('sharing.backup.sheetTitle')} onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          title={t('sharing.backup.sheetTitle')}
+          onClose={() => setIsSheetOpen(false)}
+          footer={
+            <>
+              <Button
+                variant="primary"
+                icon={FolderDown}
+                label={t('sharing.backup.save')}
+                onPress={() => runAction(saveBackup)}
+              />
+              <Button
+                icon={Share}
+                label={t('sharing.backup.share')}
+                onPress={() => runAction(shareBackup)}
+              />
+            </>
+          }
+        >
           <AppText tone="secondary">{t('sharing.backup.advice')}</AppText>
-          <Button
-            variant="primary"
-            icon={FolderDown}
-            label={t('sharing.backup.save')}
-            onPress={() => runAction(saveBackup)}
-          />
-          <Button
-            icon={Share}
-            label={t('sharing.backup.share')}
-            onPress={() => runAction(shareBackup)}
-          />
           <AppText variant="caption" tone="secondary">
             {t('sharing.backup.shareNote')}
           </AppText>
