@@ -7,6 +7,7 @@ import { createDeviceShareClient } from '@/services/sharing/deviceShareClient';
 import { App } from '../App';
 import { createBrowserServices } from './browser/browserServices';
 import { installFontScale } from './browser/fontScale';
+import { removePressDelay } from './browser/pressDelay';
 import { getDeviceRelayUrl } from './relayAddress';
 import { addSampleDatabase } from './sample/sampleDatabase';
 
@@ -23,6 +24,7 @@ if (Platform.OS === 'web') {
   // A phone detaches the tabs that are not selected. By default a browser paints all five.
   enableScreens();
   installFontScale();
+  removePressDelay();
 }
 
 registerRootComponent(() => createElement(App, { services }));

@@ -83,7 +83,7 @@ type RootStackParamList = FlowParamList & {
     | undefined;
 };
 
-type ScreenParamList = TabParamList & FlowParamList;
+export type ScreenParamList = TabParamList & FlowParamList;
 
 export type RouteName = keyof ScreenParamList;
 

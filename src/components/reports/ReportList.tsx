@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { useNavigateToScout } from '@/hooks/useTabNavigation';
+import { useCreateScoutLink } from '@/hooks/useLinks';
 import { listNarrowSections, type Report, type ReportRow } from '@/reports/report';
 import { BadgeMedallion } from '../badges/BadgeMedallion';
 import { PanelList } from '../layout/PanelList';
@@ -17,8 +17,8 @@ interface ReportListProps {
   /** A lower bound of the height of `header`. */
   minHeaderHeight?: number;
   footer?: ReactNode;
-  /** Defaults to opening Scout Detail. */
-  onSelectScout?: (scoutId: string) => void;
+  /** Returns the press handler of a row about a scout. Defaults to a link to Scout Detail. */
+  createLink?: (scoutId: string) => () => void;
 }
 
 /** Shows the totals and sections of `report` as the body of a screen. */
@@ -27,9 +27,9 @@ export function ReportList({
   header,
   minHeaderHeight = 0,
   footer,
-  onSelectScout,
+  createLink,
 }: ReportListProps) {
-  const navigateToScout = useNavigateToScout();
+  const createScoutLink = useCreateScoutLink();
   const sections = useMemo(
     () =>
       listNarrowSections(report).map((section, index) => ({
@@ -46,9 +46,7 @@ export function ReportList({
       minRowHeight={({ label, detail }) => getMinListRowHeight(label, detail)}
       sections={sections}
       getRowKey={(_row, index) => String(index)}
-      renderRow={(row) => (
-        <ReportListRow row={row} onSelectScout={onSelectScout ?? navigateToScout} />
-      )}
+      renderRow={(row) => <ReportListRow row={row} createLink={createLink ?? createScoutLink} />}
       header={
         (header ?? report.totals) && (
           <>
@@ -77,10 +75,10 @@ function renderLeading({ badgeId, rankCode, marker, status }: ReportRow): ReactN
 
 function ReportListRow({
   row,
-  onSelectScout,
+  createLink,
 }: {
   row: ReportRow;
-  onSelectScout: (scoutId: string) => void;
+  createLink: (scoutId: string) => () => void;
 }) {
   const { label, detail, value, scoutId } = row;
   return (
@@ -91,7 +89,7 @@ function ReportListRow({
       detail={detail}
       value={value}
       leading={renderLeading(row)}
-      onPress={scoutId ? () => onSelectScout(scoutId) : undefined}
+      onPress={scoutId ? createLink(scoutId) : undefined}
     />
   );
 }

@@ -45,7 +45,7 @@ export function ScoutReportScreen({
             {hasRankTrack && <RankTrack progress={getRankProgress(records)} />}
           </TitleBanner>
         }
-        onSelectScout={() => navigation.navigate('ScoutDetail', { scoutId }, { pop: true })}
+        createLink={() => () => navigation.navigate('ScoutDetail', { scoutId }, { pop: true })}
       />
     </Screen>
   );

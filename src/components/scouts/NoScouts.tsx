@@ -1,18 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { useCreateFlowLink } from '@/hooks/useLinks';
 import { t } from '@/i18n';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 export function AddScoutButton() {
-  const navigation = useNavigation();
+  const createLink = useCreateFlowLink();
   return (
     <Button
       variant="primary"
       icon={Plus}
       label={t('scouts.add')}
-      onPress={() => navigation.navigate('ScoutForm')}
+      onPress={createLink('ScoutForm')}
     />
   );
 }

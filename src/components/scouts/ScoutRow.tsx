@@ -18,13 +18,13 @@ interface ScoutRowProps extends AccessibilityProps {
   records: ScoutRecords;
   /** Defaults to the rank and patrol. */
   detail?: string;
-  onPress: (scoutId: string) => void;
+  createLink: (scoutId: string) => () => void;
 }
 
 export const ScoutRow = memo(function ScoutRow({
   records,
   detail,
-  onPress,
+  createLink,
   ...accessibilityProps
 }: ScoutRowProps) {
   const isStacked = useIsStackedLayout();
@@ -53,7 +53,7 @@ export const ScoutRow = memo(function ScoutRow({
           </View>
         )
       }
-      onPress={() => onPress(scout.id)}
+      onPress={createLink(scout.id)}
     />
   );
 });

@@ -2,8 +2,12 @@ import { useContext, type ComponentProps } from 'react';
 import { Pressable, type GestureResponderEvent } from 'react-native';
 import { AcceptTapContext } from '../overlays/DoubleTapGuard';
 
-interface AppPressableProps extends Omit<ComponentProps<typeof Pressable>, 'onPress'> {
-  onPress: () => unknown;
+interface AppPressableProps extends Omit<
+  ComponentProps<typeof Pressable>,
+  'onPress' | 'onPressIn'
+> {
+  /** A link also has `preload`, which starts rendering its screen when the touch starts. */
+  onPress: (() => unknown) & { preload?: () => void };
 }
 
 /** The base of every tappable control. It reports each tap to `DoubleTapGuard`. */
@@ -17,5 +21,5 @@ export function AppPressable({ onPress, ...pressableProps }: AppPressableProps) 
     if (!isTap || acceptTap({ x, y })) onPress();
   }
 
-  return <Pressable {...pressableProps} onPress={handlePress} />;
+  return <Pressable {...pressableProps} onPressIn={onPress.preload} onPress={handlePress} />;
 }

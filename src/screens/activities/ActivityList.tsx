@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { filterByAttendance, listActivities } from '@/domain/activities/attendance';
 import { groupBy } from '@/domain/arrays';
 import { getFullRoster } from '@/domain/scouts/roster';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 
@@ -13,7 +13,7 @@ const MIN_TABS_AND_FOOTER_HEIGHT = 120;
 
 /** The troop's activities by year, latest first. */
 export function ActivityList({ includesMeetings }: { includesMeetings: boolean }) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const troop = useTroop();
   const roster = getFullRoster(troop);
   const activities = listActivities(troop.activityById)
@@ -30,7 +30,7 @@ export function ActivityList({ includesMeetings }: { includesMeetings: boolean }
         <ActivityRow
           activity={activity}
           attendeeCount={filterByAttendance(roster, activity.id).length}
-          onPress={() => navigation.navigate('ActivityForm', { activityId: activity.id })}
+          onPress={createLink('ActivityForm', { activityId: activity.id })}
         />
       )}
       emptyState={

@@ -5,7 +5,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useToday } from '@/context/contexts';
 import { findMeetingOn } from '@/domain/activities/meetingAttendance';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useActivityById } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { ActivityList } from './ActivityList';
@@ -14,7 +14,7 @@ import { ScoutAttendanceList } from './ScoutAttendanceList';
 const TAB_NAMES = ['all', 'outings', 'scouts'] as const;
 
 export function AttendanceScreen() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('all');
   const meeting = findMeetingOn(useActivityById(), useToday());
   const meetingParams = meeting ? { activityId: meeting.id } : { isMeeting: true };
@@ -23,11 +23,11 @@ export function AttendanceScreen() {
       title={t('activities.title')}
       footer={
         <ButtonRow isProportional>
-          <Button label={t('activities.add')} onPress={() => navigation.navigate('ActivityForm')} />
+          <Button label={t('activities.add')} onPress={createLink('ActivityForm')} />
           <Button
             variant="primary"
             label={t('activities.meetings.today')}
-            onPress={() => navigation.navigate('ActivityForm', meetingParams)}
+            onPress={createLink('ActivityForm', meetingParams)}
           />
         </ButtonRow>
       }

@@ -12,8 +12,8 @@ import {
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getDisplayName } from '@/domain/scouts/names';
 import { formatMeetingCounts } from '@/formatting/activities';
+import { useCreateScoutLink } from '@/hooks/useLinks';
 import { useRuleContext } from '@/hooks/useRuleContext';
-import { useNavigateToScout } from '@/hooks/useTabNavigation';
 import { useActiveRoster, useActivityById } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 
@@ -39,7 +39,7 @@ const ScoutAttendanceRow = memo(function ScoutAttendanceRow({
 }: {
   records: ScoutRecords;
 }) {
-  const navigateToScout = useNavigateToScout();
+  const createScoutLink = useCreateScoutLink();
   const { recent, sinceRank } = getMeetingAttendance(records, useRuleContext());
   const formatLine = (period: string, counts: MeetingCounts) =>
     `${period}: ${formatMeetingCounts(counts)}`;
@@ -53,7 +53,7 @@ const ScoutAttendanceRow = memo(function ScoutAttendanceRow({
       title={getDisplayName(records.scout)}
       detail={lines.join('\n')}
       counts={recent}
-      onPress={() => navigateToScout(records.scout.id)}
+      onPress={createScoutLink(records.scout.id)}
     />
   );
 });

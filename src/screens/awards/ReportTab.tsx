@@ -10,7 +10,7 @@ import type { Award } from '@/domain/awards/awards';
 import { formatAwardDate, formatOutdatedReport, formatRecipientName } from '@/formatting/awards';
 import { formatAwardName } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { t } from '@/i18n';
 import type { SelectionStore } from '@/store/selectionStore';
 import { createStyleHook, layoutStyles, SPACING } from '@/theme';
@@ -55,7 +55,7 @@ export function ReportTab({ awards, selection }: AwardTabProps) {
 
 function RecipientRow({ award, selection }: { award: Award; selection: SelectionStore }) {
   const styles = useStyles();
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const isSelected = useStore(selection, ({ selectedIds }) => selectedIds.has(award.key));
   const { id: scoutId, memberId } = award.records.scout;
   const name = formatRecipientName(award);
@@ -80,7 +80,7 @@ function RecipientRow({ award, selection }: { award: Award; selection: Selection
       <TextButton
         label={t('awards.report.addMemberId')}
         accessibilityLabel={t('awards.report.addMemberIdLabel', { name })}
-        onPress={() => navigation.navigate('ScoutForm', { scoutId })}
+        onPress={createLink('ScoutForm', { scoutId })}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import { Screen } from '@/components/layout/Screen';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { getHoldersByBadgeId } from '@/domain/scouts/scoutGroups';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { BadgeList, CATEGORIES } from './BadgeList';
@@ -9,7 +9,7 @@ import { PartialList } from './PartialList';
 import { useBadgeTabs } from './useBadgeTabs';
 
 export function BadgeCatalogueScreen() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const holdersByBadgeId = getHoldersByBadgeId(useActiveRoster());
   const tabProps = useBadgeTabs([...CATEGORIES, 'partial']);
   return (
@@ -23,7 +23,7 @@ export function BadgeCatalogueScreen() {
           getAppearance={({ id }) => ({
             value: t('common.scoutCount', { count: holdersByBadgeId.get(id)?.length ?? 0 }),
           })}
-          onSelect={({ id }) => navigation.navigate('BadgeDetail', { badgeId: id })}
+          createPressHandler={({ id }) => createLink('BadgeDetail', { badgeId: id })}
         />
       )}
     </Screen>

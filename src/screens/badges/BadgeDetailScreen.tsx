@@ -16,8 +16,8 @@ import { useToday } from '@/context/contexts';
 import { getDefaultEditionYear } from '@/domain/badgeRequirements/attempts';
 import { createChart, getDefaultBadgeSubject } from '@/domain/charts/chartSubjects';
 import { joinDetails } from '@/formatting/text';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useReportActions } from '@/hooks/useReportActions';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -31,7 +31,7 @@ const TAB_NAMES = ['scouts', 'requirements'] as const;
 const MIN_HEADER_HEIGHT = 240;
 
 export function BadgeDetailScreen({ route }: RouteProps<'BadgeDetail'>) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const today = useToday();
   const roster = useActiveRoster();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('scouts');
@@ -67,14 +67,14 @@ export function BadgeDetailScreen({ route }: RouteProps<'BadgeDetail'>) {
             icon={UserRoundPlus}
             label={t('badges.detail.assign')}
             style={styles.button}
-            onPress={() => navigation.navigate('BulkBadge', { badgeId })}
+            onPress={createLink('BulkBadge', { badgeId })}
           />
           {edition && (
             <Button
               icon={Grid3x3}
               label={t('badges.badgeClass.title')}
               style={styles.button}
-              onPress={() => navigation.navigate('BadgeClass', { badgeId })}
+              onPress={createLink('BadgeClass', { badgeId })}
             />
           )}
         </ButtonRow>

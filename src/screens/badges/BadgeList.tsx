@@ -15,11 +15,11 @@ export const CATEGORIES = ['required', 'elective'] as const;
 interface BadgeListProps {
   selectedCategory: (typeof CATEGORIES)[number];
   getAppearance: (badge: MeritBadge) => { value?: string; tone?: Tone };
-  onSelect: (badge: MeritBadge) => void;
+  createPressHandler: (badge: MeritBadge) => () => void;
 }
 
 /** The searchable catalogue. A search covers both categories, with the selected one first. */
-export function BadgeList({ selectedCategory, getAppearance, onSelect }: BadgeListProps) {
+export function BadgeList({ selectedCategory, getAppearance, createPressHandler }: BadgeListProps) {
   const [query, setQuery] = useState('');
 
   const isSearching = query.trim() !== '';
@@ -41,7 +41,7 @@ export function BadgeList({ selectedCategory, getAppearance, onSelect }: BadgeLi
         detail={formatBadgeDetail(badge)}
         value={value}
         leading={<BadgeMedallion badgeId={badge.id} tone={tone} />}
-        onPress={() => onSelect(badge)}
+        onPress={createPressHandler(badge)}
       />
     );
   }

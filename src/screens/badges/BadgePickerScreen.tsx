@@ -40,7 +40,7 @@ export function BadgePickerScreen({ route }: RouteProps<'BadgePicker'>) {
       <BadgeList
         selectedCategory={tabProps.value}
         getAppearance={getAppearance}
-        onSelect={setSelectedBadge}
+        createPressHandler={(badge) => () => setSelectedBadge(badge)}
       />
       {selectedBadge && (
         <CompletionSheet

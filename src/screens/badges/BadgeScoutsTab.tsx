@@ -16,7 +16,7 @@ import type { Roster } from '@/domain/scouts/roster';
 import { getHoldersByBadgeId } from '@/domain/scouts/scoutGroups';
 import { formatDate } from '@/formatting/dates';
 import { formatRankAndPatrol } from '@/formatting/scouts';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { t } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
 import { PartialRow } from './PartialRow';
@@ -30,7 +30,7 @@ interface BadgeScoutsTabProps {
 
 /** Lists the scouts who are working on the badge, then those who have earned it. */
 export function BadgeScoutsTab({ badgeId, roster, header, minHeaderHeight }: BadgeScoutsTabProps) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const workingScouts = roster.filter((records) => findPartial(records, badgeId));
   const holders = getHoldersByBadgeId(roster).get(badgeId) ?? [];
   const hasChart = workingScouts.length > 0 && hasBadgeRequirements(badgeId);
@@ -53,7 +53,7 @@ export function BadgeScoutsTab({ badgeId, roster, header, minHeaderHeight }: Bad
         detail={formatRankAndPatrol(records)}
         value={earnedOn ? formatDate(earnedOn) : undefined}
         leading={<Tile text={getInitials(scout)} />}
-        onPress={() => navigation.navigate('ScoutDetail', { scoutId: scout.id })}
+        onPress={createLink('ScoutDetail', { scoutId: scout.id })}
       />
     );
   }
@@ -74,7 +74,7 @@ export function BadgeScoutsTab({ badgeId, roster, header, minHeaderHeight }: Bad
                 iconTone="accent"
                 title={t('badges.detail.openChart')}
                 detail={t('badges.detail.openChartDetail')}
-                onPress={() => navigation.navigate('RequirementChart', { badgeId })}
+                onPress={createLink('RequirementChart', { badgeId })}
               />
             </Panel>
           )}

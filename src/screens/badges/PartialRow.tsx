@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { BadgeMedallion } from '@/components/badges/BadgeMedallion';
 import { ListRow } from '@/components/ui/ListRow';
 import { getAttemptProgress, type BadgeAttempt } from '@/domain/badgeRequirements/attempts';
 import { getDisplayName } from '@/domain/scouts/names';
 import { formatAttemptStatus } from '@/formatting/badges';
+import { useCreateFlowLink } from '@/hooks/useLinks';
 
 /** Names a scout and what the scout still needs of one badge. */
 export function PartialRow({ partial }: { partial: BadgeAttempt }) {
-  const navigation = useNavigation();
+  const createLink = useCreateFlowLink();
   const { scout, badge } = partial;
   const progress = getAttemptProgress(partial);
   return (
@@ -22,12 +22,10 @@ export function PartialRow({ partial }: { partial: BadgeAttempt }) {
           fraction={progress?.fraction}
         />
       }
-      onPress={() =>
-        navigation.navigate(progress ? 'ScoutBadge' : 'BadgeStartForm', {
-          scoutId: scout.id,
-          badgeId: badge.id,
-        })
-      }
+      onPress={createLink(progress ? 'ScoutBadge' : 'BadgeStartForm', {
+        scoutId: scout.id,
+        badgeId: badge.id,
+      })}
     />
   );
 }

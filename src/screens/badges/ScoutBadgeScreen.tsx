@@ -33,6 +33,7 @@ import { formatDate } from '@/formatting/dates';
 import { formatFieldError } from '@/formatting/fieldErrors';
 import { formatProvenance } from '@/formatting/records';
 import { joinDetails } from '@/formatting/text';
+import { useCreateFlowLink } from '@/hooks/useLinks';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useScoutRecords } from '@/hooks/useTroop';
 import { t } from '@/i18n';
@@ -59,6 +60,7 @@ function ScoutBadge({
   initialFilter,
 }: FlowParamList['ScoutBadge'] & { records: ScoutRecords }) {
   const navigation = useNavigation();
+  const createLink = useCreateFlowLink();
   const { today, activityById } = useRuleContext();
   const [sheetName, setSheetName] = useState<'date' | 'completion' | null>(null);
   const closeSheet = () => setSheetName(null);
@@ -121,7 +123,7 @@ function ScoutBadge({
         <TextButton
           isInHeader
           label={t('badges.scoutBadge.details')}
-          onPress={() => navigation.navigate('BadgeStartForm', { scoutId, badgeId })}
+          onPress={createLink('BadgeStartForm', { scoutId, badgeId })}
         />
       }
       footer={

@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useStore } from 'zustand';
 import { StepScreen } from '@/components/layout/StepScreen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { Button } from '@/components/ui/Button';
 import { listHiddenCompletions } from '@/domain/advancement/bulkCompletions';
+import { useCreateFlowLink } from '@/hooks/useLinks';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { formatTargetStatus, holdsAllItems, type BulkTarget } from './bulkTarget';
 import type { BulkFlow } from './useBulkFlow';
 
 export function ScoutsStep({ flow, target }: { flow: BulkFlow; target: BulkTarget }) {
-  const navigation = useNavigation();
+  const createLink = useCreateFlowLink();
   const roster = useActiveRoster();
   const canContinue = useStore(flow.selection, ({ selectedIds }) =>
     roster.some((records) => selectedIds.has(records.scout.id) && !holdsAllItems(records, target)),
@@ -40,7 +40,7 @@ export function ScoutsStep({ flow, target }: { flow: BulkFlow; target: BulkTarge
             <Button
               icon={EyeOff}
               label={t('bulk.hiddenCompletions.action', { count: hiddenCount })}
-              onPress={() => navigation.navigate('HiddenCompletions', { items: target.items })}
+              onPress={createLink('HiddenCompletions', { items: target.items })}
             />
           )
         }

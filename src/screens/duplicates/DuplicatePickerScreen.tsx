@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { ScoutPicker } from '@/components/scouts/ScoutPicker';
 import { Button } from '@/components/ui/Button';
 import { getFullRoster } from '@/domain/scouts/roster';
+import { useCreateFlowLink } from '@/hooks/useLinks';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { createSelectionStore } from '@/store/selectionStore';
 
 export function DuplicatePickerScreen() {
-  const navigation = useNavigation();
+  const createLink = useCreateFlowLink();
   const roster = getFullRoster(useTroop());
   const [selection] = useState(() => createSelectionStore());
   const selectedIds = useStore(selection, (state) => state.selectedIds);
@@ -23,12 +23,10 @@ export function DuplicatePickerScreen() {
           variant="primary"
           label={t('duplicates.next')}
           isDisabled={selectedIds.size !== 2}
-          onPress={() =>
-            navigation.navigate('MergeDuplicates', {
-              collectionName: 'scouts',
-              ids: [firstId, secondId],
-            })
-          }
+          onPress={createLink('MergeDuplicates', {
+            collectionName: 'scouts',
+            ids: [firstId, secondId],
+          })}
         />
       }
     >

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { PanelList } from '@/components/layout/PanelList';
@@ -7,12 +6,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { listDuplicateSuggestions } from '@/domain/reconciliation/duplicateSuggestions';
+import { useCreateFlowLink } from '@/hooks/useLinks';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { SuggestionRows } from './SuggestionRows';
 
 export function DuplicatesScreen() {
-  const navigation = useNavigation();
+  const createLink = useCreateFlowLink();
   const troop = useTroop();
   return (
     <Screen title={t('duplicates.title')}>
@@ -24,7 +24,7 @@ export function DuplicatesScreen() {
               iconTone="accent"
               title={t('duplicates.chooseScouts')}
               detail={t('duplicates.chooseScoutsDetail')}
-              onPress={() => navigation.navigate('DuplicatePicker')}
+              onPress={createLink('DuplicatePicker')}
             />
           </Panel>
         }

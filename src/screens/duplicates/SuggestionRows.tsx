@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Merge from 'lucide-react-native/icons/merge';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -11,6 +10,7 @@ import {
 import type { Troop } from '@/domain/records/troop';
 import { formatRecordName } from '@/formatting/records';
 import { useCommit } from '@/hooks/useCommit';
+import { useCreateFlowLink } from '@/hooks/useLinks';
 import { t } from '@/i18n';
 import { CANDIDATE_ROW_BY_COLLECTION, TermCandidateRow } from './CandidateRows';
 
@@ -21,23 +21,21 @@ export function SuggestionRows({
   troop: Troop;
   suggestion: DuplicateSuggestion;
 }) {
-  const navigation = useNavigation();
+  const createLink = useCreateFlowLink();
   const { commitPlan } = useCommit();
   const { collectionName, rows } = suggestion;
 
-  async function mergeDuplicates() {
-    if (collectionName !== 'positionTerms') {
-      navigation.navigate('MergeDuplicates', { collectionName, ids: [rows[0].id, rows[1].id] });
-      return;
-    }
-    await commitPlan(
-      (_troop, { now }) => planDuplicateTermMerge(rows, now),
-      () =>
-        t('duplicates.done', {
-          name: formatRecordName(collectionName, rows[0], troop.activityById),
-        }),
-    );
-  }
+  const mergeDuplicates =
+    collectionName !== 'positionTerms'
+      ? createLink('MergeDuplicates', { collectionName, ids: [rows[0].id, rows[1].id] })
+      : () =>
+          commitPlan(
+            (_troop, { now }) => planDuplicateTermMerge(rows, now),
+            () =>
+              t('duplicates.done', {
+                name: formatRecordName(collectionName, rows[0], troop.activityById),
+              }),
+          );
 
   function renderCandidates() {
     if (collectionName === 'positionTerms')

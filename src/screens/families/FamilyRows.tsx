@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -9,6 +8,7 @@ import type { FamilyEmailStatus, Scout } from '@/domain/records/types';
 import type { Family } from '@/domain/scouts/families';
 import { getFullName, getInitials } from '@/domain/scouts/names';
 import { formatScoutNames } from '@/formatting/scouts';
+import { useCreateFlowLink } from '@/hooks/useLinks';
 import { t } from '@/i18n';
 
 const ICON_PROPS_BY_STATUS = {
@@ -39,13 +39,13 @@ export function FamilyRow({ family, status, isNext, onPress }: FamilyRowProps) {
 }
 
 export function MissingEmailRow({ scout }: { scout: Scout }) {
-  const navigation = useNavigation();
+  const createLink = useCreateFlowLink();
   return (
     <ListRow
       title={getFullName(scout)}
       value={t('families.addEmail')}
       leading={<Tile text={getInitials(scout)} />}
-      onPress={() => navigation.navigate('ScoutForm', { scoutId: scout.id })}
+      onPress={createLink('ScoutForm', { scoutId: scout.id })}
     />
   );
 }

@@ -6,6 +6,7 @@ import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { getFullName } from '@/domain/scouts/names';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useScoutRecords } from '@/hooks/useTroop';
@@ -16,6 +17,7 @@ import { getEagleStatus } from '@/reports/builders/eagleStatus';
 
 export function EaglePathScreen({ route }: RouteProps<'EaglePath'>) {
   const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const ruleContext = useRuleContext();
   const { scoutId } = route.params;
   const records = useScoutRecords(scoutId);
@@ -50,7 +52,7 @@ export function EaglePathScreen({ route }: RouteProps<'EaglePath'>) {
             {records.scout.birthDate === null && (
               <Button
                 label={t('planning.eagle.addBirthDate')}
-                onPress={() => navigation.navigate('ScoutForm', { scoutId })}
+                onPress={createLink('ScoutForm', { scoutId })}
               />
             )}
           </>

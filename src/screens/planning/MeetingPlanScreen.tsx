@@ -12,15 +12,15 @@ import { listMeetingTopics, type IncompleteSkill } from '@/domain/planning/meeti
 import { formatRequirementName } from '@/formatting/advancement';
 import { formatFirstNames } from '@/formatting/scouts';
 import { formatNumber, joinDetails } from '@/formatting/text';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useRosterFilter } from '@/hooks/useRosterFilter';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { buildMeetingReport } from '@/reports/builders/meetingReport';
 import { SIZES } from '@/theme';
 
 export function MeetingPlanScreen() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const roster = useActiveRoster();
   const filter = useRosterFilter(roster);
   const hasFilters = filter.patrols.length + filter.activities.length > 0;
@@ -36,12 +36,10 @@ export function MeetingPlanScreen() {
         title={requirement.label}
         detail={`${summary}\n${formatFirstNames(scouts, roster)}`}
         leading={<Tile text={formatNumber(scouts.length)} tone="accent" />}
-        onPress={() =>
-          navigation.navigate('GroupAdvancement', {
-            requirementId: requirement.id,
-            scoutIds: scouts.map(({ scout }) => scout.id),
-          })
-        }
+        onPress={createLink('GroupAdvancement', {
+          requirementId: requirement.id,
+          scoutIds: scouts.map(({ scout }) => scout.id),
+        })}
       />
     );
   }

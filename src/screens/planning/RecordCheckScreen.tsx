@@ -16,7 +16,7 @@ import type { ScoutRecords } from '@/domain/records/troop';
 import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import { formatRecordIssue } from '@/formatting/recordIssues';
 import { formatRankAndPatrol } from '@/formatting/scouts';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { buildRecordCheckReport } from '@/reports/builders/recordCheckReport';
@@ -29,7 +29,7 @@ interface RecordCheckRow {
 }
 
 export function RecordCheckScreen() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const roster = useActiveRoster();
   const today = useToday();
   const [selection, setSelection] = useState<Required<RecordCheckRow>>();
@@ -52,7 +52,7 @@ export function RecordCheckScreen() {
           title={getDisplayName(scout)}
           detail={formatRankAndPatrol(records)}
           leading={<Tile text={getInitials(scout)} />}
-          onPress={() => navigation.navigate('ScoutDetail', { scoutId: scout.id })}
+          onPress={createLink('ScoutDetail', { scoutId: scout.id })}
         />
       );
     return (

@@ -12,7 +12,7 @@ import { listPositionSlots, type PositionSlot } from '@/domain/activities/electi
 import { getDisplayName, getInitials } from '@/domain/scouts/names';
 import { formatTermDates, formatTimeServed } from '@/formatting/activities';
 import { joinDetails } from '@/formatting/text';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { SIZES } from '@/theme';
@@ -21,7 +21,7 @@ import { formatSlotTitle } from './formatSlotTitle';
 const MIN_FOOTER_HEIGHT = 73;
 
 export function PositionsScreen() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const today = useToday();
   const slots = listPositionSlots(useActiveRoster());
   const filledSlots = slots.filter(({ holder }) => holder);
@@ -42,9 +42,7 @@ export function PositionsScreen() {
           formatTimeServed(term, today),
         ].join('\n')}
         leading={<Tile text={getInitials(records.scout)} tone="accent" />}
-        onPress={() =>
-          navigation.navigate('PositionForm', { scoutId: term.scoutId, termId: term.id })
-        }
+        onPress={createLink('PositionForm', { scoutId: term.scoutId, termId: term.id })}
       />
     );
   }
@@ -57,7 +55,7 @@ export function PositionsScreen() {
           variant="primary"
           icon={Vote}
           label={t('positions.election.title')}
-          onPress={() => navigation.navigate('Election')}
+          onPress={createLink('Election')}
         />
       }
     >

@@ -16,13 +16,13 @@ import {
   type ScoutGroup,
 } from '@/domain/scouts/scoutGroups';
 import { formatFirstNames } from '@/formatting/scouts';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { buildGroupReport, formatFilter } from '@/reports/builders/groupReport';
 
 export function GroupReportScreen() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const roster = useActiveRoster();
   const today = useToday();
   const [dimension, setDimension] = useState<GroupDimension>('rank');
@@ -34,7 +34,7 @@ export function GroupReportScreen() {
         detail={formatFirstNames(scouts, roster)}
         value={t('common.scoutCount', { count: scouts.length })}
         leading={filter.dimension === 'badge' && <BadgeMedallion badgeId={filter.value} />}
-        onPress={() => navigation.navigate('FilteredScoutList', { filter })}
+        onPress={createLink('FilteredScoutList', { filter })}
       />
     );
   }

@@ -17,7 +17,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { getFullRoster } from '@/domain/scouts/roster';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 
@@ -48,7 +48,7 @@ const MENU_SECTIONS = [
 ] as const;
 
 export function ReportMenuScreen() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const hasScouts = getFullRoster(useTroop()).length > 0;
   return (
     <Screen title={t('reports.title')} isTabRoot>
@@ -65,7 +65,7 @@ export function ReportMenuScreen() {
                     iconTone="accent"
                     title={t(`${textKey}.title`)}
                     detail={t(`${textKey}.description`)}
-                    onPress={() => navigation.navigate(routeName)}
+                    onPress={createLink(routeName)}
                   />
                 ))}
               </Panel>

@@ -2,22 +2,22 @@ import { useCallback } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { RosterList } from '@/components/scouts/RosterList';
 import { ScoutRow } from '@/components/scouts/ScoutRow';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 
 export function ReportScoutListScreen() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const roster = useActiveRoster();
-  const openReport = useCallback(
-    (scoutId: string) => navigation.navigate('IndividualReport', { scoutId }),
-    [navigation],
+  const createReportLink = useCallback(
+    (scoutId: string) => createLink('IndividualReport', { scoutId }),
+    [createLink],
   );
   return (
     <Screen title={t('reports.individual.chooseScout')}>
       <RosterList
         roster={roster}
-        renderRow={(records) => <ScoutRow records={records} onPress={openReport} />}
+        renderRow={(records) => <ScoutRow records={records} createLink={createReportLink} />}
       />
     </Screen>
   );

@@ -19,7 +19,7 @@ import { formatTermDates, formatTimeServed } from '@/formatting/activities';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails, joinLines } from '@/formatting/text';
 import { formatTotal } from '@/formatting/totals';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useActivityById } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
@@ -81,7 +81,7 @@ interface RowContentProps extends Pick<ScoutTabProps, 'onShowSheet'> {
 }
 
 function RowContent({ row, scoutId, onShowSheet }: RowContentProps): ReactElement {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const today = useToday();
   switch (row.type) {
     case 'position':
@@ -91,21 +91,21 @@ function RowContent({ row, scoutId, onShowSheet }: RowContentProps): ReactElemen
           iconTone={row.term.endedOn ? 'secondary' : 'accent'}
           title={row.title}
           detail={joinLines(formatTermDates(row.term), formatTimeServed(row.term, today))}
-          onPress={() => navigation.navigate('PositionForm', { scoutId, termId: row.term.id })}
+          onPress={createLink('PositionForm', { scoutId, termId: row.term.id })}
         />
       );
     case 'addPosition':
       return (
         <AddRow
           title={t('activities.position.add')}
-          onPress={() => navigation.navigate('PositionForm', { scoutId })}
+          onPress={createLink('PositionForm', { scoutId })}
         />
       );
     case 'addActivity':
       return (
         <AddRow
           title={t('activities.add')}
-          onPress={() => navigation.navigate('ActivityForm', { attendeeIds: [scoutId] })}
+          onPress={createLink('ActivityForm', { attendeeIds: [scoutId] })}
         />
       );
     case 'activity':
@@ -136,14 +136,14 @@ function RowContent({ row, scoutId, onShowSheet }: RowContentProps): ReactElemen
 }
 
 function HistoryLink({ scoutId }: { scoutId: string }) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   return (
     <Panel>
       <MenuRow
         icon={HistoryIcon}
         title={t('history.title')}
         detail={t('history.scoutDescription')}
-        onPress={() => navigation.navigate('History', { scoutId })}
+        onPress={createLink('History', { scoutId })}
       />
     </Panel>
   );

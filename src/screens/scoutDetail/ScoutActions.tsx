@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
 import { useTroopStore } from '@/context/contexts';
 import { getScoutRecords } from '@/domain/records/troop';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useReportActions } from '@/hooks/useReportActions';
 import { useRuleContext } from '@/hooks/useRuleContext';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { t } from '@/i18n';
 import { buildIndividualReport } from '@/reports/builders/individualReport';
 
@@ -17,7 +17,7 @@ interface ScoutActionsProps {
 
 /** Reads the scout's records only when Email is pressed, so a sign-off does not render the buttons. */
 export const ScoutActions = memo(function ScoutActions({ scoutId, onAddBadge }: ScoutActionsProps) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const troopStore = useTroopStore();
   const ruleContext = useRuleContext();
   const { emailReport, isBusy } = useReportActions(() =>
@@ -28,7 +28,7 @@ export const ScoutActions = memo(function ScoutActions({ scoutId, onAddBadge }: 
       <Button label={t('scoutDetail.addBadge')} onPress={onAddBadge} style={styles.action} />
       <Button
         label={t('scoutDetail.report')}
-        onPress={() => navigation.navigate('IndividualReport', { scoutId })}
+        onPress={createLink('IndividualReport', { scoutId })}
         style={styles.action}
       />
       <Button

@@ -1,8 +1,8 @@
-import { startTransition, useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useMemo, useRef, useState } from 'react';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import type { ScoutRecords } from '@/domain/records/troop';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { prependAction, useCreateLink } from '@/hooks/useLinks';
 import { t } from '@/i18n';
 import { ActivityTab } from './ActivityTab';
 import { BadgesTab } from './BadgesTab';
@@ -17,7 +17,7 @@ const TAB_BY_NAME = { ranks: RanksTab, badges: BadgesTab, activity: ActivityTab 
 
 /** The pinned tabs, the list of the selected tab and the sheets. */
 export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('ranks');
   const [isSelecting, setIsSelecting] = useState(false);
   const sheetsRef = useRef<ScoutSheetsHandle>(null);
@@ -25,11 +25,11 @@ export function ScoutDetailBody({ records }: { records: ScoutRecords }) {
   const { earnedRank, clearEarnedRank } = useEarnedRank(scoutId);
 
   const showSheet = useCallback((sheet: ScoutSheet) => sheetsRef.current?.showSheet(sheet), []);
-  const showBadgePicker = useCallback(() => {
+  const showBadgePicker = useMemo(() => {
     // The picker covers this tab, so it need not wait for the grid.
-    startTransition(() => setTabName('badges'));
-    navigation.navigate('BadgePicker', { scoutId });
-  }, [navigation, scoutId]);
+    const showBadgesTab = () => startTransition(() => setTabName('badges'));
+    return prependAction(showBadgesTab, createLink('BadgePicker', { scoutId }));
+  }, [createLink, scoutId]);
 
   const Tab = TAB_BY_NAME[tabName];
   return (

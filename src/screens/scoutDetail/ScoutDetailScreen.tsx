@@ -3,7 +3,7 @@ import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { TextButton } from '@/components/ui/TextButton';
 import { getRankProgress } from '@/domain/advancement/rankProgress';
 import { getDisplayName } from '@/domain/scouts/names';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useScoutRecords } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -11,7 +11,7 @@ import { formatNextRank } from './formatNextRank';
 import { ScoutDetailBody } from './ScoutDetailBody';
 
 export function ScoutDetailScreen({ route }: RouteProps<'ScoutDetail'>) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const { scoutId } = route.params;
   const records = useScoutRecords(scoutId);
   if (!records) return <MissingScoutScreen title={t('scoutDetail.title')} />;
@@ -25,7 +25,7 @@ export function ScoutDetailScreen({ route }: RouteProps<'ScoutDetail'>) {
         <TextButton
           isInHeader
           label={t('common.edit')}
-          onPress={() => navigation.navigate('ScoutForm', { scoutId })}
+          onPress={createLink('ScoutForm', { scoutId })}
         />
       }
     >

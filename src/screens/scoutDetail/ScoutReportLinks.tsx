@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AdvancementRecordLink, EagleWorksheetLink } from '@/components/reports/PaperLinks';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { t } from '@/i18n';
 import { SPACING } from '@/theme';
 
@@ -14,7 +14,7 @@ export function ScoutReportLinks({
   scoutId: string;
   hasLifeRank: boolean;
 }) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   return (
     <Panel style={styles.panel}>
       <MenuRow
@@ -22,7 +22,7 @@ export function ScoutReportLinks({
         iconTone="accent"
         title={t('planning.eagle.title')}
         detail={t('planning.eagle.scoutDescription')}
-        onPress={() => navigation.navigate('EaglePath', { scoutId })}
+        onPress={createLink('EaglePath', { scoutId })}
       />
       <AdvancementRecordLink scoutId={scoutId} />
       {hasLifeRank && <EagleWorksheetLink scoutId={scoutId} />}

@@ -5,19 +5,19 @@ import { RosterList } from '@/components/scouts/RosterList';
 import { ScoutRow } from '@/components/scouts/ScoutRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { getArchivedRoster } from '@/domain/scouts/roster';
-import { useNavigateToScout } from '@/hooks/useTabNavigation';
+import { useCreateScoutLink } from '@/hooks/useLinks';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 
 export function ArchivedScoutsScreen() {
   const roster = getArchivedRoster(useTroop());
-  const navigateToScout = useNavigateToScout();
+  const createScoutLink = useCreateScoutLink();
   return (
     <Screen title={t('scouts.archive.title')}>
       {roster.length > 0 ? (
         <RosterList
           roster={roster}
-          renderRow={(records) => <ScoutRow records={records} onPress={navigateToScout} />}
+          renderRow={(records) => <ScoutRow records={records} createLink={createScoutLink} />}
         />
       ) : (
         <ScrollBody>

@@ -9,13 +9,13 @@ import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { TextButton } from '@/components/ui/TextButton';
 import { filterByPatrol, listPatrols } from '@/domain/scouts/roster';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { prependAction, useCreateLink } from '@/hooks/useLinks';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 
 /** The header buttons of the Scouts list that act on several scouts. */
 export const RosterActions = memo(function RosterActions() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -23,7 +23,7 @@ export const RosterActions = memo(function RosterActions() {
         isInHeader
         label={t('scouts.selection.action')}
         accessibilityLabel={t('scouts.selection.title')}
-        onPress={() => navigation.navigate('SelectScouts')}
+        onPress={createLink('SelectScouts')}
       />
       <IconButton
         label={t('scouts.patrols.menuTitle')}
@@ -36,7 +36,7 @@ export const RosterActions = memo(function RosterActions() {
 });
 
 function RosterMenuSheet({ onClose }: { onClose: () => void }) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const roster = useActiveRoster();
   const patrols = listPatrols(roster);
   return (
@@ -47,10 +47,7 @@ function RosterMenuSheet({ onClose }: { onClose: () => void }) {
           iconTone="accent"
           title={t('positions.title')}
           detail={t('positions.description')}
-          onPress={() => {
-            onClose();
-            navigation.navigate('Positions');
-          }}
+          onPress={prependAction(onClose, createLink('Positions'))}
         />
       </Panel>
       {patrols.length > 0 && (
@@ -62,10 +59,7 @@ function RosterMenuSheet({ onClose }: { onClose: () => void }) {
                 icon={Pencil}
                 title={patrol}
                 detail={t('common.scoutCount', { count: filterByPatrol(roster, patrol).length })}
-                onPress={() => {
-                  onClose();
-                  navigation.navigate('PatrolForm', { patrol });
-                }}
+                onPress={prependAction(onClose, createLink('PatrolForm', { patrol }))}
               />
             ))}
           </Panel>

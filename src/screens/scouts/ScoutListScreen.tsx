@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { getActiveRoster, getArchivedRoster } from '@/domain/scouts/roster';
-import { useNavigateToScout, useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink, useCreateScoutLink } from '@/hooks/useLinks';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { RosterActions } from './RosterActions';
@@ -14,9 +14,9 @@ import { SwipeableScoutRow } from './SwipeableScoutRow';
 import { useDeleteScout } from './useDeleteScout';
 
 export function ScoutListScreen() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const troop = useTroop();
-  const navigateToScout = useNavigateToScout();
+  const createScoutLink = useCreateScoutLink();
   const deleteScout = useDeleteScout();
   const roster = getActiveRoster(troop);
   const archivedCount = getArchivedRoster(troop).length;
@@ -31,7 +31,7 @@ export function ScoutListScreen() {
             label={t('scouts.add')}
             icon={Plus}
             isTinted
-            onPress={() => navigation.navigate('ScoutForm')}
+            onPress={createLink('ScoutForm')}
           />
         </>
       }
@@ -39,7 +39,11 @@ export function ScoutListScreen() {
       <RosterList
         roster={roster}
         renderRow={(records) => (
-          <SwipeableScoutRow records={records} onPress={navigateToScout} onDelete={deleteScout} />
+          <SwipeableScoutRow
+            records={records}
+            createLink={createScoutLink}
+            onDelete={deleteScout}
+          />
         )}
         footer={
           archivedCount > 0 && (
@@ -48,7 +52,7 @@ export function ScoutListScreen() {
                 icon={Archive}
                 title={t('scouts.archive.title')}
                 detail={t('common.scoutCount', { count: archivedCount })}
-                onPress={() => navigation.navigate('ArchivedScouts')}
+                onPress={createLink('ArchivedScouts')}
               />
             </Panel>
           )

@@ -12,13 +12,15 @@ import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, usePalette } from '@
 
 interface SwipeableScoutRowProps {
   records: ScoutRecords;
-  onPress: (scoutId: string) => void;
+  createLink: (scoutId: string) => () => void;
   onDelete: (scout: Scout) => unknown;
 }
 
+const ignorePress = () => {};
+
 export const SwipeableScoutRow = memo(function SwipeableScoutRow({
   records,
-  onPress,
+  createLink,
   onDelete,
 }: SwipeableScoutRowProps) {
   const { scout } = records;
@@ -27,10 +29,8 @@ export const SwipeableScoutRow = memo(function SwipeableScoutRow({
       renderContent={(isSwiped) => (
         <ScoutRow
           records={records}
-          onPress={(scoutId) => {
-            // Releasing a swipe also fires onPress.
-            if (!isSwiped) onPress(scoutId);
-          }}
+          // Releasing a swipe also fires onPress.
+          createLink={isSwiped ? () => ignorePress : createLink}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={() => onDelete(scout)}
         />

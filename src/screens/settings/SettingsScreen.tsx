@@ -14,7 +14,7 @@ import { Section } from '@/components/ui/Section';
 import { HISTORY_DAY_COUNT } from '@/domain/history/types';
 import { THEME_PREFERENCES } from '@/domain/records/types';
 import { useCommit } from '@/hooks/useCommit';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useSettings } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { SharingSettingsRows } from '../sharing/SharingSettingsRows';
@@ -27,7 +27,7 @@ const NAME_SETTINGS = [
 ] as const;
 
 export function SettingsScreen() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const settings = useSettings();
   const { commitPlan } = useCommit();
   return (
@@ -41,7 +41,7 @@ export function SettingsScreen() {
               iconTone="accent"
               title={t(`settings.${settingName}.label`)}
               detail={settings[settingName] || t('settings.notSet')}
-              onPress={() => navigation.navigate('NameSetting', { settingName })}
+              onPress={createLink('NameSetting', { settingName })}
             />
           ))}
         </Panel>
@@ -52,7 +52,7 @@ export function SettingsScreen() {
               icon={FileDown}
               title={t('imports.title')}
               detail={t('imports.description')}
-              onPress={() => navigation.navigate('ImportFile')}
+              onPress={createLink('ImportFile')}
             />
             <ExportCsvRow />
           </Panel>
@@ -63,7 +63,7 @@ export function SettingsScreen() {
               icon={HistoryIcon}
               title={t('history.title')}
               detail={t('history.description', { dayCount: HISTORY_DAY_COUNT })}
-              onPress={() => navigation.navigate('History')}
+              onPress={createLink('History')}
             />
             <DuplicatesRow />
           </Panel>
@@ -86,13 +86,9 @@ export function SettingsScreen() {
             icon={BookOpen}
             title={t('help.title')}
             detail={t('help.description')}
-            onPress={() => navigation.navigate('Help')}
+            onPress={createLink('Help')}
           />
-          <MenuRow
-            icon={Info}
-            title={t('help.about.title')}
-            onPress={() => navigation.navigate('About')}
-          />
+          <MenuRow icon={Info} title={t('help.about.title')} onPress={createLink('About')} />
         </Panel>
         <Panel>
           <DeleteAllDataRow />

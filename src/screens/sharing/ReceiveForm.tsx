@@ -10,13 +10,14 @@ import { Stack } from '@/components/ui/Stack';
 import { useServices } from '@/context/contexts';
 import { parseShareCode } from '@/domain/sharing/shareCode';
 import { useAsyncAction } from '@/hooks/ui/useAsyncAction';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { t } from '@/i18n';
 import type { ShareClient, ShareFailure } from '@/services/sharing/shareClient';
 import { RelayUnavailableCallout, ShareFailureCallout } from './ShareCallouts';
 
 export function ReceiveForm({ hasOpenShare }: { hasOpenShare: boolean }) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const { shareClient } = useServices();
   return (
     <ScrollBody>
@@ -30,7 +31,7 @@ export function ReceiveForm({ hasOpenShare }: { hasOpenShare: boolean }) {
           icon={FileDown}
           title={t('sharing.receive.fileTitle')}
           detail={t('sharing.receive.fileDetail')}
-          onPress={() => navigation.navigate('ImportFile')}
+          onPress={createLink('ImportFile')}
         />
       </Panel>
     </ScrollBody>

@@ -4,14 +4,14 @@ import { Stack } from '@/components/ui/Stack';
 import { TextButton } from '@/components/ui/TextButton';
 import type { Roster } from '@/domain/scouts/roster';
 import { formatInstantDate } from '@/formatting/dates';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useSettings } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { SPACING } from '@/theme';
 import { ScoutCard } from './ScoutCard';
 
 export function FamilyCards({ roster }: { roster: Roster }) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const { lastReceivedAt } = useSettings();
   return (
     <Stack>
@@ -26,7 +26,7 @@ export function FamilyCards({ roster }: { roster: Roster }) {
         </AppText>
         <TextButton
           label={t('sharing.enterCode')}
-          onPress={() => navigation.navigate('ShareData', { initialTab: 'receive' })}
+          onPress={createLink('ShareData', { initialTab: 'receive' })}
         />
       </View>
     </Stack>

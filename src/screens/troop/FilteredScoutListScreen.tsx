@@ -15,7 +15,7 @@ import type { ScoutRecords } from '@/domain/records/troop';
 import { applyFilters, getFilterKey } from '@/domain/scouts/scoutGroups';
 import { formatAge, formatScoutRank } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
-import { useNavigateToScout } from '@/hooks/useTabNavigation';
+import { useCreateScoutLink } from '@/hooks/useLinks';
 import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -25,7 +25,7 @@ import { FilterSheet } from './FilterSheet';
 
 export function FilteredScoutListScreen({ route }: RouteProps<'FilteredScoutList'>) {
   const today = useToday();
-  const navigateToScout = useNavigateToScout();
+  const createScoutLink = useCreateScoutLink();
   const [filterStore] = useState(() => createFilterStore(route.params.filter));
   const { filters, addFilter, removeFilter, clearFilters } = useStore(filterStore);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -33,7 +33,7 @@ export function FilteredScoutListScreen({ route }: RouteProps<'FilteredScoutList
 
   function renderScoutRow(records: ScoutRecords) {
     const detail = joinDetails(formatScoutRank(records), formatAge(records.scout.birthDate, today));
-    return <ScoutRow records={records} detail={detail} onPress={navigateToScout} />;
+    return <ScoutRow records={records} detail={detail} createLink={createScoutLink} />;
   }
 
   return (

@@ -20,8 +20,8 @@ import { getDisplayName } from '@/domain/scouts/names';
 import { formatAttemptStatus } from '@/formatting/badges';
 import { formatHint } from '@/formatting/eligibility';
 import { joinLines } from '@/formatting/text';
+import { useCreateScoutLink } from '@/hooks/useLinks';
 import { useRuleContext } from '@/hooks/useRuleContext';
-import { useNavigateToScout } from '@/hooks/useTabNavigation';
 import { t } from '@/i18n';
 import { createStyleHook, layoutStyles, SPACING, usePalette } from '@/theme';
 
@@ -41,7 +41,7 @@ function formatStepDetail(records: ScoutRecords, { requirement, hint }: NextStep
 /** One scout's progress and next three steps. */
 export const ScoutCard = memo(function ScoutCard({ records }: { records: ScoutRecords }) {
   const styles = useStyles();
-  const navigateToScout = useNavigateToScout();
+  const createScoutLink = useCreateScoutLink();
   const steps = listNextSteps(records, useRuleContext());
   const progress = getRankProgress(records);
   const name = getDisplayName(records.scout);
@@ -56,7 +56,7 @@ export const ScoutCard = memo(function ScoutCard({ records }: { records: ScoutRe
       <AppPressable
         role="button"
         aria-label={`${name}, ${status}`}
-        onPress={() => navigateToScout(records.scout.id)}
+        onPress={createScoutLink(records.scout.id)}
         style={({ pressed }) => [styles.header, pressed && styles.pressedHeader]}
       >
         <ContourLines placement="corner" />

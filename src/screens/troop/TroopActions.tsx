@@ -6,7 +6,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { t } from '@/i18n';
 
 const SECONDARY_ACTIONS = [
@@ -31,14 +31,14 @@ const SECONDARY_ACTIONS = [
 ] as const;
 
 export const TroopActions = memo(function TroopActions() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   return (
     <Stack gap="small">
       <Button
         variant="primary"
         icon={ListChecks}
         label={t('bulk.groupTitle')}
-        onPress={() => navigation.navigate('GroupAdvancement')}
+        onPress={createLink('GroupAdvancement')}
       />
       <Stack direction="row" gap="small" style={styles.actions}>
         {SECONDARY_ACTIONS.map(({ routeName, icon, labelKey, titleKey }) => (
@@ -47,7 +47,7 @@ export const TroopActions = memo(function TroopActions() {
             icon={icon}
             label={t(labelKey)}
             accessibilityLabel={t(titleKey)}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={createLink(routeName)}
             style={styles.action}
           />
         ))}

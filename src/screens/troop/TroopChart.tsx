@@ -10,7 +10,7 @@ import {
   type GroupDimension,
   type ScoutFilter,
 } from '@/domain/scouts/scoutGroups';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { t } from '@/i18n';
 import { formatFilter } from '@/reports/builders/groupReport';
 import { SIZES } from '@/theme';
@@ -23,7 +23,7 @@ const TOP_BADGE_COUNT = 6;
 const WORD_LABEL_WIDTH = 78;
 
 export function TroopChart({ roster, dimension }: { roster: Roster; dimension: GroupDimension }) {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const groups = groupScouts(roster, dimension, useToday());
 
   function formatAxisLabel(filter: ScoutFilter): string {
@@ -38,7 +38,7 @@ export function TroopChart({ roster, dimension }: { roster: Roster; dimension: G
       accessibilityLabel: `${formatFilter(filter)}, ${t('common.scoutCount', { count: scouts.length })}`,
       value: scouts.length,
       isMuted: filter.dimension === 'age' && filter.value === null,
-      onPress: () => navigation.navigate('FilteredScoutList', { filter }),
+      onPress: createLink('FilteredScoutList', { filter }),
     }),
   );
   return <MemoizedChartSection dimension={dimension} bars={bars} />;

@@ -6,32 +6,28 @@ import { AddScoutButton } from '@/components/scouts/NoScouts';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { getArchivedRoster } from '@/domain/scouts/roster';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 
 export function TroopEmptyState() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const hasArchivedScouts = getArchivedRoster(useTroop()).length > 0;
   return (
     <BrandedBody>
       <EmptyState title={t('scouts.empty.title')} message={t('troop.emptyMessage')}>
         <AddScoutButton />
-        <Button
-          icon={FileDown}
-          label={t('imports.title')}
-          onPress={() => navigation.navigate('ImportFile')}
-        />
+        <Button icon={FileDown} label={t('imports.title')} onPress={createLink('ImportFile')} />
         <Button
           icon={Smartphone}
           label={t('sharing.enterCode')}
-          onPress={() => navigation.navigate('ShareData', { initialTab: 'receive' })}
+          onPress={createLink('ShareData', { initialTab: 'receive' })}
         />
         {hasArchivedScouts && (
           <Button
             icon={Archive}
             label={t('scouts.archive.title')}
-            onPress={() => navigation.navigate('ArchivedScouts')}
+            onPress={createLink('ArchivedScouts')}
           />
         )}
       </EmptyState>

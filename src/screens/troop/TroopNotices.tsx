@@ -5,7 +5,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
 import { TextButton } from '@/components/ui/TextButton';
 import { useToday } from '@/context/contexts';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
+import { useCreateLink } from '@/hooks/useLinks';
 import { useSettings, useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
@@ -15,7 +15,7 @@ import { listNotices } from './notices';
 const COLLAPSED_NOTICE_COUNT = 3;
 
 export function TroopNotices() {
-  const navigation = useTabNavigation();
+  const createLink = useCreateLink();
   const [isExpanded, setIsExpanded] = useState(false);
   const notices = listNotices({ troop: useTroop(), settings: useSettings(), today: useToday() });
   if (notices.length === 0) return null;
@@ -40,11 +40,11 @@ export function TroopNotices() {
         )}
       </View>
       <Panel>
-        {visibleNotices.map(({ type, openScreen, ...rowProps }) =>
-          type === 'backup' ? (
-            <BackupRow key={type} title={rowProps.title} iconTone={rowProps.iconTone} />
+        {visibleNotices.map(({ type, destination, ...rowProps }) =>
+          destination ? (
+            <MenuRow key={type} {...rowProps} onPress={createLink(...destination)} />
           ) : (
-            <MenuRow key={type} {...rowProps} onPress={() => openScreen?.(navigation)} />
+            <BackupRow key={type} title={rowProps.title} iconTone={rowProps.iconTone} />
           ),
         )}
       </Panel>

@@ -17,8 +17,9 @@ import type { Settings } from '@/domain/records/types';
 import { getActiveRoster } from '@/domain/scouts/roster';
 import { formatFirstNames } from '@/formatting/scouts';
 import { joinDetails } from '@/formatting/text';
+import type { Destination } from '@/hooks/useLinks';
 import { t } from '@/i18n';
-import type { TabNavigation } from '@/navigation/routes';
+import type { ScreenParamList } from '@/navigation/routes';
 import { formatAtRiskSummary } from '@/reports/builders/eagleStatus';
 import type { Tone } from '@/theme';
 
@@ -31,7 +32,7 @@ interface Notice {
   title: string;
   detail?: string;
   /** Absent for the backup notice, which opens a sheet. */
-  openScreen?: (navigation: TabNavigation) => void;
+  destination?: Destination<ScreenParamList>;
 }
 
 interface NoticeContext {
@@ -56,7 +57,7 @@ function findDeadlineNotice({ troop, today }: NoticeContext): Notice | null {
     iconTone: 'warning',
     title: t('planning.notices.atRisk', { count: deadlines.length }),
     detail: formatAtRiskSummary(deadlines, getActiveRoster(troop), today),
-    openScreen: (navigation) => navigation.navigate('TroopEaglePath'),
+    destination: ['TroopEaglePath'],
   };
 }
 
@@ -69,7 +70,7 @@ function findBoardNotice({ troop, today }: NoticeContext): Notice | null {
     iconTone: 'success',
     title: t('planning.notices.boards', { count: boardCandidates.length }),
     detail: formatNames(boardCandidates, troop),
-    openScreen: (navigation) => navigation.navigate('BoardsOfReview'),
+    destination: ['BoardsOfReview'],
   };
 }
 
@@ -86,7 +87,7 @@ function findAwardNotice({ troop }: NoticeContext): Notice | null {
     iconTone: 'info',
     title: t(`troop.notices.awards.${firstStep}`, { count: counts[firstStep] }),
     detail: joinDetails(...details),
-    openScreen: (navigation) => navigation.navigate('Awards'),
+    destination: ['Awards'],
   };
 }
 
@@ -99,7 +100,7 @@ function findRecordCheckNotice({ troop, today }: NoticeContext): Notice | null {
     iconTone: 'warning',
     title: t('troop.notices.recordChecks', { count: scouts.length }),
     detail: formatNames(scouts, troop),
-    openScreen: (navigation) => navigation.navigate('RecordCheck'),
+    destination: ['RecordCheck'],
   };
 }
 
@@ -122,7 +123,7 @@ function findTroopNameNotice({ settings }: NoticeContext): Notice | null {
     iconTone: 'accent',
     title: t('troop.notices.troopName'),
     detail: t('troop.notices.troopNameDetail'),
-    openScreen: (navigation) => navigation.navigate('NameSetting', { settingName: 'troopName' }),
+    destination: ['NameSetting', { settingName: 'troopName' }],
   };
 }
 

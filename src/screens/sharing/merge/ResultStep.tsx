@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Reply from 'lucide-react-native/icons/reply';
 import { useMemo } from 'react';
@@ -23,6 +22,7 @@ import { listReceivedScoutIds } from '@/domain/sharing/snapshotSource';
 import { formatAdditions } from '@/formatting/additions';
 import { formatOperationCounts, formatOwnerName } from '@/formatting/differences';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useCreateFlowLink } from '@/hooks/useLinks';
 import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { ReviewResult } from '@/store/commitReview';
@@ -50,7 +50,7 @@ export function ResultStep({
   onUndone,
   onDone,
 }: ResultStepProps) {
-  const navigation = useNavigation();
+  const createLink = useCreateFlowLink();
   const troop = useTroop();
   const { source, listedDifferences } = comparison;
   const { rows, scoutCount } = useMemo(() => {
@@ -89,11 +89,9 @@ export function ResultStep({
                 icon={Reply}
                 title={t('sharing.result.shareBack')}
                 detail={t('sharing.result.shareBackDetail')}
-                onPress={() =>
-                  navigation.navigate('ShareBack', {
-                    scoutIds: listReceivedScoutIds(source, troop),
-                  })
-                }
+                onPress={createLink('ShareBack', {
+                  scoutIds: listReceivedScoutIds(source, troop),
+                })}
               />
             )}
           </Panel>
