@@ -30,7 +30,7 @@ test.describe('with one scout', () => {
     await app.pressButton('Select all');
 
     await doubleTapElement(app.getButton('Next: choose the date'));
-    await app.chooseDate('Completed on', '2026-08-02');
+    await app.chooseDate('Date earned', '2026-08-02');
     await app.pressButton('Confirm');
 
     await expect(app.getButton(/^Maya,.*Aug 2, 2026$/)).toBeVisible();
@@ -45,7 +45,7 @@ test.describe('with one scout', () => {
       await row.evaluate((element, options) => element.scrollIntoView(options), { block });
 
       await doubleTapPoint(app.page, await getTapPoint(row, 0.97));
-      await app.chooseDate('Completed on', '2026-08-02');
+      await app.chooseDate('Sign-off date', '2026-08-02');
       await app.pressButton('Save');
 
       await expect(row).toHaveAccessibleName(/Aug 2, 2026$/);

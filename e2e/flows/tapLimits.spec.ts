@@ -97,7 +97,7 @@ test('ten handbook entries on one past date take at most 20 taps', async ({ app,
   await app.pressButton('Select several');
   for (let index = 0; index < 10; index += 1) await page.getByRole('checkbox').nth(index).click();
   await app.pressButton('Sign off 10');
-  await app.chooseDate('Completed on', '2026-11-17');
+  await app.chooseDate('Sign-off date', '2026-11-17');
   await app.pressButton('Save');
 
   await expect(app.getCheckbox(/Nov 17, 2026$/)).toHaveCount(10);

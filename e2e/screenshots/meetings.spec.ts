@@ -80,7 +80,7 @@ test('several completions', async ({ app, page }) => {
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(app, 'rank-selection');
   await app.pressButton('Sign off 2');
-  await app.chooseDate('Completed on', '2027-01-05');
+  await app.chooseDate('Sign-off date', '2027-01-05');
   await captureScreen(app, 'rank-selection-sheet');
   await app.pressButton('Save');
   await app.pressButton('Show what’s left');

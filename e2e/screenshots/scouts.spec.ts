@@ -60,7 +60,7 @@ test('scout detail', async ({ app }) => {
   await captureScreen(app, 'detail-scrolled');
   await app.getCheckbox(/board of review/).click();
   await captureScreen(app, 'sheet-requirement');
-  await app.chooseDate('Completed on', '2099-01-01');
+  await app.chooseDate('Sign-off date', '2099-01-01');
   await captureScreen(app, 'sheet-date-error');
   await app.pressButton('Close');
   await app.pressButton('Rank already earned');

@@ -14,6 +14,11 @@ import { t } from '@/i18n';
 import { formatDate } from './dates';
 import { joinDetails } from './text';
 
+/** Names the date of `items`, which are all of one type. */
+export function formatDateLabel(items: readonly AdvancementItem[]): string {
+  return t(`common.dateLabels.${items[0]?.type === 'badge' ? 'earnedOn' : 'completedOn'}`);
+}
+
 export function formatCurrentRank(rank: Rank | null): string {
   return rank?.title ?? t('common.rankNone');
 }

@@ -43,7 +43,7 @@ function formatRowNames(
       visibleRows.map((row) => ({ collectionName, row })),
       troop.activityById,
     ),
-    hiddenCount > 0 && t('history.hiddenCount', { count: hiddenCount }),
+    hiddenCount > 0 && t('common.hiddenCount', { count: hiddenCount }),
   );
 }
 

@@ -42,7 +42,7 @@ describe('group advancement', () => {
     });
     await chooseRequirements('First Class', '1b');
     await chooseAllScouts();
-    await chooseDate('Completed on', '2026-10-20');
+    await chooseDate('Sign-off date', '2026-10-20');
     await pressButton('Confirm');
     await openScout('Maya');
     await pressButton('Second Class, 1 left');
@@ -117,7 +117,7 @@ describe('group advancement', () => {
     const { connection } = await renderApp({ scouts });
     await chooseRequirements('Scout', '5');
     await chooseAllScouts();
-    await chooseDate('Completed on', '2014-01-01');
+    await chooseDate('Sign-off date', '2014-01-01');
     await pressButton('Confirm');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
@@ -206,6 +206,13 @@ describe('bulk badge assignment', () => {
 
     expect(screen.getByText('2 added, 1 skipped')).toBeOnTheScreen();
     expect(getButton(/^Maya,.*May 1, 2026$/)).toBeOnTheScreen();
+  });
+
+  test('the date has the label of a single badge’s date', async () => {
+    await chooseCooking();
+    await chooseAllScouts();
+
+    expect(getButton(/^Date earned,/)).toBeOnTheScreen();
   });
 
   test('Undo reverses exactly the assignment', async () => {

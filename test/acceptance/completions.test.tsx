@@ -61,7 +61,7 @@ describe('requirements', () => {
   ])('the date %s shows an error and saves nothing', async (date, expectedMessage) => {
     const { connection, initialTroop } = await openScoutDetail({ birthDate: '2013-04-09' });
     await pressCheckbox(/^Scout 1a,/);
-    await chooseDate('Completed on', date);
+    await chooseDate('Sign-off date', date);
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
@@ -71,7 +71,7 @@ describe('requirements', () => {
   test('the date of a completion can be changed', async () => {
     await openScoutDetail({ requirements: { 'scout.1a': '2026-05-01' } });
     await pressCheckbox(/^Scout 1a,/);
-    await chooseDate('Completed on', '2026-03-01');
+    await chooseDate('Sign-off date', '2026-03-01');
     await pressButton('Save');
 
     expect(getCheckbox(/^Scout 1a,.*Mar 1, 2026$/)).toBeChecked();

@@ -74,7 +74,7 @@ test('a group sign-off can be redated', async () => {
   await openSettingsRow('History');
 
   await pressButton('Change the date: Scout 1a');
-  await chooseDate('Date', '2027-01-05');
+  await chooseDate('Sign-off date', '2027-01-05');
   await pressButton('Save');
 
   expect(await readDates()).toEqual(['2027-01-05', '2027-01-05']);

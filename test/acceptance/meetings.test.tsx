@@ -65,12 +65,12 @@ describe('completions', () => {
     const { restartApp } = await renderApp({ scouts });
     await openScout('Ada');
     await pressCheckbox(/^Scout 1a,/);
-    await chooseDate('Completed on', '2026-11-17');
+    await chooseDate('Sign-off date', '2026-11-17');
     await pressButton('Save');
     await restartApp();
     await openScout('Ben');
     await pressCheckbox(/^Scout 1b,/);
-    expect(getButton(/^Completed on, Today/)).toBeOnTheScreen();
+    expect(getButton(/^Sign-off date, Today/)).toBeOnTheScreen();
 
     await pressButton('Last used: Nov 17, 2026');
     await pressButton('Save');

@@ -90,7 +90,7 @@ test('a locked rank gives the count of its hidden completions', async () => {
   await openScout('Maya');
   await pressButton('Life, 8 left');
 
-  expect(screen.getByText('2 sign-offs saved')).toBeOnTheScreen();
+  expect(screen.getByText('2 hidden sign-offs')).toBeOnTheScreen();
 });
 
 test.each([
@@ -141,9 +141,9 @@ describe('a requirement whose date is unknown', () => {
     await renderApp({ scouts: unfinishedScouts });
     await openScout('Maya');
     await pressCheckbox(/^Scout 1a,/);
-    expect(getButton(/^Completed on, Not set/)).toBeOnTheScreen();
+    expect(getButton(/^Sign-off date, Not set/)).toBeOnTheScreen();
 
-    await chooseDate('Completed on', '2026-06-10');
+    await chooseDate('Sign-off date', '2026-06-10');
     await pressButton('Save');
 
     expect(screen.getByRole('checkbox', { name: /^Scout 1a,.*Jun 10, 2026$/ })).toBeChecked();

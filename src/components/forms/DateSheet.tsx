@@ -39,7 +39,7 @@ export function DateSheet({ title, value, formatError, onChange, onClose }: Date
       }
     >
       <DateField
-        label={t('history.redate.date')}
+        label={t('common.dateField.label')}
         value={date}
         onChange={setDate}
         errorMessage={errorMessage}

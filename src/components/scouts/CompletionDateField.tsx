@@ -5,6 +5,7 @@ import { validateEntryDate, type CalendarDate } from '@/domain/dates';
 import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings';
 import { findLastCompletionDate } from '@/domain/history/lastCompletionDate';
 import type { ScoutRecords } from '@/domain/records/troop';
+import { formatDateLabel } from '@/formatting/advancement';
 import { formatDate } from '@/formatting/dates';
 import { formatFieldError } from '@/formatting/fieldErrors';
 import { formatWarnings } from '@/formatting/recordIssues';
@@ -43,7 +44,7 @@ export function CompletionDateField({
   return (
     <>
       <DateField
-        label={t(`scoutDetail.completion.dateLabel.${items[0]?.type ?? 'requirement'}`)}
+        label={formatDateLabel(items)}
         hint={hint}
         value={date}
         onChange={onChange}

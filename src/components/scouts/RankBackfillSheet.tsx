@@ -103,7 +103,7 @@ export function RankBackfillSheet({ records, rank, onClose }: RankBackfillSheetP
     >
       {!isCompact && message}
       <DateField
-        label={t('scoutDetail.backfill.date')}
+        label={t('common.dateLabels.earnedOn')}
         value={date}
         suggestedDate={award?.awardedOn}
         onChange={setDate}

@@ -40,6 +40,8 @@ export const common = {
   scoutCount_other: '{{count, number}} scouts',
   badgeCount_one: '{{count, number}} badge',
   badgeCount_other: '{{count, number}} badges',
+  hiddenCount_one: '{{count, number}} hidden sign-off',
+  hiddenCount_other: '{{count, number}} hidden sign-offs',
   totals: {
     scoutCount_one: 'Scout',
     scoutCount_other: 'Scouts',
@@ -68,7 +70,9 @@ export const common = {
   born: 'Born {{date}}',
   memberId: 'Member ID {{memberId}}',
   clearSearch: 'Clear search',
+  dateLabels: { completedOn: 'Sign-off date', earnedOn: 'Date earned' },
   dateField: {
+    label: 'Date',
     today: 'Today, {{date}}',
     notSet: 'Not set',
     change: 'Change date',

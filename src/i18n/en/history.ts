@@ -39,8 +39,6 @@ export const history = {
     dismissal: 'Kept separate: {{name}}',
     unnamedSender: 'another phone',
   },
-  hiddenCount_one: '{{count, number}} hidden sign-off',
-  hiddenCount_other: '{{count, number}} hidden sign-offs',
   undo: {
     label: 'Undo: {{title}}',
     confirmTitle: 'Undo this change?',
@@ -55,7 +53,6 @@ export const history = {
   redate: {
     label: 'Change the date: {{title}}',
     title: 'Change the date for everyone',
-    date: 'Date',
     done_one: 'Date changed for {{count, number}} scout',
     done_other: 'Date changed for {{count, number}} scouts',
     emptyTitle: 'No date to change',

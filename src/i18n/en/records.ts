@@ -30,7 +30,7 @@ export const records = {
     isOutdoor: 'Outdoors',
     nightCount: 'Nights',
     serviceHours: 'Service hours',
-    isConservation: 'Conservation',
+    isConservation: 'Conservation work',
     startedOn: 'Start date',
     endedOn: 'End date',
     editionYear: 'Requirements year',
@@ -39,7 +39,11 @@ export const records = {
     positionId: 'Position',
   },
   values: { blank: 'Blank', yes: 'Yes', no: 'No' },
-  provenances: { implied: 'Date unknown', estimated: 'From the rank’s date', imported: 'Imported' },
+  provenances: {
+    implied: 'Date unknown',
+    estimated: 'Estimated from the rank’s date',
+    imported: 'Imported',
+  },
   enteredBy: 'Entered by {{name}}',
   approvedBy: 'Approved by {{name}}',
 } as const;

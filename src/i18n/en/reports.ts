@@ -13,6 +13,8 @@ export const reports = {
     message: 'You can send the report with another app instead.',
     confirm: 'Share another way',
   },
+  hiddenCount_one: '{{count}} sign-off toward a later rank',
+  hiddenCount_other: '{{count}} sign-offs toward later ranks',
   progressSection: 'Progress',
   individual: {
     title: 'Individual report',
@@ -50,8 +52,6 @@ export const reports = {
     byScout: 'Every sign-off, by scout',
     completionCount_one: '{{count}} sign-off',
     completionCount_other: '{{count}} sign-offs',
-    hiddenCount_one: '{{count}} sign-off toward a later rank',
-    hiddenCount_other: '{{count}} sign-offs toward later ranks',
     hiddenDetail: 'Saved, and listed once the rank before is earned',
     includeStatus: 'Looking ahead',
     includeStatusHint: 'Adds who is ready for a board or short of time for Eagle',

@@ -15,8 +15,6 @@ export const scoutDetail = {
     earnedOn: 'Earned {{date}}',
     earnedUndated: 'Earned, date unknown',
     locked: 'After {{rank}}',
-    hiddenCount_one: '{{count}} sign-off saved',
-    hiddenCount_other: '{{count}} sign-offs saved',
     addBackfillDate: 'Add the date of {{rank}}',
     backfill: 'Rank already earned',
     changeBackfillDate: 'Change or remove rank',
@@ -49,7 +47,6 @@ export const scoutDetail = {
   completion: {
     lastDate: 'Last used: {{date}}',
     meritBadge: 'Merit badge',
-    dateLabel: { requirement: 'Completed on', badge: 'Date earned' },
     reset: 'Reset to incomplete',
     resetDone: '{{item}} reset for {{name}}',
     rankEarned: '{{name}} earned {{rank}}',
@@ -80,7 +77,6 @@ export const scoutDetail = {
       message:
         'Moves {{rank}} and the requirements filled in with it. Other sign-offs and ranks keep their dates.',
     },
-    date: 'Date earned',
     presented: 'Mark as already presented',
     presentedHint: 'Uncheck to list it among the awards to present',
     laterTitle: '{{rank}} will be dated {{date}}',

@@ -52,7 +52,7 @@ function formatExactDate(completion: RequirementCompletion | undefined): string 
   if (!completion) return t('papers.record.incomplete');
   return isExactProvenance(completion.provenance)
     ? formatDate(completion.completedOn)
-    : t('papers.record.undated');
+    : t('eligibility.dateUnknown');
 }
 
 function buildRequirementSection(progress: RankProgress, rank: Rank): ReportSection {
@@ -87,7 +87,7 @@ function buildHiddenCountSection(progress: RankProgress): ReportSection {
   ).length;
   return {
     title: t('papers.record.laterRanks'),
-    rows: count > 0 ? [{ label: t('papers.record.hiddenCount', { count }) }] : [],
+    rows: count > 0 ? [{ label: t('reports.hiddenCount', { count }) }] : [],
   };
 }
 

@@ -23,7 +23,7 @@ function buildScoutSection({
 }: ScoutAdvancement): ReportSection {
   const badgeDetail = t('scoutDetail.completion.meritBadge');
   const hiddenRow = {
-    label: t('reports.committee.hiddenCount', { count: hiddenCount }),
+    label: t('reports.hiddenCount', { count: hiddenCount }),
     detail: t('reports.committee.hiddenDetail'),
     scoutId: scout.id,
   };

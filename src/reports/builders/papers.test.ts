@@ -122,7 +122,7 @@ describe('advancement record', () => {
   test('gives hidden completions only as a count', () => {
     const text = renderRecord(buildScout({ requirements: { 'second_class.2a': '2026-07-04' } }));
 
-    expect(text).toContain('1 sign-off is saved for later ranks.');
+    expect(text).toContain('1 sign-off toward a later rank');
     expect(text).not.toMatch(/Second Class|Jul 4/);
   });
 

@@ -18,7 +18,7 @@ function buildScoutRow(chart: Chart, records: ScoutRecords): ReportRow {
     label: joinDetails(
       getFullName(records.scout),
       otherEditionYear && formatEditionName(otherEditionYear),
-      isHidden && completedCount > 0 && t('history.hiddenCount', { count: completedCount }),
+      isHidden && completedCount > 0 && t('common.hiddenCount', { count: completedCount }),
     ),
     cells: statuses.map((status) => (isHidden ? '' : MARK_BY_STATUS[status])),
   };

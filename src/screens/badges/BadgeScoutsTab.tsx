@@ -35,7 +35,7 @@ export function BadgeScoutsTab({ badgeId, roster, header, minHeaderHeight }: Bad
   const holders = getHoldersByBadgeId(roster).get(badgeId) ?? [];
   const hasChart = workingScouts.length > 0 && hasBadgeRequirements(badgeId);
 
-  const buildSection = (key: 'workingOn' | 'earnedBy', data: Roster) => ({
+  const buildSection = (key: 'partials' | 'earnedBy', data: Roster) => ({
     key,
     title: t(`badges.detail.${key}`),
     caption: t('common.scoutCount', { count: data.length }),
@@ -60,7 +60,7 @@ export function BadgeScoutsTab({ badgeId, roster, header, minHeaderHeight }: Bad
 
   return (
     <PanelList
-      sections={[buildSection('workingOn', workingScouts), buildSection('earnedBy', holders)]}
+      sections={[buildSection('partials', workingScouts), buildSection('earnedBy', holders)]}
       getRowKey={({ scout }) => scout.id}
       renderRow={renderScoutRow}
       minHeaderHeight={minHeaderHeight + (hasChart ? SIZES.row + SPACING.row : 0)}

@@ -163,7 +163,7 @@ function ScoutBadge({
               />
               <Chip
                 label={dateText}
-                aria-label={`${t('badges.scoutBadge.dateLabel')}, ${dateText}`}
+                aria-label={`${t('common.dateLabels.completedOn')}, ${dateText}`}
                 trailingIcon={Calendar}
                 isSelected={date !== today}
                 onPress={() => setSheetName('date')}
@@ -182,7 +182,7 @@ function ScoutBadge({
       />
       {sheetName === 'date' && (
         <DateSheet
-          title={t('badges.scoutBadge.dateLabel')}
+          title={t('common.dateLabels.completedOn')}
           value={date}
           formatError={(value) =>
             formatFieldError(validateEntryDate(value, today, records.scout.birthDate))

@@ -20,7 +20,7 @@ import { listCompletionWarnings } from '@/domain/eligibility/completionWarnings'
 import { getScoutRecords, type ScoutRecords } from '@/domain/records/troop';
 import { getDisplayName } from '@/domain/scouts/names';
 import type { Roster } from '@/domain/scouts/roster';
-import { formatItemName } from '@/formatting/advancement';
+import { formatDateLabel, formatItemName } from '@/formatting/advancement';
 import { formatWarnings } from '@/formatting/recordIssues';
 import { formatGroupDateError, formatScoutNames } from '@/formatting/scouts';
 import { formatTotal } from '@/formatting/totals';
@@ -114,7 +114,7 @@ export function ConfirmStep({ flow, target }: { flow: BulkFlow; target: BulkTarg
         header={
           <>
             <DateField
-              label={t('scoutDetail.completion.dateLabel.requirement')}
+              label={formatDateLabel(items)}
               value={flow.date}
               onChange={flow.setDate}
               errorMessage={dateErrorMessage}

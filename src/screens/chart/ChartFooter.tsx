@@ -82,7 +82,7 @@ export function ChartFooter({
   return (
     <>
       <FooterDate
-        title={t('badges.scoutBadge.dateLabel')}
+        title={t('common.dateLabels.completedOn')}
         value={date}
         formatError={formatDateError}
         onChange={onChangeDate}

@@ -17,6 +17,8 @@ interface RedateSheetProps {
 
 export function RedateSheet({ title, group, onClose }: RedateSheetProps) {
   const { scouts, date: savedDate } = group;
+  const { summary } = group.entry;
+  const isBadge = summary.type === 'records' && summary.collectionName === 'badgesEarned';
   const today = useToday();
   const { commitPlan, isSaving } = useCommit({ isSingleUse: true });
   const [date, setDate] = useState(savedDate);
@@ -41,7 +43,7 @@ export function RedateSheet({ title, group, onClose }: RedateSheetProps) {
     >
       <AppText tone="secondary">{formatScoutNames(scouts)}</AppText>
       <DateField
-        label={t('history.redate.date')}
+        label={t(`common.dateLabels.${isBadge ? 'earnedOn' : 'completedOn'}`)}
         value={date}
         onChange={setDate}
         errorMessage={errorMessage}

@@ -24,11 +24,7 @@ export function RankHeaderRow({ row, onPress }: RowProps<RankHeaderDescriptor>) 
           {...contentProps}
           accessible
           titleTone="secondary"
-          detail={
-            row.hiddenCount
-              ? t('scoutDetail.ranks.hiddenCount', { count: row.hiddenCount })
-              : undefined
-          }
+          detail={row.hiddenCount ? t('common.hiddenCount', { count: row.hiddenCount }) : undefined}
           trailing={<Lock size={16} color={palette.secondaryText} />}
         />
       ) : (

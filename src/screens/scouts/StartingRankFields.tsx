@@ -44,7 +44,7 @@ export function StartingRankFields({ control, records }: StartingRankFieldsProps
           <FormDateField
             control={control}
             name="earnedRankDate"
-            label={t('scoutDetail.backfill.date')}
+            label={t('common.dateLabels.earnedOn')}
           />
           <StartingRankWarnings control={control} records={records} rankCode={value} />
         </>
