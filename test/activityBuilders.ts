@@ -4,6 +4,7 @@ import type { RuleContext } from '@/domain/advancement/ruleContext';
 import { createRecord } from '@/domain/records/edits';
 import type { ScoutRecords } from '@/domain/records/troop';
 import type { Activity, PositionTerm } from '@/domain/records/types';
+import { OUTING_FIELDS } from '../dev/sample/sampleOutings';
 import { buildTroop, NOW, TODAY } from './builders';
 
 const createVersion = () => createRecord(randomUUID(), {}, NOW);
@@ -13,14 +14,7 @@ export function buildActivity(fields: Partial<Activity> = {}): Activity {
     ...createVersion(),
     name: 'Campout',
     occurredOn: '2026-06-01',
-    mergedIntoId: null,
-    isMeeting: false,
-    isTroopWide: true,
-    patrol: null,
-    isOutdoor: true,
-    nightCount: 0,
-    serviceHours: 0,
-    isConservation: false,
+    ...OUTING_FIELDS,
     ...fields,
   };
 }

@@ -9,7 +9,7 @@ import { isActiveOn, type SampleMember } from './sampleMembers';
 const WEEKS_PER_YEAR = 52;
 const ATTENDANCE_PERCENT = 70;
 
-const OUTING_FIELDS = {
+export const OUTING_FIELDS = {
   mergedIntoId: null,
   isMeeting: false,
   isTroopWide: true,

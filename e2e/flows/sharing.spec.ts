@@ -6,6 +6,7 @@ import {
   importSnapshotFile,
   openSettingsRow,
   selectScouts,
+  startDownload,
   test,
 } from '../support/relayFixtures';
 
@@ -15,13 +16,10 @@ test('a share code transfers every record to a second phone, and sharing back ch
   relay,
 }) => {
   await app.open({ relay, sample: '5' });
-  await otherApp.open({ relay });
   await openSettingsRow(app, 'Share data');
   const code = await createShareCode(app);
 
-  await otherApp.pressButton('Enter a share code');
-  await enterShareCode(otherApp, code.toLowerCase());
-  await otherApp.pressButton('Merge');
+  await startDownload(otherApp, relay, code.toLowerCase());
 
   await expect(otherApp.getText('5 scouts changed on this phone.')).toBeVisible();
   await expect(app.getHeading('The other phone received it')).toBeVisible();
@@ -35,13 +33,10 @@ test('a share code transfers every record to a second phone, and sharing back ch
 
 test('a parent receives only the chosen scout', async ({ app, otherApp, relay }) => {
   await app.open({ relay, sample: '40' });
-  await otherApp.open({ relay });
   await openSettingsRow(app, 'Share data');
   await selectScouts(app, ['Zoë Castellan']);
 
-  await otherApp.pressButton('Enter a share code');
-  await enterShareCode(otherApp, await createShareCode(app));
-  await otherApp.pressButton('Merge');
+  await startDownload(otherApp, relay, await createShareCode(app));
 
   await expect(otherApp.getText('1 scout changed on this phone.')).toBeVisible();
   await expect(otherApp.getText('Zoë Castellan')).toBeVisible();

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import {
   createShareCode,
-  enterShareCode,
   openSettingsRow,
+  startDownload,
   test,
   waitForPartialProgress,
 } from '../support/relayFixtures';
@@ -16,20 +16,14 @@ test('a download that is cut off succeeds after a restart, and only then is the 
   await app.open({ relay, sample: '40' });
   await openSettingsRow(app, 'Share data');
   const code = await createShareCode(app);
-  async function startDownload(relayUrl: string) {
-    await otherApp.open({ relay: relayUrl });
-    await otherApp.pressButton('Enter a share code');
-    await enterShareCode(otherApp, code);
-    await otherApp.pressButton('Merge');
-  }
 
-  await startDownload(slowRelay.url);
+  await startDownload(otherApp, slowRelay.url, code);
   await waitForPartialProgress(otherApp);
   slowRelay.dropConnections();
   await expect(otherApp.getText('Trailmark couldn’t get through')).toBeVisible();
   expect((await app.page.waitForResponse(/\/preview$/)).ok()).toBe(true);
 
-  await startDownload(relay);
+  await startDownload(otherApp, relay, code);
 
   await expect(otherApp.getText('43 scouts changed on this phone.')).toBeVisible();
   await expect(app.getText('The other phone received it')).toBeVisible();

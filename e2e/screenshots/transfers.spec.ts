@@ -3,6 +3,7 @@ import {
   createShareCode,
   enterShareCode,
   openSettingsRow,
+  startDownload,
   test,
   waitForPartialProgress,
 } from '../support/relayFixtures';
@@ -27,10 +28,7 @@ test('a phone’s own code, and a download that is cut off', async ({
   await enterShareCode(app, code);
   await captureScreen(app, 'share-own-code');
 
-  await otherApp.open({ relay: slowRelay.url });
-  await otherApp.pressButton('Enter a share code');
-  await enterShareCode(otherApp, code);
-  await otherApp.pressButton('Merge');
+  await startDownload(otherApp, slowRelay.url, code);
   await waitForPartialProgress(otherApp);
   await captureScreen(otherApp, 'share-receiving');
   slowRelay.dropConnections();

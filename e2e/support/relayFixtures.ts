@@ -61,6 +61,14 @@ export async function enterShareCode(app: AppPage, code: string): Promise<void> 
   await app.pressButton('Continue');
 }
 
+/** Opens an empty phone on `relay`, enters `code` and taps Merge. */
+export async function startDownload(app: AppPage, relay: string, code: string): Promise<void> {
+  await app.open({ relay });
+  await app.pressButton('Enter a share code');
+  await enterShareCode(app, code);
+  await app.pressButton('Merge');
+}
+
 /** Waits until a transfer shows from 20% to 99%. */
 export async function waitForPartialProgress(app: AppPage): Promise<void> {
   await app.page

@@ -1,3 +1,5 @@
+import { scoutFieldNames } from './fieldNames';
+
 /** What a file's columns are read as, and why a row is skipped. */
 export const importTables = {
   columns: {
@@ -24,13 +26,7 @@ export const importTables = {
     },
     roles: {
       fullName: 'Full name',
-      firstName: 'First name',
-      lastName: 'Last name',
-      nickname: 'Nickname',
-      birthDate: 'Birth date',
-      joinDate: 'Join date',
-      patrol: 'Patrol',
-      memberId: 'Member ID',
+      ...scoutFieldNames,
       familyEmail: 'Family email',
       currentRank: 'Current rank',
       currentRankDate: 'Current rank’s date',

@@ -1,3 +1,5 @@
+import { scoutFieldNames } from './fieldNames';
+
 export const records = {
   names: {
     field: '{{field}} for {{name}}',
@@ -11,14 +13,8 @@ export const records = {
     },
   },
   fields: {
-    firstName: 'First name',
-    lastName: 'Last name',
-    nickname: 'Nickname',
-    birthDate: 'Birth date',
-    joinDate: 'Join date',
-    patrol: 'Patrol',
+    ...scoutFieldNames,
     notes: 'Notes',
-    memberId: 'Member ID',
     familyEmails: 'Family email',
     archivedOn: 'Archived',
     archivedPeriods: 'Time archived',

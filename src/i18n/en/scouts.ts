@@ -1,3 +1,5 @@
+import { scoutFieldNames } from './fieldNames';
+
 export const scouts = {
   title: 'Scouts',
   add: 'Add scout',
@@ -60,15 +62,9 @@ export const scouts = {
   form: {
     saveAndAddAnother: 'Save and add another',
     editTitle: 'Edit scout',
-    firstName: 'First name',
+    ...scoutFieldNames,
     firstNameHint: 'The only field you must fill in.',
-    lastName: 'Last name',
-    nickname: 'Nickname',
-    birthDate: 'Birth date',
     birthDateHint: 'Used for age and the Eagle deadline.',
-    joinDate: 'Join date',
-    patrol: 'Patrol',
-    memberId: 'Member ID',
     memberIdHint: 'Matches this scout in Scoutbook and summer camp files.',
     familyEmails: 'Family email',
     familyEmailsHint: 'Where emails about this scout go. Separate several with a space or comma.',

@@ -1,9 +1,9 @@
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { formatNumber } from '@/formatting/text';
-import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, SPACING } from '@/theme';
+import { COMPACT_FONT_SCALE, createStyleHook, SIZES, SPACING } from '@/theme';
+import { BarButton } from './BarButton';
 import { BarPlot } from './BarPlot';
 import { useChartWidth, type ChartBar } from './chartBars';
 
@@ -36,29 +36,20 @@ export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
           barThickness={BAR_THICKNESS}
           style={plotStyle}
         />
-        {bars.map(({ key, label, accessibilityLabel, value, onPress }) => (
-          <AppPressable
-            key={key}
-            role="button"
-            aria-label={accessibilityLabel}
-            onPress={onPress}
-            style={({ pressed }) => [
-              styles.band,
-              pressed && [styles.pressedBand, layoutStyles.pressed],
-            ]}
-          >
+        {bars.map((bar) => (
+          <BarButton key={bar.key} bar={bar} style={styles.band}>
             <AppText
               variant="caption"
               numberOfLines={2}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={{ width: labelWidth - SPACING.screen }}
             >
-              {label}
+              {bar.label}
             </AppText>
             <AppText variant="smallLabel" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {formatNumber(value)}
+              {formatNumber(bar.value)}
             </AppText>
-          </AppPressable>
+          </BarButton>
         ))}
       </View>
     </Panel>
@@ -81,5 +72,4 @@ const useStyles = createStyleHook((palette) => ({
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.row,
   },
-  pressedBand: { backgroundColor: palette.accentSurface },
 }));

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
-import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SPACING } from '@/theme';
+import { COMPACT_FONT_SCALE, createStyleHook, SPACING } from '@/theme';
+import { BarButton } from './BarButton';
 import { BarPlot } from './BarPlot';
 import { getMaxValue, useChartWidth, type ChartBar } from './chartBars';
 
@@ -24,26 +24,20 @@ export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
           barThickness={28}
           style={{ top: PLOT_TOP }}
         />
-        {bars.map(({ key, label, accessibilityLabel, value, onPress }) => (
-          <AppPressable
-            key={key}
-            role="button"
-            aria-label={accessibilityLabel}
-            onPress={onPress}
-            style={({ pressed }) => [
-              { width: bandWidth },
-              pressed && [styles.pressedBand, layoutStyles.pressed],
-            ]}
-          >
+        {bars.map((bar) => (
+          <BarButton key={bar.key} bar={bar} style={{ width: bandWidth }}>
             <View
-              style={[styles.valueColumn, { paddingBottom: (value / maxValue) * PLOT_HEIGHT + 2 }]}
+              style={[
+                styles.valueColumn,
+                { paddingBottom: (bar.value / maxValue) * PLOT_HEIGHT + 2 },
+              ]}
             >
               <AppText
                 variant="smallLabel"
                 align="center"
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
-                {value}
+                {bar.value}
               </AppText>
             </View>
             <AppText
@@ -53,9 +47,9 @@ export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.label}
             >
-              {label}
+              {bar.label}
             </AppText>
-          </AppPressable>
+          </BarButton>
         ))}
       </View>
     </Panel>
@@ -64,7 +58,6 @@ export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
 
 const useStyles = createStyleHook((palette) => ({
   chart: { flexDirection: 'row', backgroundColor: palette.surface },
-  pressedBand: { backgroundColor: palette.accentSurface },
   valueColumn: { height: PLOT_TOP + PLOT_HEIGHT, justifyContent: 'flex-end' },
   label: { paddingTop: SPACING.tiny, paddingBottom: SPACING.row },
 }));
