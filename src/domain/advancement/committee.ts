@@ -47,6 +47,7 @@ function getScoutAdvancement(records: ScoutRecords, { start, end }: DateRange): 
   const progress = getRankProgress(records);
   const requirements: ScoutAdvancement['requirements'] = [];
   let hiddenCount = 0;
+  // In a troop with a long history, most scouts have no completion as late as `start`.
   const candidates = getLatestCompletionDate(progress) < start ? [] : REQUIREMENTS;
   for (const requirement of candidates) {
     const row = progress.completionByRequirementId.get(requirement.id);

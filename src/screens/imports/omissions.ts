@@ -1,5 +1,5 @@
 import { listUnreadColumns } from '@/domain/imports/columns/layout';
-import { hasUncertainSplit } from '@/domain/imports/matching/matchScouts';
+import { hasUncertainSplit, type ScoutMatch } from '@/domain/imports/matching/matchScouts';
 import {
   listUnansweredMatches,
   type ImportOptions,
@@ -21,20 +21,20 @@ export interface Omission {
 const MAX_LISTED_COUNT = 3;
 const MAX_LISTED_COLUMN_COUNT = 8;
 
+const getImportedName = ({ imported }: ScoutMatch) => getFullName(imported.profile);
+
 export function listOmissions(preview: ImportPreview, options: ImportOptions): Omission[] {
   const unapprovedRows = options.includesUnapprovedRows ? [] : preview.unapprovedRows;
   const groups = [
     {
       key: 'unanswered',
       tabName: 'scouts',
-      names: listUnansweredMatches(preview).map(({ imported }) => getFullName(imported.profile)),
+      names: listUnansweredMatches(preview).map(getImportedName),
     },
     {
       key: 'splits',
       tabName: 'scouts',
-      names: preview.matches
-        .filter(hasUncertainSplit)
-        .map(({ imported }) => getFullName(imported.profile)),
+      names: preview.matches.filter(hasUncertainSplit).map(getImportedName),
     },
     {
       key: 'columns',
@@ -44,9 +44,7 @@ export function listOmissions(preview: ImportPreview, options: ImportOptions): O
     {
       key: 'scouts',
       tabName: 'scouts',
-      names: preview.matches
-        .filter(({ isIncluded }) => !isIncluded)
-        .map(({ imported }) => getFullName(imported.profile)),
+      names: preview.matches.filter(({ isIncluded }) => !isIncluded).map(getImportedName),
     },
     {
       key: 'unapproved',

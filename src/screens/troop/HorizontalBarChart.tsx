@@ -12,6 +12,7 @@ const BAR_THICKNESS = 18;
 /** Fits the longest word of a badge name at the default text scale. */
 const LABEL_WIDTH = 120;
 const VALUE_WIDTH = 48;
+
 export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
   const styles = useStyles();
   const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);

@@ -121,7 +121,10 @@ function chooseTable(tables: readonly Table[]) {
   );
 }
 
-const isItemHeading = (heading: string) => findHeadingRole(heading) instanceof Object;
+function isItemHeading(heading: string): boolean {
+  const role = findHeadingRole(heading);
+  return role !== null && typeof role !== 'string';
+}
 
 /**
  * In a header of two rows, a cell of the first qualifies the headings up to the next filled cell:

@@ -126,11 +126,14 @@ export function isWholeItemName(text: string): boolean {
   return rankByItemKey.has(key) || badgeIdByItemKey.has(key);
 }
 
+const RANK_TYPE_PATTERN = /^rank$/i;
+const BADGE_TYPE_PATTERN = /^((merit ?)?badge|mb)$/i;
+
 function findTypeResolver(type: string): ItemResolver | null {
-  if (/^rank$/i.test(type)) {
+  if (RANK_TYPE_PATTERN.test(type)) {
     return (text) => (text.includes('#') ? resolveItemName(text) : resolveRankItem(text));
   }
-  if (/^((merit ?)?badge|mb)$/i.test(type)) {
+  if (BADGE_TYPE_PATTERN.test(type)) {
     return (text) => (text.includes('#') ? resolveItemName(text) : resolveBadge(text));
   }
   if (/^((rank )?requirement|(merit badge|badge|mb) requirement)$/i.test(type)) {
@@ -154,7 +157,8 @@ function findTypeResolver(type: string): ItemResolver | null {
 }
 
 export function isAdvancementType(text: string): boolean {
-  return /^(rank|(merit ?)?badge|mb)s?$/i.test(text);
+  const type = text.replace(/s$/i, '');
+  return RANK_TYPE_PATTERN.test(type) || BADGE_TYPE_PATTERN.test(type);
 }
 
 /** Returns the resolver for the items of one Advancement Type. */

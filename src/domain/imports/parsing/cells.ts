@@ -81,8 +81,9 @@ export const parseEmails = createTextParser((text) => {
 
 /** Parses "2.5", "2,5", "2 1/2" or "2:30". Returns NaN for other text. */
 function parseQuantity(text: string): number {
-  const [, whole, numerator, denominator = 60] =
-    /^(\d+) ([1-3])\/([2-4])$/.exec(text) ?? /^(\d+):([0-5]\d)(?::00)?$/.exec(text) ?? [];
+  const [, hours, minutes] = /^(\d+):([0-5]\d)(?::00)?$/.exec(text) ?? [];
+  if (hours) return Number(hours) + Number(minutes) / 60;
+  const [, whole, numerator, denominator] = /^(\d+) ([1-3])\/([2-4])$/.exec(text) ?? [];
   if (whole) return Number(whole) + Number(numerator) / Number(denominator);
   return /^\d*[.,]?\d+$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 }

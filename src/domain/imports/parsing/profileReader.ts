@@ -1,3 +1,4 @@
+import { addMonths } from '../../dates';
 import { MAX_EMAIL_LIST_LENGTH } from '../../records/fieldSchemas';
 import { normalizeText } from '../../text';
 import { Rejection } from '../errors';
@@ -69,8 +70,7 @@ export function readProfile(row: TableRow, name: PersonName, context: RowContext
   const nickname = context.readOptional(row, indexes.nickname, parseText) ?? name.nickname;
   const parseBirthDate = (cell: string) => {
     const date = parseDate(cell);
-    const isTooRecent =
-      typeof date === 'string' && parseInt(context.today, 10) - parseInt(date, 10) < MIN_AGE;
+    const isTooRecent = typeof date === 'string' && date > addMonths(context.today, -12 * MIN_AGE);
     return isTooRecent ? new Rejection('recentBirthDate', cell) : date;
   };
   const birthDate = context.readOptional(row, indexes.birthDate, parseBirthDate);

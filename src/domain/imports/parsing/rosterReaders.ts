@@ -49,8 +49,8 @@ export function createCurrentRankReader(context: RowContext): EntryReader | null
     const rank = context.readOptional(row, indexes.currentRank, parseRank);
     if (!rank) return;
     // Several rows of a roster are a history of ranks, in which an undated one is not earned.
-    const isHistory = context.hasRowPerScout && row.rowNumber !== scout.rowNumber;
-    scout.currentRankCode = isHistory ? null : rank.code;
+    const isRepeatedScout = context.hasRowPerScout && row.rowNumber !== scout.rowNumber;
+    scout.currentRankCode = isRepeatedScout ? null : rank.code;
     const date = context.readOptional(row, indexes.currentRankDate, parseDate);
     if (date) scout.completions.push(createCompletion(row, { type: 'rank', id: rank.code }, date));
   };

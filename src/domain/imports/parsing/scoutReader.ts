@@ -28,7 +28,7 @@ function removeFormulaGuard(cell: string): string {
 }
 
 /** Without a member id or a birth date, only the patrol tells two scouts of one name apart. */
-function isNamesake(profile: ScoutProfile, other: ScoutProfile | undefined): boolean {
+function hasDifferentPatrol(profile: ScoutProfile, other: ScoutProfile | undefined): boolean {
   if (profile.memberId || profile.birthDate || !profile.patrol || !other?.patrol) return false;
   return getPatrolKey(profile.patrol) !== getPatrolKey(other.patrol);
 }
@@ -77,7 +77,7 @@ export function createScoutReader(context: RowContext, { isRosterReport, hasGrou
     const idText = normalizeText(getCell(row, indexes.scoutId));
     const scoutId = (idText && FIELD_SCHEMAS.id.safeParse(idText).data) || null;
     let key = scoutId ?? [profile.memberId, getNormalizedName(profile), profile.birthDate].join();
-    if (isNamesake(profile, scoutByIdentityKey.get(key)?.profile))
+    if (hasDifferentPatrol(profile, scoutByIdentityKey.get(key)?.profile))
       key += getPatrolKey(profile.patrol ?? '');
     const earlierScout = scoutByIdentityKey.get(key);
     // A history of ranks has a dated row for each.
