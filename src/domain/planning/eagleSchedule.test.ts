@@ -1,6 +1,6 @@
 import { getRankRequirements } from '@/catalogue';
 import { addPositionTerms } from '@test/activityBuilders';
-import { applyPlan, buildScout, mapIdsToDate, NOW, TODAY } from '@test/builders';
+import { applyPlan, buildScout, mapIdsToDate, NOW, TODAY, type ScoutOptions } from '@test/builders';
 import { planBadgeStart } from '../advancement/badgeStarts';
 import type { ScoutRecords } from '../records/troop';
 import { listAtRiskDeadlines } from './deadlineRisk';
@@ -98,6 +98,52 @@ test('the start-by date of an unearned badge puts a Life Scout at risk', () => {
     { deadline: { type: 'badgeStart' } },
   ]);
 });
+
+describe('the earliest date of First Class', () => {
+  const getEarliestDate = (options: ScoutOptions) =>
+    getSchedule(buildScout(options)).milestones[0]?.earliestDate;
+
+  test.each([
+    ['no fitness requirement', {}, '2027-04-05'],
+    ['Tenderfoot 6a ten days ago', { 'tenderfoot.6a': '2026-12-30' }, '2027-03-26'],
+    ['Tenderfoot 6a a year ago', { 'tenderfoot.6a': '2026-01-09' }, '2027-03-06'],
+    ['Tenderfoot 6b today', mapIdsToDate(['tenderfoot.6a', 'tenderfoot.6b'], TODAY), '2027-03-06'],
+    ['only First Class 8a', { 'first_class.8a': '2026-06-01' }, '2027-03-08'],
+  ])('with no rank and %s', (_description, requirements, expectedDate) => {
+    expect(getEarliestDate({ requirements })).toBe(expectedDate);
+  });
+
+  test.each([
+    ['Tenderfoot today', { ranks: { tenderfoot: TODAY } }, '2027-03-06'],
+    ['Tenderfoot a year ago', { ranks: { tenderfoot: '2026-01-09' } }, '2027-02-06'],
+    ['Tenderfoot 6c on an unknown date', { backfilledRanks: { tenderfoot: TODAY } }, '2027-02-06'],
+    [
+      'Tenderfoot, and Second Class 7a ten days ago',
+      { ranks: { tenderfoot: '2026-01-09' }, requirements: { 'second_class.7a': '2026-12-30' } },
+      '2027-01-27',
+    ],
+    ['Second Class four weeks ago', { ranks: { second_class: '2026-12-12' } }, TODAY],
+    [
+      'Second Class and First Class 8a today',
+      { ranks: { second_class: TODAY }, requirements: { 'first_class.8a': TODAY } },
+      TODAY,
+    ],
+  ])('with %s', (_description, options, expectedDate) => {
+    expect(getEarliestDate(options)).toBe(expectedDate);
+  });
+});
+
+test.each([
+  ['2010-07-07', null],
+  ['2010-07-06', 'lateFinish'],
+])(
+  'the fitness weeks of a new Tenderfoot born on %s give the missReason %s',
+  (birthDate, expectedReason) => {
+    const records = buildScout({ birthDate, ranks: { tenderfoot: TODAY } });
+
+    expect(getSchedule(records).missReason).toBe(expectedReason);
+  },
+);
 
 describe('earliest dates of Life and Eagle for a Star Scout since 2026-08-18', () => {
   test.each([

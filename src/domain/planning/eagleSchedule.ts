@@ -7,7 +7,13 @@ import { findTenureDate, getTenureMonthCount } from '../eligibility/tenure';
 import { memoizeByReference } from '../memoize';
 import type { ScoutRecords } from '../records/troop';
 import { compareStrings } from '../text';
-import { findPositionTask, listBadgeTasks, type BadgeTask, type PositionTask } from './timedTasks';
+import {
+  findPositionTask,
+  getFitnessFinishDate,
+  listBadgeTasks,
+  type BadgeTask,
+  type PositionTask,
+} from './timedTasks';
 
 const BOARD_EXTENSION_MONTH_COUNT = 24;
 const MILESTONE_RANKS = RANKS.slice(getRank('first_class').order - 1);
@@ -62,6 +68,7 @@ function buildTimeline(
   const badgeTasks = listBadgeTasks(records, today, lastDay);
 
   function getEarliestDate(rank: Rank, previousEarliestDate?: CalendarDate | null): CalendarDate {
+    if (rank.code === 'first_class') return getFitnessFinishDate(records, today);
     const tenureDate = previousEarliestDate
       ? addMonths(previousEarliestDate, getTenureMonthCount(rank.code))
       : findTenureDate(records, rank.code);

@@ -7,12 +7,23 @@ import { findPartial } from '../badgeRequirements/attempts';
 import { addDays, addMonths, getLaterDate, getLatestStartDate, type CalendarDate } from '../dates';
 import { measurePositionTime, type PositionTime } from '../eligibility/positionTime';
 import { findPreviousRankDate } from '../eligibility/tenure';
+import { isExactProvenance } from '../records/fieldSchemas';
 import type { ScoutRecords } from '../records/troop';
 
 const TIMED_BADGES = [
   { badge: getBadge('personal_management'), dayCount: 13 * 7 },
   { badge: getBadge('family_life'), dayCount: 90 },
   { badge: getBadge('personal_fitness'), dayCount: 12 * 7 },
+];
+
+/** Each runs for `dayCount` days from the completion of the one before it. */
+const FITNESS_STEPS = [
+  { requirementId: 'tenderfoot.6a', dayCount: 0 },
+  { requirementId: 'tenderfoot.6b', dayCount: 30 },
+  // The retest follows the same 30 days.
+  { requirementId: 'tenderfoot.6c', dayCount: 0 },
+  { requirementId: 'second_class.7a', dayCount: 4 * 7 },
+  { requirementId: 'first_class.8a', dayCount: 4 * 7 },
 ];
 
 interface TimedTask {
@@ -35,6 +46,24 @@ export interface PositionTask extends TimedTask {
   positionTime: PositionTime | null;
   /** False when the scout has no position at all, so the months may have been served unrecorded. */
   isRecorded: boolean;
+}
+
+/** Returns the earliest date, from `today` on, with every fitness requirement through First Class complete. */
+export function getFitnessFinishDate(records: ScoutRecords, today: CalendarDate): CalendarDate {
+  const { completionByRequirementId } = getRankProgress(records);
+  let finishDate = today;
+  // Null after an inexact date, which is only an upper bound, so the next step's days may have passed.
+  let startDate: CalendarDate | null = null;
+  for (const { requirementId, dayCount } of FITNESS_STEPS) {
+    const completion = completionByRequirementId.get(requirementId);
+    if (completion) {
+      startDate = isExactProvenance(completion.provenance) ? completion.completedOn : null;
+    } else {
+      startDate = startDate ? getLaterDate(today, addDays(startDate, dayCount)) : today;
+      finishDate = getLaterDate(finishDate, startDate);
+    }
+  }
+  return finishDate;
 }
 
 /** Returns the timed badges that are not earned. Empty once Eagle's badge requirement is complete. */
