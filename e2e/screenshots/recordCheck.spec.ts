@@ -52,7 +52,7 @@ for (const { name, issue, target } of FORM_CORRECTIONS) {
     await app.pressButton(/^Record check/);
     await app.pressButton(issue);
     await app.pressButton(target);
-    await expect(app.getHeading('Record check')).toBeHidden();
+    await expect(app.getHeading('What needs correcting?')).toBeHidden();
     await captureScreen(app, `record-check-${name}`);
   });
 }

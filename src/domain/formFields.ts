@@ -7,6 +7,7 @@ export const FIELD_ERROR_CODES = [
   'futureDate',
   'beforeBirthDate',
   'afterCompletionDate',
+  'afterJoinDate',
   'duplicateMemberId',
   'invalidEmails',
   'selectionRequired',

@@ -3,6 +3,7 @@ import { getRankRequirements } from '@/catalogue';
 import { addPositionTerms } from '../activityBuilders';
 import { buildScout, mapIdsToDate } from '../builders';
 import {
+  chooseDate,
   getButton,
   getCheckbox,
   openReport,
@@ -136,4 +137,18 @@ test('a meeting row opens group advancement with the patrol’s scouts who need 
   expect(screen.getByText('First Class 3b')).toBeOnTheScreen();
   expect(getCheckbox(/^Maya,/)).toBeChecked();
   expect(getCheckbox(/^Ada,/)).not.toBeChecked();
+});
+
+test('Record check corrects a join date in a sheet', async () => {
+  await renderApp({
+    scouts: [buildScout({ joinDate: '2026-09-01', badges: { chess: '2026-03-03' } })],
+  });
+  await openReport('Record check');
+
+  await pressButton(/before the join date/);
+  await pressButton('The join date');
+  await chooseDate('Join date', '2025-09-02');
+  await pressButton('Save');
+
+  expect(screen.getByText('No contradictions found')).toBeOnTheScreen();
 });

@@ -16,7 +16,9 @@ import { familyEmailsSchema } from './families';
 import { normalizeMemberId, removePatrolSuffix } from './profileFields';
 import type { Roster } from './roster';
 
-function isMovedPastCompletion(birthDate: CalendarDate, records: ScoutRecords): boolean {
+export const TYPICAL_JOINING_AGE_MONTHS = 11 * 12;
+
+export function isMovedPastCompletion(birthDate: CalendarDate, records: ScoutRecords): boolean {
   const dates = [
     ...excludeDeleted(records.requirementCompletions)
       .filter((row) => isExactProvenance(row.provenance))

@@ -93,6 +93,7 @@ export const common = {
     invalidServiceHours: 'Enter 0 or more hours, such as 2 or 2.5',
     excessiveServiceHours: 'That is more hours than one scout could give at this activity',
     afterCompletionDate: 'The birth date can’t be after one of this scout’s sign-offs',
+    afterJoinDate: 'The birth date can’t be after the join date',
     invalidEmails: 'Enter each address in full, such as ann@example.com',
     duplicateMemberId: 'Another scout already has this member ID',
   },

@@ -17,6 +17,7 @@ export const recordCheck = {
     missingPosition: 'A position is missing',
     missingBadge: 'A badge is missing or has the wrong date',
   },
+  profileDate: { birthDate: 'Set the birth date', joinDate: 'Set the join date' },
   issues: {
     rankOrder: '{{rank}} is dated {{date}}, before {{lowerRank}} on {{lowerDate}}.',
     tenure: '{{item}} is dated {{date}}, but the time in rank isn’t met until {{eligibleOn}}.',

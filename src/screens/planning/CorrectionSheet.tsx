@@ -16,6 +16,7 @@ import { getDisplayName } from '@/domain/scouts/names';
 import { formatCorrectionTarget, formatRecordIssue } from '@/formatting/recordIssues';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { t } from '@/i18n';
+import { ProfileDateSheet } from './ProfileDateSheet';
 
 interface CorrectionSheetProps {
   records: ScoutRecords;
@@ -31,9 +32,6 @@ export function CorrectionSheet({ records, issue, onClose }: CorrectionSheetProp
 
   function openTarget(target: CorrectionTarget) {
     switch (target.type) {
-      case 'profile':
-        navigation.navigate('ScoutForm', { scoutId });
-        break;
       case 'badgeStart':
         navigation.navigate('BadgeStartForm', { scoutId, badgeId: target.id });
         break;
@@ -53,6 +51,8 @@ export function CorrectionSheet({ records, issue, onClose }: CorrectionSheetProp
     onClose();
   }
 
+  if (sheetTarget?.type === 'profile')
+    return <ProfileDateSheet records={records} fieldName={sheetTarget.id} onClose={onClose} />;
   if (sheetTarget?.type === 'rank')
     return <RankBackfillSheet records={records} rank={getRank(sheetTarget.id)} onClose={onClose} />;
   if (sheetTarget?.type === 'requirement' || sheetTarget?.type === 'badge')

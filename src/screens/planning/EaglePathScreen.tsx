@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TitleBanner } from '@/components/layout/TitleBanner';
 import { ReportActions } from '@/components/reports/ReportActions';
@@ -6,7 +7,6 @@ import { MissingScoutScreen } from '@/components/scouts/MissingScoutScreen';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { getFullName } from '@/domain/scouts/names';
-import { useCreateLink } from '@/hooks/useLinks';
 import { useRuleContext } from '@/hooks/useRuleContext';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { useScoutRecords } from '@/hooks/useTroop';
@@ -14,13 +14,14 @@ import { t } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { buildEaglePathReport } from '@/reports/builders/eaglePathReport';
 import { getEagleStatus } from '@/reports/builders/eagleStatus';
+import { ProfileDateSheet } from './ProfileDateSheet';
 
 export function EaglePathScreen({ route }: RouteProps<'EaglePath'>) {
   const navigation = useTabNavigation();
-  const createLink = useCreateLink();
   const ruleContext = useRuleContext();
   const { scoutId } = route.params;
   const records = useScoutRecords(scoutId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t('planning.eagle.title');
   if (!records) return <MissingScoutScreen title={title} />;
 
@@ -52,7 +53,7 @@ export function EaglePathScreen({ route }: RouteProps<'EaglePath'>) {
             {records.scout.birthDate === null && (
               <Button
                 label={t('planning.eagle.addBirthDate')}
-                onPress={createLink('ScoutForm', { scoutId })}
+                onPress={() => setIsSheetOpen(true)}
               />
             )}
           </>
@@ -64,6 +65,13 @@ export function EaglePathScreen({ route }: RouteProps<'EaglePath'>) {
           />
         }
       />
+      {isSheetOpen && (
+        <ProfileDateSheet
+          records={records}
+          fieldName="birthDate"
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -8,13 +8,15 @@ import { addMonths } from '@/domain/dates';
 import type { ScoutRecords } from '@/domain/records/troop';
 import { getFullName } from '@/domain/scouts/names';
 import { findScoutByName, type Roster } from '@/domain/scouts/roster';
-import type { ScoutFormInput, ScoutFormValues } from '@/domain/scouts/scoutForm';
+import {
+  TYPICAL_JOINING_AGE_MONTHS,
+  type ScoutFormInput,
+  type ScoutFormValues,
+} from '@/domain/scouts/scoutForm';
 import { t } from '@/i18n';
 import { SIZES } from '@/theme';
 import { PatrolField } from './PatrolField';
 import { StartingRankFields } from './StartingRankFields';
-
-const TYPICAL_JOINING_AGE_MONTHS = 11 * 12;
 
 interface FieldGroupProps {
   control: Control<ScoutFormInput, unknown, ScoutFormValues>;

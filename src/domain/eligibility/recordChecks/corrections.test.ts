@@ -3,7 +3,7 @@ import { applyPlan, buildScout, NOW, TODAY } from '@test/builders';
 import { planBadgeStart } from '../../advancement/badgeStarts';
 import { planCompletion } from '../../advancement/completions';
 import type { ScoutRecords } from '../../records/troop';
-import { listCorrectionTargets } from './corrections';
+import { listCorrectionTargets, validateProfileDate } from './corrections';
 import { listRecordIssues } from './recordIssues';
 
 const listTargets = (records: ScoutRecords) =>
@@ -35,4 +35,21 @@ test('a badge earned before its start has the start as a target', () => {
   const plan = planBadgeStart(records, 'art', { startedOn: '2026-06-01' }, NOW);
 
   expect(listTargets(applyPlan(records, plan))[1]).toEqual({ type: 'badgeStart', id: 'art' });
+});
+
+test.each([
+  ['joinDate', '2014-04-30', 'beforeBirthDate'],
+  ['joinDate', '2026-06-01', null],
+  ['birthDate', '2027-01-10', 'futureDate'],
+  ['birthDate', '2026-03-04', 'afterCompletionDate'],
+  ['birthDate', '2025-09-03', 'afterJoinDate'],
+  ['birthDate', null, null],
+] as const)('a %s of %s has the error %s', (fieldName, date, expectedError) => {
+  const records = buildScout({
+    birthDate: '2014-05-01',
+    joinDate: '2025-09-02',
+    badges: { chess: '2026-03-03' },
+  });
+
+  expect(validateProfileDate(records, fieldName, date, TODAY)).toBe(expectedError);
 });

@@ -1,10 +1,13 @@
 import { getRank, getRequirement, type RankCode } from '@/catalogue';
 import { listHeldPositions, type HeldPosition } from '../../activities/positionTerms';
 import { getRankProgress, listRankCompletions } from '../../advancement/rankProgress';
+import { validateEntryDate, type CalendarDate } from '../../dates';
+import type { FieldErrorCode } from '../../formFields';
 import type { ScoutRecords } from '../../records/troop';
+import { getStartingRankValues, isMovedPastCompletion } from '../../scouts/scoutForm';
 import { findPreviousRankDate } from '../tenure';
 import { getCompletionSubject, listDatedRanks } from './rankChecks';
-import type { IssueSubject, RecordIssue } from './types';
+import type { IssueSubject, ProfileDateField, RecordIssue } from './types';
 
 /** A record that may be wrong, or one that may be missing. */
 export type CorrectionTarget =
@@ -65,4 +68,21 @@ export function listCorrectionTargets(
   issue: RecordIssue,
 ): CorrectionTarget[] {
   return [issue.subject, ...listContradictedTargets(records, issue)];
+}
+
+/** Applies the Scout Form's rules to one date, with the scout's other fields as stored. */
+export function validateProfileDate(
+  records: ScoutRecords,
+  fieldName: ProfileDateField,
+  date: CalendarDate | null,
+  today: CalendarDate,
+): FieldErrorCode | null {
+  if (date === null) return null;
+  const { birthDate, joinDate } = records.scout;
+  if (fieldName === 'joinDate') return validateEntryDate(date, today, birthDate);
+  const { earnedRankDate } = getStartingRankValues(records);
+  if (date > today) return 'futureDate';
+  if (isMovedPastCompletion(date, records) || (earnedRankDate && date > earnedRankDate))
+    return 'afterCompletionDate';
+  return joinDate && date > joinDate ? 'afterJoinDate' : null;
 }

@@ -3,11 +3,11 @@ import type { AdvancementItem } from '../../advancement/completions';
 import type { CalendarDate } from '../../dates';
 import type { Counter } from '../counters';
 
+export type ProfileDateField = 'birthDate' | 'joinDate';
+
 /** The record that a person corrects to resolve an issue. A `rank` is a backfilled rank. */
 export type IssueSubject =
-  | AdvancementItem
-  | { type: 'rank'; id: RankCode }
-  | { type: 'profile'; id: 'birthDate' | 'joinDate' };
+  AdvancementItem | { type: 'rank'; id: RankCode } | { type: 'profile'; id: ProfileDateField };
 
 /** A failed record check: a contradiction in one scout's records. */
 export type RecordIssue = { subject: IssueSubject } & (
