@@ -30,6 +30,34 @@ test('attendance', async ({ app, page }) => {
   await captureScreen(app, 'attendance-outing');
 });
 
+test('a past patrol meeting with a guest and a move', async ({ app, page }) => {
+  await app.openTab('Scouts');
+  await app.pressButton('Select scouts');
+  await page.getByRole('radio', { name: 'Falcon' }).click();
+  await page.getByRole('checkbox').first().click();
+  await app.pressButton('Move to a patrol');
+  await app.pressButton('Otter');
+  await app.pressButton('Move 1 scout');
+  await app.openTab('Troop');
+  await app.pressButton('Attendance');
+  await app.pressButton('Today’s meeting');
+  await app.pressButton('Details');
+  await app.chooseDate('Date', '2026-12-03');
+  await app.pressButton('Next: choose scouts');
+  await page.getByRole('radio', { name: 'Wolf' }).click();
+  await page.getByRole('checkbox').first().click();
+  await page.getByRole('radio', { name: 'Otter' }).click();
+  for (const index of [3, 4, 5]) await page.getByRole('checkbox').nth(index).click();
+  await captureScreen(app, 'attendance-guest');
+  await app.pressButton('Save');
+  await captureScreen(app, 'attendance-audience-question');
+  await page.getByRole('radio', { name: 'Otter patrol' }).click();
+  await captureScreen(app, 'attendance-absences');
+  await app.pressButton('Back');
+  await app.pressButton('Change');
+  await captureScreen(app, 'attendance-audience-patrol');
+});
+
 test('patrols', async ({ app, page }) => {
   await app.openTab('Scouts');
   await app.pressButton('Select scouts');

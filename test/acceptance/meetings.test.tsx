@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { planScoutUpdate } from '@/domain/scouts/scoutChanges';
 import { addAttendances, addPositionTerms, buildActivity } from '../activityBuilders';
-import { buildScout, NOW } from '../builders';
+import { applyPlan, buildScout, buildTroop, NOW } from '../builders';
 import {
   chooseDate,
   fillField,
@@ -12,6 +13,7 @@ import {
   pressButton,
   pressCheckbox,
   pressEmailButton,
+  pressRadio,
   queryButton,
   selectScreenTab,
 } from '../interactions';
@@ -38,6 +40,38 @@ describe('attendance', () => {
 
     expect(screen.getAllByText(/2 scouts need it\sAda and Ben/)).not.toHaveLength(0);
     expect(screen.queryByText(/Eli\b/)).toBeNull();
+  });
+
+  test('a guest at a patrol’s meeting makes Save ask who was expected', async () => {
+    await renderApp({ scouts: [...scouts, buildScout({ patrol: 'Otter' })] });
+    await pressButton('Attendance');
+    await pressButton('Today’s meeting');
+    for (const name of [/^Ada,/, /^Ben,/, /^Eli,/]) await pressCheckbox(name);
+    await pressButton('Save');
+    await pressRadio('Wolf patrol');
+
+    await selectScreenTab('By scout');
+    expect(getButton(/^Maya,.*No meetings logged/)).toBeOnTheScreen();
+  });
+
+  test('a move since a patrol’s meeting makes Save ask who missed it', async () => {
+    const maya = buildScout({ patrol: 'Otter', createdAt: '2026-09-01T12:00:00.000Z' });
+    const movePlan = planScoutUpdate(buildTroop([maya]), maya.scout.id, { patrol: 'Wolf' }, NOW);
+    await renderApp({ scouts: [...scouts, applyPlan(maya, movePlan)] });
+    await pressButton('Attendance');
+    await pressButton('Today’s meeting');
+    await pressButton('Details');
+    await chooseDate('Date', '2026-12-03');
+    await pressButton('Next: choose scouts');
+    await pressCheckbox(/^Ben,/);
+    await pressButton('Save');
+    expect(getCheckbox(/^Maya,.*Moved from Otter on Jan 9, 2027/)).not.toBeChecked();
+    expect(getCheckbox(/^Eli,/)).toBeChecked();
+
+    await pressCheckbox(/^Maya,/);
+    await pressButton('Save');
+    await selectScreenTab('By scout');
+    expect(getButton(/^Maya,.*0 of 1 meeting/)).toBeOnTheScreen();
   });
 
   test('nights edited on one scout’s page leave the other attendees unchanged', async () => {

@@ -1,67 +1,26 @@
-import { planActivitySave, type ActivityEntry } from '@/domain/activities/activityChanges';
 import { listAttendeeIds } from '@/domain/activities/attendance';
-import { getMeetingAttendance } from '@/domain/activities/meetingAttendance';
 import {
   ATTENDEE_AUDIENCE,
   createPatrolAudience,
-  getDefaultAudience,
   TROOP_AUDIENCE,
 } from '@/domain/activities/meetingAudience';
 import { listDuplicateSuggestions } from '@/domain/reconciliation/duplicateSuggestions';
 import { planPatrolRename } from '@/domain/scouts/patrolChanges';
-import { getFullRoster } from '@/domain/scouts/roster';
 import { TODAY } from '../builders';
 import { MINUTE_MS, shareBothWays } from './dateScenarios';
-import { buildId } from './recordBuilders';
+import {
+  ADA_ID,
+  BEN_ID,
+  createLeaderPhone,
+  ELI_ID,
+  listAttendanceRatios,
+  MEETING_ID,
+  MEETING_VALUES,
+  OTHER_MEETING_ID,
+  saveMeeting,
+  shareScout,
+} from './meetingScenarios';
 import { SimulatedPhone } from './SimulatedPhone';
-
-const ADA_ID = buildId(1);
-const BEN_ID = buildId(2);
-const ELI_ID = buildId(3);
-const MEETING_ID = buildId(10);
-const OTHER_MEETING_ID = buildId(11);
-const MEETING_VALUES = {
-  name: 'Patrol meeting',
-  occurredOn: '2026-12-03',
-  isMeeting: true,
-  isOutdoor: false,
-  nightCount: 0,
-  serviceHours: 0,
-  isConservation: false,
-};
-
-/** Ada and Ben are Otters, and Eli is a Wolf. */
-function createLeaderPhone(): SimulatedPhone {
-  const phone = new SimulatedPhone();
-  const joinDate = '2025-01-07';
-  phone.addScout(ADA_ID, { firstName: 'Ada', patrol: 'Otter', joinDate });
-  phone.addScout(BEN_ID, { firstName: 'Ben', patrol: 'Otter', joinDate });
-  phone.addScout(ELI_ID, { firstName: 'Eli', patrol: 'Wolf', joinDate });
-  return phone;
-}
-
-/** Uses the default audience unless `entry` has one. */
-function saveMeeting(phone: SimulatedPhone, scoutIds: string[], entry?: Partial<ActivityEntry>) {
-  const { troop, now } = phone;
-  const activityId = entry?.activityId ?? MEETING_ID;
-  const attendeeIds = new Set(scoutIds);
-  const audience = getDefaultAudience(troop, activityId, attendeeIds, TODAY);
-  const fullEntry = { activityId, values: MEETING_VALUES, attendeeIds, audience, ...entry };
-  phone.commitPlan(planActivitySave(troop, fullEntry, { now, createId: () => activityId }));
-}
-
-/** Returns "attended/expected" for each scout, in name order. */
-function listAttendanceRatios({ troop }: SimulatedPhone): string[] {
-  return getFullRoster(troop).map((records) => {
-    const { recent } = getMeetingAttendance(records, { ...troop, today: TODAY });
-    return `${recent.attendedCount}/${recent.meetingCount}`;
-  });
-}
-
-function shareScout(phone: SimulatedPhone, scoutId: string, receiver = new SimulatedPhone()) {
-  receiver.mergeSnapshot(phone.exportSnapshot({ type: 'scouts', scoutIds: new Set([scoutId]) }));
-  return receiver;
-}
 
 describe('a meeting that only an Otter attended', () => {
   let phone: SimulatedPhone;

@@ -2,10 +2,11 @@ import { createRecord, createTombstones, reviseRecord, upsertItemRecord } from '
 import type { ScoutRecords, Troop } from '../records/troop';
 import type { Activity, Attendance, WriteContext, WritePlan } from '../records/types';
 import { getFieldVersion, setFieldVersions } from '../records/versions';
-import { filterByPatrol, getActiveRoster, getFullRoster } from '../scouts/roster';
+import { getFullRoster } from '../scouts/roster';
 import type { ActivityFormValues } from './activityForm';
 import { findAttendance, getAttendanceAmounts, type AttendanceAmounts } from './attendance';
 import { TROOP_AUDIENCE, type MeetingAudience } from './meetingAudience';
+import { listNonAttendees } from './patrolAbsences';
 
 const NO_OWN_AMOUNTS: AttendanceAmounts = { nightCount: null, serviceHours: null };
 
@@ -50,25 +51,42 @@ export interface ActivityEntry {
   attendeeIds: ReadonlySet<string>;
   /** An attendee without an entry keeps the stored amounts. */
   amountsByScoutId?: AmountsByScoutId;
+  /** The members whom the user marked as having missed a patrol's meeting. */
+  absenteeIds?: ReadonlySet<string>;
+}
+
+function getAbsenteeIds(
+  troop: Troop,
+  { id: activityId, occurredOn, patrol }: Activity,
+  { attendeeIds, absenteeIds }: ActivityEntry,
+): Set<string> {
+  if (patrol === null) return new Set();
+  return new Set(
+    listNonAttendees(troop, { activityId, occurredOn, patrol, attendeeIds })
+      .filter(({ records, isMember, isAbsent }) =>
+        absenteeIds && isMember ? absenteeIds.has(records.scout.id) : isAbsent,
+      )
+      .map(({ records }) => records.scout.id),
+  );
 }
 
 /**
- * A patrol's absentees are stored when the patrol is chosen, so that a scout's later move to or from
- * the patrol does not change who was expected. A row that changes only because the audience did is
- * versioned at the activity's creation, so that attendance taken on another phone wins over it.
+ * A patrol's absentees are stored, so that a scout's later move to or from the patrol does not change
+ * who was expected. A row that changes only in whether the scout was expected is versioned at the
+ * activity's creation, so that attendance taken on another phone wins over it.
  */
 function listAttendanceChanges(
   troop: Troop,
   activity: Activity,
-  { attendeeIds, amountsByScoutId }: ActivityEntry,
+  entry: ActivityEntry,
   now: string,
 ): Attendance[] {
-  const { id: activityId, patrol } = activity;
+  const { attendeeIds, amountsByScoutId } = entry;
+  const activityId = activity.id;
   const previous = troop.activityById.get(activityId);
   const hasNewAmounts =
     previous?.nightCount !== activity.nightCount || previous.serviceHours !== activity.serviceHours;
-  const hasNewPatrol = previous?.patrol !== patrol;
-  const patrolMembers = new Set(patrol ? filterByPatrol(getActiveRoster(troop), patrol) : []);
+  const absenteeIds = getAbsenteeIds(troop, activity, entry);
   const activityCreatedAt = getFieldVersion(activity, 'deleted') || now;
   return getFullRoster(troop).flatMap((records) => {
     const scoutId = records.scout.id;
@@ -82,9 +100,10 @@ function listAttendanceChanges(
       const row = createAttendance(records, activityId, now, amounts);
       return wasAttendee ? row : renewPresenceVersions(row);
     }
-    if (!hasNewPatrol && !wasAttendee) return [];
+    const isAbsent = absenteeIds.has(scoutId);
+    if (isAbsent && attendance?.isAbsent) return [];
     const changedAt = wasAttendee ? now : activityCreatedAt;
-    return patrolMembers.has(records)
+    return isAbsent
       ? createAbsence(records, activityId, changedAt)
       : createTombstones('attendances', attendance ? [attendance] : [], changedAt);
   });

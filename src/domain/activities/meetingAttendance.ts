@@ -5,7 +5,8 @@ import { addMonths, toCalendarDate, type CalendarDate } from '../dates';
 import { memoizeByReference } from '../memoize';
 import { excludeDeleted } from '../records/edits';
 import type { ScoutRecords, Troop } from '../records/troop';
-import type { Activity, Scout } from '../records/types';
+import type { Activity } from '../records/types';
+import { getFieldVersion } from '../records/versions';
 import { isArchivedOn } from '../scouts/archiving';
 import { listActivities, listAttendedMeetings } from './attendance';
 
@@ -38,22 +39,30 @@ export function findMeetingOn(
   return meetings.find(({ isTroopWide }) => isTroopWide) ?? meetings[0];
 }
 
-/** Meetings count by date, so one that two leaders logged separately counts once. */
-function listExpectedDates(
+function listExpectedMeetings(
   records: ScoutRecords,
   activityById: Troop['activityById'],
-): CalendarDate[] {
+): Activity[] {
   const recordedIds = new Set(excludeDeleted(records.attendances).map((row) => row.activityId));
-  const meetings = listMeetings(activityById).filter(
+  return listMeetings(activityById).filter(
     ({ id, isTroopWide }) => isTroopWide || recordedIds.has(id),
   );
-  return [...new Set(meetings.map(({ occurredOn }) => occurredOn))];
 }
 
-/** Without a join date, returns the day on which the scout was added, or `firstAttendedOn` if earlier. */
-function getMembershipStart(scout: Scout, firstAttendedOn: CalendarDate | undefined): CalendarDate {
-  if (scout.joinDate) return scout.joinDate;
-  const createdOn = toCalendarDate(new Date(scout.createdAt));
+/**
+ * Without a join date, returns null for a scout who was added before any of `meetings` was logged, so
+ * that a new troop can enter past meetings. A later scout starts when added, or at the first attendance.
+ */
+export function findMembershipStart(
+  records: ScoutRecords,
+  activityById: Troop['activityById'],
+  meetings: readonly Activity[],
+): CalendarDate | null {
+  const { joinDate, createdAt } = records.scout;
+  if (joinDate) return joinDate;
+  if (meetings.every((meeting) => getFieldVersion(meeting, 'isMeeting') >= createdAt)) return null;
+  const createdOn = toCalendarDate(new Date(createdAt));
+  const firstAttendedOn = listAttendedMeetings(records, activityById)[0]?.occurredOn;
   return firstAttendedOn && firstAttendedOn < createdOn ? firstAttendedOn : createdOn;
 }
 
@@ -64,9 +73,11 @@ export function getMeetingAttendance(
 ): MeetingAttendance {
   const attendedMeetings = listAttendedMeetings(records, activityById);
   const attendedDates = new Set(attendedMeetings.map(({ occurredOn }) => occurredOn));
-  const start = getMembershipStart(records.scout, attendedMeetings[0]?.occurredOn);
-  const meetingDates = listExpectedDates(records, activityById)
-    .filter((date) => date >= start && date <= today)
+  const meetings = listExpectedMeetings(records, activityById);
+  const start = findMembershipStart(records, activityById, meetings);
+  // Meetings count by date, so one that two leaders logged separately counts once.
+  const meetingDates = [...new Set(meetings.map(({ occurredOn }) => occurredOn))]
+    .filter((date) => date >= (start ?? date) && date <= today)
     .filter((date) => attendedDates.has(date) || !isArchivedOn(records.scout, date));
 
   function countMeetingsAfter(cutoffDate: CalendarDate): MeetingCounts {

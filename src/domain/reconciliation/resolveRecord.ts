@@ -1,11 +1,13 @@
 import { getCollection, type TroopRecord } from '../records/collections';
 import { getFieldValue } from '../records/fields';
+import type { Scout } from '../records/types';
 import {
   copyField,
   getFieldVersion,
   isInvalidVersion,
   setFieldVersions,
 } from '../records/versions';
+import { addPatrolMove } from '../scouts/patrolMoves';
 import { compareProvenances, overrideField } from './fieldOrder';
 import { mergeWinningFields } from './mergeRows';
 import { joinNotes } from './notes';
@@ -96,12 +98,16 @@ function applyChoice(
   }
 
   const [chosen, refused] = choice === 'local' ? [row, incoming] : [incoming, row];
-  return overrideField(collectionName, row, {
+  const result = overrideField(collectionName, row, {
     fieldName,
     chosen,
     refused,
     now: isOverruled ? clock.now : undefined,
   });
+  // A file has no moves, so the patrol that it replaces would otherwise be lost.
+  return source.type === 'import' && collectionName === 'scouts' && fieldName === 'patrol'
+    ? addPatrolMove(result as Scout, row as Scout, clock.now)
+    : result;
 }
 
 /** A tombstone that the user confirms takes the refused date, so that it counts as the reset of that date. */

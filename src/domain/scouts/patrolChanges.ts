@@ -5,7 +5,8 @@ import { reviseRecord } from '../records/edits';
 import { MAX_NAME_LENGTH } from '../records/fieldSchemas';
 import type { Troop } from '../records/troop';
 import type { WritePlan } from '../records/types';
-import { getPatrolKey, removePatrolSuffix } from './profileFields';
+import { renameFormerPatrol } from './patrolMoves';
+import { getPatrolKey, isSamePatrol, removePatrolSuffix } from './profileFields';
 import { filterByPatrol, getActiveRoster, getFullRoster, listPatrols } from './roster';
 import { planScoutUpdates } from './scoutChanges';
 
@@ -25,17 +26,30 @@ export function findMergeTarget(troop: Troop, patrol: string, newName: string): 
   return getPatrolKey(patrol) === getPatrolKey(newName) ? undefined : findPatrol(troop, newName);
 }
 
-/** Includes the patrol's meetings, and its archived members, so that restoring one does not bring back the old name. */
+/**
+ * Includes the patrol's meetings, its former members' moves, and its archived members, so that
+ * restoring one does not bring back the old name. A merge into another patrol moves the members.
+ */
 export function planPatrolRename(
   troop: Troop,
   patrol: string,
   newName: string,
   now: string,
 ): WritePlan {
-  const scoutIds = filterByPatrol(getFullRoster(troop), patrol).map(({ scout }) => scout.id);
-  const fields = { patrol: findMergeTarget(troop, patrol, newName) ?? newName };
+  const roster = getFullRoster(troop);
+  const mergeTarget = findMergeTarget(troop, patrol, newName);
+  const fields = { patrol: mergeTarget ?? newName };
   const activities = listActivities(troop.activityById)
-    .filter((activity) => activity.patrol && getPatrolKey(activity.patrol) === getPatrolKey(patrol))
+    .filter((activity) => isSamePatrol(activity.patrol, patrol))
     .map((activity) => reviseRecord('activities', activity, fields, now));
-  return { changes: { ...planScoutUpdates(troop, scoutIds, fields, now).changes, activities } };
+  if (mergeTarget) {
+    const scoutIds = filterByPatrol(roster, patrol).map(({ scout }) => scout.id);
+    return { changes: { ...planScoutUpdates(troop, scoutIds, fields, now).changes, activities } };
+  }
+  const scouts = roster.flatMap(({ scout }) => {
+    const row = renameFormerPatrol(scout, patrol, newName);
+    if (isSamePatrol(scout.patrol, patrol)) return reviseRecord('scouts', row, fields, now);
+    return row === scout ? [] : row;
+  });
+  return { changes: { scouts, activities } };
 }

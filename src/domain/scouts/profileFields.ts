@@ -17,3 +17,8 @@ export function removePatrolSuffix(patrol: string): string {
 export function getPatrolKey(patrol: string): string {
   return removePatrolSuffix(normalizeText(patrol.normalize('NFKC')).replace(/\.$/, ''));
 }
+
+/** Null is no patrol. */
+export function isSamePatrol(first: string | null, second: string | null): boolean {
+  return first === second || getPatrolKey(first ?? '') === getPatrolKey(second ?? '');
+}

@@ -12,6 +12,7 @@ import {
   type Troop,
 } from '../records/troop';
 import type { Scout, WriteContext, WritePlan } from '../records/types';
+import { addPatrolMove } from './patrolMoves';
 import type { ProfileFieldName } from './profileFields';
 import { getActiveRoster } from './roster';
 import { getStartingRankValues, type ScoutFormValues } from './scoutForm';
@@ -68,7 +69,9 @@ export function planScoutUpdates(
   now: string,
 ): WritePlan {
   const updatedScouts = scoutIds.map((scoutId) => getScoutRecords(troop, scoutId));
-  const scouts = updatedScouts.map(({ scout }) => reviseRecord('scouts', scout, fields, now));
+  const scouts = updatedScouts.map(({ scout }) =>
+    addPatrolMove(reviseRecord('scouts', scout, fields, now), scout, now),
+  );
   if (!fields.patrol) return { changes: { scouts } };
   const positionTerms = endDisplacedTerms(
     getActiveRoster(troop),

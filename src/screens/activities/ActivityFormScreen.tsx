@@ -19,6 +19,7 @@ import { useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import type { FlowParamList, RouteProps } from '@/navigation/routes';
 import { createSelectionStore } from '@/store/selectionStore';
+import type { AbsenceReview } from './AbsenteePicker';
 import { ActivityFormFields } from './ActivityFormFields';
 import { AttendeesStep } from './AttendeesStep';
 import { DeleteActivityButton } from './DeleteActivityButton';
@@ -49,11 +50,14 @@ export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
   );
   const [amountsByScoutId, setAmountsByScoutId] = useState<AmountsByScoutId>(new Map());
   const [chosenAudience, setChosenAudience] = useState<MeetingAudience>();
+  const [absenceReview, setAbsenceReview] = useState<AbsenceReview>();
   const isSelectionEdited = useStore(selection, (state) => state !== selection.getInitialState());
   const showFields = () => setValidatedValues(undefined);
+  const leaveAttendees =
+    validatedValues && validatedValues !== initialValues ? showFields : undefined;
   const { disableGuard, closeScreen } = useDiscardGuard(
     isDirty || isSelectionEdited || amountsByScoutId.size > 0 || chosenAudience !== undefined,
-    validatedValues && validatedValues !== initialValues ? showFields : undefined,
+    absenceReview ? () => setAbsenceReview(undefined) : leaveAttendees,
   );
 
   function openGroupAdvancement(date: CalendarDate) {
@@ -75,6 +79,8 @@ export function ActivityFormScreen({ route }: RouteProps<'ActivityForm'>) {
         onAmountsChange={setAmountsByScoutId}
         chosenAudience={chosenAudience}
         onAudienceChange={setChosenAudience}
+        absenceReview={absenceReview}
+        onAbsenceReviewStart={setAbsenceReview}
         onEditFields={showFields}
         onSaved={closeScreen}
         onSavedForAdvancement={() => openGroupAdvancement(validatedValues.occurredOn)}
