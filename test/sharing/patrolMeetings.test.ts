@@ -62,7 +62,7 @@ describe('a meeting that only an Otter attended', () => {
   });
 
   test('is not missed by a guest who was checked by mistake', () => {
-    saveMeeting(phone, [ADA_ID, ELI_ID]);
+    saveMeeting(phone, [ADA_ID, ELI_ID], { audience: createPatrolAudience('Otter') });
     saveMeeting(phone, [ADA_ID]);
 
     expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '0/0']);

@@ -6,6 +6,7 @@ import { getFullRoster } from '../scouts/roster';
 import type { ActivityFormValues } from './activityForm';
 import { findAttendance, getAttendanceAmounts, type AttendanceAmounts } from './attendance';
 import { TROOP_AUDIENCE, type MeetingAudience } from './meetingAudience';
+import { getMeetingRoster, type MeetingRosterEntry } from './meetingRoster';
 import { listNonAttendees } from './patrolAbsences';
 
 const NO_OWN_AMOUNTS: AttendanceAmounts = { nightCount: null, serviceHours: null };
@@ -55,18 +56,18 @@ export interface ActivityEntry {
   absenteeIds?: ReadonlySet<string>;
 }
 
-function getAbsenteeIds(
+/** The troop's meeting needs an absence only for a scout whose record does not show membership on its date. */
+function listAbsentees(
   troop: Troop,
-  { id: activityId, occurredOn, patrol }: Activity,
+  { id: activityId, occurredOn, isMeeting, isTroopWide, patrol }: Activity,
   { attendeeIds, absenteeIds }: ActivityEntry,
-): Set<string> {
-  if (patrol === null) return new Set();
-  return new Set(
-    listNonAttendees(troop, { activityId, occurredOn, patrol, attendeeIds })
-      .filter(({ records, isMember, isAbsent }) =>
-        absenteeIds && isMember ? absenteeIds.has(records.scout.id) : isAbsent,
-      )
-      .map(({ records }) => records.scout.id),
+): MeetingRosterEntry[] {
+  if (isMeeting && isTroopWide)
+    return getMeetingRoster(troop, occurredOn).filter((entry) => entry.isMembershipAssumed);
+  if (patrol === null) return [];
+  return listNonAttendees(troop, { activityId, occurredOn, patrol, attendeeIds }).filter(
+    ({ records, isMember, isAbsent }) =>
+      absenteeIds && isMember ? absenteeIds.has(records.scout.id) : isAbsent,
   );
 }
 
@@ -86,7 +87,7 @@ function listAttendanceChanges(
   const previous = troop.activityById.get(activityId);
   const hasNewAmounts =
     previous?.nightCount !== activity.nightCount || previous.serviceHours !== activity.serviceHours;
-  const absenteeIds = getAbsenteeIds(troop, activity, entry);
+  const absentees = new Set(listAbsentees(troop, activity, entry).map(({ records }) => records));
   const activityCreatedAt = getFieldVersion(activity, 'deleted') || now;
   return getFullRoster(troop).flatMap((records) => {
     const scoutId = records.scout.id;
@@ -100,7 +101,7 @@ function listAttendanceChanges(
       const row = createAttendance(records, activityId, now, amounts);
       return wasAttendee ? row : renewPresenceVersions(row);
     }
-    const isAbsent = absenteeIds.has(scoutId);
+    const isAbsent = absentees.has(records);
     if (isAbsent && attendance?.isAbsent) return [];
     const changedAt = wasAttendee ? now : activityCreatedAt;
     return isAbsent

@@ -6,7 +6,6 @@ import { memoizeByReference } from '../memoize';
 import { excludeDeleted } from '../records/edits';
 import type { ScoutRecords, Troop } from '../records/troop';
 import type { Activity } from '../records/types';
-import { getFieldVersion } from '../records/versions';
 import { isArchivedOn } from '../scouts/archiving';
 import { listActivities, listAttendedMeetings } from './attendance';
 
@@ -39,31 +38,34 @@ export function findMeetingOn(
   return meetings.find(({ isTroopWide }) => isTroopWide) ?? meetings[0];
 }
 
-function listExpectedMeetings(
-  records: ScoutRecords,
-  activityById: Troop['activityById'],
-): Activity[] {
-  const recordedIds = new Set(excludeDeleted(records.attendances).map((row) => row.activityId));
-  return listMeetings(activityById).filter(
-    ({ id, isTroopWide }) => isTroopWide || recordedIds.has(id),
-  );
+/** Includes absences. */
+function getRecordedActivityIds({ attendances }: ScoutRecords): Set<string> {
+  return new Set(excludeDeleted(attendances).map((row) => row.activityId));
 }
 
-/**
- * Without a join date, returns null for a scout who was added before any of `meetings` was logged, so
- * that a new troop can enter past meetings. A later scout starts when added, or at the first attendance.
- */
-export function findMembershipStart(
+/** Meetings count by date, so one that two leaders logged separately counts once. */
+function listExpectedDates(
   records: ScoutRecords,
   activityById: Troop['activityById'],
-  meetings: readonly Activity[],
-): CalendarDate | null {
+): CalendarDate[] {
+  const recordedIds = getRecordedActivityIds(records);
+  const meetings = listMeetings(activityById).filter(
+    ({ id, isTroopWide }) => isTroopWide || recordedIds.has(id),
+  );
+  return [...new Set(meetings.map(({ occurredOn }) => occurredOn))];
+}
+
+/** Without a join date, returns the day on which the scout was added, or of an earlier meeting that records the scout. */
+export function getMembershipStart(
+  records: ScoutRecords,
+  activityById: Troop['activityById'],
+): CalendarDate {
   const { joinDate, createdAt } = records.scout;
   if (joinDate) return joinDate;
-  if (meetings.every((meeting) => getFieldVersion(meeting, 'isMeeting') >= createdAt)) return null;
   const createdOn = toCalendarDate(new Date(createdAt));
-  const firstAttendedOn = listAttendedMeetings(records, activityById)[0]?.occurredOn;
-  return firstAttendedOn && firstAttendedOn < createdOn ? firstAttendedOn : createdOn;
+  const recordedIds = getRecordedActivityIds(records);
+  const firstDate = listMeetings(activityById).find(({ id }) => recordedIds.has(id))?.occurredOn;
+  return firstDate && firstDate < createdOn ? firstDate : createdOn;
 }
 
 /** Counts only the meetings at which the scout was expected, while a member. */
@@ -73,11 +75,9 @@ export function getMeetingAttendance(
 ): MeetingAttendance {
   const attendedMeetings = listAttendedMeetings(records, activityById);
   const attendedDates = new Set(attendedMeetings.map(({ occurredOn }) => occurredOn));
-  const meetings = listExpectedMeetings(records, activityById);
-  const start = findMembershipStart(records, activityById, meetings);
-  // Meetings count by date, so one that two leaders logged separately counts once.
-  const meetingDates = [...new Set(meetings.map(({ occurredOn }) => occurredOn))]
-    .filter((date) => date >= (start ?? date) && date <= today)
+  const start = getMembershipStart(records, activityById);
+  const meetingDates = listExpectedDates(records, activityById)
+    .filter((date) => date >= start && date <= today)
     .filter((date) => attendedDates.has(date) || !isArchivedOn(records.scout, date));
 
   function countMeetingsAfter(cutoffDate: CalendarDate): MeetingCounts {

@@ -1,18 +1,23 @@
 // Who belonged to the troop, and to which patrol, on the date of a meeting.
-import { toCalendarDate, type CalendarDate } from '../dates';
+import { addDays, toCalendarDate, type CalendarDate } from '../dates';
 import { memoizeByReference } from '../memoize';
 import type { ScoutRecords, Troop } from '../records/troop';
 import type { Scout } from '../records/types';
+import { getFieldVersion } from '../records/versions';
 import { isArchivedOn } from '../scouts/archiving';
 import { listPatrolMoves, type PatrolMove } from '../scouts/patrolMoves';
 import { getPatrolKey, isSamePatrol } from '../scouts/profileFields';
 import { getFullRoster } from '../scouts/roster';
-import { findMembershipStart, listMeetings } from './meetingAttendance';
+import { getMembershipStart, listMeetings } from './meetingAttendance';
+
+const SETUP_DAY_COUNT = 7;
 
 export interface MeetingRosterEntry {
   records: ScoutRecords;
   /** True for an active scout who had joined by the date, and was not archived then. */
   isMember: boolean;
+  /** True for a scout of the first roster who has no join date, and was added after the date. */
+  isMembershipAssumed: boolean;
   /** The patrol on the date, according to the recorded moves. */
   patrol: string | null;
   /** The moves on or after the date. Each may have been entered late, or have been a correction. */
@@ -36,23 +41,39 @@ function getPatrolOn(scout: Scout, date: CalendarDate): string | null {
   return move ? move.formerPatrol : scout.patrol;
 }
 
+/** Returns the scouts who were added before any meeting was logged, and at most a week after most of those. */
+function getInitialScouts(troop: Troop): Set<Scout> {
+  const [firstLoggedAt] = listMeetings(troop.activityById)
+    .map((meeting) => getFieldVersion(meeting, 'isMeeting'))
+    .sort();
+  const scouts = getFullRoster(troop)
+    .map(({ scout }) => scout)
+    .filter(({ createdAt }) => createdAt <= (firstLoggedAt ?? createdAt));
+  const medianDate = scouts.map(getCreationDate).sort()[Math.floor(scouts.length / 2)];
+  const maxDate = medianDate ? addDays(medianDate, SETUP_DAY_COUNT) : '';
+  return new Set(scouts.filter((scout) => getCreationDate(scout) <= maxDate));
+}
+
 function buildMeetingRoster(troop: Troop, date: CalendarDate): MeetingRosterEntry[] {
   const roster = getFullRoster(troop);
-  const meetings = listMeetings(troop.activityById);
+  const initialScouts = getInitialScouts(troop);
   const patrolKeys = new Set(
     roster.map(({ scout }) => getPatrolKey(getPatrolOn(scout, date) ?? '')),
   );
   return roster.map((records) => {
     const { scout } = records;
+    const isMembershipAssumed =
+      scout.joinDate === null && initialScouts.has(scout) && date < getCreationDate(scout);
     const isMember =
       scout.archivedOn === null &&
       !isArchivedOn(scout, date) &&
-      (findMembershipStart(records, troop.activityById, meetings) ?? date) <= date;
+      (isMembershipAssumed || getMembershipStart(records, troop.activityById) <= date);
+    const entry = { records, isMember, isMembershipAssumed };
     const patrol = getPatrolOn(scout, date);
     // A patrol without a recorded member on `date` was entered later, with those who were in it.
     return patrol === null && !patrolKeys.has(getPatrolKey(scout.patrol ?? ''))
-      ? { records, isMember, patrol: scout.patrol, laterMoves: [] }
-      : { records, isMember, patrol, laterMoves: listLaterMoves(scout, date) };
+      ? { ...entry, patrol: scout.patrol, laterMoves: [] }
+      : { ...entry, patrol, laterMoves: listLaterMoves(scout, date) };
   });
 }
 

@@ -191,7 +191,7 @@ export const COLLECTIONS = {
     // A null amount means the activity's amount.
     scoutOwnedSchema.extend({
       activityId: id,
-      /** True for a member of the activity's `patrol` who did not come. */
+      /** True for a scout who was expected at a meeting and did not come. */
       isAbsent: z.boolean(),
       nightCount: nightCount.nullable().default(null),
       serviceHours: serviceHours.nullable().default(null),

@@ -1,5 +1,5 @@
-// A meeting of 2026-12-03 is logged on 2027-01-09, after changes to the patrols.
-import { createPatrolAudience } from '@/domain/activities/meetingAudience';
+// A meeting of 2026-12-03 is logged later, after changes to the roster.
+import { createPatrolAudience, TROOP_AUDIENCE } from '@/domain/activities/meetingAudience';
 import { listNonAttendees } from '@/domain/activities/patrolAbsences';
 import { createImportedRecord } from '@/domain/records/edits';
 import { planPatrolRename } from '@/domain/scouts/patrolChanges';
@@ -211,4 +211,46 @@ test('a patrol that is changed on the day that the scout was added is a correcti
 
   saveMeeting(phone, [ADA_ID]);
   expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '0/1']);
+});
+
+describe('a troop meeting from before scouts without join dates were added', () => {
+  const entry = { audience: TROOP_AUDIENCE };
+  let phone: SimulatedPhone;
+
+  beforeEach(() => {
+    phone = new SimulatedPhone(-30 * DAY_MS);
+    phone.addScout(ADA_ID, { firstName: 'Ada' });
+    phone.addScout(BEN_ID, { firstName: 'Ben' });
+  });
+
+  test('is missed by a scout of the first roster, on the parent’s phone too', () => {
+    saveMeeting(phone, [ADA_ID], entry);
+
+    expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1']);
+    expect(listAttendanceRatios(shareScout(phone, BEN_ID))).toEqual(['0/1']);
+  });
+
+  test('is not missed by a scout who was added weeks after the others', () => {
+    phone.clockOffsetMs = 0;
+    phone.addScout(ELI_ID, { firstName: 'Eli' });
+    saveMeeting(phone, [ADA_ID], entry);
+
+    expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '0/0']);
+  });
+
+  test('is not missed by a scout who was added after it was first saved', () => {
+    saveMeeting(phone, [ADA_ID], entry);
+    phone.clockOffsetMs += MINUTE_MS;
+    phone.addScout(ELI_ID, { firstName: 'Eli' });
+    saveMeeting(phone, [ADA_ID], entry);
+
+    expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '0/0']);
+  });
+
+  test('is not missed once the scout has a later join date', () => {
+    saveMeeting(phone, [ADA_ID], entry);
+    phone.editScout(BEN_ID, { joinDate: '2026-12-10' });
+
+    expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/0']);
+  });
 });
