@@ -116,6 +116,13 @@ describe('in a troop that was set up before the meeting', () => {
     expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '0/0']);
   });
 
+  test('History does not name a former member in a rename', () => {
+    phone.editScout(BEN_ID, { patrol: 'Wolf' });
+    renamePatrol(phone, 'Otter', 'Heron');
+
+    expect(phone.history.at(-1)?.scoutIds).toEqual([ADA_ID]);
+  });
+
   test('a scout of a patrol that has since been merged into it did not miss it', () => {
     renamePatrol(phone, 'Wolf', 'Otter');
     saveMeeting(phone, [ADA_ID]);

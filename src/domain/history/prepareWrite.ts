@@ -123,7 +123,8 @@ export function prepareWrite(troop: Troop, settings: Settings, plan: WritePlan):
   const visibleChanges: RowChanges = new Map(
     Array.from(rowChanges, ([name, group]) => [
       name,
-      group.filter((change) => !isMerge || isVisible(name, change)),
+      // A patrol's rename changes only an annotation of each former member.
+      group.filter((change) => (!isMerge && name !== 'scouts') || isVisible(name, change)),
     ]),
   );
   const visibleRecords = createRecordSet((name) =>

@@ -28,7 +28,7 @@ export function AbsenteePicker({ patrol, nonAttendees, selection }: AbsenceRevie
       roster: [...nonAttendees]
         .sort((first, second) => getSortOrder(first) - getSortOrder(second))
         .map(({ records }) => records),
-      formatDetail(records: ScoutRecords) {
+      formatDetail: (records: ScoutRecords) => {
         const move = moveByRecords.get(records);
         if (!move) return formatScoutRank(records);
         const date = formatDate(move.movedOn);

@@ -18,7 +18,7 @@ import { t } from '@/i18n';
 interface AudienceSheetProps {
   /** Null selects no option. */
   audience: MeetingAudience | null;
-  onSelect: (audience: MeetingAudience) => void;
+  onSelect: (audience: MeetingAudience) => unknown;
   /** Undefined when there are no absences to edit. */
   onEditAbsences: (() => void) | undefined;
   onClose: () => void;
