@@ -21,4 +21,6 @@ export function DashLegend() {
   );
 }
 
-const styles = StyleSheet.create({ legend: { paddingLeft: SPACING.screen } });
+const styles = StyleSheet.create({
+  legend: { paddingLeft: SPACING.screen, paddingRight: SPACING.tiny },
+});
