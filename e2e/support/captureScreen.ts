@@ -16,11 +16,18 @@ const ANIMATION_DURATION_MS = 350;
 /** Headless Chromium sometimes starts no idle period on a static page. */
 const IDLE_TIMEOUT_MS = 2000;
 
+/** Acting on a sheet that still moves makes the browser scroll its containers, which a phone never does. */
+function resetAncestorScroll({ parentElement }: Node): void {
+  for (let ancestor = parentElement; ancestor; ancestor = ancestor.parentElement)
+    ancestor.scrollTop = 0;
+}
+
 /** Sheets and toasts animate in JavaScript, which a screenshot does not wait for. */
 async function waitForAnimations(page: Page): Promise<void> {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   for (const sheet of await page.locator('[role=dialog]:visible').elementHandles()) {
     await sheet.waitForElementState('stable');
+    await sheet.evaluate(resetAncestorScroll);
   }
 }
 
