@@ -37,6 +37,10 @@ export function useActiveRoster(): Roster {
   return getActiveRoster(useTroop());
 }
 
+export function useActiveScoutCount(): number {
+  return useTroopState((state) => getActiveRoster(state.troop).length);
+}
+
 export function useSettings(): Settings {
   return useTroopState((state) => state.settings);
 }

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE, SPACING, usePalette } from '@/theme';
+import { Deferred } from '../ui/Deferred';
 import { IconButton } from '../ui/IconButton';
 import { TextControl } from './TextControl';
 
@@ -29,12 +30,14 @@ export function SearchField({ label, query, onChange }: SearchFieldProps) {
       leading={<SearchIcon />}
       trailing={
         query !== '' && (
-          <IconButton
-            label={t('common.clearSearch')}
-            icon={X}
-            tone="secondary"
-            onPress={() => onChange('')}
-          />
+          <Deferred>
+            <IconButton
+              label={t('common.clearSearch')}
+              icon={X}
+              tone="secondary"
+              onPress={() => onChange('')}
+            />
+          </Deferred>
         )
       }
     />

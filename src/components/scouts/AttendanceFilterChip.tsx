@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { filterByAttendance } from '@/domain/activities/attendance';
 import { formatMonthAndDay } from '@/formatting/dates';
 import type { RosterFilter } from '@/hooks/useRosterFilter';
@@ -16,7 +16,7 @@ const INITIAL_ROW_COUNT = 5;
 type AttendanceFilter = Pick<RosterFilter, 'roster' | 'activities' | 'activity' | 'setActivityId'>;
 
 /** Restricts a list to the attendees of one meeting or outing, or removes that restriction. */
-export const AttendanceFilterChip = memo(function AttendanceFilterChip(filter: AttendanceFilter) {
+export function AttendanceFilterChip(filter: AttendanceFilter) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { activity } = filter;
   return (
@@ -39,7 +39,7 @@ export const AttendanceFilterChip = memo(function AttendanceFilterChip(filter: A
       {isSheetOpen && <ActivitySheet filter={filter} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
-});
+}
 
 function ActivitySheet({ filter, onClose }: { filter: AttendanceFilter; onClose: () => void }) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);

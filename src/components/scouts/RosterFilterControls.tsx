@@ -14,44 +14,37 @@ interface RosterFilterProps {
   filter: RosterFilter;
 }
 
+type ChipsProps = Pick<
+  RosterFilter,
+  'roster' | 'activities' | 'activity' | 'setActivityId' | 'patrols' | 'patrol' | 'setPatrol'
+>;
+
 /** The attendance filter and the patrol filter, on one line. */
 export function RosterFilterChips({ filter }: RosterFilterProps) {
   const { roster, activities, activity, setActivityId, patrols, patrol, setPatrol } = filter;
-  if (activities.length === 0 && patrols.length === 0) return null;
-  return (
-    <ChipGroup isScrollable>
-      {activities.length > 0 && (
-        <AttendanceFilterChip
-          roster={roster}
-          activities={activities}
-          activity={activity}
-          setActivityId={setActivityId}
-        />
-      )}
-      {patrols.length > 0 && (
-        <PatrolChips patrols={patrols} patrol={patrol} setPatrol={setPatrol} />
-      )}
-    </ChipGroup>
-  );
+  return <Chips {...{ roster, activities, activity, setActivityId, patrols, patrol, setPatrol }} />;
 }
 
 /** Memoized, so that a search keystroke does not render the chips. */
-const PatrolChips = memo(function PatrolChips({
-  patrols,
-  patrol,
-  setPatrol,
-}: Pick<RosterFilter, 'patrols' | 'patrol' | 'setPatrol'>) {
-  const options = [
+const Chips = memo(function Chips({ patrols, patrol, setPatrol, ...attendanceFilter }: ChipsProps) {
+  const hasActivities = attendanceFilter.activities.length > 0;
+  if (!hasActivities && patrols.length === 0) return null;
+  const patrolOptions = [
     { value: null, label: t('common.all') },
     ...patrols.map((name) => ({ value: name, label: name })),
   ];
   return (
-    <RadioChips
-      label={t('common.scoutFilter.patrol')}
-      options={options}
-      value={patrol}
-      onChange={setPatrol}
-    />
+    <ChipGroup isScrollable>
+      {hasActivities && <AttendanceFilterChip {...attendanceFilter} />}
+      {patrols.length > 0 && (
+        <RadioChips
+          label={t('common.scoutFilter.patrol')}
+          options={patrolOptions}
+          value={patrol}
+          onChange={setPatrol}
+        />
+      )}
+    </ChipGroup>
   );
 });
 

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useIsStackedLayout } from '@/hooks/ui/useLayout';
 import { createStyleHook, createToneStyleHook, SIZES, useToneColors, type Tone } from '@/theme';
@@ -13,7 +14,7 @@ interface TileProps {
 }
 
 /** The square at the start of a list row. */
-export function Tile({ icon: Icon, text, tone = 'secondary' }: TileProps) {
+export const Tile = memo(function Tile({ icon: Icon, text, tone = 'secondary' }: TileProps) {
   const styles = useStyles();
   const toneStyle = useToneStyle(tone);
   const { foreground } = useToneColors(tone);
@@ -37,7 +38,7 @@ export function Tile({ icon: Icon, text, tone = 'secondary' }: TileProps) {
       </Deferred>
     </View>
   );
-}
+});
 
 const useToneStyle = createToneStyleHook(({ surface }) => ({
   borderColor: surface,

@@ -1,7 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
-import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import {
+  createFormControl,
+  useFormState,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import type { z } from 'zod';
+
+type SchemaFactory<Input, Output> = () => z.ZodType<Output, Input>;
+
+/** `useForm` would render its screen a second time before the first frame. */
+function createForm<Input extends FieldValues, Output>(
+  initialFactory: SchemaFactory<Input, Output>,
+  defaultValues: DefaultValues<Input>,
+) {
+  let createSchema = initialFactory;
+  return {
+    ...createFormControl<Input, unknown, Output>({
+      defaultValues,
+      resolver: (...resolverArguments) => zodResolver(createSchema())(...resolverArguments),
+    }),
+    setSchemaFactory: (factory: SchemaFactory<Input, Output>) => {
+      createSchema = factory;
+    },
+  };
+}
 
 /**
  * A form validated by the result of `createSchema`, which is too slow to call before the first frame.
@@ -9,13 +34,15 @@ import type { z } from 'zod';
  * react-hook-form revalidates only the edited one.
  */
 export function useSchemaForm<Input extends FieldValues, Output>(
-  createSchema: () => z.ZodType<Output, Input>,
+  createSchema: SchemaFactory<Input, Output>,
   defaultValues: DefaultValues<NoInfer<Input>>,
 ) {
-  const { control, handleSubmit, formState, subscribe, trigger } = useForm<Input, unknown, Output>({
-    defaultValues,
-    resolver: (...resolverArguments) => zodResolver(createSchema())(...resolverArguments),
-  });
+  const [{ control, handleSubmit, subscribe, trigger, setSchemaFactory }] = useState(() =>
+    createForm(createSchema, defaultValues),
+  );
+  const { isDirty } = useFormState({ control });
+
+  useEffect(() => setSchemaFactory(createSchema), [createSchema, setSchemaFactory]);
 
   useEffect(
     () =>
@@ -29,5 +56,5 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     [subscribe, trigger],
   );
 
-  return { control, handleSubmit, isDirty: formState.isDirty };
+  return { control, handleSubmit, isDirty };
 }

@@ -2,15 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Stack } from '@/components/ui/Stack';
 import { TextButton } from '@/components/ui/TextButton';
-import type { Roster } from '@/domain/scouts/roster';
 import { formatInstantDate } from '@/formatting/dates';
 import { useCreateLink } from '@/hooks/useLinks';
-import { useSettings } from '@/hooks/useTroop';
+import { useActiveRoster, useSettings } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { SPACING } from '@/theme';
 import { ScoutCard } from './ScoutCard';
 
-export function FamilyCards({ roster }: { roster: Roster }) {
+export function FamilyCards() {
+  const roster = useActiveRoster();
   const createLink = useCreateLink();
   const { lastReceivedAt } = useSettings();
   return (

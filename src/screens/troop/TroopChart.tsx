@@ -3,7 +3,6 @@ import { shallow } from 'zustand/shallow';
 import { NoBadges } from '@/components/badges/NoBadges';
 import { Section } from '@/components/ui/Section';
 import { useToday } from '@/context/contexts';
-import type { Roster } from '@/domain/scouts/roster';
 import {
   getFilterKey,
   groupScouts,
@@ -11,6 +10,7 @@ import {
   type ScoutFilter,
 } from '@/domain/scouts/scoutGroups';
 import { useCreateLink } from '@/hooks/useLinks';
+import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { formatFilter } from '@/reports/builders/groupReport';
 import { SIZES } from '@/theme';
@@ -22,9 +22,9 @@ const TOP_BADGE_COUNT = 6;
 /** The width of the age chart's "Unknown" at the largest scale of an axis label. */
 const WORD_LABEL_WIDTH = 78;
 
-export function TroopChart({ roster, dimension }: { roster: Roster; dimension: GroupDimension }) {
+export function TroopChart({ dimension }: { dimension: GroupDimension }) {
   const createLink = useCreateLink();
-  const groups = groupScouts(roster, dimension, useToday());
+  const groups = groupScouts(useActiveRoster(), dimension, useToday());
 
   function formatAxisLabel(filter: ScoutFilter): string {
     if (filter.dimension === 'age') return filter.value?.toString() ?? t('troop.charts.unknownAge');

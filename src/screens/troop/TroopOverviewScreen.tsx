@@ -2,7 +2,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { BrandMark } from '@/components/ui/Brand';
 import { GROUP_DIMENSIONS } from '@/domain/scouts/scoutGroups';
-import { useActiveRoster, useSettings } from '@/hooks/useTroop';
+import { useActiveScoutCount, useSettings } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { FamilyCards } from './FamilyCards';
 import { TroopActions } from './TroopActions';
@@ -14,10 +14,11 @@ import { TroopTotals } from './TroopTotals';
 /** A phone with this many active scouts or fewer starts with a card for each. */
 const MAX_FAMILY_SCOUT_COUNT = 3;
 
+/** Reads no records itself, so a write renders only the sections that show them. */
 export function TroopOverviewScreen() {
-  const roster = useActiveRoster();
+  const scoutCount = useActiveScoutCount();
   const title = useSettings().troopName || t('troop.title');
-  if (roster.length === 0)
+  if (scoutCount === 0)
     return (
       <Screen title={title} isTabRoot>
         <TroopEmptyState />
@@ -26,13 +27,13 @@ export function TroopOverviewScreen() {
   return (
     <Screen title={title} isTabRoot titleIcon={<BrandMark size={26} />}>
       <ScrollBody>
-        {roster.length <= MAX_FAMILY_SCOUT_COUNT && <FamilyCards roster={roster} />}
+        {scoutCount <= MAX_FAMILY_SCOUT_COUNT && <FamilyCards />}
         <TroopActions />
         <TroopNotices />
         {GROUP_DIMENSIONS.map((dimension) => (
-          <TroopChart key={dimension} roster={roster} dimension={dimension} />
+          <TroopChart key={dimension} dimension={dimension} />
         ))}
-        <TroopTotals roster={roster} />
+        <TroopTotals />
       </ScrollBody>
     </Screen>
   );

@@ -1,9 +1,10 @@
 import { StatGrid } from '@/components/ui/StatGrid';
-import type { Roster } from '@/domain/scouts/roster';
 import { countAwards } from '@/domain/scouts/scoutGroups';
 import { formatTotal } from '@/formatting/totals';
+import { useActiveRoster } from '@/hooks/useTroop';
 
-export function TroopTotals({ roster }: { roster: Roster }) {
+export function TroopTotals() {
+  const roster = useActiveRoster();
   const { rankCount, badgeCount } = countAwards(roster);
   return (
     <StatGrid
