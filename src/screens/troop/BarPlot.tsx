@@ -12,6 +12,9 @@ interface BarPlotProps {
   style: ViewStyle;
 }
 
+/** Replaces the empty text that the library mounts under each bar. */
+const renderNoLabel = () => null;
+
 /**
  * Draws vertical bars without axes, as an overlay that ignores touches. The library's bars have no
  * accessibility label and a short one is too small to tap, so each chart renders its own buttons.
@@ -29,6 +32,7 @@ export function BarPlot({ bars, maxLength, bandSize, barThickness, style }: BarP
         data={bars.map(({ value, isMuted }) => ({
           value,
           frontColor: isMuted ? palette.controlBorder : palette.accent,
+          labelComponent: renderNoLabel,
         }))}
         width={width}
         height={maxLength}

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { AppText } from '@/components/ui/AppText';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Panel } from '@/components/ui/Panel';
@@ -10,16 +11,18 @@ import { useSettings, useTroop } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
 import { BackupRow } from '../sharing/BackupRow';
-import { listNotices } from './notices';
+import { listNotices, type Notice } from './notices';
 
 const COLLAPSED_NOTICE_COUNT = 3;
 
 export function TroopNotices() {
+  const notices = listNotices({ troop: useTroop(), settings: useSettings(), today: useToday() });
+  return notices.length > 0 && <MemoizedNoticeSection notices={notices} />;
+}
+
+function NoticeSection({ notices }: { notices: readonly Notice[] }) {
   const createLink = useCreateLink();
   const [isExpanded, setIsExpanded] = useState(false);
-  const notices = listNotices({ troop: useTroop(), settings: useSettings(), today: useToday() });
-  if (notices.length === 0) return null;
-
   const overflowCount = notices.length - COLLAPSED_NOTICE_COUNT;
   const visibleNotices = isExpanded ? notices : notices.slice(0, COLLAPSED_NOTICE_COUNT);
   return (
@@ -51,6 +54,15 @@ export function TroopNotices() {
     </View>
   );
 }
+
+/** The text of a notice determines the rest of it. */
+const listTexts = (notices: readonly Notice[]) =>
+  notices.flatMap(({ title, detail }) => [title, detail]);
+
+/** Most writes change no notice. */
+const MemoizedNoticeSection = memo(NoticeSection, (previous, next) =>
+  shallow(listTexts(previous.notices), listTexts(next.notices)),
+);
 
 const styles = StyleSheet.create({
   header: {

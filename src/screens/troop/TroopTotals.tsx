@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StatGrid } from '@/components/ui/StatGrid';
 import { countAwards } from '@/domain/scouts/scoutGroups';
 import { formatTotal } from '@/formatting/totals';
@@ -5,14 +6,21 @@ import { useActiveRoster } from '@/hooks/useTroop';
 
 export function TroopTotals() {
   const roster = useActiveRoster();
-  const { rankCount, badgeCount } = countAwards(roster);
+  return <TotalsGrid scoutCount={roster.length} {...countAwards(roster)} />;
+}
+
+const TotalsGrid = memo(function TotalsGrid({
+  scoutCount,
+  rankCount,
+  badgeCount,
+}: Record<'scoutCount' | 'rankCount' | 'badgeCount', number>) {
   return (
     <StatGrid
       stats={[
-        formatTotal('scoutCount', roster.length),
+        formatTotal('scoutCount', scoutCount),
         formatTotal('earnedRankCount', rankCount),
         formatTotal('earnedBadgeCount', badgeCount),
       ]}
     />
   );
-}
+});

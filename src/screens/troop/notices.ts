@@ -25,7 +25,7 @@ import type { Tone } from '@/theme';
 
 const MAX_BACKUP_AGE_DAYS = 30;
 
-interface Notice {
+export interface Notice {
   type: 'deadlines' | 'boards' | 'awards' | 'recordChecks' | 'backup' | 'troopName';
   icon: LucideIcon;
   iconTone: Tone;
