@@ -29,7 +29,9 @@ export async function readReversal(database: Database, entryId: number): Promise
 
 export async function readLaterWriteSets(database: Database, entryId: number): Promise<WriteSet[]> {
   const rows = await database
-    .select({ json: sql<string>`json_remove(${history.reversal}, '$.replacedRows', '$.scoutIds')` })
+    .select({
+      json: sql<string>`json_object('createdIds', ${history.reversal} -> 'createdIds', 'changedFieldsById', ${history.reversal} -> 'changedFieldsById')`,
+    })
     .from(history)
     .where(gt(history.id, entryId));
   return rows.map(({ json }) => JSON.parse(json) as WriteSet);

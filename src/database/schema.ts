@@ -17,6 +17,7 @@ const versionColumns = {
   updatedAt: text().notNull(),
   deleted: createBooleanColumn(),
   fieldVersions: createJsonColumn<VersionedRecord['fieldVersions']>(),
+  originals: createJsonColumn<VersionedRecord['originals']>(),
 };
 const scoutOwnedColumns = { ...versionColumns, scoutId: text().notNull() };
 const datedColumns = {
@@ -122,7 +123,7 @@ export const settings = sqliteTable('settings', {
   familyEmailProgress: createJsonColumn<FamilyEmailProgress>(),
 });
 
-export const declinedKeys = sqliteTable('declined_keys', { key: text().primaryKey() });
+export const decisionKeys = sqliteTable('decision_keys', { key: text().primaryKey() });
 
 export const history = sqliteTable('history', {
   id: integer().primaryKey(),

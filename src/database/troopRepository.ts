@@ -31,10 +31,10 @@ export async function readTroop(database: Database): Promise<Troop> {
   const rowsByName = new Map<CollectionName, TroopRecord[]>();
   for (const name of COLLECTION_NAMES)
     rowsByName.set(name, await selectAllRows(database, tables[name]));
-  const declinedRows = await selectAllRows(database, tables.declinedKeys);
+  const decisionRows = await selectAllRows(database, tables.decisionKeys);
   return applyWritePlan(EMPTY_TROOP, {
     changes: createRecordSet((name) => rowsByName.get(name) ?? []),
-    addedDeclinedKeys: declinedRows.map(({ key }) => key),
+    addedDecisionKeys: decisionRows.map(({ key }) => key),
   });
 }
 
@@ -76,19 +76,19 @@ export async function upsertChanges(
   }
 }
 
-async function writeDeclinedKeys(
+async function writeDecisionKeys(
   transaction: Database,
-  { addedDeclinedKeys = [], removedDeclinedKeys = [] }: WritePlan,
+  { addedDecisionKeys = [], removedDecisionKeys = [] }: WritePlan,
 ): Promise<void> {
-  const { declinedKeys } = tables;
-  for (const keys of splitIntoChunks(addedDeclinedKeys, BATCH_ROW_COUNT)) {
+  const { decisionKeys } = tables;
+  for (const keys of splitIntoChunks(addedDecisionKeys, BATCH_ROW_COUNT)) {
     await transaction
-      .insert(declinedKeys)
+      .insert(decisionKeys)
       .values(keys.map((key) => ({ key })))
       .onConflictDoNothing();
   }
-  for (const keys of splitIntoChunks(removedDeclinedKeys, BATCH_ROW_COUNT)) {
-    await transaction.delete(declinedKeys).where(inArray(declinedKeys.key, keys));
+  for (const keys of splitIntoChunks(removedDecisionKeys, BATCH_ROW_COUNT)) {
+    await transaction.delete(decisionKeys).where(inArray(decisionKeys.key, keys));
   }
 }
 
@@ -105,7 +105,7 @@ export async function writeTransaction(
       const ids = rows.map((row) => row.id);
       await transaction.delete(table).where(inArray(table.id, ids));
     }
-    await writeDeclinedKeys(transaction, contents);
+    await writeDecisionKeys(transaction, contents);
     if (settings) {
       await transaction.delete(tables.settings);
       await transaction.insert(tables.settings).values(settings);

@@ -1,5 +1,6 @@
 import { indexById } from '@/domain/arrays';
 import { memoizeByReference } from '@/domain/memoize';
+import { listOriginals } from '@/domain/reconciliation/originals';
 import { findRankEffect } from '@/domain/reconciliation/rankEffects';
 import type {
   Choice,
@@ -11,7 +12,7 @@ import type {
 } from '@/domain/reconciliation/types';
 import { getCollection } from '@/domain/records/collections';
 import { getFieldValue, getProvenance } from '@/domain/records/fields';
-import { listRows } from '@/domain/records/troop';
+import { findRoot, listRows } from '@/domain/records/troop';
 import { WRITE_OPERATIONS, type WriteOperation } from '@/domain/records/types';
 import { getFieldVersion, NO_VERSION } from '@/domain/records/versions';
 import { getFullName } from '@/domain/scouts/names';
@@ -22,9 +23,10 @@ import { formatFieldName, formatFieldValue, formatProvenance, formatRecordName }
 import { joinDetails } from './text';
 
 /** This phone's names take precedence over the source's. */
-export const getLookups = memoizeByReference(({ troop, source }: Comparison) => ({
+export const getLookups = memoizeByReference(({ separatedTroop: troop, source }: Comparison) => ({
   activityById: indexById([...(source.records.activities ?? []), ...troop.activityById.values()]),
   scoutById: indexById([
+    ...Array.from(troop.recordsByScoutId.values(), ({ scout }) => scout),
     ...(source.records.scouts ?? []),
     ...getFullRoster(troop).map(({ scout }) => scout),
   ]),
@@ -83,6 +85,8 @@ function formatExistence({ pair: { local, incoming }, reason }: Difference, side
   const isLocal = side === 'local';
   if (reason === 'mergedDuplicate')
     return isLocal ? t('review.values.separate') : t('review.values.combine');
+  if (reason === 'separatedDuplicate')
+    return isLocal ? t('review.values.stayCombined') : t('review.values.split');
   if (incoming.deleted) return isLocal ? t('review.values.keep') : t('review.values.remove');
   if (local) return isLocal ? t('review.values.stayDeleted') : t('review.values.restore');
   return isLocal ? t('review.values.omit') : t('review.values.add');
@@ -122,6 +126,18 @@ function formatNewerSide({ pair: { local, incoming }, fieldName, winner }: Diffe
     : '';
 }
 
+/** Names the scout or activity into which a duplicate is merged here, as it was before that merge. */
+function formatCanonicalName(
+  { pair: { collectionName, local, incoming } }: Difference,
+  { troop }: Comparison,
+): string {
+  const name = collectionName === 'scouts' ? collectionName : 'activities';
+  const canonical = findRoot(troop, name, String(getFieldValue(local ?? incoming, 'mergedIntoId')));
+  const original =
+    canonical && listOriginals(name, canonical).find(({ id }) => id === canonical.id);
+  return formatRecordName(collectionName, original ?? incoming, troop.activityById);
+}
+
 function formatReason(difference: Difference, comparison: Comparison): string {
   const { reason, pair } = difference;
   const { collectionName, local, incoming } = pair;
@@ -138,6 +154,10 @@ function formatReason(difference: Difference, comparison: Comparison): string {
         ),
       });
     }
+    case 'separatedDuplicate':
+      return t(`review.reasons.separatedDuplicate.${difference.winner}`, {
+        name: formatCanonicalName(difference, comparison),
+      });
     case 'cascadingDeletion':
       return collectionName === 'scouts' ? t('review.reasons.scoutDeletion') : '';
     case 'locallyDeleted':
@@ -169,7 +189,9 @@ function formatRankEffect(
   choices: Choices,
 ): string {
   const effect = findRankEffect(difference, comparison, choices);
-  const scout = getLookups(comparison).scoutById.get(difference.pair.scoutId ?? '');
+  const scout = getLookups(comparison).scoutById.get(
+    effect?.scoutId ?? difference.pair.scoutId ?? '',
+  );
   if (!effect || !scout) return '';
   return t(`review.rankEffects.${effect.type}`, { name: scout.firstName, rank: effect.rank.title });
 }

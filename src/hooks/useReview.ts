@@ -1,7 +1,13 @@
 import { useMemo, useState } from 'react';
 import { compareRecords } from '@/domain/reconciliation/compareRecords';
 import { listUnansweredDifferences } from '@/domain/reconciliation/planReconciliation';
-import type { Choice, Choices, Comparison, Difference } from '@/domain/reconciliation/types';
+import {
+  isPairingDifference,
+  type Choice,
+  type Choices,
+  type Comparison,
+  type Difference,
+} from '@/domain/reconciliation/types';
 
 function updateChoices(
   choices: Choices,
@@ -20,7 +26,7 @@ function updateChoices(
 /** Holds the user's choices for `initialComparison`. They survive its replacement by a newer one. */
 export function useReview(initialComparison: Comparison) {
   const [choices, setChoices] = useState<Choices>(new Map());
-  // Refusing to merge two duplicates changes which records are paired.
+  // Merging or separating two duplicates changes which records are paired.
   const [pairingChoices, setPairingChoices] = useState<Choices>(new Map());
   const comparison = useMemo(() => {
     const { troop, source, clock } = initialComparison;
@@ -33,11 +39,7 @@ export function useReview(initialComparison: Comparison) {
   function setChoice(differences: readonly Difference[], choice: Choice | null) {
     setChoices((previous) => updateChoices(previous, differences, choice));
     setPairingChoices((previous) =>
-      updateChoices(
-        previous,
-        differences.filter(({ reason }) => reason === 'mergedDuplicate'),
-        choice,
-      ),
+      updateChoices(previous, differences.filter(isPairingDifference), choice),
     );
   }
 

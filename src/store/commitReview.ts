@@ -25,7 +25,7 @@ export function planReviewedWrite(
   );
 }
 
-/** `answerKeys` are the additions to `Troop.declinedKeys` for the questions that preceded the review. */
+/** `answerKeys` are the additions to `Troop.decisionKeys` for the questions that preceded the review. */
 export async function commitReview(
   store: TroopStore,
   comparison: Comparison,
@@ -37,7 +37,7 @@ export async function commitReview(
     // Undo recognizes the user's choices by their version, which must equal the entry's `createdAt`.
     const clock = { ...comparison.clock, now };
     const plan = planReviewedWrite(troop, { ...comparison, clock }, choices);
-    return { ...plan, addedDeclinedKeys: answerKeys.concat(plan.addedDeclinedKeys ?? []) };
+    return { ...plan, addedDecisionKeys: answerKeys.concat(plan.addedDecisionKeys ?? []) };
   }, options);
   return { comparison, choices, entryId };
 }

@@ -14,7 +14,7 @@ async function linkName(name: string, scouts: ScoutRecords[]): Promise<Troop> {
   const { troop, preview } = await importText(buildCsv(name), buildTroop(scouts), {
     scoutDecisions,
   });
-  return { ...troop, declinedKeys: new Set(listAnswerKeys(preview.matches)) };
+  return { ...troop, decisionKeys: new Set(listAnswerKeys(preview.matches)) };
 }
 
 async function findTarget(text: string, troop: Troop) {

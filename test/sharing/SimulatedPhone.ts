@@ -12,7 +12,12 @@ import {
   createDuplicateScoutSource,
 } from '@/domain/reconciliation/duplicateSources';
 import { planReconciliation } from '@/domain/reconciliation/planReconciliation';
-import type { Choice, Difference, RecordSource } from '@/domain/reconciliation/types';
+import {
+  isPairingDifference,
+  type Choice,
+  type Difference,
+  type RecordSource,
+} from '@/domain/reconciliation/types';
 import { excludeDeleted } from '@/domain/records/edits';
 import { applyWritePlan, EMPTY_TROOP, getScoutRecords } from '@/domain/records/troop';
 import { DEFAULT_SETTINGS, type Changes, type Scout, type WritePlan } from '@/domain/records/types';
@@ -186,9 +191,9 @@ export class SimulatedPhone {
   /** Returns the rows that were written. */
   mergeSource(source: RecordSource, reviewer = acceptDefaults): Changes {
     const firstComparison = this.compareSource(source);
-    // Refusing a merge of duplicates changes the other differences, so it is answered first.
+    // A merge or a separation of duplicates changes the other differences, so it is answered first.
     const pairingChoices = collectChoices(
-      firstComparison.listedDifferences.filter(({ reason }) => reason === 'mergedDuplicate'),
+      firstComparison.listedDifferences.filter(isPairingDifference),
       reviewer,
     );
     const comparison =

@@ -1,6 +1,6 @@
 import { countAffectedScouts, countOperations } from '@/domain/reconciliation/planReconciliation';
 import { reviseRecord } from '@/domain/records/edits';
-import { flattenRecords } from '@/domain/records/troop';
+import { flattenRecords, mapScoutRecords } from '@/domain/records/troop';
 import {
   buildActivity,
   buildCompleteScout,
@@ -31,8 +31,11 @@ test('records of every collection move to the lower id with their updatedAt unch
   phone.mergeDuplicateScouts(HIGH_ID, LOW_ID);
 
   expect(phone.listScoutIds()).toEqual([LOW_ID, MIDDLE_ID]);
+  const expectedRecords = buildCompleteScout(activity.id, { id: LOW_ID });
   expect(phone.getRecords(LOW_ID)).toMatchObject({
-    ...buildCompleteScout(activity.id, { id: LOW_ID }),
+    ...mapScoutRecords(expectedRecords.scout, (name) =>
+      expectedRecords[name].map((row) => ({ ...row, originals: [{ scoutId: HIGH_ID }] })),
+    ),
     scout: { id: LOW_ID },
     positionTerms: [{ scoutId: LOW_ID, positionId: 'scribe' }],
   });
@@ -153,6 +156,7 @@ test('Keep saves a duplicate whose canonical scout was deleted on the other phon
 
   parentPhone.mergeFrom(phone, ({ defaultChoice }) => defaultChoice ?? 'local');
   phone.mergeFrom(parentPhone);
+  parentPhone.mergeFrom(phone);
 
   expect(phone.getRecords(LOW_ID).scout.lastName).toBe('Okafor');
   expect(phone.listBadgeIds(LOW_ID)).toEqual(['cooking']);

@@ -1,3 +1,4 @@
+import { createTombstones, reviseRecord } from '@/domain/records/edits';
 import {
   createPhones,
   getScout1aDate,
@@ -7,7 +8,7 @@ import {
   SCOUT_1A,
   shareBothWays,
 } from './dateScenarios';
-import { buildId } from './recordBuilders';
+import { buildId, buildPositionTerm } from './recordBuilders';
 import { acceptIncoming, SimulatedPhone } from './SimulatedPhone';
 
 const getProfile = (phone: SimulatedPhone) => phone.getRecords(MAYA).scout;
@@ -104,4 +105,24 @@ test('undoing the merge of another phone’s backup keeps that phone’s edit', 
   second.mergeFrom(first);
 
   expect(getProfile(second).lastName).toBe('Okafor-Reyes');
+});
+
+test('undoing the deletion of a position term keeps the end date that another phone gave it', () => {
+  const { first, second } = createPhones();
+  const term = buildPositionTerm(MAYA, { startedOn: '2026-01-05' });
+  first.commitChanges({ positionTerms: [term] });
+  second.mergeFrom(first);
+  first.commitChanges({ positionTerms: createTombstones('positionTerms', [term], first.now) });
+  const entryIndex = first.history.length - 1;
+  const endedTerm = reviseRecord('positionTerms', term, { endedOn: '2026-07-05' }, second.now);
+  second.commitChanges({ positionTerms: [endedTerm] });
+  shareBothWays(second, first);
+
+  first.undoEntry(entryIndex);
+
+  for (const phone of shareBothWays(second, first)) {
+    expect(phone.getRecords(MAYA).positionTerms).toMatchObject([
+      { deleted: false, endedOn: '2026-07-05' },
+    ]);
+  }
 });

@@ -1,7 +1,11 @@
 import { groupBy } from '@/domain/arrays';
 import { memoizeByReference } from '@/domain/memoize';
 import { countOperations } from '@/domain/reconciliation/planReconciliation';
-import type { Comparison, Difference } from '@/domain/reconciliation/types';
+import {
+  isPairingDifference,
+  type Comparison,
+  type Difference,
+} from '@/domain/reconciliation/types';
 import { compareStrings } from '@/domain/text';
 import { formatOwnerName } from '@/formatting/differences';
 
@@ -20,10 +24,11 @@ export type ReviewRow =
 
 const DECLINED_KEY = 'declined';
 
-function getCategory({ operation, defaultChoice, reason }: Difference) {
+function getCategory(difference: Difference) {
+  const { operation, defaultChoice, reason } = difference;
   if (reason === 'declined') return 'declined';
-  // A merge of duplicates is listed first, because its answer changes the rows below it.
-  if (defaultChoice === null || reason === 'mergedDuplicate') return 'priority';
+  // A merge or a separation of duplicates is listed first, because its answer changes the rows below it.
+  if (defaultChoice === null || isPairingDifference(difference)) return 'priority';
   return operation === 'add' && defaultChoice === 'incoming' ? 'addition' : 'question';
 }
 

@@ -3,6 +3,7 @@ CREATE TABLE `award_steps` (
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`field_versions` text,
+	`originals` text,
 	`scout_id` text NOT NULL,
 	`provenance` text NOT NULL,
 	`date_log` text,
@@ -17,6 +18,7 @@ CREATE TABLE `badge_requirement_completions` (
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`field_versions` text,
+	`originals` text,
 	`scout_id` text NOT NULL,
 	`provenance` text NOT NULL,
 	`date_log` text,
@@ -27,7 +29,7 @@ CREATE TABLE `badge_requirement_completions` (
 	`source` text NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `declined_keys` (
+CREATE TABLE `decision_keys` (
 	`key` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
@@ -48,6 +50,7 @@ CREATE TABLE `__new_badge_starts` (
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`field_versions` text,
+	`originals` text,
 	`scout_id` text NOT NULL,
 	`badge_id` text NOT NULL,
 	`started_on` text,
@@ -61,25 +64,31 @@ DROP TABLE `badge_starts`;--> statement-breakpoint
 ALTER TABLE `__new_badge_starts` RENAME TO `badge_starts`;--> statement-breakpoint
 PRAGMA foreign_keys=ON;--> statement-breakpoint
 ALTER TABLE `activities` ADD `field_versions` text;--> statement-breakpoint
+ALTER TABLE `activities` ADD `originals` text;--> statement-breakpoint
 ALTER TABLE `activities` ADD `is_meeting` integer NOT NULL;--> statement-breakpoint
 ALTER TABLE `activities` ADD `is_troop_wide` integer NOT NULL;--> statement-breakpoint
 ALTER TABLE `activities` ADD `patrol` text;--> statement-breakpoint
 ALTER TABLE `activities` ADD `merged_into_id` text;--> statement-breakpoint
 ALTER TABLE `attendances` ADD `field_versions` text;--> statement-breakpoint
+ALTER TABLE `attendances` ADD `originals` text;--> statement-breakpoint
 ALTER TABLE `attendances` ADD `is_absent` integer NOT NULL;--> statement-breakpoint
 ALTER TABLE `attendances` ADD `night_count` integer;--> statement-breakpoint
 ALTER TABLE `attendances` ADD `service_hours` real;--> statement-breakpoint
 ALTER TABLE `badges_earned` ADD `field_versions` text;--> statement-breakpoint
+ALTER TABLE `badges_earned` ADD `originals` text;--> statement-breakpoint
 ALTER TABLE `badges_earned` ADD `provenance` text NOT NULL;--> statement-breakpoint
 ALTER TABLE `badges_earned` ADD `date_log` text;--> statement-breakpoint
 ALTER TABLE `badges_earned` ADD `entered_by` text;--> statement-breakpoint
 ALTER TABLE `position_terms` ADD `field_versions` text;--> statement-breakpoint
+ALTER TABLE `position_terms` ADD `originals` text;--> statement-breakpoint
 ALTER TABLE `requirement_completions` ADD `field_versions` text;--> statement-breakpoint
+ALTER TABLE `requirement_completions` ADD `originals` text;--> statement-breakpoint
 ALTER TABLE `requirement_completions` ADD `provenance` text NOT NULL;--> statement-breakpoint
 ALTER TABLE `requirement_completions` ADD `date_log` text;--> statement-breakpoint
 ALTER TABLE `requirement_completions` ADD `entered_by` text;--> statement-breakpoint
 ALTER TABLE `requirement_completions` DROP COLUMN `is_backfilled`;--> statement-breakpoint
 ALTER TABLE `scouts` ADD `field_versions` text;--> statement-breakpoint
+ALTER TABLE `scouts` ADD `originals` text;--> statement-breakpoint
 ALTER TABLE `scouts` ADD `nickname` text;--> statement-breakpoint
 ALTER TABLE `scouts` ADD `family_emails` text;--> statement-breakpoint
 ALTER TABLE `scouts` ADD `archived_periods` text;--> statement-breakpoint

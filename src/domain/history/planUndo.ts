@@ -1,12 +1,24 @@
-import { groupBy } from '../arrays';
+import { groupBy, indexById } from '../arrays';
+import { addSeparations } from '../reconciliation/addSeparations';
+import { getRootIds, hasRoots } from '../reconciliation/originals';
+import { copySeparations } from '../reconciliation/separationMarks';
 import { COLLECTION_NAMES, isScoutCollection, type TroopRecord } from '../records/collections';
 import { getFieldValue, listChangedFieldGroups } from '../records/fields';
-import { createRecordSet, listRows, selectStoredRecords, type Troop } from '../records/troop';
-import type { Settings, WritePlan } from '../records/types';
+import {
+  createRecordSet,
+  findRoot,
+  listRows,
+  listScoutIds,
+  selectStoredRecords,
+  type Troop,
+} from '../records/troop';
+import type { Changes, Settings, WritePlan } from '../records/types';
 import { copyField } from '../records/versions';
 import { createReversingEdit, needsReversingEdit } from './reversingEdit';
 import { listSkippedRows } from './skippedRows';
 import type { HistoryEntry, Reversal, WriteSet } from './types';
+import { reverseWithOriginals, updateSeparationMarks } from './undoOriginals';
+import { followSeparations } from './writtenOriginals';
 import { listWrittenRows, type WrittenRow } from './writtenRows';
 
 export interface UndoRequest {
@@ -52,11 +64,27 @@ function planExactReversal(troop: Troop, rows: readonly WrittenRow[]): WritePlan
     createdRows.scouts.map(({ id }) => id),
   );
   return {
-    changes: toRecordSet(rows, restoreFields),
+    changes: toRecordSet(rows, (row) => reverseWithOriginals(row, restoreFields)),
     removals: createRecordSet((name) => [
       ...new Set([...createdRows[name], ...(isScoutCollection(name) ? ownedRows[name] : [])]),
     ]),
   };
+}
+
+/** Returns those of `removedRows` that are not stored again, and whose scout and activity still are. */
+function selectRestorableRows(troop: Troop, { removedRows = {} }: Reversal): Changes {
+  const stored = selectStoredRecords(troop, listScoutIds(removedRows));
+  return createRecordSet((name) => {
+    const storedById = indexById(listRows(stored, name));
+    return listRows(removedRows, name).filter(
+      (row) =>
+        !storedById.has(row.id) &&
+        hasRoots(
+          getRootIds(name, row),
+          (rootName, id) => findRoot(troop, rootName, id) !== undefined,
+        ),
+    );
+  });
 }
 
 /** Restores each setting that still has the value that the write gave it. */
@@ -72,18 +100,35 @@ function reverseSettings(
   );
 }
 
-function createRemainingReversal({ scoutIds }: Reversal, rows: readonly WrittenRow[]): Reversal {
+function createRemainingReversal(
+  { movedOriginals }: Reversal,
+  rows: readonly WrittenRow[],
+): Reversal {
   const createdRows = toRecordSet(rows, getCreatedRow);
   return {
-    scoutIds: rows.length > 0 ? scoutIds : [],
+    scoutIds: listScoutIds(toRecordSet(rows, ({ current }) => current)),
     replacedRows: toRecordSet(rows, ({ previous }) => previous),
+    writtenOriginals: Object.fromEntries(
+      Array.from(
+        groupBy(rows, (row) => row.collectionName),
+        ([name, group]) => [
+          name,
+          Object.fromEntries(
+            group.flatMap(({ current, writtenOriginals }) =>
+              writtenOriginals ? [[current.id, writtenOriginals]] : [],
+            ),
+          ),
+        ],
+      ),
+    ),
+    movedOriginals: rows.length > 0 ? movedOriginals : undefined,
     changedFieldsById: Object.fromEntries(
       rows.filter((row) => row.previous).map((row) => [row.current.id, row.fieldNames]),
     ),
     createdIds: Object.fromEntries(
       COLLECTION_NAMES.map((name) => [name, createdRows[name].map(({ id }) => id)]),
     ),
-    addedDeclinedKeys: [],
+    addedDecisionKeys: [],
     settings: null,
   };
 }
@@ -95,26 +140,51 @@ export function planUndo(
   { entry, reversal, laterWriteSets }: UndoRequest,
   now: string,
 ): UndoPlan {
-  const rows = listWrittenRows(troop, reversal);
-  const skippedRows = listSkippedRows(troop, rows, laterWriteSets);
-  const skippedRowSet = new Set(skippedRows);
-  const reversedRows = rows.filter((row) => !skippedRowSet.has(row));
+  const rows = followSeparations(troop, reversal, listWrittenRows(troop, reversal));
+  const skippedRowSet = new Set(listSkippedRows(troop, rows, laterWriteSets));
+  // The separation rebuilds the records that a merge of duplicates combined, whatever has changed since.
+  const isCombined = ({ collectionName, current, fieldNames }: WrittenRow) =>
+    entry.summary.type === 'reconciliation' &&
+    entry.summary.sourceType === 'duplicate' &&
+    current.originals !== null &&
+    (isScoutCollection(collectionName) || !fieldNames.includes('deleted'));
+  const skippedRows = [...skippedRowSet].filter((row) => !isCombined(row));
+  const reversedRows = rows.filter((row) => !skippedRowSet.has(row) && !isCombined(row));
   if (skippedRows.length > 0 && reversedRows.every(({ fieldNames }) => fieldNames.length === 0)) {
     return { changes: {}, skippedRows, status: entry.status, remainingReversal: reversal };
   }
 
-  const edits = toRecordSet(reversedRows, (row) =>
-    needsReversingEdit(entry, row) ? createReversingEdit(entry, row, now) : undefined,
+  const editedRows = reversedRows.filter((row) => needsReversingEdit(entry, row));
+  const edits = toRecordSet(editedRows, (row) =>
+    reverseWithOriginals(row, (each) => createReversingEdit(entry, each, now)),
   );
+  const uncombinedRows = toRecordSet(
+    rows.filter((row) => !skippedRowSet.has(row) && isCombined(row)),
+    (row) => {
+      const restoredRow = restoreFields(row);
+      return (
+        restoredRow && {
+          ...copySeparations(restoredRow, row.current),
+          originals: row.current.originals,
+        }
+      );
+    },
+  );
+  const removedRows = selectRestorableRows(troop, reversal);
   const { changes, removals } = planExactReversal(
     troop,
     reversedRows.filter((row) => !needsReversingEdit(entry, row)),
   );
-  return {
-    changes: createRecordSet((name) => listRows(changes, name).concat(edits[name])),
+  const plan = {
+    changes: createRecordSet((name) =>
+      [changes, edits, uncombinedRows, removedRows].flatMap((each) => listRows(each, name)),
+    ),
     removals,
+  };
+  return {
+    ...addSeparations(troop, updateSeparationMarks(troop, plan, editedRows)),
     settings: reverseSettings(reversal, settings),
-    removedDeclinedKeys: reversal.addedDeclinedKeys,
+    removedDecisionKeys: reversal.addedDecisionKeys,
     skippedRows,
     status: skippedRows.length > 0 ? 'partlyUndone' : 'undone',
     remainingReversal: createRemainingReversal(reversal, skippedRows),

@@ -1,5 +1,6 @@
 import { listAttendeeIds } from '../activities/attendance';
 import { indexById } from '../arrays';
+import { listOriginals } from '../reconciliation/originals';
 import {
   COLLECTION_NAMES,
   isCompletionCollection,
@@ -17,7 +18,9 @@ import {
   type Troop,
 } from '../records/troop';
 import type { Changes, Settings, WriteOperation, WritePlan, WriteSummary } from '../records/types';
+import { editOriginals } from './editOriginals';
 import type { HistoryEntry, Reversal } from './types';
+import { describeOriginals } from './writtenOriginals';
 
 interface RowChange {
   previous: TroopRecord | undefined;
@@ -53,6 +56,18 @@ function getOperation({ previous, row }: RowChange): WriteOperation {
   return !previous || previous.deleted ? 'add' : 'change';
 }
 
+/** Such a change shows once the duplicates are separated. */
+function hasChangedOriginals(
+  collectionName: CollectionName,
+  { previous, row }: RowChange,
+): boolean {
+  if (!row.originals) return false;
+  const previousById = indexById(previous ? listOriginals(collectionName, previous) : []);
+  return listOriginals(collectionName, row).some((original) =>
+    isVisible(collectionName, { previous: previousById.get(original.id), row: original }),
+  );
+}
+
 function isVisible(collectionName: CollectionName, { previous, row }: RowChange): boolean {
   if (!previous || previous.deleted) return !row.deleted;
   return listChangedFields(collectionName, previous, row).length > 0;
@@ -84,17 +99,18 @@ function summarizeRowChanges(rowChanges: RowChanges): WriteSummary | undefined {
 
 /** Validates the rows, so that no write can make a backup unrestorable. A snapshot's rows are already valid. */
 function finalizeChanges(
+  troop: Troop,
   rowChanges: RowChanges,
   { summary }: WritePlan,
   userName: string,
 ): Changes {
   const sourceType = summary?.type === 'reconciliation' ? summary.sourceType : null;
   const changes = createRecordSet((name) =>
-    (rowChanges.get(name) ?? []).map(({ row }) =>
-      sourceType === null && isCompletionCollection(name) && !row.deleted && userName
-        ? { ...row, enteredBy: userName }
-        : row,
-    ),
+    (rowChanges.get(name) ?? []).map(({ previous, row }) => {
+      if (sourceType !== null) return row;
+      const isSigned = isCompletionCollection(name) && !row.deleted && userName;
+      return editOriginals(troop, name, previous, isSigned ? { ...row, enteredBy: userName } : row);
+    }),
   );
   return sourceType === 'share' || sourceType === 'backup' ? changes : parseRecords(changes);
 }
@@ -118,32 +134,41 @@ function indexChangedFields(rowChanges: RowChanges): Reversal['changedFieldsById
 export function prepareWrite(troop: Troop, settings: Settings, plan: WritePlan): PreparedWrite {
   const scoutIds = listScoutIds(plan.changes);
   const rowChanges = listRowChanges(troop, plan.changes, scoutIds);
-  const changes = finalizeChanges(rowChanges, plan, settings.userName);
+  const changes = finalizeChanges(troop, rowChanges, plan, settings.userName);
   const isMerge = plan.summary?.type === 'reconciliation' && plan.summary.sourceType !== 'import';
   const visibleChanges: RowChanges = new Map(
     Array.from(rowChanges, ([name, group]) => [
       name,
       // A patrol's rename changes only an annotation of each former member.
-      group.filter((change) => (!isMerge && name !== 'scouts') || isVisible(name, change)),
+      group.filter(
+        (change) =>
+          (!isMerge && name !== 'scouts') ||
+          isVisible(name, change) ||
+          hasChangedOriginals(name, change),
+      ),
     ]),
   );
   const visibleRecords = createRecordSet((name) =>
     (visibleChanges.get(name) ?? []).map(({ row }) => row),
   );
   const summary = plan.summary ?? summarizeRowChanges(visibleChanges);
-  const hasEffect = countRecords(visibleRecords) > 0 || Boolean(plan.addedDeclinedKeys?.length);
+  const { removals = {} } = plan;
+  const hasEffect =
+    countRecords(visibleRecords) + countRecords(removals) > 0 ||
+    Boolean(plan.addedDecisionKeys?.length);
   if (!summary || !hasEffect) return { changes, description: null };
 
   const attendeeIds = (visibleChanges.get('activities') ?? []).flatMap(({ previous }) =>
     previous ? listAttendeeIds(troop, previous.id) : [],
   );
+  const replacedRows = createRecordSet((name) =>
+    (rowChanges.get(name) ?? []).map(({ previous }) => previous).filter((row) => row !== undefined),
+  );
   const reversal: Reversal = {
     scoutIds,
-    replacedRows: createRecordSet((name) =>
-      (rowChanges.get(name) ?? [])
-        .map(({ previous }) => previous)
-        .filter((row) => row !== undefined),
-    ),
+    replacedRows,
+    removedRows: plan.removals,
+    ...describeOriginals(troop, changes, replacedRows),
     changedFieldsById: indexChangedFields(rowChanges),
     createdIds: Object.fromEntries(
       Array.from(rowChanges, ([name, group]) => [
@@ -151,14 +176,16 @@ export function prepareWrite(troop: Troop, settings: Settings, plan: WritePlan):
         group.filter(({ previous }) => !previous).map(({ row }) => row.id),
       ]),
     ),
-    addedDeclinedKeys: plan.addedDeclinedKeys ?? [],
+    addedDecisionKeys: plan.addedDecisionKeys ?? [],
     settings: plan.settings ? { previous: settings, written: plan.settings } : null,
   };
   return {
     changes,
     description: {
       summary,
-      scoutIds: [...new Set([...listScoutIds(visibleRecords), ...attendeeIds])],
+      scoutIds: [
+        ...new Set([...listScoutIds(visibleRecords), ...listScoutIds(removals), ...attendeeIds]),
+      ],
       reversal,
     },
   };

@@ -3,7 +3,7 @@ import { restoreOutrankedDate } from '../reconciliation/outrankedDates';
 import { getCollection, type TroopRecord } from '../records/collections';
 import { omitOutrankedDates } from '../records/dateLog';
 import { reviseRecord } from '../records/edits';
-import { getFieldValue, listFieldGroup } from '../records/fields';
+import { getFieldGroup, getFieldValue } from '../records/fields';
 import { getFieldVersion, getUndoneEntryKey, NO_VERSION } from '../records/versions';
 import type { HistoryEntry } from './types';
 import type { WrittenRow } from './writtenRows';
@@ -63,13 +63,15 @@ export function createReversingEdit(
   if (!previous || previous.deleted)
     return reviseRecord(collectionName, omitOutrankedDates(current), { deleted: true }, now);
 
+  const { dateField } = getCollection(collectionName);
+  // A deletion changes no other field, and a tombstone can have taken another phone's edits since.
+  if (current.deleted && !dateField) {
+    const fields = getFieldGroup(collectionName, previous, 'deleted');
+    return reviseRecord(collectionName, current, fields, entry.createdAt);
+  }
+
   const row = fieldNames.reduce((result, fieldName) => {
-    const fields = Object.fromEntries(
-      listFieldGroup(collectionName, fieldName).map((name) => [
-        name,
-        getFieldValue(previous, name),
-      ]),
-    );
+    const fields = getFieldGroup(collectionName, previous, fieldName);
     // A removed line must also leave a note that another phone has since added to.
     return reviseRecord(
       collectionName,
@@ -78,7 +80,6 @@ export function createReversingEdit(
       fieldName === 'notes' ? now : entry.createdAt,
     );
   }, current);
-  const { dateField } = getCollection(collectionName);
   if (!dateField || !fieldNames.includes(dateField))
     return annotateUndoneEntries(row, writtenRow, entry);
   const restoredRow = restoreOutrankedDate(collectionName, row);

@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES, isScoutCollection, type TroopRecord } from '../records/collections';
 import { getFieldValue, type FieldValue } from '../records/fields';
-import { flattenRecords, type Troop } from '../records/troop';
+import { flattenTroop, type Troop } from '../records/troop';
 import type { WriteSet } from './types';
 import type { WrittenRow } from './writtenRows';
 
@@ -41,7 +41,7 @@ function addReferencedRows(
   const skippedRecords = new Set(skippedRows.map(({ current }) => current));
   const writtenRecords = new Set(rows.map(({ current }) => current));
   const retainedIds = new Set<FieldValue>(skippedRows.map(({ current }) => current.id));
-  const stored = flattenRecords([...troop.recordsByScoutId.values()], troop.activityById.values());
+  const stored = flattenTroop(troop);
   for (const name of COLLECTION_NAMES) {
     for (const row of stored[name]) {
       if (writtenRecords.has(row) && !skippedRecords.has(row)) continue;

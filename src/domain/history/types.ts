@@ -1,4 +1,4 @@
-import type { CollectionName } from '../records/collections';
+import type { CollectionName, TroopRecord } from '../records/collections';
 import type { Changes, Settings, WriteSummary } from '../records/types';
 import { addMilliseconds } from '../records/versions';
 
@@ -34,6 +34,12 @@ export interface Reversal extends WriteSet {
   /** The scouts that own the rows below. */
   scoutIds: readonly string[];
   replacedRows: Changes;
-  addedDeclinedKeys: readonly string[];
+  /** The rows that left a scout or an activity with a separated duplicate. */
+  removedRows?: Changes;
+  /** The originals that the write gave each record that has or had any, by the record's id. */
+  writtenOriginals?: Partial<Record<CollectionName, Record<string, readonly TroopRecord[]>>>;
+  /** The stored rows of duplicates that became originals in the write. */
+  movedOriginals?: Changes;
+  addedDecisionKeys: readonly string[];
   settings: { previous: Settings; written: Partial<Settings> } | null;
 }

@@ -15,12 +15,13 @@ export interface WrittenRow {
   current: TroopRecord;
   /** The versioned fields that the write changed: all of them when it created, deleted or restored the record. */
   fieldNames: readonly string[];
+  writtenOriginals?: readonly TroopRecord[];
 }
 
 /** Returns the records of a write that are still stored. */
 export function listWrittenRows(
   troop: Troop,
-  { scoutIds, replacedRows, createdIds, changedFieldsById }: Reversal,
+  { scoutIds, replacedRows, createdIds, changedFieldsById, writtenOriginals }: Reversal,
 ): WrittenRow[] {
   const storedRecords = selectStoredRecords(troop, scoutIds);
   return COLLECTION_NAMES.flatMap((collectionName) => {
@@ -35,7 +36,13 @@ export function listWrittenRows(
           !previous || changedFields.includes('deleted')
             ? getCollection(collectionName).versionedFields
             : changedFields;
-        return { collectionName, previous, current, fieldNames };
+        return {
+          collectionName,
+          previous,
+          current,
+          fieldNames,
+          writtenOriginals: writtenOriginals?.[collectionName]?.[current.id],
+        };
       });
   });
 }

@@ -4,7 +4,9 @@ import { getFieldValue } from '../records/fields';
 import { getNotes } from '../records/noteLines';
 import { copyField } from '../records/versions';
 import { compareProvenances, hasExactDate, overrideField, sortByField } from './fieldOrder';
+import { mergeOriginals } from './mergeOriginals';
 import { getJoinedNotes, joinNotes } from './notes';
+import { listOriginals, setOriginals } from './originals';
 
 /**
  * Of two duplicates, returns the one whose value of `fieldName` loses the least: a live record, a
@@ -39,7 +41,7 @@ export function combineRows(
   second: TroopRecord,
 ): TroopRecord {
   const { versionedFields, dateField } = getCollection(collectionName);
-  return versionedFields.reduce((row, fieldName) => {
+  const result = versionedFields.reduce((row, fieldName) => {
     if (fieldName === dateField && first.deleted !== second.deleted) {
       return copyField(collectionName, row, first.deleted ? second : first, fieldName);
     }
@@ -51,7 +53,9 @@ export function combineRows(
     }
     if (findPreferredDuplicate(collectionName, first, second, fieldName) === loser)
       return overrideField(collectionName, row, { fieldName, chosen: loser, refused: winner });
-    const result = copyField(collectionName, row, winner, fieldName);
-    return fieldName === dateField ? addLoggedDates(result, getDateLog(loser)) : result;
+    const copy = copyField(collectionName, row, winner, fieldName);
+    return fieldName === dateField ? addLoggedDates(copy, getDateLog(loser)) : copy;
   }, first);
+  const originals = [first, second].flatMap((row) => listOriginals(collectionName, row));
+  return setOriginals(collectionName, result, mergeOriginals(collectionName, originals));
 }

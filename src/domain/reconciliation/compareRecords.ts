@@ -1,3 +1,4 @@
+import { groupBy } from '../arrays';
 import { getCollection } from '../records/collections';
 import { getFieldValue, getProvenance, listChangedFields } from '../records/fields';
 import type { Troop } from '../records/troop';
@@ -6,7 +7,9 @@ import { getFieldVersion, NO_VERSION } from '../records/versions';
 import { isRefusedTombstone } from './canonicalView';
 import { decideDefault } from './defaults';
 import { compareField } from './fieldOrder';
+import { listOriginContexts } from './pairOriginals';
 import { pairRecords } from './pairRecords';
+import { separateSides, type SeparatedSides } from './separateSides';
 import {
   getDifferenceKey,
   type Choices,
@@ -71,11 +74,16 @@ function getOperation(
 
 function comparePair(pair: RecordPair, context: DefaultContext): ComparedRecord {
   const { collectionName, local, incoming } = pair;
-  const differences = listDifferingFields(pair, context.source).map((fieldName): Difference => {
+  const isSeparation = pair === context.group.root && context.offeredIds.has(pair.key);
+  // The source may have deleted the duplicate after the separation, or left it out.
+  const isHiddenSeparation = isSeparation && incoming.deleted;
+  const fieldNames = isHiddenSeparation ? ['deleted'] : listDifferingFields(pair, context.source);
+  const differences = fieldNames.map((fieldName): Difference => {
     const key = getDifferenceKey(pair.key, fieldName);
-    const winner =
-      local && compareField(collectionName, local, incoming, fieldName) > 0 ? 'local' : 'incoming';
-    const operation = getOperation(pair, fieldName, winner);
+    const isLocalNewer = local && compareField(collectionName, local, incoming, fieldName) > 0;
+    const winner = isLocalNewer && !isHiddenSeparation ? 'local' : 'incoming';
+    const operation =
+      isSeparation && fieldName === 'deleted' ? 'change' : getOperation(pair, fieldName, winner);
     const { defaultChoice, reason } = decideDefault(
       { key, pair, fieldName, winner, operation },
       context,
@@ -87,10 +95,21 @@ function comparePair(pair: RecordPair, context: DefaultContext): ComparedRecord 
 
 function compareGroup(context: DefaultContext): RecordGroup<ComparedRecord> {
   const { root, members } = context.group;
-  return {
-    root: comparePair(root, context),
-    members: members.map((pair) => comparePair(pair, context)),
-  };
+  const originalsByKey = groupBy(
+    listOriginContexts(context).flatMap((originContext) =>
+      [originContext.group.root, ...originContext.group.members]
+        .filter((pair) => pair !== root)
+        .map((pair) => comparePair(pair, originContext)),
+    ),
+    ({ pair }) => pair.key,
+  );
+  function compareRecord(pair: RecordPair): ComparedRecord {
+    const record = comparePair(pair, context);
+    return originalsByKey.size > 0
+      ? { ...record, originals: originalsByKey.get(pair.key) }
+      : record;
+  }
+  return { root: compareRecord(root), members: members.map(compareRecord) };
 }
 
 /** True when the record is live on this phone, or becomes so by default. */
@@ -129,9 +148,23 @@ function listCombinedKeys({ activityPairs, scoutGroups }: ReturnType<typeof pair
     .map(({ key }) => key);
 }
 
+/** A merge of duplicates from 1.0.0 has no originals, so only this phone's rows suggest what it copied. */
+function findPossibleCopyKeys(sides: SeparatedSides, source: RecordSource, choices: Choices) {
+  const roots = [...(source.records.scouts ?? []), ...(source.records.activities ?? [])];
+  const isRefusedWithoutOriginals = roots.some(
+    (row) =>
+      isRefusedTombstone(row, choices) &&
+      roots.some(({ id, originals }) => id === row.mergedIntoId && !originals),
+  );
+  if (!isRefusedWithoutOriginals) return new Set<string>();
+  const keys = new Set(listCombinedKeys(pairRecords(sides, new Map())));
+  for (const key of listCombinedKeys(pairRecords(sides, choices))) keys.delete(key);
+  return keys;
+}
+
 /**
  * Lists how `source` differs from `troop`, with a default for each difference. Of `choices`, only
- * those with the reason `mergedDuplicate` affect the result.
+ * those for which `isPairingDifference` holds affect the result.
  */
 export function compareRecords(
   troop: Troop,
@@ -139,16 +172,12 @@ export function compareRecords(
   clock: Clock,
   choices: Choices = new Map(),
 ): Comparison {
-  const pairing = pairRecords(troop, source.records, choices);
-  const separatedKeys = new Set<string>();
-  const roots = [...(source.records.scouts ?? []), ...(source.records.activities ?? [])];
-  if (roots.some((row) => row.mergedIntoId !== null && isRefusedTombstone(row, choices))) {
-    for (const key of listCombinedKeys(pairRecords(troop, source.records, new Map())))
-      separatedKeys.add(key);
-    for (const key of listCombinedKeys(pairing)) separatedKeys.delete(key);
-  }
+  const sides = separateSides(troop, source, choices);
+  const { separationPlan, separatedTroop, offeredIds } = sides;
+  const pairing = pairRecords(sides, choices);
+  const possibleCopyKeys = findPossibleCopyKeys(sides, source, choices);
   const compareRootGroup = (group: RecordGroup<RecordPair>) =>
-    compareGroup({ troop, source, clock, group, separatedKeys });
+    compareGroup({ troop: separatedTroop, source, clock, group, offeredIds, possibleCopyKeys });
   const activityGroups = pairing.activityPairs.map((root) =>
     compareRootGroup({ root, members: [] }),
   );
@@ -168,7 +197,16 @@ export function compareRecords(
       }
     }
   }
-  return { troop, source, clock, activityGroups, groupByScoutId, listedDifferences };
+  return {
+    troop,
+    separationPlan,
+    separatedTroop,
+    source,
+    clock,
+    activityGroups,
+    groupByScoutId,
+    listedDifferences,
+  };
 }
 
 /** False when nothing differs, or when an empty phone would only take ordinary additions. */

@@ -48,9 +48,14 @@ const acceptMergedDuplicate: Rule = ({ pair, winner }, { troop }) => {
   return { defaultChoice: isDoubtful ? null : winner, reason: 'mergedDuplicate' };
 };
 
-const refuseCopyOfDuplicate: Rule = ({ pair }, { separatedKeys }) =>
-  separatedKeys.size > 0 && separatedKeys.has(pair.key)
-    ? { defaultChoice: 'local', reason: 'separatedDuplicate' }
+const acceptSeparation: Rule = ({ pair, fieldName, winner }, { offeredIds }) =>
+  offeredIds.size > 0 && fieldName === 'deleted' && offeredIds.has(pair.key)
+    ? { defaultChoice: winner, reason: 'separatedDuplicate' }
+    : null;
+
+const refuseCopyOfDuplicate: Rule = ({ pair }, { possibleCopyKeys }) =>
+  possibleCopyKeys.size > 0 && possibleCopyKeys.has(pair.key)
+    ? { defaultChoice: 'local', reason: 'possibleCopy' }
     : null;
 
 const refuseFutureDate: Rule = ({ pair: { collectionName, incoming } }, { clock }) => {
@@ -59,8 +64,8 @@ const refuseFutureDate: Rule = ({ pair: { collectionName, incoming } }, { clock 
   return isFuture ? { defaultChoice: 'local', reason: 'futureDate' } : null;
 };
 
-const refuseDeclinedVersion: Rule = (difference, { troop: { declinedKeys }, source }) =>
-  declinedKeys.size > 0 && declinedKeys.has(getDeclineKey(difference, source))
+const refuseDeclinedVersion: Rule = (difference, { troop: { decisionKeys }, source }) =>
+  decisionKeys.size > 0 && decisionKeys.has(getDeclineKey(difference, source))
     ? { defaultChoice: 'local', reason: 'declined' }
     : null;
 
@@ -198,6 +203,7 @@ function takeWinner({
 /** The first rule that applies decides. */
 const RULES: readonly Rule[] = [
   acceptMergedDuplicate,
+  acceptSeparation,
   refuseCopyOfDuplicate,
   refuseFutureDate,
   refuseDeclinedVersion,

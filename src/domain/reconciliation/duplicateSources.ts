@@ -15,8 +15,8 @@ import { copyField } from '../records/versions';
 import { planScoutRestoration } from '../scouts/archiving';
 import { getFullName } from '../scouts/names';
 import { getFullRoster } from '../scouts/roster';
-import { reassignRecord } from './canonicalView';
-import { UNASSIGNED_ID, type RecordSource } from './types';
+import { listOriginals, moveRecord } from './originals';
+import type { RecordSource } from './types';
 
 // Of two duplicates, the one with the lower id is canonical, so that two phones choose alike.
 
@@ -56,7 +56,7 @@ export function createDuplicateScoutSource(
   const isDuplicatePreferred = countLiveRecords(duplicate) > countLiveRecords(canonical);
   const ownedRecords = createRecordSet((name) =>
     isScoutCollection(name)
-      ? duplicate[name].map((row) => reassignRecord(name, row, canonicalId))
+      ? duplicate[name].map((row) => moveRecord(name, row, { scouts: canonicalId }))
       : [],
   );
   const { scouts: [restoredScout] = [], positionTerms = [] } = inferRestoration(
@@ -64,18 +64,24 @@ export function createDuplicateScoutSource(
     scoutIds,
     now,
   );
+  const movedScout = moveRecord('scouts', duplicate.scout, { scouts: canonicalId });
   const incomingScout = restoredScout?.archivedPeriods
-    ? copyField('scouts', duplicate.scout, restoredScout, 'archivedPeriods')
-    : duplicate.scout;
-  const endedTerms = positionTerms.map((term) =>
-    reassignRecord('positionTerms', term, canonicalId),
-  );
+    ? copyField('scouts', movedScout, restoredScout, 'archivedPeriods')
+    : movedScout;
+  // The restoration follows from the merge, so it is in no original.
+  const endedTerms = positionTerms.map((term) => {
+    const stored = [...canonical.positionTerms, ...duplicate.positionTerms].find(
+      ({ id }) => id === term.id,
+    );
+    const row = stored ? { ...term, originals: listOriginals('positionTerms', stored) } : term;
+    return moveRecord('positionTerms', row, { scouts: canonicalId });
+  });
   return {
     type: 'duplicate',
     name: getFullName((isDuplicatePreferred ? duplicate : canonical).scout),
     records: {
       ...ownedRecords,
-      scouts: [{ ...incomingScout, id: canonicalId }],
+      scouts: [incomingScout],
       positionTerms: [...indexById([...ownedRecords.positionTerms, ...endedTerms]).values()],
       activities: [...troop.activityById.values()],
     },
@@ -107,12 +113,10 @@ export function createDuplicateActivitySource(
     name: getActivity(troop, canonicalId).name,
     records: {
       scouts: roster.map(({ scout }) => scout),
-      activities: [{ ...duplicate, id: canonicalId }],
-      attendances: attendances.map((row) => ({
-        ...row,
-        id: UNASSIGNED_ID,
-        activityId: canonicalId,
-      })),
+      activities: [moveRecord('activities', duplicate, { activities: canonicalId })],
+      attendances: attendances.map((row) =>
+        moveRecord('attendances', row, { activities: canonicalId }),
+      ),
     },
     fixedChanges: {
       activities: [

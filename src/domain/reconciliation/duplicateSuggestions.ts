@@ -64,7 +64,7 @@ export const listDuplicateSuggestions = memoizeByReference(
         roster.flatMap((records) => excludeDeleted(records.positionTerms)),
         (row) => [row.scoutId, row.positionId, row.startedOn, row.endedOn].join(':'),
       ),
-    ].filter(({ key }) => !troop.declinedKeys.has(key));
+    ].filter(({ key }) => !troop.decisionKeys.has(key));
   },
 );
 
@@ -75,7 +75,7 @@ export function planSuggestionDismissal({
 }: DuplicateSuggestion): WritePlan {
   return {
     changes: {},
-    addedDeclinedKeys: [key],
+    addedDecisionKeys: [key],
     summary: { type: 'dismissal', collectionName, rows },
   };
 }

@@ -1,4 +1,5 @@
 import { getCollection, SCOUT_COLLECTION_NAMES, type TroopRecord } from '../records/collections';
+import { getFieldValue } from '../records/fields';
 import { createScoutRecords, type ScoutRecords, type Troop } from '../records/troop';
 import type { Scout } from '../records/types';
 import { copyField } from '../records/versions';
@@ -15,7 +16,7 @@ export interface ResolvedPair {
  * tombstone, the date follows the winner of `deleted`, so a reset date never replaces a live one.
  */
 export function mergeWinningFields(
-  { collectionName, local, incoming }: RecordPair,
+  { collectionName, local, incoming }: Pick<RecordPair, 'collectionName' | 'local' | 'incoming'>,
   fieldNames = getCollection(collectionName).versionedFields,
 ): TroopRecord {
   if (!local) return incoming;
@@ -27,6 +28,12 @@ export function mergeWinningFields(
       compareField(collectionName, incoming, local, fieldName);
     return order > 0 ? copyField(collectionName, row, incoming, fieldName) : row;
   }, local);
+}
+
+/** Returns `row` with the `createdAt` of `other` when that is earlier. */
+export function keepEarlierCreation(row: TroopRecord, other: TroopRecord): TroopRecord {
+  const createdAt = String(getFieldValue(other, 'createdAt'));
+  return createdAt < String(getFieldValue(row, 'createdAt')) ? { ...row, createdAt } : row;
 }
 
 /** Returns the records that the scout of `scoutPair` would have once `resolvedPairs` are written. */

@@ -8,12 +8,13 @@ import {
 import { excludeDeleted } from '../records/edits';
 import { getFieldValue, getRecordKey, listChangedFields } from '../records/fields';
 import { flattenRecords, type ScoutRecords, type Troop } from '../records/troop';
-import type { Changes } from '../records/types';
 import { getFullRoster } from '../scouts/roster';
 import { isRedactedActivity } from '../sharing/sharedActivities';
 import { createCanonicalView, findAliases, selectLiveAliases, type Aliases } from './canonicalView';
 import { combineRows } from './combineRows';
+import { listOriginals } from './originals';
 import { offerOutrankedDate } from './outrankedDates';
+import type { SeparatedSides } from './separateSides';
 import type { Choices, RecordGroup, RecordPair } from './types';
 
 function indexByKey(
@@ -27,6 +28,14 @@ function indexByKey(
     rowByKey.set(key, duplicate ? combineRows(collectionName, duplicate, row) : row);
   }
   return rowByKey;
+}
+
+/** The offered date can come from either side, so the result keeps the originals of `incoming`. */
+function offerDate(collectionName: CollectionName, local: TroopRecord, incoming: TroopRecord) {
+  const row = offerOutrankedDate({ collectionName, local, incoming });
+  return row === incoming || (!local.originals && !incoming.originals)
+    ? row
+    : { ...row, originals: listOriginals(collectionName, incoming) };
 }
 
 type RowsBySide = Record<'stored' | 'local' | 'incoming', readonly TroopRecord[] | undefined>;
@@ -52,7 +61,7 @@ function pairRows(
       scoutId: collectionName === 'scouts' ? key : ownerId,
       stored,
       local,
-      incoming: local ? offerOutrankedDate({ collectionName, local, incoming }) : incoming,
+      incoming: local ? offerDate(collectionName, local, incoming) : incoming,
       isCombined: local !== stored,
     };
   });
@@ -110,7 +119,9 @@ function addAttendees(
     const mostAttended = pair.isCombined && missingCount > 0 ? duplicates[0] : undefined;
     return {
       ...pair,
-      local: mostAttended ? { ...mostAttended, id: pair.key } : pair.local,
+      local: mostAttended
+        ? { ...mostAttended, id: pair.key, originals: pair.local?.originals ?? null }
+        : pair.local,
       attendees: {
         scoutIds,
         missingCount,
@@ -120,8 +131,11 @@ function addAttendees(
   });
 }
 
-/** Matches `incomingRecords` with the records of `troop`. `choices` can refuse a merge of duplicates. */
-export function pairRecords(troop: Troop, incomingRecords: Changes, choices: Choices) {
+/** Matches the incoming records with the stored ones. `choices` can refuse a merge or a separation. */
+export function pairRecords(
+  { separatedTroop: troop, incomingRecords, offeredIds }: SeparatedSides,
+  choices: Choices,
+) {
   const storedScouts = [...troop.recordsByScoutId.values()];
   const storedRoots = {
     scouts: storedScouts.map(({ scout }) => scout),
@@ -136,7 +150,14 @@ export function pairRecords(troop: Troop, incomingRecords: Changes, choices: Cho
     pairRows(name, null, {
       stored: storedRoots[name],
       local: createCanonicalView(storedRoots, aliases).listRootRows(name),
-      incoming: incoming.listRootRows(name),
+      // A duplicate that stays merged is also paired under its own id, for the review's question.
+      incoming: incoming
+        .listRootRows(name)
+        .concat(
+          (incomingRecords[name] ?? []).filter(
+            ({ id, deleted }) => !deleted && offeredIds.has(id) && aliases[name].has(id),
+          ),
+        ),
     });
 
   const scoutPairById = new Map(pairRootRows('scouts').map((pair) => [pair.key, pair]));

@@ -1,16 +1,15 @@
 import { groupBy } from '../arrays';
 import { memoizeByReference } from '../memoize';
 import { isScoutCollection, type TroopRecord } from '../records/collections';
-import { getFieldValue, getRecordKey, type FieldValue } from '../records/fields';
-import { deriveItemRecordId } from '../records/ids';
-import { createRecordSet, listRows } from '../records/troop';
+import { getFieldValue, type FieldValue } from '../records/fields';
+import { composePlans, createRecordSet, listRows } from '../records/troop';
 import type { WriteOperation, WritePlan } from '../records/types';
+import { addSeparations } from './addSeparations';
 import { getDeclineKey } from './defaults';
-import { listCopyKeys } from './duplicateCopies';
 import type { ResolvedPair } from './mergeRows';
+import { assignDerivedId } from './originals';
 import { getChoice, resolveRecord } from './resolveRecord';
 import {
-  UNASSIGNED_ID,
   type Choices,
   type ComparedRecord,
   type Comparison,
@@ -79,15 +78,21 @@ export function listAcceptedDifferences(comparison: Comparison, choices: Choices
   );
 }
 
-/** A merge of duplicates belongs to the canonical scout. Returns null for an activity. */
-export function findOwnerId({ pair: { scoutId, incoming } }: Difference): string | null {
-  return scoutId && String(getFieldValue(incoming, 'mergedIntoId') ?? scoutId);
+/** Returns the scouts whom `difference` changes, or null for an activity. A merge of duplicates changes the canonical one. */
+export function listOwnerIds({ pair, reason }: Difference): (string | null)[] {
+  const { scoutId, local, incoming } = pair;
+  if (!scoutId) return [null];
+  if (reason !== 'separatedDuplicate' || !local)
+    return [String(getFieldValue(incoming, 'mergedIntoId') ?? scoutId)];
+  return [String(getFieldValue(local, 'mergedIntoId')), ...(incoming.deleted ? [] : [scoutId])];
 }
 
 /** A difference in an activity affects each of its attendees. */
 export function countAffectedScouts(differences: readonly Difference[]): number {
-  const scoutIds = differences.flatMap(
-    (difference) => findOwnerId(difference) ?? difference.pair.attendees?.scoutIds ?? [],
+  const scoutIds = differences.flatMap<string | null>((difference) =>
+    difference.pair.scoutId
+      ? listOwnerIds(difference)
+      : (difference.pair.attendees?.scoutIds ?? []),
   );
   return new Set(scoutIds).size;
 }
@@ -124,10 +129,8 @@ export function resolveGroup(
   return resolvedPairs;
 }
 
-function assignId({ pair: { collectionName, scoutId, stored }, row }: ResolvedPair): TroopRecord {
-  if (stored) return { ...row, id: stored.id };
-  if (row.id !== UNASSIGNED_ID || scoutId === null) return row;
-  return { ...row, id: deriveItemRecordId(scoutId, getRecordKey(collectionName, row)) };
+function assignId({ pair: { collectionName, stored }, row }: ResolvedPair): TroopRecord {
+  return stored ? { ...row, id: stored.id } : assignDerivedId(collectionName, row);
 }
 
 /** Drops the attendances of an activity, and the duplicates of a record, that this phone left out. */
@@ -154,7 +157,7 @@ function excludeDanglingReferences(
 function isDecline(difference: Difference, choices: Choices): boolean {
   const { defaultChoice, reason } = difference;
   return (
-    (defaultChoice !== 'local' || reason === 'separatedDuplicate') &&
+    (defaultChoice !== 'local' || reason === 'possibleCopy') &&
     getChoice(difference, choices) === 'local'
   );
 }
@@ -175,7 +178,7 @@ export function planReconciliation(
   comparison: Comparison,
   choices: Choices = new Map(),
 ): WritePlan {
-  const { source, activityGroups, groupByScoutId } = comparison;
+  const { source, separationPlan, activityGroups, groupByScoutId } = comparison;
   const resolvedPairs = [...activityGroups, ...groupByScoutId.values()].flatMap((group) =>
     resolveGroup(group, comparison, choices),
   );
@@ -183,14 +186,17 @@ export function planReconciliation(
     excludeDanglingReferences(resolvedPairs, comparison),
     ({ pair }) => pair.collectionName,
   );
+  const changes = createRecordSet((name) =>
+    (pairsByCollection.get(name) ?? [])
+      .map(assignId)
+      .concat(listRows(source.fixedChanges ?? {}, name)),
+  );
+  const plan = separationPlan ? composePlans(separationPlan, { changes }) : { changes };
   return {
-    changes: createRecordSet((name) =>
-      (pairsByCollection.get(name) ?? [])
-        .map(assignId)
-        .concat(listRows(source.fixedChanges ?? {}, name)),
-    ),
+    // A duplicate that one phone merged and another deleted takes its records back when it is kept.
+    ...addSeparations(comparison.troop, plan),
     settings: source.settings,
-    addedDeclinedKeys: listDeclineKeys(comparison, choices).concat(listCopyKeys(comparison)),
+    addedDecisionKeys: listDeclineKeys(comparison, choices),
     summary: {
       type: 'reconciliation',
       sourceType: source.type,

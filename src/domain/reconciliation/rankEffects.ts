@@ -6,15 +6,27 @@ import {
   type RankProgress,
 } from '../advancement/rankProgress';
 import { getFieldValue } from '../records/fields';
+import { findCanonicalScout } from '../records/troop';
 import { previewScoutRecords } from './mergeRows';
 import { resolveGroup } from './planReconciliation';
 import { getChoice } from './resolveRecord';
-import type { Choice, Choices, ComparedRecord, Comparison, Difference, RecordGroup } from './types';
+import { separateSides } from './separateSides';
+import {
+  getDifferenceKey,
+  type Choice,
+  type Choices,
+  type ComparedRecord,
+  type Comparison,
+  type Difference,
+  type RecordGroup,
+} from './types';
 
 /** A choice decides whether the scout holds `rank` at all, or only its date. */
 export interface RankEffect {
   rank: Rank;
   type: 'award' | 'date';
+  /** Set when the rank is not that of the difference's own scout. */
+  scoutId?: string;
 }
 
 type ChoiceGetter = (difference: Difference) => Choice | null;
@@ -36,7 +48,7 @@ function previewProgress(
       .map((difference) => [difference.key, getGroupChoice(difference) ?? 'local']),
   );
   const resolvedPairs = resolveGroup({ root, members }, comparison, choices);
-  return getRankProgress(previewScoutRecords(comparison.troop, root.pair, resolvedPairs));
+  return getRankProgress(previewScoutRecords(comparison.separatedTroop, root.pair, resolvedPairs));
 }
 
 /** Returns the highest of `ranks` in which the two differ. */
@@ -81,13 +93,28 @@ function findDuplicateMergeEffect(
   if (!group?.root.pair.isCombined) return null;
   const mergedProgress = previewProgress(group, comparison, getOtherChoice);
   const effects = [canonicalId, pair.key]
-    .flatMap((id) => comparison.troop.recordsByScoutId.get(id) ?? [])
+    .flatMap((id) => comparison.separatedTroop.recordsByScoutId.get(id) ?? [])
     .map(getRankProgress)
     .flatMap((progress) => {
       const earnedRanks = progress.awards.map(({ rank }) => rank);
       return findChangedRank(progress, mergedProgress, earnedRanks) ?? [];
     });
   return effects[0] ?? null;
+}
+
+/** Returns a rank that the canonical scout holds here only with the records of a separated duplicate. */
+function findSeparationEffect(
+  { pair }: Difference,
+  { troop, source }: Comparison,
+): RankEffect | null {
+  const scoutId = findCanonicalScout(troop, pair.key)?.scout.id ?? '';
+  const choices = new Map([[getDifferenceKey(pair.key, 'deleted'), 'incoming' as const]]);
+  const [merged, separated] = [troop, separateSides(troop, source, choices).separatedTroop].map(
+    ({ recordsByScoutId }) => recordsByScoutId.get(scoutId),
+  );
+  const effect =
+    merged && separated && findChangedRank(getRankProgress(merged), getRankProgress(separated));
+  return effect ? { ...effect, scoutId } : null;
 }
 
 /** Returns the highest rank that depends on the choice for `difference`, or null for none. */
@@ -99,6 +126,8 @@ export function findRankEffect(
   const getCurrentChoice: ChoiceGetter = (other) => getChoice(other, choices);
   if (difference.reason === 'mergedDuplicate')
     return findDuplicateMergeEffect(difference, comparison, getCurrentChoice);
+  if (difference.reason === 'separatedDuplicate')
+    return findSeparationEffect(difference, comparison);
   // Two accepted changes that each move a rank would otherwise hide each other's effect.
   const refuseOtherChanges: ChoiceGetter = (other) =>
     isRequirement(other) && other.operation !== 'add' ? 'local' : getCurrentChoice(other);

@@ -1,4 +1,4 @@
-import { getCollection, type TroopRecord } from '../records/collections';
+import { getCollection, isScoutCollection, type TroopRecord } from '../records/collections';
 import { getFieldValue } from '../records/fields';
 import type { Scout } from '../records/types';
 import {
@@ -9,9 +9,11 @@ import {
 } from '../records/versions';
 import { addPatrolMove } from '../scouts/patrolMoves';
 import { compareProvenances, overrideField } from './fieldOrder';
-import { mergeWinningFields } from './mergeRows';
+import { keepEarlierCreation, mergeWinningFields } from './mergeRows';
 import { joinNotes } from './notes';
+import { getOriginKey, listOriginals, setOriginals } from './originals';
 import { logLosingDates } from './outrankedDates';
+import { copySeparations } from './separationMarks';
 import type {
   Choice,
   Choices,
@@ -68,8 +70,9 @@ function mergeInvisibleFields(
     );
   });
   const row = mergeWinningFields({ ...pair, local }, fieldNames);
-  const createdAt = String(getFieldValue(incoming, 'createdAt'));
-  return createdAt < String(getFieldValue(local, 'createdAt')) ? { ...row, createdAt } : row;
+  return isScoutCollection(collectionName)
+    ? row
+    : copySeparations(keepEarlierCreation(row, incoming), incoming);
 }
 
 function applyChoice(
@@ -128,8 +131,7 @@ function keepTombstone(
   );
 }
 
-/** Returns the record that results from `choices`, or undefined when this phone does not take it. */
-export function resolveRecord(
+function resolveFields(
   { pair, differences }: ComparedRecord,
   comparison: Comparison,
   choices: Choices,
@@ -152,4 +154,48 @@ export function resolveRecord(
     row = copyField(collectionName, row, incoming, dateField);
   row = mergeInvisibleFields(pair, row, comparison);
   return logLosingDates({ collectionName, local, incoming }, row, comparison.source.type);
+}
+
+/** A choice between two values also applies to an original that has those two values. */
+function selectOriginalChoices(
+  { pair }: ComparedRecord,
+  original: ComparedRecord,
+  choices: Choices,
+): Choices {
+  return new Map(
+    original.differences.map(({ key, fieldName, defaultChoice, winner }) => {
+      const hasSameValues = (['local', 'incoming'] as const).every(
+        (side) =>
+          getFieldValue(original.pair[side] ?? {}, fieldName) ===
+          getFieldValue(pair[side] ?? {}, fieldName),
+      );
+      return [key, (hasSameValues ? choices.get(key) : undefined) ?? defaultChoice ?? winner];
+    }),
+  );
+}
+
+/** Returns the record that results from `choices`, or undefined when this phone does not take it. */
+export function resolveRecord(
+  record: ComparedRecord,
+  comparison: Comparison,
+  choices: Choices,
+): TroopRecord | undefined {
+  const row = resolveFields(record, comparison, choices);
+  if (!row || !record.originals) return row;
+  const { collectionName, local, incoming } = record.pair;
+  // The tombstone of a scout or an activity says nothing about its originals.
+  if (!local || (!isScoutCollection(collectionName) && (row.deleted || incoming.deleted)))
+    return row;
+
+  const originals = record.originals.flatMap(
+    (original) =>
+      resolveFields(original, comparison, selectOriginalChoices(record, original, choices)) ?? [],
+  );
+  const originalByKey = new Map(
+    [...listOriginals(collectionName, local), ...originals].map((original) => [
+      getOriginKey(collectionName, original),
+      original,
+    ]),
+  );
+  return setOriginals(collectionName, row, [...originalByKey.values()]);
 }

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates';
 import type { CollectionName, TroopRecord } from '../records/collections';
 import type { Troop } from '../records/troop';
-import type { Changes, Settings, SourceType, WriteOperation } from '../records/types';
+import type { Changes, Settings, SourceType, WriteOperation, WritePlan } from '../records/types';
 
 /** The id of an incoming record that has a natural key. Deriving an id is slow, so only the plan does it. */
 export const UNASSIGNED_ID = '';
@@ -13,8 +13,6 @@ export interface RecordSource {
   name: string;
   /** When a snapshot was made. */
   createdAt?: string;
-  /** The scouts in a snapshot, without deleted ones. `records` can have others. */
-  senderScoutIds?: readonly string[];
   records: Changes;
   /** Written with the result whatever the user chooses. */
   fixedChanges?: Changes;
@@ -63,6 +61,7 @@ export interface RecordPair {
 export type Reason =
   | 'mergedDuplicate'
   | 'separatedDuplicate'
+  | 'possibleCopy'
   | 'futureDate'
   | 'futureVersion'
   | 'invalidVersion'
@@ -106,9 +105,16 @@ export function getDifferenceKey(pairKey: string, fieldName: string): string {
   return `${pairKey}:${fieldName}`;
 }
 
+/** True for a choice that changes which records are paired, and so needs a new comparison. */
+export function isPairingDifference({ reason }: Difference): boolean {
+  return reason === 'mergedDuplicate' || reason === 'separatedDuplicate';
+}
+
 export interface ComparedRecord {
   pair: RecordPair;
   differences: readonly Difference[];
+  /** The comparison of each incoming original, in a group that has merged duplicates. */
+  originals?: readonly ComparedRecord[];
 }
 
 /** A scout with the records that the scout owns, or an activity. */
@@ -120,6 +126,10 @@ export interface RecordGroup<Member> {
 export interface Comparison {
   /** The comparison is valid for no other troop. */
   troop: Troop;
+  /** Separates the stored duplicates that the source has separated, or null for none. */
+  separationPlan: WritePlan | null;
+  /** `troop` after `separationPlan`. The pairs have its rows. */
+  separatedTroop: Troop;
   source: RecordSource;
   clock: Clock;
   activityGroups: readonly RecordGroup<ComparedRecord>[];
@@ -137,8 +147,10 @@ export interface DefaultContext {
   clock: Clock;
   /** The group that has the difference. */
   group: RecordGroup<RecordPair>;
-  /** The keys of the pairs into which the source merged a duplicate that the user keeps separate. */
-  separatedKeys: ReadonlySet<string>;
+  /** The stored duplicates that the source has as separate scouts or activities. */
+  offeredIds: ReadonlySet<string>;
+  /** The keys of the pairs that may hold the values of a duplicate that the user keeps separate. */
+  possibleCopyKeys: ReadonlySet<string>;
 }
 
 /** Returns null when the rule does not apply. */

@@ -14,6 +14,8 @@ export const versionedRecordSchema = z.object({
   deleted: z.boolean(),
   /** The versions that `updatedAt` does not imply (`getFieldVersion`), and the fields' annotations. */
   fieldVersions: z.record(z.string(), instant.nullable()).nullable().default(null),
+  /** The rows of the duplicates that were merged into this record. `defineCollection` gives their schema. */
+  originals: z.array(z.custom<object>()).readonly().nullable().default(null),
 });
 
 export const loggedDateSchema = z.object({
@@ -45,10 +47,13 @@ interface CollectionRules<Row, FieldName extends string> {
 }
 
 function defineCollection<Row>(
-  schema: z.ZodType<Row>,
+  rowSchema: z.ZodType<Row> & Pick<z.ZodObject, 'shape'>,
   rules: CollectionRules<Row, keyof Row & string>,
 ): CollectionRules<Row, string> & { schema: z.ZodType<Row> } {
-  return { schema, ...rules };
+  const originalSchema = z.object({ ...rowSchema.shape, originals: z.null().default(null) });
+  const originals = z.array(originalSchema).min(1).nullable().default(null);
+  const schema: z.ZodType = z.object({ ...rowSchema.shape, originals });
+  return { schema: schema as z.ZodType<Row>, ...rules };
 }
 
 /** Every record type. The keys name database tables and snapshot fields. */

@@ -25,7 +25,7 @@ export function createRecord<Fields extends object>(
   fields: Fields,
   now: string,
 ): VersionedRecord & Fields {
-  return { id, updatedAt: now, deleted: false, fieldVersions: null, ...fields };
+  return { id, updatedAt: now, deleted: false, fieldVersions: null, originals: null, ...fields };
 }
 
 /** Like `createRecord`, with an empty `dateLog` when the collection has a `dateField`. */

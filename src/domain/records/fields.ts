@@ -26,6 +26,17 @@ export function listFieldGroup(collectionName: CollectionName, fieldName: string
   return [fieldName, ...(getCollection(collectionName).dependentFields?.[fieldName] ?? [])];
 }
 
+/** Returns the values of the versioned field `fieldName` and of its dependent fields. */
+export function getFieldGroup(
+  collectionName: CollectionName,
+  row: object,
+  fieldName: string,
+): object {
+  return Object.fromEntries(
+    listFieldGroup(collectionName, fieldName).map((name) => [name, getFieldValue(row, name)]),
+  );
+}
+
 /** Returns the versioned fields whose values differ. */
 export function listChangedFields(
   collectionName: CollectionName,

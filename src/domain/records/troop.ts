@@ -1,8 +1,10 @@
-import { groupBy } from '../arrays';
+import { groupBy, indexById } from '../arrays';
 import {
   COLLECTION_NAMES,
   SCOUT_COLLECTION_NAMES,
   type CollectionName,
+  type RecordOf,
+  type RootCollectionName,
   type ScoutCollectionName,
   type TroopRecord,
 } from './collections';
@@ -28,16 +30,16 @@ export interface Troop {
   recordsByScoutId: ReadonlyMap<string, ScoutRecords>;
   activityById: ReadonlyMap<string, Activity>;
   /**
-   * The changes and duplicate suggestions that this phone's user refused, the answers to an import's
-   * matches, and the keys from `listCopyKeys`. They are never shared.
+   * The questions that this phone's user has answered: each refused change, dismissed duplicate
+   * suggestion and confirmed match of an import. They are never shared.
    */
-  declinedKeys: ReadonlySet<string>;
+  decisionKeys: ReadonlySet<string>;
 }
 
 export const EMPTY_TROOP: Troop = {
   recordsByScoutId: new Map(),
   activityById: new Map(),
-  declinedKeys: new Set(),
+  decisionKeys: new Set(),
 };
 
 function mapCollections<Name extends CollectionName>(
@@ -60,6 +62,14 @@ export function createScoutRecords(scout: Scout): ScoutRecords {
   return { scout, ...NO_OWNED_RECORDS };
 }
 
+/** `listRows` must return records of the collection that it is called with. */
+export function mapScoutRecords(
+  scout: Scout,
+  listRows: (name: ScoutCollectionName) => readonly VersionedRecord[],
+): ScoutRecords {
+  return { scout, ...mapCollections(SCOUT_COLLECTION_NAMES, listRows) };
+}
+
 export function flattenRecords(
   scouts: readonly ScoutRecords[],
   activities: Iterable<Activity> = [],
@@ -71,6 +81,24 @@ export function flattenRecords(
       scouts.flatMap<ScoutOwnedRecord>((records) => records[name]),
     ),
   };
+}
+
+export function flattenTroop({ recordsByScoutId, activityById }: Troop): RecordSet {
+  return flattenRecords([...recordsByScoutId.values()], activityById.values());
+}
+
+/** Returns every scout or every activity, tombstones included, and nothing for another collection. */
+export function listRoots(troop: Troop, name: CollectionName): RecordOf<RootCollectionName>[] {
+  if (name === 'scouts') return Array.from(troop.recordsByScoutId.values(), ({ scout }) => scout);
+  return name === 'activities' ? [...troop.activityById.values()] : [];
+}
+
+export function findRoot(
+  troop: Troop,
+  name: RootCollectionName,
+  id: string,
+): RecordOf<RootCollectionName> | undefined {
+  return name === 'scouts' ? troop.recordsByScoutId.get(id)?.scout : troop.activityById.get(id);
 }
 
 export function listRows(changes: Changes, name: CollectionName): readonly TroopRecord[] {
@@ -148,12 +176,28 @@ function applyRemovals(troop: Troop, removals: Changes): Troop {
 }
 
 export function applyWritePlan(troop: Troop, plan: WritePlan): Troop {
-  const { changes, removals, addedDeclinedKeys = [], removedDeclinedKeys = [] } = plan;
+  const { changes, removals, addedDecisionKeys = [], removedDecisionKeys = [] } = plan;
   const result = applyChanges(removals ? applyRemovals(troop, removals) : troop, changes);
-  if (addedDeclinedKeys.length + removedDeclinedKeys.length === 0) return result;
-  const declinedKeys = new Set([...troop.declinedKeys, ...addedDeclinedKeys]);
-  for (const key of removedDeclinedKeys) declinedKeys.delete(key);
-  return { ...result, declinedKeys };
+  if (addedDecisionKeys.length + removedDecisionKeys.length === 0) return result;
+  const decisionKeys = new Set([...troop.decisionKeys, ...addedDecisionKeys]);
+  for (const key of removedDecisionKeys) decisionKeys.delete(key);
+  return { ...result, decisionKeys };
+}
+
+/** Returns the changes and removals of one write that has the effect of `first` followed by `second`. */
+export function composePlans(first: WritePlan, second: WritePlan): WritePlan {
+  const listRemovals = (plan: WritePlan, name: CollectionName) =>
+    listRows(plan.removals ?? {}, name);
+  return {
+    changes: createRecordSet((name) => {
+      const firstRows = excludeRows(listRows(first.changes, name), listRemovals(second, name));
+      return [...indexById([...firstRows, ...listRows(second.changes, name)]).values()];
+    }),
+    removals: createRecordSet((name) => [
+      ...excludeRows(listRemovals(first, name), listRows(second.changes, name)),
+      ...listRemovals(second, name),
+    ]),
+  };
 }
 
 /** Throws when `scoutId` is unknown or deleted. */

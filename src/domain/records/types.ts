@@ -98,9 +98,9 @@ export interface WritePlan {
   /** Stored records to erase without a tombstone. */
   removals?: Changes;
   settings?: Partial<Settings>;
-  /** Additions to and removals from `Troop.declinedKeys`. */
-  addedDeclinedKeys?: readonly string[];
-  removedDeclinedKeys?: readonly string[];
+  /** Additions to and removals from `Troop.decisionKeys`. */
+  addedDecisionKeys?: readonly string[];
+  removedDecisionKeys?: readonly string[];
   /** Defaults to a summary of type `records`, derived from `changes`. */
   summary?: WriteSummary;
 }

@@ -97,7 +97,7 @@ export function upgradeRecords(
   importedAt: string,
 ): Record<CollectionName, unknown[]> {
   function upgradeRow(collectionName: CollectionName, row: Format1Row, addedFields: object) {
-    const upgradedRow = { ...row, ...addedFields, fieldVersions: null };
+    const upgradedRow = { ...row, ...addedFields, fieldVersions: null, originals: null };
     const provenance = getRowProvenance(row);
     if (provenance === 'imported') {
       return setFieldVersions(

@@ -117,10 +117,10 @@ export function omitFields<Row extends VersionedRecord>(
   );
 }
 
-/** Omits every versioned field of `scout` but its first name and `deleted`. */
+/** Omits the originals of `scout`, and every versioned field but its first name and `deleted`. */
 export function omitProfile(scout: RecordOf<'scouts'>): RecordOf<'scouts'> {
   const fieldNames = getCollection('scouts').versionedFields.filter(
     (name) => name !== 'deleted' && name !== 'firstName',
   );
-  return omitFields('scouts', scout, fieldNames);
+  return omitFields('scouts', { ...scout, originals: null }, fieldNames);
 }

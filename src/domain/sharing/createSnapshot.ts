@@ -1,4 +1,7 @@
+import { listOriginals } from '../reconciliation/originals';
+import type { CollectionName } from '../records/collections';
 import { excludeDeleted } from '../records/edits';
+import { listNoteLines } from '../records/noteLines';
 import {
   createScoutRecords,
   findCanonicalScout,
@@ -6,8 +9,8 @@ import {
   type ScoutRecords,
   type Troop,
 } from '../records/troop';
-import type { RecordSet, Settings } from '../records/types';
-import { omitFields, omitProfile } from '../records/versions';
+import type { BadgeStart, RecordSet, Scout, Settings } from '../records/types';
+import { getFieldVersion, NO_VERSION, omitFields, omitProfile } from '../records/versions';
 import { listSharedActivities } from './sharedActivities';
 import { SNAPSHOT_FORMAT, SNAPSHOT_FORMAT_VERSION, type Snapshot } from './snapshot';
 
@@ -49,29 +52,46 @@ export function selectSnapshotRecords(troop: Troop, scope: SnapshotScope): Recor
   return { ...records, attendances, activities };
 }
 
-/** A chosen scout includes the tombstones of its duplicates, which the receiver may still hold. */
+/**
+ * A chosen scout includes the tombstones of its duplicates, which the receiver may still hold. A
+ * tombstone without a version hides a separated duplicate on this phone alone.
+ */
 function listIncludedScouts(troop: Troop, scope: SnapshotScope): ScoutRecords[] {
-  const allScouts = [...troop.recordsByScoutId.values()];
-  if (scope.type !== 'scouts') return allScouts;
-  return allScouts.filter(({ scout }) =>
-    scope.scoutIds.has(findCanonicalScout(troop, scout.id)?.scout.id ?? scout.id),
+  return [...troop.recordsByScoutId.values()].filter((records) => {
+    const { scout } = findCanonicalScout(troop, records.scout.id) ?? records;
+    if (scout.deleted && getFieldVersion(scout, 'deleted') === NO_VERSION) return false;
+    return scope.type !== 'scouts' || scope.scoutIds.has(scout.id);
+  });
+}
+
+/** Omits the notes of each original that has a line which `row` lacks: the user erased or withheld it. */
+function omitHiddenNotes<Row extends Scout | BadgeStart>(name: CollectionName, row: Row): Row {
+  if (!row.originals) return row;
+  const lines = listNoteLines(row);
+  const originals = listOriginals(name, row).map((original) =>
+    lines.length > 0 && listNoteLines(original).every((line) => lines.includes(line))
+      ? original
+      : omitFields(name, original, ['notes']),
   );
+  return { ...row, originals };
 }
 
 /**
- * A deleted scout contributes a tombstone with the first name alone, and none of its records. The text
- * of a deleted badge start is left out, since it may be that of a duplicate who was separated again.
+ * A deleted scout contributes a tombstone with the first name alone, and none of its records. A deleted
+ * badge start has no text.
  */
 function redactScout(records: ScoutRecords, scope: SnapshotScope): ScoutRecords {
-  const { scout, badgeStarts } = records;
+  const { scout } = records;
   if (scout.deleted) return createScoutRecords(omitProfile(scout));
-  const includesNotes = scope.type !== 'scouts' || scope.includesNotes;
+  const badgeStarts = records.badgeStarts.map((row) =>
+    row.deleted ? omitFields('badgeStarts', row, ['counselorName', 'notes']) : row,
+  );
+  if (scope.type !== 'scouts') return { ...records, badgeStarts };
+  const redactNotes = <Row extends Scout | BadgeStart>(name: CollectionName, row: Row) =>
+    omitHiddenNotes(name, scope.includesNotes ? row : omitFields(name, row, ['notes']));
   return {
     ...records,
-    scout: includesNotes ? scout : omitFields('scouts', scout, ['notes']),
-    badgeStarts: badgeStarts.map((row) => {
-      if (row.deleted) return omitFields('badgeStarts', row, ['counselorName', 'notes']);
-      return includesNotes ? row : omitFields('badgeStarts', row, ['notes']);
-    }),
+    scout: redactNotes('scouts', scout),
+    badgeStarts: badgeStarts.map((row) => redactNotes('badgeStarts', row)),
   };
 }

@@ -1,13 +1,14 @@
 import { COLLECTION_NAMES, FIELD_DEFAULTS } from '../records/collections';
-import { getFieldValue, type FieldValue } from '../records/fields';
+import { getFieldValue } from '../records/fields';
 import type { Snapshot } from './snapshot';
 
 function omitDefaultFields(row: object): object {
-  const fields: Record<string, FieldValue> = {};
+  const fields: Record<string, unknown> = {};
   for (const name of Object.keys(row)) {
     const value = getFieldValue(row, name);
     if (value !== getFieldValue(FIELD_DEFAULTS, name)) fields[name] = value;
   }
+  if (Array.isArray(fields.originals)) fields.originals = fields.originals.map(omitDefaultFields);
   return fields;
 }
 

@@ -13,7 +13,7 @@ export function isRedactedActivity(row: TroopRecord): boolean {
 }
 
 function redactActivity(activity: Activity): Activity {
-  const row = omitFields('activities', activity, ['name', 'patrol']);
+  const row = omitFields('activities', { ...activity, originals: null }, ['name', 'patrol']);
   return { ...row, name: REDACTED_NAME, fieldVersions: { ...row.fieldVersions, name: null } };
 }
 

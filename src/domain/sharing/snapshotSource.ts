@@ -1,4 +1,3 @@
-import { addCopyRemovals } from '../reconciliation/duplicateCopies';
 import type { RecordSource } from '../reconciliation/types';
 import { excludeDeleted } from '../records/edits';
 import { findCanonicalScout, type Troop } from '../records/troop';
@@ -22,8 +21,7 @@ export function createSnapshotSource(
   const source = {
     name: senderName,
     createdAt,
-    senderScoutIds: excludeDeleted(snapshot.scouts).map(({ id }) => id),
-    records: addCopyRemovals(troop, snapshot, now),
+    records: snapshot,
   };
   if (!backupSettings)
     return { ...source, type: 'share', settings: { troopName, lastReceivedAt: now } };
@@ -37,10 +35,9 @@ export function createSnapshotSource(
 }
 
 /** Returns the current ids in `troop` of the scouts that the sender holds. */
-export function listReceivedScoutIds(
-  { senderScoutIds = [] }: RecordSource,
-  troop: Troop,
-): string[] {
-  const scouts = senderScoutIds.flatMap((id) => findCanonicalScout(troop, id)?.scout ?? []);
+export function listReceivedScoutIds({ records }: RecordSource, troop: Troop): string[] {
+  const scouts = excludeDeleted(records.scouts ?? []).flatMap(
+    ({ id }) => findCanonicalScout(troop, id)?.scout ?? [],
+  );
   return [...new Set(excludeDeleted(scouts).map(({ id }) => id))];
 }

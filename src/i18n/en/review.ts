@@ -27,11 +27,19 @@ export const review = {
     reset: 'Not done',
     separate: 'Keep separate',
     combine: 'Combine',
+    stayCombined: 'Keep combined',
+    split: 'Separate',
     bothNotes: 'Keep both notes',
   },
   reasons: {
     mergedDuplicate: 'Combined with {{name}} there.',
-    separatedDuplicate: 'It may come from the entry that you keep separate.',
+    separatedDuplicate: {
+      incoming:
+        'No longer combined with {{name}} there. Separating gives each their own records back.',
+      local:
+        'Combined with {{name}} since this backup. Separating gives each their own records back.',
+    },
+    possibleCopy: 'It may come from the entry that you keep separate.',
     futureDate: 'That date is in the future.',
     futureVersion: 'Saved on a day that this phone hasn’t reached. Check the date on both phones.',
     invalidVersion: 'A phone was set to the wrong year, so either change may be the newer one.',

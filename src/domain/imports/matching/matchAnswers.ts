@@ -29,14 +29,14 @@ function getQuestionId({ imported, candidates }: MatchQuestion): string {
   );
 }
 
-/** Returns the entry of `Troop.declinedKeys` that declines every answer to `question` but `target`. */
+/** Returns the entry of `Troop.decisionKeys` that declines every answer to `question` but `target`. */
 export function getAnswerKey(question: MatchQuestion, target: Scout): string {
   return `${KEY_PREFIX}${getQuestionId(question)}:${target.id}`;
 }
 
-const getAnswersByQuestionId = memoizeByReference(({ declinedKeys }: Troop) =>
+const getAnswersByQuestionId = memoizeByReference(({ decisionKeys }: Troop) =>
   groupBy(
-    [...declinedKeys].filter((key) => key.startsWith(KEY_PREFIX)).map((key) => key.split(':')),
+    [...decisionKeys].filter((key) => key.startsWith(KEY_PREFIX)).map((key) => key.split(':')),
     ([, questionId]) => questionId,
   ),
 );

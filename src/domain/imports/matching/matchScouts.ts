@@ -1,5 +1,6 @@
 import { groupBy } from '../../arrays';
 import { memoizeByReference } from '../../memoize';
+import { listOriginals } from '../../reconciliation/originals';
 import { createIdentityIndex, getNameKey } from '../../reconciliation/scoutIdentity';
 import { deriveScoutId } from '../../records/ids';
 import { findCanonicalScout, type Troop } from '../../records/troop';
@@ -35,9 +36,13 @@ export interface ScoutMatch {
 
 type Identification = Pick<ScoutMatch, 'target' | 'basis' | 'candidates'>;
 
-/** Includes tombstones: a deleted scout can be restored, and a combined one stands for the kept one. */
+/** Includes tombstones and originals: a deleted scout can be restored, and a duplicate stands for the canonical one. */
 const getIdentityIndex = memoizeByReference((troop: Troop) =>
-  createIdentityIndex(Array.from(troop.recordsByScoutId.values(), ({ scout }) => scout)),
+  createIdentityIndex(
+    [...troop.recordsByScoutId.values()].flatMap(({ scout }) =>
+      scout.originals ? [scout, ...listOriginals('scouts', scout)] : scout,
+    ),
+  ),
 );
 
 const hasMemberId = (scout: Scout, { memberId }: ScoutProfile) =>

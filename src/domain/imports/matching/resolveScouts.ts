@@ -5,6 +5,7 @@ import type { Troop } from '../../records/troop';
 import { getFullName } from '../../scouts/names';
 import { normalizeMemberId } from '../../scouts/profileFields';
 import { getFullRoster } from '../../scouts/roster';
+import { findOriginId } from '../records/importOriginals';
 import type { ResolvedScout } from '../records/importSource';
 import type { ImportedScout, SkippedRow } from '../types';
 import { countEntries, getIdentityKey, mergeImportedScouts } from './groupScouts';
@@ -88,18 +89,21 @@ export function resolveScouts(
       const imported = claimMemberId(scout, storedScout?.memberId ?? null);
       const scoutId = storedScout?.id ?? deriveUnusedId(imported, usedIds);
       usedIds.add(scoutId);
-      return { scoutId, imported };
+      const originId = storedScout ? findOriginId(storedScout, match.imported) : scoutId;
+      return { scoutId, originId, imported };
     })
     .sort((first, second) => first.imported.rowNumber - second.imported.rowNumber);
 
   const scouts = Array.from(
-    groupBy(identifiedScouts, ({ scoutId }) => scoutId),
-    ([scoutId, group]): ResolvedScout => {
+    groupBy(identifiedScouts, ({ originId }) => originId),
+    ([originId, group]): ResolvedScout => {
+      const scoutId = group[0]?.scoutId ?? originId;
       const stored = troop.recordsByScoutId.get(scoutId);
       const imported = group.map((scout) => scout.imported).reduce(mergeImportedScouts);
       const birthDate = stored?.scout.birthDate ?? imported.profile.birthDate;
       return {
         scoutId,
+        originId,
         stored,
         imported: birthDate ? excludeEntriesBefore(birthDate, imported, skippedRows) : imported,
       };

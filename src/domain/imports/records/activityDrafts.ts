@@ -1,4 +1,5 @@
 import { groupBy } from '../../arrays';
+import { listOriginals } from '../../reconciliation/originals';
 import { createImportedRecord, type RecordFields } from '../../records/edits';
 import { MAX_SERVICE_HOURS } from '../../records/fieldSchemas';
 import { deriveActivityId } from '../../records/ids';
@@ -15,22 +16,22 @@ type AmountName = 'nightCount' | 'serviceHours';
 const getMaxAmount = (rows: readonly Record<AmountName, number>[], name: AmountName) =>
   rows.reduce((max, row) => Math.max(max, row[name]), 0);
 
-function findCanonicalActivity(troop: Troop, id: string): Activity | undefined {
+export function findCanonicalActivity(troop: Troop, id: string): Activity | undefined {
   const activity = troop.activityById.get(id);
   return activity?.mergedIntoId ? findCanonicalActivity(troop, activity.mergedIntoId) : activity;
 }
 
-/** Returns a function that gives the id of the stored activity with an entry's date and name, or derives one. */
+/** Returns a function that gives the id of the stored activity or duplicate with an entry's date and name, or derives one. */
 function createIdResolver(troop: Troop) {
   const normalizeName = memoizeByText(normalizeText);
   const storedByKey = groupBy(
-    troop.activityById.values(),
+    [...troop.activityById.values()].flatMap((row) => [...listOriginals('activities', row), row]),
     ({ occurredOn, name }) => `${occurredOn}:${normalizeName(name)}`,
   );
   const resolveKey = memoizeByText((key) => {
     const stored = storedByKey.get(key) ?? [];
-    const id = (stored.find(({ deleted }) => !deleted) ?? stored[0])?.id ?? deriveActivityId(key);
-    return findCanonicalActivity(troop, id)?.id ?? id;
+    const liveRow = stored.find(({ id }) => findCanonicalActivity(troop, id)?.deleted === false);
+    return (liveRow ?? stored[0])?.id ?? deriveActivityId(key);
   });
   return ({ date, name }: AttendanceEntry) => resolveKey(`${date}:${normalizeName(name)}`);
 }
@@ -50,13 +51,14 @@ function sumAmounts(entries: readonly ScoutAttendance[]) {
   );
 }
 
-/** Makes one activity of the entries that share a date and a name. It has their largest amounts. */
+/** Makes one activity of the entries that share a date and a name. It has their largest amounts. A draft names the duplicate that the file means. */
 export function resolveActivities(troop: Troop, entries: readonly ScoutAttendance[], now: string) {
   const activities: Activity[] = [];
   const attendanceDrafts: RecordFields<'attendances'>[] = [];
-  for (const [activityId, group] of groupBy(entries, createIdResolver(troop))) {
+  for (const [originId, group] of groupBy(entries, createIdResolver(troop))) {
     const [firstEntry] = group;
     if (!firstEntry) continue;
+    const activityId = findCanonicalActivity(troop, originId)?.id ?? originId;
     const amounts = sumAmounts(group);
     const fields = {
       name: firstEntry.name,
@@ -82,7 +84,7 @@ export function resolveActivities(troop: Troop, entries: readonly ScoutAttendanc
     for (const { scoutId, nightCount, serviceHours } of amounts) {
       attendanceDrafts.push({
         scoutId,
-        activityId,
+        activityId: originId,
         isAbsent: false,
         nightCount: fields.nightCount > 0 ? nightCount : null,
         serviceHours: fields.serviceHours > 0 ? serviceHours : null,

@@ -1,4 +1,5 @@
 import { groupBy } from '../../arrays';
+import { moveRecord } from '../../reconciliation/originals';
 import { UNASSIGNED_ID, type Clock } from '../../reconciliation/types';
 import type { RecordOf, ScoutCollectionName } from '../../records/collections';
 import {
@@ -13,8 +14,9 @@ import { flattenRecords, type ScoutRecords, type Troop } from '../../records/tro
 import type { AwardStep, PositionTerm, RecordSet } from '../../records/types';
 import { BLANK_SCOUT_FIELDS } from '../../scouts/scoutChanges';
 import type { FileOrigin, ImportedScout } from '../types';
-import { resolveActivities } from './activityDrafts';
+import { findCanonicalActivity, resolveActivities } from './activityDrafts';
 import { listAwardStepDrafts, listBadgeDrafts, listRequirementDrafts } from './advancementDrafts';
+import { addOriginals, selectOriginals } from './importOriginals';
 import { alignInexactDates, restoreEstimates } from './inexactDates';
 import { listPartialDrafts } from './partialDrafts';
 import { alignProfile, createPatrolResolver } from './profileDrafts';
@@ -22,6 +24,8 @@ import { alignProfile, createPatrolResolver } from './profileDrafts';
 /** A scout of a file, with the id under which the records are written. */
 export interface ResolvedScout {
   scoutId: string;
+  /** The duplicate of a merged scout whom the file describes, or else `scoutId`. */
+  originId: string;
   imported: ImportedScout;
   /** Undefined for a new scout. */
   stored: ScoutRecords | undefined;
@@ -133,19 +137,34 @@ export function createImportedRecords(
       ...scout.imported,
       profile: { ...profile, patrol: profile.patrol && resolvePatrol(profile.patrol) },
     };
-    return createScoutRecords({ ...scout, imported }, origin, clock);
+    const records = createScoutRecords({ ...scout, imported }, origin, clock);
+    const { scoutId, originId, stored } = scout;
+    if (!stored?.scout.originals) return records;
+    const own = {
+      scoutId: originId,
+      originId,
+      imported,
+      stored: selectOriginals(stored, originId),
+    };
+    const exportedRecords = imported.scoutId === scoutId ? stored : undefined;
+    return addOriginals(records, createScoutRecords(own, origin, clock), exportedRecords);
   });
   const { activities, attendanceDrafts } = resolveActivities(
     troop,
-    scouts.flatMap(({ scoutId, imported }) =>
-      imported.attendances.map((entry) => ({ ...entry, scoutId })),
+    scouts.flatMap(({ originId, imported }) =>
+      imported.attendances.map((entry) => ({ ...entry, scoutId: originId })),
     ),
     clock.now,
   );
+  const scoutIdByOriginId = new Map(scouts.map(({ originId, scoutId }) => [originId, scoutId]));
   return {
     ...flattenRecords(scoutRecords, activities),
-    attendances: attendanceDrafts.map((draft) =>
-      createImportedRecord('attendances', UNASSIGNED_ID, draft, clock.now),
-    ),
+    attendances: attendanceDrafts.map((draft) => {
+      const row = createImportedRecord('attendances', UNASSIGNED_ID, draft, clock.now);
+      const scouts = scoutIdByOriginId.get(draft.scoutId);
+      const activities = findCanonicalActivity(troop, draft.activityId)?.id ?? draft.activityId;
+      const isMoved = scouts !== draft.scoutId || activities !== draft.activityId;
+      return isMoved ? moveRecord('attendances', row, { scouts, activities }) : row;
+    }),
   };
 }

@@ -12,8 +12,8 @@ import { groupBy } from '@/domain/arrays';
 import {
   countAffectedScouts,
   countOperations,
-  findOwnerId,
   listAcceptedDifferences,
+  listOwnerIds,
 } from '@/domain/reconciliation/planReconciliation';
 import type { Difference } from '@/domain/reconciliation/types';
 import type { Troop } from '@/domain/records/troop';
@@ -36,10 +36,15 @@ interface ResultStepProps {
 
 /** One row for each owner: the roster in its order, then deleted scouts and the activities. */
 function listResultRows(acceptedDifferences: readonly Difference[], troop: Troop) {
-  const differencesByOwnerId = groupBy(acceptedDifferences, findOwnerId);
+  const entriesByOwnerId = groupBy(
+    acceptedDifferences.flatMap((difference) =>
+      listOwnerIds(difference).map((ownerId) => ({ ownerId, difference })),
+    ),
+    ({ ownerId }) => ownerId,
+  );
   const rosterIds = getFullRoster(troop).map(({ scout }) => scout.id);
-  return [...new Set([...rosterIds, ...differencesByOwnerId.keys()])].flatMap((scoutId) => {
-    const differences = differencesByOwnerId.get(scoutId);
+  return [...new Set([...rosterIds, ...entriesByOwnerId.keys()])].flatMap((scoutId) => {
+    const differences = entriesByOwnerId.get(scoutId)?.map(({ difference }) => difference);
     return differences ? { scoutId, differences } : [];
   });
 }

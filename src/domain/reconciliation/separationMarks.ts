@@ -1,0 +1,61 @@
+// A scout or an activity that lost a duplicate has a mark in `fieldVersions`, with the version of the
+// merge that was reversed. It reaches a phone that must not receive the duplicate itself.
+import { sha1 } from 'js-sha1';
+import type { VersionedRecord } from '../records/types';
+
+const KEY_PREFIX = 'separated:';
+/** Enough to tell the duplicates of one record apart, and too short to identify a scout. */
+const HASH_LENGTH = 4;
+
+const getMarkKey = (duplicateId: string) => KEY_PREFIX + sha1(duplicateId).slice(0, HASH_LENGTH);
+
+function addMark<Row extends VersionedRecord>(row: Row, key: string, version: string | null): Row {
+  if (!version || version <= (row.fieldVersions?.[key] ?? '')) return row;
+  return { ...row, fieldVersions: { ...row.fieldVersions, [key]: version } };
+}
+
+export function markSeparated<Row extends VersionedRecord>(
+  row: Row,
+  duplicateId: string,
+  mergeVersion: string,
+): Row {
+  return addMark(row, getMarkKey(duplicateId), mergeVersion);
+}
+
+/** True when the merge of `duplicateId` into `row` at `mergeVersion` was reversed. */
+export function isSeparated(
+  row: VersionedRecord | undefined,
+  duplicateId: string,
+  mergeVersion: string,
+): boolean {
+  const version = row?.fieldVersions?.[getMarkKey(duplicateId)];
+  return typeof version === 'string' && version >= mergeVersion;
+}
+
+/** Returns `row` itself when it has every mark of `source`. */
+export function copySeparations<Row extends VersionedRecord>(row: Row, source: Row): Row {
+  if (!source.fieldVersions) return row;
+  return Object.entries(source.fieldVersions)
+    .filter(([key]) => key.startsWith(KEY_PREFIX))
+    .reduce((result, [key, version]) => addMark(result, key, version), row);
+}
+
+export function unmarkSeparated<Row extends VersionedRecord>(
+  row: Row,
+  duplicateId: string,
+  mergeVersion: string,
+): Row {
+  return isSeparated(row, duplicateId, mergeVersion)
+    ? omitMarks(row, getMarkKey(duplicateId))
+    : row;
+}
+
+export function omitMarks<Row extends VersionedRecord>(row: Row, keyPrefix = KEY_PREFIX): Row {
+  const entries = Object.entries(row.fieldVersions ?? {});
+  const otherEntries = entries.filter(([key]) => !key.startsWith(keyPrefix));
+  if (otherEntries.length === entries.length) return row;
+  return {
+    ...row,
+    fieldVersions: otherEntries.length > 0 ? Object.fromEntries(otherEntries) : null,
+  };
+}
