@@ -1,3 +1,6 @@
+import { MAX_NAME_LENGTH } from '@/domain/records/fieldSchemas';
+import { planPatrolRename } from '@/domain/scouts/patrolChanges';
+import { listPatrolMoves } from '@/domain/scouts/patrolMoves';
 import { importText } from '../imports/importText';
 import { shareUntilStable } from './randomHistory';
 import { buildId, buildPositionTerm } from './recordBuilders';
@@ -206,6 +209,36 @@ describe.each([
 
     for (const device of phones) expect(device.listBadgeIds(shownId)).toEqual(['art', 'chess']);
   });
+});
+
+test('each scout keeps only their own patrol moves, also under a renamed patrol', () => {
+  for (const patrol of ['Wolf', 'Raven']) phone.editScout(MIA_ID, { patrol });
+  function moveAndRename() {
+    phone.editScout(MAYA_ID, { patrol: 'Heron' });
+    phone.commitPlan(planPatrolRename(phone.troop, 'Raven', 'Crow', phone.now));
+  }
+
+  for (const device of mergeAndSeparate(moveAndRename)) {
+    const patrols = listProfiles(device).map((scout) => [
+      ...listPatrolMoves(scout).map(({ formerPatrol }) => formerPatrol),
+      scout.patrol,
+    ]);
+    expect(patrols).toEqual([
+      ['Otter', 'Heron'],
+      [null, 'Wolf', 'Crow'],
+    ]);
+  }
+});
+
+test('a merged scout with many moves between long patrol names can be restored from a backup', () => {
+  const newPhone = new SimulatedPhone();
+  mergeMayaAndMia(phone);
+  for (let index = 0; index < 100; index += 1)
+    phone.editScout(MAYA_ID, { patrol: `${index}:`.padEnd(MAX_NAME_LENGTH, '½') });
+
+  newPhone.mergeSnapshot(phone.exportSnapshot({ type: 'backup' }));
+
+  expect(newPhone.getRecords(MAYA_ID)).toEqual(phone.getRecords(MAYA_ID));
 });
 
 test('a scout who is then merged with the right duplicate takes the records along', () => {

@@ -18,7 +18,9 @@ import { reviseRecord } from '../records/edits';
 import { getFieldGroup, listChangedFieldGroups } from '../records/fields';
 import { getNotes, listNoteLines } from '../records/noteLines';
 import { findRoot, type Troop } from '../records/troop';
+import type { Scout } from '../records/types';
 import { getFieldVersion } from '../records/versions';
+import { addPatrolMove } from '../scouts/patrolMoves';
 
 /** Returns the notes of `original` with the lines that the edit from `previous` to `row` added and removed. */
 function editNotes(original: TroopRecord, previous: TroopRecord, row: TroopRecord): string | null {
@@ -43,7 +45,10 @@ function repeatEdit(
         ? { notes: editNotes(original, previous, row) }
         : getFieldGroup(collectionName, row, fieldName);
     const version = getFieldVersion(row, fieldName) || row.updatedAt;
-    return reviseRecord(collectionName, result, fields, version);
+    const revisedRow = reviseRecord(collectionName, result, fields, version);
+    return collectionName === 'scouts' && fieldName === 'patrol'
+      ? addPatrolMove(revisedRow as Scout, result as Scout, version)
+      : revisedRow;
   }, original);
 }
 
@@ -66,6 +71,8 @@ export function editOriginals(
   const isOwnRoot =
     displayedIds.scouts === rootIds.scouts && displayedIds.activities === rootIds.activities;
   if (isOwnRoot && !previous?.originals) return row;
+  // A patrol's rename applies to every original, so its planner has edited them.
+  if (collectionName === 'scouts' && row.originals !== previous?.originals) return row;
   // The originals of a scout or an activity stay live, and follow its `deleted` on a separation.
   if (!isScoutCollection(collectionName) && row.deleted) return row;
 

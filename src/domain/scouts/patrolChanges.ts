@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { listActivities } from '../activities/attendance';
 import { createRequiredTextSchema } from '../formFields';
+import { listOriginals, setOriginals } from '../reconciliation/originals';
 import { reviseRecord } from '../records/edits';
 import { MAX_NAME_LENGTH } from '../records/fieldSchemas';
 import type { Troop } from '../records/troop';
-import type { WritePlan } from '../records/types';
+import type { Scout, WritePlan } from '../records/types';
 import { renameFormerPatrol } from './patrolMoves';
 import { getPatrolKey, isSamePatrol, removePatrolSuffix } from './profileFields';
 import { filterByPatrol, getActiveRoster, getFullRoster, listPatrols } from './roster';
@@ -46,9 +47,13 @@ export function planPatrolRename(
     const scoutIds = filterByPatrol(roster, patrol).map(({ scout }) => scout.id);
     return { changes: { ...planScoutUpdates(troop, scoutIds, fields, now).changes, activities } };
   }
-  const scouts = roster.flatMap(({ scout }) => {
+  function renamePatrol(scout: Scout): Scout {
     const row = renameFormerPatrol(scout, patrol, newName);
-    if (isSamePatrol(scout.patrol, patrol)) return reviseRecord('scouts', row, fields, now);
+    return isSamePatrol(scout.patrol, patrol) ? reviseRecord('scouts', row, fields, now) : row;
+  }
+  const scouts = roster.flatMap(({ scout }) => {
+    const originals = scout.originals ? listOriginals('scouts', scout).map(renamePatrol) : [];
+    const row = setOriginals('scouts', renamePatrol(scout), originals);
     return row === scout ? [] : row;
   });
   return { changes: { scouts, activities } };
