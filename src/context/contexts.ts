@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import type { CalendarDate } from '@/domain/dates';
 import type { Services } from '@/services/services';
 import type { FeedbackStore } from '@/store/feedbackStore';
@@ -10,3 +11,6 @@ export const [TroopStoreContext, useTroopStore] =
 export const [FeedbackStoreContext, useFeedbackStore] =
   createRequiredContext<FeedbackStore>('FeedbackStoreContext');
 export const [TodayContext, useToday] = createRequiredContext<CalendarDate>('TodayContext');
+
+/** True inside a screen that is rendered but not yet opened. */
+export const IsPreloadingContext = createContext(false);

@@ -2,8 +2,11 @@ import { useNavigation, type NavigationProp, type ParamListBase } from '@react-n
 import { useCallback } from 'react';
 import type { FlowParamList, ScreenParamList } from '@/navigation/routes';
 
-/** An `onPress` handler that opens a screen. `AppPressable` calls `preload` when the touch starts. */
-export type Link = (() => void) & { preload: () => void };
+/** The type of the action that unmounts the content of the preloaded route `payload.name`. */
+export const CANCEL_PRELOAD = 'CANCEL_PRELOAD';
+
+/** An `onPress` handler that opens a screen. `AppPressable` calls its two methods. */
+export type Link = (() => void) & { preload: () => void; cancelPreload: () => void };
 
 /** A screen's name and its params. */
 export type Destination<ParamList> = {
@@ -20,6 +23,7 @@ function useCreateAnyLink() {
     (name: string, params?: object): Link =>
       Object.assign(() => navigation.navigate(name, params), {
         preload: () => navigation.preload(name, params),
+        cancelPreload: () => navigation.dispatch({ type: CANCEL_PRELOAD, payload: { name } }),
       }),
     [navigation],
   );
@@ -43,5 +47,5 @@ export function prependAction(action: () => void, link: Link): Link {
     action();
     link();
   }
-  return Object.assign(handlePress, { preload: link.preload });
+  return Object.assign(handlePress, { preload: link.preload, cancelPreload: link.cancelPreload });
 }

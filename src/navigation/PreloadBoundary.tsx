@@ -1,5 +1,4 @@
 import {
-  CommonActions,
   NavigationContainerRefContext,
   NavigationContext,
   NavigationRouteContext,
@@ -17,6 +16,9 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
+import { IsPreloadingContext } from '@/context/contexts';
+import { CANCEL_PRELOAD } from '@/hooks/useLinks';
+import { getPreloadStatus } from './preloadRouter';
 
 /** A touch that has not opened its screen by then is a scroll or a long press. */
 const PRELOAD_TIMEOUT_MS = 500;
@@ -37,25 +39,27 @@ export function PreloadBoundary({ children }: PropsWithChildren) {
   // Opening a preloaded route replaces its route and navigation objects, which most components read.
   const [route] = useState(useRoute());
   const stableNavigation = useStableNavigation(navigation);
-  const isPreloaded = navigation.getState().preloadedRoutes.some(({ key }) => key === route.key);
+  const status = getPreloadStatus(navigation.getState(), route.key);
+  const isHidden = status !== 'opened';
 
   // The navigation object of a preloaded route cannot dispatch.
   const container = useContext(NavigationContainerRefContext);
   useEffect(() => {
-    if (!isPreloaded) return;
+    if (status !== 'preloaded') return;
     const timeout = setTimeout(() => {
-      const state = navigation.getState();
-      const preloadedRoutes = state.preloadedRoutes.filter(({ key }) => key !== route.key);
-      const nextState = { ...state, preloadedRoutes };
-      container?.dispatch({ ...CommonActions.reset(nextState), target: state.key });
+      const target = navigation.getState().key;
+      container?.dispatch({ type: CANCEL_PRELOAD, payload: { name: route.name }, target });
     }, PRELOAD_TIMEOUT_MS);
     return () => clearTimeout(timeout);
-  }, [container, isPreloaded, navigation, route.key]);
+  }, [container, navigation, route.name, status]);
 
+  if (status === 'canceled') return null;
   return (
     <NavigationContext value={stableNavigation}>
       <NavigationRouteContext value={route}>
-        <Activity mode={isPreloaded ? 'hidden' : 'visible'}>{children}</Activity>
+        <IsPreloadingContext value={isHidden}>
+          <Activity mode={isHidden ? 'hidden' : 'visible'}>{children}</Activity>
+        </IsPreloadingContext>
       </NavigationRouteContext>
     </NavigationContext>
   );

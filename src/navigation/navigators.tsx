@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren } from 'react';
 import { PreloadBoundary } from './PreloadBoundary';
+import { extendStackRouter } from './preloadRouter';
 import { FLOW_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
@@ -19,6 +20,7 @@ function createTabStack(initialRouteName: keyof typeof TAB_SCREENS) {
     initialRouteName,
     screenOptions,
     screenLayout: renderScreen,
+    UNSTABLE_router: extendStackRouter,
     screens: TAB_SCREENS,
   });
 }
@@ -37,6 +39,7 @@ const Tabs = createBottomTabNavigator({
 
 export const RootStack = createNativeStackNavigator({
   screenOptions,
+  UNSTABLE_router: extendStackRouter,
   screens: { Tabs },
   groups: { Flows: { screenLayout: renderScreen, screens: FLOW_SCREENS } },
 });

@@ -49,7 +49,14 @@ describe('the start of a touch on a link', () => {
     expect(queryScoutDetail(false) === preloadedElement).toBe(true);
   });
 
-  test('leaves no screen after a touch that became a scroll', async () => {
+  test('unmounts the screen when a scroll cancels the touch', async () => {
+    fireEvent(getButton(/^Ben Adler,/), 'touchCancel');
+    await advanceTimers(20);
+
+    expect(queryScoutDetail(true)).toBeNull();
+  });
+
+  test('unmounts the screen after the preload timeout', async () => {
     await advanceTimers(600);
 
     expect(queryScoutDetail(true)).toBeNull();
@@ -60,6 +67,15 @@ describe('the start of a touch on a link', () => {
     await pressButton(/^Ben Adler,/);
 
     expect(queryScoutDetail(false)).toBeOnTheScreen();
+  });
+
+  test('lets a saved form open the same screen after the preload timeout', async () => {
+    await advanceTimers(600);
+    await tapButton('Add scout');
+    await fillField('First name', 'Maya');
+    await pressButton('Save');
+
+    expect(screen.getByRole('heading', { name: 'Maya' })).toBeOnTheScreen();
   });
 
   test('does not close the opened screen when the preload timeout passes', async () => {
@@ -88,6 +104,26 @@ test('an abandoned touch on a flow keeps the stack of the tab', async () => {
   await pressButton('Back');
 
   expect(getButton(/^Ben Adler,/)).toBeOnTheScreen();
+});
+
+test('a canceled touch on a flow unmounts the flow', async () => {
+  await renderApp({ scouts: [ben] });
+  await openScout('Ben Adler');
+  await touchButton(/^Edit/);
+  fireEvent(getButton(/^Edit/), 'touchCancel');
+  await advanceTimers(20);
+
+  expect(screen.queryByLabelText('First name', { includeHiddenElements: true })).toBeNull();
+});
+
+test('an input with autoFocus mounts again when its screen opens', async () => {
+  await renderApp({ scouts: [ben] });
+  await openTab('Settings');
+  await touchButton(/^Troop name/);
+  const preloadedInput = screen.getByPlaceholderText('Troop 214', { includeHiddenElements: true });
+  await pressButton(/^Troop name/);
+
+  expect(screen.getByPlaceholderText('Troop 214') === preloadedInput).toBe(false);
 });
 
 describe('a preloaded screen', () => {

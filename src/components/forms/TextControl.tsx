@@ -1,5 +1,6 @@
-import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
+import { use, useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { IsPreloadingContext } from '@/context/contexts';
 import { ColorSchemeContext, usePalette } from '@/theme';
 import { ScrollToViewContext } from '../layout/useScrollToView';
 import { useFieldStyles } from './Field';
@@ -28,6 +29,8 @@ export function TextControl({
   const scrollToView = useContext(ScrollToViewContext);
   const controlRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
+  // `autoFocus` acts only when an input mounts, and can fail while it is hidden or has no size.
+  const isFocusPending = inputProps.autoFocus && use(IsPreloadingContext);
   return (
     <View
       ref={controlRef}
@@ -39,6 +42,7 @@ export function TextControl({
     >
       {leading}
       <TextInput
+        key={isFocusPending ? 'preloaded' : 'opened'}
         aria-label={label}
         keyboardAppearance={colorScheme}
         placeholderTextColor={palette.secondaryText}

@@ -4,10 +4,10 @@ import { AcceptTapContext } from '../overlays/DoubleTapGuard';
 
 interface AppPressableProps extends Omit<
   ComponentProps<typeof Pressable>,
-  'onPress' | 'onPressIn'
+  'onPress' | 'onPressIn' | 'onTouchCancel'
 > {
-  /** A link also has `preload`, which starts rendering its screen when the touch starts. */
-  onPress: (() => unknown) & { preload?: () => void };
+  /** A link renders its screen from the start of a touch, and stops when a scroll cancels it. */
+  onPress: (() => unknown) & { preload?: () => void; cancelPreload?: () => void };
 }
 
 /** The base of every tappable control. It reports each tap to `DoubleTapGuard`. */
@@ -21,5 +21,12 @@ export function AppPressable({ onPress, ...pressableProps }: AppPressableProps) 
     if (!isTap || acceptTap({ x, y })) onPress();
   }
 
-  return <Pressable {...pressableProps} onPressIn={onPress.preload} onPress={handlePress} />;
+  return (
+    <Pressable
+      {...pressableProps}
+      onPressIn={onPress.preload}
+      onTouchCancel={onPress.cancelPreload}
+      onPress={handlePress}
+    />
+  );
 }
