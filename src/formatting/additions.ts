@@ -15,11 +15,11 @@ function formatFilledField(
   comparison: Comparison,
 ): string {
   const { activityById } = getLookups(comparison);
+  const recordName = formatRecordName(collectionName, incoming, activityById);
   const name =
-    'badgeId' in incoming
-      ? formatBadgeName(incoming.badgeId)
-      : (activityById.get(String(getFieldValue(incoming, 'activityId')))?.name ??
-        formatRecordName(collectionName, incoming, activityById));
+    collectionName === 'badgeStarts'
+      ? formatBadgeName(String(getFieldValue(incoming, 'badgeId')))
+      : (activityById.get(String(getFieldValue(incoming, 'activityId')))?.name ?? recordName);
   return t('records.names.field', { field: formatFieldName(fieldName) ?? '', name });
 }
 

@@ -1,18 +1,18 @@
 import { indexById } from '@/domain/arrays';
 import { memoizeByReference } from '@/domain/memoize';
-import { listOriginals } from '@/domain/reconciliation/originals';
+import { findOwnOriginal } from '@/domain/reconciliation/originals';
 import { findRankEffect } from '@/domain/reconciliation/rankEffects';
 import type {
   Choice,
   Choices,
   Comparison,
   Difference,
+  RecordPair,
   RecordSource,
   Side,
 } from '@/domain/reconciliation/types';
-import { getCollection } from '@/domain/records/collections';
+import { getCollection, type TroopRecord } from '@/domain/records/collections';
 import { getFieldValue, getProvenance } from '@/domain/records/fields';
-import { findRoot, listRows } from '@/domain/records/troop';
 import { WRITE_OPERATIONS, type WriteOperation } from '@/domain/records/types';
 import { getFieldVersion, NO_VERSION } from '@/domain/records/versions';
 import { getFullName } from '@/domain/scouts/names';
@@ -126,37 +126,32 @@ function formatNewerSide({ pair: { local, incoming }, fieldName, winner }: Diffe
     : '';
 }
 
-/** Names the scout or activity into which a duplicate is merged here, as it was before that merge. */
+/** Names the scout or activity into which `tombstone` is merged, as it would be without its duplicates. */
 function formatCanonicalName(
-  { pair: { collectionName, local, incoming } }: Difference,
-  { troop }: Comparison,
+  { collectionName }: RecordPair,
+  tombstone: TroopRecord,
+  comparison: Comparison,
 ): string {
-  const name = collectionName === 'scouts' ? collectionName : 'activities';
-  const canonical = findRoot(troop, name, String(getFieldValue(local ?? incoming, 'mergedIntoId')));
+  const { scoutById, activityById } = getLookups(comparison);
+  const id = String(getFieldValue(tombstone, 'mergedIntoId'));
   const original =
-    canonical && listOriginals(name, canonical).find(({ id }) => id === canonical.id);
-  return formatRecordName(collectionName, original ?? incoming, troop.activityById);
+    collectionName === 'scouts'
+      ? findOwnOriginal(collectionName, scoutById.get(id))
+      : findOwnOriginal('activities', activityById.get(id));
+  return formatRecordName(collectionName, original ?? tombstone, activityById);
 }
 
 function formatReason(difference: Difference, comparison: Comparison): string {
   const { reason, pair } = difference;
   const { collectionName, local, incoming } = pair;
   switch (reason) {
-    case 'mergedDuplicate': {
-      const canonical = listRows(comparison.source.records, collectionName).find(
-        ({ id }) => id === getFieldValue(incoming, 'mergedIntoId'),
-      );
+    case 'mergedDuplicate':
       return t('review.reasons.mergedDuplicate', {
-        name: formatRecordName(
-          collectionName,
-          canonical ?? incoming,
-          comparison.troop.activityById,
-        ),
+        name: formatCanonicalName(pair, incoming, comparison),
       });
-    }
     case 'separatedDuplicate':
       return t(`review.reasons.separatedDuplicate.${difference.winner}`, {
-        name: formatCanonicalName(difference, comparison),
+        name: formatCanonicalName(pair, local ?? incoming, comparison),
       });
     case 'cascadingDeletion':
       return collectionName === 'scouts' ? t('review.reasons.scoutDeletion') : '';

@@ -106,10 +106,17 @@ export function formatRecordNames(rows: readonly NamedRow[], activityById: Activ
         index === 0 ? formatRequirementName(requirement) : requirement.number,
       ),
   );
-  const badgeIds = new Set(rows.flatMap(({ row }) => ('earnedOn' in row ? row.badgeId : [])));
+  const badgeIds = new Set(
+    rows
+      .filter(({ collectionName }) => collectionName === 'badgesEarned')
+      .map(({ row }) => getFieldValue(row, 'badgeId')),
+  );
   const otherNames = rows
     .filter((row) => !findRowRequirement(row) && !isBadgeRequirement(row))
-    .filter(({ row }) => !('awardId' in row && badgeIds.has(row.awardId)))
+    .filter(
+      ({ collectionName, row }) =>
+        collectionName !== 'awardSteps' || !badgeIds.has(getFieldValue(row, 'awardId')),
+    )
     .map(({ collectionName, row }) => formatRecordName(collectionName, row, activityById));
   return formatList(
     [...requirementNames, ...new Set(otherNames), ...listBadgeRequirementNames(rows)],

@@ -5,11 +5,11 @@ import { buildScout, buildTroop, NOW } from '../builders';
 import { getButton, openTab, pressButton, pressRadio, queryButton } from '../interactions';
 import { buildPickedFile } from '../pickedFile';
 import { renderApp } from '../renderApp';
-import { buildActivity, buildCompleteScout, buildSnapshot } from '../sharing/recordBuilders';
+import { buildCampout, buildCompleteScout, buildSnapshot } from '../sharing/recordBuilders';
 import { getSharedFileText, importFile, openSettingsRow } from '../sharing/sharingInteractions';
 import { readStoredTroop } from '../testStore';
 
-const activity = buildActivity();
+const activity = buildCampout();
 const activities = [activity];
 const scouts = [
   buildCompleteScout(activity.id, { lastName: 'Okafor' }),

@@ -6,7 +6,7 @@ import { getFullRoster } from '@/domain/scouts/roster';
 import { buildScout, NOW, TODAY } from '../builders';
 import { getButton, openTab, pressButton, pressCheckbox } from '../interactions';
 import { renderApp } from '../renderApp';
-import { buildActivity, buildId, buildPositionTerm } from '../sharing/recordBuilders';
+import { buildCampout, buildId, buildPositionTerm } from '../sharing/recordBuilders';
 import { openSettingsRow } from '../sharing/sharingInteractions';
 import { readStoredTroop } from '../testStore';
 
@@ -87,7 +87,7 @@ test('Undo on the toast restores a dismissed suggestion', async () => {
 });
 
 test('a meeting that is logged twice is not described as an outing', async () => {
-  const activities = [1, 2].map(() => ({ ...buildActivity(), isMeeting: true, isOutdoor: false }));
+  const activities = [1, 2].map(() => ({ ...buildCampout(), isMeeting: true, isOutdoor: false }));
   await renderApp({ scouts: [nick], activities });
 
   await openSettingsRow('Possible duplicates');
@@ -97,7 +97,7 @@ test('a meeting that is logged twice is not described as an outing', async () =>
 });
 
 test('two activities with one date and name become one with both sets of attendees', async () => {
-  const [first, second] = [buildActivity(), buildActivity()];
+  const [first, second] = [buildCampout(), buildCampout()];
   const maya = buildScout();
   const scouts = [
     { ...nick, attendances: [createAttendance(nick, first.id, NOW)] },

@@ -8,14 +8,14 @@ import { getFullRoster } from '@/domain/scouts/roster';
 import { buildScout, NOW } from '../builders';
 import { getButton, getCheckbox, pressButton, pressCheckbox, pressRadio } from '../interactions';
 import { renderApp } from '../renderApp';
-import { buildActivity, buildCompleteScout, buildId } from '../sharing/recordBuilders';
+import { buildCampout, buildCompleteScout, buildId } from '../sharing/recordBuilders';
 import { mergeByCode } from '../sharing/sharingInteractions';
 import { SimulatedPhone } from '../sharing/SimulatedPhone';
 import { readStoredTroop } from '../testStore';
 
 const [MAYA, LUIS] = [buildId(1), buildId(2)];
 const SCOUT_1A = { type: 'requirement', id: 'scout.1a' } as const;
-const activity = buildActivity();
+const activity = buildCampout();
 
 /** Both phones start with `scouts`. Opens the review of the sender's share after `editSender`. */
 async function openReview(

@@ -3,7 +3,7 @@ import { listHeldPositions, planPositionSave } from '@/domain/activities/positio
 import { planScoutRestoration } from '@/domain/scouts/archiving';
 import { TODAY } from '../builders';
 import { MINUTE_MS, shareBothWays } from './dateScenarios';
-import { buildActivity, buildId, buildPositionTerm } from './recordBuilders';
+import { buildCampout, buildId, buildPositionTerm } from './recordBuilders';
 import { SimulatedPhone } from './SimulatedPhone';
 
 const MAYA_ID = buildId(1);
@@ -17,7 +17,7 @@ function createPhoneWithArchivedScout(archivedOn: string): SimulatedPhone {
   phone.addScout(MAYA_ID, { joinDate: '2025-01-07' });
   phone.commitChanges({
     positionTerms: [buildPositionTerm(MAYA_ID, { id: TERM_ID, ...TERM_VALUES })],
-    activities: MEETING_DATES.map((occurredOn) => buildActivity({ isMeeting: true, occurredOn })),
+    activities: MEETING_DATES.map((occurredOn) => buildCampout({ isMeeting: true, occurredOn })),
   });
   phone.editScout(MAYA_ID, { archivedOn });
   return phone;

@@ -6,7 +6,7 @@ import {
 } from '@/domain/reconciliation/planReconciliation';
 import { reviseRecord } from '@/domain/records/edits';
 import { getActivity } from '@/domain/records/troop';
-import { buildActivity, buildId } from './recordBuilders';
+import { buildCampout, buildId } from './recordBuilders';
 import { SimulatedPhone } from './SimulatedPhone';
 
 const [MAYA, LUIS] = [buildId(1), buildId(2)];
@@ -19,7 +19,7 @@ function addAttendee(phone: SimulatedPhone, activityId: string, scoutId: string)
 }
 
 function addCamp(phone: SimulatedPhone, id: string, attendeeIds: string[], nightCount = 6): void {
-  phone.commitChanges({ activities: [buildActivity({ id, nightCount, updatedAt: phone.now })] });
+  phone.commitChanges({ activities: [buildCampout({ id, nightCount, updatedAt: phone.now })] });
   for (const scoutId of attendeeIds) addAttendee(phone, id, scoutId);
 }
 

@@ -88,31 +88,24 @@ describe('evidence', () => {
     expect([first, second].map(getScout1aDate)).toEqual(['2025-07-22', '2025-07-22']);
   });
 
-  test('a parent who ticks an old requirement today and combines does not move the rank', async () => {
-    const [leader, parent] = [new SimulatedPhone(), new SimulatedPhone(MINUTE_MS)];
-    await importRows(leader, 'Rank,Scout,7/22/2025', 'Scout Rank Requirement,1a,5/1/2025');
-    parent.addScout(buildId(1));
-    parent.completeItem(buildId(1), SCOUT_1A);
-    parent.mergeFrom(leader);
-    parent.mergeDuplicateScouts(buildId(1), MAYA);
+  test.each([
+    ['its date', ['Scout Rank Requirement,1a,5/1/2025']],
+    ['only the date of its rank', []],
+  ])(
+    'a parent who ticks a requirement today and combines does not move the rank, when the leader has %s',
+    async (_title, rows) => {
+      const [leader, parent] = [new SimulatedPhone(), new SimulatedPhone(MINUTE_MS)];
+      await importRows(leader, 'Rank,Scout,7/22/2025', ...rows);
+      parent.addScout(buildId(1));
+      parent.completeItem(buildId(1), SCOUT_1A);
+      parent.mergeFrom(leader);
+      parent.mergeDuplicateScouts(buildId(1), MAYA);
 
-    leader.mergeFrom(parent);
+      leader.mergeFrom(parent);
 
-    expect(leader.getRankDates(buildId(1))).toEqual({ scout: '2025-07-22' });
-  });
-
-  test('the same holds when only the date of the rank was imported', async () => {
-    const [leader, parent] = [new SimulatedPhone(), new SimulatedPhone(MINUTE_MS)];
-    await importRows(leader, 'Rank,Scout,7/22/2025');
-    parent.addScout(buildId(1));
-    parent.completeItem(buildId(1), SCOUT_1A);
-    parent.mergeFrom(leader);
-    parent.mergeDuplicateScouts(buildId(1), MAYA);
-
-    leader.mergeFrom(parent);
-
-    expect(leader.getRankDates(buildId(1))).toEqual({ scout: '2025-07-22' });
-  });
+      expect(leader.getRankDates(buildId(1))).toEqual({ scout: '2025-07-22' });
+    },
+  );
 
   test('the same holds when the parent also resets a mistaken tick', async () => {
     const { first: leader, second: parent } = createPhones();

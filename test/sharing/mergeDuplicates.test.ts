@@ -2,7 +2,7 @@ import { countAffectedScouts, countOperations } from '@/domain/reconciliation/pl
 import { reviseRecord } from '@/domain/records/edits';
 import { flattenRecords, mapScoutRecords } from '@/domain/records/troop';
 import {
-  buildActivity,
+  buildCampout,
   buildCompleteScout,
   buildId,
   buildPositionTerm,
@@ -22,7 +22,7 @@ function createPhones() {
 
 test('records of every collection move to the lower id with their updatedAt unchanged', () => {
   const { phone } = createPhones();
-  const activity = buildActivity();
+  const activity = buildCampout();
   phone.commitChanges(
     flattenRecords([buildCompleteScout(activity.id, { id: HIGH_ID })], [activity]),
   );

@@ -1,7 +1,7 @@
 import { createAttendance, planActivityDeletion } from '@/domain/activities/activityChanges';
 import { countRecords } from '@/domain/records/troop';
 import { NOW } from '../builders';
-import { buildActivity, buildId } from './recordBuilders';
+import { buildCampout, buildId } from './recordBuilders';
 import { acceptIncoming, refuseRemovals, SimulatedPhone } from './SimulatedPhone';
 
 const [MAYA, LUIS, CAMP, ZOE] = [buildId(1), buildId(2), buildId(3), buildId(4)];
@@ -14,7 +14,7 @@ function createPhones() {
   first.addScout(MAYA);
   first.addScout(LUIS, { firstName: 'Luis' });
   first.commitChanges({
-    activities: [buildActivity({ id: CAMP })],
+    activities: [buildCampout({ id: CAMP })],
     attendances: [MAYA, LUIS].map((id) => createAttendance(first.getRecords(id), CAMP, NOW)),
   });
   second.mergeFrom(first);

@@ -4,7 +4,7 @@ import { EMPTY_TROOP, type Troop } from '@/domain/records/troop';
 import { DEFAULT_SETTINGS } from '@/domain/records/types';
 import { createSnapshotSource } from '@/domain/sharing/snapshotSource';
 import { buildScout, buildTroop, NOW } from '../builders';
-import { buildActivity, buildId, buildSnapshot, listSharedRecords } from './recordBuilders';
+import { buildCampout, buildId, buildSnapshot, listSharedRecords } from './recordBuilders';
 import { acceptIncoming, refuseRemovals, SimulatedPhone } from './SimulatedPhone';
 
 const [MAYA, LUIS] = [buildId(1), buildId(2)];
@@ -70,7 +70,7 @@ describe('conflicts', () => {
 
   test('scouts added to one activity on two phones both keep their attendance', () => {
     const { phone, fastPhone } = createPhones();
-    const activity = buildActivity();
+    const activity = buildCampout();
     const attendances = [MAYA, LUIS].map((id) =>
       createAttendance(phone.getRecords(id), activity.id, NOW),
     );
@@ -115,7 +115,7 @@ describe('removals', () => {
 
   function createPhonesAfterDeletions() {
     const { phone, fastPhone } = createPhones();
-    const activity = buildActivity();
+    const activity = buildCampout();
     phone.commitChanges({ activities: [activity] });
     fastPhone.commitChanges({
       activities: createTombstones('activities', [activity], fastPhone.now),

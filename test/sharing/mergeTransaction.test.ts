@@ -11,13 +11,13 @@ import { openTestConnection } from '../testDatabase';
 import { commitSnapshot, commitSource, loadTestStore, readStoredTroop } from '../testStore';
 import { MINUTE_MS } from './dateScenarios';
 import {
-  buildActivity,
+  buildCampout,
   buildCompleteScout,
   buildSnapshot,
   listSharedRecords,
 } from './recordBuilders';
 
-const activity = buildActivity();
+const activity = buildCampout();
 const maya = buildCompleteScout(activity.id);
 const luis = buildCompleteScout(activity.id, { firstName: 'Luis' });
 

@@ -5,7 +5,7 @@ import { planBackfillRemoval } from '@/domain/advancement/rankBackfill';
 import { UNASSIGNED_ID, type RecordSource } from '@/domain/reconciliation/types';
 import { createImportedRecord, excludeDeleted } from '@/domain/records/edits';
 import { BLANK_SCOUT_FIELDS } from '@/domain/scouts/scoutChanges';
-import { buildActivity, buildPositionTerm } from './recordBuilders';
+import { buildCampout, buildPositionTerm } from './recordBuilders';
 import type { SimulatedPhone } from './SimulatedPhone';
 
 /** The random inputs of one step. `pickItem` is deterministic within the step. */
@@ -83,8 +83,7 @@ export const EDITS = {
   addPositionTerm: ({ phone, scoutId, newId }) =>
     phone.commitChanges({ positionTerms: [buildPositionTerm(scoutId, { id: newId })] }),
   saveActivity({ phone, newId, pickItem }) {
-    const { name, occurredOn, isMeeting, isOutdoor, serviceHours, isConservation } =
-      buildActivity();
+    const { name, occurredOn, isMeeting, isOutdoor, serviceHours, isConservation } = buildCampout();
     const entry = {
       activityId: pickItem([newId, ...listActivityIds(phone)]),
       values: {
@@ -131,8 +130,8 @@ export const EDITS = {
   overruleDefaults: ({ phone, otherPhone, pickItem }) =>
     otherPhone.mergeSnapshot(
       phone.exportSnapshot({ type: pickItem(['troop', 'backup'] as const) }),
-      ({ operation, pair }) =>
-        operation === 'add' || pair.local?.deleted
+      ({ operation, pair, reason }) =>
+        operation === 'add' || (pair.local?.deleted && reason !== 'separatedDuplicate')
           ? 'incoming'
           : pickItem(['local', 'incoming'] as const),
     ),

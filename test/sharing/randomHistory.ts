@@ -31,6 +31,16 @@ const DATE_EDIT_NAMES: readonly EditName[] = [
   'overruleDefaults',
 ];
 
+/** These edits merge and separate duplicates often. */
+const DUPLICATE_EDIT_NAMES: readonly EditName[] = [
+  'mergeDuplicateScouts',
+  'undoEntry',
+  'completeItem',
+  'editPatrol',
+  'shareScout',
+  'overruleDefaults',
+];
+
 export function createStepArbitrary(editName: fc.Arbitrary<EditName>) {
   return fc.record({
     editName,
@@ -43,7 +53,7 @@ export function createStepArbitrary(editName: fc.Arbitrary<EditName>) {
 
 /** Histories of every edit but `excludedNames`, with shares between them. */
 export function createHistoryArbitrary(...excludedNames: EditName[]) {
-  const histories = [EDIT_NAMES, DATE_EDIT_NAMES].map((names) => {
+  const histories = [EDIT_NAMES, DATE_EDIT_NAMES, DUPLICATE_EDIT_NAMES].map((names) => {
     const includedNames = names.filter((name) => !excludedNames.includes(name));
     const editName = fc.oneof(
       { weight: 4, arbitrary: fc.constantFrom(...includedNames) },

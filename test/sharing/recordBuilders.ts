@@ -13,6 +13,7 @@ import {
 import { createSnapshot, selectSnapshotRecords } from '@/domain/sharing/createSnapshot';
 import type { Snapshot } from '@/domain/sharing/snapshot';
 import { compareStrings } from '@/domain/text';
+import { buildActivity } from '../activityBuilders';
 import { buildScout, buildTroop, NOW, TODAY, type ScoutOptions } from '../builders';
 
 /** A higher `index` gives a higher id. */
@@ -20,21 +21,16 @@ export function buildId(index: number): string {
   return `00000000-0000-4000-8000-${index.toString(16).padStart(12, '0')}`;
 }
 
-export function buildActivity(fields: Partial<Activity> = {}): Activity {
-  return {
-    ...createRecord(randomUUID(), {}, NOW),
-    mergedIntoId: null,
-    isMeeting: false,
-    isTroopWide: true,
-    patrol: null,
-    name: 'Pine Lake campout',
+export function buildCampout(fields: Partial<Activity> = {}): Activity {
+  const name = 'Pine Lake campout';
+  return buildActivity({
+    name,
     occurredOn: TODAY,
     isOutdoor: true,
     nightCount: 2,
     serviceHours: 1.5,
-    isConservation: false,
     ...fields,
-  };
+  });
 }
 
 export function buildPositionTerm(

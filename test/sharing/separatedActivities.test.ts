@@ -3,7 +3,7 @@ import { listAttendeeIds } from '@/domain/activities/attendance';
 import { reviseRecord } from '@/domain/records/edits';
 import { getActivity } from '@/domain/records/troop';
 import { shareUntilStable } from './randomHistory';
-import { buildActivity, buildId } from './recordBuilders';
+import { buildCampout, buildId } from './recordBuilders';
 import { createPhonesWithTwoScouts, exportScout, MAYA_ID, MIA_ID } from './separationScenario';
 import { SimulatedPhone } from './SimulatedPhone';
 
@@ -18,7 +18,7 @@ function addAttendance(phone: SimulatedPhone, scoutId: string, activityId: strin
 function createPhonesWithMergedOutings() {
   const { phone, thirdPhone } = createPhonesWithTwoScouts();
   phone.commitChanges({
-    activities: [buildActivity({ id: CAMP_ID }), buildActivity({ id: HIKE_ID, nightCount: 0 })],
+    activities: [buildCampout({ id: CAMP_ID }), buildCampout({ id: HIKE_ID, nightCount: 0 })],
   });
   addAttendance(phone, MAYA_ID, CAMP_ID);
   thirdPhone.mergeFrom(phone);

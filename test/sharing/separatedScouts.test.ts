@@ -119,6 +119,20 @@ test('the undo itself returns a later merge’s badge, before any further share'
   expect(listBadgesByScout(phone)).toEqual([[], ['cooking']]);
 });
 
+test('undoing one scout’s sign-off keeps the equal one that arrived for the other', () => {
+  const undoMerge = mergeMayaAndMia(phone);
+  phone.completeBadge(MAYA_ID, 'cooking');
+  const signOffIndex = phone.history.length - 1;
+  thirdPhone.completeBadge(MIA_ID, 'cooking');
+  phone.mergeFrom(thirdPhone);
+
+  phone.undoEntry(signOffIndex);
+  undoMerge();
+  phone.undoEntry(signOffIndex);
+
+  expect(listBadgesByScout(phone)).toEqual([[], ['cooking']]);
+});
+
 test('a file that is imported while they are merged gives each scout their own rows', async () => {
   const undoMerge = mergeMayaAndMia(phone);
   const text = [
@@ -267,6 +281,19 @@ test('an earlier, correct merge of the same scout stays', () => {
     expect(listBadgesByScout(device)).toEqual([['hiking'], ['cooking']]);
     expect(listProfiles(device)[0]).toMatchObject({ birthDate: '2013-02-03', notes: 'Bugler' });
   }
+});
+
+test('a badge that was reset after an earlier, correct merge stays reset', () => {
+  const duplicateId = buildId(3);
+  phone.completeBadge(MAYA_ID, 'art');
+  phone.addScout(duplicateId, { lastName: 'Okafor' });
+  phone.completeBadge(duplicateId, 'cooking');
+  phone.mergeDuplicateScouts(MAYA_ID, duplicateId);
+  phone.resetBadge(MAYA_ID, 'cooking');
+  phone.completeBadge(MIA_ID, 'cooking');
+
+  for (const device of mergeAndSeparate())
+    expect(listBadgesByScout(device)).toEqual([['art'], ['cooking']]);
 });
 
 test('a phone that was restored from a backup of the merged scout separates them too', () => {

@@ -4,6 +4,7 @@ import type { Choice } from '@/domain/reconciliation/types';
 import { createRecordSet } from '@/domain/records/troop';
 import { serializeSnapshot } from '@/domain/sharing/serializeSnapshot';
 import { listReceivedScoutIds } from '@/domain/sharing/snapshotSource';
+import { DAY_MS } from './dateScenarios';
 import { shareUntilStable } from './randomHistory';
 import { listSharedRecords } from './recordBuilders';
 import {
@@ -180,6 +181,22 @@ test('merging them again after the undo reaches every phone', () => {
 
   for (const device of [otherPhone, parentPhone])
     expect(device.listBadgeIds(MAYA_ID)).toEqual(['cooking', 'hiking']);
+});
+
+test('a phone with a slow clock can merge two scouts whom it only knew separate', () => {
+  const slowPhone = createPhonesWithTwoScouts().thirdPhone;
+  slowPhone.clockOffsetMs = -DAY_MS;
+  undoMerge();
+  phone.clockOffsetMs = DAY_MS;
+  const undoLaterMerge = mergeMayaAndMia(phone);
+  phone.exportSnapshot();
+  undoLaterMerge();
+  slowPhone.mergeSnapshot(exportScout(phone, MAYA_ID));
+
+  mergeMayaAndMia(slowPhone);
+  slowPhone.mergeSnapshot(exportScout(phone, MAYA_ID));
+
+  expect(slowPhone.listScoutIds()).toEqual([MAYA_ID]);
 });
 
 describe('a backup from before the merge', () => {

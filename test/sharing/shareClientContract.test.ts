@@ -6,7 +6,7 @@ import { startTemporaryRelay } from '../../dev/relay/temporaryRelay';
 import { buildScout } from '../builders';
 import { FakeShareClient } from './FakeShareClient';
 import { getResultValue } from './getResultValue';
-import { buildActivity, buildCompleteScout, buildSnapshot } from './recordBuilders';
+import { buildCampout, buildCompleteScout, buildSnapshot } from './recordBuilders';
 
 interface ContractTarget {
   sender: ShareClient;
@@ -35,7 +35,7 @@ async function startRelayTarget(lifetimeMs: number): Promise<ContractTarget> {
 const LIFETIME_MS = 600_000;
 const CODE_METHODS = ['previewShare', 'downloadShare', 'cancelShare'] as const;
 
-const activity = buildActivity();
+const activity = buildCampout();
 const snapshot = buildSnapshot(
   [buildCompleteScout(activity.id, { firstName: 'Zoë 🏕️' }), buildScout({ deleted: true })],
   [activity],

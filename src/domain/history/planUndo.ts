@@ -71,6 +71,14 @@ function planExactReversal(troop: Troop, rows: readonly WrittenRow[]): WritePlan
   };
 }
 
+/** Restores the values that a row shows if it still has another duplicate after the separation. */
+function restoreCombinedRow(entry: HistoryEntry, row: WrittenRow, now: string) {
+  if (!row.previous) return undefined;
+  const restoredRow = entry.isExported ? createReversingEdit(entry, row, now) : restoreFields(row);
+  const { current } = row;
+  return restoredRow && { ...copySeparations(restoredRow, current), originals: current.originals };
+}
+
 /** Returns those of `removedRows` that are not stored again, and whose scout and activity still are. */
 function selectRestorableRows(troop: Troop, { removedRows = {} }: Reversal): Changes {
   const stored = selectStoredRecords(troop, listScoutIds(removedRows));
@@ -160,15 +168,7 @@ export function planUndo(
   );
   const uncombinedRows = toRecordSet(
     rows.filter((row) => !skippedRowSet.has(row) && isCombined(row)),
-    (row) => {
-      const restoredRow = restoreFields(row);
-      return (
-        restoredRow && {
-          ...copySeparations(restoredRow, row.current),
-          originals: row.current.originals,
-        }
-      );
-    },
+    (row) => restoreCombinedRow(entry, row, now),
   );
   const removedRows = selectRestorableRows(troop, reversal);
   const { changes, removals } = planExactReversal(

@@ -1,8 +1,8 @@
 import { preserveEditions } from '../badgeRequirements/requirementChanges';
 import type { CalendarDate } from '../dates';
-import { getCollection, isCompletionCollection, type TroopRecord } from '../records/collections';
+import { isCompletionCollection, type TroopRecord } from '../records/collections';
 import { reviseRecord } from '../records/edits';
-import { getFieldValue, getProvenance, getRecordDate } from '../records/fields';
+import { getDateField, getFieldValue, getProvenance, getRecordDate } from '../records/fields';
 import { createRecordSet, type Troop } from '../records/troop';
 import type { WritePlan } from '../records/types';
 import { getFieldVersion } from '../records/versions';
@@ -71,9 +71,7 @@ export function planRedate(
   const changes = createRecordSet((name) =>
     rows
       .filter(({ collectionName }) => collectionName === name)
-      .map(({ current }) =>
-        reviseRecord(name, current, { [String(getCollection(name).dateField)]: date }, now),
-      ),
+      .map(({ current }) => reviseRecord(name, current, { [getDateField(name)]: date }, now)),
   );
   const badgeStarts = preserveEditions(
     getFullRoster(troop),

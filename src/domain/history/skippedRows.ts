@@ -1,3 +1,4 @@
+import { listOriginals } from '../reconciliation/originals';
 import { COLLECTION_NAMES, isScoutCollection, type TroopRecord } from '../records/collections';
 import { getFieldValue, type FieldValue } from '../records/fields';
 import { flattenTroop, type Troop } from '../records/troop';
@@ -22,6 +23,20 @@ function hasMoved({ recordsByScoutId, activityById }: Troop, row: TroopRecord): 
   return Boolean(
     recordsByScoutId.get(String(getFieldValue(row, 'scoutId')))?.scout.mergedIntoId ??
     activityById.get(String(getFieldValue(row, 'activityId')))?.mergedIntoId,
+  );
+}
+
+/** True when the write added the record, and another duplicate has gained the same one since. */
+function hasGainedOriginal({
+  collectionName,
+  previous,
+  current,
+  writtenOriginals,
+}: WrittenRow): boolean {
+  if (!current.originals || previous?.deleted === false) return false;
+  const writtenIds = (writtenOriginals ?? [current]).map(({ id }) => id);
+  return listOriginals(collectionName, current).some(
+    ({ id, deleted }) => !deleted && !writtenIds.includes(id),
   );
 }
 
@@ -70,10 +85,13 @@ export function listSkippedRows(
   laterWriteSets: readonly WriteSet[],
 ): readonly WrittenRow[] {
   const laterFieldsById = mergeWriteSets(laterWriteSets);
-  const changedRows = rows.filter(({ current, fieldNames }) => {
+  const changedRows = rows.filter((row) => {
+    const { current, fieldNames } = row;
     const laterFields = laterFieldsById.get(current.id) ?? [];
     const isChanged = laterFields.some((name) => name === 'deleted' || fieldNames.includes(name));
-    return fieldNames.length > 0 && (isChanged || hasMoved(troop, current));
+    return (
+      fieldNames.length > 0 && (isChanged || hasMoved(troop, current) || hasGainedOriginal(row))
+    );
   });
   return addReferencedRows(troop, rows, changedRows);
 }

@@ -11,6 +11,7 @@ import { findPreferredDuplicate } from './combineRows';
 import { acceptRetraction, keepCorrectedEstimate, keepRankOrder } from './dateDefaults';
 import { compareProvenances, isFutureVersion } from './fieldOrder';
 import { getJoinedNotes } from './notes';
+import { findOwnOriginal } from './originals';
 import { refuseUninformedReset, restoreImportedItem } from './resetDefaults';
 import { compareIdentities } from './scoutIdentity';
 import {
@@ -34,12 +35,17 @@ export function getDeclineKey(
   return `${key}:${date}:${version || String(getFieldValue(incoming, fieldName))}`;
 }
 
-const acceptMergedDuplicate: Rule = ({ pair, winner }, { troop }) => {
+const acceptMergedDuplicate: Rule = ({ pair, winner }, { troop, source }) => {
   const mergedIntoId = getFieldValue(pair.incoming, 'mergedIntoId');
   if (mergedIntoId === null) return null;
-  const [duplicate, canonical] = [pair.key, String(mergedIntoId)].map(
-    (id) => troop.recordsByScoutId.get(id)?.scout,
-  );
+  const duplicate = troop.recordsByScoutId.get(pair.key)?.scout;
+  const canonical =
+    duplicate &&
+    (troop.recordsByScoutId.get(String(mergedIntoId))?.scout ??
+      findOwnOriginal(
+        'scouts',
+        source.records.scouts?.find(({ id }) => id === mergedIntoId),
+      ));
   const isDoubtful =
     winner === 'incoming' &&
     duplicate &&

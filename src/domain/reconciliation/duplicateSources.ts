@@ -1,6 +1,6 @@
 import { indexById } from '../arrays';
 import { toCalendarDate } from '../dates';
-import { isScoutCollection } from '../records/collections';
+import { isScoutCollection, type RootCollectionName } from '../records/collections';
 import { createTombstones, excludeDeleted, reviseRecord } from '../records/edits';
 import {
   countRecords,
@@ -11,11 +11,12 @@ import {
   type Troop,
 } from '../records/troop';
 import type { Changes, PositionTerm, ScoutOwnedRecord, WritePlan } from '../records/types';
-import { copyField } from '../records/versions';
+import { copyField, getNextVersion } from '../records/versions';
 import { planScoutRestoration } from '../scouts/archiving';
 import { getFullName } from '../scouts/names';
 import { getFullRoster } from '../scouts/roster';
-import { listOriginals, moveRecord } from './originals';
+import { listOriginals, moveRecord, type RootRecord } from './originals';
+import { getSeparatedVersion } from './separationMarks';
 import type { RecordSource } from './types';
 
 // Of two duplicates, the one with the lower id is canonical, so that two phones choose alike.
@@ -32,6 +33,18 @@ function countLiveRecords(records: ScoutRecords): number {
       isScoutCollection(name) ? excludeDeleted<ScoutOwnedRecord>(records[name]) : [],
     ),
   );
+}
+
+/** The result is newer than any reversed merge of the two, whatever the clock says. */
+function createMergedTombstone<Row extends RootRecord>(
+  name: RootCollectionName,
+  duplicate: Row,
+  canonical: Row,
+  now: string,
+): Row {
+  const fields = { deleted: true, mergedIntoId: canonical.id };
+  const version = getNextVersion(getSeparatedVersion(canonical, duplicate.id), now);
+  return reviseRecord(name, duplicate, fields, version);
 }
 
 /** A scout who was archived and then added again was restored on the day of the new entry. */
@@ -86,9 +99,7 @@ export function createDuplicateScoutSource(
       activities: [...troop.activityById.values()],
     },
     fixedChanges: {
-      scouts: [
-        reviseRecord('scouts', duplicate.scout, { deleted: true, mergedIntoId: canonicalId }, now),
-      ],
+      scouts: [createMergedTombstone('scouts', duplicate.scout, canonical.scout, now)],
     },
     preferredSide: isDuplicatePreferred ? 'incoming' : 'local',
   };
@@ -120,7 +131,7 @@ export function createDuplicateActivitySource(
     },
     fixedChanges: {
       activities: [
-        reviseRecord('activities', duplicate, { deleted: true, mergedIntoId: canonicalId }, now),
+        createMergedTombstone('activities', duplicate, getActivity(troop, canonicalId), now),
       ],
     },
     preferredSide: attendances.length > listAttendances(canonicalId).length ? 'incoming' : 'local',

@@ -66,6 +66,9 @@ export function findSeparations(
     const hasLeft = winner?.deleted === false || Boolean(winner?.mergedIntoId) || isReversed(link);
     return hasLeft && resolveId(link.id) !== resolveId(link.targetId);
   }
+  // A merge from 1.0.0 has no originals to give back.
+  const canSeparate = ({ id, targetId }: Link) =>
+    incomingById.get(id)?.deleted === false && Boolean(localById.get(targetId)?.originals);
   const getChoice = (id: string) => choices.get(getDifferenceKey(id, 'deleted'));
 
   const localIds = new Set<string>();
@@ -76,7 +79,7 @@ export function findSeparations(
     const isDefault = isSuperseded(link);
     const isOffered =
       Boolean(localById.get(id)?.mergedIntoId) &&
-      (isDefault ? resolveId(id) === id : isBackup && incomingById.get(id)?.deleted === false);
+      (isDefault ? resolveId(id) === id : isBackup && canSeparate(link));
     const choice = isOffered ? getChoice(id) : undefined;
     if (choice ? choice === 'incoming' : isDefault) localIds.add(id);
     if (isOffered) offeredIds.add(id);

@@ -23,9 +23,15 @@ export type RootIds = Partial<Record<RootCollectionName, string>>;
 
 export const ROOT_COLLECTION_NAMES = ['scouts', 'activities'] as const;
 
+const getScoutId = (row: VersionedRecord) => String(getFieldValue(row, 'scoutId'));
+
 export function getRootIds(collectionName: CollectionName, row: TroopRecord): RootIds {
-  if (!('scoutId' in row)) return { [collectionName]: row.id };
-  return { scouts: row.scoutId, ...('activityId' in row && { activities: row.activityId }) };
+  if (!isScoutCollection(collectionName)) return { [collectionName]: row.id };
+  const activityId = getFieldValue(row, 'activityId');
+  return {
+    scouts: getScoutId(row),
+    ...(activityId !== null && { activities: String(activityId) }),
+  };
 }
 
 export function mapRootIds(
@@ -60,11 +66,11 @@ export function setRootIds<Row extends TroopRecord>(
   row: Row,
   { scouts, activities }: RootIds,
 ): Row {
-  if (!('scoutId' in row)) return { ...row, id: scouts ?? activities ?? row.id };
-  const scoutId = scouts ?? row.scoutId;
+  if (!isScoutCollection(collectionName)) return { ...row, id: scouts ?? activities ?? row.id };
+  const scoutId = scouts ?? getScoutId(row);
   const id = getCollection(collectionName).getNaturalKey
     ? UNASSIGNED_ID
-    : xorIds(row.id, row.scoutId, scoutId);
+    : xorIds(row.id, getScoutId(row), scoutId);
   return { ...row, id, scoutId, ...(activities && { activityId: activities }) };
 }
 
@@ -72,13 +78,13 @@ export function assignDerivedId<Row extends TroopRecord>(
   collectionName: CollectionName,
   row: Row,
 ): Row {
-  if (row.id !== UNASSIGNED_ID || !('scoutId' in row)) return row;
-  return { ...row, id: deriveItemRecordId(row.scoutId, getRecordKey(collectionName, row)) };
+  if (row.id !== UNASSIGNED_ID) return row;
+  return { ...row, id: deriveItemRecordId(getScoutId(row), getRecordKey(collectionName, row)) };
 }
 
 /** Identifies `row` within its collection, with or without an assigned id. */
 export function getOriginKey(collectionName: CollectionName, row: VersionedRecord): string {
-  return `${String(getFieldValue(row, 'scoutId'))}:${getRecordKey(collectionName, row)}`;
+  return `${getScoutId(row)}:${getRecordKey(collectionName, row)}`;
 }
 
 /** Returns a scout or an activity that is merged into no other. Without `version` its `deleted` loses to any edit. */
@@ -99,6 +105,14 @@ export function listOriginals<Row extends TroopRecord>(
   if (isScoutCollection(collectionName)) return [assignDerivedId(collectionName, row)];
   // Only the row itself says whether a scout or an activity is deleted or merged.
   return [omitMarks(row.deleted ? unlinkRoot(collectionName, row, false) : row)];
+}
+
+/** Returns a scout or an activity as it would be without its duplicates. */
+export function findOwnOriginal<Row extends RootRecord>(
+  name: RootCollectionName,
+  root: Row | undefined,
+): Row | undefined {
+  return root && listOriginals(name, root).find(({ id }) => id === root.id);
 }
 
 /** Returns `row` with `originals` in their stored form: sorted, or null when they say no more than `row`. */

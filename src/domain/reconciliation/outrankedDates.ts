@@ -15,7 +15,7 @@ import {
   retractLoggedDates,
   toLoggedDate,
 } from '../records/dateLog';
-import { getRecordDate } from '../records/fields';
+import { getDateField, getRecordDate } from '../records/fields';
 import { isExactProvenance } from '../records/fieldSchemas';
 import type { SourceType } from '../records/types';
 import { addMilliseconds, copyField, getFieldVersion, NO_VERSION } from '../records/versions';
@@ -54,7 +54,7 @@ export function restoreOutrankedDate(
     !hasDateStatus(collectionName, row, 'retracted')
   )
     return row;
-  const dateField = String(getCollection(collectionName).dateField);
+  const dateField = getDateField(collectionName);
   const { date, provenance, enteredBy, version } = strongestEntry;
   const fields = {
     [dateField]: date,

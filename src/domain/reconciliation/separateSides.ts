@@ -8,7 +8,7 @@ import {
   type ScoutRecords,
   type Troop,
 } from '../records/troop';
-import type { Changes, RecordSet, WritePlan } from '../records/types';
+import type { Changes, RecordSet, Scout, WritePlan } from '../records/types';
 import { addMilliseconds, getFieldVersion, omitProfile } from '../records/versions';
 import { isRefusedTombstone } from './canonicalView';
 import { findSeparations, type Separations } from './findSeparations';
@@ -92,12 +92,14 @@ export function separateSides(
     scouts.separatedIds[side].size + activities.separatedIds[side].size > 0;
 
   // The source sent such a scout only as part of another, so this phone does not gain the scout.
-  const isUnknown = (id: string) =>
-    scouts.separatedIds.incoming.has(id) && !troop.recordsByScoutId.has(id);
+  const isUnknown = ({ id, mergedIntoId }: Scout) =>
+    scouts.separatedIds.incoming.has(id) &&
+    !troop.recordsByScoutId.has(id) &&
+    troop.recordsByScoutId.has(mergedIntoId ?? '');
   const incoming = hasSeparations('incoming')
     ? separateSide('incoming', {
         ...records,
-        scouts: records.scouts?.filter(({ id, deleted }) => !deleted || !isUnknown(id)),
+        scouts: records.scouts?.filter((scout) => !isUnknown(scout)),
       })
     : records;
   function addSeparatedRoots(name: RootCollectionName) {

@@ -2,6 +2,7 @@
 // merge that was reversed. It reaches a phone that must not receive the duplicate itself.
 import { sha1 } from 'js-sha1';
 import type { VersionedRecord } from '../records/types';
+import { NO_VERSION } from '../records/versions';
 
 const KEY_PREFIX = 'separated:';
 /** Enough to tell the duplicates of one record apart, and too short to identify a scout. */
@@ -22,14 +23,19 @@ export function markSeparated<Row extends VersionedRecord>(
   return addMark(row, getMarkKey(duplicateId), mergeVersion);
 }
 
+/** Returns the version of the last reversed merge of `duplicateId` into `row`, or `NO_VERSION`. */
+export function getSeparatedVersion(row: VersionedRecord | undefined, duplicateId: string): string {
+  return row?.fieldVersions?.[getMarkKey(duplicateId)] ?? NO_VERSION;
+}
+
 /** True when the merge of `duplicateId` into `row` at `mergeVersion` was reversed. */
 export function isSeparated(
   row: VersionedRecord | undefined,
   duplicateId: string,
   mergeVersion: string,
 ): boolean {
-  const version = row?.fieldVersions?.[getMarkKey(duplicateId)];
-  return typeof version === 'string' && version >= mergeVersion;
+  const version = getSeparatedVersion(row, duplicateId);
+  return version !== NO_VERSION && version >= mergeVersion;
 }
 
 /** Returns `row` itself when it has every mark of `source`. */

@@ -32,6 +32,16 @@ const datedRecordSchema = scoutOwnedSchema.extend({
   dateLog: z.array(loggedDateSchema).nullable().default(null),
 });
 const completionSchema = datedRecordSchema.extend({ enteredBy: name.nullable().default(null) });
+const requirementCompletionSchema = completionSchema.extend({
+  requirementId: itemId,
+  completedOn: date,
+  source: z.enum(['individual', 'group']).default(FIELD_DEFAULTS.source),
+});
+const REQUIREMENT_COMPLETION_RULES = {
+  versionedFields: ['deleted', 'completedOn'],
+  dependentFields: { completedOn: ['provenance', 'enteredBy', 'source'] },
+  dateField: 'completedOn',
+} as const;
 /** `mergedIntoId` is set on the tombstone of a duplicate, and is always lower than its `id`. */
 const mergeableSchema = versionedRecordSchema.extend({ mergedIntoId: id.nullable().default(null) });
 
@@ -122,19 +132,10 @@ export const COLLECTIONS = {
       dependentFields: { deleted: ['mergedIntoId'] },
     },
   ),
-  requirementCompletions: defineCollection(
-    completionSchema.extend({
-      requirementId: itemId,
-      completedOn: date,
-      source: z.enum(['individual', 'group']).default(FIELD_DEFAULTS.source),
-    }),
-    {
-      versionedFields: ['deleted', 'completedOn'],
-      dependentFields: { completedOn: ['provenance', 'enteredBy', 'source'] },
-      dateField: 'completedOn',
-      getNaturalKey: (row) => `requirement:${row.requirementId}`,
-    },
-  ),
+  requirementCompletions: defineCollection(requirementCompletionSchema, {
+    ...REQUIREMENT_COMPLETION_RULES,
+    getNaturalKey: (row) => `requirement:${row.requirementId}`,
+  }),
   badgesEarned: defineCollection(
     completionSchema.extend({
       badgeId: itemId,
@@ -149,16 +150,9 @@ export const COLLECTIONS = {
     },
   ),
   badgeRequirementCompletions: defineCollection(
-    completionSchema.extend({
-      badgeId: itemId,
-      requirementId: itemId,
-      completedOn: date,
-      source: z.enum(['individual', 'group']).default(FIELD_DEFAULTS.source),
-    }),
+    requirementCompletionSchema.extend({ badgeId: itemId }),
     {
-      versionedFields: ['deleted', 'completedOn'],
-      dependentFields: { completedOn: ['provenance', 'enteredBy', 'source'] },
-      dateField: 'completedOn',
+      ...REQUIREMENT_COMPLETION_RULES,
       getNaturalKey: (row) => `badge_requirement:${row.badgeId}:${row.requirementId}`,
     },
   ),

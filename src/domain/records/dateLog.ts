@@ -1,6 +1,6 @@
 import { compareStrings } from '../text';
-import { getCollection, type CollectionName } from './collections';
-import { getFieldValue, getProvenance } from './fields';
+import type { CollectionName } from './collections';
+import { getDateField, getFieldValue, getProvenance } from './fields';
 import { DATE_STATUSES } from './fieldSchemas';
 import type { LoggedDate, VersionedRecord } from './types';
 import { getFieldVersion } from './versions';
@@ -21,7 +21,7 @@ export function toLoggedDate(
   row: VersionedRecord,
   status: LoggedDate['status'],
 ): LoggedDate {
-  const dateField = String(getCollection(collectionName).dateField);
+  const dateField = getDateField(collectionName);
   return {
     date: String(getFieldValue(row, dateField)),
     provenance: getProvenance(row),

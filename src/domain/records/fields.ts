@@ -15,6 +15,13 @@ export function getProvenance(row: VersionedRecord | LoggedDate): Provenance {
   return getFieldValue(row, 'provenance') as Provenance;
 }
 
+/** Throws when the collection has no `dateField`. */
+export function getDateField(collectionName: CollectionName): string {
+  const { dateField } = getCollection(collectionName);
+  if (!dateField) throw new Error(`The collection "${collectionName}" has no dateField.`);
+  return dateField;
+}
+
 /** Returns null when the collection has no `dateField`. */
 export function getRecordDate(collectionName: CollectionName, row: VersionedRecord): string | null {
   const { dateField } = getCollection(collectionName);

@@ -20,6 +20,11 @@ export function deriveScoutId(identityKey: string): string {
   return deriveId(`member:${identityKey}`);
 }
 
+/** Identifies a question about an import's match without storing the names in it. */
+export function deriveQuestionId(questionKey: string): string {
+  return deriveId(`question:${questionKey}`);
+}
+
 export function deriveActivityId(activityKey: string): string {
   return deriveId(`activity:${activityKey}`);
 }

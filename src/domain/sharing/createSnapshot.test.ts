@@ -1,6 +1,6 @@
 import { buildScout, buildTroop, NOW } from '@test/builders';
 import {
-  buildActivity,
+  buildCampout,
   buildCompleteScout,
   buildId,
   buildSnapshot,
@@ -10,7 +10,7 @@ import { flattenRecords, type ScoutRecords } from '../records/troop';
 import { selectSnapshotRecords } from './createSnapshot';
 import { countSnapshotRecords, countTroopRecords } from './snapshot';
 
-const [campout, hike] = [buildActivity(), buildActivity({ name: 'Ridge hike' })];
+const [campout, hike] = [buildCampout(), buildCampout({ name: 'Ridge hike' })];
 const maya = buildCompleteScout(campout.id, { id: buildId(1) });
 
 function selectRecordsOfMaya(scouts: ScoutRecords[], activities = [campout, hike]) {
@@ -65,7 +65,7 @@ test('a snapshot of one scout has no record, tombstone or activity of another', 
 });
 
 test('a snapshot of one scout has a missed meeting, without its attendees', () => {
-  const meeting = buildActivity({ isMeeting: true });
+  const meeting = buildCampout({ isMeeting: true });
 
   expect(selectRecordsOfMaya([maya, buildCompleteScout(meeting.id)], [campout, meeting])).toEqual(
     flattenRecords([maya], [campout, meeting]),

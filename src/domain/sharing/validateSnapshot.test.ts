@@ -1,5 +1,5 @@
 import {
-  buildActivity,
+  buildCampout,
   buildCompleteScout,
   buildId,
   buildSnapshot,
@@ -13,7 +13,7 @@ import { serializeSnapshot } from './serializeSnapshot';
 import { SnapshotError, type SnapshotErrorReason } from './snapshot';
 import { parseSnapshot, validateSnapshot } from './validateSnapshot';
 
-const activity = buildActivity();
+const activity = buildCampout();
 const { scout, ...ownedRecords } = buildCompleteScout(activity.id, { id: buildId(5) });
 const snapshot = buildSnapshot([{ scout, ...ownedRecords }], [activity]);
 

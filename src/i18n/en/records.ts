@@ -31,7 +31,7 @@ export const records = {
     endedOn: 'End date',
     editionYear: 'Requirements year',
     counselorName: 'Counselor',
-    enteredBy: 'Who approved',
+    enteredBy: 'Approved by',
     positionId: 'Position',
   },
   values: { blank: 'Blank', yes: 'Yes', no: 'No' },

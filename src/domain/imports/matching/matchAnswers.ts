@@ -1,7 +1,7 @@
 // A file without member ids leaves no trace of who its names are, so this phone stores the user's answers.
 import { groupBy } from '../../arrays';
 import { memoizeByReference } from '../../memoize';
-import { deriveScoutId } from '../../records/ids';
+import { deriveQuestionId } from '../../records/ids';
 import { findCanonicalScout, type Troop } from '../../records/troop';
 import type { Scout } from '../../records/types';
 import { getNormalizedName } from '../../scouts/names';
@@ -16,11 +16,11 @@ const KEY_PREFIX = 'match:';
 
 /**
  * An answer holds while the candidates are the same. Among several, the name may mean another scout
- * in another file, so the entries must be the same too. The hash keeps names out of the stored key.
+ * in another file, so the entries must be the same too.
  */
 function getQuestionId({ imported, candidates }: MatchQuestion): string {
   const { profile, completions, badgeStarts, attendances, terms } = imported;
-  return deriveScoutId(
+  return deriveQuestionId(
     JSON.stringify([
       [getNormalizedName(profile), profile.memberId, profile.birthDate, profile.patrol],
       candidates.map(({ id }) => id).sort(),
@@ -29,7 +29,7 @@ function getQuestionId({ imported, candidates }: MatchQuestion): string {
   );
 }
 
-/** Returns the entry of `Troop.decisionKeys` that declines every answer to `question` but `target`. */
+/** Returns the entry of `Troop.decisionKeys` that answers `question` with `target`. */
 export function getAnswerKey(question: MatchQuestion, target: Scout): string {
   return `${KEY_PREFIX}${getQuestionId(question)}:${target.id}`;
 }
