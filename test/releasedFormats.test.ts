@@ -134,6 +134,18 @@ test('the last History entry of the 2.0.0 database can be undone', async () => {
   expect(getArchivedRoster(store.getState().troop)).toEqual([]);
 });
 
+test('the combined scout of the 2.0.0 database can be separated', async () => {
+  const store = await loadFixtureStore('2.0.0');
+
+  await store.getState().undoEntry(store.getState().history.at(-2)?.id ?? 0);
+
+  const scouts = getFullRoster(store.getState().troop).map(({ scout }) => scout);
+  expect(scouts.filter(({ lastName }) => lastName === 'Fern')).toMatchObject([
+    { firstName: 'Nicholas', originals: null },
+    { firstName: 'Nick', originals: null },
+  ]);
+});
+
 function indexRecordsById(collections: object) {
   const rows = Object.values(collections).filter(Array.isArray).flat() as { id: string }[];
   return Object.fromEntries(rows.map((row) => [row.id, row]));

@@ -8,7 +8,7 @@ import type { VersionedRecord } from './types';
 const TOMBSTONE_KEY_PREFIX = 'notes:';
 const HASH_LENGTH = 8;
 
-export function getLineKey(line: string): string {
+function getLineKey(line: string): string {
   return TOMBSTONE_KEY_PREFIX + sha1(line).slice(0, HASH_LENGTH);
 }
 
