@@ -1,3 +1,4 @@
+import type { AppPage } from '../support/AppPage';
 import { expect, test } from '../support/fixtures';
 
 test.beforeEach(({ app }) => app.open({ sample: '40' }));
@@ -34,4 +35,22 @@ test('scrolling the scout list reaches its last scout', async ({ app }) => {
     await app.scrollBy(1500);
     await expect(app.getButton(/^Eli Young,/)).toBeInViewport({ timeout: 300 });
   }).toPass();
+});
+
+test.describe('a chart of the Troop tab', () => {
+  const getPlot = (app: AppPage, title: string) =>
+    app.getHeading(title).locator('../..').getByTestId('bar-plot');
+
+  test('has its bars when it starts inside the viewport', async ({ app, page }) => {
+    await page.setViewportSize({ width: 390, height: 1100 });
+
+    await expect(getPlot(app, 'Scouts by age')).toBeInViewport();
+  });
+
+  test('has its bars when it is scrolled into the viewport', async ({ app }) => {
+    await app.getHeading('Top merit badges').waitFor();
+    await app.scrollBy(2000);
+
+    await expect(getPlot(app, 'Top merit badges')).toBeInViewport();
+  });
 });

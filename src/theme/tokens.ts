@@ -9,6 +9,8 @@ export const SIZES = {
   threeLineRow: 77,
   tile: 40,
   inputRadius: 4,
+  /** The least combined height of a screen's header and its tab bar or footer. */
+  minBarHeight: 130,
   maxContentWidth: 680,
 } as const;
 

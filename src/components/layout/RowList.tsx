@@ -13,8 +13,6 @@ import { TOAST_CLEARANCE } from '../overlays/Toast';
 import { renderCellContent, RowCell, type CellItem, type RowDescriptor } from './RowCell';
 import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 
-/** The least combined height of a screen's header and its tab bar or footer. */
-const MIN_BAR_HEIGHT = 130;
 const SCROLL_RETRY_DELAY_MS = 80;
 
 export interface RowListHandle {
@@ -68,7 +66,7 @@ export function RowList<Row extends RowDescriptor>({
     useCallback((offset) => listRef.current?.scrollToOffset({ offset }), []),
   );
   const [isAtTop, setIsAtTop] = useState(true);
-  const availableHeight = useWindowDimensions().height - MIN_BAR_HEIGHT - minHeaderHeight;
+  const availableHeight = useWindowDimensions().height - SIZES.minBarHeight - minHeaderHeight;
   const visibleRowCount = countVisibleRows(rows, getMinRowHeight, availableHeight);
   const items = rows.map((row, index) => ({
     row,

@@ -4,8 +4,12 @@ import { layoutStyles, SPACING } from '@/theme';
 import { TOAST_CLEARANCE } from '../overlays/Toast';
 import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 
+interface ScrollBodyProps {
+  onScroll?: (offset: number) => void;
+}
+
 /** The scrolling content of a screen whose length is bounded. Long lists use `PanelList`. */
-export function ScrollBody({ children }: PropsWithChildren) {
+export function ScrollBody({ onScroll, children }: PropsWithChildren<ScrollBodyProps>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { scrollToView, contentRef, viewportProps } = useScrollToView(
     useCallback((y) => scrollViewRef.current?.scrollTo({ y }), []),
@@ -17,6 +21,10 @@ export function ScrollBody({ children }: PropsWithChildren) {
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}
       {...viewportProps}
+      onScroll={(event) => {
+        viewportProps.onScroll(event);
+        onScroll?.(event.nativeEvent.contentOffset.y);
+      }}
     >
       <View ref={contentRef} style={[layoutStyles.contentColumn, styles.content]}>
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFeedbackStore } from '@/context/contexts';
 import { useIsCompactLayout } from '@/hooks/ui/useLayout';
-import { createStyleHook, layoutStyles, SPACING, usePalette } from '@/theme';
+import { createStyleHook, layoutStyles, SPACING } from '@/theme';
 import { AppText } from '../ui/AppText';
+import { CheckMark } from '../ui/RowMarks';
 import { TextButton } from '../ui/TextButton';
 
 /** The bottom padding that lets the last row of a list scroll above a toast. */
@@ -13,7 +13,6 @@ export const TOAST_CLEARANCE = 76;
 
 export function Toast() {
   const styles = useStyles();
-  const palette = usePalette();
   const isCompact = useIsCompactLayout();
   const isFocused = useIsFocused();
   const toast = useStore(useFeedbackStore(), (state) => (isFocused ? state.toast : null));
@@ -21,7 +20,7 @@ export function Toast() {
   return (
     <View style={[layoutStyles.contentColumn, styles.container]}>
       <View role="status" style={styles.toast}>
-        {!isCompact && <Check size={18} color={palette.accent} />}
+        {!isCompact && <CheckMark isAccent />}
         <AppText variant="label" style={styles.message}>
           {toast.message}
         </AppText>

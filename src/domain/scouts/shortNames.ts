@@ -17,14 +17,19 @@ const NAME_FORMATS: readonly ((scout: Scout) => string)[] = [
   (scout) => (scout.patrol ? `${getFullName(scout)} (${scout.patrol})` : getFullName(scout)),
 ];
 
+const KEYED_NAME_FORMATS = NAME_FORMATS.map((formatName) => ({
+  formatName,
+  getNameKey: memoizeByReference((scout: Scout) => normalizeText(formatName(scout))),
+}));
+
 /** Maps each scout's id to the shortest name that no other scout of `roster` has. */
 export const getShortNameByScoutId = memoizeByReference(
   (roster: Roster): ReadonlyMap<string, string> => {
     const nameByScoutId = new Map<string, string>();
     let ambiguousScouts = roster.map(({ scout }) => scout);
-    for (const formatName of NAME_FORMATS) {
+    for (const { formatName, getNameKey } of KEYED_NAME_FORMATS) {
       for (const scout of ambiguousScouts) nameByScoutId.set(scout.id, formatName(scout));
-      const groups = groupBy(ambiguousScouts, (scout) => normalizeText(formatName(scout)));
+      const groups = groupBy(ambiguousScouts, getNameKey);
       ambiguousScouts = [...groups.values()].filter((group) => group.length > 1).flat();
     }
     return nameByScoutId;

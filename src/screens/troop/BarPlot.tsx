@@ -26,6 +26,7 @@ export function BarPlot({ bars, maxLength, bandSize, barThickness, style }: BarP
   return (
     <View
       aria-hidden
+      testID="bar-plot"
       style={[styles.plot, { width, height: maxLength, paddingLeft: spacing / 2 }, style]}
     >
       <BarChart

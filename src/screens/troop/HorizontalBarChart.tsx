@@ -5,7 +5,7 @@ import { formatNumber } from '@/formatting/text';
 import { COMPACT_FONT_SCALE, createStyleHook, SIZES, SPACING } from '@/theme';
 import { BarButton } from './BarButton';
 import { BarPlot } from './BarPlot';
-import { useChartWidth, type ChartBar } from './chartBars';
+import { useChartWidth, type BarChartProps } from './chartBars';
 
 const BAND_HEIGHT = SIZES.touchTarget;
 const BAR_THICKNESS = 18;
@@ -13,7 +13,7 @@ const BAR_THICKNESS = 18;
 const LABEL_WIDTH = 120;
 const VALUE_WIDTH = 48;
 
-export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
+export function HorizontalBarChart({ bars, hasPlot }: BarChartProps) {
   const styles = useStyles();
   const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
   const plotWidth = useChartWidth() - labelWidth - VALUE_WIDTH;
@@ -27,16 +27,22 @@ export function HorizontalBarChart({ bars }: { bars: readonly ChartBar[] }) {
   return (
     <Panel>
       <View style={styles.chart}>
-        {bars.map(({ key }, index) => (
-          <View key={key} style={[styles.track, { top: index * BAND_HEIGHT, left: labelWidth }]} />
-        ))}
-        <BarPlot
-          bars={bars}
-          maxLength={plotWidth}
-          bandSize={BAND_HEIGHT}
-          barThickness={BAR_THICKNESS}
-          style={plotStyle}
-        />
+        {hasPlot &&
+          bars.map(({ key }, index) => (
+            <View
+              key={key}
+              style={[styles.track, { top: index * BAND_HEIGHT, left: labelWidth }]}
+            />
+          ))}
+        {hasPlot && (
+          <BarPlot
+            bars={bars}
+            maxLength={plotWidth}
+            bandSize={BAND_HEIGHT}
+            barThickness={BAR_THICKNESS}
+            style={plotStyle}
+          />
+        )}
         {bars.map((bar) => (
           <BarButton key={bar.key} bar={bar} style={styles.band}>
             <AppText

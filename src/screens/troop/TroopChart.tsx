@@ -1,10 +1,12 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { NoBadges } from '@/components/badges/NoBadges';
 import { Section } from '@/components/ui/Section';
 import { useToday } from '@/context/contexts';
 import {
   getFilterKey,
+  GROUP_DIMENSIONS,
   groupScouts,
   type GroupDimension,
   type ScoutFilter,
@@ -14,7 +16,7 @@ import { useActiveRoster } from '@/hooks/useTroop';
 import { t } from '@/i18n';
 import { formatFilter } from '@/reports/builders/groupReport';
 import { SIZES } from '@/theme';
-import { useChartWidth, type ChartBar } from './chartBars';
+import { useChartWidth, type BarChartProps, type ChartBar } from './chartBars';
 import { HorizontalBarChart } from './HorizontalBarChart';
 import { VerticalBarChart } from './VerticalBarChart';
 
@@ -22,7 +24,16 @@ const TOP_BADGE_COUNT = 6;
 /** The width of the age chart's "Unknown" at the largest scale of an axis label. */
 const WORD_LABEL_WIDTH = 78;
 
-export function TroopChart({ dimension }: { dimension: GroupDimension }) {
+interface TroopChartProps {
+  dimension: GroupDimension;
+  /** While the screen is at its top, a chart below the viewport omits its bars, which are most of its views. */
+  isAtTop: boolean;
+}
+
+export function TroopChart({ dimension, isAtTop }: TroopChartProps) {
+  const { height: windowHeight } = useWindowDimensions();
+  const [top, setTop] = useState(dimension === GROUP_DIMENSIONS[0] ? 0 : Infinity);
+  const hasPlot = !isAtTop || top < windowHeight - SIZES.minBarHeight;
   const createLink = useCreateLink();
   const groups = groupScouts(useActiveRoster(), dimension, useToday());
 
@@ -41,15 +52,18 @@ export function TroopChart({ dimension }: { dimension: GroupDimension }) {
       onPress: createLink('FilteredScoutList', { filter }),
     }),
   );
-  return <MemoizedChartSection dimension={dimension} bars={bars} />;
+  return (
+    <View onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}>
+      <MemoizedChartSection dimension={dimension} bars={bars} hasPlot={hasPlot} />
+    </View>
+  );
 }
 
-interface ChartSectionProps {
+interface ChartSectionProps extends BarChartProps {
   dimension: GroupDimension;
-  bars: readonly ChartBar[];
 }
 
-function ChartSection({ dimension, bars }: ChartSectionProps) {
+function ChartSection({ dimension, bars, hasPlot }: ChartSectionProps) {
   const minBandWidth = bars.some((bar) => bar.isMuted) ? WORD_LABEL_WIDTH : SIZES.touchTarget;
   const fitsVerticalBars = useChartWidth() / bars.length >= minBandWidth;
   const Chart = dimension === 'age' && fitsVerticalBars ? VerticalBarChart : HorizontalBarChart;
@@ -59,18 +73,19 @@ function ChartSection({ dimension, bars }: ChartSectionProps) {
       title={t(`troop.charts.${dimension}.title`)}
       caption={t(`troop.charts.${dimension}.caption`)}
     >
-      {bars.length > 0 ? <Chart bars={bars} /> : <NoBadges />}
+      {bars.length > 0 ? <Chart bars={bars} hasPlot={hasPlot} /> : <NoBadges />}
     </Section>
   );
 }
 
 /** A label has the bar's group and its value, which determine the rest of the bar. */
-const listLabels = ({ dimension, bars }: ChartSectionProps) => [
+const listInputs = ({ dimension, bars, hasPlot }: ChartSectionProps) => [
   dimension,
+  hasPlot,
   ...bars.map((bar) => bar.accessibilityLabel),
 ];
 
 /** Most writes change no bar. */
 const MemoizedChartSection = memo(ChartSection, (previous, next) =>
-  shallow(listLabels(previous), listLabels(next)),
+  shallow(listInputs(previous), listInputs(next)),
 );

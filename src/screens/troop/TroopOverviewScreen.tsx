@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { BrandMark } from '@/components/ui/Brand';
@@ -18,6 +19,7 @@ const MAX_FAMILY_SCOUT_COUNT = 3;
 export function TroopOverviewScreen() {
   const scoutCount = useActiveScoutCount();
   const title = useSettings().troopName || t('troop.title');
+  const [isAtTop, setIsAtTop] = useState(true);
   if (scoutCount === 0)
     return (
       <Screen title={title} isTabRoot>
@@ -26,12 +28,12 @@ export function TroopOverviewScreen() {
     );
   return (
     <Screen title={title} isTabRoot titleIcon={<BrandMark size={26} />}>
-      <ScrollBody>
+      <ScrollBody onScroll={(offset) => setIsAtTop(offset <= 0)}>
         {scoutCount <= MAX_FAMILY_SCOUT_COUNT && <FamilyCards />}
         <TroopActions />
         <TroopNotices />
         {GROUP_DIMENSIONS.map((dimension) => (
-          <TroopChart key={dimension} dimension={dimension} />
+          <TroopChart key={dimension} dimension={dimension} isAtTop={isAtTop} />
         ))}
         <TroopTotals />
       </ScrollBody>

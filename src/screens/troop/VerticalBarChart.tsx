@@ -4,26 +4,28 @@ import { Panel } from '@/components/ui/Panel';
 import { COMPACT_FONT_SCALE, createStyleHook, SPACING } from '@/theme';
 import { BarButton } from './BarButton';
 import { BarPlot } from './BarPlot';
-import { getMaxValue, useChartWidth, type ChartBar } from './chartBars';
+import { getMaxValue, useChartWidth, type BarChartProps } from './chartBars';
 
 const PLOT_HEIGHT = 132;
 /** The space above the tallest bar, for its value. */
 const PLOT_TOP = 38;
 
-export function VerticalBarChart({ bars }: { bars: readonly ChartBar[] }) {
+export function VerticalBarChart({ bars, hasPlot }: BarChartProps) {
   const styles = useStyles();
   const bandWidth = useChartWidth() / bars.length;
   const maxValue = getMaxValue(bars);
   return (
     <Panel>
       <View style={styles.chart}>
-        <BarPlot
-          bars={bars}
-          maxLength={PLOT_HEIGHT}
-          bandSize={bandWidth}
-          barThickness={28}
-          style={{ top: PLOT_TOP }}
-        />
+        {hasPlot && (
+          <BarPlot
+            bars={bars}
+            maxLength={PLOT_HEIGHT}
+            bandSize={bandWidth}
+            barThickness={28}
+            style={{ top: PLOT_TOP }}
+          />
+        )}
         {bars.map((bar) => (
           <BarButton key={bar.key} bar={bar} style={{ width: bandWidth }}>
             <View

@@ -10,6 +10,12 @@ export interface ChartBar {
   onPress: () => void;
 }
 
+export interface BarChartProps {
+  bars: readonly ChartBar[];
+  /** False omits the drawn bars, and keeps their labels and buttons. */
+  hasPlot: boolean;
+}
+
 export function getMaxValue(bars: readonly ChartBar[]): number {
   return Math.max(1, ...bars.map((bar) => bar.value));
 }
