@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { NoBadges } from '@/components/badges/NoBadges';
 import { Section } from '@/components/ui/Section';
@@ -37,6 +37,11 @@ export function TroopChart({ dimension, isAtTop }: TroopChartProps) {
   const createLink = useCreateLink();
   const groups = groupScouts(useActiveRoster(), dimension, useToday());
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden screen can report an empty layout.
+    if (layout.height > 0) setTop(layout.y);
+  }
+
   function formatAxisLabel(filter: ScoutFilter): string {
     if (filter.dimension === 'age') return filter.value?.toString() ?? t('troop.charts.unknownAge');
     return filter.value === null ? t('common.none') : formatFilter(filter);
@@ -53,7 +58,7 @@ export function TroopChart({ dimension, isAtTop }: TroopChartProps) {
     }),
   );
   return (
-    <View onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}>
+    <View onLayout={handleLayout}>
       <MemoizedChartSection dimension={dimension} bars={bars} hasPlot={hasPlot} />
     </View>
   );
