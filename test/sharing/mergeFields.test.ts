@@ -196,3 +196,17 @@ test('a scout who was declined with every record is accepted later by one choice
 
   expect(first.listBadgeIds(ZOE)).toEqual(['cooking']);
 });
+
+test('equal values with equal versions converge on the annotations of both', () => {
+  const [phone, slowPhone] = [new SimulatedPhone(), new SimulatedPhone(-MINUTE_MS)];
+  phone.addScout(MAYA);
+  phone.editScout(MAYA, { patrol: 'Raven' });
+  slowPhone.mergeFrom(phone);
+  slowPhone.editScout(MAYA, { patrol: null });
+  phone.undoEntry();
+
+  phone.mergeFrom(slowPhone);
+  slowPhone.mergeFrom(phone);
+
+  expect(phone.getRecords(MAYA).scout).toEqual(slowPhone.getRecords(MAYA).scout);
+});

@@ -1,9 +1,9 @@
-import { createAttendance } from '@/domain/activities/activityChanges';
+import { createAttendance, planActivityDeletion } from '@/domain/activities/activityChanges';
 import { listAttendeeIds } from '@/domain/activities/attendance';
 import { reviseRecord } from '@/domain/records/edits';
 import { getActivity } from '@/domain/records/troop';
 import { shareUntilStable } from './randomHistory';
-import { buildCampout, buildId } from './recordBuilders';
+import { buildCampout, buildId, listSharedRecords } from './recordBuilders';
 import { createPhonesWithTwoScouts, exportScout, MAYA_ID, MIA_ID } from './separationScenario';
 import { SimulatedPhone } from './SimulatedPhone';
 
@@ -62,4 +62,17 @@ test('a parent’s child attends only the right outing after the undo', () => {
   parentPhone.mergeSnapshot(exportScout(phone, MIA_ID));
 
   expect(parentPhone.getRecords(MIA_ID).attendances).toMatchObject([{ activityId: HIKE_ID }]);
+});
+
+test('a merged outing that was then deleted has its originals on every phone', () => {
+  const { phone, otherPhone } = createPhonesWithTwoScouts();
+  phone.commitChanges({ activities: [buildCampout({ id: CAMP_ID })] });
+  otherPhone.mergeFrom(phone);
+  phone.commitChanges({ activities: [buildCampout({ id: HIKE_ID, nightCount: 0 })] });
+  phone.mergeDuplicateActivities(CAMP_ID, HIKE_ID);
+  phone.commitPlan(planActivityDeletion(phone.troop, CAMP_ID, phone.now));
+
+  shareUntilStable([phone, otherPhone]);
+
+  expect(listSharedRecords(otherPhone.troop)).toEqual(listSharedRecords(phone.troop));
 });

@@ -108,6 +108,14 @@ function reverseSettings(
   );
 }
 
+function indexWrittenOriginals(rows: readonly WrittenRow[]): Reversal['writtenOriginals'] {
+  const index: Reversal['writtenOriginals'] = {};
+  for (const { collectionName, current, writtenOriginals } of rows) {
+    if (writtenOriginals) (index[collectionName] ??= {})[current.id] = writtenOriginals;
+  }
+  return index;
+}
+
 function createRemainingReversal(
   { movedOriginals }: Reversal,
   rows: readonly WrittenRow[],
@@ -116,19 +124,7 @@ function createRemainingReversal(
   return {
     scoutIds: listScoutIds(toRecordSet(rows, ({ current }) => current)),
     replacedRows: toRecordSet(rows, ({ previous }) => previous),
-    writtenOriginals: Object.fromEntries(
-      Array.from(
-        groupBy(rows, (row) => row.collectionName),
-        ([name, group]) => [
-          name,
-          Object.fromEntries(
-            group.flatMap(({ current, writtenOriginals }) =>
-              writtenOriginals ? [[current.id, writtenOriginals]] : [],
-            ),
-          ),
-        ],
-      ),
-    ),
+    writtenOriginals: indexWrittenOriginals(rows),
     movedOriginals: rows.length > 0 ? movedOriginals : undefined,
     changedFieldsById: Object.fromEntries(
       rows.filter((row) => row.previous).map((row) => [row.current.id, row.fieldNames]),

@@ -1,14 +1,16 @@
-import { listOriginals } from '../reconciliation/originals';
+import { getRootIds, listOriginals } from '../reconciliation/originals';
 import { COLLECTION_NAMES, isScoutCollection, type TroopRecord } from '../records/collections';
 import { getFieldValue, type FieldValue } from '../records/fields';
-import { flattenTroop, type Troop } from '../records/troop';
+import { findRoot, flattenTroop, listRows, type Troop } from '../records/troop';
 import type { WriteSet } from './types';
 import type { WrittenRow } from './writtenRows';
 
 const REFERENCE_FIELDS = ['scoutId', 'activityId', 'mergedIntoId'];
 
+type FieldNamesById = ReadonlyMap<string, readonly string[]>;
+
 /** Creating a record counts as a change of `deleted`. */
-function mergeWriteSets(writeSets: readonly WriteSet[]): Map<string, readonly string[]> {
+function mergeWriteSets(writeSets: readonly WriteSet[]): FieldNamesById {
   const fieldNamesById = new Map<string, readonly string[]>();
   for (const { createdIds, changedFieldsById } of writeSets) {
     for (const id of Object.values(createdIds).flat()) fieldNamesById.set(id, ['deleted']);
@@ -24,6 +26,42 @@ function hasMoved({ recordsByScoutId, activityById }: Troop, row: TroopRecord): 
     recordsByScoutId.get(String(getFieldValue(row, 'scoutId')))?.scout.mergedIntoId ??
     activityById.get(String(getFieldValue(row, 'activityId')))?.mergedIntoId,
   );
+}
+
+/** True when the undo would restore an attendance of an activity that another undo has removed. */
+function hasLostActivity({ activityById }: Troop, { previous, current }: WrittenRow): boolean {
+  const activityId = getFieldValue(current, 'activityId');
+  return (
+    previous?.deleted === false && activityId !== null && !activityById.has(String(activityId))
+  );
+}
+
+function hasLaterChange(troop: Troop, rootId: string, laterFieldsById: FieldNamesById): boolean {
+  const stored = flattenTroop(troop);
+  return COLLECTION_NAMES.some((name) =>
+    listRows(stored, name).some(
+      (row) => laterFieldsById.has(row.id) && Object.values(getRootIds(name, row)).includes(rootId),
+    ),
+  );
+}
+
+/**
+ * True when the undo would merge a duplicate again, although it was changed since, or its target was
+ * removed or merged into another.
+ */
+function restoresStaleMerge(
+  troop: Troop,
+  { collectionName, previous, fieldNames }: WrittenRow,
+  laterFieldsById: FieldNamesById,
+): boolean {
+  if (isScoutCollection(collectionName) || !previous || !fieldNames.includes('deleted'))
+    return false;
+  const targetId = getFieldValue(previous, 'mergedIntoId');
+  if (typeof targetId !== 'string') return false;
+  const target = findRoot(troop, collectionName, targetId);
+  if (!target) return true;
+  if (target.mergedIntoId && laterFieldsById.get(targetId)?.includes('deleted')) return true;
+  return hasLaterChange(troop, previous.id, laterFieldsById);
 }
 
 /** True when the write added the record, and another duplicate has gained the same one since. */
@@ -85,12 +123,19 @@ export function listSkippedRows(
   laterWriteSets: readonly WriteSet[],
 ): readonly WrittenRow[] {
   const laterFieldsById = mergeWriteSets(laterWriteSets);
+  // Reversing a part of a separation would hide the duplicate's records.
+  if (rows.some((row) => restoresStaleMerge(troop, row, laterFieldsById)))
+    return rows.filter(({ fieldNames }) => fieldNames.length > 0);
   const changedRows = rows.filter((row) => {
     const { current, fieldNames } = row;
     const laterFields = laterFieldsById.get(current.id) ?? [];
     const isChanged = laterFields.some((name) => name === 'deleted' || fieldNames.includes(name));
     return (
-      fieldNames.length > 0 && (isChanged || hasMoved(troop, current) || hasGainedOriginal(row))
+      fieldNames.length > 0 &&
+      (isChanged ||
+        hasMoved(troop, current) ||
+        hasGainedOriginal(row) ||
+        hasLostActivity(troop, row))
     );
   });
   return addReferencedRows(troop, rows, changedRows);

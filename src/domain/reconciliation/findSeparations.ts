@@ -1,10 +1,10 @@
 // One side of a comparison can still have two duplicates merged that the other side has separated.
 import { indexById } from '../arrays';
 import type { RootCollectionName } from '../records/collections';
-import { getFieldVersion } from '../records/versions';
+import { addMilliseconds, getFieldVersion, NO_VERSION } from '../records/versions';
 import { compareField } from './fieldOrder';
 import { listOriginals, type RootRecord } from './originals';
-import { isSeparated } from './separationMarks';
+import { getSeparatedVersion, isSeparated } from './separationMarks';
 import { getDifferenceKey, type Choices, type Side } from './types';
 
 /** The merge of the duplicate `id` into `targetId`. */
@@ -20,13 +20,21 @@ function getLink(row: RootRecord | undefined): Link | undefined {
     : undefined;
 }
 
+/** A record that has both a duplicate's mark and its original was merged with it again after that separation. */
+function inferLinkVersion(row: RootRecord, original: RootRecord): string {
+  const separatedVersion = getSeparatedVersion(row, original.id);
+  return separatedVersion === NO_VERSION
+    ? getFieldVersion(original, 'deleted')
+    : addMilliseconds(separatedVersion, 1);
+}
+
 /** Includes a duplicate that another phone deleted in the meantime, whose tombstone names no target. */
 function listLinks(name: RootCollectionName, rowById: ReadonlyMap<string, RootRecord>): Link[] {
   return [...rowById.values()].flatMap((row) => {
     const originals = row.originals && !row.mergedIntoId ? listOriginals(name, row) : [];
     return originals
       .filter(({ id }) => id !== row.id && !rowById.get(id)?.mergedIntoId)
-      .map((each) => ({ id: each.id, targetId: row.id, version: getFieldVersion(each, 'deleted') }))
+      .map((each) => ({ id: each.id, targetId: row.id, version: inferLinkVersion(row, each) }))
       .concat(getLink(row) ?? []);
   });
 }
@@ -60,11 +68,18 @@ export function findSeparations(
     const link = getLink(getWinner(id));
     return link && !isReversed(link) ? resolveId(link.targetId) : id;
   }
+  /** True when the side that has `tombstone` combines it with a live duplicate, which restores it. */
+  function isRestoredByDuplicate(tombstone: RootRecord): boolean {
+    const sideRows = localById.get(tombstone.id) === tombstone ? rows.local : rows.incoming;
+    return sideRows.some(({ id, deleted }) => !deleted && resolveId(id) === tombstone.id);
+  }
   // A duplicate that was only deleted keeps its records with the canonical scout.
   function isSuperseded(link: Link): boolean {
+    if (resolveId(link.id) === resolveId(link.targetId)) return false;
+    if (isReversed(link)) return true;
     const winner = getWinner(link.id);
-    const hasLeft = winner?.deleted === false || Boolean(winner?.mergedIntoId) || isReversed(link);
-    return hasLeft && resolveId(link.id) !== resolveId(link.targetId);
+    if (!winner) return false;
+    return !winner.deleted || winner.mergedIntoId !== null || isRestoredByDuplicate(winner);
   }
   // A merge from 1.0.0 has no originals to give back.
   const canSeparate = ({ id, targetId }: Link) =>

@@ -2,7 +2,7 @@ import { getCollection, SCOUT_COLLECTION_NAMES, type TroopRecord } from '../reco
 import { getFieldValue } from '../records/fields';
 import { createScoutRecords, type ScoutRecords, type Troop } from '../records/troop';
 import type { Scout } from '../records/types';
-import { copyField } from '../records/versions';
+import { copyField, mergeAnnotations } from '../records/versions';
 import { compareField } from './fieldOrder';
 import type { RecordPair } from './types';
 
@@ -26,6 +26,8 @@ export function mergeWinningFields(
     const order =
       (followsDeleted ? compareField(collectionName, incoming, local, 'deleted') : 0) ||
       compareField(collectionName, incoming, local, fieldName);
+    // Two phones can give equal values equal versions, each 1 ms after the same edit.
+    if (order === 0) return mergeAnnotations(row, incoming, `${fieldName}:`);
     return order > 0 ? copyField(collectionName, row, incoming, fieldName) : row;
   }, local);
 }

@@ -183,16 +183,15 @@ export function resolveRecord(
   const row = resolveFields(record, comparison, choices);
   if (!row || !record.originals) return row;
   const { collectionName, local, incoming } = record.pair;
-  // The tombstone of a scout or an activity says nothing about its originals.
-  if (!local || (!isScoutCollection(collectionName) && (row.deleted || incoming.deleted)))
-    return row;
+  // A scout who stays deleted takes no profile.
+  if (collectionName === 'scouts' && row.deleted && !incoming.deleted) return row;
 
   const originals = record.originals.flatMap(
     (original) =>
       resolveFields(original, comparison, selectOriginalChoices(record, original, choices)) ?? [],
   );
   const originalByKey = new Map(
-    [...listOriginals(collectionName, local), ...originals].map((original) => [
+    [...(local ? listOriginals(collectionName, local) : []), ...originals].map((original) => [
       getOriginKey(collectionName, original),
       original,
     ]),

@@ -47,7 +47,7 @@ function createSeparatedRoot(
 ): RootRecord {
   const records = troop.recordsByScoutId.get(stored.id);
   if (records && !hasOwnData(records) && incoming?.deleted !== false)
-    return unlinkRoot(name, stored, true);
+    return incoming?.mergedIntoId === null ? incoming : unlinkRoot(name, stored, true);
   const version = addMilliseconds(getFieldVersion(stored, 'deleted') || stored.updatedAt, 1);
   const row = incoming ?? (records ? omitProfile(records.scout) : stored);
   return unlinkRoot(name, row, false, version);

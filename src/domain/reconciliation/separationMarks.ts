@@ -2,7 +2,7 @@
 // merge that was reversed. It reaches a phone that must not receive the duplicate itself.
 import { sha1 } from 'js-sha1';
 import type { VersionedRecord } from '../records/types';
-import { NO_VERSION } from '../records/versions';
+import { addAnnotation, mergeAnnotations, NO_VERSION } from '../records/versions';
 
 const KEY_PREFIX = 'separated:';
 /** Enough to tell the duplicates of one record apart, and too short to identify a scout. */
@@ -10,17 +10,12 @@ const HASH_LENGTH = 4;
 
 const getMarkKey = (duplicateId: string) => KEY_PREFIX + sha1(duplicateId).slice(0, HASH_LENGTH);
 
-function addMark<Row extends VersionedRecord>(row: Row, key: string, version: string | null): Row {
-  if (!version || version <= (row.fieldVersions?.[key] ?? '')) return row;
-  return { ...row, fieldVersions: { ...row.fieldVersions, [key]: version } };
-}
-
 export function markSeparated<Row extends VersionedRecord>(
   row: Row,
   duplicateId: string,
   mergeVersion: string,
 ): Row {
-  return addMark(row, getMarkKey(duplicateId), mergeVersion);
+  return addAnnotation(row, getMarkKey(duplicateId), mergeVersion);
 }
 
 /** Returns the version of the last reversed merge of `duplicateId` into `row`, or `NO_VERSION`. */
@@ -40,10 +35,7 @@ export function isSeparated(
 
 /** Returns `row` itself when it has every mark of `source`. */
 export function copySeparations<Row extends VersionedRecord>(row: Row, source: Row): Row {
-  if (!source.fieldVersions) return row;
-  return Object.entries(source.fieldVersions)
-    .filter(([key]) => key.startsWith(KEY_PREFIX))
-    .reduce((result, [key, version]) => addMark(result, key, version), row);
+  return mergeAnnotations(row, source, KEY_PREFIX);
 }
 
 export function unmarkSeparated<Row extends VersionedRecord>(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DATE_STATUSES, FIELD_SCHEMAS } from './fieldSchemas';
+import { createListSchema, DATE_STATUSES, FIELD_SCHEMAS, MAX_ORIGINAL_COUNT } from './fieldSchemas';
 
 const { id, date, instant, name, notes, emailList, itemId, nightCount, serviceHours, provenance } =
   FIELD_SCHEMAS;
@@ -29,7 +29,7 @@ export const loggedDateSchema = z.object({
 const scoutOwnedSchema = versionedRecordSchema.extend({ scoutId: id });
 const datedRecordSchema = scoutOwnedSchema.extend({
   provenance: provenance.default(FIELD_DEFAULTS.provenance),
-  dateLog: z.array(loggedDateSchema).nullable().default(null),
+  dateLog: createListSchema(loggedDateSchema).nullable().default(null),
 });
 const completionSchema = datedRecordSchema.extend({ enteredBy: name.nullable().default(null) });
 const requirementCompletionSchema = completionSchema.extend({
@@ -61,7 +61,10 @@ function defineCollection<Row>(
   rules: CollectionRules<Row, keyof Row & string>,
 ): CollectionRules<Row, string> & { schema: z.ZodType<Row> } {
   const originalSchema = z.object({ ...rowSchema.shape, originals: z.null().default(null) });
-  const originals = z.array(originalSchema).min(1).nullable().default(null);
+  const originals = createListSchema(originalSchema)
+    .refine(({ length }) => length > 0 && length <= MAX_ORIGINAL_COUNT)
+    .nullable()
+    .default(null);
   const schema: z.ZodType = z.object({ ...rowSchema.shape, originals });
   return { schema: schema as z.ZodType<Row>, ...rules };
 }

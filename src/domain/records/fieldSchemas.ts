@@ -7,6 +7,8 @@ export const MAX_STORED_NOTES_LENGTH = 50_000;
 export const MAX_EMAIL_LIST_LENGTH = 1000;
 export const MAX_NIGHT_COUNT = 60;
 export const MAX_SERVICE_HOURS = 200;
+/** Bounds the pairing of two records' originals, which is quadratic. */
+export const MAX_ORIGINAL_COUNT = 1000;
 
 /**
  * The evidence for a date, weakest first. An `implied` date is only an upper bound for a rank whose
@@ -22,6 +24,22 @@ export function isExactProvenance(provenance: Provenance): boolean {
 
 /** What became of a date in a record's `dateLog`. A later status replaces an earlier one. */
 export const DATE_STATUSES = ['outranked', 'confirmed', 'retracted'] as const;
+
+/** Like `z.array`, but stops at the first invalid item: the issues of a large array would exhaust memory. */
+export function createListSchema<Item>(itemSchema: z.ZodType<Item>) {
+  return z.array(z.unknown()).transform((values, context) => {
+    const items: Item[] = [];
+    for (const value of values) {
+      const result = itemSchema.safeParse(value);
+      if (!result.success) {
+        context.addIssue(`The item at index ${items.length} is invalid.`);
+        break;
+      }
+      items.push(result.data);
+    }
+    return items;
+  });
+}
 
 const periodsSchema = z.array(z.tuple([z.iso.date(), z.iso.date()]));
 

@@ -55,6 +55,28 @@ function selectAnnotations(
   return entries.length > 0 ? Object.fromEntries(entries) : null;
 }
 
+/** Returns `row` with the annotation `key` at `version`, or `row` itself when it has one that is no older. */
+export function addAnnotation<Row extends VersionedRecord>(
+  row: Row,
+  key: string,
+  version: string | null,
+): Row {
+  if (!version || version <= (row.fieldVersions?.[key] ?? NO_VERSION)) return row;
+  return { ...row, fieldVersions: { ...row.fieldVersions, [key]: version } };
+}
+
+/** Returns `row` with each annotation of `source` whose key starts with `keyPrefix`. */
+export function mergeAnnotations<Row extends VersionedRecord>(
+  row: Row,
+  source: VersionedRecord,
+  keyPrefix: string,
+): Row {
+  if (!source.fieldVersions) return row;
+  return Object.entries(source.fieldVersions)
+    .filter(([key]) => key.startsWith(keyPrefix))
+    .reduce((result, [key, version]) => addAnnotation(result, key, version), row);
+}
+
 /** The key of an annotation that gives the version of a field's first value, which an undo has removed. */
 export function getUndoneEntryKey(fieldName: string): string {
   return `${fieldName}:undone`;

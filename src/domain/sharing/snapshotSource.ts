@@ -3,6 +3,7 @@ import { excludeDeleted } from '../records/edits';
 import { findCanonicalScout, type Troop } from '../records/troop';
 import type { Settings } from '../records/types';
 import type { Snapshot } from './snapshot';
+import { omitForeignOriginals } from './validateOriginals';
 import { assertCompatibleIds } from './validateSnapshot';
 
 /**
@@ -21,7 +22,7 @@ export function createSnapshotSource(
   const source = {
     name: senderName,
     createdAt,
-    records: snapshot,
+    records: omitForeignOriginals(troop, snapshot),
   };
   if (!backupSettings)
     return { ...source, type: 'share', settings: { troopName, lastReceivedAt: now } };

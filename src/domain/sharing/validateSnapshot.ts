@@ -16,6 +16,7 @@ import {
   snapshotHeaderSchema,
   type Snapshot,
 } from './snapshot';
+import { hasValidOriginals } from './validateOriginals';
 
 const formatSchema = snapshotHeaderSchema.pick({ format: true, formatVersion: true }).loose();
 
@@ -66,6 +67,10 @@ function assertReferences(records: RecordSet): void {
   for (const name of COLLECTION_NAMES) {
     const ids = new Set(records[name].map((row) => row.id));
     assertIntegrity(ids.size === records[name].length, `Two records of ${name} have the same id.`);
+    assertIntegrity(
+      records[name].every((row) => hasValidOriginals(name, row)),
+      `The originals of a record of ${name} repeat an origin or describe another record.`,
+    );
   }
   const scoutById = indexById(records.scouts);
   const activityById = indexById(records.activities);
