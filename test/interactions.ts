@@ -26,11 +26,10 @@ export const pressRadio = (name: Name) => pressElement(screen.getByRole('radio',
 /** On iOS, a tab is a button whose accessibility value gives its position. */
 const TAB_VALUE = { text: /^tab, / };
 
-export function openTab(name: string): Promise<void> {
-  return pressElement(
-    within(screen.getByTestId('tab-bar')).getByRole('button', { name, value: TAB_VALUE }),
-  );
-}
+export const getTab = (name: string) =>
+  within(screen.getByTestId('tab-bar')).getByRole('button', { name, value: TAB_VALUE });
+
+export const openTab = (name: string) => pressElement(getTab(name));
 
 /** Selects an underlined tab within the current screen. */
 export async function selectScreenTab(name: string): Promise<void> {

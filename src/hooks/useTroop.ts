@@ -1,14 +1,16 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, type EventConsumer } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { useTroopStore } from '@/context/contexts';
 import type { ScoutRecords, Troop } from '@/domain/records/troop';
 import type { Settings } from '@/domain/records/types';
 import { getActiveRoster, type Roster } from '@/domain/scouts/roster';
+import type { TabBarEventMap } from '@/navigation/routes';
 import type { TroopState } from '@/store/troopStore';
 
 /**
  * Subscribes to the troop store; `selector` must return a stable reference. A screen without focus
- * ignores writes until it is focused, so a write never recomputes troop-wide views in the background.
+ * ignores writes until it is focused or its tab is touched, so a write never recomputes
+ * troop-wide views in the background.
  */
 function useTroopState<Value>(selector: (state: TroopState) => Value): Value {
   const store = useTroopStore();
@@ -19,7 +21,10 @@ function useTroopState<Value>(selector: (state: TroopState) => Value): Value {
         if (navigation?.isFocused() ?? true) onChange();
       });
       const unsubscribeFromFocus = navigation?.addListener('focus', onChange);
+      const tab = navigation?.getParent<EventConsumer<TabBarEventMap> | undefined>();
+      const unsubscribeFromTab = tab?.addListener('tabPressIn', onChange);
       return () => {
+        unsubscribeFromTab?.();
         unsubscribeFromStore();
         unsubscribeFromFocus?.();
       };

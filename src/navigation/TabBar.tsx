@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { NavigationHelpers, ParamListBase } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -11,6 +12,7 @@ import { AppText } from '@/components/ui/AppText';
 import { getTabAccessibilityProps } from '@/components/ui/tabAccessibility';
 import { t } from '@/i18n';
 import { COMPACT_FONT_SCALE, createStyleHook, layoutStyles, SIZES, usePalette } from '@/theme';
+import type { TabBarEventMap } from './routes';
 import { usePreloadTabs } from './usePreloadTabs';
 
 const TABS = [
@@ -63,11 +65,17 @@ const TabButton = memo(function TabButton({ tab, isSelected, navigation }: TabBu
   const { name, Icon } = tab;
   const label = t(`common.tabs.${name}`);
 
+  const getRouteKey = () => navigation.getState().routes.find((route) => route.name === name)?.key;
+
   function selectTab() {
     // A focused stack listens for tabPress and pops to its first screen.
-    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.emit({ type: 'tabPress', target: getRouteKey(), canPreventDefault: true });
     navigation.navigate(name);
+  }
+
+  function emitPressIn() {
+    const emitter = navigation as NavigationHelpers<ParamListBase, TabBarEventMap>;
+    emitter.emit({ type: 'tabPressIn', target: getRouteKey() });
   }
 
   return (
@@ -75,7 +83,7 @@ const TabButton = memo(function TabButton({ tab, isSelected, navigation }: TabBu
       {...getTabAccessibilityProps(TABS.indexOf(tab), TABS.length)}
       aria-label={label}
       aria-selected={isSelected}
-      onPress={selectTab}
+      onPress={Object.assign(selectTab, { preload: emitPressIn })}
       style={({ pressed }) => [
         styles.tab,
         isSelected && styles.selectedTab,

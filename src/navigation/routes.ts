@@ -92,6 +92,9 @@ export interface RouteProps<Name extends RouteName> {
   route: { params: ScreenParamList[Name] };
 }
 
+/** The tab bar emits `tabPressIn` to a tab when a touch on its button starts. */
+export type TabBarEventMap = { tabPressIn: { data: undefined } };
+
 export type TabNavigation = CompositeNavigationProp<
   NativeStackNavigationProp<TabParamList>,
   NativeStackNavigationProp<RootStackParamList>

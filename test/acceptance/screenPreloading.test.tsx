@@ -4,6 +4,7 @@ import {
   advanceTimers,
   fillField,
   getButton,
+  getTab,
   openScout,
   openTab,
   pressButton,
@@ -145,5 +146,31 @@ describe('a preloaded screen', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: 'Benjamin Adler' })).toBeOnTheScreen();
+  });
+});
+
+describe('a tab without focus', () => {
+  const listTroopHeadings = () =>
+    screen
+      .queryAllByText('Troop 9', { includeHiddenElements: true })
+      .filter(({ props }) => props.role === 'heading');
+
+  beforeEach(async () => {
+    await renderApp({ scouts: [ben] });
+    await openTab('Settings');
+    await pressButton(/^Troop name,/);
+    await fillField('Troop name', 'Troop 9');
+    await pressButton('Save');
+  });
+
+  test('ignores a write', () => {
+    expect(listTroopHeadings()).toHaveLength(0);
+  });
+
+  test('renders the write when a touch on its button starts', async () => {
+    fireEvent(getTab('Troop'), 'pressIn');
+    await advanceTimers(20);
+
+    expect(listTroopHeadings()).toHaveLength(1);
   });
 });
