@@ -1,4 +1,4 @@
-// Originals meet by the same defaults as any record, as if their duplicates had stayed separate.
+// Originals are merged by the same defaults as other records, as if their duplicates had stayed separate.
 import { groupBy } from '../arrays';
 import type { TroopRecord } from '../records/collections';
 import { createScoutRecords, mapScoutRecords, type Troop } from '../records/troop';
