@@ -28,11 +28,13 @@ describe('attendance', () => {
   test('today’s meeting reopens with its attendees, and filters the meeting plan', async () => {
     await renderApp({ scouts });
     await pressButton('Attendance');
-    for (const name of [/^Ada,/, /^Ben,/]) {
-      await pressButton('Today’s meeting');
-      await pressCheckbox(name);
-      await pressButton('Save');
-    }
+    await pressButton('Today’s meeting');
+    await pressCheckbox(/^Ada,/);
+    await pressButton('Save');
+    await pressRadio('Whole troop');
+    await pressButton('Today’s meeting');
+    await pressCheckbox(/^Ben,/);
+    await pressButton('Save');
     await pressButton('Back');
     await pressButton('Plan a meeting');
     await pressButton('Who came');
@@ -65,6 +67,7 @@ describe('attendance', () => {
     await pressButton('Next: choose scouts');
     await pressCheckbox(/^Ben,/);
     await pressButton('Save');
+    await pressRadio('Wolf patrol');
     expect(getCheckbox(/^Maya,.*Moved from Otter on Jan 9, 2027/)).not.toBeChecked();
     expect(getCheckbox(/^Eli,/)).toBeChecked();
 

@@ -56,9 +56,9 @@ describe('in a troop that was set up before the meeting', () => {
     expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '0/0']);
   });
 
-  test('an attendee who has moved out is no guest', () => {
+  test('an attendee who has moved out is counted as present', () => {
     phone.editScout(ADA_ID, { patrol: 'Wolf' });
-    saveMeeting(phone, [ADA_ID]);
+    saveMeeting(phone, [ADA_ID], { audience: createPatrolAudience('Otter') });
 
     expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '0/0']);
   });

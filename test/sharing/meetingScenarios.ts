@@ -1,6 +1,6 @@
 import { planActivitySave, type ActivityEntry } from '@/domain/activities/activityChanges';
 import { getMeetingAttendance } from '@/domain/activities/meetingAttendance';
-import { findDefaultAudience } from '@/domain/activities/meetingAudience';
+import { createPatrolAudience, findDefaultAudience } from '@/domain/activities/meetingAudience';
 import { getFullRoster } from '@/domain/scouts/roster';
 import { TODAY } from '../builders';
 import { buildId } from './recordBuilders';
@@ -31,7 +31,18 @@ export function createLeaderPhone(clockOffsetMs = 0): SimulatedPhone {
   return phone;
 }
 
-/** Uses the default audience unless `entry` has one. */
+function getOnlyPatrolAudience(phone: SimulatedPhone, scoutIds: string[]) {
+  const [patrol, ...otherPatrols] = new Set(
+    scoutIds.map((id) => phone.getRecords(id).scout.patrol),
+  );
+  if (!patrol || otherPatrols.length > 0)
+    throw new Error(
+      'scoutIds have no default audience and no common patrol, and entry has no audience.',
+    );
+  return createPatrolAudience(patrol);
+}
+
+/** Without an audience in `entry`, uses the default, or answers the question with the attendees' patrol. */
 export function saveMeeting(
   phone: SimulatedPhone,
   scoutIds: string[],
@@ -42,8 +53,9 @@ export function saveMeeting(
   const attendeeIds = new Set(scoutIds);
   const { occurredOn } = entry?.values ?? MEETING_VALUES;
   const audience =
-    entry?.audience ?? findDefaultAudience(troop, { activityId, occurredOn, attendeeIds }, TODAY);
-  if (!audience) throw new Error('The attendees have no default audience, and entry has none.');
+    entry?.audience ??
+    findDefaultAudience(troop, { activityId, occurredOn, attendeeIds }, TODAY) ??
+    getOnlyPatrolAudience(phone, scoutIds);
   const fullEntry = { activityId, values: MEETING_VALUES, attendeeIds, audience, ...entry };
   phone.commitPlan(planActivitySave(troop, fullEntry, { now, createId: () => activityId }));
 }

@@ -22,7 +22,7 @@ import {
 } from './meetingScenarios';
 import { SimulatedPhone } from './SimulatedPhone';
 
-describe('a meeting that only an Otter attended', () => {
+describe('an Otter meeting that one Otter attended', () => {
   let phone: SimulatedPhone;
 
   beforeEach(() => {
@@ -97,14 +97,26 @@ describe('a meeting that only an Otter attended', () => {
   });
 });
 
+test('an undo does not restore an attendance of a meeting that another undo removed', () => {
+  const phone = createLeaderPhone();
+  const entryIndex = phone.history.length;
+  for (const scoutIds of [[ADA_ID], [ADA_ID, BEN_ID], [ADA_ID]])
+    saveMeeting(phone, scoutIds, { audience: ATTENDEE_AUDIENCE });
+  phone.undoEntry(entryIndex);
+
+  phone.undoEntry();
+
+  expect(listAttendeeIds(phone.troop, MEETING_ID)).toEqual([]);
+});
+
 describe('today’s meeting', () => {
   const values = { ...MEETING_VALUES, occurredOn: TODAY };
 
-  test('becomes the whole troop’s when a scout of a second patrol arrives', () => {
+  test('can become the whole troop’s when a scout of a second patrol arrives', () => {
     const phone = createLeaderPhone();
     saveMeeting(phone, [ELI_ID], { values });
 
-    saveMeeting(phone, [ELI_ID, ADA_ID], { values });
+    saveMeeting(phone, [ELI_ID, ADA_ID], { values, audience: TROOP_AUDIENCE });
 
     expect(listAttendanceRatios(phone)).toEqual(['1/1', '0/1', '1/1']);
   });

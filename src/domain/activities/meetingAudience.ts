@@ -55,7 +55,7 @@ function mayBeMeetingWithGuests(host: PatrolGroup, groups: readonly PatrolGroup[
     : guests.length <= MAX_GUEST_COUNT && host.attendees.length >= 2 * guests.length;
 }
 
-/** False when the attendees also fit a patrol with guests, a leaders' council, a class or some patrols. */
+/** False when the attendees also fit a patrol with or without guests, a leaders' council, a class or some patrols. */
 function isTroopMeeting(groups: readonly PatrolGroup[]): boolean {
   const troop = joinGroups(groups);
   const mayBeCouncil =
@@ -87,8 +87,6 @@ function inferAudience(
     attendees: entries.filter(isAttendee),
     absentees: entries.filter((entry) => !isAttendee(entry)),
   }));
-  const [group, otherGroup] = groups.filter(({ attendees }) => attendees.length > 0);
-  if (group?.patrol && !otherGroup) return createPatrolAudience(group.patrol);
   return isTroopMeeting(groups) ? TROOP_AUDIENCE : null;
 }
 

@@ -26,7 +26,7 @@ export const help = {
     },
     attendance: {
       title: 'Attendance',
-      body: 'On the Troop tab, tap Attendance, then Today’s meeting or Log an activity. Meetings count toward no outing total. They give each scout’s attendance over the last six months and since the last rank.\n\nA meeting counts only for scouts who were expected. When everyone who came is in one patrol, it is that patrol’s meeting, and when most of the troop came, the troop’s. If it isn’t clear, Save asks. To choose yourself, or to correct who missed a patrol’s meeting, tap Change above Save.\n\nIf a scout left an outing early, tap the pencil on that scout’s row to change only their nights or hours. In any list of scouts, Who came shows just those who attended.',
+      body: 'On the Troop tab, tap Attendance, then Today’s meeting or Log an activity. Meetings count toward no outing total. They give each scout’s attendance over the last six months and since the last rank.\n\nA meeting counts only for scouts who were expected. When most of the troop came, it is the whole troop’s meeting. Otherwise Save asks who was expected. To choose yourself, or to correct who missed a patrol’s meeting, tap Change above Save.\n\nIf a scout left an outing early, tap the pencil on that scout’s row to change only their nights or hours. In any list of scouts, Who came shows just those who attended.',
     },
     familyEmails: {
       title: 'Family emails',
